@@ -1,0 +1,76 @@
+import type { z } from 'zod';
+import type { Change } from '../change';
+import { applyConsequences } from '../consequences';
+import { Draft } from '../draft';
+import type { Ledger } from '../ledger';
+import { parseOrRefuse } from '../refusal';
+import { requirePro } from '../tiers';
+import { accountEdits } from './accounts';
+import { adviceEdits } from './advice';
+import { alertEdits } from './alerts';
+import { budgetEdits } from './budget';
+import type { EditDefinition } from './define';
+import { goalEdits } from './goals';
+import { layoutEdits } from './layout';
+import { noticeEdits } from './notices';
+import { partEdits } from './parts';
+import { profileEdits } from './profile';
+import { recurringEdits } from './recurring';
+import { transactionEdits } from './transactions';
+
+/** Every edit. Each is a route of the server and can wait in a device's queue, under this name. */
+export const EDITS = {
+  ...accountEdits,
+  ...adviceEdits,
+  ...alertEdits,
+  ...budgetEdits,
+  ...goalEdits,
+  ...layoutEdits,
+  ...noticeEdits,
+  ...partEdits,
+  ...profileEdits,
+  ...recurringEdits,
+  ...transactionEdits,
+};
+
+export type EditName = keyof typeof EDITS;
+export type EditInput<Name extends EditName> = z.input<(typeof EDITS)[Name]['input']>;
+export type Edit = { [Name in EditName]: { name: Name; input: EditInput<Name> } }[EditName];
+
+/** Checks an edit, the tier included, and writes its effect to a draft. Throws a Refusal. */
+export function draftEdit(draft: Draft, name: EditName, rawInput: unknown, now: number): void {
+  const definition: EditDefinition = EDITS[name];
+  const input = parseOrRefuse(definition.input, rawInput);
+  if (definition.needsPro?.(input)) requirePro(draft.ledger, now);
+  definition.effect(draft, input, now);
+}
+
+/** All that an edit changes. The ledger stays as it is. */
+export function changesOfEdit(ledger: Ledger, { name, input }: Edit, now: number): Change[] {
+  const draft = new Draft(ledger);
+  draftEdit(draft, name, input, now);
+  applyConsequences(draft);
+  return draft.changes();
+}
+
+export interface EditRequest {
+  method: EditDefinition['method'];
+  url: string;
+  body: Record<string, unknown>;
+}
+
+export function pathFieldsOf({ path }: EditDefinition): string[] {
+  return [...path.matchAll(/:(\w+)/g)].map(([, field = '']) => field);
+}
+
+/** The HTTP request that carries an edit. */
+export function requestFor({ name, input }: Edit): EditRequest {
+  const definition: EditDefinition = EDITS[name];
+  const fields: Record<string, unknown> = input;
+  const inPath = pathFieldsOf(definition);
+  return {
+    method: definition.method,
+    url: definition.path.replace(/:(\w+)/g, (_, field: string) => encodeURIComponent(String(fields[field]))),
+    body: Object.fromEntries(Object.entries(fields).filter(([field]) => !inPath.includes(field))),
+  };
+}

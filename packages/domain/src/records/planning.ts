@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import {
+  categoryField,
+  centsField,
+  dayField,
+  homeCurrencyField,
+  idField,
+  instantField,
+  monthField,
+} from './fields';
+
+export const goalSchema = z.object({
+  id: idField,
+  name: z.string(),
+  currency: homeCurrencyField,
+  targetCents: centsField,
+  startingCents: centsField,
+  targetDate: dayField.optional(),
+  priority: z.literal([1, 2, 3]).describe('1 is high'),
+  archived: z.boolean(),
+  congratulated: z.boolean(),
+  createdAt: instantField,
+});
+export type Goal = z.infer<typeof goalSchema>;
+
+export const contributionSchema = z.object({
+  id: idField,
+  goalId: idField,
+  amountCents: centsField.describe('In the goal’s currency'),
+  date: dayField,
+  transactionId: idField.optional().describe('Set when it comes from an allocation'),
+});
+export type Contribution = z.infer<typeof contributionSchema>;
+
+export const budgetLineSchema = z.object({
+  id: idField,
+  month: monthField,
+  categoryId: categoryField,
+  plannedCents: centsField,
+  currency: homeCurrencyField,
+});
+export type BudgetLine = z.infer<typeof budgetLineSchema>;
