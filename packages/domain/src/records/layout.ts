@@ -9,3 +9,6 @@ export const layoutSchema = z.object({
   widgets: z.array(z.strictObject({ key: z.enum(WIDGET_KEYS), visible: z.boolean() })).describe('In order'),
 });
 export type DashboardLayout = z.infer<typeof layoutSchema>;
+export type Widget = DashboardLayout['widgets'][number];
+
+export const DEFAULT_WIDGETS: readonly Widget[] = WIDGET_KEYS.map((key) => ({ key, visible: true }));

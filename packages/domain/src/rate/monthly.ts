@@ -1,0 +1,38 @@
+import type { Month } from '../calendar';
+import type { Ledger } from '../ledger';
+import type { ContextId } from '../records/fields';
+import type { Transaction } from '../records/transaction';
+import { basisOf, linesOf, type Basis, type CountedLine } from './lines';
+
+interface Remembered<Result> {
+  inputs: readonly unknown[];
+  byContext: Map<ContextId | undefined, Result>;
+}
+
+export type Monthly<Result> = (ledger: Ledger, month: Month, context?: ContextId) => Result;
+
+/** Remembers a month's result until its rows, the accounts, the exchange rates or the home currency change. */
+export function monthly<Result>(
+  compute: (rows: readonly Transaction[], basis: Basis) => Result,
+): Monthly<Result> {
+  const remembered = new WeakMap<readonly Transaction[], Remembered<Result>>();
+  return (ledger, month, context) => {
+    const rows = ledger.month(month);
+    const inputs = [ledger.all('account'), ledger.rates, ledger.profile.homeCurrency];
+    let entry = remembered.get(rows);
+    if (!entry?.inputs.every((input, index) => input === inputs[index])) {
+      entry = { inputs, byContext: new Map() };
+      remembered.set(rows, entry);
+    }
+    const result = entry.byContext.get(context) ?? compute(rows, basisOf(ledger, context));
+    entry.byContext.set(context, result);
+    return result;
+  };
+}
+
+/** Every line of a month, newest first. */
+export const monthLines: Monthly<readonly CountedLine[]> = monthly((rows, basis) => {
+  const lines: CountedLine[] = [];
+  for (const row of rows) lines.push(...linesOf(row, basis));
+  return lines;
+});

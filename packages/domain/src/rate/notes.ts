@@ -1,0 +1,117 @@
+import {
+  addMonths,
+  dayInMonth,
+  dayOfMonth,
+  daysBetween,
+  firstDayOf,
+  monthOf,
+  type Day,
+  type Month,
+} from '../calendar';
+import { gapsIn } from '../coverage';
+import { RATE_SCALE, rateOn } from '../exchange';
+import type { Ledger } from '../ledger';
+import { countedMonth } from '../records/transaction';
+import { figureOf } from './figures';
+import { basisOf } from './lines';
+import { isHeld, missingDaysIn, type Viewpoint } from './months';
+import { expectedPaydays, payStreams, type PayStream } from './paydays';
+import type { Note } from './schema';
+import { monthTotals, totalsOf } from './totals';
+
+const FEWEST_PAYDAYS_FOR_A_HABIT = 3;
+
+/** Accounts that lack the same days share a note. */
+function missingDataNotes(ledger: Ledger, month: Month, today: Day): Note[] {
+  const notes = new Map<string, Extract<Note, { kind: 'missing_data' }>>();
+  for (const account of [...ledger.all('account')].sort((a, b) => a.name.localeCompare(b.name))) {
+    const gaps = missingDaysIn(account, month, today);
+    if (gaps.length === 0) continue;
+    const key = JSON.stringify(gaps);
+    const accountIds = [...(notes.get(key)?.accountIds ?? []), account.id];
+    notes.set(key, { kind: 'missing_data', accountIds, gaps });
+  }
+  return [...notes.values()];
+}
+
+function runningNote(ledger: Ledger, view: Viewpoint): Note {
+  const month = addMonths(monthOf(view.today), -1);
+  const day = dayInMonth(month, dayOfMonth(view.today));
+  const period = { from: firstDayOf(month), to: day };
+  const isComparable =
+    isHeld(month, view) &&
+    monthTotals(ledger, month, view.context).rate !== null &&
+    ledger
+      .all('account')
+      .every(
+        ({ includeInRate, closed, coverage }) => !includeInRate || closed || !gapsIn(coverage, period)[0],
+      );
+  if (!isComparable) return { kind: 'running' };
+  const rows = ledger.month(month).filter(({ date }) => date <= day);
+  return { kind: 'running', lastMonth: { day, rate: totalsOf(rows, basisOf(ledger, view.context)).rate } };
+}
+
+function expectedPayNotes(stream: PayStream, today: Day): Note[] {
+  const dates = expectedPaydays(stream, today);
+  return dates.length > 0
+    ? [{ kind: 'pay_expected', payee: stream.payee, dates, eachCents: stream.usualCents }]
+    : [];
+}
+
+function paydayCountNotes(ledger: Ledger, stream: PayStream, month: Month, today: Day): Note[] {
+  const { payee, rows, cadence } = stream;
+  const lastBefore = rows.findLast((row) => countedMonth(row) < month);
+  if (!lastBefore || rows.length < FEWEST_PAYDAYS_FOR_A_HABIT) return [];
+  const count = rows.filter((row) => countedMonth(row) === month).length;
+  const account = ledger.get('account', stream.accountId);
+  const isMissingOne =
+    count < cadence.perMonth &&
+    month < monthOf(today) &&
+    daysBetween(lastBefore.date, firstDayOf(month)) <= cadence.longestGap &&
+    account !== undefined &&
+    missingDaysIn(account, month, today).length === 0;
+  return count > cadence.perMonth || isMissingOne
+    ? [{ kind: 'paydays', payee, count, usualCount: cadence.perMonth }]
+    : [];
+}
+
+function cardNotes(ledger: Ledger, month: Month, { context }: Viewpoint): Note[] {
+  return (['unlinked_card', 'card_not_covered'] as const).flatMap((kind) => {
+    const cents = figureOf(ledger, month, kind, context)?.totalCents ?? 0;
+    return cents > 0 ? [{ kind, cents, figure: kind }] : [];
+  });
+}
+
+function conversionNotes(ledger: Ledger, month: Month, { context }: Viewpoint): Note[] {
+  const lines = figureOf(ledger, month, 'converted', context)?.lines ?? [];
+  const latest = lines[0]?.transaction;
+  const reference = latest && rateOn(ledger.rates, latest.date);
+  if (!reference) return [];
+  const [rateDay, scaledRate] = reference;
+  return [
+    {
+      kind: 'converted',
+      currency: latest.currency,
+      count: new Set(lines.map(({ transaction }) => transaction)).size,
+      cadPerUsd: scaledRate / RATE_SCALE,
+      rateDay,
+      ageDays: Math.max(0, daysBetween(rateDay, latest.date)),
+      figure: 'converted',
+    },
+  ];
+}
+
+/** What to know about a month, each only when it is true. */
+export function notesOf(ledger: Ledger, month: Month, view: Viewpoint): Note[] {
+  const { today } = view;
+  const streams = payStreams(ledger, month, view);
+  const isCurrent = month === monthOf(today);
+  return [
+    ...missingDataNotes(ledger, month, today),
+    ...(isCurrent ? [runningNote(ledger, view)] : []),
+    ...(isCurrent ? streams.flatMap((stream) => expectedPayNotes(stream, today)) : []),
+    ...streams.flatMap((stream) => paydayCountNotes(ledger, stream, month, today)),
+    ...cardNotes(ledger, month, view),
+    ...conversionNotes(ledger, month, view),
+  ];
+}
