@@ -17,7 +17,7 @@ export const MONTH_STATES = ['whole', 'partial', 'running'] as const;
 export type MonthState = (typeof MONTH_STATES)[number];
 
 /** A bank is often a weekend behind, which is not worth a warning. */
-const USUAL_DELAY_DAYS = 3;
+export const USUAL_DELAY_DAYS = 3;
 const MONTHS_SEARCHED = 12;
 
 export function isHeld(month: Month, { wholeFrom }: Viewpoint): boolean {

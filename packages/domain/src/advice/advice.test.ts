@@ -1,0 +1,185 @@
+import { describe, expect, it } from 'vitest';
+import { addDays } from '../calendar';
+import type { CategoryId } from '../categories';
+import { put, type Change } from '../change';
+import type { Ledger } from '../ledger';
+import { ADVICE_KINDS, type AdviceCard, type AdviceKind } from '../records/advice';
+import type { Transaction } from '../records/transaction';
+import { aLedger, anAccount, applyEdit, aTransaction } from '../testing/builders';
+import { adviceFor, cardOf, tells } from './card';
+import { isFaithful } from './rewording';
+
+const today = '2026-11-27';
+const spend = (date: string, dollars: number, categoryId: CategoryId, fields: Partial<Transaction> = {}) =>
+  aTransaction({
+    date: `2026-${date}`,
+    amountCents: dollars * 100,
+    categoryId,
+    payee: categoryId,
+    ...fields,
+  });
+
+const household = () => [
+  ...['08', '09', '10', '11'].flatMap((month) => [
+    spend(`${month}-15`, -5000, 'pay', { reason: 'pay' }),
+    spend(`${month}-05`, month === '10' ? 1750 : 2750, 'housing'),
+    spend(`${month}-16`, 300, 'bills'),
+  ]),
+  ...[spend('10-10', 280, 'dining'), spend('11-18', 410, 'dining')],
+  ...[spend('10-10', 400, 'groceries'), spend('11-18', 310, 'groceries')],
+  ...Array.from({ length: 10 }, () => spend('11-20', 5, 'coffee')),
+  spend('11-21', 35, 'other', { reason: 'fee' }),
+  spend('11-22', 700, 'transport', { payee: 'Main Street Garage' }),
+];
+
+const goal = put('goal', {
+  id: 'fund',
+  name: 'Emergency fund',
+  currency: 'USD',
+  targetCents: 1_000_000,
+  startingCents: 620_000,
+  priority: 1,
+  archived: false,
+  congratulated: false,
+  createdAt: 0,
+});
+
+const pastCard = (date: string, kind: AdviceKind, feedback: AdviceCard['feedback'] = 'none'): Change =>
+  put('advice', { id: date, date, kind, feedback, locale: 'en', title: '', body: '' });
+
+function cardOn(ledger: Ledger, day = today) {
+  const advice = adviceFor(ledger, day);
+  return advice && cardOf(ledger, day, advice);
+}
+
+describe('a card', () => {
+  it.each<[AdviceKind, string]>([
+    [
+      'easiest_lever',
+      'Dining is your easiest lever: $410 in the last 30 days. Spending $100 less would add 2.0 points.',
+    ],
+    [
+      'category_up',
+      'Transport went up: $700 in the last 30 days, $700 more than before. Going back would add 14.0 points.',
+    ],
+    [
+      'category_down',
+      'Groceries came down: $310 in the last 30 days, $90 less than before. That added 1.8 points.',
+    ],
+    [
+      'large_purchase',
+      'One large purchase: You spent $700 at Main Street Garage on November 22. That alone took 14.0 points off your rate.',
+    ],
+    [
+      'small_purchases',
+      'Small purchases add up: 10 extras under $15 came to $50 in the last 30 days. Skipping half would add 0.5 points.',
+    ],
+    ['fees', 'Fees and interest: They cost you $35 in the last 30 days. Avoiding them would add 0.7 points.'],
+    [
+      'best_month',
+      'Your best month of the last 3: You kept 45.4% in October, 6.4 points more than in your next best.',
+    ],
+    [
+      'goal_sooner',
+      'Reach Emergency fund sooner: Saving $445 a month, your recent pace, takes 9 months. With $100 less on Dining, it takes 7.',
+    ],
+  ])('of kind %s states its figures', (kind, text) => {
+    const card = cardOn(aLedger({ transactions: household(), more: [goal, pastCard(today, kind)] }));
+    expect(`${card?.title}: ${card?.body}`.replaceAll('\u00a0', ' ')).toBe(text);
+  });
+
+  it.each(ADVICE_KINDS)(
+    'of kind %s fits the dashboard in both languages, and never names housing',
+    (kind) => {
+      for (const locale of ['en', 'fr-CA'] as const) {
+        const ledger = aLedger({
+          profile: { locale },
+          transactions: household(),
+          more: [goal, pastCard(today, kind)],
+        });
+        const advice = adviceFor(ledger, today)!;
+        expect(advice.kind).toBe(kind);
+        expect(isFaithful(advice, advice)).toBe(true);
+        expect(advice.title + advice.body).not.toMatch(/housing|logement|garage|emergency/i);
+      }
+    },
+  );
+
+  it('is absent when there is nothing to say', () => {
+    expect(cardOn(aLedger())).toBeUndefined();
+    expect(cardOn(aLedger({ transactions: [spend('11-05', 1750, 'housing')] }))).toBeUndefined();
+  });
+
+  it('gives no points without income', () => {
+    expect(cardOn(aLedger({ transactions: [spend('11-05', 90, 'dining')] }))?.body).toBe(
+      '$90 in the last 30 days, $90 more than before.',
+    );
+  });
+
+  it('speaks of the last days with data when statements are behind, and compares only whole periods', () => {
+    const accounts = [anAccount({ coverage: [{ from: '2026-11-01', to: '2026-11-30' }] })];
+    const more = [pastCard('2026-12-20', 'category_up'), pastCard('2026-12-19', 'large_purchase')];
+    const card = cardOn(aLedger({ accounts, transactions: household(), more }), '2026-12-20');
+    expect(card?.body).toMatch(/^\$410 in the 30 days to November 30\./);
+  });
+
+  it('follows the language and the home currency, and keeps its kind and feedback', () => {
+    const ledger = aLedger({
+      transactions: household(),
+      more: [pastCard(today, 'easiest_lever', 'helpful')],
+    });
+    const english = cardOn(ledger)!;
+    expect(tells(english, adviceFor(ledger, today)!)).toBe(true);
+    applyEdit(ledger, 'editProfile', { locale: 'fr-CA', homeCurrency: 'CAD' });
+    expect(tells(english, adviceFor(ledger, today)!)).toBe(false);
+    expect(cardOn(ledger)).toMatchObject({
+      locale: 'fr-CA',
+      feedback: 'helpful',
+      body: expect.stringMatching(/^572\s\$/),
+    });
+  });
+});
+
+describe('from day to day', () => {
+  it('starts with the largest effect and repeats no kind within a week', () => {
+    const ledger = aLedger({
+      transactions: household(),
+      accounts: [anAccount({ coverage: [{ from: '2026-01-01', to: '2026-12-31' }] })],
+    });
+    const kinds = Array.from({ length: 8 }, (_, index) => {
+      const card = cardOn(ledger, addDays('2026-11-23', index))!;
+      ledger.apply([put('advice', card)]);
+      return card.kind;
+    });
+    expect(kinds[0]).toBe('category_up');
+    expect(new Set(kinds.slice(0, 7)).size).toBe(7);
+    expect(kinds[7]).toBe('category_up');
+  });
+
+  it('lets a dismissed kind rest longer', () => {
+    const after = (feedback: AdviceCard['feedback']) =>
+      cardOn(aLedger({ transactions: household(), more: [pastCard('2026-11-10', 'category_up', feedback)] }))
+        ?.kind;
+    expect(after('none')).toBe('category_up');
+    expect(after('dismissed')).toBe('large_purchase');
+  });
+});
+
+describe('a rewording', () => {
+  const original = {
+    title: 'Dining',
+    body: '$1,410 in the last 30 days. Spending $100 less would add 2.0 points.',
+  };
+  it.each([
+    ['You spent $1,410 in 30 days; $100 less adds 2.0 points.', true],
+    ['You spent $1,400 in 30 days; $100 less adds 2.0 points.', false],
+    ['You spent $100 in 30 days; $1,410 less adds 2.0 points.', false],
+    ['You spent $1,410 in 30 days; $100 less adds 2.0%.', false],
+    ['You spent $1,410 in 30 days; $100 less adds 2.0 points, $1,200 a year.', false],
+    ['You spent $1,410 in 30 days; $100 less adds 2.0 points, a thousand a year.', false],
+    ['You spent $1,410 in 30 days; $100 less on rent adds 2.0 points.', false],
+    ['You spent a lot.', false],
+  ])('%s', (body, isKept) => {
+    expect(isFaithful(original, { title: 'Eating out', body })).toBe(isKept);
+  });
+});

@@ -1,0 +1,152 @@
+import { addMonths, monthOf, monthsEndingWith } from '../calendar';
+import type { CategoryId } from '../categories';
+import type { Cents } from '../money';
+import type { CountedLine } from '../rate/lines';
+import { stateOf } from '../rate/months';
+import { monthTotals, pointsBetween } from '../rate/totals';
+import { largest, NAME_SLOT, type AdviceRule, type Scene } from './finding';
+import { centsOf } from './levers';
+
+/** A monthly bill can fall in 30 days twice or not at all, so only day-to-day spending is compared. */
+const DAY_TO_DAY: readonly CategoryId[] = [
+  'groceries',
+  'dining',
+  'coffee',
+  'transport',
+  'shopping',
+  'leisure',
+];
+const LEAST_CHANGE_CENTS = 2500;
+const LEAST_CHANGE_SHARE = 0.15;
+const LEAST_LARGE_CENTS = 20_000;
+const LARGE_SHARE_OF_INCOME = 0.05;
+const MONTHS_COMPARED = 12;
+const FEWEST_MONTHS_COMPARED = 3;
+
+function largestChange(
+  { recent, earlier }: Scene,
+  sign: 1 | -1,
+): { id: CategoryId; cents: Cents } | undefined {
+  if (!recent.isWhole || !earlier.isWhole) return undefined;
+  const changes = DAY_TO_DAY.filter((id) => recent.byCategory[id] >= 0 && earlier.byCategory[id] >= 0)
+    .map((id) => ({ id, cents: sign * (recent.byCategory[id] - earlier.byCategory[id]) }))
+    .filter(
+      ({ id, cents }) => cents >= Math.max(LEAST_CHANGE_CENTS, earlier.byCategory[id] * LEAST_CHANGE_SHARE),
+    );
+  return largest(changes, ({ cents }) => cents);
+}
+
+export const categoryUp: AdviceRule = (scene) => {
+  const { recent, when, say, dollars, category, effect } = scene;
+  const change = largestChange(scene, 1);
+  if (!change) return undefined;
+  const [name, total, more] = [
+    category(change.id),
+    dollars(recent.byCategory[change.id]),
+    dollars(change.cents),
+  ];
+  return {
+    effectCents: change.cents,
+    metricRef: change.id,
+    title: say(`${name} went up`, `${name}\u00a0: en hausse`),
+    body:
+      say(`${total} ${when}, ${more} more than before.`, `${total} ${when}, soit ${more} de plus qu’avant.`) +
+      effect(change.cents, (points) =>
+        say(`Going back would add ${points}.`, `Revenir au niveau précédent ajouterait ${points}.`),
+      ),
+  };
+};
+
+export const categoryDown: AdviceRule = (scene) => {
+  const { recent, when, say, dollars, category, effect } = scene;
+  const change = largestChange(scene, -1);
+  if (!change) return undefined;
+  const [name, total, less] = [
+    category(change.id),
+    dollars(recent.byCategory[change.id]),
+    dollars(change.cents),
+  ];
+  return {
+    effectCents: change.cents,
+    metricRef: change.id,
+    title: say(`${name} came down`, `${name}\u00a0: en baisse`),
+    body:
+      say(
+        `${total} ${when}, ${less} less than before.`,
+        `${total} ${when}, soit ${less} de moins qu’avant.`,
+      ) + effect(change.cents, (points) => say(`That added ${points}.`, `Vous y avez gagné ${points}.`)),
+  };
+};
+
+export const largePurchase: AdviceRule = ({ recent, earlier, format, say, dollars, effect }) => {
+  const least = Math.max(LEAST_LARGE_CENTS, recent.incomeCents * LARGE_SHARE_OF_INCOME);
+  const sizeable = [...recent.spent, ...earlier.spent].filter((line) => Math.abs(centsOf(line)) >= least / 2);
+  // Another sizeable line of the same payee is a habit, an instalment or the refund of this one.
+  const isOneOff = (line: CountedLine): boolean =>
+    !sizeable.some((other) => other !== line && other.transaction.payee === line.transaction.payee);
+  const purchase = largest(
+    recent.spent.filter(
+      (line) => centsOf(line) >= least && DAY_TO_DAY.includes(line.categoryId) && isOneOff(line),
+    ),
+    centsOf,
+  );
+  if (!purchase) return undefined;
+  const [amount, day] = [dollars(centsOf(purchase)), format.day(purchase.transaction.date)];
+  return {
+    effectCents: centsOf(purchase),
+    metricRef: purchase.categoryId,
+    name: purchase.transaction.payee,
+    title: say('One large purchase', 'Une grosse dépense'),
+    body:
+      say(
+        `You spent ${amount} at ${NAME_SLOT} on ${day}.`,
+        `Vous avez dépensé ${amount} chez ${NAME_SLOT} le ${day}.`,
+      ) +
+      effect(centsOf(purchase), (points) =>
+        say(`That alone took ${points} off your rate.`, `À elle seule, cette dépense a coûté ${points}.`),
+      ),
+  };
+};
+
+export const bestMonth: AdviceRule = ({ ledger, today, format, say, points }) => {
+  const month = addMonths(monthOf(today), -1);
+  const rates: number[] = [];
+  for (const some of monthsEndingWith(month, MONTHS_COMPARED).reverse()) {
+    const { rate } = monthTotals(ledger, some);
+    if (rate === null || stateOf(ledger, some, today) !== 'whole') break;
+    rates.push(rate);
+  }
+  const [rate = 0, ...others] = rates;
+  const lead = pointsBetween(Math.max(...others), rate);
+  if (rates.length < FEWEST_MONTHS_COMPARED || rate <= 0 || lead <= 0) return undefined;
+  const [name, kept] = [format.month(month), format.percent(rate)];
+  return {
+    effectCents: (monthTotals(ledger, month).incomeCents * lead) / 100,
+    metricRef: month,
+    title: say(`Your best month of the last ${rates.length}`, `Votre meilleur mois sur ${rates.length}`),
+    body: say(
+      `You kept ${kept} in ${name}, ${points(lead)} more than in your next best.`,
+      `Vous avez gardé ${kept} en ${name}, soit ${points(lead)} de plus qu’à votre deuxième meilleur mois.`,
+    ),
+  };
+};
+
+export const recentRate: AdviceRule = ({ recent, hasIncome, format, when, say, dollars }) => {
+  const keptCents = recent.incomeCents - recent.spendingCents;
+  if (!hasIncome || !recent.isWhole || Math.abs(keptCents) < 100) return undefined;
+  const [amount, rate] = [dollars(Math.abs(keptCents)), format.percent(recent.rate)];
+  return {
+    effectCents: 2,
+    title: say('Over 30 days', 'Sur 30 jours'),
+    body:
+      keptCents > 0
+        ? say(
+            `You kept ${amount} ${when}, or ${rate} of your income. Moving it to savings won’t lower your rate.`,
+            `Vous avez gardé ${amount} ${when}, soit ${rate} de vos revenus. Les virer à l’épargne ne baisse pas votre taux.`,
+          )
+        : say(
+            `You spent ${amount} more than came in ${when}. Spending that much less would bring you back to zero.`,
+            `Vous avez dépensé ${amount} de plus que vos revenus ${when}. C’est l’écart à combler pour revenir à zéro.`,
+          ),
+  };
+};

@@ -1,0 +1,41 @@
+import { convert } from '../exchange';
+import { sumOf } from '../money';
+import { NAME_SLOT, type AdviceRule } from './finding';
+import { easiestCut } from './levers';
+
+const LONGEST_WAIT_MONTHS = 120;
+
+/** The first goal, by priority, that the easiest cut would bring at least a month closer. */
+export const goalSooner: AdviceRule = (scene) => {
+  const { ledger, today, recent, hasIncome, say, dollars, category } = scene;
+  const keptCents = recent.incomeCents - recent.spendingCents;
+  const cut = easiestCut(scene);
+  if (!cut || !hasIncome || !recent.isWhole || keptCents <= 0) return undefined;
+
+  for (const goal of ledger
+    .all('goal')
+    .filter(({ archived }) => !archived)
+    .sort((a, b) => a.priority - b.priority)) {
+    const savedCents =
+      goal.startingCents +
+      sumOf(ledger.all('contribution'), (c) => (c.goalId === goal.id ? c.amountCents : 0));
+    const { homeCurrency } = ledger.profile;
+    const leftCents =
+      convert(goal.targetCents - savedCents, goal.currency, homeCurrency, today, ledger.rates) ?? 0;
+    const months = Math.ceil(leftCents / keptCents);
+    const sooner = Math.ceil(leftCents / (keptCents + cut.cents));
+    if (sooner < 1 || sooner >= months || months > LONGEST_WAIT_MONTHS) continue;
+    const [kept, less, name] = [dollars(keptCents), dollars(cut.cents), category(cut.categoryId)];
+    return {
+      effectCents: cut.cents * 2,
+      metricRef: goal.id,
+      name: goal.name,
+      title: say(`Reach ${NAME_SLOT} sooner`, `${NAME_SLOT}\u00a0: plus tôt`),
+      body: say(
+        `Saving ${kept} a month, your recent pace, takes ${months} months. With ${less} less on ${name}, it takes ${sooner}.`,
+        `À ${kept} par mois, votre rythme récent, il faut ${months} mois. Avec ${less} de moins (${name}), il en faut ${sooner}.`,
+      ),
+    };
+  }
+  return undefined;
+};
