@@ -1,0 +1,122 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View, type GestureResponderEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonTexts } from '../i18n/common';
+import { useTexts } from '../i18n/texts';
+import { COLUMN_WIDTH, GUTTER } from '../theme/theme';
+import { IconButton } from './Button';
+import { confirmDiscard, DialogHost } from './confirm';
+import { Icon } from './Icon';
+import { Overlay } from './Overlay';
+import type { Choice } from './Pill';
+import { Rise } from './Rise';
+import { ListRow } from './Row';
+import { Text } from './Text';
+import { ToastHost } from './toast';
+
+const DISMISSING_DRAG = 60;
+
+export interface SheetProps {
+  title: string;
+  /** True unless told otherwise, so a sheet can also be mounted only while it is open. */
+  visible?: boolean;
+  onClose: () => void;
+  /** Something typed is unsaved: dismissing asks first. */
+  dirty?: boolean;
+  children?: ReactNode;
+}
+
+function OpenSheet({ title, onClose, dirty, children }: SheetProps): ReactNode {
+  const t = useTexts(commonTexts);
+  const { bottom } = useSafeAreaInsets();
+  const [drag, setDrag] = useState<{ from: number; to: number }>();
+  const dragged = drag ? Math.max(0, drag.to - drag.from) : 0;
+  const heightOf = (event: GestureResponderEvent): number => event.nativeEvent.pageY;
+
+  function dismiss(): void {
+    if (dirty) void confirmDiscard().then((discard) => discard && onClose());
+    else onClose();
+  }
+
+  return (
+    <Overlay label={title} onDismiss={dismiss} className="justify-end">
+      <Rise distance={40} style={{ width: '100%', maxWidth: COLUMN_WIDTH, maxHeight: '88%' }}>
+        <View className="shrink rounded-t-card bg-card" style={{ transform: [{ translateY: dragged }] }}>
+          <View
+            className="pl-4 pr-2 pt-2.5"
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={(event) => setDrag({ from: heightOf(event), to: heightOf(event) })}
+            onResponderMove={(event) => setDrag(drag && { ...drag, to: heightOf(event) })}
+            onResponderTerminate={() => setDrag(undefined)}
+            onResponderRelease={() => {
+              setDrag(undefined);
+              if (dragged > DISMISSING_DRAG) dismiss();
+            }}
+          >
+            <View className="h-[5px] w-11 self-center rounded-full bg-line" />
+            <View className="flex-row items-center gap-2">
+              <Text variant="title" level={2} className="flex-1">
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('close')} onPress={dismiss} />
+            </View>
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{
+              gap: 12,
+              padding: GUTTER,
+              paddingTop: 4,
+              paddingBottom: bottom + GUTTER,
+            }}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </Rise>
+      <DialogHost />
+      <ToastHost position="top" />
+    </Overlay>
+  );
+}
+
+/** A bottom sheet for a short form or a picker. Its children are 12 apart, and scroll. */
+export function Sheet({ visible = true, ...rest }: SheetProps): ReactNode {
+  return visible ? <OpenSheet {...rest} /> : null;
+}
+
+export interface ChoiceSheetProps<Value> extends SheetProps {
+  choices: readonly Choice<Value>[];
+  value?: Value;
+  /** Called after `onClose`. */
+  onChoose: (value: Value) => void;
+}
+
+/** One choice out of a list. Children go above the list. */
+export function ChoiceSheet<Value>(props: ChoiceSheetProps<Value>): ReactNode {
+  const { choices, value, onChoose, children, ...sheet } = props;
+  return (
+    <Sheet {...sheet}>
+      {children}
+      <View role="radiogroup" aria-label={sheet.title}>
+        {choices.map((choice, index) => (
+          <ListRow
+            key={index}
+            bare
+            role="radio"
+            aria-checked={choice.value === value}
+            icon={choice.icon}
+            title={choice.label}
+            titleTone={choice.value === value ? 'link' : 'ink'}
+            detail={choice.detail}
+            trailing={choice.value === value && <Icon name="checkmark" tone="link" />}
+            onPress={() => {
+              sheet.onClose();
+              onChoose(choice.value);
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

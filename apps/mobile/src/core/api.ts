@@ -1,0 +1,58 @@
+import { Refusal } from '@savings-rate/domain/refusal';
+import axios, { isAxiosError } from 'axios';
+import { commonTexts } from '../i18n/common';
+import { currentLocale, translator } from '../i18n/texts';
+import { device } from './device';
+import { endSession, useSession } from './session';
+
+const TIMEOUT_MS = 20_000;
+
+/** Calls our server as the signed-in user, in their language. Edits go through `submit` instead. */
+export const api = axios.create({ baseURL: device.serverUrl, timeout: TIMEOUT_MS });
+
+function bearer(): string | undefined {
+  const { user } = useSession.getState();
+  return user ? `Bearer ${user.token}` : undefined;
+}
+
+api.interceptors.request.use(
+  (request) => {
+    request.headers.set('Authorization', bearer()).set('Accept-Language', currentLocale());
+    return request;
+  },
+  null,
+  // A request belongs to whoever is signed in at the call, not a moment later.
+  { synchronous: true },
+);
+
+api.interceptors.response.use(null, (error: unknown) => {
+  if (isAxiosError(error) && error.response?.status === 401) {
+    const sentAs = error.config?.headers.Authorization;
+    if (sentAs && sentAs === bearer()) endSession('expired');
+  }
+  throw error;
+});
+
+export interface Problem {
+  /** The server's code; `offline` when it did not answer. */
+  code: string;
+  /** In the user's language. */
+  message: string;
+  status?: number;
+}
+
+/** What to tell the user about a failed call or a Refusal. */
+export function problemOf(error: unknown): Problem {
+  const t = translator(commonTexts);
+  if (error instanceof Refusal) return { code: error.code, message: error.text[currentLocale()] };
+  if (!isAxiosError<Partial<Problem> | undefined>(error)) return { code: 'unknown', message: t('failed') };
+  if (!error.response) return { code: 'offline', message: t('needsConnection') };
+  const { status, data } = error.response;
+  return { code: data?.code ?? 'unknown', message: data?.message ?? t('failed'), status };
+}
+
+/** Ends the session here at once, and on the server if it can be reached. The device's copy and queue go. */
+export function signOut(): void {
+  api.post('/auth/sign-out', {}).catch(() => undefined);
+  endSession('left');
+}

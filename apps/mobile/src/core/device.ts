@@ -1,0 +1,40 @@
+import type { StateStorage } from 'zustand/middleware';
+
+/** What differs between a browser and a phone, apart from components. */
+export interface Device {
+  serverUrl: string;
+  /** Outlives the app. */
+  settings(): StateStorage;
+  /** Holds the session token: the keychain on phones, nothing in a browser. */
+  secrets(): StateStorage;
+  newId(): string;
+  /** Calls back when the connection comes or goes, until the returned function is called. */
+  watchConnection(listener: () => void): () => void;
+  declareLanguage(locale: string): void;
+  /** The next person to sign in starts at the dashboard. */
+  forgetLocation(): void;
+  /** Has the browser ask before the page closes, until the returned function is called. */
+  askBeforeClosing(): () => void;
+}
+
+function listen(events: string[], listener: (event: Event) => void): () => void {
+  for (const event of events) window.addEventListener(event, listener);
+  return () => events.forEach((event) => window.removeEventListener(event, listener));
+}
+
+export const device: Device = {
+  serverUrl: (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL) || window.location.origin,
+  settings: () => localStorage,
+  secrets: () => ({ getItem: () => null, setItem: () => undefined, removeItem: () => undefined }),
+  // `randomUUID` is missing on plain HTTP, as on a home network.
+  newId: () =>
+    Array.from(crypto.getRandomValues(new Uint8Array(16)), (byte) => byte.toString(16).padStart(2, '0')).join(
+      '',
+    ),
+  watchConnection: (listener) => listen(['online', 'offline'], listener),
+  declareLanguage(locale) {
+    document.documentElement.lang = locale;
+  },
+  forgetLocation: () => window.history.replaceState(null, '', '/'),
+  askBeforeClosing: () => listen(['beforeunload'], (event) => event.preventDefault()),
+};

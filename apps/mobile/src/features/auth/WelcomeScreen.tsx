@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Logo } from '../../components/Logo';
+import { ChoicePills } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { usePreferences } from '../../core/preferences';
+import { useSession } from '../../core/session';
+import { commonTexts, LANGUAGE_CHOICES } from '../../i18n/common';
+import { useLocale, useTexts } from '../../i18n/texts';
+import type { RouteProps } from '../../navigation/routes';
+import { GUTTER } from '../../theme/theme';
+import { CredentialsForm } from './parts/CredentialsForm';
+import { authTexts } from './texts';
+
+export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode {
+  const t = useTexts(authTexts);
+  const common = useTexts(commonTexts);
+  const expired = useSession((session) => session.ending === 'expired');
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, padding: GUTTER, paddingBottom: bottom + GUTTER }}
+      >
+        <View className="items-end">
+          <ChoicePills
+            hideLabel
+            label={t('language')}
+            choices={LANGUAGE_CHOICES}
+            value={useLocale()}
+            onChange={(locale) => usePreferences.setState({ locale })}
+          />
+        </View>
+        <View className="w-full max-w-[400px] grow justify-center gap-3 self-center pb-8">
+          <View className="mb-3 items-center gap-2 px-4">
+            <Logo />
+            <Text variant="display" level={1} className="mt-2 text-center">
+              {common('appName')}
+            </Text>
+            <Text tone="muted" className="text-center">
+              {t(expired ? 'expired' : 'promise')}
+            </Text>
+          </View>
+          <CredentialsForm onForgot={(email) => navigation.navigate('Recovery', { email })} />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

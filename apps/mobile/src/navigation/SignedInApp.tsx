@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { DialogHost } from '../components/confirm';
+import { ToastHost } from '../components/toast';
+import { AlertsScreen } from '../features/alerts/AlertsScreen';
+import { PaywallScreen } from '../features/billing/PaywallScreen';
+import { SubscriptionScreen } from '../features/billing/SubscriptionScreen';
+import { ExplanationScreen } from '../features/explanation/ExplanationScreen';
+import { FigureScreen } from '../features/explanation/FigureScreen';
+import { CelebrationHost } from '../features/goals/CelebrationHost';
+import { GoalFormScreen } from '../features/goals/GoalFormScreen';
+import { GoalScreen } from '../features/goals/GoalScreen';
+import { InsightsScreen } from '../features/insights/InsightsScreen';
+import { LinkScreen } from '../features/link/LinkScreen';
+import { LockGate } from '../features/lock/LockGate';
+import { NoticeHost } from '../features/notices/NoticeHost';
+import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
+import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
+import { CloseAccountScreen } from '../features/settings/CloseAccountScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { SubscriptionsScreen } from '../features/subscriptions/SubscriptionsScreen';
+import { AllocateScreen } from '../features/transactions/AllocateScreen';
+import { SplitScreen } from '../features/transactions/SplitScreen';
+import { TransactionScreen } from '../features/transactions/TransactionScreen';
+import { followSession } from '../sync/connect';
+import { useSynced } from '../sync/hooks';
+import { SyncGate } from '../sync/SyncGate';
+import { SyncStrip } from '../sync/SyncStrip';
+import { Container, Stack } from './Container';
+import { LINKING } from './linking';
+import { withinBoundary } from './ScreenBoundary';
+import { Tabs } from './Tabs';
+
+followSession();
+
+function Screens(): ReactNode {
+  const onboarded = useSynced(({ ledger }) => ledger.profile.onboarded);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withinBoundary}>
+      {onboarded ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Explanation" component={ExplanationScreen} />
+          <Stack.Screen name="Figure" component={FigureScreen} />
+          <Stack.Screen name="Insights" component={InsightsScreen} />
+          <Stack.Screen name="Transaction" component={TransactionScreen} />
+          <Stack.Screen name="Split" component={SplitScreen} />
+          <Stack.Screen name="Allocate" component={AllocateScreen} />
+          <Stack.Screen name="Subscriptions" component={SubscriptionsScreen} />
+          <Stack.Screen name="Goal" component={GoalScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="CloseAccount" component={CloseAccountScreen} />
+          <Stack.Screen name="Alerts" component={AlertsScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+      <Stack.Group navigationKey={String(onboarded)}>
+        <Stack.Screen name="Link" component={LinkScreen} />
+        <Stack.Screen name="GoalForm" component={GoalFormScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
+
+/** Everything behind sign-in. The web loads it as a script of its own. */
+export function SignedInApp(): ReactNode {
+  return (
+    <SyncGate>
+      <LockGate>
+        <Container linking={LINKING}>
+          <SyncStrip>
+            <Screens />
+          </SyncStrip>
+          <NoticeHost />
+          <CelebrationHost />
+          <DialogHost />
+          <ToastHost />
+        </Container>
+      </LockGate>
+    </SyncGate>
+  );
+}

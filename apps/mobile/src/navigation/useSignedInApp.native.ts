@@ -1,0 +1,4 @@
+import { SignedInApp } from './SignedInApp';
+import type * as contract from './useSignedInApp';
+
+export const useSignedInApp: typeof contract.useSignedInApp = () => SignedInApp;

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { useTexts } from '../i18n/texts';
+import { useMoment } from '../i18n/useMoment';
+import { useIsOffline, useSynced, useWaitingCount } from './hooks';
+import { syncTexts } from './texts';
+
+function Strip({ top }: { top: number }): ReactNode {
+  const t = useTexts(syncTexts);
+  const moment = useMoment();
+  const syncedAt = useSynced((engine) => engine.syncedAt ?? 0);
+  const count = useWaitingCount();
+  return (
+    <View role="status" aria-live="polite" className="bg-tint" style={{ paddingTop: top }}>
+      <View className="flex-row items-center justify-center gap-2 px-4 py-1.5">
+        <Icon name="cloud-offline" size={15} tone="link" />
+        <Text variant="caption" tone="ink" className="shrink">
+          {t('lastUpdated', { when: moment(syncedAt) })}
+          {count > 0 && ` · ${t('waiting', { count })}`}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** Puts the "Last updated" strip above the app while the server is out of reach. */
+export function SyncStrip({ children }: { children: ReactNode }): ReactNode {
+  const offline = useIsOffline();
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      {offline && <Strip top={insets.top} />}
+      <SafeAreaInsetsContext value={offline ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </>
+  );
+}

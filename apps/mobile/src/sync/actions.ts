@@ -1,0 +1,65 @@
+import type { Change } from '@savings-rate/domain/change';
+import type { Edit, EditInput, EditName } from '@savings-rate/domain/edits/edits';
+import type { Ledger } from '@savings-rate/domain/ledger';
+import { Refusal } from '@savings-rate/domain/refusal';
+import { showError } from '../components/toast';
+import { api, problemOf } from '../core/api';
+import { useActiveEngine } from './active';
+
+export interface OwnEdit {
+  edit: Edit;
+  changes: readonly Change[];
+  /** With the edit applied. */
+  ledger: Ledger;
+}
+
+const BANK_TIMEOUT_MS = 60_000;
+const observers = new Set<(own: OwnEdit) => void>();
+
+/** Calls back after each edit made on this device, until the returned function is called. */
+export function observeOwnEdits(observer: (own: OwnEdit) => void): () => void {
+  observers.add(observer);
+  return () => observers.delete(observer);
+}
+
+/** Applies an edit at once and queues it; or returns why not, for a form to show. */
+export function trySubmit<Name extends EditName>(name: Name, input: EditInput<Name>): Refusal | undefined {
+  const { engine } = useActiveEngine.getState();
+  if (!engine) return undefined;
+  const edit = { name, input } as Edit;
+  try {
+    const changes = engine.submit(edit);
+    for (const observer of observers) observer({ edit, changes, ledger: engine.ledger });
+    return undefined;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+/** Applies an edit at once and queues it. When it is refused, says why in a toast and returns false. */
+export function submit<Name extends EditName>(name: Name, input: EditInput<Name>): boolean {
+  const refusal = trySubmit(name, input);
+  if (refusal) showError(problemOf(refusal).message);
+  return !refusal;
+}
+
+/** Sends waiting edits and fetches changes, as after a call to `api`. False if that failed. */
+export async function syncNow(): Promise<boolean> {
+  return (await useActiveEngine.getState().engine?.sync()) ?? false;
+}
+
+/** Has the server ask the banks for news, and fetches it. Rejects when the server cannot be reached. */
+export async function refreshBanks(options: { onlyIfStale?: true } = {}): Promise<void> {
+  try {
+    await api.post('/links/refresh', options, { timeout: BANK_TIMEOUT_MS });
+  } finally {
+    await syncNow();
+  }
+}
+
+/** On opening the app. Nobody asked for it, so a failure is not announced. */
+export async function refreshStaleBanks(): Promise<void> {
+  if (!useActiveEngine.getState().engine?.ledger.count('link')) return;
+  await refreshBanks({ onlyIfStale: true }).catch(() => undefined);
+}

@@ -1,0 +1,69 @@
+import { AppState } from 'react-native';
+import { showError } from '../components/toast';
+import { device } from '../core/device';
+import { newId } from '../core/ids';
+import { usePreferences } from '../core/preferences';
+import { useSession, type Ending } from '../core/session';
+import { translator } from '../i18n/texts';
+import { refreshStaleBanks } from './actions';
+import { useActiveEngine } from './active';
+import { SyncEngine } from './engine';
+import { openStore } from './openStore';
+import { syncTexts } from './texts';
+import { httpTransport } from './transport';
+
+function connect(userId: string): (ending: Ending | null) => void {
+  const engine = new SyncEngine({
+    transport: httpTransport,
+    store: openStore(userId),
+    deviceTime: Date.now,
+    newKey: newId,
+    onRefused: (reason) => showError(translator(syncTexts)('refused', { reason })),
+    onUnsaved: () => showError(translator(syncTexts)('unsaved')),
+  });
+
+  function followLanguage(): void {
+    const locale = engine.ready ? engine.ledger.profile.locale : undefined;
+    if (locale && locale !== usePreferences.getState().locale) usePreferences.setState({ locale });
+  }
+
+  function open(): void {
+    engine.setPaused(false);
+    void engine.sync().then((reached) => (reached ? refreshStaleBanks() : undefined));
+  }
+
+  const stopFollowing = engine.subscribe(followLanguage);
+  const stopWatching = device.watchConnection(() => void engine.sync());
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') open();
+    else if (state === 'background') engine.setPaused(true);
+  });
+  useActiveEngine.setState({ engine });
+  followLanguage();
+  open();
+
+  return (ending) => {
+    stopFollowing();
+    stopWatching();
+    appState.remove();
+    engine.close({ keepQueue: ending !== 'left' });
+    useActiveEngine.setState({ engine: null });
+  };
+}
+
+/** Runs a sync engine for whoever is signed in, until the returned function is called. */
+export function followSession(): () => void {
+  let connectedId: string | undefined;
+  let disconnect: ReturnType<typeof connect> | undefined;
+
+  function follow(): void {
+    const { user, ending } = useSession.getState();
+    if (user?.userId === connectedId) return;
+    disconnect?.(ending);
+    connectedId = user?.userId;
+    disconnect = user ? connect(user.userId) : undefined;
+  }
+
+  follow();
+  return useSession.subscribe(follow);
+}

@@ -1,0 +1,235 @@
+import type { Month } from '@savings-rate/domain/calendar';
+import type { Change } from '@savings-rate/domain/change';
+import { requestFor, type Edit, type EditRequest } from '@savings-rate/domain/edits/edits';
+import type { Ledger } from '@savings-rate/domain/ledger';
+import type { SyncPage } from '@savings-rate/domain/sync';
+import type { DeviceStore, Progress, QueuedEdit } from './store';
+import { WorkingCopy } from './workingCopy';
+
+export const POLL_MS = 20_000;
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+
+export type Delivery =
+  | { outcome: 'applied' }
+  | { outcome: 'refused'; message: string }
+  /** The server answered that it cannot take the edit now. */
+  | { outcome: 'postponed' };
+
+/** Both calls reject when no answer came. */
+export interface Transport {
+  send(request: EditRequest, key: string): Promise<Delivery>;
+  fetchPage(cursor: string | undefined): Promise<SyncPage>;
+}
+
+export interface EngineOptions {
+  transport: Transport;
+  store: DeviceStore;
+  deviceTime(): number;
+  newKey(): string;
+  onRefused(message: string): void;
+  /** An edit could not be kept on the device, so it is lost if the app closes before it is sent. */
+  onUnsaved(): void;
+}
+
+/** Keeps one user's copy in step with the server: sends the queue in order, then fetches what changed. */
+export class SyncEngine {
+  /** The last attempt to reach the server failed. */
+  offline = false;
+  private readonly copy = new WorkingCopy();
+  private readonly listeners = new Set<() => void>();
+  private progress: Progress | undefined;
+  private failures = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private lastRound: Promise<unknown> = Promise.resolve();
+  private nextRound: Promise<boolean> | undefined;
+  private paused = false;
+  private stopped = false;
+  /** False once the stored copy has missed a page: later pages would leave a hole in it. */
+  private storesPages = true;
+
+  constructor(private readonly options: EngineOptions) {
+    const saved = this.withStore((store) => store.readCopy());
+    this.progress = saved?.progress;
+    this.copy.rebase(this.withStore((store) => store.readQueue()) ?? [], saved && { ...saved, reset: true });
+  }
+
+  get ledger(): Ledger {
+    return this.copy.ledger;
+  }
+
+  /** There is something to show. */
+  get ready(): boolean {
+    return this.progress !== undefined;
+  }
+
+  get wholeFrom(): Month | null {
+    return this.progress?.wholeFrom ?? null;
+  }
+
+  get syncedAt(): number | undefined {
+    return this.progress?.syncedAt;
+  }
+
+  get waitingCount(): number {
+    return this.copy.queue.filter((entry) => !entry.acknowledged).length;
+  }
+
+  /** The server's time, as well as the device can tell. */
+  now(): number {
+    return this.options.deviceTime() + (this.progress?.clockOffset ?? 0);
+  }
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Applies an edit, queues it and returns its changes. Throws a Refusal, and then nothing is queued. */
+  submit(edit: Edit): Change[] {
+    const madeAt = Math.max(this.now(), (this.copy.queue.at(-1)?.madeAt ?? 0) + 1);
+    const entry: QueuedEdit = { key: this.options.newKey(), madeAt, edit, acknowledged: false };
+    const changes = this.copy.add(entry);
+    if (!this.keep(entry)) this.options.onUnsaved();
+    this.notify();
+    void this.sync();
+    return changes;
+  }
+
+  /** Resolves once a round that began after this call has ended: true if the copy is then up to date. */
+  sync(): Promise<boolean> {
+    this.nextRound ??= this.lastRound.then(() => {
+      this.nextRound = undefined;
+      return this.round();
+    });
+    this.lastRound = this.nextRound;
+    return this.nextRound;
+  }
+
+  /** While the app is out of sight, only waiting edits are worth a round. */
+  setPaused(paused: boolean): void {
+    this.paused = paused;
+    if (!paused) void this.sync();
+  }
+
+  /** Ends syncing for good, and erases the stored copy. */
+  close({ keepQueue }: { keepQueue: boolean }): void {
+    this.stopped = true;
+    clearTimeout(this.timer);
+    if (!keepQueue) this.withStore((store) => store.removeEdits(this.copy.queue.map(({ key }) => key)));
+    this.withStore((store) => store.eraseCopy());
+  }
+
+  private async round(): Promise<boolean> {
+    clearTimeout(this.timer);
+    let succeeded = false;
+    try {
+      this.adoptStoredEdits();
+      // Nothing is fetched while a reply is missing: the page could hold an edit that is still queued.
+      const allSent = await this.sendQueue();
+      await this.fetchChanges();
+      succeeded = allSent;
+    } catch {
+      // No answer: the retry below is all there is to do.
+    }
+    if (this.stopped) return false;
+    this.offline = !succeeded;
+    this.failures = succeeded ? 0 : this.failures + 1;
+    this.scheduleRound();
+    this.notify();
+    return succeeded;
+  }
+
+  private scheduleRound(): void {
+    const backoff = Math.min(FIRST_RETRY_MS * 2 ** (this.failures - 1), LONGEST_RETRY_MS);
+    this.timer = setTimeout(
+      () => void ((!this.paused || this.waitingCount > 0) && this.sync()),
+      this.offline ? backoff : POLL_MS,
+    );
+  }
+
+  /** Another browser tab may have closed with edits unsent. They go out in their turn. */
+  private adoptStoredEdits(): void {
+    const known = new Set(this.copy.queue.map(({ key }) => key));
+    const stored = this.withStore((store) => store.readQueue()) ?? [];
+    const found = stored.filter(({ key, acknowledged }) => !acknowledged && !known.has(key));
+    if (found.length > 0) this.copy.rebase([...this.copy.queue, ...found]);
+  }
+
+  private async sendQueue(): Promise<boolean> {
+    for (;;) {
+      const entry = this.copy.queue.find(({ acknowledged }) => !acknowledged);
+      if (!entry) return true;
+      const delivery = await this.whileOpen((transport) => transport.send(requestFor(entry.edit), entry.key));
+      if (delivery.outcome === 'postponed') return false;
+      if (delivery.outcome === 'applied') {
+        entry.acknowledged = true;
+        this.keep(entry);
+      } else {
+        this.copy.rebase(this.copy.queue.filter((other) => other !== entry));
+        this.withStore((store) => store.removeEdits([entry.key]));
+        this.options.onRefused(delivery.message);
+      }
+      this.notify();
+    }
+  }
+
+  private async fetchChanges(): Promise<void> {
+    do {
+      this.takePage(await this.whileOpen((transport) => transport.fetchPage(this.progress?.cursor)));
+    } while (this.wholeFrom !== null || this.copy.queue.some(({ acknowledged }) => acknowledged));
+  }
+
+  private takePage(page: SyncPage): void {
+    // The later pages of a first sync bring old months, and need not bring the latest edits.
+    const bringsEdits = page.reset || this.wholeFrom === null;
+    const settled = new Set(this.copy.queue.filter(({ acknowledged }) => acknowledged && bringsEdits));
+    if (page.reset || page.rates || page.changes.length > 0 || settled.size > 0) {
+      this.copy.rebase(
+        this.copy.queue.filter((entry) => !settled.has(entry)),
+        page,
+      );
+    }
+    const { cursor, wholeFrom, now } = page;
+    this.progress = { cursor, wholeFrom, syncedAt: now, clockOffset: now - this.options.deviceTime() };
+    this.storePage(
+      page,
+      this.progress,
+      [...settled].map(({ key }) => key),
+    );
+    this.notify();
+  }
+
+  private storePage(page: SyncPage, progress: Progress, settledKeys: string[]): void {
+    if (!this.storesPages && !page.reset) return;
+    this.storesPages = this.tryStore((store) => store.savePage(page, progress, settledKeys));
+  }
+
+  private keep(entry: QueuedEdit): boolean {
+    return this.tryStore((store) => store.saveEdit(entry));
+  }
+
+  private tryStore(write: (store: DeviceStore) => void): boolean {
+    return this.withStore((store) => (write(store), true)) ?? false;
+  }
+
+  /** A full or blocked store does not stop the app, which then works from memory. */
+  private withStore<Result>(use: (store: DeviceStore) => Result): Result | undefined {
+    try {
+      return use(this.options.store);
+    } catch {
+      return undefined;
+    }
+  }
+
+  /** After sign-out nothing is sent, and a late answer is not stored. */
+  private async whileOpen<Answer>(call: (transport: Transport) => Promise<Answer>): Promise<Answer> {
+    const answer = this.stopped ? undefined : await call(this.options.transport);
+    if (this.stopped || answer === undefined) throw new Error('The session has ended.');
+    return answer;
+  }
+
+  private notify(): void {
+    for (const listener of this.listeners) listener();
+  }
+}

@@ -1,0 +1,42 @@
+import type { Month } from '@savings-rate/domain/calendar';
+import type { Change } from '@savings-rate/domain/change';
+import type { Edit } from '@savings-rate/domain/edits/edits';
+import type { RateTable } from '@savings-rate/domain/exchange';
+import type { SyncPage } from '@savings-rate/domain/sync';
+
+export interface QueuedEdit {
+  /** Its Idempotency-Key. */
+  key: string;
+  /** By the server's clock, and later than any edit before it: the queue's order. */
+  madeAt: number;
+  edit: Edit;
+  /** The server has applied it. It stays on top of the copy until a sync brings its result. */
+  acknowledged: boolean;
+}
+
+/** How far the copy has come. */
+export interface Progress {
+  cursor: string;
+  wholeFrom: Month | null;
+  syncedAt: number;
+  /** The server's clock less the device's. */
+  clockOffset: number;
+}
+
+export interface SavedCopy {
+  progress: Progress;
+  changes: Change[];
+  rates: RateTable | undefined;
+}
+
+/** What a device keeps for one user between runs. */
+export interface DeviceStore {
+  readCopy(): SavedCopy | undefined;
+  /** Keeps a page and forgets the edits that it brings, all or nothing. */
+  savePage(page: SyncPage, progress: Progress, settledKeys: string[]): void;
+  eraseCopy(): void;
+  /** In any order. In a browser this includes other tabs' edits. */
+  readQueue(): QueuedEdit[];
+  saveEdit(entry: QueuedEdit): void;
+  removeEdits(keys: string[]): void;
+}

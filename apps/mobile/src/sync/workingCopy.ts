@@ -1,0 +1,54 @@
+import type { Change } from '@savings-rate/domain/change';
+import { changesOfEdit } from '@savings-rate/domain/edits/edits';
+import { Ledger } from '@savings-rate/domain/ledger';
+import { Refusal } from '@savings-rate/domain/refusal';
+import type { SyncPage } from '@savings-rate/domain/sync';
+import type { QueuedEdit } from './store';
+
+export type ServerNews = Pick<SyncPage, 'reset' | 'changes' | 'rates'>;
+
+/** The server's records with the queue applied on top, in one ledger. */
+export class WorkingCopy {
+  private base = new Ledger();
+  private undos: Change[][] = [];
+  /** The ledger under a new identity after every change, so that React can tell that it changed. */
+  ledger = this.base;
+  queue: readonly QueuedEdit[] = [];
+
+  /** Applies a new edit and returns its changes. Throws a Refusal, and then nothing has changed. */
+  add(entry: QueuedEdit): Change[] {
+    const changes = this.applyOnTop(entry);
+    this.queue = [...this.queue, entry];
+    this.renew();
+    return changes;
+  }
+
+  /** Takes the queue off, applies what the server sent, and puts the given queue on. */
+  rebase(queue: readonly QueuedEdit[], news?: ServerNews): void {
+    for (const undo of this.undos.reverse()) this.base.apply(undo);
+    this.undos = [];
+    if (news?.reset) this.base = new Ledger();
+    if (news?.rates) this.base.rates = news.rates;
+    this.base.apply(news?.changes ?? []);
+    this.queue = [...queue].sort((a, b) => a.madeAt - b.madeAt);
+    for (const entry of this.queue) {
+      try {
+        this.applyOnTop(entry);
+      } catch (error) {
+        // Its record may be gone, or not here yet. It stays queued, for the server has the last word.
+        if (!(error instanceof Refusal)) throw error;
+      }
+    }
+    this.renew();
+  }
+
+  private applyOnTop({ edit, madeAt }: QueuedEdit): Change[] {
+    const changes = changesOfEdit(this.base, edit, madeAt);
+    this.undos.push(this.base.apply(changes));
+    return changes;
+  }
+
+  private renew(): void {
+    this.ledger = Object.create(this.base) as Ledger;
+  }
+}
