@@ -1,0 +1,63 @@
+import type { AccountType } from '@savings-rate/domain/records/banking';
+import { swapDayAndMonth } from './dates';
+import type { DateOrder, PurchaseSign, SignClues, Statement } from './statement';
+
+export interface Answers {
+  dateOrder?: DateOrder;
+  purchaseSign?: PurchaseSign;
+}
+
+export function opposite(sign: PurchaseSign): PurchaseSign {
+  return sign === 'positive' ? 'negative' : 'positive';
+}
+
+/** The sign that clearly most rows have. Most rows of a card or a checking account are purchases. */
+export function usualSign({ positiveCount, negativeCount }: SignClues): PurchaseSign | undefined {
+  const [fewer, more] = [Math.min(positiveCount, negativeCount), Math.max(positiveCount, negativeCount)];
+  if (more < 2 * fewer || more < fewer + 2) return undefined;
+  return positiveCount > negativeCount ? 'positive' : 'negative';
+}
+
+function signFor(clues: SignClues, type?: AccountType, answer?: PurchaseSign): PurchaseSign | undefined {
+  const { byBalance, byCardPayment, byWording, negativeCount } = clues;
+  const usual = usualSign(clues);
+  if (type === 'credit') {
+    return byCardPayment ?? answer ?? usual ?? (byBalance && opposite(byBalance)) ?? byWording;
+  }
+  if (type === 'other') return answer ?? byWording ?? (usual === 'negative' ? usual : undefined);
+  if (type === undefined) {
+    // Mostly positive amounts are a card's purchases or a savings account's deposits.
+    return answer ?? byWording ?? (usual === 'negative' ? usual : undefined) ?? byCardPayment;
+  }
+  // Banks write withdrawals negative, so only a file that looks otherwise is asked about.
+  const looksUsual = negativeCount > 0 && (usual !== 'positive' || type === 'savings');
+  return byBalance ?? answer ?? byWording ?? (looksUsual ? 'negative' : undefined);
+}
+
+function dayFirst(statement: Statement): Statement {
+  const rows = statement.rows.map((row) => ({
+    ...row,
+    date: swapDayAndMonth(row.date),
+    postedDate: row.postedDate && swapDayAndMonth(row.postedDate),
+  }));
+  return { ...statement, rows };
+}
+
+function reversed(statement: Statement): Statement {
+  const { rows, balance } = statement;
+  return {
+    ...statement,
+    rows: rows.map((row) => ({ ...row, amountCents: -row.amountCents || 0 })),
+    balance: balance && { ...balance, cents: -balance.cents || 0 },
+  };
+}
+
+/** Settles what doubts the account's type and the answers can. Those that remain are questions. */
+export function withAnswers(statement: Statement, answers: Answers, type?: AccountType): Statement {
+  let settled = statement;
+  if (settled.dateDoubt && answers.dateOrder) {
+    settled = { ...(answers.dateOrder === 'dmy' ? dayFirst(settled) : settled), dateDoubt: undefined };
+  }
+  const sign = settled.signDoubt && signFor(settled.signDoubt, type, answers.purchaseSign);
+  return sign ? { ...(sign === 'positive' ? reversed(settled) : settled), signDoubt: undefined } : settled;
+}

@@ -1,0 +1,165 @@
+import { isAmount } from '../amounts';
+import { readDate, readDateCell } from '../dates';
+import { missingColumn, noTransactions } from '../refusals';
+import { headerWords, rolesOf, type Role } from './headers';
+import { layoutFor, type Layout } from './layouts';
+import { guessMoneyColumns } from './money-columns';
+import { looksLikeTransaction, type Line } from './table';
+import { isTotalsLine, plainDirection } from './wording';
+
+/** The columns that have each role, the one to prefer first. */
+export type Columns = Partial<Record<Role, number[]>>;
+
+export interface Shape {
+  header?: string[];
+  layout: Layout;
+  columns: Columns;
+  /** Which of two unnamed columns is money out was taken from their order. */
+  isOrderAssumed: boolean;
+  /** The lines below the header. */
+  body: Line[];
+  /** How many cells a transaction usually has. */
+  width: number;
+}
+
+const HEADER_SEARCH_LINES = 100;
+const SAMPLE_ROWS = 300;
+const MONEY: readonly Role[] = ['amount', 'out', 'in'];
+const MASKED_CARD = /^\d{0,6}[*xX•][*xX• -]{2,}\d{4}$|^\d{15,16}$/;
+const ACCOUNT_CODE = /^(?:EOP|PCA|E[ST] ?\d+|CS|PR ?\d+|MC ?\d+)$/;
+const TYPE_WORD = /^(?:debit|credit|check|dslip|pos|atm|other|xfer|dep|int|fee|payment|[A-Z]+_[A-Z_]+)$/i;
+
+function headerIndex(lines: readonly Line[]): number {
+  const top = lines.slice(0, HEADER_SEARCH_LINES);
+  const roles = top.map(({ cells }) => (cells.some((cell) => readDate(cell)) ? [] : rolesOf(cells)));
+  const scores = roles.map((own) => {
+    const isWhole =
+      own.some((role) => role?.match(/date/i)) && own.some((role) => role && MONEY.includes(role));
+    return isWhole ? new Set(own).size : 0;
+  });
+  const best = Math.max(...scores);
+  if (best > 0) return scores.indexOf(best);
+  const above = top.findIndex(({ cells }) => looksLikeTransaction(cells)) - 1;
+  const isHeader = (roles[above]?.filter(Boolean).length ?? 0) >= 2 && !top[above]?.cells.some(isAmount);
+  return isHeader ? above : -1;
+}
+
+function mostCommon(numbers: readonly number[]): number {
+  const counts = new Map<number, number>();
+  for (const number of numbers) counts.set(number, (counts.get(number) ?? 0) + 1);
+  return [...counts].sort((a, b) => b[1] - a[1] || a[0] - b[0])[0]?.[0] ?? 0;
+}
+
+function mostly(cells: readonly string[], fits: (cell: string) => unknown): boolean {
+  const filled = cells.filter(Boolean);
+  return filled.length > 0 && filled.filter(fits).length * 2 > filled.length;
+}
+
+/** A header's role, corrected by what stands under it. */
+function checkedRole(role: Role | undefined, name: string, cells: readonly string[]): Role | undefined {
+  const hasWords = mostly(cells, (cell) => /\p{L}/u.test(cell) && !isAmount(cell));
+  if (!role) return mostly(cells, (cell) => cell.length > 1 && plainDirection(cell)) ? 'type' : undefined;
+  if (MONEY.includes(role) && mostly(cells, (cell) => /^\p{L}+$/u.test(cell))) return 'type';
+  if (role === 'description' && /^(?:details|transaction|operation)$/.test(name)) {
+    return mostly(cells, (cell) => TYPE_WORD.test(cell) || /^[A-Z_]{2,8}$/.test(cell)) ? 'type' : role;
+  }
+  if (role === 'accountNumber' && hasWords && !mostly(cells, (cell) => /\d{3}/.test(cell)))
+    return 'accountName';
+  if (role === 'postedDate' && hasWords && !cells.some((cell) => readDateCell(cell))) return 'status';
+  return role;
+}
+
+function add(columns: Columns, role: Role, at: number): void {
+  (columns[role] ??= []).push(at);
+}
+
+function namedColumns(header: readonly string[], cellsAt: readonly string[][]): Columns {
+  const columns: Columns = {};
+  const names = header.map(headerWords);
+  rolesOf(header).forEach((named, at) => {
+    const role = checkedRole(named, names[at] ?? '', cellsAt[at] ?? []);
+    if (role) add(columns, role, at);
+  });
+  const preferring = (words: RegExp) => (a: number, b: number) =>
+    Number(words.test(names[b] ?? '')) - Number(words.test(names[a] ?? '')) ||
+    (names[a] ?? '').localeCompare(names[b] ?? '');
+  columns.date?.sort(preferring(/trans|operation|purchase|achat/));
+  columns.amount?.sort(preferring(/^net|^(?:transaction )?(?:amount|montant)$|total/));
+  columns.description?.sort(preferring(/^(?:transaction )?description|^payee/));
+  columns.type?.sort(preferring(/type/));
+  // Beside a description, a column called Transaction holds the bank's word for the kind of row.
+  const kind = columns.description?.find((at, rank) => rank > 0 && names[at] === 'transaction');
+  if (kind !== undefined) {
+    columns.description = columns.description?.filter((at) => at !== kind);
+    add(columns, 'type', kind);
+  }
+  return columns;
+}
+
+/** Finds, by what the cells hold, the columns that no header named. */
+function addGuesses(columns: Columns, cellsAt: readonly string[][], hasHeader: boolean): boolean {
+  const free = (fits: (cell: string) => unknown): number[] => {
+    const taken = Object.values(columns).flat();
+    return cellsAt.flatMap((cells, at) => (!taken.includes(at) && mostly(cells, fits) ? [at] : []));
+  };
+  if (!columns.date && !columns.postedDate) {
+    const [first, second] = free(readDate);
+    if (first === undefined) throw noTransactions();
+    const earlierIn = (a: number, b: number): boolean | undefined =>
+      cellsAt[a]?.some(
+        (cell, row) => (readDate(cell)?.mdy ?? '9') < (readDate(cellsAt[b]?.[row] ?? '')?.mdy ?? ''),
+      );
+    const isPostedFirst = second !== undefined && earlierIn(second, first) && !earlierIn(first, second);
+    add(columns, 'date', isPostedFirst ? second : first);
+    if (second !== undefined) add(columns, 'postedDate', isPostedFirst ? first : second);
+  }
+  if (!hasHeader) {
+    const [code] = free((cell) => ACCOUNT_CODE.test(cell));
+    if (code) Object.assign(columns, { accountType: [code], accountNumber: [code - 1] });
+    for (const at of free((cell) => MASKED_CARD.test(cell))) {
+      if (new Set(cellsAt[at]).size <= 5 && !mostly(cellsAt[at] ?? [], isAmount)) add(columns, 'card', at);
+    }
+    for (const at of free((cell) => /^(?:posted|pending|cleared)$/i.test(cell))) add(columns, 'status', at);
+    for (const at of free((cell) => /^(?:USD|CAD)$/.test(cell))) add(columns, 'currency', at);
+    for (const at of free((cell) => /^(?:debit|credit|dr|cr|d|c)$/i.test(cell))) add(columns, 'type', at);
+  }
+  const isUnnamed = !MONEY.some((role) => columns[role]);
+  if (isUnnamed) Object.assign(columns, guessMoneyColumns(cellsAt, Object.values(columns).flat()));
+  if (!columns.description) {
+    const texts = free((cell) => /\p{L}{2}/u.test(cell) && !isAmount(cell) && !readDate(cell));
+    const varied = texts.filter((at) => new Set(cellsAt[at]).size > 1);
+    if (texts.length > 0) columns.description = varied.length > 0 ? varied : texts.slice(-1);
+  }
+  return isUnnamed && columns.out !== undefined;
+}
+
+/** Where the transactions of a table start, and what each column holds. */
+export function shapeOf(lines: Line[]): Shape {
+  const headerAt = headerIndex(lines);
+  const header = lines[headerAt]?.cells;
+  const body = lines.slice(headerAt + 1);
+  const top = body.slice(0, SAMPLE_ROWS).map(({ cells }) => cells);
+  const found = top.filter((cells) => looksLikeTransaction(cells) && !isTotalsLine(cells[0] ?? ''));
+  // Under a header, rows that cannot be read are refused one by one, with their line.
+  const sample = found.length > 0 || !header ? found : top;
+  if (sample.length === 0) throw noTransactions();
+  const width = mostCommon(sample.map((cells) => cells.length));
+  const layout = layoutFor(header, sample.find((cells) => cells.length === width) ?? []);
+  if (layout.columns) return { layout, columns: layout.columns, isOrderAssumed: false, body, width };
+
+  const widest = Math.max(header?.length ?? 0, ...sample.map((cells) => cells.length));
+  const cellsAt = Array.from({ length: widest }, (_, at) => sample.map((cells) => cells[at] ?? ''));
+  const columns = header ? namedColumns(header, cellsAt) : {};
+  const isOrderAssumed = addGuesses(columns, cellsAt, header !== undefined);
+  if (!MONEY.some((role) => columns[role])) throw missingColumn('amount');
+  if (!(columns.description ?? columns.note ?? columns.type ?? columns.category)) {
+    throw missingColumn('description');
+  }
+  const isFilled = (at: number): boolean => cellsAt[at]?.some(Boolean) ?? false;
+  // A signed amount says it all, unless both sides are given too.
+  if (columns.amount?.some(isFilled) && !(columns.out?.some(isFilled) && columns.in?.some(isFilled))) {
+    columns.out = columns.in = undefined;
+  } else if (columns.out ?? columns.in) columns.amount = undefined;
+  if (layout.holders) Object.assign(columns, { card: columns.accountNumber, accountNumber: undefined });
+  return { header, layout, columns, isOrderAssumed, body, width };
+}

@@ -1,0 +1,77 @@
+import type { AccountType } from '@savings-rate/domain/records/banking';
+import type { PurchaseSign } from '../statement';
+import { headerWords, type Role } from './headers';
+
+/** What is known of a bank's files beyond what their columns say. An unlisted bank is read without it. */
+export interface Layout {
+  /** Column names that must all be there, in any order. */
+  header?: string;
+  /** For a file with no header: fits its first transaction, with `|` between the cells. */
+  row?: RegExp;
+  /** For a file with no header: the roles of its columns. Of several `in` or `out`, the first filled counts. */
+  columns?: Partial<Record<Role, number[]>>;
+  bank?: string;
+  type?: AccountType;
+  currency?: string;
+  /** The bank writes 11/02/2026 for November 2. */
+  monthFirst?: true;
+  /** `byType` trusts the type column over the signs. */
+  purchases?: PurchaseSign | 'byType';
+  /** The account number column holds card holders' numbers. */
+  holders?: true;
+  /** Each repeat of the header starts another account. */
+  headerPerAccount?: true;
+}
+
+const US = { currency: 'USD', monthFirst: true, purchases: 'negative' } as const;
+const CANADA = { currency: 'CAD', purchases: 'negative' } as const;
+const CARD = { type: 'credit' } as const;
+const CHECKING = { type: 'checking' } as const;
+const DESJARDINS_MONEY = { out: [7, 11], in: [8, 12, 10, 9] };
+
+// prettier-ignore
+const LAYOUTS: readonly Layout[] = [
+  { bank: 'Chase', ...US, ...CHECKING, header: 'Details,Posting Date,Description,Amount,Type,Balance' },
+  { bank: 'Apple', ...US, ...CARD, purchases: 'positive', header: 'Transaction Date,Clearing Date,Description,Merchant,Amount (USD)' },
+  { bank: 'Chase', ...US, ...CARD, header: 'Transaction Date,Post Date,Description,Category,Type,Amount' },
+  { bank: 'Bank of America', ...US, ...CHECKING, header: 'Date,Description,Amount,Running Bal.' },
+  { bank: 'Bank of America', ...US, ...CARD, header: 'Posted Date,Reference Number,Payee,Address,Amount' },
+  { bank: 'Wells Fargo', ...US, header: 'Date,Description,Amount,Check #,Status' },
+  { bank: 'Wells Fargo', ...US, row: /^[^|]+\|[^|]+\|\*\|/, columns: { date: [0], amount: [1], cheque: [3], description: [4] } },
+  { bank: 'Citi', ...US, ...CARD, header: 'Status,Date,Description,Debit,Credit' },
+  { bank: 'Capital One', ...CARD, header: 'Transaction Date,Posted Date,Card No.,Description,Debit,Credit' },
+  { bank: 'Capital One', ...US, ...CHECKING, purchases: undefined, header: 'Account Number,Transaction Description,Transaction Date,Transaction Type,Transaction Amount' },
+  { bank: 'American Express', ...US, ...CARD, purchases: 'positive', holders: true, header: 'Date,Description,Card Member,Account #,Amount' },
+  { bank: 'American Express', ...US, ...CARD, purchases: 'positive', header: 'Date,Description,Amount,Appears On Your Statement As' },
+  { bank: 'Discover', ...US, ...CARD, purchases: 'positive', header: 'Trans. Date,Post Date,Description,Amount,Category' },
+  { bank: 'Ally', ...US, header: 'Date,Time,Amount,Type,Description' },
+  { bank: 'Schwab', ...US, ...CHECKING, header: 'Date,Type,CheckNumber,Description,Withdrawal,Deposit,RunningBalance' },
+  // US Bank and Tangerine.
+  { monthFirst: true, purchases: 'negative', header: 'Date,Transaction,Name,Memo,Amount' },
+  { bank: 'Tangerine', ...CANADA, ...CARD, monthFirst: true, header: 'Transaction date,Transaction,Name,Memo,Amount' },
+  { bank: 'RBC', ...CANADA, monthFirst: true, header: 'Account Type,Account Number,Transaction Date,Description 1,Description 2' },
+  { bank: 'RBC', ...CANADA, monthFirst: true, header: 'Type de compte,Numéro du compte,Description 1,Description 2' },
+  { bank: 'Scotiabank', ...CANADA, ...CARD, purchases: 'byType', header: 'Date,Sub-description,Status,Type of Transaction,Amount' },
+  { bank: 'Scotiabank', ...CANADA, ...CHECKING, header: 'Date,Sub-description,Type of Transaction,Amount,Balance' },
+  { bank: 'Scotiabank', ...CANADA, ...CHECKING, monthFirst: true, row: /^[^|]+\|[^|]+\|-\|[^|]*[a-z]/i, columns: { date: [0], amount: [1], description: [3, 4] } },
+  { bank: 'BMO', ...CANADA, ...CHECKING, headerPerAccount: true, header: 'First Bank Card,Transaction Type,Date Posted,Transaction Amount' },
+  { bank: 'BMO', ...CANADA, ...CARD, purchases: 'positive', header: 'Item #,Card #,Transaction Date,Posting Date,Transaction Amount' },
+  { bank: 'Desjardins', ...CANADA, row: /^[^|]*\|\d+\|[a-z]{2,3} ?\d*\|[^|]+\|\d+\|(?:[^|]*\|){8}[^|]*\|*$/i, columns: { accountNumber: [1], accountType: [2], date: [3], description: [5], cheque: [6], ...DESJARDINS_MONEY, balance: [13] } },
+  { bank: 'Desjardins', ...CANADA, ...CARD, row: /^(?:visa|master)[^|]*\|[^|]*\|[^|]*\|[^|]+\|\d+\|(?:[^|]*\|){7}/i, columns: { card: [0], date: [3], description: [5], ...DESJARDINS_MONEY } },
+  { bank: 'National Bank', ...CANADA, ...CARD, header: 'Date,Numero de Carte,Description,Categorie,Debit,Credit' },
+  { bank: 'National Bank', ...CANADA, ...CHECKING, header: 'Date,Description,Categorie,Debit,Credit,Solde' },
+  { bank: 'Simplii', ...CANADA, monthFirst: true, header: 'Date,Transaction Details,Funds Out,Funds In' },
+  { bank: 'EQ Bank', ...CANADA, type: 'savings', header: 'Transfer date,Description,Balance' },
+  { bank: 'Wealthsimple', ...CANADA, ...CHECKING, header: 'date,transaction,description,amount,balance' },
+  { bank: 'Wealthsimple', ...CANADA, ...CARD, purchases: 'positive', header: 'transaction_date,post_date,type,details,amount,currency' },
+  // TD Canada Trust: date, description, out, in, balance.
+  { monthFirst: true, row: /^[^|]+\|[^|]*[a-z][^|]*\|(?:[\d.]+\||\|[\d.]+)\|-?[\d.]+$/i },
+];
+
+export function layoutFor(header: readonly string[] | undefined, firstRow: readonly string[]): Layout {
+  const names = new Set(header?.map(headerWords));
+  const row = firstRow.map((cell) => cell.slice(0, 100)).join('|');
+  const fits = (layout: Layout): boolean | undefined =>
+    header ? layout.header?.split(',').every((name) => names.has(headerWords(name))) : layout.row?.test(row);
+  return LAYOUTS.find(fits) ?? {};
+}

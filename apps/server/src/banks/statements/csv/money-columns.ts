@@ -1,0 +1,84 @@
+import type { Cents } from '@savings-rate/domain/money';
+import { decimalMarkOf, readAmount } from '../amounts';
+import { chainOf } from './balances';
+import type { Columns } from './columns';
+
+interface Numbers {
+  at: number;
+  /** Undefined for an empty cell. */
+  values: (Cents | undefined)[];
+  /** Has cents or a minus, which cheque, sequence and account numbers do not. */
+  isMoneyLike: boolean;
+}
+
+interface Candidate {
+  columns: Columns;
+  amounts: Cents[];
+  score: number;
+}
+
+/** A few odd rows do not disqualify a column: they are refused later, with their line. */
+const LEAST_SHARE = 0.7;
+
+function shareOf<Item>(items: readonly Item[], fits: (item: Item, row: number) => unknown): number {
+  return items.filter(fits).length / items.length;
+}
+
+function numbersIn(cells: readonly string[], at: number): Numbers[] {
+  const values = cells.map((cell) => readAmount(cell, '.'));
+  const isNumeric = shareOf(cells, (cell, row) => !cell || values[row] !== undefined) >= LEAST_SHARE;
+  if (!isNumeric || cells.some((cell) => /^0\d+$/.test(cell))) return [];
+  return [{ at, values, isMoneyLike: cells.some((cell) => decimalMarkOf(cell) ?? /[-$(]/.test(cell)) }];
+}
+
+const isUsed = ({ values }: Numbers): boolean => values.some(Boolean);
+
+function singles(numbers: readonly Numbers[]): Candidate[] {
+  return numbers
+    .filter(({ values }) => shareOf(values, Boolean) >= LEAST_SHARE)
+    .map(({ at, values, isMoneyLike }) => ({
+      columns: { amount: [at] },
+      amounts: values.map((cents) => cents ?? 0),
+      score: isMoneyLike ? 3 : 0,
+    }));
+}
+
+/** Neighbours of which each row fills one: money out, then money in. */
+function pairs(numbers: readonly Numbers[], width: number): Candidate[] {
+  return numbers.flatMap((out, index): Candidate[] => {
+    const into = numbers[index + 1];
+    if (into?.at !== out.at + 1) return [];
+    if (shareOf(out.values, (cents, row) => !cents !== !into.values[row]) < LEAST_SHARE) return [];
+    const used = [out, into].filter(isUsed);
+    const isSigned = used.some(({ values }) => values.some((cents = 0) => cents < 0));
+    if (used.length === 1 && isSigned) return [];
+    const amounts = out.values.map((cents, row) => Math.abs(into.values[row] ?? 0) - Math.abs(cents ?? 0));
+    // An empty column at the very end may be no more than a trailing separator.
+    const bonus = used.length === 2 ? 1 : into.at === width - 1 && width !== 4 ? -0.5 : 0.5;
+    const score = (used.every(({ isMoneyLike }) => isMoneyLike) ? 3 : 0) + bonus;
+    return [{ columns: { out: [out.at], in: [into.at] }, amounts, score }];
+  });
+}
+
+/** The amount and balance columns of a table that does not name them. A balance that adds up is the best proof. */
+export function guessMoneyColumns(cellsAt: readonly string[][], taken: readonly number[]): Columns {
+  const numbers = cellsAt.flatMap((cells, at) => (taken.includes(at) ? [] : numbersIn(cells, at)));
+  const balances = numbers.filter(
+    ({ values }) => shareOf(values, (cents) => cents !== undefined) >= LEAST_SHARE,
+  );
+  const candidates = [...singles(numbers), ...pairs(numbers, cellsAt.length)].map((candidate) => {
+    const own = Object.values(candidate.columns).flat();
+    const balance = balances.find(
+      ({ at, values }) =>
+        !own.includes(at) &&
+        chainOf(candidate.amounts.map((cents, row) => ({ cents, balance: values[row] }))),
+    );
+    if (!balance) return candidate;
+    return {
+      ...candidate,
+      columns: { ...candidate.columns, balance: [balance.at] },
+      score: candidate.score + 5,
+    };
+  });
+  return candidates.sort((a, b) => b.score - a.score)[0]?.columns ?? {};
+}

@@ -1,0 +1,163 @@
+import type { Day } from '@savings-rate/domain/calendar';
+import type { AccountType } from '@savings-rate/domain/records/banking';
+import { readAmount } from './amounts';
+import { readDate } from './dates';
+import { describe, labelFrom, merchantCodeFrom } from './descriptions';
+import { accountNumberFrom, accountTypeFrom, currencyFrom } from './identity';
+import { walkElements } from './ofx-elements';
+import { badAmount, badDate, cutShort, tooManyRows } from './refusals';
+import { MAX_FILE_ROWS, type FileRow, type Statement } from './statement';
+
+type Values = Map<string, string>;
+
+interface Entry {
+  at: number;
+  pending: boolean;
+  values: Values;
+}
+
+interface Section {
+  type?: AccountType;
+  values: Values;
+  entries: Entry[];
+}
+
+const SECTION_TYPES = new Map<string, AccountType | undefined>([
+  ['STMTRS', undefined],
+  ['CCSTMTRS', 'credit'],
+  ['INVSTMTRS', 'other'],
+  ['LOANSTMTRS', 'other'],
+]);
+const ENTRIES = new Set(['STMTTRN', 'STMTTRNP', 'LOANSTMTTRN']);
+const LIST_ENDS = /TRANLISTP?$|STMTRS$|^OFX$|^LEDGERBAL$/;
+/** Their values are kept under `PARENT.NAME`, since other parents use the same names. */
+const PARENTS = new Set(['LEDGERBAL', 'AVAILBAL', 'CURRENCY', 'ORIGCURRENCY']);
+const NESTED = new Set(['BALAMT', 'DTASOF', 'CURSYM']);
+const ROWS_TO_TRUST_TYPES = 3;
+
+export function isOfx(text: string): boolean {
+  return /<(?:OFX|OFC|(?:CC)?STMTRS|STMTTRN)[\s>]|^\s*OFXHEADER/i.test(text.slice(0, 10_000));
+}
+
+function lineAt(text: string, at: number): number {
+  return text.slice(0, at).split(/\r\n?|\n/).length;
+}
+
+function sectionsIn(text: string): { bank?: string; sections: Section[] } {
+  const sections: Section[] = [];
+  let bank: string | undefined;
+  let entry: Entry | undefined;
+  let parent = '';
+  let isListOpen = false;
+  let entryCount = 0;
+  const begin = (type?: AccountType): Section => {
+    const section = { type, values: new Map<string, string>(), entries: [] };
+    sections.push(section);
+    return section;
+  };
+  const current = (): Section => sections.at(-1) ?? begin();
+  const endList = (): void => {
+    entry = undefined;
+    isListOpen = false;
+  };
+  walkElements(text, {
+    open(name, at) {
+      if (ENTRIES.has(name)) {
+        if (++entryCount > MAX_FILE_ROWS) throw tooManyRows();
+        entry = { at, pending: name === 'STMTTRNP', values: new Map() };
+        current().entries.push(entry);
+        isListOpen = true;
+      } else if (SECTION_TYPES.has(name)) {
+        endList();
+        begin(SECTION_TYPES.get(name));
+      } else if (PARENTS.has(name)) {
+        parent = name;
+        if (name === 'LEDGERBAL') endList();
+      } else if (name === 'CCACCTFROM' && !entry) current().type = 'credit';
+      else if (name === 'BANKTRANLIST') isListOpen = true;
+    },
+    close(name) {
+      if (ENTRIES.has(name)) entry = undefined;
+      else if (name === parent) parent = '';
+      else if (LIST_ENDS.test(name)) endList();
+    },
+    value(name, value) {
+      if (name === 'ORG') bank = labelFrom(value);
+      const { values } = entry ?? current();
+      const key = NESTED.has(name) ? `${parent}.${name}` : name;
+      // An amount with no entry of its own means that the entry's tag was damaged.
+      if (name === 'TRNAMT' && (!entry || values.has(key)))
+        throw cutShort(lineAt(text, entry?.at ?? text.length));
+      if (!values.has(key)) values.set(key, value);
+    },
+  });
+  if (isListOpen) throw cutShort(lineAt(text, text.length));
+  return { bank, sections };
+}
+
+/** A few banks write debits without a minus. Elsewhere the sign wins over the type. */
+function signByType(rows: FileRow[]): void {
+  const debits = rows.filter(({ bankType, amountCents }) => bankType === 'DEBIT' && amountCents !== 0);
+  if (debits.length < ROWS_TO_TRUST_TYPES || debits.some(({ amountCents }) => amountCents > 0)) return;
+  const isUnsigned = rows.every(({ amountCents }) => amountCents <= 0);
+  for (const row of rows) {
+    const staysIn = isUnsigned && /^(?:CREDIT|DEP|DIRECTDEP|INT|DIV)$/.test(row.bankType ?? '');
+    if (!staysIn) row.amountCents = -row.amountCents || 0;
+  }
+}
+
+export function readOfx(text: string): Statement[] {
+  const days = new Map<string, Day | undefined>();
+  const dayOf = (written = ''): Day | undefined => {
+    const digits = /^\d{8}/.test(written) ? written.slice(0, 8) : written;
+    if (!days.has(digits)) days.set(digits, readDate(digits)?.ymd);
+    return days.get(digits);
+  };
+
+  function rowOf({ at, pending, values }: Entry, ownDigits?: string): FileRow {
+    const postedDate = dayOf(values.get('DTPOSTED'));
+    const date = dayOf(values.get('DTUSER') ?? values.get('DTTRAN')) ?? postedDate;
+    if (!date) throw badDate(lineAt(text, at), values.get('DTPOSTED') ?? '');
+    const amount = values.get('TRNAMT') ?? '';
+    const cents = readAmount(amount, amount.includes('.') ? '.' : ',');
+    if (cents === undefined) throw badAmount(lineAt(text, at), amount);
+    const bankType = labelFrom(values.get('TRNTYPE'))?.toUpperCase();
+    const cheque = Number(values.get('CHECKNUM'));
+    const texts = [values.get('NAME') ?? '', values.get('EXTDNAME') ?? '', values.get('MEMO') ?? ''];
+    return {
+      date,
+      postedDate,
+      amountCents: -cents || 0,
+      currency: currencyFrom(values.get('CURRENCY.CURSYM')),
+      description: describe(texts, cheque > 0 ? `CHECK ${cheque}` : bankType, ownDigits),
+      pending: pending || undefined,
+      bankType,
+      merchantCode: merchantCodeFrom(values.get('SIC')),
+    };
+  }
+
+  const { bank, sections } = sectionsIn(text);
+  return sections.flatMap(({ type, values, entries }): Statement[] => {
+    const number = accountNumberFrom(values.get('ACCTID'));
+    const [from, to] = [dayOf(values.get('DTSTART')), dayOf(values.get('DTEND'))];
+    const period = from && to && from <= to ? { from, to } : undefined;
+    // A period with no rows still says that nothing happened in it.
+    if (entries.length === 0 && !(number && period && type !== 'other')) return [];
+    const rows = entries.map((entry) => rowOf(entry, number?.digits));
+    signByType(rows);
+    const cents = readAmount(values.get('LEDGERBAL.BALAMT') ?? '', '.');
+    return [
+      {
+        number,
+        label: number ? undefined : labelFrom(values.get('ACCTID')),
+        type: type ?? accountTypeFrom(values.get('ACCTTYPE')),
+        currency: currencyFrom(values.get('CURDEF')),
+        hints: { bank },
+        layout: 'ofx',
+        rows,
+        period,
+        balance: cents === undefined ? undefined : { cents, date: dayOf(values.get('LEDGERBAL.DTASOF')) },
+      },
+    ];
+  });
+}

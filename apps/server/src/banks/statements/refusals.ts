@@ -1,0 +1,126 @@
+import { refusal, type Refusal } from '@savings-rate/domain/refusal';
+import { maskAccountNumbers } from '../account-numbers';
+import { cleanText } from './descriptions';
+
+const LONGEST_QUOTE = 40;
+
+function quoted(value: string): string {
+  return maskAccountNumbers(cleanText(value.slice(0, 4 * LONGEST_QUOTE))).slice(0, LONGEST_QUOTE);
+}
+
+function atLine(code: string, line: number, english: string, french: string): Refusal {
+  return refusal(code, `Line ${line}: ${english}`, `Ligne ${line}\u00a0: ${french}`);
+}
+
+export function badDate(line: number, value: string): Refusal {
+  if (!value) return atLine('bad_date', line, 'the date is missing.', 'la date est absente.');
+  return atLine(
+    'bad_date',
+    line,
+    `“${quoted(value)}” is not a date with a day, a month and a year.`,
+    `«\u00a0${quoted(value)}\u00a0» n’est pas une date avec un jour, un mois et une année.`,
+  );
+}
+
+export function mixedDates(line: number, value: string): Refusal {
+  return atLine(
+    'mixed_dates',
+    line,
+    `the date “${quoted(value)}” has its day and month in another order than the dates above it. Download the file again and add it without saving it from a spreadsheet.`,
+    `le jour et le mois de «\u00a0${quoted(value)}\u00a0» ne sont pas dans le même ordre que ceux des dates précédentes. Téléchargez de nouveau le fichier et ajoutez-le sans l’enregistrer dans un tableur.`,
+  );
+}
+
+export function badAmount(line: number, value: string): Refusal {
+  if (!value) return atLine('bad_amount', line, 'the amount is missing.', 'le montant est absent.');
+  return atLine(
+    'bad_amount',
+    line,
+    `“${quoted(value)}” is not an amount of money with dollars and cents, up to one billion.`,
+    `«\u00a0${quoted(value)}\u00a0» n’est pas un montant en dollars et en cents, d’au plus un milliard.`,
+  );
+}
+
+export function noDirection(line: number): Refusal {
+  return atLine(
+    'no_direction',
+    line,
+    'nothing says whether this amount is money in or money out.',
+    'rien n’indique si ce montant est une entrée ou une sortie d’argent.',
+  );
+}
+
+export function badQuotes(line: number): Refusal {
+  return atLine(
+    'bad_quotes',
+    line,
+    'a quotation mark is never closed.',
+    'un guillemet n’est jamais refermé.',
+  );
+}
+
+export function badColumns(line: number): Refusal {
+  return atLine(
+    'bad_columns',
+    line,
+    'this row does not have the same columns as the others.',
+    'cette ligne n’a pas les mêmes colonnes que les autres.',
+  );
+}
+
+export function cutShort(line: number): Refusal {
+  return atLine(
+    'cut_short',
+    line,
+    'the file stops before the end of its transactions. Download it again.',
+    'le fichier s’arrête avant la fin de ses opérations. Téléchargez-le de nouveau.',
+  );
+}
+
+export function missingColumn(column: 'amount' | 'description'): Refusal {
+  return refusal(
+    'missing_column',
+    `No column holds the transactions’ ${column}s.`,
+    `Aucune colonne ne contient les ${column === 'amount' ? 'montants' : 'descriptions'} des opérations.`,
+  );
+}
+
+export function noTransactions(): Refusal {
+  return refusal(
+    'no_transactions',
+    'No transactions with a date and an amount were found. Download them from your bank as CSV, OFX, QFX or QBO.',
+    'Aucune opération avec une date et un montant n’a été trouvée. Téléchargez-les de votre banque en CSV, OFX, QFX ou QBO.',
+  );
+}
+
+export function notAStatement(): Refusal {
+  return refusal(
+    'not_a_statement',
+    'This is not a CSV, OFX, QFX or QBO file. PDF, Excel and zip files cannot be read: download the transactions from your bank in one of those formats.',
+    'Ce n’est pas un fichier CSV, OFX, QFX ou QBO. Les fichiers PDF, Excel et zip ne peuvent pas être lus\u00a0: téléchargez les opérations de votre banque dans l’un de ces formats.',
+  );
+}
+
+export function tooLarge(): Refusal {
+  return refusal(
+    'file_too_large',
+    'One upload can be at most 50 MB. Download a shorter period, or add the files one at a time.',
+    'Un envoi ne peut pas dépasser 50\u00a0Mo. Téléchargez une période plus courte ou ajoutez les fichiers un à la fois.',
+  );
+}
+
+export function tooManyRows(): Refusal {
+  return refusal(
+    'too_many_rows',
+    'One upload can have at most 250,000 rows. Download a shorter period, or add the files one at a time.',
+    'Un envoi ne peut pas dépasser 250\u00a0000 lignes. Téléchargez une période plus courte ou ajoutez les fichiers un à la fois.',
+  );
+}
+
+export function tooManyAccounts(limit: number): Refusal {
+  return refusal(
+    'too_many_accounts',
+    `A file can hold at most ${limit} accounts.`,
+    `Un fichier ne peut pas contenir plus de ${limit} comptes.`,
+  );
+}

@@ -1,0 +1,83 @@
+import type { Day } from '@savings-rate/domain/calendar';
+import type { Cents } from '@savings-rate/domain/money';
+import type { AccountType, DayRange } from '@savings-rate/domain/records/banking';
+import type { BankRow } from '@savings-rate/domain/records/transaction';
+
+export const MAX_FILE_BYTES = 50 * 1024 * 1024;
+export const MAX_FILE_ROWS = 250_000;
+export const MAX_FILE_ACCOUNTS = 50;
+
+export type DateOrder = 'mdy' | 'dmy';
+export type PurchaseSign = 'positive' | 'negative';
+
+/** Most files name no currency; such a row takes its account's. */
+export type FileRow = Omit<BankRow, 'currency'> & { currency?: string };
+
+export interface AccountNumber {
+  digits: string;
+  /** Tells apart accounts that share their digits, such as a caisse's `EOP` and `ES1`. */
+  code?: string;
+}
+
+export interface DateExample {
+  written: string;
+  description: string;
+  mdy: Day;
+  dmy: Day;
+}
+
+export interface SignExample {
+  description: string;
+  writtenCents: Cents;
+}
+
+/** Clues to the sign of a purchase. What they mean depends on the type of account. */
+export interface SignClues {
+  positiveCount: number;
+  negativeCount: number;
+  /** From rows that are worded as pay, interest, purchases or fees. */
+  byWording?: PurchaseSign;
+  /** From a row that thanks for a payment, if the account is a card. */
+  byCardPayment?: PurchaseSign;
+  /** From the running balance, if it is money held. On a card it is money owed. */
+  byBalance?: PurchaseSign;
+  examples: SignExample[];
+}
+
+/** One account's part of a file. */
+export interface Statement {
+  number?: AccountNumber;
+  /** The last digits of the card holders' numbers, the most used first. */
+  cardMasks?: string[];
+  /** The account's name in the file. */
+  label?: string;
+  /** Counts from 1, where a file holds several accounts and identifies none. */
+  part?: number;
+  type?: AccountType;
+  currency?: string;
+  /** What the layout suggests, for the user to confirm. */
+  hints: { bank?: string; type?: AccountType; currency?: string };
+  /** The same for files with the same columns. Answers are remembered by it. */
+  layout: string;
+  rows: FileRow[];
+  /** The period that the file says it holds. */
+  period?: DayRange;
+  /** What the account holds; negative when it is owed. Without a date, it follows the last row. */
+  balance?: { cents: Cents; date?: Day };
+  /** The file does not settle the date order. Until it is answered, the rows are month first. */
+  dateDoubt?: DateExample[];
+  /** The file does not settle the sign. Until it is answered, negative amounts are money out. */
+  signDoubt?: SignClues;
+}
+
+/** From the first row to the last. */
+export function spanOf(rows: readonly { date: Day }[]): DayRange | undefined {
+  const [first] = rows;
+  if (!first) return undefined;
+  const span = { from: first.date, to: first.date };
+  for (const { date } of rows) {
+    if (date < span.from) span.from = date;
+    if (date > span.to) span.to = date;
+  }
+  return span;
+}
