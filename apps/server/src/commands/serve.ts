@@ -1,0 +1,37 @@
+import { createServer } from '../server';
+import { SetupError, type Settings } from '../settings';
+
+const LONGEST_SHUTDOWN_MS = 30_000;
+
+export async function serve(settings: Settings): Promise<void> {
+  const { HOST, PORT, KEY_FILE, DATA_DIR, demo } = settings;
+  const onNewKey = (): void =>
+    console.log(
+      `Made the encryption key ${KEY_FILE}\n` +
+        'Keep a copy of it somewhere safe: without it, neither the data nor its backups can be read.',
+    );
+  const { app, services } = await createServer({ settings, onNewKey });
+
+  // Fastify would log the address once for each interface.
+  app.log.level = 'warn';
+  const address = await app.listen({ host: HOST, port: PORT }).catch(async (error: NodeJS.ErrnoException) => {
+    await app.close();
+    if (error.code === 'EADDRINUSE') throw new SetupError(`Port ${PORT} is in use. Set PORT to another one.`);
+    throw new SetupError(`Cannot listen on HOST ${HOST} and PORT ${PORT} (${error.code}).`);
+  });
+  app.log.level = settings.LOG_LEVEL;
+  services.runner.start();
+  console.log(demo ? 'This is a demo: nothing is kept once it stops.' : `Data folder: ${DATA_DIR}`);
+  console.log(`Savings Rate Tracker is running at ${address}`);
+
+  let isStopping = false;
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) {
+    // npm forwards the terminal's signal, so one Ctrl-C can arrive twice.
+    process.on(signal, () => {
+      if (isStopping) return;
+      isStopping = true;
+      setTimeout(() => process.exit(1), LONGEST_SHUTDOWN_MS).unref();
+      void app.close().then(() => process.exit(0));
+    });
+  }
+}

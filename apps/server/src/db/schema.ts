@@ -1,0 +1,41 @@
+import type { Kysely } from 'kysely';
+
+/** Instants are milliseconds since 1970. A `sealed` value holds all that is private in its row. */
+export interface Tables {
+  server_state: { name: string; value: string };
+  users: {
+    id: string;
+    email_hash: string;
+    /** Renewed by a restore, which makes every cursor start over. */
+    epoch: string;
+    /** The last change number that is visible. */
+    head: number;
+    /** Marks the large write that is staging rows past `head`. */
+    stager: string | null;
+    sealed: Buffer;
+  };
+  sessions: { token_hash: string; user_id: string; expires_at: number };
+  records: { user_id: string; change: number; month: number; sealed: Buffer };
+  documents: {
+    user_id: string;
+    name_hash: string;
+    about_id: string | null;
+    expires_at: number | null;
+    sealed: Buffer;
+  };
+  applied_edits: { user_id: string; key_hash: string; expires_at: number };
+  tasks: {
+    key_hash: string;
+    kind: string;
+    user_id: string | null;
+    /** Null once it is finished or given up. */
+    run_at: number | null;
+    attempts: number;
+    expires_at: number | null;
+    sealed: Buffer;
+  };
+  rate_limits: { key_hash: string; count: number; expires_at: number };
+}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;

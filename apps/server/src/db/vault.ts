@@ -1,0 +1,76 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  createSecretKey,
+  hkdfSync,
+  randomBytes,
+  type KeyObject,
+} from 'node:crypto';
+
+export const KEY_BYTES = 32;
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+const NONCES_DRAWN_AT_ONCE = 512;
+export const SEAL_OVERHEAD_BYTES = NONCE_BYTES + TAG_BYTES;
+
+function subkey(key: Uint8Array, purpose: string): KeyObject {
+  return createSecretKey(Buffer.from(hkdfSync('sha256', key, '', `savings-rate ${purpose}`, KEY_BYTES)));
+}
+
+/**
+ * Seals values with AES-256-GCM, as nonce, text and tag. `place` names where a value is stored and is
+ * authenticated with it, so a value copied to another row or user does not open.
+ */
+export class Vault {
+  private readonly sealKey: KeyObject;
+  private readonly hashKey: KeyObject;
+  private nonces = Buffer.alloc(0);
+
+  constructor(key: Uint8Array) {
+    this.sealKey = subkey(key, 'seal');
+    this.hashKey = subkey(key, 'hash');
+  }
+
+  sealBytes(plain: Uint8Array, place: string): Buffer {
+    const nonce = this.nextNonce();
+    const cipher = createCipheriv('aes-256-gcm', this.sealKey, nonce).setAAD(Buffer.from(place));
+    return Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
+  }
+
+  /** Throws when the value was changed, moved or sealed under another key. */
+  openBytes(sealed: Buffer, place: string): Buffer {
+    const decipher = createDecipheriv('aes-256-gcm', this.sealKey, sealed.subarray(0, NONCE_BYTES), {
+      authTagLength: TAG_BYTES,
+    });
+    decipher.setAAD(Buffer.from(place)).setAuthTag(sealed.subarray(-TAG_BYTES));
+    const plain = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
+    decipher.final();
+    return plain;
+  }
+
+  seal(value: unknown, place: string): Buffer {
+    return this.sealBytes(Buffer.from(JSON.stringify(value)), place);
+  }
+
+  open(sealed: Buffer, place: string): unknown {
+    return JSON.parse(this.openBytes(sealed, place).toString());
+  }
+
+  /** A keyed hash, to find a row by something that must not be stored. */
+  hash(purpose: string, text: string): string {
+    return createHmac('sha256', this.hashKey).update(`${purpose}\0${text}`).digest('base64url');
+  }
+
+  /** Tells keys apart without revealing them. */
+  get fingerprint(): string {
+    return this.hash('fingerprint', '');
+  }
+
+  private nextNonce(): Buffer {
+    if (this.nonces.length === 0) this.nonces = randomBytes(NONCE_BYTES * NONCES_DRAWN_AT_ONCE);
+    const nonce = this.nonces.subarray(0, NONCE_BYTES);
+    this.nonces = this.nonces.subarray(NONCE_BYTES);
+    return nonce;
+  }
+}

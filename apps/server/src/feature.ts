@@ -1,0 +1,16 @@
+import type { App } from './http/app';
+import type { TaskKind } from './jobs/tasks';
+import type { Arrival } from './ledger/ingest';
+import type { LedgerWrite } from './ledger/ledgers';
+import type { Services } from './services';
+
+/** What one feature adds to the server. */
+export interface Feature {
+  /** Registered in a scope of its own. A route needs a bearer token unless its `config.access` says not. */
+  routes?(app: App, services: Services): void | Promise<void>;
+  tasks?: readonly TaskKind[];
+  /** Runs inside the write that added, changed or removed bank rows, once they are categorised. */
+  onBankData?(services: Services, write: LedgerWrite, arrival: Arrival): void | Promise<void>;
+  /** Runs when a device syncs. The sync waits a moment for it, and no longer. */
+  onSync?(services: Services, userId: string): Promise<void>;
+}

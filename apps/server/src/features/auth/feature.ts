@@ -1,0 +1,49 @@
+import { signedInSchema, signInSchema, signUpSchema } from '@savings-rate/domain/credentials';
+import { refusal } from '@savings-rate/domain/refusal';
+import type { Feature } from '../../feature';
+import { doneSchema } from '../../http/openApi';
+import { countAuthAttempt } from './attempts';
+import { endSession, startSession } from './sessions';
+import { createUser, isPasswordOf, userWithEmail } from './users';
+
+export const authFeature: Feature = {
+  routes(app, services) {
+    const config = { access: 'public' } as const;
+    const response = { 200: signedInSchema };
+
+    app.post(
+      '/auth/sign-up',
+      { config, schema: { summary: 'Make an account and sign in', body: signUpSchema, response } },
+      async (request) => {
+        await countAuthAttempt(services, request, request.body.email);
+        return startSession(services, await createUser(services, request.body));
+      },
+    );
+
+    app.post(
+      '/auth/sign-in',
+      { config, schema: { summary: 'Sign in', body: signInSchema, response } },
+      async (request) => {
+        const { email, password } = request.body;
+        await countAuthAttempt(services, request, email);
+        const userId = await userWithEmail(services, email);
+        if ((await isPasswordOf(services, userId, password)) && userId) return startSession(services, userId);
+        throw refusal(
+          'wrong_credentials',
+          'The e-mail address or the password is wrong.',
+          'Le courriel ou le mot de passe est incorrect.',
+          401,
+        );
+      },
+    );
+
+    app.post(
+      '/auth/sign-out',
+      { schema: { summary: 'End this token', response: { 200: doneSchema } } },
+      async ({ bearerToken }) => {
+        await endSession(services, bearerToken);
+        return {};
+      },
+    );
+  },
+};

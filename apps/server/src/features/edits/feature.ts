@@ -1,0 +1,41 @@
+import type { EditDefinition } from '@savings-rate/domain/edits/define';
+import { EDITS, pathFieldsOf, type EditName } from '@savings-rate/domain/edits/edits';
+import { z } from 'zod';
+import type { Feature } from '../../feature';
+import { doneSchema } from '../../http/openApi';
+import { applyEdit } from './applyEdit';
+
+function shapeWhere(edit: EditDefinition, inPath: boolean): z.ZodRawShape {
+  const pathFields = pathFieldsOf(edit);
+  return Object.fromEntries(
+    Object.entries(edit.input.shape).filter(([field]) => pathFields.includes(field) === inPath),
+  );
+}
+
+/** One route for each edit that the domain defines. */
+export const editsFeature: Feature = {
+  routes(app, services) {
+    for (const [name, edit] of Object.entries(EDITS) as [EditName, EditDefinition][]) {
+      const bodyShape = shapeWhere(edit, false);
+      app.route({
+        method: edit.method,
+        url: edit.path,
+        schema: {
+          summary: edit.summary,
+          operationId: name,
+          headers: z.looseObject({ 'idempotency-key': z.string().optional() }),
+          params: z.object(shapeWhere(edit, true)),
+          ...(Object.keys(bodyShape).length > 0 && { body: z.strictObject(bodyShape) }),
+          response: { 200: doneSchema },
+        },
+        // The domain checks the input as a whole, as it does on the device.
+        validatorCompiler: () => () => true,
+        async handler({ userId, body, params, headers }) {
+          const input = { ...(body as object), ...params };
+          await applyEdit(services, userId, { name, input, idempotencyKey: headers['idempotency-key'] });
+          return {};
+        },
+      });
+    }
+  },
+};

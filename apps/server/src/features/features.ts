@@ -1,0 +1,41 @@
+import type { Feature } from '../feature';
+import { cleanupFeature } from '../jobs/cleanup';
+import { adviceFeature } from './advice/feature';
+import { alertsFeature } from './alerts/feature';
+import { authFeature } from './auth/feature';
+import { backupsFeature } from './backups/feature';
+import { billingFeature } from './billing/feature';
+import { closingFeature } from './closing/feature';
+import { demoFeature } from './demo/feature';
+import { editsFeature } from './edits/feature';
+import { exchangeFeature } from './exchange/feature';
+import { exportFeature } from './export/feature';
+import { linksFeature } from './links/feature';
+import { notifierFeature } from './notifier/feature';
+import { rateFeature } from './rate/feature';
+import { recoveryFeature } from './recovery/feature';
+import { statementsFeature } from './statements/feature';
+import { subscriptionsFeature } from './subscriptions/feature';
+import { syncFeature } from './sync/feature';
+
+/** Their hooks run in this order: alerts need the subscriptions that were just detected. */
+export const FEATURES: readonly Feature[] = [
+  authFeature,
+  recoveryFeature,
+  closingFeature,
+  syncFeature,
+  editsFeature,
+  linksFeature,
+  statementsFeature,
+  exchangeFeature,
+  demoFeature,
+  rateFeature,
+  exportFeature,
+  billingFeature,
+  notifierFeature,
+  subscriptionsFeature,
+  alertsFeature,
+  adviceFeature,
+  backupsFeature,
+  cleanupFeature,
+];

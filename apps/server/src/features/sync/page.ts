@@ -1,0 +1,84 @@
+import { addMonths, dayAt, monthOf } from '@savings-rate/domain/calendar';
+import type { SyncPage } from '@savings-rate/domain/sync';
+import { readTogether } from '../../db/database';
+import type { Db } from '../../db/schema';
+import {
+  canCatchUp,
+  changesBetween,
+  EVERY_MONTH,
+  monthColumn,
+  monthOfColumn,
+  openChange,
+  positionOf,
+  TOMBSTONE,
+  type SealedChange,
+} from '../../ledger/rows';
+import type { Services } from '../../services';
+import { mapInTurns } from '../../turns';
+import { readCursor, writeCursor } from './cursor';
+
+// A page ends on the month that holds this row. The first is small, so that the number shows at once.
+const FIRST_PAGE_ROWS = 1500;
+const LATER_PAGE_ROWS = 8000;
+
+interface Backlog {
+  rows: SealedChange[];
+  before?: number;
+}
+
+/** Whole months, newest first. The first page also has all that is not a transaction, and last month. */
+async function nextMonths(
+  db: Db,
+  userId: string,
+  head: number,
+  before: number,
+  now: number,
+): Promise<Backlog> {
+  const isFirst = before > EVERY_MONTH;
+  const own = db.selectFrom('records').where('user_id', '=', userId).where('change', '<=', head);
+  const last = await own
+    .select('month')
+    .where('month', '>', TOMBSTONE)
+    .where('month', '<', Math.min(before, EVERY_MONTH))
+    .orderBy('month', 'desc')
+    .limit(1)
+    .offset(isFirst ? FIRST_PAGE_ROWS : LATER_PAGE_ROWS)
+    .executeTakeFirst();
+  const lastMonth = monthColumn(addMonths(monthOf(dayAt(now, 'UTC')), -1));
+  const from = last && Math.min(last.month, lastMonth);
+  const rows = await own
+    .select(['change', 'sealed'])
+    .where('month', '>=', from ?? TOMBSTONE + 1)
+    .where('month', '<', before)
+    .execute();
+  return { rows, before: from };
+}
+
+/** A SyncPage as JSON. The stored changes are JSON already, and go out without being parsed. */
+export async function syncPage(services: Services, userId: string, cursorText?: string): Promise<string> {
+  const { vault, clock } = services;
+  const known = readCursor(cursorText);
+  const rates = await services.exchangeRates.current();
+
+  const { position, reset, rows, before } = await readTogether(services.db, async (db) => {
+    const position = await positionOf(db, userId);
+    const reset = !known || !canCatchUp(known, position);
+    const from = reset ? { head: position.head, before: EVERY_MONTH + 1 } : known;
+    const backlog: Backlog =
+      from.before === undefined
+        ? { rows: [] }
+        : await nextMonths(db, userId, from.head, from.before, clock());
+    const news = from.head < position.head ? await changesBetween(db, userId, from.head, position.head) : [];
+    return { position, reset, rows: backlog.rows.concat(news), before: backlog.before };
+  });
+
+  const rest: Omit<SyncPage, 'changes'> = {
+    cursor: writeCursor({ ...position, before, rates: rates.version }),
+    reset,
+    wholeFrom: before === undefined ? null : monthOfColumn(before),
+    rates: reset || known?.rates !== rates.version ? rates.table : undefined,
+    now: clock(),
+  };
+  const changes = await mapInTurns(rows, (row) => openChange(vault, userId, row).toString());
+  return `{"changes":[${changes.join(',')}],${JSON.stringify(rest).slice(1)}`;
+}

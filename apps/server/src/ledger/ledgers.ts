@@ -1,0 +1,142 @@
+import { isSameValue, type Change } from '@savings-rate/domain/change';
+import { applyConsequences } from '@savings-rate/domain/consequences';
+import { Draft } from '@savings-rate/domain/draft';
+import { Ledger } from '@savings-rate/domain/ledger';
+import { LRUCache } from 'lru-cache';
+import type { Clock } from '../clock';
+import type { Database } from '../db/database';
+import type { ExchangeRates } from '../db/exchangeRates';
+import type { Vault } from '../db/vault';
+import { KeyedLock } from '../keyedLock';
+import { eachInTurns } from '../turns';
+import { commit, type Step } from './commit';
+import { canCatchUp, changesBetween, openChange, positionOf, type Position } from './rows';
+
+/** About 300 MB when full. */
+const MOST_CACHED_RECORDS = 400_000;
+
+/** One change to a user's data, stored whole or not at all. */
+export interface LedgerWrite {
+  userId: string;
+  draft: Draft;
+  now: number;
+  /** Adds a step to the database transaction that makes the draft visible. It must use the given `db`. */
+  alongside(step: Step): void;
+}
+
+/** A user's opened records, and the change number under which each is stored. */
+class OpenLedger {
+  readonly ledger = new Ledger();
+  readonly numbers = new Map<object, number>();
+
+  constructor(public position: Position) {}
+
+  numberOf({ kind, id }: Change): number | undefined {
+    const record = this.ledger.get(kind, id);
+    return record && this.numbers.get(record);
+  }
+
+  apply(change: Change, number: number): void {
+    const [undo] = this.ledger.apply([change]);
+    if (undo?.record) this.numbers.delete(undo.record);
+    if (change.record) this.numbers.set(change.record, number);
+  }
+}
+
+interface Parts {
+  database: Database;
+  vault: Vault;
+  clock: Clock;
+  exchangeRates: ExchangeRates;
+}
+
+/** Reads and writes users' ledgers, keeping the recently used ones open in memory. */
+export class Ledgers {
+  private readonly locks = new KeyedLock();
+  private readonly cache = new LRUCache<string, OpenLedger>({
+    maxSize: MOST_CACHED_RECORDS,
+    sizeCalculation: ({ numbers }) => Math.min(numbers.size + 1, MOST_CACHED_RECORDS),
+  });
+
+  constructor(private readonly parts: Parts) {}
+
+  /** The user's ledger as it stands. Later writes change it in place. Never call it inside `write`. */
+  read(userId: string): Promise<Ledger> {
+    return this.locks.run(userId, async () => (await this.open(userId)).ledger);
+  }
+
+  /** Runs the work under the user's lock, then stores its draft. If it throws, nothing is stored. */
+  write<Result>(userId: string, work: (write: LedgerWrite) => Result | Promise<Result>): Promise<Result> {
+    const { database, clock } = this.parts;
+    return this.locks.run(userId, () =>
+      database.lock(`ledger ${userId}`, async () => {
+        const open = await this.open(userId);
+        const draft = new Draft(open.ledger);
+        const steps: Step[] = [];
+        const result = await work({ userId, draft, now: clock(), alongside: (step) => steps.push(step) });
+        applyConsequences(draft);
+        await this.store(userId, open, draft, steps);
+        return result;
+      }),
+    );
+  }
+
+  /** Drops a deleted user's records from memory. */
+  forget(userId: string): void {
+    this.cache.delete(userId);
+  }
+
+  private async store(userId: string, open: OpenLedger, draft: Draft, steps: Step[]): Promise<void> {
+    const changes: Change[] = [];
+    const superseded: number[] = [];
+    await eachInTurns(draft.changes(), (change) => {
+      if (isSameValue(change.record, open.ledger.get(change.kind, change.id) ?? null)) return;
+      changes.push(change);
+      const number = open.numberOf(change);
+      if (number !== undefined) superseded.push(number);
+    });
+    if (changes.length === 0 && steps.length === 0) return;
+
+    const from = open.position;
+    await commit(this.parts.database.db, this.parts.vault, { userId, from, changes, superseded, steps });
+    let head = from.head;
+    await eachInTurns(changes, (change) => open.apply(change, (head += 1)));
+    open.position = { ...from, head };
+    this.remember(userId, open);
+  }
+
+  /** Brings the cached ledger up to date with what this server or another has stored. */
+  private async open(userId: string): Promise<OpenLedger> {
+    const { database, exchangeRates } = this.parts;
+    let open = this.cache.get(userId);
+    // Another server can replace rows while they are read, so this ends only once the head holds still.
+    for (;;) {
+      const position = await positionOf(database.db, userId);
+      if (open && isSameValue(open.position, position)) break;
+      if (!open || !canCatchUp(open.position, position)) open = new OpenLedger({ ...position, head: 0 });
+      await this.catchUp(userId, open, position);
+      this.remember(userId, open);
+    }
+    open.ledger.rates = (await exchangeRates.current()).table;
+    return open;
+  }
+
+  private async catchUp(userId: string, open: OpenLedger, to: Position): Promise<void> {
+    const { database, vault } = this.parts;
+    let after = open.position.head;
+    while (after < to.head) {
+      const rows = await changesBetween(database.db, userId, after, to.head);
+      await eachInTurns(rows, (row) => {
+        open.apply(JSON.parse(openChange(vault, userId, row).toString()) as Change, row.change);
+      });
+      after = rows.at(-1)?.change ?? to.head;
+    }
+    open.position = to;
+  }
+
+  // The cache weighs a value only when it is new to it.
+  private remember(userId: string, open: OpenLedger): void {
+    this.cache.delete(userId);
+    this.cache.set(userId, open);
+  }
+}

@@ -1,0 +1,53 @@
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { systemClock, type Clock } from './clock';
+import { FEATURES } from './features/features';
+import { guardRoutes } from './http/access';
+import { createApp, type App, type LogStream } from './http/app';
+import { answerErrors } from './http/errors';
+import { setHeaders } from './http/headers';
+import { documentRoutes, doneSchema } from './http/openApi';
+import { serveWebApp } from './http/webApp';
+import { openServices, type Services } from './services';
+import type { Settings } from './settings';
+
+export interface ServerOptions {
+  settings: Settings;
+  /** The folder that holds the built web app. */
+  webRoot?: string;
+  clock?: Clock;
+  logStream?: LogStream;
+  onNewKey?: () => void;
+}
+
+export interface Server {
+  app: App;
+  services: Services;
+}
+
+/** The server, ready to listen. Its tasks run once `services.runner` is started. */
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { settings, clock = systemClock, onNewKey = () => undefined } = options;
+  const app = createApp(settings, options.logStream);
+  const services = await openServices({ settings, clock, log: app.log, features: FEATURES }, onNewKey);
+  app.addHook('onClose', async () => {
+    await services.runner.stop();
+    await services.database.close();
+  });
+
+  answerErrors(app, services);
+  await setHeaders(app, settings);
+  await documentRoutes(app);
+  await serveWebApp(app, options.webRoot ?? join(import.meta.dirname, '../web'));
+  await app.register(async (api: App) => {
+    guardRoutes(api, services);
+    const schema = { summary: 'Answers 200 when the server is ready', response: { 200: doneSchema } };
+    api.get('/health', { config: { access: 'public' }, schema }, async () => {
+      await sql`select 1`.execute(services.db);
+      return {};
+    });
+    for (const feature of FEATURES)
+      await api.register(async (scope: App) => feature.routes?.(scope, services));
+  });
+  return { app, services };
+}
