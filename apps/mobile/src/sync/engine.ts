@@ -202,7 +202,8 @@ export class SyncEngine {
 
   private storePage(page: SyncPage, progress: Progress, settledKeys: string[]): void {
     if (!this.storesPages && !page.reset) return;
-    this.storesPages = this.tryStore((store) => store.savePage(page, progress, settledKeys));
+    this.storesPages = this.tryStore((store) => store.savePage(page, progress));
+    if (this.storesPages && settledKeys.length > 0) this.withStore((store) => store.removeEdits(settledKeys));
   }
 
   private keep(entry: QueuedEdit): boolean {

@@ -32,8 +32,8 @@ export interface SavedCopy {
 /** What a device keeps for one user between runs. */
 export interface DeviceStore {
   readCopy(): SavedCopy | undefined;
-  /** Keeps a page and forgets the edits that it brings, all or nothing. */
-  savePage(page: SyncPage, progress: Progress, settledKeys: string[]): void;
+  /** All or nothing. */
+  savePage(page: SyncPage, progress: Progress): void;
   eraseCopy(): void;
   /** In any order. In a browser this includes other tabs' edits. */
   readQueue(): QueuedEdit[];
