@@ -99,7 +99,7 @@ describe('a card', () => {
         });
         const advice = adviceFor(ledger, today)!;
         expect(advice.kind).toBe(kind);
-        expect(isFaithful(advice, advice)).toBe(true);
+        expect(isFaithful(advice.body, advice.body)).toBe(true);
         expect(advice.title + advice.body).not.toMatch(/housing|logement|garage|emergency/i);
       }
     },
@@ -166,10 +166,7 @@ describe('from day to day', () => {
 });
 
 describe('a rewording', () => {
-  const original = {
-    title: 'Dining',
-    body: '$1,410 in the last 30 days. Spending $100 less would add 2.0 points.',
-  };
+  const original = '$1,410 in the last 30 days. Spending $100 less would add 2.0 points.';
   it.each([
     ['You spent $1,410 in 30 days; $100 less adds 2.0 points.', true],
     ['You spent $1,400 in 30 days; $100 less adds 2.0 points.', false],
@@ -180,6 +177,6 @@ describe('a rewording', () => {
     ['You spent $1,410 in 30 days; $100 less on rent adds 2.0 points.', false],
     ['You spent a lot.', false],
   ])('%s', (body, isKept) => {
-    expect(isFaithful(original, { title: 'Eating out', body })).toBe(isKept);
+    expect(isFaithful(original, body)).toBe(isKept);
   });
 });

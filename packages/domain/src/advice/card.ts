@@ -1,8 +1,8 @@
-import { daysBetween, type Day } from '../calendar';
+import { addMonths, daysBetween, monthOf, monthsEndingWith, type Day } from '../calendar';
 import type { Ledger } from '../ledger';
 import { ADVICE_KINDS, type AdviceCard, type AdviceKind } from '../records/advice';
-import { bestMonth, categoryDown, categoryUp, largePurchase, recentRate } from './changes';
-import { largest, NAME_SLOT, sceneOf, type AdviceRule, type Finding, type Wording } from './finding';
+import { bestMonth, categoryDown, categoryUp, largePurchase, MONTHS_COMPARED, recentRate } from './changes';
+import { largest, NAME_SLOT, sceneOf, type AdviceRule, type Finding } from './finding';
 import { goalSooner } from './goal';
 import { bills, easiestLever, fees, onePoint, smallPurchases } from './levers';
 
@@ -50,20 +50,29 @@ export function adviceFor(ledger: Ledger, today: Day): Advice | undefined {
   return largest(rested.flatMap(find), ({ effectCents }) => effectCents);
 }
 
-const textOf = ({ title, body }: Wording): string => `${title}\n${body}`;
-
-function named({ title, body }: Wording, name = ''): Wording {
-  const fill = (text: string): string => text.split(NAME_SLOT).join(name);
-  return { title: fill(title), body: fill(body) };
+/** All that `adviceFor` reads. While each keeps its identity, the advice stays the same. */
+export function inputsOfAdvice(ledger: Ledger, today: Day): unknown[] {
+  const months = monthsEndingWith(addMonths(monthOf(today), 1), MONTHS_COMPARED + 2);
+  return [
+    today,
+    ledger.profile,
+    ledger.rates,
+    ...(['account', 'goal', 'contribution', 'advice'] as const).map((kind) => ledger.all(kind)),
+    ...months.map((month) => ledger.month(month)),
+  ];
 }
+
+const named = (text: string, { name = '' }: Advice): string => text.split(NAME_SLOT).join(name);
 
 /** Whether a card says what the advice says, in its own words or a model's. */
 export function tells(card: AdviceCard, advice: Advice): boolean {
-  return (card.rewordedFrom ?? textOf(card)) === textOf(named(advice, advice.name));
+  return (
+    card.title === named(advice.title, advice) && (card.ruleBody ?? card.body) === named(advice.body, advice)
+  );
 }
 
-export function cardOf(ledger: Ledger, today: Day, advice: Advice, rewording?: Wording): AdviceCard {
-  const { kind, metricRef, name } = advice;
+export function cardOf(ledger: Ledger, today: Day, advice: Advice, modelBody?: string): AdviceCard {
+  const { kind, metricRef, title, body } = advice;
   const shown = ledger.get('advice', today);
   return {
     id: today,
@@ -71,8 +80,9 @@ export function cardOf(ledger: Ledger, today: Day, advice: Advice, rewording?: W
     locale: ledger.profile.locale,
     kind,
     metricRef,
-    ...named(rewording ?? advice, name),
-    rewordedFrom: rewording && textOf(named(advice, name)),
+    title: named(title, advice),
+    body: named(modelBody ?? body, advice),
+    ruleBody: modelBody && named(body, advice),
     feedback: shown?.kind === kind ? shown.feedback : 'none',
   };
 }

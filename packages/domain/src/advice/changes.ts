@@ -20,7 +20,7 @@ const LEAST_CHANGE_CENTS = 2500;
 const LEAST_CHANGE_SHARE = 0.15;
 const LEAST_LARGE_CENTS = 20_000;
 const LARGE_SHARE_OF_INCOME = 0.05;
-const MONTHS_COMPARED = 12;
+export const MONTHS_COMPARED = 12;
 const FEWEST_MONTHS_COMPARED = 3;
 
 function largestChange(

@@ -9,13 +9,10 @@ import { periodsOf, type Periods } from './periods';
 /** Stands in a text for a payee or a goal, so that the text itself holds nothing but aggregates. */
 export const NAME_SLOT = '{name}';
 
-export interface Wording {
+/** Something true that a card could say, in the user's language. */
+export interface Finding {
   title: string;
   body: string;
-}
-
-/** Something true that a card could say, in the user's language. */
-export interface Finding extends Wording {
   /** How much money it is about. The largest is told first. */
   effectCents: Cents;
   metricRef?: string;

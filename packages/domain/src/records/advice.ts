@@ -23,7 +23,7 @@ export const adviceCardSchema = z.object({
   kind: z.enum(ADVICE_KINDS),
   title: z.string(),
   body: z.string(),
-  rewordedFrom: z.string().optional().describe('The rule-based text, when a model wrote this card’s wording'),
+  ruleBody: z.string().optional().describe('The rule-based text, when a model wrote the body'),
   metricRef: z.string().optional().describe('The category, month or goal that it is about'),
   feedback: z.enum(['none', 'helpful', 'dismissed']),
 });
