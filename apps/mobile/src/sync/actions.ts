@@ -14,6 +14,7 @@ export interface OwnEdit {
 }
 
 const BANK_TIMEOUT_MS = 60_000;
+const SLOW_BANK_WAIT_MS = 4000;
 const observers = new Set<(own: OwnEdit) => void>();
 
 /** Calls back after each edit made on this device, until the returned function is called. */
@@ -52,7 +53,10 @@ export async function syncNow(): Promise<boolean> {
 /** Has the server ask the banks for news, and fetches it. Rejects when the server cannot be reached. */
 export async function refreshBanks(options: { onlyIfStale?: true } = {}): Promise<void> {
   try {
-    await api.post('/links/refresh', options, { timeout: BANK_TIMEOUT_MS });
+    const { data } = await api.post<{ syncing: boolean }>('/links/refresh', options, {
+      timeout: BANK_TIMEOUT_MS,
+    });
+    if (data.syncing) setTimeout(() => void syncNow(), SLOW_BANK_WAIT_MS);
   } finally {
     await syncNow();
   }

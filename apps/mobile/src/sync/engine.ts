@@ -125,9 +125,12 @@ export class SyncEngine {
     let succeeded = false;
     try {
       this.adoptStoredEdits();
-      // Nothing is fetched while a reply is missing: the page could hold an edit that is still queued.
-      const allSent = await this.sendQueue();
-      await this.fetchChanges();
+      let allSent = true;
+      do {
+        // Nothing is fetched while a reply is missing: the page could hold an edit that is still queued.
+        allSent &&= await this.sendQueue();
+        this.takePage(await this.whileOpen((transport) => transport.fetchPage(this.progress?.cursor)));
+      } while (this.wholeFrom !== null);
       succeeded = allSent;
     } catch {
       // No answer: the retry below is all there is to do.
@@ -174,36 +177,22 @@ export class SyncEngine {
     }
   }
 
-  private async fetchChanges(): Promise<void> {
-    do {
-      this.takePage(await this.whileOpen((transport) => transport.fetchPage(this.progress?.cursor)));
-    } while (this.wholeFrom !== null || this.copy.queue.some(({ acknowledged }) => acknowledged));
-  }
-
+  /** A page brings the result of every edit acknowledged before it was asked for. */
   private takePage(page: SyncPage): void {
-    // The later pages of a first sync bring old months, and need not bring the latest edits.
-    const bringsEdits = page.reset || this.wholeFrom === null;
-    const settled = new Set(this.copy.queue.filter(({ acknowledged }) => acknowledged && bringsEdits));
-    if (page.reset || page.rates || page.changes.length > 0 || settled.size > 0) {
-      this.copy.rebase(
-        this.copy.queue.filter((entry) => !settled.has(entry)),
-        page,
-      );
+    const { queue } = this.copy;
+    const waiting = queue.filter(({ acknowledged }) => !acknowledged);
+    const settledKeys = queue.filter(({ acknowledged }) => acknowledged).map(({ key }) => key);
+    if (page.reset || page.rates || page.changes.length > 0 || settledKeys.length > 0) {
+      this.copy.rebase(waiting, page);
     }
     const { cursor, wholeFrom, now } = page;
-    this.progress = { cursor, wholeFrom, syncedAt: now, clockOffset: now - this.options.deviceTime() };
-    this.storePage(
-      page,
-      this.progress,
-      [...settled].map(({ key }) => key),
-    );
+    const progress = { cursor, wholeFrom, syncedAt: now, clockOffset: now - this.options.deviceTime() };
+    this.progress = progress;
+    if (this.storesPages || page.reset) {
+      this.storesPages = this.tryStore((store) => store.savePage(page, progress));
+    }
+    if (settledKeys.length > 0) this.withStore((store) => store.removeEdits(settledKeys));
     this.notify();
-  }
-
-  private storePage(page: SyncPage, progress: Progress, settledKeys: string[]): void {
-    if (!this.storesPages && !page.reset) return;
-    this.storesPages = this.tryStore((store) => store.savePage(page, progress));
-    if (this.storesPages && settledKeys.length > 0) this.withStore((store) => store.removeEdits(settledKeys));
   }
 
   private keep(entry: QueuedEdit): boolean {
@@ -215,9 +204,9 @@ export class SyncEngine {
   }
 
   /** A full or blocked store does not stop the app, which then works from memory. */
-  private withStore<Result>(use: (store: DeviceStore) => Result): Result | undefined {
+  private withStore<Result>(access: (store: DeviceStore) => Result): Result | undefined {
     try {
-      return use(this.options.store);
+      return access(this.options.store);
     } catch {
       return undefined;
     }

@@ -8,7 +8,7 @@ import type { SyncEngine } from './engine';
 
 export const EngineContext = createContext<SyncEngine | null>(null);
 
-function useEngine(): SyncEngine {
+export function useEngine(): SyncEngine {
   const engine = use(EngineContext);
   if (!engine) throw new Error('The ledger is only there while someone is signed in.');
   return engine;

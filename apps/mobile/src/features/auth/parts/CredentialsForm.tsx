@@ -59,7 +59,7 @@ export function CredentialsForm({ onForgot }: { onForgot: (email: string) => voi
 
   return (
     <>
-      <Card className="gap-4">
+      <Card role="form" className="gap-4">
         <EmailField
           label={t('email')}
           value={email}

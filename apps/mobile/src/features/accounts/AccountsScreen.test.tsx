@@ -1,0 +1,87 @@
+import { put, remove } from '@savings-rate/domain/change';
+import { anAccount, TEST_NOW } from '@savings-rate/domain/testing/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp, settle } from '../../testing/render';
+
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const bank = {
+  id: 'link',
+  provider: 'sample',
+  institutionName: 'Harbor Bank',
+  status: 'active',
+  lastSyncAt: TEST_NOW,
+};
+const files = { id: 'link', provider: 'statements', institutionName: 'Statements', status: 'active' };
+const open = (link, accounts = [anAccount({ name: 'Everyday', balanceCents: 123456 })]) =>
+  renderApp({ path: 'accounts', accounts, more: [put('link', link)] });
+
+test('lists a bank’s accounts with type, number, balance and last sync', async () => {
+  await open(bank);
+  expect(await screen.findByRole('heading', { name: 'Harbor Bank' })).toBeOnTheScreen();
+  expect(screen.getByText('Checking ••1111')).toBeOnTheScreen();
+  expect(screen.getByText('$1,234.56')).toBeOnTheScreen();
+  expect(screen.getByText(/^Last sync: 12:00\sPM$/)).toBeOnTheScreen();
+});
+
+test('leaves an account out of the rate while offline, and sends that later', async () => {
+  const server = await open(bank);
+  server.reachable = false;
+  fireEvent.press(await screen.findByText('Everyday'));
+  fireEvent.press(screen.getByRole('switch', { name: /Include in savings rate/, checked: true }));
+  await settle();
+  press('Close');
+  expect(screen.getByText(/Not in your rate/)).toBeOnTheScreen();
+  expect(screen.getByText(/Last updated 12:00\sPM · 1 edit waiting/)).toBeOnTheScreen();
+
+  server.reachable = true;
+  await settle();
+  expect(server.ledger.get('account', 'checking').includeInRate).toBe(false);
+  expect(screen.queryByText(/Last updated/)).toBeNull();
+});
+
+test('unlinks only after confirmation', async () => {
+  const server = await open(bank);
+  server.on('DELETE /links/link', () =>
+    server.change([remove('account', 'checking'), remove('link', 'link')]),
+  );
+  fireEvent.press(await screen.findByRole('button', { name: 'Unlink Harbor Bank' }));
+  press('Cancel');
+  await settle();
+  expect(server.ledger.count('link')).toBe(1);
+
+  press('Unlink Harbor Bank');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Unlink' }).at(-1));
+  expect(await screen.findByText('No accounts yet')).toBeOnTheScreen();
+});
+
+test('badges the tab and offers Reconnect when a bank has stopped syncing', async () => {
+  const server = await open({ ...bank, status: 'needs_reauth' });
+  server.on('POST /links/start', () => ({ url: 'http://inner:3000/link/ticket' }));
+  expect(await screen.findByRole('tab', { name: /needs reconnecting/ })).toBeOnTheScreen();
+  expect(screen.getByText('$1,234.56')).toBeOnTheScreen();
+  press('Reconnect');
+  await screen.findByLabelText('Bank connection');
+  expect(server.calls).toContainEqual({
+    route: 'POST /links/start',
+    body: { linkId: 'link', theme: 'light' },
+  });
+});
+
+test('undoes the last import of a statement account', async () => {
+  const server = await open(files);
+  server.on('DELETE /accounts/checking/last-import', () => ({ removedCount: 12, accountRemoved: false }));
+  expect(await screen.findByText('Data up to Nov 27, 2026')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Everyday'));
+  press('Undo the last import');
+  press('Undo import');
+  expect(await screen.findByText('Removed 12 transactions.')).toBeOnTheScreen();
+});
+
+test('asks the banks for news on opening, and again on pull-to-refresh', async () => {
+  const server = await open(bank);
+  await screen.findByText('Everyday');
+  fireEvent(screen.UNSAFE_getAllByProps({ refreshing: false })[0], 'refresh');
+  await settle();
+  const refreshes = server.calls.filter(({ route }) => route === 'POST /links/refresh');
+  expect(refreshes.map(({ body }) => body)).toEqual([{ onlyIfStale: true }, {}]);
+});
