@@ -1,7 +1,8 @@
 import type { Draft } from './draft';
+import { dropOutdatedNotices } from './notices';
 
 /** Rules that hold after any change, whether an edit or a bank made it. They run in this order. */
-const RULES: readonly ((draft: Draft) => void)[] = [];
+const RULES: readonly ((draft: Draft) => void)[] = [dropOutdatedNotices];
 
 export function applyConsequences(draft: Draft): void {
   for (const rule of RULES) rule(draft);

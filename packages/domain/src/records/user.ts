@@ -9,6 +9,7 @@ export const profileSchema = z.object({
   timeZone: timeZoneField,
   biometricEnabled: z.boolean(),
   onboarded: z.boolean(),
+  phoneEnding: z.string().optional().describe('The last digits of the verified phone number'),
   trialEndsAt: instantField,
   createdAt: instantField,
 });
@@ -22,14 +23,20 @@ export const subscriptionSchema = z.object({
   status: z.enum(['trialing', 'active', 'past_due', 'canceled', 'none']),
   plan: z.enum(PLANS),
   periodEnd: instantField,
+  startedAt: instantField.optional().describe('The start of the first period: renewals fall on its day'),
+  renewalDeclined: z.literal(true).optional().describe('The next renewal will not be paid'),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
-/** A message that the app shows once. */
+/** A message that the app shows until it is dismissed. */
 export const noticeSchema = z.object({
   id: idField,
   title: z.string(),
   body: z.string(),
+  about: z
+    .object({ kind: z.enum(['link', 'transaction', 'recurringCharge']), id: idField })
+    .optional()
+    .describe('The record that it opens'),
   createdAt: instantField,
 });
 export type Notice = z.infer<typeof noticeSchema>;

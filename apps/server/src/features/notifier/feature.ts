@@ -1,3 +1,25 @@
+import { z } from 'zod';
 import type { Feature } from '../../feature';
+import { doneSchema } from '../../http/openApi';
+import { notifierOf } from './notifier';
+import { delivery } from './notify';
 
-export const notifierFeature: Feature = {};
+const deviceSchema = z.strictObject({
+  platform: z.enum(['ios', 'android', 'web']),
+  pushToken: z.string().max(500).optional(),
+});
+
+export const notifierFeature: Feature = {
+  tasks: [delivery],
+  routes(app, services) {
+    const schema = {
+      summary: 'Register a device for push',
+      body: deviceSchema,
+      response: { 200: doneSchema },
+    };
+    app.post('/devices', { schema }, async ({ userId, body }) => {
+      await notifierOf(services).registerDevice(userId, body);
+      return {};
+    });
+  },
+};

@@ -1,0 +1,48 @@
+import type { Localized } from '@savings-rate/domain/locale';
+import type { Channel } from '@savings-rate/domain/records/alerts';
+import { OWN_ID } from '@savings-rate/domain/records/fields';
+import type { Notice } from '@savings-rate/domain/records/user';
+import { newId } from '../../ids';
+import { addTask, type TaskKind } from '../../jobs/tasks';
+import type { LedgerWrite } from '../../ledger/ledgers';
+import type { Services } from '../../services';
+import { notifierOf, type Message } from './notifier';
+
+export interface Notification {
+  /** Names the kind of message in the log, which never holds its text. */
+  topic: string;
+  title: Localized;
+  body: Localized;
+  about?: Notice['about'];
+  /** Push when left out. */
+  channels?: readonly Channel[];
+}
+
+const MOST_NOTICES = 20;
+
+export const delivery: TaskKind<{ channel: Channel; message: Message }> = {
+  name: 'delivery',
+  // With pauses of up to an hour, this keeps trying for about three days.
+  attempts: 80,
+  async run(services, { userId, payload }) {
+    if (userId) await notifierOf(services).send(payload.channel, userId, payload.message);
+  },
+};
+
+/** Tells the user something if, and only if, the write is stored. Delivery happens after it. */
+export function notify(services: Services, write: LedgerWrite, notification: Notification): void {
+  const { draft, userId, now } = write;
+  const { topic, about, channels = ['push'] } = notification;
+  const { locale } = draft.require('profile', OWN_ID);
+  const text = { id: newId(), title: notification.title[locale], body: notification.body[locale] };
+  for (const channel of channels) {
+    const payload = { channel, message: { ...text, topic } };
+    write.alongside((db) => addTask(services, db, delivery, { userId, payload }));
+  }
+
+  const notifier = notifierOf(services);
+  if (channels.every((channel) => notifier.delivers(channel))) return;
+  const newestFirst = draft.all('notice').toSorted((a, b) => b.createdAt - a.createdAt);
+  for (const { id } of newestFirst.slice(MOST_NOTICES - 1)) draft.remove('notice', id);
+  draft.put('notice', { ...text, about, createdAt: now });
+}
