@@ -4,7 +4,7 @@ import { readAmount } from './amounts';
 import { readDate } from './dates';
 import { describe, labelFrom, merchantCodeFrom } from './descriptions';
 import { accountNumberFrom, accountTypeFrom, currencyFrom } from './identity';
-import { walkElements } from './ofx-elements';
+import { walkElements } from './ofxElements';
 import { badAmount, badDate, cutShort, tooManyRows } from './refusals';
 import { MAX_FILE_ROWS, type FileRow, type Statement } from './statement';
 

@@ -1,6 +1,6 @@
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
-import { readCsv } from './csv/read-csv';
+import { readCsv } from './csv/readCsv';
 import { isOfx, readOfx } from './ofx';
 import { noTransactions, notAStatement, tooLarge, tooManyAccounts, tooManyRows } from './refusals';
 import { MAX_FILE_ACCOUNTS, MAX_FILE_BYTES, MAX_FILE_ROWS, type Statement } from './statement';

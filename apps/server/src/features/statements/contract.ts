@@ -2,9 +2,9 @@
 import type { Day } from '@savings-rate/domain/calendar';
 import type { Cents } from '@savings-rate/domain/money';
 import type { AccountType, DayRange } from '@savings-rate/domain/records/banking';
+import type { DateExample, DateOrder, PurchaseSign, SignExample } from '../../banks/statements/statement';
 
-export type DateOrder = 'mdy' | 'dmy';
-export type PurchaseSign = 'positive' | 'negative';
+export type { DateOrder, PurchaseSign };
 
 /** What the user says about one account of one file. What the file itself says wins. */
 export interface Choice {
@@ -28,7 +28,7 @@ export interface StatementFields extends Choice {
 }
 
 export interface AccountSummary {
-  /** `new` in the preview of an account that does not exist yet. */
+  /** In a preview, `new` for an account to be made, or the key of an earlier statement that makes it. */
   id: string;
   name: string;
   mask?: string;
@@ -89,11 +89,11 @@ interface Asked {
 /** Answer by sending the files again with `{ [key]: { [field]: answer } }` in `choices`. */
 export type Question = Asked &
   (
-    | { field: 'dateOrder'; examples: { written: string; description: string; mdy: Day; dmy: Day }[] }
+    | { field: 'dateOrder'; examples: DateExample[] }
     | {
         field: 'purchaseSign';
         /** Amounts carry the sign that the file wrote. */
-        examples: { description: string; writtenCents: Cents }[];
+        examples: SignExample[];
       }
     // Never asked by a preview, which suggests an account instead.
     | { field: 'accountName' }

@@ -3,7 +3,7 @@ import { readDate, readDateCell } from '../dates';
 import { missingColumn, noTransactions } from '../refusals';
 import { headerWords, rolesOf, type Role } from './headers';
 import { layoutFor, type Layout } from './layouts';
-import { guessMoneyColumns } from './money-columns';
+import { guessMoneyColumns } from './moneyColumns';
 import { looksLikeTransaction, type Line } from './table';
 import { isTotalsLine, plainDirection } from './wording';
 

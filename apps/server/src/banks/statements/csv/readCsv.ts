@@ -7,7 +7,7 @@ import { badDate, tooManyAccounts } from '../refusals';
 import { MAX_FILE_ACCOUNTS, spanOf, type DateExample, type FileRow, type Statement } from '../statement';
 import { chainOf } from './balances';
 import { shapeOf, type Shape } from './columns';
-import { dateOrderOf } from './date-order';
+import { dateOrderOf } from './dateOrder';
 import { cellAt, entriesOf, type Entry } from './entries';
 import { currencyInHeader } from './headers';
 import { signsOf } from './signs';
