@@ -1,13 +1,7 @@
 import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-import { COMMANDS, run } from './run.mjs';
+import { COMMANDS, findProgram, run } from './run.mjs';
 
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-export function findProgram(name, moreFolders = []) {
-  const folders = [...(process.env.PATH ?? '').split(delimiter), ...moreFolders];
-  return folders.map((folder) => join(folder, name)).find(existsSync);
-}
 
 /** Chromium's path: the one in CHROMIUM_PATH, on the PATH, or Playwright's own. */
 export async function findBrowser() {

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import { dirname, join } from 'node:path';
+import { existsSync } from 'node:fs';
+import { delimiter, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = join(dirname(fileURLToPath(import.meta.url)), '../..');
@@ -26,4 +27,9 @@ export function run(program, args, { cwd = ROOT, env = {}, output = 1 } = {}) {
   if (status === 0) return;
   console.error(`Failed: ${[program, ...args].join(' ')}${error ? ` (${error.message})` : ''}`);
   process.exit(status ?? 1);
+}
+
+export function findProgram(name, moreFolders = []) {
+  const folders = [...(process.env.PATH ?? '').split(delimiter), ...moreFolders];
+  return folders.map((folder) => join(folder, name)).find(existsSync);
 }

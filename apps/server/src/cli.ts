@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
+import { backup, restore } from './commands/backup';
 import { serve } from './commands/serve';
 import { readSettings, SETTING_HELP, SetupError } from './settings';
 import { VERSION } from './version';
@@ -9,8 +10,11 @@ const HELP = `Usage: savings-rate [command]
 Commands:
   (none)                 Serve the API and the web app
   demo                   Serve in memory, with a sample household; nothing is kept
+  backup                 Write an encrypted backup now, and print its path
+  restore FILE           Load a backup into an empty database
 
 Options:
+  --overwrite            Let restore replace the data that the database has
   --help, --version
 
 Settings, from the environment:
@@ -19,14 +23,21 @@ ${SETTING_HELP.map(([name, meaning]) => `  ${name.padEnd(22)} ${meaning}`).join(
 async function run(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
+    options: {
+      help: { type: 'boolean', short: 'h' },
+      version: { type: 'boolean', short: 'v' },
+      overwrite: { type: 'boolean', default: false },
+    },
   });
   if (values.help) return console.log(HELP);
   if (values.version) return console.log(VERSION);
-  const [command] = positionals;
-  if (command === undefined || command === 'demo')
-    return serve(readSettings(process.env, command === 'demo'));
-  throw new SetupError(`There is no command “${positionals.join(' ')}”. See savings-rate --help.`);
+
+  const [command, file, ...extra] = positionals;
+  const settings = readSettings(process.env, command === 'demo');
+  if (command === 'restore' && file && extra.length === 0) return restore(settings, file, values.overwrite);
+  if (command === 'backup' && !file) return backup(settings);
+  if (command === undefined || (command === 'demo' && !file)) return serve(settings);
+  throw new SetupError(`“${positionals.join(' ')}” is not a whole command. See savings-rate --help.`);
 }
 
 try {

@@ -37,7 +37,8 @@ export interface TestServer extends Server {
   close(): Promise<void>;
 }
 
-async function emptyStorage(): Promise<Record<string, string>> {
+/** The settings of an empty database: PostgreSQL when the tests run on it, or else SQLite. */
+export async function emptyStorage(): Promise<Record<string, string>> {
   const postgres = process.env.TEST_ON_POSTGRES;
   return { DATA_DIR: scratchFolder(), ...(postgres && { DATABASE_URL: await scratchPostgres(postgres) }) };
 }

@@ -1,0 +1,95 @@
+import { open, type FileHandle } from 'node:fs/promises';
+import type { Vault } from '../../../db/vault';
+import { newId } from '../../../ids';
+import { SetupError } from '../../../settings';
+
+// A backup file is a series of frames, each a 32-bit length and its bytes. The first is a plain header.
+// The others are sealed with that header and their position, and the last is null, so a file that was
+// changed, reordered or cut short does not open.
+
+const MAGIC = Buffer.from('savings-rate backup\n');
+const FORMAT = 1;
+const LENGTH_BYTES = 4;
+
+interface Header {
+  format: number;
+  id: string;
+  keyFingerprint: string;
+}
+
+const placeOf = (header: string, index: number): string => `backup ${index} ${header}`;
+
+function framed(bytes: Buffer): Buffer {
+  const length = Buffer.alloc(LENGTH_BYTES);
+  length.writeUInt32BE(bytes.length);
+  return Buffer.concat([length, bytes]);
+}
+
+/** The bytes of a backup that holds the given JSON values. */
+export async function* sealArchive(vault: Vault, values: AsyncIterable<unknown>): AsyncGenerator<Buffer> {
+  const header = JSON.stringify({
+    format: FORMAT,
+    id: newId(),
+    keyFingerprint: vault.fingerprint,
+  } satisfies Header);
+  yield Buffer.concat([MAGIC, framed(Buffer.from(header))]);
+  let index = 0;
+  for await (const value of values) yield framed(vault.seal(value, placeOf(header, index++)));
+  yield framed(vault.seal(null, placeOf(header, index)));
+}
+
+class FrameReader {
+  private position = 0;
+
+  constructor(
+    private readonly file: FileHandle,
+    private readonly size: number,
+  ) {}
+
+  get isAtEnd(): boolean {
+    return this.position === this.size;
+  }
+
+  async bytes(count: number): Promise<Buffer> {
+    if (this.position + count > this.size) throw new RangeError('The file ends early');
+    const { buffer } = await this.file.read(Buffer.alloc(count), 0, count, this.position);
+    this.position += count;
+    return buffer;
+  }
+
+  async frame(): Promise<Buffer> {
+    return this.bytes((await this.bytes(LENGTH_BYTES)).readUInt32BE());
+  }
+}
+
+async function* openFrames(vault: Vault, reader: FrameReader, path: string): AsyncGenerator<unknown> {
+  const header = (await reader.frame()).toString();
+  const { format, keyFingerprint } = JSON.parse(header) as Header;
+  if (format > FORMAT) throw new SetupError(`${path} was made by a newer release. Upgrade to restore it.`);
+  if (keyFingerprint !== vault.fingerprint) {
+    throw new SetupError(`${path} was made with another encryption key. Set KEY_FILE to the right one.`);
+  }
+  for (let index = 0; ; index += 1) {
+    const value = vault.open(await reader.frame(), placeOf(header, index));
+    if (value === null) break;
+    yield value;
+  }
+  if (!reader.isAtEnd) throw new RangeError('The file goes on past its end');
+}
+
+/** The values in a backup. It is whole only if this ends without an error. */
+export async function* openArchive(vault: Vault, path: string): AsyncGenerator<unknown> {
+  const file = await open(path).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new SetupError(`${path} cannot be opened (${code}).`);
+  });
+  try {
+    const reader = new FrameReader(file, (await file.stat()).size);
+    const start = await reader.bytes(MAGIC.length).catch(() => undefined);
+    if (!start?.equals(MAGIC)) throw new SetupError(`${path} is not a Savings Rate Tracker backup.`);
+    yield* openFrames(vault, reader, path);
+  } catch (error) {
+    throw error instanceof SetupError ? error : new SetupError(`${path} is damaged or incomplete.`);
+  } finally {
+    await file.close();
+  }
+}
