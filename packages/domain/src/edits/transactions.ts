@@ -1,10 +1,32 @@
 import { z } from 'zod';
 import { chooseCategory, forgetCategory } from '../lessons';
-import { categoryField, contextField, idField } from '../records/fields';
+import { allocateRest, refuseIfSplit } from '../parts';
+import { chooseCategoryOfEach } from '../recategorizing';
+import { categoryField, contextField, idField, type ContextId } from '../records/fields';
+import type { Transaction } from '../records/transaction';
 import { orRefuse } from '../refusal';
 import { defineEdit } from './define';
 
 export const MAX_NOTES_LENGTH = 1000;
+export const MAX_BATCH_SIZE = 500;
+
+interface PlainFields {
+  excludedFromRate?: boolean;
+  monthShift?: -1 | 0 | 1;
+  notes?: string;
+  contextId?: ContextId;
+}
+
+/** A record leaves out what is false, zero or empty. */
+function withFields(transaction: Transaction, fields: PlainFields): Transaction {
+  const { excludedFromRate, monthShift, notes, contextId } = fields;
+  const edited = { ...transaction };
+  if (excludedFromRate !== undefined) edited.excludedFromRate = excludedFromRate || undefined;
+  if (monthShift !== undefined) edited.monthShift = monthShift === 0 ? undefined : monthShift;
+  if (notes !== undefined) edited.notes = notes === '' ? undefined : notes;
+  if (contextId !== undefined) edited.contextId = contextId;
+  return edited;
+}
 
 const editTransaction = defineEdit({
   summary: 'Change a transaction',
@@ -12,7 +34,10 @@ const editTransaction = defineEdit({
   path: '/transactions/:id',
   input: z.strictObject({
     id: idField,
-    categoryId: categoryField.nullable().optional().describe('Null takes back the choice and its lesson'),
+    categoryId: categoryField
+      .nullable()
+      .optional()
+      .describe('Null takes back the choice and its lesson. Refused on a split'),
     wholePayee: z.boolean().optional().describe('With a category: change this payee’s earlier rows too'),
     excludedFromRate: z.boolean().optional(),
     monthShift: z.literal([-1, 0, 1]).optional(),
@@ -30,12 +55,9 @@ const editTransaction = defineEdit({
     contextId: contextField.optional().describe('Pro'),
   }),
   needsPro: ({ contextId }) => contextId !== undefined,
-  effect(draft, { id, categoryId, wholePayee, excludedFromRate, monthShift, notes, contextId }) {
-    const edited = { ...draft.require('transaction', id) };
-    if (excludedFromRate !== undefined) edited.excludedFromRate = excludedFromRate || undefined;
-    if (monthShift !== undefined) edited.monthShift = monthShift === 0 ? undefined : monthShift;
-    if (notes !== undefined) edited.notes = notes === '' ? undefined : notes;
-    if (contextId !== undefined) edited.contextId = contextId;
+  effect(draft, { id, categoryId, wholePayee, ...fields }) {
+    const edited = withFields(draft.require('transaction', id), fields);
+    if (categoryId) refuseIfSplit(edited);
     draft.put('transaction', edited);
 
     if (categoryId === null) forgetCategory(draft, id);
@@ -43,4 +65,44 @@ const editTransaction = defineEdit({
   },
 });
 
-export const transactionEdits = { editTransaction };
+const editTransactions = defineEdit({
+  summary: 'Change several transactions, all or none (Pro)',
+  method: 'PATCH',
+  path: '/transactions',
+  input: z.strictObject({
+    ids: z
+      .array(idField)
+      .min(1)
+      .refine(
+        (ids) => ids.length <= MAX_BATCH_SIZE,
+        orRefuse(
+          'batch_too_large',
+          `Up to ${MAX_BATCH_SIZE} transactions can be changed at once.`,
+          `Jusqu’à ${MAX_BATCH_SIZE} transactions peuvent être modifiées à la fois.`,
+        ),
+      ),
+    categoryId: categoryField.optional(),
+    replaceSplits: z
+      .boolean()
+      .optional()
+      .describe('With a category: erase splits, which are otherwise refused'),
+    contextId: contextField.optional(),
+    excludedFromRate: z.boolean().optional(),
+    goalId: idField.optional().describe('Gets what each has not allocated yet; a transfer pair gives once'),
+  }),
+  needsPro: () => true,
+  effect(draft, { ids, categoryId, replaceSplits, goalId, ...fields }) {
+    const chosen = new Set(ids);
+    for (const id of chosen) {
+      const edited = withFields(draft.require('transaction', id), fields);
+      if (categoryId && replaceSplits) edited.splits = undefined;
+      if (categoryId) refuseIfSplit(edited);
+      draft.put('transaction', edited);
+      const isSecondSide = edited.amountCents < 0 && edited.twinId !== undefined && chosen.has(edited.twinId);
+      if (goalId !== undefined && !isSecondSide) allocateRest(draft, edited, goalId);
+    }
+    if (categoryId) chooseCategoryOfEach(draft, chosen, categoryId);
+  },
+});
+
+export const transactionEdits = { editTransaction, editTransactions };
