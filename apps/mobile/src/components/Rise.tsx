@@ -1,8 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, type StyleProp, type ViewStyle } from 'react-native';
-import { useReducedMotion } from '../theme/motion';
-
-const DURATION_MS = 180;
+import { ENTRY_MS, useReducedMotion } from '../theme/motion';
 
 interface RiseProps {
   distance?: number;
@@ -18,7 +16,7 @@ export function Rise({ distance = 10, style, children }: RiseProps): ReactNode {
     if (reduced) return entry.setValue(1);
     Animated.timing(entry, {
       toValue: 1,
-      duration: DURATION_MS,
+      duration: ENTRY_MS,
       useNativeDriver: Platform.OS !== 'web',
     }).start();
   }, [entry, reduced]);

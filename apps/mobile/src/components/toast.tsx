@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { IconName } from '../theme/icons';
+import { ENTRY_MS, useReducedMotion } from '../theme/motion';
 import { SHADOWS } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,12 +22,14 @@ const BRIEF_MS = 4000;
 const LONG_MS = 8000;
 /** Clear of the tab bar and of a screen's footer. */
 const BOTTOM_OFFSET = 92;
+const STILL = { type: 'timing', duration: 0 } as const;
+const SLIDING = { type: 'timing', duration: ENTRY_MS } as const;
 
 function show(props: ToastContent): void {
   const visibilityTime = props.action || props.isError || props.title ? LONG_MS : BRIEF_MS;
   AccessibilityInfo.announceForAccessibility(props.message);
   // A sheet that closes in the same press would take its toast with it.
-  setTimeout(() => Toast.show({ type: 'themed', props, visibilityTime }));
+  setTimeout(() => Toast.show({ props, visibilityTime }));
 }
 
 export function showToast(message: string, options?: ToastOptions): void {
@@ -78,6 +81,8 @@ export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom'
   return (
     <Toast
       config={CONFIG}
+      type="themed"
+      animationConfig={useReducedMotion() ? STILL : SLIDING}
       position={position}
       topOffset={top + 12}
       bottomOffset={bottom + BOTTOM_OFFSET}

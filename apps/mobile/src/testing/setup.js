@@ -1,6 +1,7 @@
 /* global jest, afterEach */
 import 'react-native-gesture-handler/jestSetup';
 import { act, cleanup, configure } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { endSession } from '../core/session';
 
 // Stand-ins for the native modules that Jest cannot load.
@@ -39,6 +40,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// With reduced motion, what is on screen is there at once.
+AccessibilityInfo.isReduceMotionEnabled = () => Promise.resolve(true);
 configure({ asyncUtilTimeout: 15_000 });
 
 afterEach(async () => {

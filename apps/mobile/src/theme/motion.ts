@@ -1,6 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
+export const ENTRY_MS = 180;
+
 const useMotion = create(() => ({ reduced: true }));
 const setReduced = (reduced: boolean): void => useMotion.setState({ reduced });
 
