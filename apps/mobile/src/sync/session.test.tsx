@@ -1,0 +1,77 @@
+import { put } from '@savings-rate/domain/change';
+import { refusal } from '@savings-rate/domain/refusal';
+import { aProfile } from '@savings-rate/domain/testing/builders';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { signOut } from '../core/api';
+import { startSession } from '../core/session';
+import { renderApp, settle, TEST_USER } from '../testing/render';
+import { submit } from './actions';
+import { openStore } from './openStore';
+
+const closeAccount = () => act(() => submit('editAccount', { id: 'checking', closed: true }));
+const refuseWith = (server, status) =>
+  server.on('PATCH /accounts/checking', () => {
+    throw refusal('no', 'Not today.', 'Pas aujourd’hui.', status);
+  });
+
+test.each([408, 429, 500, 503])('a %i leaves the edit waiting', async (status) => {
+  refuseWith(await renderApp(), status);
+  closeAccount();
+  await settle();
+  expect(screen.getByText(/1 edit waiting/)).toBeOnTheScreen();
+});
+
+test.each([400, 403, 404, 409, 422])('a %i drops the edit and shows its message', async (status) => {
+  refuseWith(await renderApp(), status);
+  closeAccount();
+  expect(await screen.findByText('A change was not saved. Not today.')).toBeOnTheScreen();
+  expect(openStore(TEST_USER.userId).readQueue()).toEqual([]);
+});
+
+test('a 401 returns to sign-in, and the queue waits for the same user alone', async () => {
+  const server = await renderApp();
+  refuseWith(server, 401);
+  closeAccount();
+  expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+  const sent = [];
+  server.on('PATCH /accounts/checking', (body) => sent.push(body));
+
+  act(() => startSession({ token: 'other', userId: 'someone else' }));
+  await settle();
+  expect(sent).toEqual([]);
+  act(signOut);
+
+  act(() => startSession(TEST_USER));
+  await settle();
+  expect(sent).toEqual([{ closed: true }]);
+});
+
+test('signing out leaves nothing on the device', async () => {
+  const server = await renderApp();
+  server.reachable = false;
+  closeAccount();
+  await settle();
+  const store = openStore(TEST_USER.userId);
+  expect(store.readCopy()).toBeDefined();
+
+  act(signOut);
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect([store.readCopy(), store.readQueue()]).toEqual([undefined, []]);
+});
+
+test('coming back to the app brings another device’s change of language', async () => {
+  AppState.addEventListener.mockClear();
+  const server = await renderApp();
+  server.change([put('profile', aProfile({ locale: 'fr-CA' }))]);
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(await screen.findByRole('tab', { name: 'Accueil' })).toBeOnTheScreen();
+});
+
+test('a first sync that fails says so, and recovers', async () => {
+  const server = await renderApp({ prepare: (fake) => (fake.reachable = false) });
+  expect(screen.getByText('We can’t reach the server')).toBeOnTheScreen();
+  server.reachable = true;
+  await settle();
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
