@@ -1,1 +1,16 @@
-export const recurringEdits = {};
+import { z } from 'zod';
+import { recurringChargeSchema } from '../records/alerts';
+import { defineEdit } from './define';
+
+const reviewRecurringCharge = defineEdit({
+  summary: 'Confirm or ignore a detected subscription, or take that back',
+  method: 'PATCH',
+  path: '/recurring-charges/:id',
+  input: z.strictObject(recurringChargeSchema.pick({ id: true, status: true }).shape),
+  needsPro: () => true,
+  effect(draft, { id, status }) {
+    draft.put('recurringCharge', { ...draft.require('recurringCharge', id), status });
+  },
+});
+
+export const recurringEdits = { reviewRecurringCharge };

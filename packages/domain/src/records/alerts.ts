@@ -6,13 +6,15 @@ export const recurringChargeSchema = z.object({
   payeeKey: z.string(),
   payee: z.string(),
   cadence: z.enum(['weekly', 'monthly', 'yearly']),
-  averageCents: centsField,
+  averageCents: centsField.describe('Of its last three charges'),
   currency: currencyField,
   lastDate: dayField,
+  lastTransactionId: idField,
   nextExpected: dayField,
   status: z.enum(['detected', 'confirmed', 'ignored']),
 });
 export type RecurringCharge = z.infer<typeof recurringChargeSchema>;
+export type Cadence = RecurringCharge['cadence'];
 
 export const CHANNELS = ['push', 'sms', 'email'] as const;
 export type Channel = (typeof CHANNELS)[number];

@@ -18,7 +18,7 @@ export const goalSchema = z.object({
   targetDate: dayField.optional(),
   priority: z.literal([1, 2, 3]).describe('1 is high'),
   archived: z.boolean(),
-  congratulated: z.boolean(),
+  congratulated: z.boolean().describe('It has been reached at some time'),
   createdAt: instantField,
 });
 export type Goal = z.infer<typeof goalSchema>;
@@ -33,7 +33,7 @@ export const contributionSchema = z.object({
 export type Contribution = z.infer<typeof contributionSchema>;
 
 export const budgetLineSchema = z.object({
-  id: idField,
+  id: idField.describe('`month:category`'),
   month: monthField,
   categoryId: categoryField,
   plannedCents: centsField,

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { openGoals } from '@savings-rate/domain/goals/progress';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { ListRow } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useTexts } from '../../i18n/texts';
+import { useFormatter } from '../../i18n/useFormatter';
+import { useLedger } from '../../sync/hooks';
+import { goalMoney } from './parts/wording';
+import { goalTexts } from './texts';
+
+const SHOWN = 3;
+
+/** The dashboard's goals. Its rows are too thin to press, so the whole card opens the list. */
+export function TopGoalsCard(): ReactNode {
+  const t = useTexts(goalTexts);
+  const format = useFormatter();
+  const navigation = useNavigation();
+  const goals = openGoals(useLedger()).slice(0, SHOWN);
+
+  if (goals.length === 0) {
+    return (
+      <Card tight onPress={() => navigation.navigate('GoalForm')}>
+        <ListRow bare chevron icon="flag" title={t('invitation')} detail={t('invitationDetail')} />
+      </Card>
+    );
+  }
+  return (
+    <Card
+      title={t('goals')}
+      action={
+        <Text variant="label" tone="link">
+          {t('seeAll')}
+        </Text>
+      }
+      onPress={() => navigation.navigate('Tabs', { screen: 'Goals' }, { pop: true })}
+    >
+      {goals.map(({ goal, savedCents, share, status }) => (
+        <View key={goal.id} className="gap-1 pt-2">
+          <View className="flex-row items-center gap-3">
+            <Text variant="strong" numberOfLines={1} className="flex-1">
+              {goal.name}
+            </Text>
+            <Text variant="caption" className="max-w-[70%] text-right">
+              {t('savedOf', {
+                saved: goalMoney(format, goal, savedCents),
+                target: goalMoney(format, goal, goal.targetCents),
+              })}
+            </Text>
+          </View>
+          <ProgressBar share={share} tone={status === 'reached' ? 'good' : 'accent'} />
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Draft } from '../draft';
+import { convert } from '../exchange';
+import type { Cents } from '../money';
+import type { Transaction } from '../records/transaction';
+
+function centsByGoal(transaction: Transaction | null | undefined): Map<string, Cents> {
+  const totals = new Map<string, Cents>();
+  for (const { goalId, amountCents } of transaction?.allocations ?? []) {
+    if (goalId !== undefined) totals.set(goalId, (totals.get(goalId) ?? 0) + amountCents);
+  }
+  return totals;
+}
+
+function contribute(draft: Draft, id: string, transaction: Transaction, goalId: string, cents: Cents): void {
+  const { currency, date } = transaction;
+  const goal = draft.get('goal', goalId);
+  const amountCents = goal && convert(cents, currency, goal.currency, date, draft.ledger.rates);
+  if (amountCents)
+    draft.put('contribution', { id, goalId, amountCents, date, transactionId: transaction.id });
+  else draft.remove('contribution', id);
+}
+
+/**
+ * Keeps one contribution for each goal that a transaction is allocated to. Its id is made of theirs, so a
+ * changed row finds its contributions without a search.
+ */
+export function contributeAllocations(draft: Draft): void {
+  for (const { id: transactionId, record: after } of draft.changesOf('transaction')) {
+    const before = draft.ledger.get('transaction', transactionId);
+    if (!before?.allocations && !after?.allocations) continue;
+    const [was, is] = [centsByGoal(before), centsByGoal(after)];
+    const convertsAlike = before?.date === after?.date && before?.currency === after?.currency;
+    for (const goalId of new Set([...was.keys(), ...is.keys()])) {
+      const id = `${transactionId}:${goalId}`;
+      const cents = is.get(goalId);
+      if (!after || cents === undefined) draft.remove('contribution', id);
+      else if (cents !== was.get(goalId) || !convertsAlike) contribute(draft, id, after, goalId, cents);
+    }
+  }
+}
+
+/** Takes a goal out of a transaction's allocations. A part that also has a context keeps it. */
+export function unallocate(draft: Draft, transaction: Transaction, goalId: string): void {
+  if (!transaction.allocations?.some((allocation) => allocation.goalId === goalId)) return;
+  const kept = transaction.allocations.flatMap((allocation) => {
+    const { goalId: allocatedTo, ...rest } = allocation;
+    if (allocatedTo !== goalId) return [allocation];
+    return rest.contextId === undefined ? [] : [rest];
+  });
+  draft.put('transaction', { ...transaction, allocations: kept.length > 0 ? kept : undefined });
+}
