@@ -6,6 +6,7 @@ import { guardRoutes } from './http/access';
 import { createApp, type App, type LogStream } from './http/app';
 import { answerErrors } from './http/errors';
 import { setHeaders } from './http/headers';
+import { dropSlowRequests } from './http/limits';
 import { documentRoutes, doneSchema } from './http/openApi';
 import { serveWebApp } from './http/webApp';
 import { openServices, type Services } from './services';
@@ -36,6 +37,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   });
 
   answerErrors(app, services);
+  dropSlowRequests(app);
   await setHeaders(app, settings);
   await documentRoutes(app);
   await serveWebApp(app, options.webRoot ?? join(import.meta.dirname, '../web'));

@@ -2,6 +2,7 @@ import { refusal } from '@savings-rate/domain/refusal';
 import type { FastifyHttpOptions, RawServerDefault } from 'fastify';
 import { sql } from 'kysely';
 import type { Services } from '../services';
+import type { App } from './app';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 
@@ -11,6 +12,22 @@ export const CONNECTION_LIMITS = {
   connectionTimeout: 120_000,
   http: { headersTimeout: 15_000, connectionsCheckingInterval: 5000 },
 } satisfies FastifyHttpOptions<RawServerDefault>;
+
+export const SLOWEST_BODY_MS = 20_000;
+
+/** Drops a request whose body trickles in. Only a signed-in user's file may take longer. */
+export function dropSlowRequests(app: App): void {
+  app.addHook('onRequest', ({ raw, headers, routeOptions }, reply, done) => {
+    const isUpload =
+      routeOptions.config.access === 'ticket' && headers['content-type']?.startsWith('multipart/');
+    const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+    if (hasBody && !isUpload) {
+      const timer = setTimeout(() => raw.complete || raw.destroy(), SLOWEST_BODY_MS);
+      reply.raw.once('close', () => clearTimeout(timer));
+    }
+    done();
+  });
+}
 
 export const MINUTE_MS = 60_000;
 
