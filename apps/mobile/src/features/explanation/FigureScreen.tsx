@@ -1,4 +1,113 @@
-import type { ReactNode } from 'react';
+import { CATEGORIES } from '@savings-rate/domain/categories';
+import { capitalize } from '@savings-rate/domain/format';
+import { figureOf, type Figure, type Subject } from '@savings-rate/domain/rate/figures';
+import { isHeld } from '@savings-rate/domain/rate/months';
+import type { CategoryTotal } from '@savings-rate/domain/rate/schema';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, Divider } from '../../components/Card';
+import { EmptyState, Loading } from '../../components/EmptyState';
+import { FigureRow } from '../../components/Row';
 import { StackScreen } from '../../components/Screen';
+import { useLocale, useTexts } from '../../i18n/texts';
+import { useFormatter } from '../../i18n/useFormatter';
+import type { RouteProps } from '../../navigation/routes';
+import { useLedger } from '../../sync/hooks';
+import { TransactionList } from '../transactions/TransactionList';
+import { CategoryRows } from './parts/CategoryRows';
+import { ContextLine } from './parts/ContextLine';
+import { notCountedKey } from './parts/NotCountedCard';
+import type { PartProps } from './parts/part';
+import { explanationTexts } from './texts';
+import { useExplanation, useViewpoint } from './useExplanation';
 
-export const FigureScreen = (): ReactNode => <StackScreen title="Figure" />;
+function useTitle(subject: Subject | undefined): string {
+  const t = useTexts(explanationTexts);
+  const locale = useLocale();
+  if (!subject) return t('notCounted');
+  if (subject.kind === 'category') return CATEGORIES[subject.categoryId].name[locale];
+  return t(subject.kind === 'not_counted' ? notCountedKey(subject) : subject.kind);
+}
+
+function TotalRow({ figure, strong }: { figure: Figure; strong?: boolean }): ReactNode {
+  const t = useTexts(explanationTexts);
+  const format = useFormatter();
+  return (
+    <FigureRow
+      testID="total"
+      strong={strong}
+      label={capitalize(format.month(figure.month, 'monthYear'))}
+      note={t('transactions', { count: new Set(figure.lines.map(({ transaction }) => transaction)).size })}
+      value={format.money(figure.totalCents, { currency: figure.currency })}
+    />
+  );
+}
+
+interface TotalCardProps extends Pick<PartProps, 'onOpen'> {
+  figure: Figure;
+  categories: readonly CategoryTotal[];
+}
+
+function TotalCard({ figure, categories, onOpen }: TotalCardProps): ReactNode {
+  const t = useTexts(explanationTexts);
+  const format = useFormatter();
+  const { before, totalCents } = figure;
+  if (before) {
+    return (
+      <Card tight>
+        <TotalRow figure={figure} />
+        <TotalRow figure={before} />
+        <Divider />
+        <FigureRow strong label={t('difference')} value={format.money(totalCents - before.totalCents, { signed: true })} />
+      </Card>
+    );
+  }
+  return (
+    <Card tight>
+      <TotalRow strong figure={figure} />
+      {categories.length > 0 && <Divider className="my-1" />}
+      <CategoryRows totals={categories} onOpen={onOpen} />
+    </Card>
+  );
+}
+
+/** The transactions behind one figure of the explanation, under their total. */
+export function FigureScreen({ route, navigation }: RouteProps<'Figure'>): ReactNode {
+  const t = useTexts(explanationTexts);
+  const ledger = useLedger();
+  const { month, figure: key } = route.params;
+  const view = useViewpoint(route.params.context);
+  const { context } = view;
+  const explanation = useExplanation(month, view);
+  const figure = useMemo(() => figureOf(ledger, month, key, context), [ledger, month, key, context]);
+  const rows = useMemo(() => [...(figure?.lines ?? []), ...(figure?.before?.lines ?? [])], [figure]);
+  const title = useTitle(figure?.subject);
+
+  if (!isHeld(figure?.before?.month ?? month, view)) {
+    return (
+      <StackScreen title={title}>
+        <Loading />
+      </StackScreen>
+    );
+  }
+  if (!figure || rows.length === 0) {
+    return (
+      <StackScreen title={title}>
+        <EmptyState icon="receipt-outline" title={t('nothingHere')} message={t('nothingHereHint')} />
+      </StackScreen>
+    );
+  }
+  const header = (
+    <View className="gap-3">
+      <ContextLine context={context} />
+      <TotalCard
+        figure={figure}
+        categories={key === 'income' ? explanation.income : []}
+        onOpen={(category) => navigation.push('Figure', { month, figure: category, context })}
+      />
+    </View>
+  );
+  return (
+    <StackScreen title={title} list={(props) => <TransactionList {...props} rows={rows} ListHeaderComponent={header} />} />
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { monthOf, type Month } from '@savings-rate/domain/calendar';
+import { capitalize } from '@savings-rate/domain/format';
+import { latestRatedMonth } from '@savings-rate/domain/rate/months';
+import type { ContextId } from '@savings-rate/domain/records/fields';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card, Divider } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
+import { useTexts } from '../../../i18n/texts';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useLedger, useTier } from '../../../sync/hooks';
+import { useExplanation, useMonthTitle, useViewpoint } from '../../explanation/useExplanation';
+import { dashboardTexts } from '../texts';
+import { ContextChip } from './ContextChip';
+import { ChangeLine, RateSentence } from './RateWords';
+import { Trend } from './Trend';
+
+export function RateCard(): ReactNode {
+  const t = useTexts(dashboardTexts);
+  const format = useFormatter();
+  const navigation = useNavigation();
+  const ledger = useLedger();
+  const [context, setContext] = useState<ContextId>();
+  const view = useViewpoint(context);
+  const current = useExplanation(monthOf(view.today), view);
+  const { rate, hasData } = current;
+
+  // Statements arrive after their month, so without data the card leads to the latest month with a rate.
+  const latestMonth = hasData ? undefined : latestRatedMonth(ledger, view);
+  const explained = useExplanation(latestMonth ?? current.month, view);
+  const { trend } = current.trend.some(({ month }) => month === explained.month) ? current : explained;
+  const usesStatements = ledger.all('link').some(({ provider }) => provider === 'statements');
+  const open = (month: Month): void => navigation.navigate('Explanation', { month, context: view.context });
+
+  return (
+    <Card tight className="pb-0 pt-3.5">
+      <View className="z-10 flex-row items-center gap-2">
+        <Text variant="label" tone="muted" level={2} className="flex-1">
+          {useMonthTitle(current)}
+        </Text>
+        {useTier() === 'pro' && (
+          <View className="-mb-[17px] -mr-1.5 -mt-2">
+            <ContextChip value={context} onChange={setContext} />
+          </View>
+        )}
+      </View>
+      <View accessible={rate === null} {...(rate === null && { role: 'img', 'aria-label': t('noRate') })}>
+        <Text testID="rate" variant="hero" tone={rate !== null && rate < 0 ? 'bad' : 'ink'}>
+          {format.percent(rate, rate !== null && Math.abs(rate) >= 1000 ? 0 : 1)}
+        </Text>
+      </View>
+      <View className="gap-0.5">
+        <RateSentence explanation={current} />
+        {latestMonth ? (
+          <Text>
+            {t.rich('latest', { rate: format.percent(explained.rate), month: format.month(latestMonth, 'monthYear') })}
+          </Text>
+        ) : (
+          <ChangeLine explanation={current} />
+        )}
+      </View>
+      {!hasData && usesStatements && (
+        <Button
+          kind="quiet"
+          icon="add"
+          label={t('addNewer')}
+          className="-mb-2 -ml-0.5 -mt-1.5 self-start"
+          onPress={() => navigation.navigate('Link')}
+        />
+      )}
+      {trend.some((point) => point.rate !== null) ? <Trend points={trend} onOpen={open} /> : <View className="h-3" />}
+      <Divider />
+      <Touch className="min-h-11 flex-row items-center gap-2" onPress={() => open(explained.month)}>
+        <Text variant="label" tone="link" className="flex-1">
+          {latestMonth ? t('howMonth', { month: capitalize(format.month(latestMonth)) }) : t('how')}
+        </Text>
+        {explained.checks.length > 0 && <Text variant="caption">{t('toCheck', { count: explained.checks.length })}</Text>}
+        <Icon name="chevron-forward" size={16} />
+      </Touch>
+    </Card>
+  );
+}

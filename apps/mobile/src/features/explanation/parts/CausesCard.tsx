@@ -1,0 +1,51 @@
+import { CATEGORIES } from '@savings-rate/domain/categories';
+import { capitalize } from '@savings-rate/domain/format';
+import type { Cause } from '@savings-rate/domain/rate/schema';
+import type { ReactNode } from 'react';
+import { Card } from '../../../components/Card';
+import { FigureRow } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useLocale, useTexts } from '../../../i18n/texts';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { explanationTexts } from '../texts';
+import { usePoints } from '../usePoints';
+import type { PartProps } from './part';
+
+export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
+  const t = useTexts(explanationTexts);
+  const locale = useLocale();
+  const format = useFormatter();
+  const points = usePoints();
+  const { causes, change, trend, month, state } = explanation;
+  const lastMonth = trend.at(-2);
+  if (causes.length === 0 || change === null || !lastMonth) return null;
+
+  const before = format.month(lastMonth.month);
+  const comparison =
+    state === 'running' && lastMonth.state === 'whole'
+      ? t('unevenMonths', { before: capitalize(before), month: format.month(month) })
+      : t(lastMonth.state === 'partial' ? 'partialBefore' : 'comparedWith', { before });
+
+  function labelOf({ of, differenceCents = 0 }: Cause): string {
+    if (of === 'rest') return t('rest');
+    return t(differenceCents > 0 ? 'more' : 'less', {
+      name: of === 'income' ? t('income') : CATEGORIES[of].name[locale],
+      amount: format.money(Math.abs(differenceCents), { whole: Math.abs(differenceCents) >= 100 }),
+    });
+  }
+
+  return (
+    <Card tight title={change === 0 ? t('steady') : t(change > 0 ? 'rose' : 'fell', { points: points(change) })}>
+      <Text variant="caption">{comparison}</Text>
+      {causes.map(({ figure, ...cause }) => (
+        <FigureRow
+          key={cause.of}
+          label={labelOf(cause)}
+          value={format.number(cause.points, 1, true)}
+          valueTone={cause.points < 0 ? 'bad' : 'good'}
+          onPress={figure === undefined ? undefined : () => onOpen(figure)}
+        />
+      ))}
+    </Card>
+  );
+}

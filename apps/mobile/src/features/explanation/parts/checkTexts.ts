@@ -1,0 +1,36 @@
+import { defineTexts } from '../../../i18n/texts';
+
+/** Keys end in the money's direction and the place that it counts in. */
+export const checkTexts = defineTexts('checks', {
+  title_one: ['One thing to check', 'Une chose à vérifier'],
+  title_other: ['{{count}} things to check', '{{count}} choses à vérifier'],
+  allChecked: ['Nothing left to check', 'Plus rien à vérifier'],
+  rateNow: ['Your rate is now <b>{{rate}}</b>.', 'Votre taux est maintenant de <b>{{rate}}</b>.'],
+  question: ['What was {{payee}}?', '{{payee}}\u00a0: de quoi s’agit-il?'],
+  undoAnswer: ['Undo your answer about {{payee}}', 'Annuler votre réponse pour {{payee}}'],
+
+  assumed_in_income: ['We counted this as income.', 'Nous l’avons compté comme un revenu.'],
+  assumed_in_spending: ['We counted this as money paid back.', 'Nous l’avons compté comme un remboursement.'],
+  assumed_transfer: [
+    'We took this for your own money moving, and did not count it.',
+    'Nous y avons vu un virement de votre propre argent, sans le compter.',
+  ],
+  assumed_out_income: ['We took this off your income.', 'Nous l’avons retranché de vos revenus.'],
+  assumed_out_spending: ['We counted this as spending.', 'Nous l’avons compté comme une dépense.'],
+
+  if_in_income: ['If it was income', 'Si c’était un revenu'],
+  if_in_spending: ['If you were paid back', 'Si c’était un remboursement'],
+  if_in_not_counted: ['If it was your own money moving', 'Si c’était votre propre argent'],
+  if_out_income: ['If income was taken back', 'Si c’était un revenu repris'],
+  if_out_spending: ['If it was spent', 'Si c’était une dépense'],
+  if_out_not_counted: ['If the money is still yours', 'Si cet argent était encore à vous'],
+  wouldBe: ['{{condition}}, your rate would be <b>{{rate}}</b>.', '{{condition}}, votre taux serait de <b>{{rate}}</b>.'],
+  wouldHaveNoIncome: ['{{condition}}, this month would have no income.', '{{condition}}, ce mois n’aurait aucun revenu.'],
+
+  answer_in_income: ['It’s income', 'Un revenu'],
+  answer_in_spending: ['Paid back', 'Remboursement'],
+  answer_in_not_counted: ['A transfer', 'Un virement'],
+  answer_out_income: ['Income taken back', 'Un revenu repris'],
+  answer_out_spending: ['It’s spending', 'Une dépense'],
+  answer_out_not_counted: ['A transfer', 'Un virement'],
+});
