@@ -1,5 +1,5 @@
 import { convert } from '../exchange';
-import { sumOf } from '../money';
+import { openGoals } from '../goals/progress';
 import { NAME_SLOT, type AdviceRule } from './finding';
 import { easiestCut } from './levers';
 
@@ -12,16 +12,9 @@ export const goalSooner: AdviceRule = (scene) => {
   const cut = easiestCut(scene);
   if (!cut || !hasIncome || !recent.isWhole || keptCents <= 0) return undefined;
 
-  for (const goal of ledger
-    .all('goal')
-    .filter(({ archived }) => !archived)
-    .sort((a, b) => a.priority - b.priority)) {
-    const savedCents =
-      goal.startingCents +
-      sumOf(ledger.all('contribution'), (c) => (c.goalId === goal.id ? c.amountCents : 0));
+  for (const { goal, leftCents: left } of openGoals(ledger)) {
     const { homeCurrency } = ledger.profile;
-    const leftCents =
-      convert(goal.targetCents - savedCents, goal.currency, homeCurrency, today, ledger.rates) ?? 0;
+    const leftCents = convert(left, goal.currency, homeCurrency, today, ledger.rates) ?? 0;
     const months = Math.ceil(leftCents / keptCents);
     const sooner = Math.ceil(leftCents / (keptCents + cut.cents));
     if (sooner < 1 || sooner >= months || months > LONGEST_WAIT_MONTHS) continue;

@@ -41,7 +41,12 @@ export function DashboardScreen(): ReactNode {
 
   // Standard's dashboard shows nothing of Pro, except a lock on a layout that it has kept.
   const editButton = (!locked || layout !== undefined) && (
-    <IconButton icon="options" label={t('editLayout')} locked={locked} onPress={gate(() => setEditing(true))} />
+    <IconButton
+      icon="options"
+      label={t('editLayout')}
+      locked={locked}
+      onPress={gate(() => setEditing(true))}
+    />
   );
   return (
     <TabScreen title={t('title')} right={editButton}>

@@ -28,7 +28,10 @@ export const dashboardTexts = defineTexts('dashboard', {
   unchanged: ['The same as {{month}}', 'Comme en {{month}}'],
   payToCome: ['Your pay is still to come.', 'Votre paie est à venir.'],
   endedAt: ['{{month}} ended at <b>{{rate}}</b>.', '{{month}} a fini à <b>{{rate}}</b>.'],
-  latest: ['Your latest rate: <b>{{rate}}</b> in {{month}}.', 'Votre dernier taux\u00a0: <b>{{rate}}</b> en {{month}}.'],
+  latest: [
+    'Your latest rate: <b>{{rate}}</b> in {{month}}.',
+    'Votre dernier taux\u00a0: <b>{{rate}}</b> en {{month}}.',
+  ],
   addNewer: ['Add newer statements', 'Ajouter des relevés récents'],
   how: ['How we got this number', 'D’où vient ce chiffre'],
   howMonth: ['{{month}}, explained', '{{month}} en détail'],

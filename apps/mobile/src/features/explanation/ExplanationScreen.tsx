@@ -65,7 +65,13 @@ export function ExplanationScreen({ route, navigation }: RouteProps<'Explanation
   return (
     <StackScreen
       title={useMonthTitle(explanation)}
-      right={<MonthPicker value={month} months={months} onChange={(some) => navigation.setParams({ month: some })} />}
+      right={
+        <MonthPicker
+          value={month}
+          months={months}
+          onChange={(some) => navigation.setParams({ month: some })}
+        />
+      }
     >
       {content()}
     </StackScreen>

@@ -1,6 +1,7 @@
 import { CATEGORIES } from '@savings-rate/domain/categories';
 import { capitalize } from '@savings-rate/domain/format';
 import { figureOf, type Figure, type Subject } from '@savings-rate/domain/rate/figures';
+import type { CountedLine } from '@savings-rate/domain/rate/lines';
 import { isHeld } from '@savings-rate/domain/rate/months';
 import type { CategoryTotal } from '@savings-rate/domain/rate/schema';
 import { useMemo, type ReactNode } from 'react';
@@ -27,6 +28,13 @@ function useTitle(subject: Subject | undefined): string {
   if (!subject) return t('notCounted');
   if (subject.kind === 'category') return CATEGORIES[subject.categoryId].name[locale];
   return t(subject.kind === 'not_counted' ? notCountedKey(subject) : subject.kind);
+}
+
+function rowsOf(figure: Figure | undefined): readonly CountedLine[] {
+  if (!figure?.before) return figure?.lines ?? [];
+  return [...figure.lines, ...figure.before.lines].sort((a, b) =>
+    b.transaction.date.localeCompare(a.transaction.date),
+  );
 }
 
 function TotalRow({ figure, strong }: { figure: Figure; strong?: boolean }): ReactNode {
@@ -58,7 +66,11 @@ function TotalCard({ figure, categories, onOpen }: TotalCardProps): ReactNode {
         <TotalRow figure={figure} />
         <TotalRow figure={before} />
         <Divider />
-        <FigureRow strong label={t('difference')} value={format.money(totalCents - before.totalCents, { signed: true })} />
+        <FigureRow
+          strong
+          label={t('difference')}
+          value={format.money(totalCents - before.totalCents, { signed: true })}
+        />
       </Card>
     );
   }
@@ -80,7 +92,7 @@ export function FigureScreen({ route, navigation }: RouteProps<'Figure'>): React
   const { context } = view;
   const explanation = useExplanation(month, view);
   const figure = useMemo(() => figureOf(ledger, month, key, context), [ledger, month, key, context]);
-  const rows = useMemo(() => [...(figure?.lines ?? []), ...(figure?.before?.lines ?? [])], [figure]);
+  const rows = useMemo(() => rowsOf(figure), [figure]);
   const title = useTitle(figure?.subject);
 
   if (!isHeld(figure?.before?.month ?? month, view)) {
@@ -108,6 +120,9 @@ export function FigureScreen({ route, navigation }: RouteProps<'Figure'>): React
     </View>
   );
   return (
-    <StackScreen title={title} list={(props) => <TransactionList {...props} rows={rows} ListHeaderComponent={header} />} />
+    <StackScreen
+      title={title}
+      list={(props) => <TransactionList {...props} rows={rows} ListHeaderComponent={header} />}
+    />
   );
 }

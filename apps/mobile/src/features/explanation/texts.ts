@@ -61,7 +61,10 @@ export const explanationTexts = defineTexts('explanation', {
     'Les achats par carte sont comptés, pas le paiement de la carte',
   ],
   movedOutNote: ['Moving money is not spending it', 'Déplacer de l’argent n’est pas le dépenser'],
-  movedInNote: ['Your own money, or a loan, is not income', 'Votre propre argent ou un prêt n’est pas un revenu'],
+  movedInNote: [
+    'Your own money, or a loan, is not income',
+    'Votre propre argent ou un prêt n’est pas un revenu',
+  ],
   moneyIn: ['Money in', 'Entrées d’argent'],
 
   unlinked_card: ['Payments to unlinked cards', 'Paiements de cartes non liées'],

@@ -27,7 +27,16 @@ function PastCard({ card }: { card: AdviceCard }): ReactNode {
       if (isSaved && !isChosen && value === 'dismissed') showToast(t('lessOften'));
     }
     const icon = isChosen ? 'checkmark' : value === 'helpful' ? 'thumbs-up-outline' : 'close';
-    return <Pill role="checkbox" aria-checked={isChosen} selected={isChosen} icon={icon} label={label} onPress={toggle} />;
+    return (
+      <Pill
+        role="checkbox"
+        aria-checked={isChosen}
+        selected={isChosen}
+        icon={icon}
+        label={label}
+        onPress={toggle}
+      />
+    );
   }
 
   return (
@@ -59,7 +68,12 @@ export function InsightsScreen(): ReactNode {
     <StackScreen
       title={t('title')}
       list={(props) => (
-        <FlashList {...props} data={cards} keyExtractor={({ id }) => id} renderItem={({ item }) => <PastCard card={item} />} />
+        <FlashList
+          {...props}
+          data={cards}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <PastCard card={item} />}
+        />
       )}
     />
   );

@@ -44,7 +44,8 @@ export function LayoutSheet({ widgets, onClose }: LayoutSheetProps): ReactNode {
 
   function offsetOf(widget: Widget, index: number): number {
     if (!drag) return 0;
-    if (index !== drag.from) return (moved(widgets, drag.from, targetOf(drag)).indexOf(widget) - index) * rowHeight;
+    if (index !== drag.from)
+      return (moved(widgets, drag.from, targetOf(drag)).indexOf(widget) - index) * rowHeight;
     return Math.min((last - index) * rowHeight, Math.max(-index * rowHeight, drag.distance));
   }
 
@@ -56,10 +57,14 @@ export function LayoutSheet({ widgets, onClose }: LayoutSheetProps): ReactNode {
       .runOnJS(true)
       .minDistance(2)
       .onUpdate(({ translationY }) => setDrag({ from: index, distance: translationY }))
-      .onEnd(({ translationY }, done) => done && move(index, targetOf({ from: index, distance: translationY })))
+      .onEnd(
+        ({ translationY }, done) => done && move(index, targetOf({ from: index, distance: translationY })),
+      )
       .onFinalize(() => setDrag(undefined));
     const show = (shown: boolean): boolean =>
-      submit('setLayout', { widgets: widgets.map((some) => (some === widget ? { key, visible: shown } : some)) });
+      submit('setLayout', {
+        widgets: widgets.map((some) => (some === widget ? { key, visible: shown } : some)),
+      });
     return (
       <View
         key={key}
@@ -79,7 +84,12 @@ export function LayoutSheet({ widgets, onClose }: LayoutSheetProps): ReactNode {
             <SwitchRow label={name} value={visible} onChange={show} />
           )}
         </View>
-        <IconButton icon="arrow-up" label={t('moveUp', { name })} disabled={index === 0} onPress={() => move(index, index - 1)} />
+        <IconButton
+          icon="arrow-up"
+          label={t('moveUp', { name })}
+          disabled={index === 0}
+          onPress={() => move(index, index - 1)}
+        />
         <IconButton
           icon="arrow-down"
           label={t('moveDown', { name })}

@@ -57,7 +57,10 @@ export function RateCard(): ReactNode {
         <RateSentence explanation={current} />
         {latestMonth ? (
           <Text>
-            {t.rich('latest', { rate: format.percent(explained.rate), month: format.month(latestMonth, 'monthYear') })}
+            {t.rich('latest', {
+              rate: format.percent(explained.rate),
+              month: format.month(latestMonth, 'monthYear'),
+            })}
           </Text>
         ) : (
           <ChangeLine explanation={current} />
@@ -72,13 +75,19 @@ export function RateCard(): ReactNode {
           onPress={() => navigation.navigate('Link')}
         />
       )}
-      {trend.some((point) => point.rate !== null) ? <Trend points={trend} onOpen={open} /> : <View className="h-3" />}
+      {trend.some((point) => point.rate !== null) ? (
+        <Trend points={trend} onOpen={open} />
+      ) : (
+        <View className="h-3" />
+      )}
       <Divider />
       <Touch className="min-h-11 flex-row items-center gap-2" onPress={() => open(explained.month)}>
         <Text variant="label" tone="link" className="flex-1">
           {latestMonth ? t('howMonth', { month: capitalize(format.month(latestMonth)) }) : t('how')}
         </Text>
-        {explained.checks.length > 0 && <Text variant="caption">{t('toCheck', { count: explained.checks.length })}</Text>}
+        {explained.checks.length > 0 && (
+          <Text variant="caption">{t('toCheck', { count: explained.checks.length })}</Text>
+        )}
         <Icon name="chevron-forward" size={16} />
       </Touch>
     </Card>

@@ -25,7 +25,8 @@ export function RateSentence({ explanation }: { explanation: Explanation }): Rea
     format.money(cents, { whole: cents >= LEAST_ROUNDED_CENTS || cents === 0 });
   const income = dollars(incomeCents);
   if (keptCents < 0) return <Text>{t.rich('overspent', { over: dollars(-keptCents), income })}</Text>;
-  if (spendingCents < 0) return <Text>{t.rich('keptWithRefunds', { refunds: dollars(-spendingCents), income })}</Text>;
+  if (spendingCents < 0)
+    return <Text>{t.rich('keptWithRefunds', { refunds: dollars(-spendingCents), income })}</Text>;
   return <Text>{t.rich('kept', { kept: dollars(keptCents), income })}</Text>;
 }
 
@@ -40,7 +41,8 @@ export function ChangeLine({ explanation }: { explanation: Explanation }): React
     return (
       <Text variant="caption">
         {t('payToCome')}{' '}
-        {lastMonthRate !== null && t.rich('endedAt', { month: capitalize(month), rate: format.percent(lastMonthRate) })}
+        {lastMonthRate !== null &&
+          t.rich('endedAt', { month: capitalize(month), rate: format.percent(lastMonthRate) })}
       </Text>
     );
   }

@@ -20,5 +20,7 @@ export function TodaysAdvice(): ReactNode {
       </Card>
     );
   }
-  return ledger.count('advice') > 0 && <Button kind="quiet" icon="bulb" label={t('pastAdvice')} onPress={open} />;
+  return (
+    ledger.count('advice') > 0 && <Button kind="quiet" icon="bulb" label={t('pastAdvice')} onPress={open} />
+  );
 }

@@ -53,7 +53,10 @@ export function Trend({ points, onOpen }: TrendProps): ReactNode {
     if (rate === null) return null;
     const colour = rate < 0 ? palette.bad : palette.accent;
     return (
-      <View className="absolute inset-x-0 items-center" style={{ bottom: HEIGHT - yOf(rate) - MARK_SIZE / 2 }}>
+      <View
+        className="absolute inset-x-0 items-center"
+        style={{ bottom: HEIGHT - yOf(rate) - MARK_SIZE / 2 }}
+      >
         {/* The running month's rate is the large number above. */}
         {state !== 'running' && (
           <Text variant="tiny" tone="muted" numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>
@@ -108,7 +111,12 @@ export function Trend({ points, onOpen }: TrendProps): ReactNode {
             onPress={() => onOpen(point.month)}
           >
             <View style={{ height: HEIGHT }}>{mark(point)}</View>
-            <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT_SCALE} className="text-center">
+            <Text
+              variant="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+              className="text-center"
+            >
               {format.month(point.month, 'monthShort')}
             </Text>
           </Touch>

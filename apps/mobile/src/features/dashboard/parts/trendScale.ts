@@ -22,7 +22,9 @@ function medianOf(values: readonly number[]): number {
 export function trendScale(rates: readonly number[]): TrendScale {
   const median = medianOf(rates);
   const spread = medianOf(rates.map((rate) => Math.abs(rate - median)));
-  const usual = rates.filter((rate) => Math.abs(rate - median) <= Math.max(EXTREME_POINTS, spread * EXTREME_SPREADS));
+  const usual = rates.filter(
+    (rate) => Math.abs(rate - median) <= Math.max(EXTREME_POINTS, spread * EXTREME_SPREADS),
+  );
   const low = Math.min(0, ...usual);
   const high = Math.max(0, low + LEAST_SPAN_POINTS, ...usual);
   const room = (high - low) * EDGE_ROOM;

@@ -35,7 +35,10 @@ export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
   }
 
   return (
-    <Card tight title={change === 0 ? t('steady') : t(change > 0 ? 'rose' : 'fell', { points: points(change) })}>
+    <Card
+      tight
+      title={change === 0 ? t('steady') : t(change > 0 ? 'rose' : 'fell', { points: points(change) })}
+    >
       <Text variant="caption">{comparison}</Text>
       {causes.map(({ figure, ...cause }) => (
         <FigureRow

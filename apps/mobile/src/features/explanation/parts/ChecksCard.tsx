@@ -96,7 +96,9 @@ export function ChecksCard({ explanation: { checks, rate }, onOpen }: PartProps)
       className="pb-3"
     >
       <View aria-live="polite">
-        {answered.length > 0 && rate !== null && <Text>{t.rich('rateNow', { rate: format.percent(rate) })}</Text>}
+        {answered.length > 0 && rate !== null && (
+          <Text>{t.rich('rateNow', { rate: format.percent(rate) })}</Text>
+        )}
       </View>
       {answered.map(({ check, answer }) => (
         <ListRow
@@ -118,7 +120,12 @@ export function ChecksCard({ explanation: { checks, rate }, onOpen }: PartProps)
       {checks.map((check, index) => (
         <Fragment key={check.transactionId}>
           {index + answered.length > 0 && <Divider className="my-2" />}
-          <Question check={check} hasRate={rate !== null} onOpen={onOpen} onAnswer={(answer) => reply(check, answer)} />
+          <Question
+            check={check}
+            hasRate={rate !== null}
+            onOpen={onOpen}
+            onAnswer={(answer) => reply(check, answer)}
+          />
         </Fragment>
       ))}
     </Card>

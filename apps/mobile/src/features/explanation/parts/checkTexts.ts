@@ -24,8 +24,14 @@ export const checkTexts = defineTexts('checks', {
   if_out_income: ['If income was taken back', 'Si c’était un revenu repris'],
   if_out_spending: ['If it was spent', 'Si c’était une dépense'],
   if_out_not_counted: ['If the money is still yours', 'Si cet argent était encore à vous'],
-  wouldBe: ['{{condition}}, your rate would be <b>{{rate}}</b>.', '{{condition}}, votre taux serait de <b>{{rate}}</b>.'],
-  wouldHaveNoIncome: ['{{condition}}, this month would have no income.', '{{condition}}, ce mois n’aurait aucun revenu.'],
+  wouldBe: [
+    '{{condition}}, your rate would be <b>{{rate}}</b>.',
+    '{{condition}}, votre taux serait de <b>{{rate}}</b>.',
+  ],
+  wouldHaveNoIncome: [
+    '{{condition}}, this month would have no income.',
+    '{{condition}}, ce mois n’aurait aucun revenu.',
+  ],
 
   answer_in_income: ['It’s income', 'Un revenu'],
   answer_in_spending: ['Paid back', 'Remboursement'],

@@ -14,7 +14,10 @@ export const noteTexts = defineTexts('notes', {
     '<b>{{accounts}}</b> have no data {{days}}, so the rate may be off.',
     'Les comptes <b>{{accounts}}</b> n’ont pas de données {{days}}. Le taux peut donc être inexact.',
   ],
-  running: ['The month is not over, so the rate will still move.', 'Le mois n’est pas fini, le taux bougera encore.'],
+  running: [
+    'The month is not over, so the rate will still move.',
+    'Le mois n’est pas fini, le taux bougera encore.',
+  ],
   runningBeside: [
     'The month is not over. On {{day}}, last month stood at <b>{{rate}}</b>.',
     'Le mois n’est pas fini. Le {{day}}, le mois dernier en était à <b>{{rate}}</b>.',
