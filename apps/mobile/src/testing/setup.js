@@ -21,6 +21,17 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-sqlite', () => ({ openDatabaseSync: () => require('./sqlite').openTestDatabase() }));
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0, SECRET: 1, BIOMETRIC_WEAK: 2, BIOMETRIC_STRONG: 3 },
+  getEnrolledLevelAsync: jest.fn(async () => 0),
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+}));
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(),
+  allowScreenCaptureAsync: jest.fn(),
+  enableAppSwitcherProtectionAsync: jest.fn(),
+  disableAppSwitcherProtectionAsync: jest.fn(),
+}));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

@@ -1,0 +1,58 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { api } from '../../../core/api';
+import { endSession } from '../../../core/session';
+import { useTexts } from '../../../i18n/texts';
+import { biometrics } from '../biometrics';
+import { lockTexts } from '../texts';
+
+const MOST_FAILURES = 3;
+
+interface LockScreenProps {
+  hasBiometrics: boolean;
+  onUnlock: () => void;
+}
+
+/** Unlike signing out, this keeps waiting edits for the next sign-in. */
+function returnToSignIn(): void {
+  api.post('/auth/sign-out', {}).catch(() => undefined);
+  endSession('expired');
+}
+
+export function LockScreen({ hasBiometrics, onUnlock }: LockScreenProps): ReactNode {
+  const t = useTexts(lockTexts);
+  const [failures, setFailures] = useState(0);
+  const isAsking = useRef(false);
+  const needsPasscode = !hasBiometrics || failures >= MOST_FAILURES;
+
+  async function ask(allowPasscode: boolean): Promise<void> {
+    if (isAsking.current) return;
+    isAsking.current = true;
+    const result = await biometrics.prompt({ allowPasscode });
+    isAsking.current = false;
+    if (result === 'passed') return onUnlock();
+    if (result === 'interrupted' || allowPasscode) return;
+    const failed = result === 'unusable' ? MOST_FAILURES : failures + 1;
+    setFailures(failed);
+    if (failed >= MOST_FAILURES) await ask(true);
+  }
+
+  const askAtOnce = useEffectEvent(() => void ask(needsPasscode));
+  useEffect(() => {
+    Keyboard.dismiss();
+    askAtOnce();
+  }, []);
+
+  return (
+    <EmptyState
+      icon="lock-closed"
+      title={t('title')}
+      message={t(needsPasscode ? 'byPasscode' : 'byBiometrics')}
+    >
+      <Button label={t(needsPasscode ? 'usePasscode' : 'unlock')} onPress={() => void ask(needsPasscode)} />
+      <Button kind="quiet" label={t('usePassword')} onPress={returnToSignIn} />
+    </EmptyState>
+  );
+}
