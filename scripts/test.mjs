@@ -6,7 +6,8 @@ import { install } from './lib/install.mjs';
 import { COMMANDS, ROOT, run } from './lib/run.mjs';
 import { startBucket, startPostgres } from './lib/services.mjs';
 
-const filters = process.argv.slice(2);
+const isFaultRun = process.argv.includes('--faults');
+const filters = isFaultRun ? ['e2e/operating/faults'] : process.argv.slice(2);
 install();
 await installBrowser();
 await build();
@@ -21,5 +22,7 @@ if (skipped.length > 0 && process.env.REQUIRE_ALL_TESTS)
   throw new Error(`Cannot run ${skipped.join(', nor ')}.`);
 
 if (filters.length === 0) run(process.execPath, [COMMANDS.jest], { cwd: join(ROOT, 'apps/mobile') });
-run(process.execPath, [COMMANDS.vitest, 'run', ...filters], { env: { ...postgres, ...bucket } });
+run(process.execPath, [COMMANDS.vitest, 'run', ...filters], {
+  env: { ...postgres, ...bucket, ...(isFaultRun && { KILLS: '100' }) },
+});
 for (const what of skipped) console.log(`Skipped ${what}.`);

@@ -5,6 +5,8 @@ import { fingerprintOf, readStamp, writeStamp } from './stamps.mjs';
 
 const PACKAGES_STAMP = 'node_modules/.cache/installed-packages';
 const NODE_STAMP = 'node_modules/.cache/installed-for-node';
+/** Overrides what an outer `npm install --global` passes down. */
+const HERE = ['--global=false', `--prefix=${ROOT}`];
 
 /** Installs the locked packages, unless they are there already for this version of Node. */
 export function install() {
@@ -15,8 +17,7 @@ export function install() {
       isFresh ? 'Installing packages. The first time takes a few minutes…' : 'Checking packages…',
     );
     const command = isFresh ? ['ci'] : ['install', '--no-save'];
-    run('npm', [...command, '--include=dev', '--no-audit', '--no-fund', '--loglevel=error'], {
-      env: { SKIP_PREPARE: '1' },
+    run('npm', [...command, ...HERE, '--include=dev', '--no-audit', '--no-fund', '--loglevel=error'], {
       output: 2,
     });
     writeStamp(PACKAGES_STAMP, packages);
@@ -24,7 +25,7 @@ export function install() {
   const node = process.versions.modules;
   if ((readStamp(NODE_STAMP) ?? node) !== node) {
     console.error('Rebuilding SQLite for this version of Node…');
-    run('npm', ['rebuild', 'better-sqlite3'], { output: 2 });
+    run('npm', ['rebuild', 'better-sqlite3', ...HERE], { output: 2 });
   }
   writeStamp(NODE_STAMP, node);
 }

@@ -31,6 +31,8 @@ export async function serve(settings: Settings): Promise<void> {
       if (isStopping) return;
       isStopping = true;
       setTimeout(() => process.exit(1), LONGEST_SHUTDOWN_MS).unref();
+      // A kept-alive connection would hold the shutdown up once its last request is answered.
+      setInterval(() => app.server.closeIdleConnections(), 100);
       void app.close().then(() => process.exit(0));
     });
   }
