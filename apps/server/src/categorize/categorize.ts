@@ -1,12 +1,18 @@
 import type { RateTable } from '@savings-rate/domain/exchange';
 import type { Account } from '@savings-rate/domain/records/banking';
-import type { BankRow, Reading } from '@savings-rate/domain/records/transaction';
+import type { Reading } from '@savings-rate/domain/records/transaction';
 import { mapInTurns } from '../turns';
+import { isLoanKind, kindOfAccount } from './account-kinds';
+import { placeByDestination } from './destinations';
+import { addTo, entryOf, type AccountRow, type Entry } from './entry';
+import { learnFromHistory } from './history';
+import { findHolders } from './holders';
+import { findPairs } from './pairs';
+import { payeeKeyOf, payeeOf } from './payees';
+import { firstGuess } from './place/first-guess';
+import { guessReturn, isReturn, matchReturns } from './returns';
 
-export interface AccountRow extends BankRow {
-  id: string;
-  accountId: string;
-}
+export type { AccountRow };
 
 /** All of one user's bank data. Nothing that the user chose takes part. */
 export interface Household {
@@ -15,14 +21,44 @@ export interface Household {
   rates: RateTable;
 }
 
+const sortKey = ({ type, mask, name, id }: Account): string => [type, mask, name, id].join('\n');
+
+function readingOf({ guess, payeeKey, twin, counterAccount }: Entry, payee: string): Reading {
+  const reading: Reading = { payee, guess };
+  if (payeeKey !== undefined) reading.payeeKey = payeeKey;
+  if (twin) reading.twinId = twin.row.id;
+  if (counterAccount) reading.counterAccountId = counterAccount.id;
+  return reading;
+}
+
 /** A reading for each row, in the rows' order. */
-export function categorize({ accounts, rows }: Household): Promise<Reading[]> {
-  const cardIds = new Set(accounts.filter(({ type }) => type === 'credit').map(({ id }) => id));
-  return mapInTurns(rows, ({ description, amountCents, accountId }) => ({
-    payee: description,
-    guess: {
-      categoryId: amountCents > 0 || cardIds.has(accountId) ? 'other' : 'other_income',
-      reason: 'default',
-    },
-  }));
+export async function categorize({ accounts, rows, rates }: Household): Promise<Reading[]> {
+  const accountsById = new Map(accounts.map((account) => [account.id, account]));
+  const byAccount = new Map<Account, Entry[]>();
+  const entries = await mapInTurns(rows, (row) => {
+    const account = accountsById.get(row.accountId);
+    if (!account) throw new Error(`Row ${row.id} belongs to no account`);
+    const entry = entryOf(row, account);
+    addTo(byAccount, account, entry);
+    return entry;
+  });
+  const kinds = new Map(
+    accounts
+      .toSorted((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1))
+      .map((account) => [account, kindOfAccount(account, byAccount.get(account) ?? [])]),
+  );
+
+  const payees = await mapInTurns(entries, (entry) => {
+    entry.guess = isReturn(entry)
+      ? guessReturn(entry)
+      : firstGuess(entry, isLoanKind(kinds.get(entry.account)));
+    entry.payeeKey = payeeKeyOf(entry);
+    return payeeOf(entry);
+  });
+  const context = { kinds, holders: findHolders(entries) };
+  await findPairs(entries, rates, context);
+  await placeByDestination(entries, context);
+  await learnFromHistory(entries);
+  await matchReturns(entries);
+  return mapInTurns(entries.entries(), ([index, entry]) => readingOf(entry, payees[index] ?? ''));
 }

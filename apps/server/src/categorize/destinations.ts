@@ -1,0 +1,134 @@
+import { dayNumber } from '@savings-rate/domain/calendar';
+import { covers } from '@savings-rate/domain/coverage';
+import type { Account } from '@savings-rate/domain/records/banking';
+import type { Verdict } from '@savings-rate/domain/records/transaction';
+import { eachInTurns } from '../turns';
+import { hasDigits, isLoanKind, type AccountKinds } from './account-kinds';
+import { says, verdict, type Entry } from './entry';
+import { namesHolder } from './holders';
+import type { PairContext } from './pair-rules';
+import { loanPayment } from './place/money-out';
+
+const DAYS_IN_TRANSIT = 5;
+/** A bill-pay service may mail a cheque, which reaches the card too late to pair. */
+const MOST_DAYS_BY_MAIL = 12;
+
+function pairedGuess(entry: Entry, twin: Entry, kinds: AccountKinds): Verdict {
+  const { guess, isOut } = entry;
+  const kind = kinds.get(entry.account);
+  const otherKind = kinds.get(twin.account);
+  if (isLoanKind(kind)) return guess;
+  if (!isOut) {
+    if (guess.reason === 'retirement_withdrawal') return guess;
+    if (kind === 'card') return verdict('transfer', 'card_payment_received');
+    if (twin.guess.reason === 'loan_payment' && entry.account.type === 'other')
+      return verdict('transfer', 'loan_side');
+    return verdict('transfer', isLoanKind(otherKind) ? 'borrowing' : 'pair');
+  }
+  const isLoanPayment =
+    guess.reason === 'loan_payment' && otherKind !== 'lineOfCredit' && otherKind !== 'card';
+  if (isLoanKind(otherKind) || isLoanPayment)
+    return loanPayment(otherKind === 'mortgage' || says(entry, 'mortgage'));
+  return verdict('transfer', otherKind === 'card' ? 'card_payment' : 'pair');
+}
+
+interface Household extends PairContext {
+  /** For each account and payee, the accounts that its rows have paired with. */
+  pairedWith: Map<string, Set<Account>>;
+  /** Payments that reached a card and have no twin, by account, day and amount. */
+  strayPayments: Set<string>;
+}
+
+const habitKey = ({ payeeKey, isOut }: Entry): string => `${isOut} ${payeeKey}`;
+const paymentKey = (account: Account, day: number, cents: number): string =>
+  `${account.id} ${day} ${Math.abs(cents)}`;
+
+function isInTransit({ day }: Entry, card: Account): boolean {
+  const lastDay = card.coverage.at(-1)?.to;
+  return !card.closed && lastDay !== undefined && Math.abs(day - dayNumber(lastDay)) <= DAYS_IN_TRANSIT;
+}
+
+function arrivedLate({ day, row }: Entry, card: Account, { strayPayments }: Household): boolean {
+  for (let late = DAYS_IN_TRANSIT + 1; late <= MOST_DAYS_BY_MAIL; late += 1) {
+    if (strayPayments.has(paymentKey(card, day + late, row.amountCents))) return true;
+  }
+  return false;
+}
+
+/** A payment with no twin, to one of these linked cards or to another of the same issuer. */
+function placeCardPayment(
+  entry: Entry,
+  cards: readonly Account[],
+  isNamed: boolean,
+  household: Household,
+): void {
+  const isCovered = (card: Account): boolean => covers(card.coverage, entry.row.date);
+  const awaited = cards.find((card) => isInTransit(entry, card));
+  const reached = cards.find((card) => (isNamed && isCovered(card)) || arrivedLate(entry, card, household));
+  entry.counterAccount = awaited ?? reached;
+  if (entry.counterAccount)
+    entry.guess = verdict('transfer', awaited ? 'card_payment_in_transit' : 'card_payment');
+  else entry.guess = verdict('debt', cards.every(isCovered) ? 'unlinked_card' : 'card_not_covered');
+}
+
+/** A transfer or card payment with no twin may still show which linked account is at its other end. */
+function placeUnpaired(entry: Entry, household: Household): void {
+  const { kinds, pairedWith, holders } = household;
+  const { guess, text, account, isOut } = entry;
+  const isCardPayment = guess.reason === 'unlinked_card';
+  const usual = [...(pairedWith.get(habitKey(entry)) ?? [])].filter((other) => other !== account);
+  if (guess.reason === 'to_person' || guess.reason === 'from_person') {
+    if (namesHolder(entry, holders)) entry.guess = verdict('transfer', 'bank_transfer', 'always');
+    return;
+  }
+  const isUsualBill = guess.reason === 'default' && usual.length > 0;
+  if (!isCardPayment && !isUsualBill && guess.reason !== 'bank_transfer') return;
+
+  const digits = isCardPayment ? [...text.accountDigits, ...text.looseDigits] : text.accountDigits;
+  const named = [...kinds.keys()].filter((other) => other !== account && hasDigits(other, digits));
+  const candidates = named.length > 0 ? named : usual;
+  const cards = candidates.filter((other) => kinds.get(other) === 'card');
+  if (isOut && cards.length > 0 && (isCardPayment || cards.length === candidates.length)) {
+    placeCardPayment(entry, cards, named.length > 0, household);
+    return;
+  }
+  const [other] = candidates;
+  const kind = other && kinds.get(other);
+  if (!other || candidates.length > 1 || (isCardPayment && kind === 'checking')) return;
+  if (isLoanKind(kind))
+    entry.guess = isOut ? loanPayment(kind === 'mortgage') : verdict('transfer', 'borrowing');
+  else if (kind === 'lineOfCredit' || kind === 'card') entry.guess = verdict('transfer', 'borrowing');
+  else if (named.length > 0 && !isCardPayment) {
+    entry.guess = verdict('transfer', kind === 'checking' ? 'bank_transfer' : 'own_savings');
+    entry.counterAccount = other;
+  }
+}
+
+/** Settles each row that moves money by the account at its other end. */
+export async function placeByDestination(entries: readonly Entry[], context: PairContext): Promise<void> {
+  const household: Household = { ...context, pairedWith: new Map(), strayPayments: new Set() };
+  const pairGuesses = new Map<Entry, Verdict>();
+  const accounts = [...context.kinds.keys()];
+  await eachInTurns(entries, (entry) => {
+    const { twin, guess, account, day, row } = entry;
+    if (!twin) {
+      if (guess.reason === 'card_payment_received')
+        household.strayPayments.add(paymentKey(account, day, row.amountCents));
+      return;
+    }
+    pairGuesses.set(entry, pairedGuess(entry, twin, context.kinds));
+    const known = household.pairedWith.get(habitKey(entry));
+    if (entry.payeeKey === undefined || known?.has(twin.account)) return;
+    // Kept in the accounts' order, so that the order of rows plays no part.
+    household.pairedWith.set(
+      habitKey(entry),
+      new Set(accounts.filter((other) => other === twin.account || known?.has(other))),
+    );
+  });
+  await eachInTurns(entries, (entry) => {
+    const guess = pairGuesses.get(entry);
+    if (!guess) return placeUnpaired(entry, household);
+    entry.guess = guess;
+    entry.counterAccount = entry.twin?.account;
+  });
+}

@@ -1,0 +1,99 @@
+import { dayNumber } from '@savings-rate/domain/calendar';
+import type { CategoryId } from '@savings-rate/domain/categories';
+import type { Account } from '@savings-rate/domain/records/banking';
+import type { BankRow, Reason, Verdict } from '@savings-rate/domain/records/transaction';
+import { cueOfBankType } from './text/bank-fields';
+import type { Cue } from './text/lexicon';
+import { readDescription, type Text } from './text/read';
+import { STRENGTH } from './text/trade';
+
+export interface AccountRow extends BankRow {
+  id: string;
+  accountId: string;
+}
+
+/** A row while it is being worked out. Each step may improve its guess. */
+export interface Entry {
+  row: AccountRow;
+  account: Account;
+  text: Text;
+  /** What the bank's own word for the kind of row adds to the text. */
+  typeCue: Cue | undefined;
+  day: number;
+  isOut: boolean;
+  guess: Verdict;
+  payeeKey: string | undefined;
+  twin: Entry | undefined;
+  counterAccount: Account | undefined;
+}
+
+const TYPE_PREFIX = /^\[([A-Z]{2})\]\s*/;
+/** Some banks give these types to every card purchase or bill, so a known trade outranks them. */
+const LOOSE_TYPES = new Set<Cue | undefined>(['cash', 'cheque', 'transfer', 'interest', 'fee']);
+
+export function verdict(categoryId: CategoryId, reason: Reason, doubt?: Verdict['doubt']): Verdict {
+  return doubt ? { categoryId, reason, doubt } : { categoryId, reason };
+}
+
+const UNREAD = verdict('other', 'default');
+
+export function entryOf(row: AccountRow, account: Account): Entry {
+  const prefix = TYPE_PREFIX.exec(row.description);
+  const text = readDescription(row.description.slice(prefix?.[0].length));
+  const bankType = prefix?.[1] ?? row.bankType;
+  const typeCue = bankType === undefined ? undefined : cueOfBankType(bankType);
+  return {
+    row,
+    account,
+    text,
+    typeCue:
+      LOOSE_TYPES.has(typeCue) && (namesTrade(text) || text.cues.has('purchase')) ? undefined : typeCue,
+    day: dayNumber(row.date),
+    isOut: row.amountCents > 0,
+    guess: UNREAD,
+    payeeKey: undefined,
+    twin: undefined,
+    counterAccount: undefined,
+  };
+}
+
+/** Whether the row gives any of these cues. */
+export function says({ text, typeCue }: Entry, ...cues: Cue[]): boolean {
+  for (const cue of cues) if (cue === typeCue || text.cues.has(cue)) return true;
+  return false;
+}
+
+/** Whether the text names a merchant or a trade beyond doubt. */
+export function namesTrade({ trade }: Text): boolean {
+  return trade !== undefined && trade.strength >= STRENGTH.laterTrade;
+}
+
+/** Whether the row went over a card network or a shop's till. */
+export function isAtShop(entry: Entry): boolean {
+  return says(entry, 'purchase') || (entry.text.looksLikeShop && !entry.text.leadsWithTransfer);
+}
+
+export function sizeOf({ row }: Entry): number {
+  return Math.abs(row.amountCents);
+}
+
+const compareText = (a = '', b = ''): number => Number(a > b) - Number(a < b);
+
+/** Oldest first, in an order that only the rows' contents decide; ids part identical rows. */
+export function inFixedOrder(a: Entry, b: Entry): number {
+  return (
+    a.day - b.day ||
+    a.row.amountCents - b.row.amountCents ||
+    compareText(a.row.description, b.row.description) ||
+    compareText(a.account.type, b.account.type) ||
+    compareText(a.account.mask, b.account.mask) ||
+    compareText(a.account.name, b.account.name) ||
+    compareText(a.row.id, b.row.id)
+  );
+}
+
+export function addTo<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}

@@ -1,0 +1,53 @@
+import type { Reason } from '@savings-rate/domain/records/transaction';
+import { says, type Entry } from './entry';
+import { fold } from './text/words';
+
+/** Rows whose other words are a branch, a place or a number, and never a counterparty. */
+const NAMELESS = new Set<Reason>(['cash', 'cheque', 'deposit']);
+/** Rows between the user and the bank, which the bank's wording names best. */
+const WITH_THE_BANK = new Set<Reason>(['fee', 'interest', 'reward', 'card_payment_received']);
+/** One institution can hold the user's card, loan and savings, and a lesson on one says nothing of the others. */
+const PRODUCTS: Partial<Record<Reason, string>> = { unlinked_card: 'card', loan_payment: 'loan' };
+const NAMES_ACCOUNT = new Set<Reason>([
+  'unlinked_card',
+  'loan_payment',
+  'bank_transfer',
+  'own_savings',
+  'borrowing',
+]);
+
+function isWithTheBank(entry: Entry): boolean {
+  const { guess, text } = entry;
+  if (text.isKnownName && guess.reason !== 'card_payment_received') return false;
+  return (
+    WITH_THE_BANK.has(guess.reason) ||
+    (guess.reason === 'refund' && guess.categoryId === 'bills' && says(entry, 'fee'))
+  );
+}
+
+/** The counterparty in a form that stays the same from row to row. Call it on the first guess. */
+export function payeeKeyOf(entry: Entry): string | undefined {
+  const { text, guess, isOut } = entry;
+  if (NAMELESS.has(guess.reason)) return undefined;
+  if (isWithTheBank(entry)) return fold(text.label).toLowerCase() || undefined;
+
+  const name = text.nameKeys.join('').toLowerCase();
+  if (NAMES_ACCOUNT.has(guess.reason)) {
+    return [name, PRODUCTS[guess.reason], ...text.accountDigits].filter(Boolean).join(' ') || undefined;
+  }
+  if (name) return name;
+  // Emptying a wallet is one thing each time, but each payment from it goes to someone else.
+  const isOneSource = guess.reason === 'pay' || (!isOut && says(entry, 'wallet'));
+  return isOneSource ? fold(text.label).toLowerCase() : undefined;
+}
+
+/** The counterparty for people to read. Call it on the first guess. */
+export function payeeOf(entry: Entry): string {
+  const { text, guess } = entry;
+  if (guess.reason === 'cheque')
+    return [text.label, /\d{1,6}\b/.exec(entry.row.description)].join(' ').trim();
+  if (NAMELESS.has(guess.reason) || isWithTheBank(entry)) return text.label;
+  if (!text.isGenericName) return text.name;
+  const digits = NAMES_ACCOUNT.has(guess.reason) ? text.accountDigits.slice(-1) : [];
+  return [text.label, ...digits].join(' ');
+}

@@ -1,0 +1,75 @@
+import type { Verdict } from '@savings-rate/domain/records/transaction';
+import { isAtShop, namesTrade, says, verdict, type Entry } from '../entry';
+import { guessMoneyIn } from './money-in';
+import { guessMoneyOut, loanPayment, paymentToSomeone } from './money-out';
+import { isBankCharge, isBankTransfer, isBetweenPeople } from './signs';
+import { moneyBack, spendingOn } from './spending';
+
+const PAYMENT_RECEIVED = verdict('transfer', 'card_payment_received');
+
+function guessCardCharge(entry: Entry): Verdict {
+  const { text } = entry;
+  if (isBankCharge(entry) && !text.looksLikeShop) return verdict('bills', 'fee');
+  if (says(entry, 'undone') && says(entry, 'payment', 'thanks') && !namesTrade(text)) return PAYMENT_RECEIVED;
+  if (says(entry, 'broker') && !says(entry, 'insurance')) return verdict('transfer', 'own_savings');
+  if (isBetweenPeople(entry) && (text.isPerson || says(entry, 'peer', 'remitter')))
+    return paymentToSomeone(entry);
+  if (isAtShop(entry) || namesTrade(text)) return spendingOn(entry);
+  if (
+    says(entry, 'lineOfCredit') ||
+    isBankTransfer(entry) ||
+    (says(entry, 'proceeds') && text.isGenericName)
+  ) {
+    return verdict('transfer', 'borrowing');
+  }
+  if (says(entry, 'cash', 'withdrawal') && !text.trade) return verdict('other', 'cash');
+  if (says(entry, 'cheque') && text.isGenericName) return verdict('other', 'cheque');
+  return says(entry, 'loan', 'mortgage') ? loanPayment(says(entry, 'mortgage')) : spendingOn(entry);
+}
+
+function guessCardCredit(entry: Entry): Verdict {
+  const { text } = entry;
+  const isUndone = says(entry, 'refund', 'undone');
+  if (says(entry, 'reward') && !(text.looksLikeShop && !text.isGenericName))
+    return verdict('other_income', 'reward');
+  if (says(entry, 'thanks') && !isUndone) return PAYMENT_RECEIVED;
+  if (isBankCharge(entry)) return verdict('bills', 'refund');
+  if (isUndone || says(entry, 'purchase')) return moneyBack(entry, 'refund');
+  if (entry.typeCue === 'payment' || isBankTransfer(entry)) return PAYMENT_RECEIVED;
+
+  const isMerchant = namesTrade(text) || says(entry, 'insurance', 'payLater', 'wallet', 'healthPlan');
+  const isPayment = says(
+    entry,
+    'payment',
+    'deposit',
+    'bank',
+    'lineOfCredit',
+    'cash',
+    'cheque',
+    'peer',
+    'account',
+    'payroll',
+  );
+  if (isPayment && (!isMerchant || says(entry, 'issuer', 'creditCard'))) {
+    if (!text.looksLikeShop || text.isGenericName || says(entry, 'bank')) return PAYMENT_RECEIVED;
+  }
+  const isKnown = isMerchant || text.looksLikeShop || text.trade !== undefined;
+  return isKnown ? moneyBack(entry, 'refund') : verdict('other', 'default');
+}
+
+/** Inside a loan or an investment account, nearly everything is the user's own money moving. */
+function guessInOtherAccount(entry: Entry, isLoanAccount: boolean): Verdict {
+  if (isLoanAccount) return verdict('transfer', 'loan_side');
+  if (entry.isOut && isBankCharge(entry)) return verdict('bills', 'fee');
+  if (entry.isOut && isAtShop(entry) && entry.text.trade) return spendingOn(entry);
+  if (!entry.isOut && says(entry, 'interest')) return verdict('other_income', 'interest');
+  return verdict('transfer', 'own_savings');
+}
+
+/** What a row is by its own words, direction and account, before any other row is looked at. */
+export function firstGuess(entry: Entry, isLoanAccount: boolean): Verdict {
+  const { account, isOut } = entry;
+  if (account.type === 'other') return guessInOtherAccount(entry, isLoanAccount);
+  if (account.type === 'credit') return isOut ? guessCardCharge(entry) : guessCardCredit(entry);
+  return isOut || entry.row.amountCents === 0 ? guessMoneyOut(entry) : guessMoneyIn(entry);
+}

@@ -1,0 +1,63 @@
+import type { Verdict } from '@savings-rate/domain/records/transaction';
+import { isAtShop, namesTrade, says, verdict, type Entry } from '../entry';
+import {
+  isBankCharge,
+  isBankTransfer,
+  isBetweenPeople,
+  isCardPayment,
+  isLoan,
+  isOwnSavings,
+  isRevolving,
+} from './signs';
+import { providerCategoryOf, spendingOn } from './spending';
+
+export function loanPayment(isMortgage: boolean): Verdict {
+  return verdict(isMortgage ? 'housing' : 'debt', 'loan_payment');
+}
+
+export function paymentToSomeone(entry: Entry): Verdict {
+  const spending = spendingOn(entry);
+  const isBusiness = namesTrade(entry.text) || says(entry, 'company', 'insurance', 'government');
+  if (isBusiness && spending.reason !== 'default') return spending;
+  return verdict('other', 'to_person', isBusiness ? undefined : 'if_large');
+}
+
+function transferOut(entry: Entry): Verdict {
+  const { text } = entry;
+  const namesAccount = says(entry, 'account', 'bank') || text.accountDigits.length > 0;
+  if (text.isPerson && !namesAccount) return paymentToSomeone(entry);
+  // A bank transfer can pay a business, but "Transfer to Vacation" only names a pot of savings.
+  const isBill = text.isKnownName
+    ? namesTrade(text) || says(entry, 'insurance', 'government')
+    : says(entry, 'company');
+  if (!namesAccount && (isBill || (namesTrade(text) && text.trade?.categoryId === 'housing'))) {
+    return { ...spendingOn(entry), ...(!text.isKnownName && { doubt: 'if_large' }) };
+  }
+  return verdict('transfer', 'bank_transfer', 'always');
+}
+
+/** Money out of a checking or savings account. The first rule that fits decides. */
+export function guessMoneyOut(entry: Entry): Verdict {
+  const { text } = entry;
+  if (isBankCharge(entry) && !says(entry, 'mortgage')) return verdict('bills', 'fee');
+  if (isCardPayment(entry)) return verdict('debt', 'unlinked_card');
+  if (isRevolving(entry) && !says(entry, 'mortgage')) {
+    return namesTrade(text) && text.trade?.categoryId === 'bills'
+      ? verdict('bills', 'fee')
+      : verdict('transfer', 'borrowing');
+  }
+  if (isLoan(entry)) return loanPayment(says(entry, 'mortgage'));
+  if (isOwnSavings(entry)) return verdict('transfer', 'own_savings');
+  if (isBetweenPeople(entry)) return paymentToSomeone(entry);
+  if (says(entry, 'wallet', 'payLater')) return spendingOn(entry);
+  if (isBankTransfer(entry)) return transferOut(entry);
+  if (says(entry, 'cash') && !says(entry, 'purchase')) return verdict('other', 'cash');
+  if (isAtShop(entry) || namesTrade(text)) return spendingOn(entry);
+  if (says(entry, 'cheque') && text.isGenericName) return verdict('other', 'cheque');
+  if (says(entry, 'insurance', 'government', 'tax', 'healthPlan')) return spendingOn(entry);
+  if (says(entry, 'bank', 'account') || providerCategoryOf(entry) === 'transfer') {
+    return verdict('transfer', 'bank_transfer', 'always');
+  }
+  if (says(entry, 'withdrawal') && text.name === '') return verdict('other', 'cash');
+  return spendingOn(entry);
+}

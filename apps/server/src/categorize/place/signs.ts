@@ -1,0 +1,69 @@
+import { isAtShop, namesTrade, says, type Entry } from '../entry';
+
+/* Readings of a row's cues that hold for money in and money out alike. */
+
+/** Zelle, an e-Transfer, a wire or a wallet, unless the wallet only carried a purchase. */
+export function isBetweenPeople(entry: Entry): boolean {
+  if (says(entry, 'peer', 'remitter')) return true;
+  if (!says(entry, 'wallet') || says(entry, 'payLater', 'creditCard', 'issuer')) return false;
+  return entry.text.isPerson || !(entry.text.isKnownName || namesTrade(entry.text));
+}
+
+/** A bank's fee or interest, where "Condo Fees" is a merchant's. */
+export function isBankCharge(entry: Entry): boolean {
+  if (!says(entry, 'fee', 'interest') || namesTrade(entry.text)) return false;
+  if (says(entry, 'peer', 'wallet')) return entry.text.isGenericName;
+  return !says(entry, 'transfer') || says(entry, 'fee');
+}
+
+/** A transfer by the bank, where "Acme Transfer & Storage" is a mover. */
+export function isBankTransfer(entry: Entry): boolean {
+  if (!says(entry, 'transfer') || says(entry, 'purchase')) return false;
+  return entry.text.leadsWithTransfer || !(entry.text.looksLikeShop || namesTrade(entry.text));
+}
+
+/** The user's own savings or investments, where "Savings Mart" is a shop and "Fidelity Life" an insurer. */
+export function isOwnSavings(entry: Entry): boolean {
+  const isInvested = says(entry, 'investments', 'retirement');
+  if (says(entry, 'insurance') && !isInvested) return false;
+  if (says(entry, 'broker')) return true;
+  if (!isInvested && !says(entry, 'savings')) return false;
+  if (isBankTransfer(entry)) return true;
+  if (isAtShop(entry) || namesTrade(entry.text)) return says(entry, 'school') && !isAtShop(entry);
+  // "Zelle to Oak Investments LLC" pays a landlord.
+  return says(entry, 'peer', 'wallet')
+    ? !says(entry, 'company')
+    : !entry.text.trade || isInvested || entry.text.isGenericName;
+}
+
+/** A loan or a mortgage, where "Pret A Manger" is lunch. */
+export function isLoan(entry: Entry): boolean {
+  if (!says(entry, 'loan', 'mortgage')) return false;
+  if (says(entry, 'peer', 'wallet')) return entry.text.isKnownName;
+  return entry.text.isKnownName || !isAtShop(entry) || !entry.text.trade;
+}
+
+/** A line of credit or a pay advance: what it buys is counted, so drawing and repaying it are not. */
+export function isRevolving(entry: Entry): boolean {
+  if (says(entry, 'advance'))
+    return !says(entry, 'peer') || entry.text.isKnownName || entry.text.isGenericName;
+  return says(entry, 'lineOfCredit') && !isAtShop(entry) && !says(entry, 'peer');
+}
+
+/** A payment to a credit card, where "Visa Debit Purchase" and "Visa Photo Studio" are not. */
+export function isCardPayment(entry: Entry): boolean {
+  const { text } = entry;
+  const isPayment = says(entry, 'payment', 'thanks');
+  if (says(entry, 'issuer')) {
+    const isDeposit = says(entry, 'savings', 'transfer') && !says(entry, 'card', 'creditCard') && !isPayment;
+    return !isDeposit && !says(entry, 'loan', 'mortgage', 'broker') && (isPayment || !isAtShop(entry));
+  }
+  if (isAtShop(entry) || says(entry, 'peer', 'cash')) return false;
+  const isShopsCard = says(entry, 'storeCard', 'bank', 'broker');
+  if (says(entry, 'creditCard')) return isShopsCard || !says(entry, 'insurance');
+  if (says(entry, 'card'))
+    return isShopsCard || isBankTransfer(entry) || !(namesTrade(text) || says(entry, 'insurance', 'wallet'));
+  if (!isPayment || says(entry, 'loan', 'mortgage', 'lineOfCredit', 'insurance', 'transfer')) return false;
+  if (says(entry, 'savings', 'investments', 'retirement', 'broker', 'account')) return false;
+  return says(entry, 'storeCard') || (says(entry, 'bank') && !namesTrade(text));
+}

@@ -1,0 +1,94 @@
+import { kindOf } from '@savings-rate/domain/categories';
+import type { Verdict } from '@savings-rate/domain/records/transaction';
+import { eachInTurns } from '../turns';
+import { addTo, inFixedOrder, isAtShop, says, sizeOf, verdict, type Entry } from './entry';
+import { firstGuess } from './place/first-guess';
+
+/** An e-Transfer that nobody accepts comes back after thirty days. */
+const MOST_DAYS_TO_RETURN = 35;
+const MOST_CANDIDATES = 24;
+
+/** Whether a row says that it undoes an earlier one. The fee for a returned payment does not. */
+export function isReturn(entry: Entry): boolean {
+  if (entry.account.type === 'other' || says(entry, 'fee')) return false;
+  if (!says(entry, 'undone')) {
+    // "Return" alone is a shop's word, unless what comes back is a payment, a transfer or a deposit.
+    return (
+      says(entry, 'refund') &&
+      !entry.isOut &&
+      entry.text.isGenericName &&
+      says(entry, 'payment', 'transfer', 'peer', 'cheque')
+    );
+  }
+  if (isAtShop(entry)) return false;
+  return (
+    !entry.isOut ||
+    entry.text.isGenericName ||
+    says(
+      entry,
+      'payroll',
+      'pay',
+      'deposit',
+      'directDeposit',
+      'cheque',
+      'payment',
+      'peer',
+      'transfer',
+      'benefit',
+      'pension',
+      'government',
+    )
+  );
+}
+
+/** With the earlier row out of sight, a return has the place that its words would have the other way round. */
+export function guessReturn(entry: Entry): Verdict {
+  const { categoryId, reason, doubt } = firstGuess({ ...entry, isOut: !entry.isOut }, false);
+  const isUnknown = entry.isOut && (reason === 'unknown_sender' || reason === 'default');
+  if (isUnknown && !says(entry, 'deposit', 'directDeposit'))
+    return verdict('other', 'returned_payment', 'always');
+  return verdict(categoryId, 'returned_payment', doubt === 'always' ? doubt : undefined);
+}
+
+const sharesName = (a: Entry, b: Entry): boolean =>
+  a.text.nameKeys.some((key) => b.text.nameKeys.includes(key));
+
+function findOriginal(entry: Entry, earlier: readonly Entry[]): Entry | undefined {
+  const recent = earlier
+    .slice(-MOST_CANDIDATES)
+    .filter(({ day, isOut }) => isOut !== entry.isOut && entry.day - day <= MOST_DAYS_TO_RETURN);
+  const namesNoOne = entry.text.isGenericName || !entry.text.isKnownName;
+  const isAlike = (other: Entry): boolean => !isAtShop(other) && says(other, 'peer') === says(entry, 'peer');
+  return (
+    recent.findLast((other) => sharesName(entry, other)) ??
+    (namesNoOne ? recent.findLast(isAlike) : undefined)
+  );
+}
+
+function undo(entry: Entry, original: Entry): void {
+  const { categoryId, reason } = original.guess;
+  entry.guess = verdict(categoryId, 'returned_payment');
+  entry.payeeKey = original.payeeKey;
+  if (kindOf(categoryId) === 'transfer') entry.counterAccount = original.counterAccount;
+  // The two cancel out, so there is nothing to ask.
+  original.guess = verdict(categoryId, reason);
+}
+
+/** Puts each returned or cancelled payment in the same place as the payment that it undoes. */
+export async function matchReturns(entries: readonly Entry[]): Promise<void> {
+  const isUndoing = ({ guess }: Entry): boolean => guess.reason === 'returned_payment';
+  const sizes = new Set(entries.filter(isUndoing).map(sizeOf));
+  const involved = entries
+    .filter((entry) => sizes.has(sizeOf(entry)) && !entry.row.pending)
+    .sort((a, b) => a.day - b.day || Number(isUndoing(a)) - Number(isUndoing(b)) || inFixedOrder(a, b));
+  const earlier = new Map<string, Entry[]>();
+  await eachInTurns(involved, (entry) => {
+    const key = `${entry.account.id} ${sizeOf(entry)}`;
+    if (!isUndoing(entry)) return addTo(earlier, key, entry);
+    const candidates = earlier.get(key) ?? [];
+    const original = findOriginal(entry, candidates);
+    if (!original) return;
+    candidates.splice(candidates.lastIndexOf(original), 1);
+    undo(entry, original);
+  });
+}

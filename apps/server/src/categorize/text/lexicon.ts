@@ -1,0 +1,117 @@
+import type { CategoryId } from '@savings-rate/domain/categories';
+import brands from '../knowledge/brands.generated.json';
+import type { ByCategory } from '../knowledge/codes';
+import { AMBIGUOUS_INSTITUTIONS, FALSE_FRIENDS, INSTITUTIONS, MONEY_WORDS } from '../knowledge/institutions';
+import { COMMON_NAMES, MERCHANTS } from '../knowledge/merchants';
+import { CITIES } from '../knowledge/people-and-places';
+import { DEPARTMENTS, LEANINGS, TRADES } from '../knowledge/trades';
+import { LEAD_INS, LINKS, PROCESSORS, WORDING } from '../knowledge/wording';
+import { PhraseTree, type Fit } from './phrase-tree';
+import { fold, lazily, phrasesOf } from './words';
+
+/** Something that a description tells about where its money went. */
+export type Cue = keyof typeof WORDING | keyof typeof MONEY_WORDS | keyof typeof INSTITUTIONS;
+
+/** All that the knowledge files say about one phrase. */
+export interface Meaning {
+  cues: Cue[];
+  category?: CategoryId;
+  /** What gave the category. A `name` is a brand that could as well be an ordinary word. */
+  source?: 'brand' | 'name' | 'trade' | 'leaning';
+  /** A merchant's or an institution's name, as people write it. */
+  name?: string;
+  role?: 'wording' | 'leadIn' | 'link' | 'city';
+  processor?: keyof typeof PROCESSORS;
+  isAmbiguous?: boolean;
+  isDepartment?: boolean;
+}
+
+/** The letters that it takes to recognise a phrase that is cut off, or glued to another word. */
+const SHORTEST_TRADE_PART = 5;
+const SHORTEST_BRAND_PART = 6;
+const SHORTEST_CUE_PART = 7;
+
+function allows({ cues, source, role, isAmbiguous }: Meaning, fit: Fit, letters: number): boolean {
+  // "Checks" and "Chases" are not what their singulars are.
+  if (fit === 'whole') return source !== undefined && source !== 'name' && role === undefined;
+  if (isAmbiguous) return false;
+  if (source === 'brand') return letters >= SHORTEST_BRAND_PART;
+  if (cues.length > 0) return letters >= SHORTEST_CUE_PART && (fit === 'cut' || role === undefined);
+  return source === 'trade' && letters >= SHORTEST_TRADE_PART;
+}
+
+function agree(a: Meaning, b: Meaning): boolean {
+  return a.category === b.category && a.cues[0] === b.cues[0] && a.name === b.name;
+}
+
+export function listsOf<Key extends string>(lists: Partial<Record<Key, string>>): [Key, string][] {
+  return Object.entries(lists) as [Key, string][];
+}
+
+const keyOf = (phrase: string): string => fold(phrase.replace(/^the | and(?= )/gi, ''));
+
+function gatherMeanings(): Map<string, Meaning> {
+  const meanings = new Map<string, Meaning>();
+  const define = (list: string, describe: (meaning: Meaning, name: string) => void): void => {
+    for (const phrase of phrasesOf(list)) {
+      const spellings = phrase.split('=');
+      for (const key of spellings.map(keyOf)) {
+        const meaning = meanings.get(key) ?? { cues: [] };
+        meanings.set(key, meaning);
+        describe(meaning, spellings[0] ?? phrase);
+      }
+    }
+  };
+  // A phrase keeps the first category that it is given.
+  const defineCategories = (lists: ByCategory, source: Meaning['source']): void => {
+    for (const [category, list] of listsOf(lists)) {
+      define(list, (meaning, name) => {
+        if (meaning.category) return;
+        Object.assign(meaning, { category, source });
+        if (source === 'brand' || source === 'name') meaning.name = name;
+      });
+    }
+  };
+
+  defineCategories(MERCHANTS, 'brand');
+  defineCategories(COMMON_NAMES, 'name');
+  defineCategories(TRADES, 'trade');
+  defineCategories(LEANINGS, 'leaning');
+  define(LEAD_INS, (meaning) => (meaning.role = 'leadIn'));
+  define(LINKS, (meaning) => (meaning.role = 'link'));
+  define(CITIES, (meaning) => (meaning.role = 'city'));
+  for (const [cue, list] of listsOf(WORDING)) {
+    define(list, (meaning) => Object.assign(meaning, { role: 'wording' }).cues.push(cue));
+  }
+  for (const [cue, list] of listsOf(MONEY_WORDS)) define(list, ({ cues }) => cues.push(cue));
+  for (const [cue, list] of listsOf(INSTITUTIONS)) {
+    define(list, (meaning, name) => {
+      meaning.cues.push(cue);
+      meaning.name ??= name;
+    });
+  }
+  for (const [kind, list] of listsOf(PROCESSORS)) define(list, (meaning) => (meaning.processor = kind));
+  define(AMBIGUOUS_INSTITUTIONS, (meaning) => (meaning.isAmbiguous = true));
+  define(DEPARTMENTS, (meaning) => (meaning.isDepartment = true));
+  define(FALSE_FRIENDS, () => undefined);
+  addBrandIndex(meanings);
+  return meanings;
+}
+
+/** The index fills in what our own lists leave out. Its one-word names are often ordinary words. */
+function addBrandIndex(meanings: Map<string, Meaning>): void {
+  for (const [group, list] of listsOf(brands)) {
+    for (const name of phrasesOf(list)) {
+      const key = keyOf(name);
+      if (meanings.has(key)) continue;
+      const isOneWord = !/[ -]/.test(name.replace(/^the /i, ''));
+      const meaning: Meaning =
+        group === 'bank' || group === 'loan' || group === 'insurance'
+          ? { cues: [group], name, isAmbiguous: isOneWord }
+          : { cues: [], name, category: group, source: isOneWord ? 'name' : 'brand' };
+      meanings.set(key, meaning);
+    }
+  }
+}
+
+export const lexicon = lazily(() => new PhraseTree(gatherMeanings(), { allows, agree }));

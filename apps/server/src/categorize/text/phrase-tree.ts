@@ -1,0 +1,105 @@
+import type { Word } from './words';
+
+/** How a phrase was found: as it is, with its end cut off, or with more letters stuck to it. */
+export type Fit = 'whole' | 'cut' | 'glued';
+
+export interface Match<Value> {
+  value: Value;
+  wordCount: number;
+  fit: Fit;
+}
+
+export interface Tolerance<Value> {
+  /** Whether this many letters of a phrase are enough to recognise it. */
+  allows(value: Value, fit: Fit, letters: number): boolean;
+  /** Whether two phrases mean the same, so that a cut-off word may stand for either. */
+  agree(a: Value, b: Value): boolean;
+}
+
+const ROOT = 0;
+/** Keys are capitals and digits, which all lie below this code. */
+const ALPHABET = 128;
+const PLURAL = 'S'.charCodeAt(0);
+const SHORTEST_SINGULAR = 4;
+/** A cut-off phrase must keep this share of its letters. */
+const LEAST_KEPT = 0.6;
+const SKIPPED_WORD = 'AND';
+
+/** Finds phrases letter by letter, so that spaces do not matter and the cost is the same at any size. */
+export class PhraseTree<Value> {
+  private readonly edges = new Map<number, number>();
+  private readonly values: (Value | undefined)[] = [undefined];
+  /** For each node, the shortest phrase below it; null when those phrases disagree. */
+  private readonly endings: ({ value: Value; length: number } | null | undefined)[] = [null];
+
+  constructor(
+    phrases: ReadonlyMap<string, Value>,
+    private readonly tolerance: Tolerance<Value>,
+  ) {
+    for (const [key, value] of phrases) this.add(key, value);
+  }
+
+  /** The longest phrase that starts at a word. */
+  matchAt(words: readonly Word[], first: number): Match<Value> | undefined {
+    let best: Match<Value> | undefined;
+    let node: number | undefined = ROOT;
+    let letters = 0;
+    for (let index = first; index < words.length; index += 1) {
+      const key = words[index]?.key ?? '';
+      if (key === SKIPPED_WORD && index > first) continue;
+      const wordCount = index - first + 1;
+      for (let at = 0; at < key.length; at += 1) {
+        const code = key.charCodeAt(at);
+        const value = at > 0 ? this.values[node] : undefined;
+        if (value !== undefined) {
+          const isPlural = code === PLURAL && at === key.length - 1 && letters >= SHORTEST_SINGULAR;
+          const fit = isPlural ? 'whole' : 'glued';
+          if (this.tolerance.allows(value, fit, letters)) best = { value, wordCount, fit };
+        }
+        node = code < ALPHABET ? this.edges.get(node * ALPHABET + code) : undefined;
+        if (node === undefined) return best;
+        letters += 1;
+      }
+      const value = this.values[node];
+      const ending = this.endings[node];
+      if (value !== undefined) best = { value, wordCount, fit: 'whole' };
+      else if (ending && letters >= ending.length * LEAST_KEPT) {
+        const isAllowed = this.tolerance.allows(ending.value, 'cut', letters);
+        if (isAllowed) best = { value: ending.value, wordCount, fit: 'cut' };
+      }
+    }
+    return best;
+  }
+
+  /** The phrases hidden inside a run of letters, with where each ends: PIZZA in "TONYSPIZZANYC". */
+  *within(key: string): Generator<{ value: Value; letters: number; endsWord: boolean }> {
+    for (let from = 0; from < key.length; from += 1) {
+      let node: number | undefined = ROOT;
+      for (let at = from; at < key.length; at += 1) {
+        node = this.edges.get(node * ALPHABET + (key.charCodeAt(at) % ALPHABET));
+        if (node === undefined) break;
+        const value = this.values[node];
+        if (value !== undefined) yield { value, letters: at - from + 1, endsWord: at === key.length - 1 };
+      }
+    }
+  }
+
+  private add(key: string, value: Value): void {
+    const ending = { value, length: key.length };
+    let node = ROOT;
+    for (let at = 0; at < key.length; at += 1) {
+      const edge = node * ALPHABET + (key.charCodeAt(at) % ALPHABET);
+      node = this.edges.get(edge) ?? this.values.length;
+      if (node === this.values.length) {
+        this.edges.set(edge, node);
+        this.values.push(undefined);
+        this.endings.push(ending);
+      }
+      const known = this.endings[node];
+      if (!known || known === ending) continue;
+      if (!this.tolerance.agree(known.value, value)) this.endings[node] = null;
+      else if (key.length < known.length) this.endings[node] = ending;
+    }
+    this.values[node] = value;
+  }
+}

@@ -1,0 +1,73 @@
+import { REGIONS, TOWN_PREFIXES, TRAILERS, WORDLIKE_REGIONS } from '../knowledge/people-and-places';
+import { lexicon, type Meaning } from './lexicon';
+import type { Fit } from './phrase-tree';
+import { fold, lazily, phrasesOf, wordsOf, type Word } from './words';
+
+/** A known phrase of a description, or one unknown word or code. */
+export interface Piece extends Word {
+  meaning: Meaning | undefined;
+  fit: Fit;
+  /** The spaces and punctuation before it. */
+  gap: string;
+}
+
+const setOf = (list: string): (() => Set<string>) => lazily(() => new Set(phrasesOf(list).map(fold)));
+const regions = setOf(REGIONS);
+const wordlikeRegions = setOf(WORDLIKE_REGIONS);
+const trailers = setOf(TRAILERS);
+const townPrefixes = setOf(TOWN_PREFIXES);
+
+export function piecesOf(description: string): Piece[] {
+  const words = wordsOf(description);
+  const pieces: Piece[] = [];
+  let previousEnd = 0;
+  for (let index = 0, word = words[0]; word; word = words[index]) {
+    const match = lexicon().matchAt(words, index);
+    const next = index + (match?.wordCount ?? 1);
+    let { key, end } = word;
+    for (index += 1; index < next; index += 1) {
+      key += words[index]?.key ?? '';
+      end = words[index]?.end ?? end;
+    }
+    pieces.push({
+      key,
+      start: word.start,
+      end,
+      isCode: word.isCode && !match,
+      meaning: match?.value,
+      fit: match?.fit ?? 'whole',
+      gap: description.slice(previousEnd, word.start),
+    });
+    previousEnd = end;
+  }
+  return pieces;
+}
+
+function couldBeTown({ isCode, meaning, fit }: Piece): boolean {
+  if (isCode) return false;
+  if (!meaning || meaning.role === 'city' || fit !== 'whole') return true;
+  return meaning.cues.length === 0 && meaning.source !== 'trade' && meaning.source !== 'brand';
+}
+
+/** Where "OAKLAND CA" and what follows it begins, or -1. */
+export function findLocation(pieces: readonly Piece[], nameStart: number): number {
+  const isRegion = ({ key }: Piece): boolean => regions().has(key);
+  const isTrailer = (piece: Piece): boolean =>
+    piece.isCode || trailers().has(piece.key) || piece.meaning?.cues[0] === 'purchase';
+  const at = pieces.findLastIndex((piece) => !isTrailer(piece));
+  const region = pieces[at];
+  const town = pieces[at - 1];
+  if (!region || !town || at <= nameStart) return -1;
+  if (region.meaning?.role === 'city') return at;
+  if (!isRegion(region)) return -1;
+  if (town.meaning?.role === 'city' && at - 1 > nameStart) return at - 1;
+
+  const hasTown = at - 1 > nameStart && couldBeTown(town);
+  if (wordlikeRegions().has(region.key)) {
+    const isLast = at === pieces.length - 1;
+    const isCompany = region.key === 'CO' && at - nameStart < 3;
+    if (!isLast || isCompany || !(hasTown || town.isCode)) return -1;
+  }
+  if (!hasTown) return town.isCode ? at : -1;
+  return at - 2 > nameStart && townPrefixes().has(pieces[at - 2]?.key ?? '') ? at - 2 : at - 1;
+}

@@ -1,0 +1,160 @@
+import { LRUCache } from 'lru-cache';
+import { GIVEN_NAMES } from '../knowledge/people-and-places';
+import type { Cue } from './lexicon';
+import { findNameStart, labelOf, nameAt, spell } from './payee';
+import { findLocation, piecesOf, type Piece } from './pieces';
+import { findTrade, STRENGTH, type Trade } from './trade';
+import { fold, lazily } from './words';
+
+/** All that a description tells by itself. */
+export interface Text {
+  cues: ReadonlySet<Cue>;
+  /** The counterparty, for people to read; empty when there is none. */
+  name: string;
+  /** The counterparty's words in the form in which they are compared. */
+  nameKeys: readonly string[];
+  /** The name is a known merchant's or institution's. */
+  isKnownName: boolean;
+  /** The name is only words such as "Savings" or "Visa". */
+  isGenericName: boolean;
+  isPerson: boolean;
+  /** What to show when the name says too little. */
+  label: string;
+  trade: Trade | undefined;
+  /** Has a town, a store number or a processor's mark, as a shop's rows do. */
+  looksLikeShop: boolean;
+  /** Starts with the bank's word for a transfer, or says to or from where. */
+  leadsWithTransfer: boolean;
+  /** The last digits of the accounts that it names. */
+  accountDigits: readonly string[];
+  /** Other numbers that could be a card's last digits. */
+  looseDigits: readonly string[];
+  /** Unknown words after the name, where direct deposits and debits put the account's holder. */
+  otherKeys: readonly string[];
+}
+
+const CACHED_DESCRIPTIONS = 20_000;
+/** No bank says anything useful later than this. */
+const LONGEST_READ = 240;
+const MASK_LENGTH = 4;
+const CARD_NUMBER = /^0*[45]\d{15}$/;
+const ACCOUNT_CUES = new Set<Cue | undefined>([
+  'ending',
+  'account',
+  'savings',
+  'card',
+  'creditCard',
+  'loan',
+  'lineOfCredit',
+]);
+
+const givenNames = lazily(() => new Set(GIVEN_NAMES.split(/\s+/).map(fold)));
+const hasCue = (piece: Piece | undefined, cue: Cue): boolean => piece?.meaning?.cues.includes(cue) ?? false;
+
+function digitsOf(pieces: readonly Piece[]): Pick<Text, 'accountDigits' | 'looseDigits'> {
+  const accountDigits: string[] = [];
+  const looseDigits: string[] = [];
+  for (const [index, { key, isCode, gap }] of pieces.entries()) {
+    if (!isCode || !/^X*\d\d+$/.test(key)) continue;
+    const before = pieces[index - 1]?.meaning;
+    if (before?.cues[0] === 'noise') continue;
+    const digits = key.replace(/^X+/, '').slice(-MASK_LENGTH);
+    const isMasked = key.startsWith('X') || /\.\.|\*\*|…/.test(gap) || CARD_NUMBER.test(key);
+    const followsLink = before?.role === 'link' && key.length >= MASK_LENGTH;
+    if (isMasked || followsLink || ACCOUNT_CUES.has(before?.cues[0])) accountDigits.push(digits);
+    else if (key.length === MASK_LENGTH) looseDigits.push(digits);
+  }
+  return { accountDigits, looseDigits };
+}
+
+/** "Vanguard Cleaning" and "Dave Ortiz" are not the institutions whose names they hold. */
+function isNamesake(piece: Piece, name: readonly Piece[]): boolean {
+  const { meaning } = piece;
+  const at = name.indexOf(piece);
+  if (!meaning?.name || meaning.source === 'brand') return false;
+  if (at < 0) return meaning.isAmbiguous === true && piece.start > (name[0]?.start ?? 0);
+  const next = name[at + 1];
+  const isPlainWord = (other: Piece | undefined): boolean =>
+    !!other && !other.meaning?.cues.length && !other.meaning?.role;
+  if (meaning.isAmbiguous) return isPlainWord(next) || isPlainWord(name[at - 1]);
+  return (
+    isPlainWord(next) &&
+    next?.meaning?.source === 'trade' &&
+    next.fit === 'whole' &&
+    meaning.cues[0] !== 'insurance'
+  );
+}
+
+function cuesOf(pieces: readonly Piece[], name: readonly Piece[]): Set<Cue> {
+  const cues = new Set<Cue>();
+  for (const piece of pieces) {
+    if (piece.isCode && CARD_NUMBER.test(piece.key)) cues.add('creditCard');
+    if (!piece.meaning?.cues.length || isNamesake(piece, name)) continue;
+    for (const cue of piece.meaning.cues) cues.add(cue);
+  }
+  return cues;
+}
+
+function parse(description: string): Text {
+  const all = piecesOf(description);
+  const holderAt = all.findIndex((piece) => hasCue(piece, 'holder'));
+  const own = holderAt < 0 ? all : all.slice(0, holderAt + 1);
+  const start = findNameStart(own);
+  const lead = own.slice(0, start);
+  const isPeer = lead.some((piece) => hasCue(piece, 'peer'));
+  const location = isPeer ? -1 : findLocation(own, start);
+  const pieces = location < 0 ? own : own.slice(0, location);
+  const name = nameAt(pieces, start, isPeer);
+  const [first] = name;
+  const after = pieces.slice(start + name.length);
+
+  const isSent = isPeer || lead.some((piece) => hasCue(piece, 'transfer') || hasCue(piece, 'wallet'));
+  const firstWord = first && fold(/^\S*/.exec(description.slice(first.start))?.[0] ?? '');
+  const isPerson = isSent && givenNames().has(firstWord ?? '') && (isPeer || !first?.meaning?.name);
+  // A person's name is no shop's, but a third word may still be a trade: "Sam Ortiz Plumbing".
+  const telling = isPerson ? pieces.filter((piece) => piece !== first && piece !== name[1]) : pieces;
+  const cues = cuesOf(telling, name);
+  const trade = findTrade(telling, name);
+
+  const { name: knownName, source, cues: ownCues = [] } = first?.meaning ?? {};
+  const isKnownName =
+    !isPerson &&
+    knownName !== undefined &&
+    (source === 'brand' || source === 'name'
+      ? (trade?.strength ?? 0) >= STRENGTH.brand &&
+        (trade?.strength !== STRENGTH.department || name.length === 1)
+      : ownCues.some((cue) => cues.has(cue)));
+  const shown = isKnownName ? knownName : spell(description, name);
+  const needsLabel = name.length === 0 || (cues.size > 0 && !cues.has('purchase'));
+  const transferAt = pieces.findIndex((piece) => hasCue(piece, 'transfer'));
+  return {
+    cues,
+    name: shown,
+    nameKeys: isKnownName ? [fold(knownName)] : name.map(({ key }) => key),
+    isKnownName,
+    isGenericName: !isKnownName && name.every(({ meaning }) => !!meaning?.cues.length || !!meaning?.role),
+    isPerson,
+    label: needsLabel ? labelOf(description, pieces) : shown,
+    trade,
+    looksLikeShop:
+      location >= 0 ||
+      lead.some(({ meaning }) => meaning?.processor !== undefined && meaning.processor !== 'any') ||
+      (after[0]?.gap.includes('#') === true && trade !== undefined) ||
+      /_[FVM]$/.test(description),
+    leadsWithTransfer:
+      transferAt >= 0 && (transferAt < start || pieces[transferAt + 1]?.meaning?.role === 'link'),
+    ...digitsOf(pieces),
+    otherKeys: (holderAt < 0 ? after : all.slice(holderAt))
+      .filter(({ isCode, meaning }) => !isCode && !meaning?.cues.length)
+      .map(({ key }) => key),
+  };
+}
+
+const cache = lazily(() => new LRUCache<string, Text>({ max: CACHED_DESCRIPTIONS }));
+
+export function readDescription(description: string): Text {
+  const kept = description.slice(0, LONGEST_READ);
+  let text = cache().get(kept);
+  if (!text) cache().set(kept, (text = parse(kept)));
+  return text;
+}

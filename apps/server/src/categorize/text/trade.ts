@@ -1,0 +1,97 @@
+import type { CategoryId } from '@savings-rate/domain/categories';
+import { lexicon, type Meaning } from './lexicon';
+import type { Piece } from './pieces';
+
+/** What a description says that its merchant sells. */
+export interface Trade {
+  categoryId: CategoryId;
+  strength: number;
+}
+
+/** The strongest sign decides; of two equal ones the later, as in "Pizza Oven Repair". */
+export const STRENGTH = {
+  department: 9,
+  brand: 8,
+  laterBrand: 7,
+  trade: 6,
+  laterTrade: 5,
+  commonName: 4,
+  partOfWord: 3,
+  leaning: 2,
+  lastGuess: 1,
+} as const;
+
+const SHORTEST_LATER_BRAND = 6;
+const SHORTEST_HIDING_WORD = 7;
+const SHORTEST_HIDDEN_TRADE = 5;
+const SHORTEST_HIDDEN_ENDING = 4;
+
+function strengthOf(piece: Piece, meaning: Meaning, name: readonly Piece[]): number {
+  const isFirst = piece === name[0] || (piece === name[1] && name[0]?.key === 'THE');
+  switch (meaning.source) {
+    case 'brand':
+      if (isFirst) return piece.fit === 'cut' && piece !== name.at(-1) ? STRENGTH.leaning : STRENGTH.brand;
+      if (piece.fit === 'cut') return STRENGTH.leaning;
+      return piece.key.length >= SHORTEST_LATER_BRAND ? STRENGTH.laterBrand : STRENGTH.partOfWord;
+    case 'name':
+      if (!isFirst) return STRENGTH.lastGuess;
+      return piece === name.at(-1) ? STRENGTH.brand : STRENGTH.commonName;
+    case 'trade': {
+      const shop = name[0]?.meaning?.category;
+      if (meaning.isDepartment && (shop === 'groceries' || shop === 'shopping')) return STRENGTH.department;
+      if (piece.fit !== 'whole') return piece === name.at(-1) ? STRENGTH.laterTrade : STRENGTH.partOfWord;
+      return name.includes(piece) ? STRENGTH.trade : STRENGTH.laterTrade;
+    }
+    default:
+      return meaning.role === 'leadIn' && !name.includes(piece) ? 0 : STRENGTH.leaning;
+  }
+}
+
+function hiddenTrade({ key, meaning, isCode }: Piece): Trade | undefined {
+  if (meaning || isCode || key.length < SHORTEST_HIDING_WORD) return undefined;
+  let found: Trade | undefined;
+  for (const { value, letters, endsWord } of lexicon().within(key)) {
+    if (!value.category || value.source === 'name') continue;
+    if (letters < (endsWord ? SHORTEST_HIDDEN_ENDING : SHORTEST_HIDDEN_TRADE)) continue;
+    const isFirm = value.source !== 'leaning' && letters >= SHORTEST_HIDDEN_TRADE;
+    const strength = isFirm ? STRENGTH.partOfWord : STRENGTH.lastGuess;
+    if (strength >= (found?.strength ?? 0)) found = { categoryId: value.category, strength };
+  }
+  return found;
+}
+
+export function findTrade(pieces: readonly Piece[], name: readonly Piece[]): Trade | undefined {
+  let best: Trade | undefined;
+  let processor: Meaning['processor'];
+  for (const piece of pieces) {
+    const { meaning } = piece;
+    if (meaning?.processor && piece.end <= (name[0]?.start ?? 0)) processor = meaning.processor;
+    else if (meaning?.category) {
+      const strength = strengthOf(piece, meaning, name);
+      const outranks =
+        strength === STRENGTH.laterBrand
+          ? strength > (best?.strength ?? 0)
+          : strength >= (best?.strength ?? 1);
+      if (outranks) best = { categoryId: meaning.category, strength };
+    }
+  }
+  for (const piece of (best?.strength ?? 0) < STRENGTH.partOfWord ? name : []) {
+    const hidden = hiddenTrade(piece);
+    if (hidden && hidden.strength > (best?.strength ?? 0)) best = hidden;
+  }
+  return withProcessor(best, processor);
+}
+
+function withProcessor(trade: Trade | undefined, processor: Meaning['processor']): Trade | undefined {
+  const strength = trade?.strength ?? 0;
+  if (processor === 'dining' && trade?.categoryId !== 'coffee' && trade?.categoryId !== 'dining') {
+    return { categoryId: 'dining', strength: STRENGTH.trade };
+  }
+  if (processor === 'shopping' && strength < STRENGTH.laterTrade) {
+    return { categoryId: 'shopping', strength: STRENGTH.partOfWord };
+  }
+  if (processor === 'maybeDining' && strength <= STRENGTH.lastGuess) {
+    return { categoryId: 'dining', strength: STRENGTH.lastGuess };
+  }
+  return trade;
+}
