@@ -3,7 +3,7 @@ import { MAX_CENTS, type Cents } from '@savings-rate/domain/money';
 export type DecimalMark = '.' | ',';
 
 const LONGEST_AMOUNT = 40;
-const PLAIN = /^-?\d+\.\d\d$/;
+const PLAIN = /^-?\d+\.\d\d$|^-?\d(?:\.\d+)?E[-+]\d\d$/i;
 const CURRENCY_SIGNS = /(?:US|CAN?|C)? ?\$(?: ?(?:US|CAN?)\b)?|[€£]|USD|CAD|EUR|GBP|AUD/gi;
 const SIGNED = /^(?:([-+]?)([\d.,]+)|\(-?([\d.,]+)\)|([\d.,]+)(-|\+|DR|DB|CR))$/i;
 const GROUPED = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*$/;

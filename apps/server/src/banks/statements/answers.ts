@@ -24,14 +24,12 @@ function signFor(clues: SignClues, type?: AccountType, answer?: PurchaseSign): P
   if (type === 'credit') {
     return byCardPayment ?? answer ?? usual ?? (byBalance && opposite(byBalance)) ?? byWording;
   }
-  if (type === 'other') return answer ?? byWording ?? (usual === 'negative' ? usual : undefined);
-  if (type === undefined) {
-    // Mostly positive amounts are a card's purchases or a savings account's deposits.
-    return answer ?? byWording ?? (usual === 'negative' ? usual : undefined) ?? byCardPayment;
-  }
+  if ((type === 'checking' || type === 'savings') && byBalance) return byBalance;
   // Banks write withdrawals negative, so only a file that looks otherwise is asked about.
-  const looksUsual = negativeCount > 0 && (usual !== 'positive' || type === 'savings');
-  return byBalance ?? answer ?? byWording ?? (looksUsual ? 'negative' : undefined);
+  if (answer || byWording === 'negative') return answer ?? byWording;
+  if (byWording === 'positive') return usual === 'negative' ? undefined : byWording;
+  const isMostlyDeposits = usual === 'positive' && type !== 'savings';
+  return negativeCount === 0 || isMostlyDeposits || (!usual && !type) ? undefined : 'negative';
 }
 
 function dayFirst(statement: Statement): Statement {

@@ -30,7 +30,7 @@ const MONTH_NAMES = [
 const WEEKDAY =
   /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z]*|mardi|mar(?=\.? \d+ [a-z]))\.?,? /;
 const TIME = /(?:t|,? (?:at |a |- )?)\d{1,2}(?::| ?h ?)\d\d.*$/;
-const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:t?\d{4,6}(?:[.:]\d+)?)?(?: ?(?:\[.*|z|[a-z]{3}|[-+]\d.*))?$/;
+const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:t?\d{4,6})?(?:[.:]\d+)?(?: ?(?:\[.*|z|[a-z]{3}|[-+]\d.*))?$/;
 const THREE_PARTS =
   /^(\d{1,4}|[a-z]{3,9})([-/., ]{0,3})(?<!\d(?=\d))(\d{1,2}|[a-z]{3,9})([-/., ]{0,3})(?<!\d(?=\d))(\d{4}|\d{1,2})$/;
 
@@ -58,6 +58,7 @@ export function readDate(written: string): DateReadings | undefined {
   if (written.length < 6 || written.length > LONGEST_DATE) return undefined;
   const text = fold(written)
     .replace(/\s+/g, ' ')
+    .replace(/ as of .*/, '')
     .replace(WEEKDAY, '')
     .replace(TIME, '')
     .replace(/(?<=\d)(?:st|nd|rd|th|er)\b/, '');

@@ -4,17 +4,28 @@ import { maskAccountNumbers } from '../account-numbers';
 const LONGEST_DESCRIPTION = 300;
 /** The same word in both languages, for a row of which the bank said nothing. */
 const NO_DESCRIPTION = 'Transaction';
-const ENTITIES: Readonly<Record<string, string>> = { amp: '&', apos: "'", '#39': "'", quot: '"', nbsp: ' ' };
+const ENTITIES: Readonly<Record<string, string>> = {
+  amp: '&',
+  lt: '<',
+  gt: '>',
+  apos: "'",
+  '#39': "'",
+  quot: '"',
+  nbsp: ' ',
+};
 const NEEDS_CLEANING = /[^ -%'-~]|^ | $/;
 const BOILERPLATE =
-  /^(?:[-*.;_ ]*|n\/?a|null|none|transferred|downloaded from .*|download from .*|rewards earned:.*|[\dA-Z]*; ?\d{5};.*)$/i;
+  /^(?:[-*.;_ ]*|n\/?a|null|none|no description|transferred|downloaded from .*|download from .*|rewards earned:.*|[\dA-Z]*; ?\d{5};.*)$/i;
 
 /** One line of plain text. Runs of spaces stay, since banks pad their fields with them. */
 export function cleanText(text: string): string {
   if (!NEEDS_CLEANING.test(text)) return text;
   return text
     .normalize()
-    .replace(/&(amp|apos|#39|quot|nbsp);/gi, (whole, name: string) => ENTITIES[name.toLowerCase()] ?? whole)
+    .replace(
+      /&(amp|lt|gt|apos|#39|quot|nbsp);/gi,
+      (whole, name: string) => ENTITIES[name.toLowerCase()] ?? whole,
+    )
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[\p{Cc}\p{Z}]/gu, ' ')
     .trim();

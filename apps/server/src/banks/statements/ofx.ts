@@ -34,6 +34,8 @@ const LIST_ENDS = /TRANLISTP?$|STMTRS$|^OFX$|^LEDGERBAL$/;
 const PARENTS = new Set(['LEDGERBAL', 'AVAILBAL', 'CURRENCY', 'ORIGCURRENCY']);
 const NESTED = new Set(['BALAMT', 'DTASOF', 'CURSYM']);
 const ROWS_TO_TRUST_TYPES = 3;
+/** Banks escape neither `&` nor `<` in a name. */
+const BARE_BRACKET = /<(?![!?]|\/?[a-z][\w.:-]*(?:\s[^<>]*)?\/?>)/gi;
 
 export function isOfx(text: string): boolean {
   return /<(?:OFX|OFC|(?:CC)?STMTRS|STMTTRN)[\s>]|^\s*OFXHEADER/i.test(text.slice(0, 10_000));
@@ -86,7 +88,7 @@ function sectionsIn(text: string): { bank?: string; sections: Section[] } {
       const { values } = entry ?? current();
       const key = NESTED.has(name) ? `${parent}.${name}` : name;
       // An amount with no entry of its own means that the entry's tag was damaged.
-      if (name === 'TRNAMT' && (!entry || values.has(key)))
+      if (name === 'TRNAMT' && isListOpen && (!entry || values.has(key)))
         throw cutShort(lineAt(text, entry?.at ?? text.length));
       if (!values.has(key)) values.set(key, value);
     },
@@ -106,7 +108,8 @@ function signByType(rows: FileRow[]): void {
   }
 }
 
-export function readOfx(text: string): Statement[] {
+export function readOfx(original: string): Statement[] {
+  const text = original.replace(BARE_BRACKET, '&lt;');
   const days = new Map<string, Day | undefined>();
   const dayOf = (written = ''): Day | undefined => {
     const digits = /^\d{8}/.test(written) ? written.slice(0, 8) : written;

@@ -4,9 +4,9 @@ import { sumOf } from '@savings-rate/domain/money';
 import { Refusal, refusal } from '@savings-rate/domain/refusal';
 import { Semaphore } from 'async-mutex';
 import { eachInTurns } from '../../turns';
-import { cleanText } from './descriptions';
+import { labelFrom } from './descriptions';
 import { readPacked, type Packed } from './packed';
-import { tooManyRows } from './refusals';
+import { tooLarge, tooManyRows } from './refusals';
 import { MAX_FILE_ROWS, type FileRow, type Statement } from './statement';
 
 export interface UploadedFile {
@@ -21,20 +21,27 @@ export interface ReadFile {
 
 /** Reading this much takes less time than starting a thread. */
 const MOST_BYTES_READ_IN_PLACE = 48 * 1024;
+const MOST_HEAP_MB = 768;
 const threads = new Semaphore(2);
 
 function startWorker(workerData: Uint8Array[]): Worker {
   const isSource = import.meta.url.endsWith('.ts');
   const url = new URL(isSource ? './read.worker.ts' : './read.worker.js', import.meta.url);
-  if (!isSource) return new Worker(url, { workerData });
+  const options = { workerData, resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB } };
+  if (!isSource) return new Worker(url, options);
   const path = JSON.stringify(url.href);
   const loader = `import('tsx/esm/api').then(({ tsImport }) => tsImport(${path}, ${path}))`;
-  return new Worker(loader, { eval: true, execArgv: [], workerData });
+  return new Worker(loader, { ...options, eval: true, execArgv: [] });
 }
 
 function readAll(contents: Uint8Array[]): Packed[] | Promise<Packed[]> {
   if (sumOf(contents, ({ length }) => length) <= MOST_BYTES_READ_IN_PLACE) return contents.map(readPacked);
-  return threads.runExclusive(async () => ((await once(startWorker(contents), 'message')) as [Packed[]])[0]);
+  return threads.runExclusive(async () => {
+    const [results] = (await once(startWorker(contents), 'message').catch((error: { code?: string }) => {
+      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge() : error;
+    })) as [Packed[]];
+    return results;
+  });
 }
 
 export function aboutFile(name: string, { code, text }: Pick<Refusal, 'code' | 'text'>): Refusal {
@@ -49,7 +56,7 @@ export async function readFiles(files: readonly UploadedFile[]): Promise<ReadFil
   const read: ReadFile[] = [];
   let rowCount = 0;
   for (const [at, result] of results.entries()) {
-    const name = cleanText(files[at]?.name.slice(0, 100) ?? '');
+    const name = labelFrom(files[at]?.name) ?? '';
     if ('refusal' in result) throw aboutFile(name, result.refusal);
     const statements: Statement[] = [];
     for (const { pieces, ...rest } of result.statements) {

@@ -26,8 +26,8 @@ export function mixedDates(line: number, value: string): Refusal {
   return atLine(
     'mixed_dates',
     line,
-    `the date “${quoted(value)}” has its day and month in another order than the dates above it. Download the file again and add it without saving it from a spreadsheet.`,
-    `le jour et le mois de «\u00a0${quoted(value)}\u00a0» ne sont pas dans le même ordre que ceux des dates précédentes. Téléchargez de nouveau le fichier et ajoutez-le sans l’enregistrer dans un tableur.`,
+    `the date “${quoted(value)}” has its day and month in another order than the file’s other dates. Download the file again and add it without saving it from a spreadsheet.`,
+    `le jour et le mois de «\u00a0${quoted(value)}\u00a0» ne sont pas dans le même ordre que ceux des autres dates du fichier. Téléchargez de nouveau le fichier et ajoutez-le sans l’enregistrer dans un tableur.`,
   );
 }
 

@@ -25,6 +25,7 @@ export interface Shape {
 const HEADER_SEARCH_LINES = 100;
 const SAMPLE_ROWS = 300;
 const MONEY: readonly Role[] = ['amount', 'out', 'in'];
+const CURRENCY = /^(?:USD|CAD|EUR|GBP|AUD|MXN)$/;
 const MASKED_CARD = /^\d{0,6}[*xX•][*xX• -]{2,}\d{4}$|^\d{15,16}$/;
 const ACCOUNT_CODE = /^(?:EOP|PCA|E[ST] ?\d+|CS|PR ?\d+|MC ?\d+)$/;
 const TYPE_WORD = /^(?:debit|credit|check|dslip|pos|atm|other|xfer|dep|int|fee|payment|[A-Z]+_[A-Z_]+)$/i;
@@ -120,15 +121,20 @@ function addGuesses(columns: Columns, cellsAt: readonly string[][], hasHeader: b
       if (new Set(cellsAt[at]).size <= 5 && !mostly(cellsAt[at] ?? [], isAmount)) add(columns, 'card', at);
     }
     for (const at of free((cell) => /^(?:posted|pending|cleared)$/i.test(cell))) add(columns, 'status', at);
-    for (const at of free((cell) => /^(?:USD|CAD)$/.test(cell))) add(columns, 'currency', at);
+    for (const at of free((cell) => CURRENCY.test(cell))) add(columns, 'currency', at);
     for (const at of free((cell) => /^(?:debit|credit|dr|cr|d|c)$/i.test(cell))) add(columns, 'type', at);
   }
   const isUnnamed = !MONEY.some((role) => columns[role]);
   if (isUnnamed) Object.assign(columns, guessMoneyColumns(cellsAt, Object.values(columns).flat()));
-  if (!columns.description) {
-    const texts = free((cell) => /\p{L}{2}/u.test(cell) && !isAmount(cell) && !readDate(cell));
+  if (!columns.description && !columns.memo) {
+    const texts = free(
+      (cell) => /\p{L}{2}/u.test(cell) && !isAmount(cell) && !readDate(cell) && !CURRENCY.test(cell),
+    );
     const varied = texts.filter((at) => new Set(cellsAt[at]).size > 1);
-    if (texts.length > 0) columns.description = varied.length > 0 ? varied : texts.slice(-1);
+    const sizeOf = (at: number): number => cellsAt[at]?.join('').length ?? 0;
+    const longest = texts.sort((a, b) => sizeOf(b) - sizeOf(a)).slice(0, 1);
+    if (texts.length > 0)
+      columns.description = [...(columns.note ?? []), ...(varied.length > 0 ? varied : longest)];
   }
   return isUnnamed && columns.out !== undefined;
 }
@@ -152,7 +158,7 @@ export function shapeOf(lines: Line[]): Shape {
   const columns = header ? namedColumns(header, cellsAt) : {};
   const isOrderAssumed = addGuesses(columns, cellsAt, header !== undefined);
   if (!MONEY.some((role) => columns[role])) throw missingColumn('amount');
-  if (!(columns.description ?? columns.note ?? columns.type ?? columns.category)) {
+  if (!(columns.description ?? columns.memo ?? columns.note ?? columns.type ?? columns.category)) {
     throw missingColumn('description');
   }
   const isFilled = (at: number): boolean => cellsAt[at]?.some(Boolean) ?? false;

@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from '@savings-rate/domain/calendar';
+import { dayOfMonth, daysBetween, type Day } from '@savings-rate/domain/calendar';
 import type { DateReadings } from '../dates';
 import { badDate, mixedDates } from '../refusals';
 import { spanOf } from '../statement';
@@ -19,6 +19,16 @@ function lengthOf(days: readonly Day[]): number {
   return span ? daysBetween(span.from, span.to) : 0;
 }
 
+/** A day-first spreadsheet rewrites 11/02/2026 as 2026-02-11 and leaves 11/13/2026 alone. */
+function refuseHalfConverted(entries: readonly Entry[]): void {
+  const dated = entries.filter(({ date }) => date);
+  const rewritten = dated.filter(({ date }) => date?.ymd && date.ymd === date.mdy && date.ymd === date.dmy);
+  const [first] = rewritten.filter(({ writtenDate }) => !/^\d\d?\D\d\d?\D/.test(writtenDate));
+  if (!first || rewritten.length === dated.length) return;
+  if (rewritten.every(({ date }) => dayOfMonth(date?.ymd ?? '') <= 12))
+    throw mixedDates(first.line, first.writtenDate);
+}
+
 /** The order of a file's dates. When it is in doubt, they read either month first or day first. */
 export function dateOrderOf(
   entries: readonly Entry[],
@@ -34,20 +44,19 @@ export function dateOrderOf(
       if (possible.length === 0) throw mixedDates(entry.line, entry.writtenDate);
     }
   }
+  refuseHalfConverted(entries);
   const [order = 'mdy'] = possible;
   const days = daysIn(dates, order);
   // Read the wrong way, 26-11-02 and 26-11-09 are seven years apart.
   if (possible.includes('ymd')) {
     const length = lengthOf(daysIn(dates, 'ymd'));
     if (lengthOf(days) > length + YEAR_DAYS) return { order: 'ymd', isInDoubt: false };
-    // With slashes and a year that is far off, an impossible date such as 11/31/26 is no year-first one.
+    // Nor does one impossible date, such as 31/04/26, make the whole file year first.
     const odd = order === 'ymd' && entries.find(({ date }) => date && !date.mdy && !date.dmy);
     if (odd && length > YEAR_DAYS) throw badDate(odd.line, odd.writtenDate);
   }
   const differs = [...dates].some(({ mdy, dmy }) => mdy !== dmy);
   if (order !== 'mdy' || !possible.includes('dmy') || !differs) return { order, isInDoubt: false };
-  const clear = entries.find(({ writtenDate }) => /^\d{4}\D|[a-z]{3}/i.test(writtenDate));
-  if (clear) throw mixedDates(clear.line, clear.writtenDate);
 
   // A spreadsheet may have turned the bank's dates around: then every row falls on one day of the month.
   const isOneDay =

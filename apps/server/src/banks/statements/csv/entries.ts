@@ -1,12 +1,13 @@
 import type { Cents } from '@savings-rate/domain/money';
 import { decimalMarkOf, isAmount, readAmount, type DecimalMark } from '../amounts';
-import { readDate, readDateCell, type DateReadings } from '../dates';
-import { badAmount, badColumns, badDate, tooManyRows } from '../refusals';
+import { readDateCell, type DateReadings } from '../dates';
+import { badAmount, badDate, tooManyRows } from '../refusals';
 import { MAX_FILE_ROWS } from '../statement';
 import type { Shape } from './columns';
 import { headerWords } from './headers';
+import { isAside, mended } from './oddLines';
 import type { Line } from './table';
-import { isBalanceLine, isPending, isTotalsLine, isVoid } from './wording';
+import { isBalanceLine, isPending, isVoid } from './wording';
 
 /** A transaction's line, before the date order and the sign of a purchase are known. */
 export interface Entry {
@@ -55,28 +56,6 @@ function usualSignOf(body: readonly Line[], columns: readonly number[] | undefin
   return Math.sign(lead);
 }
 
-/** Puts a description back together where a separator inside it was not quoted. */
-function mended({ number, cells }: Line, { columns, width, header }: Shape, separator: string): string[] {
-  const extra = cells.length - width;
-  if (extra <= 0 || cells.length <= (header?.length ?? 0)) return cells;
-  const [at = width] = columns.description ?? [];
-  const pieces = cells.slice(at, at + extra + 1);
-  const isText = (cell: string): boolean => cell !== '' && !isAmount(cell) && !readDate(cell);
-  const isFollowedByText = [columns.description, columns.note, columns.category, columns.type].some((own) =>
-    own?.includes(at + 1),
-  );
-  const hasMore = cells.slice(width).some(Boolean);
-  if (pieces.slice(1).every(isText) && (hasMore || !isFollowedByText)) {
-    return cells.toSpliced(at, extra + 1, pieces.join(`${separator} `));
-  }
-  // An unquoted 1,234.50 falls into two cells.
-  const isAmountSplit = cells.some(
-    (cell, index) => /^\d{3}\.\d\d$/.test(cell) && /^\W*\d{1,3}$/.test(cells[index - 1] ?? ''),
-  );
-  if (hasMore || isAmountSplit) throw badColumns(number);
-  return cells;
-}
-
 /** The transactions of a table. Titles, totals and balances are passed over; any other odd line is refused. */
 export function entriesOf(shape: Shape, separator: string): Entry[] {
   const { body, columns, header } = shape;
@@ -113,32 +92,20 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
   }
 
   const entries: Entry[] = [];
+  const moneyColumns = sides.flatMap((side) => side.columns);
   let section = 0;
+  let isUnderPending = false;
   let lastBalance: Cents | undefined;
-
-  /** Whether a line with no date is no transaction either. */
-  function isAside({ cells }: Line, isLast: boolean): boolean {
-    if (cells.map(headerWords).join() === headerLine) {
-      if (entries.at(-1)?.section === section) section += 1;
-      return true;
-    }
-    if (cells.some(isTotalsLine)) return true;
-    const filled = cells.filter(Boolean);
-    if (isLast && filled.every(isAmount)) return true;
-    // Export details above a table that has no header: "Rows, 12".
-    if (entries.length === 0 && filled.length <= 2 && !/\d.*\d[.,]\d\d/.test(filled.join(' '))) return true;
-    const hasAmount = sides.some((side) => isAmount(cellAt(cells, side.columns)));
-    return (
-      !hasAmount &&
-      !/\d[-/]\d\d?[-/]\d.*\d[.,]\d\d|\d[.,]\d\d\b.*\d[-/]\d\d?[-/]\d/.test(filled.join(' ').slice(0, 500))
-    );
-  }
 
   for (const line of body) {
     const { number } = line;
-    const isDated = (cells: readonly string[]): unknown =>
-      dateOf(cellAt(cells, columns.date) || cellAt(cells, columns.postedDate));
-    if (!isDated(line.cells) && isAside(line, line === body.at(-1))) continue;
+    if (!dateOf(cellAt(line.cells, columns.date) || cellAt(line.cells, columns.postedDate))) {
+      const words = line.cells.map(headerWords).join();
+      if (words === headerLine && entries.at(-1)?.section === section) section += 1;
+      if (/^(?:pending|posted) transactions,*$/.test(words)) isUnderPending = isPending(words);
+      const place = { isAtTop: entries.length === 0, isLast: line === body.at(-1) };
+      if (words === headerLine || isAside(line.cells, moneyColumns, place)) continue;
+    }
     const cells = mended(line, shape, separator);
     const writtenPosted = cellAt(cells, columns.postedDate);
     const writtenDate = cellAt(cells, columns.date) || writtenPosted;
@@ -146,22 +113,36 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
     const description = cellAt(cells, columns.description);
     const status = cellAt(cells, columns.status);
     const pending =
+      isUnderPending ||
       isPending(status) ||
       (!postedDate && isPending(writtenPosted)) ||
       (!date && (isPending(writtenDate) || isPending(description)));
     if (!date && !pending) throw badDate(number, writtenDate);
-    if (isVoid(status) || isBalanceLine(description)) continue;
-    const amount = amountOf(number, cells);
+    if (isVoid(status)) continue;
     const balance = readAmount(cellAt(cells, columns.balance), mark);
-    if (!amount) {
+    const amount = isBalanceLine(description) ? undefined : amountOf(number, cells);
+    if (amount) {
+      const { cents, amountAt } = amount;
+      const entry = {
+        line: number,
+        cells,
+        section,
+        date,
+        writtenDate,
+        postedDate,
+        cents,
+        amountAt,
+        balance,
+        pending,
+      };
+      if (entries.push(entry) > MAX_FILE_ROWS) throw tooManyRows();
+    } else {
       // A notice, such as a new interest rate, leaves the balance as it was.
       const isNotice = balance !== undefined && balance === lastBalance;
-      if (pending || isNotice || (cells.filter(Boolean).length === 1 && entries.length === 0)) continue;
-      throw badAmount(number, '');
+      const isTitle = entries.length === 0 && cells.filter(Boolean).length === 1;
+      if (!(pending || isNotice || isTitle || isBalanceLine(description))) throw badAmount(number, '');
     }
     lastBalance = balance;
-    const entry = { line: number, cells, section, date, writtenDate, postedDate, balance, pending };
-    if (entries.push(Object.assign(entry, amount)) > MAX_FILE_ROWS) throw tooManyRows();
   }
   return entries;
 }

@@ -9,6 +9,7 @@ export type Role =
   | 'in'
   | 'balance'
   | 'description'
+  | 'memo'
   | 'note'
   | 'type'
   | 'status'
@@ -63,7 +64,9 @@ const WORDS: readonly [Role, RegExp][] = [
     'description',
     /desc|payee|merchant|marchand|commercant|narrat|particulars|libelle|beneficiaire|vendor|\bname$|^nom$|^(?:transaction )?details?$|^(?:transactions?|operation|activity)$/,
   ],
-  ['note', /memo|\bnotes?\b|comment|remar[kq]|message|detail|info/],
+  ['memo', /memo|message|detail|info/],
+  // Often a person's own remarks, so they count only where the bank says nothing.
+  ['note', /\bnotes?\b|comment|remar[kq]/],
 ];
 
 export function headerWords(cell: string): string {

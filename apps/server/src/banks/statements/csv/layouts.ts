@@ -6,6 +6,8 @@ import { headerWords, type Role } from './headers';
 export interface Layout {
   /** Column names that must all be there, in any order. */
   header?: string;
+  /** For names that other banks use too: the only other columns that there may be. */
+  only?: string;
   /** For a file with no header: fits its first transaction, with `|` between the cells. */
   row?: RegExp;
   /** For a file with no header: the roles of its columns. Of several `in` or `out`, the first filled counts. */
@@ -36,15 +38,15 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'Chase', ...US, ...CARD, header: 'Transaction Date,Post Date,Description,Category,Type,Amount' },
   { bank: 'Bank of America', ...US, ...CHECKING, header: 'Date,Description,Amount,Running Bal.' },
   { bank: 'Bank of America', ...US, ...CARD, header: 'Posted Date,Reference Number,Payee,Address,Amount' },
-  { bank: 'Wells Fargo', ...US, header: 'Date,Description,Amount,Check #,Status' },
+  { bank: 'Wells Fargo', ...US, header: 'Date,Description,Amount,Check #,Status', only: '' },
   { bank: 'Wells Fargo', ...US, row: /^[^|]+\|[^|]+\|\*\|/, columns: { date: [0], amount: [1], cheque: [3], description: [4] } },
-  { bank: 'Citi', ...US, ...CARD, header: 'Status,Date,Description,Debit,Credit' },
+  { bank: 'Citi', ...US, ...CARD, header: 'Status,Date,Description,Debit,Credit', only: 'Member Name' },
   { bank: 'Capital One', ...CARD, header: 'Transaction Date,Posted Date,Card No.,Description,Debit,Credit' },
   { bank: 'Capital One', ...US, ...CHECKING, purchases: undefined, header: 'Account Number,Transaction Description,Transaction Date,Transaction Type,Transaction Amount' },
   { bank: 'American Express', ...US, ...CARD, purchases: 'positive', holders: true, header: 'Date,Description,Card Member,Account #,Amount' },
   { bank: 'American Express', ...US, ...CARD, purchases: 'positive', header: 'Date,Description,Amount,Appears On Your Statement As' },
   { bank: 'Discover', ...US, ...CARD, purchases: 'positive', header: 'Trans. Date,Post Date,Description,Amount,Category' },
-  { bank: 'Ally', ...US, header: 'Date,Time,Amount,Type,Description' },
+  { bank: 'Ally', ...US, monthFirst: undefined, header: 'Date,Time,Amount,Type,Description', only: '' },
   { bank: 'Schwab', ...US, ...CHECKING, header: 'Date,Type,CheckNumber,Description,Withdrawal,Deposit,RunningBalance' },
   // US Bank and Tangerine.
   { monthFirst: true, purchases: 'negative', header: 'Date,Transaction,Name,Memo,Amount' },
@@ -62,16 +64,21 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'National Bank', ...CANADA, ...CHECKING, header: 'Date,Description,Categorie,Debit,Credit,Solde' },
   { bank: 'Simplii', ...CANADA, monthFirst: true, header: 'Date,Transaction Details,Funds Out,Funds In' },
   { bank: 'EQ Bank', ...CANADA, type: 'savings', header: 'Transfer date,Description,Balance' },
-  { bank: 'Wealthsimple', ...CANADA, ...CHECKING, header: 'date,transaction,description,amount,balance' },
+  { bank: 'Wealthsimple', ...CANADA, ...CHECKING, header: 'date,transaction,description,amount,balance', only: 'currency' },
   { bank: 'Wealthsimple', ...CANADA, ...CARD, purchases: 'positive', header: 'transaction_date,post_date,type,details,amount,currency' },
   // TD Canada Trust: date, description, out, in, balance.
   { monthFirst: true, row: /^[^|]+\|[^|]*[a-z][^|]*\|(?:[\d.]+\||\|[\d.]+)\|-?[\d.]+$/i },
 ];
 
+function fitsHeader({ header, only }: Layout, names: readonly string[]): boolean {
+  const wanted = header?.split(',').map(headerWords);
+  if (!wanted?.every((name) => names.includes(name))) return false;
+  const allowed = [...wanted, ...(only ?? '').split(',').map(headerWords), '', 'notes'];
+  return only === undefined || names.every((name) => allowed.includes(name));
+}
+
 export function layoutFor(header: readonly string[] | undefined, firstRow: readonly string[]): Layout {
-  const names = new Set(header?.map(headerWords));
+  const names = header?.map(headerWords);
   const row = firstRow.map((cell) => cell.slice(0, 100)).join('|');
-  const fits = (layout: Layout): boolean | undefined =>
-    header ? layout.header?.split(',').every((name) => names.has(headerWords(name))) : layout.row?.test(row);
-  return LAYOUTS.find(fits) ?? {};
+  return LAYOUTS.find((layout) => (names ? fitsHeader(layout, names) : layout.row?.test(row))) ?? {};
 }

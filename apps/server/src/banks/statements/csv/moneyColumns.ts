@@ -19,13 +19,15 @@ interface Candidate {
 
 /** A few odd rows do not disqualify a column: they are refused later, with their line. */
 const LEAST_SHARE = 0.7;
+const NEARLY_AN_AMOUNT = /^\D{0,4}\d[\d ,.]{0,20}[.,]\d\d\D{0,4}$/;
 
 function shareOf<Item>(items: readonly Item[], fits: (item: Item, row: number) => unknown): number {
   return items.filter(fits).length / items.length;
 }
 
 function numbersIn(cells: readonly string[], at: number): Numbers[] {
-  const values = cells.map((cell) => readAmount(cell, '.'));
+  // A column of amounts that cannot be read must be refused, not passed over for the balance.
+  const values = cells.map((cell) => readAmount(cell, '.') ?? (NEARLY_AN_AMOUNT.test(cell) ? 1 : undefined));
   const isNumeric = shareOf(cells, (cell, row) => !cell || values[row] !== undefined) >= LEAST_SHARE;
   if (!isNumeric || cells.some((cell) => /^0\d+$/.test(cell))) return [];
   return [{ at, values, isMoneyLike: cells.some((cell) => decimalMarkOf(cell) ?? /[-$(]/.test(cell)) }];

@@ -9,7 +9,7 @@ import { chainOf } from './balances';
 import { shapeOf, type Shape } from './columns';
 import { dateOrderOf } from './dateOrder';
 import { cellAt, entriesOf, type Entry } from './entries';
-import { currencyInHeader } from './headers';
+import { currencyInHeader, headerWords } from './headers';
 import { signsOf } from './signs';
 import { readTable } from './table';
 
@@ -17,19 +17,26 @@ const EXAMPLE_COUNT = 3;
 const MOST_CARDS = 10;
 /** BMO starts a description with the kind of row: `[DN]`. */
 const KIND_PREFIX = /^\[([A-Z]{2})\]/;
-const CATEGORY_IN_NOTE = /~ Category: (.+)$/;
-const MERCHANT_CODE_IN_NOTE = /^\w*; ?(\d{5});/;
+const CATEGORY_IN_MEMO = /~ Category: (.+)$/;
+const MERCHANT_CODE_IN_MEMO = /^\w*; ?(\d{5});/;
 
 function byAccount(entries: readonly Entry[], { columns, layout }: Shape): Entry[][] {
   const groups = new Map<string, Entry[]>();
   const naming = [columns.accountNumber, columns.accountType, columns.accountName].flatMap(
     (own) => own ?? [],
   );
+  const keys = new Map<string, string>();
+  const keyOf = ({ cells }: Entry): string => {
+    const written = naming.map((at) => cells[at]).join();
+    const key = keys.get(written) ?? headerWords(written);
+    keys.set(written, key);
+    return key;
+  };
   let key = '';
   for (const entry of entries) {
     // Some files name an account on its first row only.
     if (layout.headerPerAccount) key = String(entry.section);
-    else if (cellAt(entry.cells, naming)) key = naming.map((at) => entry.cells[at]).join();
+    else if (cellAt(entry.cells, naming)) key = keyOf(entry);
     const group = groups.get(key);
     if (group) group.push(entry);
     else if (groups.set(key, [entry]).size > MAX_FILE_ACCOUNTS) throw tooManyAccounts(MAX_FILE_ACCOUNTS);
@@ -82,7 +89,7 @@ function statementOf(
   const isCode = !header && typeWord !== undefined;
   const number = accountNumberFrom(cellAt(firstCells, columns.accountNumber), isCode ? typeWord : undefined);
   const label = labelFrom(cellAt(firstCells, columns.accountName));
-  const texts = [...(columns.description ?? []), ...(columns.note ?? [])];
+  const texts = [...(columns.description ?? []), ...(columns.memo ?? [])];
   const headerCurrencies = header?.map(currencyInHeader);
   // A pending row with no date is as new as the newest row.
   const newest = spanOf(
@@ -95,9 +102,10 @@ function statementOf(
     const parts = texts.map((at) => cells[at] ?? '');
     const [prefix = '', kind] = KIND_PREFIX.exec(parts[0] ?? '') ?? [];
     if (kind) parts[0] = parts[0]?.slice(prefix.length) ?? '';
-    const note = cellAt(cells, columns.note);
+    const memo = cellAt(cells, columns.memo).slice(0, 200);
+    if (!parts.some(Boolean)) parts.push(cellAt(cells, columns.note));
     const bankType = kind ?? labelFrom(cellAt(cells, columns.type));
-    const category = labelFrom(cellAt(cells, columns.category) || CATEGORY_IN_NOTE.exec(note)?.[1]);
+    const category = labelFrom(cellAt(cells, columns.category) || CATEGORY_IN_MEMO.exec(memo)?.[1]);
     const cheque = Number(cellAt(cells, columns.cheque));
     return {
       date: day,
@@ -109,7 +117,7 @@ function statementOf(
       bankType,
       providerCategory: category,
       merchantCode: merchantCodeFrom(
-        cellAt(cells, columns.merchantCode) || MERCHANT_CODE_IN_NOTE.exec(note)?.[1],
+        cellAt(cells, columns.merchantCode) || MERCHANT_CODE_IN_MEMO.exec(memo)?.[1],
       ),
     };
   });
@@ -132,7 +140,7 @@ function statementOf(
       currency: layout.currency,
     },
     layout: Object.entries(columns)
-      .flatMap(([role, own]) => (own && role !== 'unused' ? [role] : []))
+      .flatMap(([role, own]) => (own && role !== 'unused' && role !== 'note' ? [role] : []))
       .sort()
       .join(),
     rows,

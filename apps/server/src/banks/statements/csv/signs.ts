@@ -77,11 +77,13 @@ function cluesIn(entries: readonly Entry[], descriptions: readonly string[], wor
   }));
   const positive = examples.filter(({ writtenCents }) => writtenCents > 0);
   const negative = examples.filter(({ writtenCents }) => writtenCents < 0);
+  const byWording = vote(entries, worded);
   const half = Math.max(EXAMPLE_COUNT / 2, EXAMPLE_COUNT - negative.length);
   return {
     positiveCount: positive.length,
     negativeCount: negative.length,
-    byWording: vote(entries, worded),
+    // One oddly worded row does not turn a whole file around.
+    byWording: byWording === 'positive' && worded.filter(Boolean).length < 2 ? undefined : byWording,
     byCardPayment: vote(
       entries,
       examples.map(({ description }) => (isCardPayment(description) ? 1 : undefined)),
@@ -115,7 +117,9 @@ export function signsOf(entries: readonly Entry[], descriptions: readonly string
   });
 
   if (!columns.amount) {
-    const isContradicted = isOrderAssumed && (isCard ? clues.byCardPayment : clues.byWording) === 'positive';
+    const said = isCard ? clues.byCardPayment : clues.byWording;
+    const isAllIn = clues.negativeCount === 0 && said !== 'negative';
+    const isContradicted = isOrderAssumed && (said === 'positive' || isAllIn);
     return isContradicted ? { inflows: written, doubt: clues } : signed('negative');
   }
   const stated = statedDirections(entries, shape);
@@ -138,7 +142,7 @@ export function signsOf(entries: readonly Entry[], descriptions: readonly string
       return directed((at) => moved(at) ?? stated[at] ?? byText(at));
     }
     // Pay and purchases with one sign: the file has lost its minus signs.
-    if (!layout.purchases && hasBoth(worded) && !clues.byWording) return directed(() => undefined);
+    if (!layout.purchases && hasBoth(worded) && !vote(entries, worded)) return directed(() => undefined);
   }
   const byLayout = layout.purchases === 'byType' ? 'positive' : layout.purchases;
   const byType = vote(entries, stated);

@@ -52,7 +52,7 @@ function separatorOf(text: string): string {
 }
 
 export function readTable(original: string): Table {
-  const unified = original.replace(/\r+\n|\r/g, '\n').replaceAll('\0', '');
+  const unified = original.replace(/\r{1,2}\n|\r/g, '\n').replaceAll('\0', '');
   const separator = separatorOf(unified);
   const lines: Line[] = [];
   let number = 1;
