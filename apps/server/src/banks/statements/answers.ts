@@ -33,10 +33,10 @@ function signFor(clues: SignClues, type?: AccountType, answer?: PurchaseSign): P
 }
 
 function dayFirst(statement: Statement): Statement {
-  const rows = statement.rows.map((row) => ({
-    ...row,
-    date: swapDayAndMonth(row.date),
-    postedDate: row.postedDate && swapDayAndMonth(row.postedDate),
+  const rows = statement.rows.map(({ date, postedDate, ...rest }) => ({
+    date: swapDayAndMonth(date),
+    postedDate: postedDate && swapDayAndMonth(postedDate),
+    ...rest,
   }));
   return { ...statement, rows };
 }

@@ -13,7 +13,7 @@ import { bankRowOf } from '@savings-rate/domain/revision';
 import { completes } from '../../../banks/statements/descriptions';
 import { spanOf, type Statement } from '../../../banks/statements/statement';
 import { eachInTurns, mapInTurns } from '../../../turns';
-import { matchRows } from './matching';
+import { matchRows } from '../../../banks/matching';
 import type { Before, Memory } from './memory';
 
 const MONTH_EDGE_DAYS = 7;
@@ -79,10 +79,8 @@ export class Book {
   /** Adds the rows that are not there yet, and returns them all with how many were new. */
   async add(statement: Statement, today: Day): Promise<{ rows: BankRow[]; newCount: number }> {
     const { account, memory } = this;
-    const rows = await mapInTurns(statement.rows, (row) => ({
-      ...row,
-      currency: row.currency ?? account.currency,
-    }));
+    // A field added after a spread would give each row a hidden class of its own, and twice the size.
+    const rows = await mapInTurns(statement.rows, (row) => ({ currency: account.currency, ...row }));
     const held = { rows: [...this.rows.keys()], coverage: account.coverage, spans: memory.spans };
     const matches = await matchRows(held, rows);
     const span = spanOf(rows);

@@ -9,7 +9,7 @@ import { eachInTurns } from '../../../turns';
 import type { Choice } from '../contract';
 import type { Book } from './book';
 import { isSameMark, mayBeSameNumber } from './marks';
-import { POSTING_DAYS } from './matching';
+import { POSTING_DAYS } from '../../../banks/matching';
 import type { Mark } from './memory';
 
 export const NEW_ACCOUNT = 'new';

@@ -1,9 +1,9 @@
-import { dayNumber, type Day } from '@savings-rate/domain/calendar';
+import { addDays, dayNumber } from '@savings-rate/domain/calendar';
 import { covers } from '@savings-rate/domain/coverage';
 import type { DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
-import { spanOf } from '../../../banks/statements/statement';
-import { eachInTurns, mapInTurns } from '../../../turns';
+import { spanOf } from './statements/statement';
+import { eachInTurns, mapInTurns } from '../turns';
 import { areAlike, haveSamePayee, stemsOf } from './likeness';
 
 /** What we already hold of an account. */
@@ -37,6 +37,8 @@ interface Rule {
 }
 
 export const POSTING_DAYS = 5;
+/** No row posts later than this after its date. */
+const FURTHEST_DAYS = 31;
 /** Keeps a day with thousands of equal amounts from being compared all against all. */
 const MOST_COMPARED = 24;
 /** With this share of rows found only days apart, one file has posting dates and the other has not. */
@@ -158,10 +160,9 @@ export async function matchRows(held: Held, rows: readonly BankRow[]): Promise<M
   const matches = new Map<BankRow, BankRow>();
   const span = spanOf(rows);
   if (!span || held.rows.length === 0) return matches;
-  const isNear = (day: Day): boolean =>
-    dayNumber(day) >= dayNumber(span.from) - 31 && dayNumber(day) <= dayNumber(span.to) + 31;
+  const near = [{ from: addDays(span.from, -FURTHEST_DAYS), to: addDays(span.to, FURTHEST_DAYS) }];
   const old: Side[] = [];
-  await eachInTurns(held.rows, (row) => isNear(row.date) && old.push(new Side(row)));
+  await eachInTurns(held.rows, (row) => covers(near, row.date) && old.push(new Side(row)));
   const fresh = await mapInTurns(rows, (row) => new Side(row));
   const posted = (sides: Side[]): Side[] => sides.filter(({ row }) => !row.pending);
   const pending = (sides: Side[]): Side[] => sides.filter(({ row }) => row.pending);
