@@ -1,7 +1,20 @@
 import { idField } from '@savings-rate/domain/records/fields';
+import type { BankLink } from '@savings-rate/domain/records/banking';
 import { z } from 'zod';
+import { providersOf } from '../../banks/providers';
 import type { Feature } from '../../feature';
+import type { App } from '../../http/app';
+import { MINUTE_MS } from '../../http/limits';
+import { doneSchema } from '../../http/openApi';
+import { unlink } from '../../ledger/ingest';
+import type { Services } from '../../services';
 import { issueTicket } from '../auth/tickets';
+import { syncingSchema, waitBriefly } from './parts/patience';
+import { syncLink, syncTask } from './parts/sync';
+import { webhookRoutes } from './parts/webhooks';
+import { revokeEndedLinks, revokeTask } from './revoke';
+
+const STALE_MS = 15 * MINUTE_MS;
 
 const startSchema = {
   summary: 'The address of the link page, good for 30 minutes',
@@ -13,13 +26,64 @@ const startSchema = {
   response: { 200: z.object({ url: z.string() }) },
 };
 
+const refreshSchema = {
+  summary: 'Ask the linked banks for news',
+  body: z.object({ onlyIfStale: z.boolean().optional().describe('Only those not synced for 15 minutes') }),
+  response: { 200: syncingSchema },
+};
+
+const byId = { params: z.object({ id: idField }), response: { 200: doneSchema } };
+
+function linkRoutes(app: App, services: Services): void {
+  const { ledgers, clock } = services;
+
+  app.post('/links/start', { schema: startSchema }, async ({ userId, body, protocol, host }) => {
+    const ledger = await ledgers.read(userId);
+    if (body.linkId !== undefined) ledger.require('link', body.linkId);
+    if (body.accountId !== undefined) ledger.require('account', body.accountId);
+    return { url: `${protocol}://${host}/link/${await issueTicket(services, userId, body)}` };
+  });
+
+  app.post('/links/refresh', { schema: refreshSchema }, async ({ userId, body }) => {
+    const isDue = ({ provider, lastSyncAt = -Infinity }: BankLink): boolean =>
+      providersOf(services).has(provider) && (!body.onlyIfStale || clock() - lastSyncAt > STALE_MS);
+    const links = (await ledgers.read(userId)).all('link').filter(isDue);
+    return waitBriefly(Promise.all(links.map(({ id }) => syncLink(services, { userId, linkId: id }))));
+  });
+
+  app.delete(
+    '/links/:id',
+    { schema: { summary: 'Unlink a bank, deleting its accounts and their transactions', ...byId } },
+    async ({ userId, params }) => {
+      await ledgers.write(userId, (write) => {
+        const { id } = write.draft.require('link', params.id);
+        const accounts = write.draft.all('account').filter(({ linkId }) => linkId === id);
+        return unlink(
+          services,
+          write,
+          accounts.map((account) => account.id),
+        );
+      });
+      return {};
+    },
+  );
+
+  app.delete(
+    '/accounts/:id',
+    { schema: { summary: 'Unlink one account, deleting its transactions', ...byId } },
+    async ({ userId, params }) => {
+      await ledgers.write(userId, (write) => unlink(services, write, [params.id]));
+      return {};
+    },
+  );
+}
+
 export const linksFeature: Feature = {
-  routes(app, services) {
-    app.post('/links/start', { schema: startSchema }, async ({ userId, body, protocol, host }) => {
-      const ledger = await services.ledgers.read(userId);
-      if (body.linkId !== undefined) ledger.require('link', body.linkId);
-      if (body.accountId !== undefined) ledger.require('account', body.accountId);
-      return { url: `${protocol}://${host}/link/${await issueTicket(services, userId, body)}` };
-    });
+  async routes(app, services) {
+    linkRoutes(app, services);
+    await app.register(async (scope: App) => webhookRoutes(scope, services));
   },
+  tasks: [syncTask, revokeTask],
+  // Whichever feature unlinks a bank, its access ends.
+  onBankData: revokeEndedLinks,
 };

@@ -1,0 +1,147 @@
+import type { Draft } from '@savings-rate/domain/draft';
+import type { Ledger } from '@savings-rate/domain/ledger';
+import { Refusal, refusal } from '@savings-rate/domain/refusal';
+import type { Connection, ProviderAccount } from '../../banks/provider';
+import { SAMPLE_PROVIDER } from '../../banks/sample/banks';
+import { newId } from '../../ids';
+import type { LedgerWrite } from '../../ledger/ledgers';
+import type { Services } from '../../services';
+import { adoptAccounts, isSameAccount } from './parts/accounts';
+import { ask } from './parts/ask';
+import { saveState, stateOf, type KnownAccount, type LinkState } from './parts/linkState';
+import { promiseSync } from './parts/sync';
+import { revokeAccess } from './revoke';
+
+export interface LinkRequest {
+  userId: string;
+  provider: string;
+  handoff: string;
+  /** The link to reconnect. */
+  linkId?: string;
+}
+
+interface Login {
+  connection: Connection;
+  listed: readonly ProviderAccount[];
+}
+
+/** A link to the same institution, with the accounts that the user still has of it. */
+interface Sibling {
+  linkId: string;
+  state: LinkState;
+  kept: KnownAccount[];
+}
+
+export function hasRealAccounts(records: Ledger | Draft): boolean {
+  return records.all('link').some(({ provider }) => provider !== SAMPLE_PROVIDER);
+}
+
+async function siblingsOf(
+  services: Services,
+  write: LedgerWrite,
+  name: string,
+  login: Login,
+): Promise<Sibling[]> {
+  const siblings: Sibling[] = [];
+  for (const { id: linkId } of write.draft.all('link')) {
+    const state = await stateOf(services, { userId: write.userId, linkId });
+    if (state?.provider !== name || state.connection.institutionId !== login.connection.institutionId)
+      continue;
+    const kept = state.accounts.filter(
+      ({ accountId }) => write.draft.get('account', accountId)?.linkId === linkId,
+    );
+    siblings.push({ linkId, state, kept });
+  }
+  return siblings;
+}
+
+async function storeLogin(
+  services: Services,
+  write: LedgerWrite,
+  request: LinkRequest,
+  login: Login,
+): Promise<string> {
+  const { draft } = write;
+  const { provider } = request;
+  const { connection, listed } = login;
+  const isListed = (account: KnownAccount): boolean => listed.some((other) => isSameAccount(account, other));
+  const siblings = await siblingsOf(services, write, provider, login);
+  const renewed = siblings.find(({ linkId, kept }) => linkId === request.linkId && kept.some(isListed));
+  const same = renewed ?? siblings.find(({ kept }) => kept.every(isListed));
+  if (!same && provider === SAMPLE_PROVIDER && hasRealAccounts(draft)) {
+    throw refusal(
+      'sample_beside_real',
+      'A sample bank cannot be added beside your own accounts: its made-up money would change your rate.',
+      'Une banque fictive ne peut pas s’ajouter à vos comptes : son argent inventé fausserait votre taux.',
+      409,
+    );
+  }
+
+  // Linking again brings back the accounts that were unlinked, and reconnecting does not. A joint account
+  // that another login already brings is known too, so that it is not counted twice.
+  const joint = siblings.flatMap((sibling) => (sibling === same ? [] : sibling.kept.filter(isListed)));
+  const known = renewed ? renewed.state.accounts : [...(same?.kept ?? []), ...joint];
+  const linkId = same?.linkId ?? newId();
+  const accounts = adoptAccounts(draft, linkId, known, listed);
+  if (!draft.all('account').some((account) => account.linkId === linkId)) {
+    const french = 'Cet accès n’a aucun compte qui ne soit pas déjà lié.';
+    throw refusal('nothing_to_link', 'This login has no account that is not linked already.', french, 409);
+  }
+  const { institutionName } = connection;
+  draft.put('link', {
+    ...draft.get('link', linkId),
+    id: linkId,
+    provider,
+    institutionName,
+    status: 'active',
+  });
+
+  const before = same?.state;
+  const isSameItem = before?.connection.itemId === connection.itemId;
+  if (before && !isSameItem) write.alongside((db) => revokeAccess(services, db, before));
+  const era = isSameItem ? before.era : (before?.era ?? 0) + 1;
+  const cursor = isSameItem && renewed ? before.cursor : undefined;
+  saveState(services, write, linkId, { provider, connection, era, cursor, accounts });
+  return linkId;
+}
+
+function unreachable(services: Services, error: unknown): Refusal {
+  services.log.warn({ err: error }, 'A bank could not be linked');
+  return refusal(
+    'bank_unreachable',
+    'The bank did not answer. Try again in a moment.',
+    'La banque n’a pas répondu. Réessayez dans un instant.',
+    424,
+  );
+}
+
+/** Makes or renews a link from what the link page reports, and starts its sync. */
+export async function connectBank(
+  services: Services,
+  request: LinkRequest,
+): Promise<{ linkId: string; sync: Promise<void> }> {
+  const { userId, provider, handoff } = request;
+  const state = await stateOf(services, { userId, linkId: request.linkId ?? '' });
+  const renewing = state?.provider === provider ? state.connection : undefined;
+  const refuse = (error: unknown): never => {
+    throw error instanceof Refusal ? error : unreachable(services, error);
+  };
+  const completion = { userId, handoff, renewing };
+  const connection = await ask(services, provider, (bank, signal) => bank.connect(completion, signal)).catch(
+    refuse,
+  );
+  let linkId: string;
+  try {
+    const listed = await ask(services, provider, (bank, signal) => bank.accounts(connection, signal)).catch(
+      refuse,
+    );
+    linkId = await services.ledgers.write(userId, (write) =>
+      storeLogin(services, write, request, { connection, listed }),
+    );
+  } catch (error) {
+    if (connection.itemId !== renewing?.itemId)
+      await revokeAccess(services, services.db, { provider, connection });
+    throw error;
+  }
+  return { linkId, ...(await promiseSync(services, { userId, linkId })) };
+}

@@ -1,0 +1,48 @@
+import type { Draft } from '@savings-rate/domain/draft';
+import { startsIncluded } from '@savings-rate/domain/records/banking';
+import { lastFourOf, maskAccountNumbers } from '../../../banks/account-numbers';
+import type { ProviderAccount } from '../../../banks/provider';
+import { newId } from '../../../ids';
+import type { KnownAccount } from './linkState';
+
+/** Ids change on relinking, so an account is recognised by its number or, without one, by its name. */
+export function isSameAccount(a: ProviderAccount, b: ProviderAccount): boolean {
+  return a.type === b.type && a.currency === b.currency && (a.mask ? a.mask === b.mask : a.name === b.name);
+}
+
+/** Puts the listed accounts in the draft, except those that the user unlinked, and returns all now known. */
+export function adoptAccounts(
+  draft: Draft,
+  linkId: string,
+  known: readonly KnownAccount[],
+  listed: readonly ProviderAccount[],
+): KnownAccount[] {
+  const byAccountId = new Map(known.map((account) => [account.accountId, account]));
+  const unlisted = new Set(known.filter(({ id }) => !listed.some((account) => account.id === id)));
+  for (const { balanceCents, ...account } of listed) {
+    const alike = [...unlisted].filter((other) => isSameAccount(other, account));
+    const before =
+      known.find(({ id }) => id === account.id) ??
+      alike.find(({ name }) => name === account.name) ??
+      alike[0];
+    if (before) unlisted.delete(before);
+    const accountId = before?.accountId ?? newId();
+    byAccountId.set(accountId, { ...account, accountId });
+
+    const { type, currency } = account;
+    const held = before
+      ? draft.get('account', accountId)
+      : { id: accountId, linkId, includeInRate: startsIncluded(type), closed: false, coverage: [] };
+    if (held?.linkId !== linkId) continue;
+    const mask = lastFourOf(account.mask ?? '') || undefined;
+    draft.put('account', {
+      ...held,
+      name: maskAccountNumbers(account.name),
+      mask,
+      type,
+      currency,
+      balanceCents,
+    });
+  }
+  return [...byAccountId.values()];
+}

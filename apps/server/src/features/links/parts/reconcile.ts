@@ -1,0 +1,69 @@
+import type { Account } from '@savings-rate/domain/records/banking';
+import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
+import { maskAccountNumbers } from '../../../banks/account-numbers';
+import type { ProviderRow } from '../../../banks/provider';
+import { matchRows } from '../../../banks/matching';
+import type { News } from './ask';
+
+/** What one sync does to one account's rows. */
+export interface RowChanges {
+  added: (BankRow & { accountId: string })[];
+  revised: { id: string; row: BankRow }[];
+  removedIds: string[];
+}
+
+interface AccountSync {
+  account: Account;
+  held: readonly Transaction[];
+  rows: readonly ProviderRow[];
+  removedIds: News['removedIds'];
+  era: number;
+}
+
+/** Settles which of a provider's rows we already hold: by id, by pending id, or from before a relinking. */
+export async function reconcile({ account, held, rows, removedIds, era }: AccountSync): Promise<RowChanges> {
+  const prefix = `${era}:`;
+  const unclaimed = new Map(held.map((transaction) => [transaction.providerTxnId, transaction]));
+  const changes: RowChanges = { added: [], revised: [], removedIds: [] };
+  function claim(id: string | null): Transaction | undefined {
+    if (id === null) return undefined;
+    const transaction = unclaimed.get(prefix + id);
+    unclaimed.delete(prefix + id);
+    return transaction;
+  }
+
+  const replacedIds = new Set(rows.map(({ id, pendingId }) => (pendingId === id ? null : pendingId)));
+  const unknown: BankRow[] = [];
+  for (const { id, pendingId, accountId: _, ...fields } of rows) {
+    if (replacedIds.has(id)) continue;
+    const row = {
+      ...fields,
+      description: maskAccountNumbers(fields.description),
+      providerTxnId: prefix + id,
+    };
+    const [same, hold] = [claim(id), claim(pendingId)];
+    const before = same ?? hold;
+    if (before) changes.revised.push({ id: before.id, row });
+    else unknown.push(row);
+    if (same && hold) changes.removedIds.push(hold.id);
+  }
+  for (const id of removedIds) {
+    const removed = claim(id);
+    if (removed) changes.removedIds.push(removed.id);
+  }
+
+  const earlier = new Set<BankRow>(held.filter(({ providerTxnId }) => !providerTxnId?.startsWith(prefix)));
+  const { coverage } = account;
+  const matches = await matchRows({ rows: [...earlier], coverage, spans: coverage }, unknown);
+  for (const row of unknown) {
+    const before = matches.get(row);
+    if (before) changes.revised.push({ id: (before as Transaction).id, row });
+    else changes.added.push({ ...row, accountId: account.id });
+    if (before) earlier.delete(before);
+  }
+  // Nobody is left to post or remove a hold of an earlier connection.
+  if (rows.length > 0) {
+    changes.removedIds.push(...held.filter((row) => row.pending && earlier.has(row)).map(({ id }) => id));
+  }
+  return changes;
+}

@@ -1,0 +1,71 @@
+import type { Day } from '@savings-rate/domain/calendar';
+import { isSameValue } from '@savings-rate/domain/change';
+import { mergeCoverage } from '@savings-rate/domain/coverage';
+import type { DayRange } from '@savings-rate/domain/records/banking';
+import type { ProviderRow } from '../../../banks/provider';
+import { ingest } from '../../../ledger/ingest';
+import type { LedgerWrite } from '../../../ledger/ledgers';
+import type { Services } from '../../../services';
+import { adoptAccounts } from './accounts';
+import type { News } from './ask';
+import { saveState, type LinkState } from './linkState';
+import { reconcile, type RowChanges } from './reconcile';
+
+export interface Sync {
+  linkId: string;
+  state: LinkState;
+  news: News;
+  /** When the provider was asked: anything later may be missing. */
+  askedAt: number;
+}
+
+/** From the first row, or from where an earlier sync of this connection started, to the day of this one. */
+function rangeOf(rows: readonly ProviderRow[], coveredFrom: Day | undefined, to: Day): DayRange[] {
+  const from = rows.reduce((first, { date }) => (first && first < date ? first : date), coveredFrom);
+  return from === undefined ? [] : [{ from: from < to ? from : to, to }];
+}
+
+/** Puts a whole sync in one write: accounts, rows, coverage, the link's status and the cursor. */
+export async function storeNews(services: Services, write: LedgerWrite, sync: Sync): Promise<void> {
+  const { linkId, state, news, askedAt } = sync;
+  const { draft } = write;
+  const accounts = adoptAccounts(draft, linkId, state.accounts, news.accounts);
+  const history: RowChanges['added'][] = [];
+  const changes: RowChanges[] = [];
+  let isCoverageNew = false;
+
+  for (const { id, accountId } of accounts) {
+    const account = draft.get('account', accountId);
+    if (account?.linkId !== linkId || !news.accounts.some((listed) => listed.id === id)) continue;
+    const rows = news.rows.filter((row) => row.accountId === id);
+    const held = draft.all('transaction').filter((row) => row.accountId === accountId);
+    const changed = await reconcile({ account, held, rows, removedIds: news.removedIds, era: state.era });
+
+    // A bank can deliver its older months late, and they are no more news than a first sync is.
+    const coveredFrom = state.cursor === undefined ? undefined : account.coverage.at(-1)?.from;
+    const isHistory = ({ date }: { date: Day }): boolean => coveredFrom === undefined || date < coveredFrom;
+    history.push(changed.added.filter(isHistory));
+    changes.push({ ...changed, added: changed.added.filter((row) => !isHistory(row)) });
+
+    const range = rangeOf(rows, coveredFrom, draft.ledger.today(askedAt));
+    const coverage = mergeCoverage([...account.coverage, ...range]);
+    isCoverageNew ||= !isSameValue(coverage, account.coverage);
+    draft.put('account', { ...account, coverage, lastSyncAt: askedAt });
+  }
+  draft.put('link', { ...draft.require('link', linkId), status: 'active', lastSyncAt: askedAt });
+  saveState(services, write, linkId, { ...state, accounts, cursor: news.cursor });
+
+  const past = history.flat();
+  const added = changes.flatMap((change) => change.added);
+  const revised = changes.flatMap((change) => change.revised);
+  const removedIds = changes.flatMap((change) => change.removedIds);
+  if (state.cursor === undefined) {
+    await ingest(services, write, { added: past, revised, removedIds });
+    return;
+  }
+  if (past.length > 0) await ingest(services, write, { added: past });
+  // Coverage alone can decide whether a card payment is a transfer.
+  if (isCoverageNew || added.length + revised.length + removedIds.length > 0) {
+    await ingest(services, write, { added, revised, removedIds, isNews: true });
+  }
+}
