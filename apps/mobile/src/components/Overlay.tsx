@@ -9,17 +9,20 @@ interface OverlayProps {
   onDismiss: () => void;
   /** Where the content sits. */
   className: string;
+  /** In a browser, a dialog is open above it. Phones see to that themselves. */
+  covered?: boolean;
   children: ReactNode;
 }
 
 /** A modal layer over a dimmed screen. Escape, Android's Back and a press outside all dismiss it. */
-export function Overlay({ label, onDismiss, className, children }: OverlayProps): ReactNode {
+export function Overlay({ label, onDismiss, className, covered, children }: OverlayProps): ReactNode {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       visible={!use(OverlaysHidden)}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onDismiss}

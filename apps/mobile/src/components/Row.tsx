@@ -43,32 +43,47 @@ export interface ListRowProps extends RowFrameProps {
   highlighted?: boolean;
   /** Cuts a long title and detail to one line each, so that a long list has even rows. */
   singleLine?: boolean;
+  /** Puts the value beside the title, so that a long detail runs under both. */
+  wideDetail?: boolean;
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, titleTone, detail, icon, value, valueTone, leading, trailing, chevron, ...others } = props;
-  const { locked, bare, highlighted, singleLine, className = '', ...rest } = others;
+  const { locked, bare, highlighted, singleLine, wideDetail, className = '', ...rest } = others;
   const colours = highlighted ? 'border-accent bg-tint' : 'border-line bg-card';
-  const frame = bare ? 'min-h-[52px] py-1.5' : `min-h-[60px] rounded-control border px-3 py-2.5 ${colours}`;
+  const frame = bare
+    ? 'min-h-[52px] rounded-lg py-1.5'
+    : `min-h-[60px] rounded-control border px-3 py-2.5 ${colours}`;
   const lines = singleLine ? 1 : undefined;
+  const heading = (
+    <Text variant="strong" tone={titleTone} numberOfLines={lines} className="shrink">
+      {title}
+    </Text>
+  );
+  const figure = value !== undefined && (
+    <Text variant="strong" tone={valueTone} className={wideDetail ? '' : 'max-w-[50%] text-right'}>
+      {value}
+    </Text>
+  );
   return (
     <RowFrame raised={!bare} className={`gap-3 ${frame} ${className}`} {...rest}>
       {leading ?? (icon && <IconTile name={icon} />)}
       <View className="flex-1">
-        <Text variant="strong" tone={titleTone} numberOfLines={lines}>
-          {title}
-        </Text>
+        {wideDetail ? (
+          <View className="flex-row justify-between gap-2">
+            {heading}
+            {figure}
+          </View>
+        ) : (
+          heading
+        )}
         {detail ? (
           <Text variant="caption" numberOfLines={lines}>
             {detail}
           </Text>
         ) : null}
       </View>
-      {value !== undefined && (
-        <Text variant="strong" tone={valueTone} className="max-w-[50%] text-right">
-          {value}
-        </Text>
-      )}
+      {!wideDetail && figure}
       {locked && <ProLock />}
       {trailing}
       {chevron && <Icon name="chevron-forward" size={16} />}
@@ -89,7 +104,7 @@ export interface FigureRowProps extends RowFrameProps {
 /** A labelled figure inside a card, with a chevron when it opens something. Figures line up either way. */
 export function FigureRow({ label, note, value, valueTone, strong, ...rest }: FigureRowProps): ReactNode {
   return (
-    <RowFrame className="min-h-11 gap-2 py-1" {...rest}>
+    <RowFrame className="min-h-11 gap-2 rounded-lg py-1" {...rest}>
       <View className="flex-1">
         <Text variant={strong ? 'strong' : 'body'}>{label}</Text>
         {note ? <Text variant="caption">{note}</Text> : null}

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View, type GestureResponderEvent } from 'react-native';
+import { Platform, ScrollView, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts } from '../i18n/common';
 import { useTexts } from '../i18n/texts';
 import { COLUMN_WIDTH, GUTTER } from '../theme/theme';
 import { IconButton } from './Button';
-import { confirmDiscard, DialogHost } from './confirm';
+import { confirmDiscard, DialogHost, useIsAsking } from './confirm';
 import { Icon } from './Icon';
 import { Overlay } from './Overlay';
 import type { Choice } from './Pill';
@@ -30,6 +30,7 @@ function OpenSheet({ title, onClose, dirty, children }: SheetProps): ReactNode {
   const t = useTexts(commonTexts);
   const { bottom } = useSafeAreaInsets();
   const [drag, setDrag] = useState<{ from: number; to: number }>();
+  const isAsking = useIsAsking();
   const dragged = drag ? Math.max(0, drag.to - drag.from) : 0;
   const heightOf = (event: GestureResponderEvent): number => event.nativeEvent.pageY;
 
@@ -39,7 +40,12 @@ function OpenSheet({ title, onClose, dirty, children }: SheetProps): ReactNode {
   }
 
   return (
-    <Overlay label={title} onDismiss={dismiss} className="justify-end">
+    <Overlay
+      label={title}
+      onDismiss={dismiss}
+      covered={Platform.OS === 'web' && isAsking}
+      className="justify-end"
+    >
       <Rise distance={40} style={{ width: '100%', maxWidth: COLUMN_WIDTH, maxHeight: '88%' }}>
         <View className="shrink rounded-t-card bg-card" style={{ transform: [{ translateY: dragged }] }}>
           <View

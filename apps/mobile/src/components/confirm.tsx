@@ -37,6 +37,10 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+export function useIsAsking(): boolean {
+  return useDialogs(({ asked }) => asked !== null);
+}
+
 export function confirmDiscard(): Promise<boolean> {
   const t = translator(commonTexts);
   return confirm({

@@ -1,5 +1,5 @@
-import { useProfile, useToday } from '../sync/hooks';
 import { dayAt } from '@savings-rate/domain/calendar';
+import { useProfile, useToday } from '../sync/hooks';
 import { useLocale } from './texts';
 import { useFormatter } from './useFormatter';
 
@@ -12,6 +12,11 @@ export function useMoment(): (instant: number) => string {
   return (instant) => {
     const day = dayAt(instant, timeZone);
     if (day !== today) return format.day(day, 'dayYear');
-    return new Date(instant).toLocaleTimeString(locale, { timeZone, hour: 'numeric', minute: '2-digit' });
+    const time = new Date(instant).toLocaleTimeString(locale, {
+      timeZone,
+      hour: 'numeric',
+      minute: '2-digit',
+    });
+    return time.replace(/\s/g, '\u00a0');
   };
 }

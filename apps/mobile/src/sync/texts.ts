@@ -1,9 +1,9 @@
 import { defineTexts } from '../i18n/texts';
 
 export const syncTexts = defineTexts('sync', {
-  lastUpdated: ['Offline · Last updated {{when}}', 'Hors ligne · Dernière mise à jour\u00a0: {{when}}'],
-  waiting_one: ['{{count}} edit waiting', '{{count}} modification en attente'],
-  waiting_other: ['{{count}} edits waiting', '{{count}} modifications en attente'],
+  lastUpdated: ['Offline · Last updated {{when}}', 'Hors ligne · Mis à jour\u00a0: {{when}}'],
+  waiting_one: ['{{count}} edit waiting', '{{count}}\u00a0modification en attente'],
+  waiting_other: ['{{count}} edits waiting', '{{count}}\u00a0modifications en attente'],
   refused: ['A change was not saved. {{reason}}', 'Une modification n’a pas été enregistrée. {{reason}}'],
   unsaved: [
     'This device could not store your change. Keep the app open until it has synced.',

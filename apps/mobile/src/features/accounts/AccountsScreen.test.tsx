@@ -30,7 +30,7 @@ test('leaves an account out of the rate while offline, and sends that later', as
   fireEvent.press(screen.getByRole('switch', { name: /Include in savings rate/, checked: true }));
   await settle();
   press('Close');
-  expect(screen.getByText(/Not in your rate/)).toBeOnTheScreen();
+  expect(screen.getByText(/Not counted/)).toBeOnTheScreen();
   expect(screen.getByText(/Last updated 12:00\sPM · 1 edit waiting/)).toBeOnTheScreen();
 
   server.reachable = true;

@@ -14,15 +14,15 @@ export const accountTexts = defineTexts('accounts', {
   savings: ['Savings', 'Compte d’épargne'],
   credit: ['Credit card', 'Carte de crédit'],
   other: ['Loan or investment', 'Prêt ou placement'],
-  leftOut: ['Not in your rate', 'Hors de votre taux'],
+  leftOut: ['Not counted', 'Non compté'],
   isClosed: ['Closed', 'Fermé'],
-  lastSync: ['Last sync: {{when}}', 'Dernière synchro\u00a0: {{when}}'],
+  lastSync: ['Last sync: {{when}}', 'Synchro\u00a0: {{when}}'],
   neverSynced: ['Not synced yet', 'Pas encore synchronisé'],
   dataUntil: ['Data up to {{day}}', 'Données jusqu’au {{day}}'],
 
   needsReauth: [
     'This bank has stopped syncing. Your data is still here.',
-    'Cette banque ne se synchronise plus. Vos données sont toujours là.',
+    'Cette banque ne se synchronise plus. Vos données restent.',
   ],
   reconnect: ['Reconnect', 'Reconnecter'],
   simulate: ['Simulate', 'Simuler'],

@@ -51,6 +51,7 @@ export function AccountRow({ account, fromFiles }: { account: Account; fromFiles
       <ListRow
         bare
         chevron
+        wideDetail
         icon={ICONS[type]}
         title={name}
         detail={detail.filter(Boolean).join(' · ')}

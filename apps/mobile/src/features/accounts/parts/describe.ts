@@ -8,11 +8,11 @@ export function isFromFiles(link: BankLink): boolean {
   return link.provider === 'statements';
 }
 
-/** "Checking ••1111", and the currency when it is not the home one. */
-export function useAccountKind({ type, mask, currency }: Account): string {
+/** "Checking ••1111", and a foreign currency when no balance names it. */
+export function useAccountKind({ type, mask, currency, balanceCents }: Account): string {
   const { homeCurrency } = useProfile();
   const kind = [useTexts(accountTexts)(type), mask && `••${mask}`].filter(Boolean).join(' ');
-  return currency === homeCurrency ? kind : `${kind} · ${currency}`;
+  return currency === homeCurrency || balanceCents !== undefined ? kind : `${kind} · ${currency}`;
 }
 
 export function useLastSync(instant: number | undefined): string {
