@@ -11,6 +11,7 @@ import { useLocale, useTexts } from '../../i18n/texts';
 import type { RouteProps } from '../../navigation/routes';
 import { GUTTER } from '../../theme/theme';
 import { CredentialsForm } from './parts/CredentialsForm';
+import { DemoButton } from './parts/DemoButton';
 import { authTexts } from './texts';
 
 export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode {
@@ -43,6 +44,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode 
               {t(expired ? 'expired' : 'promise')}
             </Text>
           </View>
+          <DemoButton />
           <CredentialsForm onForgot={(email) => navigation.navigate('Recovery', { email })} />
         </View>
       </ScrollView>

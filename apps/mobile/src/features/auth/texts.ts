@@ -14,6 +14,7 @@ export const authTexts = defineTexts('auth', {
   signUp: ['Create account', 'Créer le compte'],
   toSignUp: ['New here? Sign up', 'Première visite? Inscrivez-vous'],
   toSignIn: ['I already have an account', 'J’ai déjà un compte'],
+  demo: ['Try the sample household', 'Essayer le ménage fictif'],
   forgot: ['Forgot your password?', 'Mot de passe oublié?'],
   trial: ['14 days of Pro, free. No card needed.', '14 jours de Pro gratuits, sans carte.'],
   expired: [

@@ -2,7 +2,7 @@ import { signInSchema, signUpSchema, type SignedIn } from '@savings-rate/domain/
 import type { Locale } from '@savings-rate/domain/locale';
 import { HOME_CURRENCIES, type HomeCurrency } from '@savings-rate/domain/money';
 import { refusalsByField } from '@savings-rate/domain/refusal';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -15,6 +15,7 @@ import { startSession } from '../../../core/session';
 import { useRequest } from '../../../core/useRequest';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { authTexts } from '../texts';
+import { deviceTimeZone } from './deviceTimeZone';
 
 const CURRENCY_CHOICES = HOME_CURRENCIES.map((value) => ({ value, label: value }));
 
@@ -35,17 +36,14 @@ export function CredentialsForm({ onForgot }: { onForgot: (email: string) => voi
   const [tried, setTried] = useState(false);
 
   const homeCurrency = chosenCurrency ?? likelyCurrency(locale);
-  const input = isNew
-    ? { email, password, locale, homeCurrency, timeZone: getCalendars()[0]?.timeZone ?? undefined }
-    : { email, password };
+  const input = isNew ? { email, password, locale, homeCurrency } : { email, password };
   const refusals = refusalsByField(isNew ? signUpSchema : signInSchema, input);
   const errorOf = (field: string): string | undefined => (tried ? refusals[field]?.text[locale] : undefined);
 
   function send(): void {
     setTried(true);
     if (refusals.email || refusals.password) return;
-    // A time zone that we cannot read is no reason to turn someone away.
-    const body = refusals.timeZone ? { ...input, timeZone: undefined } : input;
+    const body = isNew ? { ...input, timeZone: deviceTimeZone() } : input;
     request.run(async () =>
       startSession((await api.post<SignedIn>(isNew ? '/auth/sign-up' : '/auth/sign-in', body)).data),
     );
