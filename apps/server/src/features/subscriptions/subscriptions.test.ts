@@ -1,0 +1,86 @@
+import { DAY_MS } from '@savings-rate/domain/calendar';
+import { expect, test } from 'vitest';
+import { ingest, unlink } from '../../ledger/ingest';
+import { startTestServer, type BriefRow } from '../../testing/testServer';
+
+const netflix = (date: string, dollars = 15.99): BriefRow => [date, -dollars, 'NETFLIX.COM'];
+const THREE_MONTHS = ['2026-06-14', '2026-07-14', '2026-08-14'].map((date) => netflix(date));
+
+async function withNetflix() {
+  const server = await startTestServer();
+  const user = await server.signUp();
+  await server.addRows(user, THREE_MONTHS);
+  const charges = async () => (await user.sync()).all('recurringCharge');
+  return { server, user, charges, id: (await charges())[0]!.id };
+}
+
+test('three monthly charges arrive by sync as a detected subscription', async () => {
+  const { charges } = await withNetflix();
+  expect(await charges()).toMatchObject([
+    { cadence: 'monthly', averageCents: 1599, nextExpected: '2026-09-14', status: 'detected' },
+  ]);
+});
+
+test.each(['confirmed', 'ignored'] as const)(
+  '%s survives new charges, a new price, another card and older history',
+  async (status) => {
+    const { server, user, charges, id } = await withNetflix();
+    await user.edit('reviewRecurringCharge', { id, status });
+    await server.addRows(user, [netflix('2026-09-14', 19.99)]);
+    const card = { id: 'card', type: 'credit' } as const;
+    await server.addRows(user, [netflix('2026-10-14', 19.99), netflix('2026-11-15', 19.99)], card);
+    await server.addRows(user, [netflix('2026-04-14'), netflix('2026-05-14')]);
+    expect(await charges()).toMatchObject([{ id, status, averageCents: 1999, nextExpected: '2026-12-15' }]);
+  },
+);
+
+test('an answer survives the bank taking back the last charge', async () => {
+  const { server, user, charges, id } = await withNetflix();
+  const [last] = await server.addRows(user, [netflix('2026-09-14')]);
+  await user.edit('reviewRecurringCharge', { id, status: 'ignored' });
+  const { services } = server;
+  await services.ledgers.write(user.id, (write) => ingest(services, write, { removedIds: [last!.id] }));
+  expect(await charges()).toMatchObject([{ id, status: 'ignored', lastDate: '2026-08-14' }]);
+});
+
+test('a second subscription at the payee does not inherit the first one’s answer', async () => {
+  const { server, user, charges, id } = await withNetflix();
+  await user.edit('reviewRecurringCharge', { id, status: 'ignored' });
+  const second = ['2026-06-02', '2026-07-02', '2026-08-02'].map((date) => netflix(date));
+  await server.addRows(user, second);
+  expect((await charges()).map(({ lastDate, status }) => `${lastDate} ${status}`).sort()).toEqual([
+    '2026-08-02 detected',
+    '2026-08-14 ignored',
+  ]);
+});
+
+test('a subscription goes when its account is unlinked, even a confirmed one', async () => {
+  const { server, user, charges, id } = await withNetflix();
+  await user.edit('reviewRecurringCharge', { id, status: 'confirmed' });
+  await server.services.ledgers.write(user.id, (write) => unlink(server.services, write, ['checking']));
+  expect(await charges()).toEqual([]);
+});
+
+test('monthly pay, savings transfers and card payments are not subscriptions', async () => {
+  const server = await startTestServer();
+  const user = await server.signUp();
+  const rows = ['2026-08-01', '2026-09-01', '2026-10-01'].flatMap((date): BriefRow[] => [
+    [date, 3000, 'NORTHWIND PAYROLL DIRECT DEP'],
+    [date, -200, 'ONLINE TRANSFER TO SAVINGS'],
+    [date, -450, 'CHASE CREDIT CRD AUTOPAY'],
+    netflix(date),
+  ]);
+  await server.addRows(user, rows);
+  expect((await user.sync()).all('recurringCharge')).toMatchObject([{ averageCents: 1599 }]);
+});
+
+test('a Standard user’s subscriptions are detected, but answering needs Pro', async () => {
+  const server = await startTestServer();
+  const user = await server.signUp();
+  server.clock.now += 15 * DAY_MS;
+  await server.addRows(user, THREE_MONTHS);
+  const [charge] = (await user.sync()).all('recurringCharge');
+  const reply = await user.edit('reviewRecurringCharge', { id: charge!.id, status: 'ignored' });
+  expect(reply).toMatchObject({ status: 403, body: { code: 'pro_required' } });
+  expect((await user.sync()).all('recurringCharge')).toEqual([charge]);
+});

@@ -1,0 +1,113 @@
+import type { CategoryId } from '../categories';
+import type { Cents } from '../money';
+import type { Cadence } from '../records/alerts';
+import type { Transaction } from '../records/transaction';
+import { addToGroup, areSteady, chargesBetween, chargesOf, type Charge } from './charges';
+import {
+  extendRuns,
+  FEWEST_CHARGES,
+  findRuns,
+  firstOf,
+  hasFixedPrice,
+  keepsToCalendar,
+  lastOf,
+  type Run,
+} from './runs';
+
+export interface Series {
+  cadence: Cadence;
+  run: Run;
+}
+
+/** Shortest first, since every fourth charge of a weekly run looks monthly. */
+const CADENCES: readonly Cadence[] = ['weekly', 'monthly', 'yearly'];
+/** How many days before and after a run the payee's other charges are weighed against it. */
+const SURROUNDING_DAYS: Readonly<Record<Cadence, number>> = { weekly: 56, monthly: 92, yearly: 366 };
+/** More charges than this in one week make a crowd, in which only an exact price can mark a subscription. */
+const CROWD = 10;
+const MOST_AT_ONE_PRICE = 4;
+/** Habits here fall into a rhythm by chance, so a run must be nearly all that the payee charges. */
+const EVERYDAY: ReadonlySet<CategoryId> = new Set(['groceries', 'dining', 'coffee']);
+/** Unless it is this long and punctual, as a delivery service's membership is. */
+const FEWEST_AMID_A_HABIT = 5;
+
+function isCrowd(charges: readonly Charge[]): boolean {
+  return charges.some(({ day }, index) => (charges[index + CROWD]?.day ?? Infinity) - day < 7);
+}
+
+function without(charges: readonly Charge[], runs: readonly Run[]): readonly Charge[] {
+  if (runs.length === 0) return charges;
+  const inRuns = new Set(runs.flat());
+  return charges.filter((charge) => !inRuns.has(charge));
+}
+
+/** The charges of one payee that belong to no subscription yet. */
+interface Pool {
+  charges: readonly Charge[];
+  byPrice: ReadonlyMap<Cents, readonly Charge[]>;
+  /** The price groups in which a run can be told. */
+  repeated: readonly (readonly Charge[])[];
+  crowded: boolean;
+}
+
+function poolOf(charges: readonly Charge[]): Pool {
+  const byPrice = new Map<Cents, Charge[]>();
+  for (const charge of charges) addToGroup(byPrice, charge.cents, charge);
+  const repeated = [...byPrice.values()].filter((group) => group.length >= FEWEST_CHARGES && !isCrowd(group));
+  return { charges, byPrice, repeated, crowded: isCrowd(charges) };
+}
+
+/** Exact prices go first, which keeps two subscriptions with close prices apart. */
+function candidatesIn({ charges, repeated, crowded }: Pool, cadence: Cadence): Run[] {
+  const exact = repeated.flatMap((group) => findRuns(group, cadence));
+  if (crowded) return exact;
+  const runs = [...exact, ...findRuns(without(charges, exact), cadence)];
+  return runs.length === 0 ? runs : extendRuns(runs, without(charges, runs), cadence);
+}
+
+/** Keeps the runs that are not chance picks out of a habit, such as a daily coffee or irregular groceries. */
+function believable(candidates: readonly Run[], pool: Pool, cadence: Cadence): Run[] {
+  function around(run: Run, charges: readonly Charge[]): Charge[] {
+    const [own, days] = [new Set(run), SURROUNDING_DAYS[cadence]];
+    const near = chargesBetween(charges, firstOf(run).day - days, lastOf(run).day + days);
+    return near.filter((charge) => !own.has(charge));
+  }
+  const isPunctual = (run: Run): boolean =>
+    cadence !== 'weekly' && hasFixedPrice(run) && keepsToCalendar(run, cadence);
+  const inPunctualRuns = new Set(candidates.filter(isPunctual).flat());
+
+  // Few other charges cost the same, unless they are a second subscription at that price.
+  const distinct = candidates.filter((run) => {
+    const prices = [...new Set(run.map(({ cents }) => cents))];
+    const alike = hasFixedPrice(run)
+      ? prices.flatMap((cents) => around(run, pool.byPrice.get(cents) ?? []))
+      : around(run, pool.charges).filter((other) => prices.some((cents) => areSteady([cents, other.cents])));
+    const unexplained = alike.filter((charge) => !inPunctualRuns.has(charge));
+    return alike.length < run.length * MOST_AT_ONE_PRICE && unexplained.length * 2 <= run.length;
+  });
+  const inDistinctRuns = new Set(distinct.flat());
+
+  // It is most of what the payee charges, or stands out of other purchases by its price and its day.
+  return distinct.filter((run) => {
+    const isEveryday = EVERYDAY.has(lastOf(run).transaction.categoryId);
+    if (isPunctual(run) && (!isEveryday || run.length >= FEWEST_AMID_A_HABIT)) return true;
+    if (pool.crowded) return false;
+    const others = around(run, pool.charges);
+    if (isEveryday) return others.length * 10 <= run.length;
+    const allowed = hasFixedPrice(run) && cadence !== 'weekly' ? run.length * 2 : run.length / 2;
+    return others.filter((charge) => !inDistinctRuns.has(charge)).length <= allowed;
+  });
+}
+
+/** The subscriptions among the rows that share a `chargeGroupOf`. */
+export function detectSeries(transactions: readonly Transaction[]): Series[] {
+  const found: Series[] = [];
+  if (transactions.length < FEWEST_CHARGES) return found;
+  let pool = poolOf(chargesOf(transactions));
+  for (const cadence of CADENCES) {
+    const runs = believable(candidatesIn(pool, cadence), pool, cadence);
+    found.push(...runs.map((run) => ({ cadence, run })));
+    if (runs.length > 0) pool = poolOf(without(pool.charges, runs));
+  }
+  return found;
+}

@@ -1,0 +1,65 @@
+import type { Draft } from '../draft';
+import { roundedRatio, sumOf } from '../money';
+import type { RecurringCharge } from '../records/alerts';
+import { areSteady, chargeGroupOf } from './charges';
+import type { Series } from './detect';
+import { FEWEST_CHARGES, lastOf, nextDateOf } from './runs';
+
+type Findings = Omit<RecurringCharge, 'id' | 'status'>;
+
+function findingsOf({ cadence, run }: Series): Findings {
+  const { id, payee, payeeKey = '', currency, date } = lastOf(run).transaction;
+  const recentCents = sumOf(run.slice(-FEWEST_CHARGES), ({ cents }) => cents);
+  return {
+    payeeKey,
+    payee,
+    cadence,
+    averageCents: roundedRatio(recentCents, FEWEST_CHARGES),
+    currency,
+    lastDate: date,
+    lastTransactionId: id,
+    nextExpected: nextDateOf(run, cadence),
+  };
+}
+
+function resembles(record: RecurringCharge, findings: Findings): boolean {
+  return (
+    record.payeeKey === findings.payeeKey &&
+    record.cadence === findings.cadence &&
+    record.currency === findings.currency &&
+    areSteady([record.averageCents, findings.averageCents])
+  );
+}
+
+const isAnswered = ({ status }: RecurringCharge): boolean => status !== 'detected';
+
+/**
+ * Makes the records match what was detected. A series keeps the record whose last charge it holds, or else
+ * one that resembles it, and with the record the user's answer.
+ */
+export function reconcileRecurring(draft: Draft, found: readonly Series[], newId: () => string): void {
+  const unmatched = new Map(draft.all('recurringCharge').map((record) => [record.lastTransactionId, record]));
+  const holders = found.map(({ run }) => {
+    const held = run.flatMap(({ transaction }) => unmatched.get(transaction.id) ?? []).reverse();
+    for (const { lastTransactionId } of held) unmatched.delete(lastTransactionId);
+    return held.find(isAnswered) ?? held[0];
+  });
+
+  const keptIds = new Set<string>();
+  found.forEach((series, index) => {
+    const findings = findingsOf(series);
+    const known = holders[index] ?? [...unmatched.values()].find((record) => resembles(record, findings));
+    if (known) unmatched.delete(known.lastTransactionId);
+    const { id, status } = known ?? { id: newId(), status: 'detected' };
+    draft.put('recurringCharge', { id, ...findings, status });
+    keptIds.add(id);
+  });
+
+  // An answer outlives a spell in which the series is not detected, for as long as its last charge is there.
+  for (const record of unmatched.values()) {
+    const last = draft.get('transaction', record.lastTransactionId);
+    if (isAnswered(record) && last && chargeGroupOf(last) !== undefined) keptIds.add(record.id);
+  }
+  for (const { id } of draft.all('recurringCharge'))
+    if (!keptIds.has(id)) draft.remove('recurringCharge', id);
+}
