@@ -3,6 +3,7 @@ import { changesOfEdit, type EditInput, type EditName, type Edit } from '../edit
 import { Ledger } from '../ledger';
 import type { Account } from '../records/banking';
 import { OWN_ID } from '../records/fields';
+import type { Goal } from '../records/planning';
 import type { Transaction } from '../records/transaction';
 import type { Profile } from '../records/user';
 import { TRIAL_MS } from '../tiers';
@@ -59,6 +60,21 @@ export function aTransaction(fields: Partial<Transaction> = {}): Transaction {
     categoryId,
     reason,
     categorySource: 'ai',
+    ...fields,
+  };
+}
+
+export function aGoal(fields: Partial<Goal> = {}): Goal {
+  return {
+    id: 'goal',
+    name: 'Summer trip',
+    currency: 'USD',
+    targetCents: 100_000,
+    startingCents: 0,
+    priority: 2,
+    archived: false,
+    congratulated: false,
+    createdAt: TEST_NOW,
     ...fields,
   };
 }
