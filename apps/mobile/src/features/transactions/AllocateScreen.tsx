@@ -1,4 +1,63 @@
+import { goalsByPriority } from '@savings-rate/domain/goals/progress';
+import { MAX_ALLOCATIONS } from '@savings-rate/domain/parts';
+import { CONTEXT_IDS } from '@savings-rate/domain/records/fields';
+import type { Allocation } from '@savings-rate/domain/records/transaction';
 import type { ReactNode } from 'react';
-import { StackScreen } from '../../components/Screen';
+import type { Choice } from '../../components/Pill';
+import { commonTexts } from '../../i18n/common';
+import { useLocale, useTexts } from '../../i18n/texts';
+import type { RouteProps } from '../../navigation/routes';
+import { useLedger } from '../../sync/hooks';
+import { contextChoices } from './parts/choices';
+import { PartsEditor } from './parts/PartsEditor';
+import type { Part } from './parts/usePartLines';
+import { listTexts, partTexts, selectionTexts } from './texts';
 
-export const AllocateScreen = (): ReactNode => <StackScreen title="Allocate" />;
+/** Sets a goal's id apart from a context's, in one list of choices. */
+const GOAL = 'goal ';
+
+function partOf({ goalId, contextId, amountCents }: Allocation): Part<string> {
+  return { target: contextId ?? `${GOAL}${goalId}`, cents: amountCents };
+}
+
+function allocationOf({ target, cents: amountCents }: Part<string>): Allocation {
+  const contextId = CONTEXT_IDS.find((id) => id === target);
+  return contextId ? { contextId, amountCents } : { goalId: target.slice(GOAL.length), amountCents };
+}
+
+export function AllocateScreen({ route }: RouteProps<'Allocate'>): ReactNode {
+  const [t, list, selection] = [useTexts(partTexts), useTexts(listTexts), useTexts(selectionTexts)];
+  const [common, ledger, locale] = [useTexts(commonTexts), useLedger(), useLocale()];
+  const { id } = route.params;
+  const transaction = ledger.require('transaction', id);
+  const { allocations, contextId = 'personal' } = transaction;
+
+  const goals = goalsByPriority(ledger)
+    .map(({ goal }) => goal)
+    .filter((goal) => !goal.archived || allocations?.some(({ goalId }) => goalId === goal.id));
+  const choices = [
+    ...goals.map((goal): Choice<string> => ({
+      value: GOAL + goal.id,
+      label: goal.name,
+      detail: selection('goal'),
+      icon: 'flag',
+    })),
+    ...contextChoices(locale).map((choice) => ({ ...choice, detail: list('context') })),
+  ];
+  const suggestions = choices.map(({ value }) => value).filter((target) => target !== contextId);
+
+  return (
+    <PartsEditor
+      title={t('allocations')}
+      hint={t('allocationsHint', { context: common(contextId) })}
+      transaction={transaction}
+      targetLabel={t('target')}
+      choices={choices}
+      suggestions={suggestions}
+      start={allocations?.map(partOf) ?? suggestions.slice(0, 1).map((target) => ({ target }))}
+      fewest={0}
+      most={MAX_ALLOCATIONS}
+      editFor={(parts) => ({ name: 'setAllocations', input: { id, allocations: parts.map(allocationOf) } })}
+    />
+  );
+}

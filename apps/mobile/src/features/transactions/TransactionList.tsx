@@ -5,6 +5,7 @@ import type { CountedLine } from '@savings-rate/domain/rate/lines';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Platform } from 'react-native';
 import type { ListProps } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n/texts';
@@ -82,6 +83,7 @@ export function TransactionList(props: TransactionListProps): ReactNode {
       getItemType={typeOf}
       maintainVisibleContentPosition={START_AT_TOP}
       onEndReachedThreshold={3}
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       {...list}
     />
   );

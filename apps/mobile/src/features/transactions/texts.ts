@@ -10,3 +10,143 @@ export const rowTexts = defineTexts('transactionRow', {
   partOf: ['Part of {{amount}}', 'Partie de {{amount}}'],
   countsIn: ['Counts in {{month}}', 'Compte en {{month}}'],
 });
+
+export const listTexts = defineTexts('transactionList', {
+  title: ['Transactions', 'Transactions'],
+  search: ['Search', 'Rechercher'],
+  clearSearch: ['Clear the search', 'Effacer la recherche'],
+  account: ['Account', 'Compte'],
+  category: ['Category', 'Catégorie'],
+  context: ['Context', 'Contexte'],
+  filterIs: ['{{filter}}: {{value}}', '{{filter}}\u00a0: {{value}}'],
+  allMonths: ['All months', 'Tous les mois'],
+  allAccounts: ['All accounts', 'Tous les comptes'],
+  allCategories: ['All categories', 'Toutes les catégories'],
+  allContexts: ['All contexts', 'Tous les contextes'],
+  more: ['More', 'Plus'],
+  select: ['Select several', 'Sélectionner'],
+  selectDetail: ['Or press and hold a transaction', 'Ou appuyez longuement sur une transaction'],
+  subscriptions: ['Subscriptions', 'Abonnements'],
+  subscriptionsDetail: ['Charges that come back', 'Les frais qui reviennent'],
+  noneTitle: ['No transactions yet', 'Aucune transaction'],
+  noneMessage: ['Link an account and they will appear here.', 'Liez un compte et elles s’afficheront ici.'],
+  link: ['Link an account', 'Lier un compte'],
+  noMatchTitle: ['Nothing matches', 'Aucun résultat'],
+  noMatchMessage: [
+    'Try a payee, an amount or a word from your notes.',
+    'Essayez un nom, un montant ou un mot de vos notes.',
+  ],
+  showAll: ['Show all transactions', 'Afficher toutes les transactions'],
+  olderComing: ['Older months are still loading…', 'Chargement des mois plus anciens…'],
+});
+
+export const selectionTexts = defineTexts('transactionSelection', {
+  selected_one: ['{{count}} selected', '{{count}} sélectionnée'],
+  selected_other: ['{{count}} selected', '{{count}} sélectionnées'],
+  stop: ['Stop selecting', 'Quitter la sélection'],
+  tooMany: [
+    'Up to {{limit}} transactions can be selected at once.',
+    'Vous pouvez sélectionner jusqu’à {{limit}} transactions à la fois.',
+  ],
+  exclude: ['Exclude', 'Exclure'],
+  include: ['Include', 'Inclure'],
+  goal: ['Goal', 'Objectif'],
+  toGoal: ['Allocate to a goal', 'Affecter à un objectif'],
+  toGoalHint: [
+    'The goal gets what is not allocated yet of each transaction.',
+    'L’objectif reçoit la part non affectée de chaque transaction.',
+  ],
+  noGoals: ['You have no goals yet.', 'Vous n’avez pas encore d’objectif.'],
+  newGoal: ['Create a goal', 'Créer un objectif'],
+  replaceTitle_one: ['Replace {{count}} split?', 'Remplacer {{count}} fractionnement?'],
+  replaceTitle_other: ['Replace {{count}} splits?', 'Remplacer {{count}} fractionnements?'],
+  replaceMessage: [
+    'The lines will be erased, and each whole amount will be {{name}}.',
+    'Les lignes seront effacées et chaque montant ira en entier dans {{name}}.',
+  ],
+  replace: ['Replace', 'Remplacer'],
+  moved_one: ['{{count}} transaction moved to {{name}}.', '{{count}} transaction classée dans {{name}}.'],
+  moved_other: [
+    '{{count}} transactions moved to {{name}}.',
+    '{{count}} transactions classées dans {{name}}.',
+  ],
+  allocated_one: [
+    '{{count}} transaction allocated to {{name}}.',
+    '{{count}} transaction affectée à {{name}}.',
+  ],
+  allocated_other: [
+    '{{count}} transactions allocated to {{name}}.',
+    '{{count}} transactions affectées à {{name}}.',
+  ],
+  excluded_one: [
+    '{{count}} transaction excluded from your rate.',
+    '{{count}} transaction exclue de votre taux.',
+  ],
+  excluded_other: [
+    '{{count}} transactions excluded from your rate.',
+    '{{count}} transactions exclues de votre taux.',
+  ],
+  included_one: ['{{count}} transaction is no longer excluded.', '{{count}} transaction n’est plus exclue.'],
+  included_other: [
+    '{{count}} transactions are no longer excluded.',
+    '{{count}} transactions ne sont plus exclues.',
+  ],
+});
+
+export const detailTexts = defineTexts('transactionDetail', {
+  title: ['Transaction', 'Transaction'],
+  converted: ['{{amount}} at the rate of {{day}}', '{{amount}} au taux du {{day}}'],
+  date: ['Date', 'Date'],
+  bankText: ['Bank’s text', 'Libellé'],
+  exclude: ['Exclude from savings rate', 'Exclure du taux d’épargne'],
+  countsIn: ['Counts in', 'Compte en'],
+  countsInHint: [
+    'For pay that came early, or rent that slipped to the 1st.',
+    'Pour une paie arrivée d’avance ou un loyer passé au 1er du mois.',
+  ],
+  ownMonth: ['The month of its date', 'Le mois de sa date'],
+  transferDetail: ['Your own money moving: not counted', 'Votre propre argent qui circule\u00a0: non compté'],
+  incomeDetail: ['Counts as income', 'Compte comme revenu'],
+  notes: ['Notes', 'Notes'],
+  changed: ['Changed to <b>{{category}}</b>.', 'Classée dans <b>{{category}}</b>.'],
+  taught: [
+    'New ones from {{payee}} will be too.',
+    'Les prochaines transactions de {{payee}} le seront aussi.',
+  ],
+  changeOthers_one: ['Change the other one', 'Modifier aussi l’autre'],
+  changeOthers_other: ['Change the {{count}} others', 'Modifier les {{count}} autres'],
+  othersChanged_one: ['The other one was changed too.', 'L’autre a aussi été modifiée.'],
+  othersChanged_other: [
+    'The {{count}} others were changed too.',
+    'Les {{count}} autres ont aussi été modifiées.',
+  ],
+});
+
+export const partTexts = defineTexts('transactionParts', {
+  split: ['Split', 'Fractionnement'],
+  splitDetail: ['Across several categories', 'Entre plusieurs catégories'],
+  splitHint: [
+    'Put a minus before money that goes the other way, such as a return on the same receipt.',
+    'Mettez un signe moins devant un montant en sens inverse, comme un retour sur la même facture.',
+  ],
+  removeSplit: ['Remove the split', 'Retirer le fractionnement'],
+  removeSplitTitle: ['Remove the split?', 'Retirer le fractionnement?'],
+  removeSplitMessage: [
+    'The lines will be erased, and the whole amount will be {{category}} again.',
+    'Les lignes seront effacées et tout le montant retournera dans {{category}}.',
+  ],
+  remove: ['Remove', 'Retirer'],
+  allocations: ['Allocations', 'Affectations'],
+  allocationsDetail: ['To goals and contexts', 'À des objectifs et des contextes'],
+  allocationsHint: [
+    'A goal’s part is added to what it has saved. A context’s part counts in that context; the rest stays {{context}}.',
+    'La part d’un objectif s’ajoute à son épargne. Celle d’un contexte compte dans ce contexte; le reste demeure dans {{context}}.',
+  ],
+  target: ['Goal or context', 'Objectif ou contexte'],
+  targetOf: ['{{label}}, line {{line}}: {{name}}', '{{label}}, ligne {{line}}\u00a0: {{name}}'],
+  amountOf: ['Amount, line {{line}}', 'Montant, ligne {{line}}'],
+  removeLine: ['Remove line {{line}}', 'Retirer la ligne {{line}}'],
+  addLine: ['Add a line', 'Ajouter une ligne'],
+  left: ['{{amount}} left', 'Il reste {{amount}}'],
+  over: ['{{amount}} too much', '{{amount}} en trop'],
+});

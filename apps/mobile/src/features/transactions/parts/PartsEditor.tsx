@@ -1,0 +1,120 @@
+import { Draft } from '@savings-rate/domain/draft';
+import { draftEdit, type Edit } from '@savings-rate/domain/edits/edits';
+import type { Ledger } from '@savings-rate/domain/ledger';
+import { sumOf, type Cents } from '@savings-rate/domain/money';
+import type { Transaction } from '@savings-rate/domain/records/transaction';
+import { Refusal } from '@savings-rate/domain/refusal';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ErrorText } from '../../../components/Field';
+import type { Choice } from '../../../components/Pill';
+import { useProGate } from '../../../components/Pro';
+import { ListRow } from '../../../components/Row';
+import { StackScreen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useLeaveGuard } from '../../../components/useLeaveGuard';
+import { commonTexts } from '../../../i18n/common';
+import { useLocale, useTexts } from '../../../i18n/texts';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { submit } from '../../../sync/actions';
+import { useClock, useLedger } from '../../../sync/hooks';
+import { partTexts } from '../texts';
+import { PartLineFields } from './PartLineFields';
+import { usePartLines, type Part } from './usePartLines';
+
+interface PartsEditorProps<Target> {
+  title: string;
+  hint: string;
+  transaction: Transaction;
+  targetLabel: string;
+  choices: readonly Choice<Target>[];
+  /** A new line takes the first of these that is not in use. */
+  suggestions: readonly Target[];
+  start: readonly { target: Target; cents?: Cents }[];
+  fewest: number;
+  most: number;
+  /** Lines may go against the transaction's direction. */
+  signed?: boolean;
+  editFor: (parts: readonly Part<Target>[]) => Edit;
+  /** Under Save. `leave` goes back without asking about what was typed. */
+  extra?: (leave: () => void) => ReactNode;
+}
+
+/** Tries the edit itself, so that the form and the server cannot disagree. */
+function refusalOf(ledger: Ledger, { name, input }: Edit, now: number): Refusal | undefined {
+  try {
+    draftEdit(new Draft(ledger), name, input, now);
+    return undefined;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+/** The screen that shares out a transaction's amount: among categories, or among goals and contexts. */
+export function PartsEditor<Target>(props: PartsEditorProps<Target>): ReactNode {
+  const { title, hint, transaction, suggestions, start, fewest, most, editFor, extra, ...fields } = props;
+  const [t, common] = [useTexts(partTexts), useTexts(commonTexts)];
+  const [ledger, locale, format, now] = [useLedger(), useLocale(), useFormatter(), useClock()];
+  const { locked, gate } = useProGate();
+  const { payee, date, currency } = transaction;
+  const sizeCents = Math.abs(transaction.amountCents);
+  const form = usePartLines(sizeCents, start);
+  const { lines, isChanged } = form;
+  const leave = useLeaveGuard(isChanged);
+
+  const edit = editFor(lines);
+  const isUnreadable = lines.some(({ error }) => error);
+  const problem = locked || isUnreadable ? undefined : refusalOf(ledger, edit, now())?.text[locale];
+  const leftCents = sizeCents - sumOf(lines, ({ cents }) => cents);
+  const next = suggestions.find((target) => lines.every((line) => line.target !== target));
+
+  const footer = (
+    <>
+      <ErrorText>{isChanged ? problem : undefined}</ErrorText>
+      <Button
+        label={common('save')}
+        locked={locked}
+        disabled={isUnreadable || problem !== undefined}
+        onPress={gate(() => submit(edit.name, edit.input) && leave())}
+      />
+      {extra?.(leave)}
+    </>
+  );
+  return (
+    <StackScreen title={title} footer={footer}>
+      <Card tight>
+        <ListRow
+          bare
+          title={payee}
+          detail={format.day(date, 'dayYear')}
+          value={format.money(sizeCents, { currency })}
+        />
+      </Card>
+      {lines.map((line, index) => (
+        <PartLineFields
+          key={line.key}
+          {...fields}
+          line={line}
+          number={index + 1}
+          currency={currency}
+          readOnly={locked}
+          onChange={(changed) => form.change(line.key, changed)}
+          onRemove={lines.length > fewest && !locked ? () => form.remove(line.key) : undefined}
+        />
+      ))}
+      <View className="flex-row items-center gap-3">
+        {next !== undefined && lines.length < most && !locked && (
+          <Button kind="quiet" icon="add" label={t('addLine')} onPress={() => form.add(next)} />
+        )}
+        <Text variant="label" tone={leftCents < 0 ? 'bad' : 'muted'} className="flex-1 text-right">
+          {leftCents !== 0 &&
+            t(leftCents > 0 ? 'left' : 'over', { amount: format.money(Math.abs(leftCents), { currency }) })}
+        </Text>
+      </View>
+      <Text variant="caption">{hint}</Text>
+    </StackScreen>
+  );
+}

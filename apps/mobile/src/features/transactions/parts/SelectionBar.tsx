@@ -1,0 +1,150 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { CATEGORIES, type CategoryId } from '@savings-rate/domain/categories';
+import type { EditInput } from '@savings-rate/domain/edits/edits';
+import { openGoals } from '@savings-rate/domain/goals/progress';
+import { useCallback, useState, type ReactNode } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { Button, IconButton } from '../../../components/Button';
+import { confirm } from '../../../components/confirm';
+import { Icon } from '../../../components/Icon';
+import { ChoiceSheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { showToast } from '../../../components/toast';
+import { Touch } from '../../../components/Touch';
+import { commonTexts } from '../../../i18n/common';
+import { useLocale, useTexts } from '../../../i18n/texts';
+import { submit } from '../../../sync/actions';
+import { useLedger } from '../../../sync/hooks';
+import type { IconName } from '../../../theme/icons';
+import { listTexts, selectionTexts } from '../texts';
+import { categoryChoices, contextChoices } from './choices';
+
+/** Escape in a browser, and Back on Android. */
+function onDismissKey(dismiss: () => void): () => void {
+  if (Platform.OS !== 'web') {
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismiss();
+      return true;
+    });
+    return () => listener.remove();
+  }
+  const onKey = ({ key }: KeyboardEvent): unknown => key === 'Escape' && dismiss();
+  window.addEventListener('keydown', onKey);
+  return () => window.removeEventListener('keydown', onKey);
+}
+
+interface SelectionBarProps {
+  ids: ReadonlySet<string>;
+  onDone: () => void;
+}
+
+/** What can be done to the selected rows. Each action is one edit. */
+export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
+  const [t, list, common] = [useTexts(selectionTexts), useTexts(listTexts), useTexts(commonTexts)];
+  const [ledger, locale, navigation] = [useLedger(), useLocale(), useNavigation()];
+  const [asking, setAsking] = useState<'category' | 'context' | 'goal' | 'splits'>();
+  const close = (): void => setAsking(undefined);
+  useFocusEffect(useCallback(() => (asking ? undefined : onDismissKey(onDone)), [asking, onDone]));
+
+  const rows = [...ids].flatMap((id) => ledger.get('transaction', id) ?? []);
+  const count = rows.length;
+  const allExcluded = count > 0 && rows.every(({ excludedFromRate }) => excludedFromRate);
+  const goals = openGoals(ledger).map(({ goal }) => goal);
+
+  function change(fields: Omit<EditInput<'editTransactions'>, 'ids'>, outcome: string): void {
+    if (!submit('editTransactions', { ids: rows.map(({ id }) => id), ...fields })) return;
+    showToast(outcome);
+    onDone();
+  }
+
+  async function setCategory(categoryId: CategoryId): Promise<void> {
+    const name = CATEGORIES[categoryId].name[locale];
+    const splitCount = rows.filter(({ splits }) => splits).length;
+    if (splitCount > 0) {
+      setAsking('splits');
+      const title = t('replaceTitle', { count: splitCount });
+      const agreed = await confirm({
+        title,
+        message: t('replaceMessage', { name }),
+        confirmLabel: t('replace'),
+      });
+      close();
+      if (!agreed) return;
+    }
+    change({ categoryId, replaceSplits: splitCount > 0 }, t('moved', { count, name }));
+  }
+
+  const actions: [IconName, string, () => void][] = [
+    ['pricetag', list('category'), () => setAsking('category')],
+    ['people', list('context'), () => setAsking('context')],
+    allExcluded
+      ? ['eye', t('include'), () => change({ excludedFromRate: false }, t('included', { count }))]
+      : ['eye-off', t('exclude'), () => change({ excludedFromRate: true }, t('excluded', { count }))],
+    ['flag', t('goal'), () => setAsking('goal')],
+  ];
+
+  return (
+    <View
+      role="toolbar"
+      aria-label={list('select')}
+      className="rounded-card border border-accent bg-card px-1 pb-1"
+    >
+      <View className="flex-row items-center pl-3">
+        <Text variant="heading" aria-live="polite" className="flex-1">
+          {t('selected', { count })}
+        </Text>
+        <IconButton icon="close" label={t('stop')} onPress={onDone} />
+      </View>
+      <View className="flex-row">
+        {actions.map(([icon, label, onPress], index) => (
+          <Touch
+            key={index}
+            disabled={count === 0}
+            onPress={onPress}
+            className="min-h-[52px] flex-1 items-center justify-center gap-1 rounded-control"
+          >
+            <Icon name={icon} tone="link" />
+            <Text variant="label" className="text-center">
+              {label}
+            </Text>
+          </Touch>
+        ))}
+      </View>
+      {asking === 'category' && (
+        <ChoiceSheet
+          title={list('category')}
+          choices={categoryChoices(locale)}
+          onChoose={(categoryId) => void setCategory(categoryId)}
+          onClose={close}
+        />
+      )}
+      {asking === 'context' && (
+        <ChoiceSheet
+          title={list('context')}
+          choices={contextChoices(locale)}
+          onChoose={(contextId) => change({ contextId }, t('moved', { count, name: common(contextId) }))}
+          onClose={close}
+        />
+      )}
+      {asking === 'goal' && (
+        <ChoiceSheet
+          title={t('toGoal')}
+          choices={goals.map((goal) => ({ value: goal, label: goal.name, icon: 'flag' }))}
+          onChoose={({ id, name }) => change({ goalId: id }, t('allocated', { count, name }))}
+          onClose={close}
+        >
+          <Text tone="muted">{t(goals.length > 0 ? 'toGoalHint' : 'noGoals')}</Text>
+          {goals.length === 0 && (
+            <Button
+              label={t('newGoal')}
+              onPress={() => {
+                close();
+                navigation.navigate('GoalForm');
+              }}
+            />
+          )}
+        </ChoiceSheet>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { convert, rateOn } from '@savings-rate/domain/exchange';
+import { capitalize } from '@savings-rate/domain/format';
+import type { Transaction } from '@savings-rate/domain/records/transaction';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, Divider } from '../../../components/Card';
+import { IconTile } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { useLocale, useTexts } from '../../../i18n/texts';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useLedger } from '../../../sync/hooks';
+import { detailTexts, listTexts } from '../texts';
+import { accountLabel } from './choices';
+import { countingOf } from './countingSentence';
+import { countingTexts } from './countingTexts';
+import { summaryOf } from './rowSummary';
+import { useBasis } from './useBasis';
+
+function Fact({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <View className="flex-row gap-4">
+      <Text variant="caption">{label}</Text>
+      <Text selectable variant="caption" tone="ink" className="flex-1 text-right">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** What the bank said of a transaction, and how it counts. */
+export function SummaryCard({ transaction }: { transaction: Transaction }): ReactNode {
+  const [t, list, counting] = [useTexts(detailTexts), useTexts(listTexts), useTexts(countingTexts)];
+  const [ledger, basis, locale, format] = [useLedger(), useBasis(), useLocale(), useFormatter()];
+  const { payee, amountCents, currency, date, accountId, description } = transaction;
+  const { icon, amount, tone } = summaryOf(transaction, undefined, { basis, format, locale });
+  const { sentence, isUnsure } = countingOf(ledger, transaction, locale);
+  const homeCents = convert(Math.abs(amountCents), currency, basis.homeCurrency, date, basis.rates);
+  const rateDay = currency === basis.homeCurrency ? undefined : rateOn(basis.rates, date)?.[0];
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile name={icon} size={52} />
+        <View className="flex-1">
+          <Text variant="heading" level={2}>
+            {payee}
+          </Text>
+          <Text variant="display" tone={tone}>
+            {amount}
+          </Text>
+          {rateDay && homeCents !== null && (
+            <Text variant="caption">
+              {t('converted', { amount: format.money(homeCents), day: format.day(rateDay, 'dayYear') })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View className="gap-1" aria-live="polite">
+        <Text>{sentence}</Text>
+        {isUnsure && <Text variant="caption">{counting('unsure')}</Text>}
+      </View>
+      <Divider />
+      <View className="gap-1.5">
+        <Fact label={t('date')} value={capitalize(format.day(date, 'weekdayYear'))} />
+        <Fact label={list('account')} value={accountLabel(ledger.require('account', accountId))} />
+        {description !== '' && <Fact label={t('bankText')} value={description} />}
+      </View>
+    </Card>
+  );
+}

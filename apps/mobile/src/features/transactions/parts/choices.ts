@@ -1,0 +1,38 @@
+import { CATEGORIES, CATEGORY_IDS, kindOf, type CategoryId } from '@savings-rate/domain/categories';
+import type { Locale } from '@savings-rate/domain/locale';
+import type { Account } from '@savings-rate/domain/records/banking';
+import { CONTEXT_IDS, type ContextId } from '@savings-rate/domain/records/fields';
+import type { Choice } from '../../../components/Pill';
+import { commonTexts } from '../../../i18n/common';
+import { translator } from '../../../i18n/texts';
+import { CATEGORY_ICONS, type IconName } from '../../../theme/icons';
+import { detailTexts } from '../texts';
+
+const CONTEXT_ICONS: Readonly<Record<ContextId, IconName>> = {
+  personal: 'person',
+  joint: 'people',
+  business: 'business',
+};
+
+/** Transfer comes first: it is the correction that moves the rate most, and the hardest to find. */
+const CATEGORY_ORDER = ['transfer' as const, ...CATEGORY_IDS.filter((id) => id !== 'transfer')];
+
+export function categoryChoices(locale: Locale): Choice<CategoryId>[] {
+  const t = translator(detailTexts, locale);
+  const details = { income: t('incomeDetail'), transfer: t('transferDetail'), expense: undefined };
+  return CATEGORY_ORDER.map((value) => ({
+    value,
+    label: CATEGORIES[value].name[locale],
+    icon: CATEGORY_ICONS[value],
+    detail: details[kindOf(value)],
+  }));
+}
+
+export function contextChoices(locale: Locale): Choice<ContextId>[] {
+  const t = translator(commonTexts, locale);
+  return CONTEXT_IDS.map((value) => ({ value, label: t(value), icon: CONTEXT_ICONS[value] }));
+}
+
+export function accountLabel({ name, mask }: Account): string {
+  return mask && !name.includes(mask) ? `${name}\u00a0••${mask}` : name;
+}
