@@ -24,7 +24,7 @@ export const device: Device = {
   settings: keychain,
   secrets: keychain,
   newId: randomUUID,
-  watchConnection: (listener) => NetInfo.addEventListener(listener),
+  watchSyncCues: (listener) => NetInfo.addEventListener(listener),
   declareLanguage: nothing,
   forgetLocation: nothing,
   askBeforeClosing: () => nothing,

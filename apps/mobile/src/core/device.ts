@@ -8,8 +8,8 @@ export interface Device {
   /** Holds the session token: the keychain on phones, nothing in a browser. */
   secrets(): StateStorage;
   newId(): string;
-  /** Calls back when the connection comes or goes, until the returned function is called. */
-  watchConnection(listener: () => void): () => void;
+  /** Calls back when the connection comes or goes or the window gains focus, until told to stop. */
+  watchSyncCues(listener: () => void): () => void;
   declareLanguage(locale: string): void;
   /** The next person to sign in starts at the dashboard. */
   forgetLocation(): void;
@@ -31,7 +31,7 @@ export const device: Device = {
     Array.from(crypto.getRandomValues(new Uint8Array(16)), (byte) => byte.toString(16).padStart(2, '0')).join(
       '',
     ),
-  watchConnection: (listener) => listen(['online', 'offline'], listener),
+  watchSyncCues: (listener) => listen(['online', 'offline', 'focus'], listener),
   declareLanguage(locale) {
     document.documentElement.lang = locale;
   },

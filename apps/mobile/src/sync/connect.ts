@@ -33,7 +33,7 @@ function connect(userId: string): (ending: Ending | null) => void {
   }
 
   const stopFollowing = engine.subscribe(followLanguage);
-  const stopWatching = device.watchConnection(() => void engine.sync());
+  const stopWatching = device.watchSyncCues(() => void engine.sync());
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') open();
     else if (state === 'background') engine.setPaused(true);

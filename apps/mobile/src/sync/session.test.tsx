@@ -22,6 +22,13 @@ test.each([408, 429, 500, 503])('a %i leaves the edit waiting', async (status) =
   expect(screen.getByText(/1 edit waiting/)).toBeOnTheScreen();
 });
 
+test('a Wi-Fi sign-in page does not pass for the server', async () => {
+  (await renderApp()).on('PATCH /accounts/checking', () => '<html>Welcome to the café</html>');
+  closeAccount();
+  await settle();
+  expect(screen.getByText(/1 edit waiting/)).toBeOnTheScreen();
+});
+
 test.each([400, 403, 404, 409, 422])('a %i drops the edit and shows its message', async (status) => {
   refuseWith(await renderApp(), status);
   closeAccount();
@@ -35,7 +42,7 @@ test('a 401 returns to sign-in, and the queue waits for the same user alone', as
   closeAccount();
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
   const sent = [];
-  server.on('PATCH /accounts/checking', (body) => sent.push(body));
+  server.on('PATCH /accounts/checking', (body) => sent.push(body) && {});
 
   act(() => startSession({ token: 'other', userId: 'someone else' }));
   await settle();

@@ -6,10 +6,16 @@ import type { Transport } from './engine';
 const WORTH_RETRYING = new Set([401, 408, 429]);
 const PAGE_TIMEOUT_MS = 60_000;
 
+/** A Wi-Fi sign-in page answers 200 to anything, which must not pass for a saved edit. */
+function fromOurServer<Reply>({ data }: { data: Reply }): Reply {
+  if (typeof data !== 'object') throw new Error('Something other than our server answered.');
+  return data;
+}
+
 export const httpTransport: Transport = {
   async send({ method, url, body }, key) {
     try {
-      await api.request({ method, url, data: body, headers: { 'Idempotency-Key': key } });
+      fromOurServer(await api.request({ method, url, data: body, headers: { 'Idempotency-Key': key } }));
       return { outcome: 'applied' };
     } catch (error) {
       const { status, message } = problemOf(error);
@@ -20,8 +26,6 @@ export const httpTransport: Transport = {
   },
 
   async fetchPage(cursor) {
-    const { data } = await api.get<SyncPage>('/sync', { params: { cursor }, timeout: PAGE_TIMEOUT_MS });
-    if (!Array.isArray(data.changes)) throw new Error('Something other than our server answered.');
-    return data;
+    return fromOurServer(await api.get<SyncPage>('/sync', { params: { cursor }, timeout: PAGE_TIMEOUT_MS }));
   },
 };

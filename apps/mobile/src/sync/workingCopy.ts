@@ -1,7 +1,6 @@
 import type { Change } from '@savings-rate/domain/change';
 import { changesOfEdit } from '@savings-rate/domain/edits/edits';
 import { Ledger } from '@savings-rate/domain/ledger';
-import { Refusal } from '@savings-rate/domain/refusal';
 import type { SyncPage } from '@savings-rate/domain/sync';
 import type { QueuedEdit } from './store';
 
@@ -34,9 +33,8 @@ export class WorkingCopy {
     for (const entry of this.queue) {
       try {
         this.applyOnTop(entry);
-      } catch (error) {
+      } catch {
         // Its record may be gone, or not here yet. It stays queued, for the server has the last word.
-        if (!(error instanceof Refusal)) throw error;
       }
     }
     this.renew();
