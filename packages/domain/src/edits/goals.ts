@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import type { Draft } from '../draft';
 import { unallocate } from '../goals/allocations';
-import { goalFieldsSchema, positiveCentsField, targetDateRule } from '../goals/rules';
+import {
+  contributionFieldsSchema,
+  goalFieldsSchema,
+  positiveCentsField,
+  targetDateRule,
+} from '../goals/rules';
 import { dayField, homeCurrencyField, idField } from '../records/fields';
 import { parseOrRefuse, refusal } from '../refusal';
 import { requirePro } from '../tiers';
@@ -82,10 +87,12 @@ const addContribution = defineEdit({
     amountCents: positiveCentsField.describe('In the goal’s currency'),
     date: dayField.optional().describe('YYYY-MM-DD; today unless given'),
   }),
-  effect(draft, { date, ...fields }, now) {
-    draft.require('goal', fields.goalId);
-    refuseTakenId(draft, 'contribution', fields.id);
-    draft.put('contribution', { ...fields, date: date ?? draft.ledger.today(now) });
+  effect(draft, { id, goalId, amountCents, date }, now) {
+    draft.require('goal', goalId);
+    refuseTakenId(draft, 'contribution', id);
+    const today = draft.ledger.today(now);
+    const fields = parseOrRefuse(contributionFieldsSchema(today), { amountCents, date: date ?? today });
+    draft.put('contribution', { id, goalId, ...fields });
   },
 });
 

@@ -65,6 +65,12 @@ describe('limits', () => {
     expect(trip(ledger)?.goal.targetDate).toBeUndefined();
   });
 
+  test('a contribution is more than 0 and not dated ahead', () => {
+    const input = { id: 'c1', goalId: 'trip', amountCents: 100, date: '2026-11-28' };
+    expect(() => applyEdit(withTrip(), 'addContribution', input)).toThrow(refused('date_ahead'));
+    expect(() => celebrated(withTrip(), contribution('c1', -5))).toThrow(refused('amount_not_positive'));
+  });
+
   test('an id that is taken overwrites nothing', () => {
     const ledger = withTrip();
     expect(() => applyEdit(ledger, 'createGoal', TRIP)).toThrow(refused('already_exists'));

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { Day } from '../calendar';
+import type { Cents } from '../money';
 import { dayField } from '../records/fields';
 import { goalSchema } from '../records/planning';
-import { orRefuse } from '../refusal';
+import { orRefuse, refusalsByField, type Refusal } from '../refusal';
 
 export const LONGEST_GOAL_NAME = 60;
 const LARGEST_CENTS = 1_000_000_000;
@@ -62,4 +63,28 @@ export function targetDateRule(today: Day, current?: Day): z.ZodType<Day | null>
       orRefuse('goal_date_passed', 'Choose a date after today.', 'Choisissez une date après aujourd’hui.'),
     )
     .nullable();
+}
+
+/** The problem of each field of the goal form. */
+export function goalRefusals(
+  fields: GoalFields,
+  today: Day,
+  current?: Day,
+): Partial<Record<string, Refusal>> {
+  return refusalsByField(goalFieldsSchema.extend({ targetDate: targetDateRule(today, current) }), fields);
+}
+
+/** A contribution is money that has been set aside, so it is never dated ahead. */
+export function contributionFieldsSchema(today: Day): z.ZodType<{ amountCents: Cents; date: Day }> {
+  return z.object({
+    amountCents: positiveCentsField,
+    date: dayField.refine(
+      (date) => date <= today,
+      orRefuse(
+        'date_ahead',
+        'Choose today or an earlier date.',
+        'Choisissez aujourd’hui ou une date passée.',
+      ),
+    ),
+  });
 }

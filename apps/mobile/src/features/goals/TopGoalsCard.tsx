@@ -3,13 +3,13 @@ import { openGoals } from '@savings-rate/domain/goals/progress';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
-import { ProgressBar } from '../../components/ProgressBar';
 import { ListRow } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useTexts } from '../../i18n/texts';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useLedger } from '../../sync/hooks';
-import { goalMoney } from './parts/wording';
+import { goalAmounts } from './parts/amounts';
+import { GoalBar } from './parts/GoalCard';
 import { goalTexts } from './texts';
 
 const SHOWN = 3;
@@ -38,20 +38,17 @@ export function TopGoalsCard(): ReactNode {
       }
       onPress={() => navigation.navigate('Tabs', { screen: 'Goals' }, { pop: true })}
     >
-      {goals.map(({ goal, savedCents, share, status }) => (
-        <View key={goal.id} className="gap-1 pt-2">
+      {goals.map((progress) => (
+        <View key={progress.goal.id} className="gap-1 pt-2">
           <View className="flex-row items-center gap-3">
             <Text variant="strong" numberOfLines={1} className="flex-1">
-              {goal.name}
+              {progress.goal.name}
             </Text>
             <Text variant="caption" className="max-w-[70%] text-right">
-              {t('savedOf', {
-                saved: goalMoney(format, goal, savedCents),
-                target: goalMoney(format, goal, goal.targetCents),
-              })}
+              {t('savedOf', goalAmounts(format, progress))}
             </Text>
           </View>
-          <ProgressBar share={share} tone={status === 'reached' ? 'good' : 'accent'} />
+          <GoalBar progress={progress} />
         </View>
       ))}
     </Card>

@@ -32,16 +32,15 @@ export const goalTexts = defineTexts('goals', {
   priority2: ['Medium', 'Moyenne'],
   priority3: ['Low', 'Basse'],
 
-  toGo: ['of {{target}}, <b>{{left}}</b> to go', 'sur {{target}}, encore <b>{{left}}</b>'],
+  toGo: ['{{left}} to go', 'Encore {{left}}'],
   ofTarget: ['of {{target}}', 'sur {{target}}'],
-  progress: ['Progress', 'Progression'],
   contributions: ['Contributions', 'Versements'],
   noContributions: [
     'When you set money aside for this goal, record it here.',
     'Quand vous mettez de l’argent de côté pour cet objectif, notez-le ici.',
   ],
   startingRow: ['Starting amount', 'Montant de départ'],
-  showAll: ['Show all {{total}}', 'Afficher les {{total}}'],
+  showMore: ['Show more', 'Afficher la suite'],
   addContribution: ['Add a contribution', 'Ajouter un versement'],
   amount: ['Amount', 'Montant'],
   date: ['Date', 'Date'],

@@ -1,0 +1,25 @@
+import type { Day } from '../calendar';
+import type { Ledger } from '../ledger';
+import type { RecurringCharge } from '../records/alerts';
+import { isOngoing } from './schedule';
+
+const GROUPS = ['detected', 'confirmed', 'ended', 'ignored'] as const;
+type RecurringGroup = (typeof GROUPS)[number];
+
+function groupOf(charge: RecurringCharge, today: Day): RecurringGroup {
+  return charge.status === 'ignored' || isOngoing(charge, today) ? charge.status : 'ended';
+}
+
+/** The groups that hold anything, in the order to show, each with the next charge first. */
+export function recurringGroups(
+  ledger: Ledger,
+  today: Day,
+): { group: RecurringGroup; charges: RecurringCharge[] }[] {
+  const all = [...ledger.all('recurringCharge')].sort(
+    (a, b) => a.nextExpected.localeCompare(b.nextExpected) || a.id.localeCompare(b.id),
+  );
+  return GROUPS.map((group) => ({
+    group,
+    charges: all.filter((charge) => groupOf(charge, today) === group),
+  })).filter(({ charges }) => charges.length > 0);
+}
