@@ -34,7 +34,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode 
             onChange={(locale) => usePreferences.setState({ locale })}
           />
         </View>
-        <View className="w-full max-w-[400px] grow justify-center gap-3 self-center pb-8">
+        <View className="w-full max-w-[400px] grow justify-center gap-3 self-center pb-8 pt-3">
           <View className="mb-3 items-center gap-2 px-4">
             <Logo />
             <Text variant="display" level={1} className="mt-2 text-center">
