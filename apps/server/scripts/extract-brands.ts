@@ -5,7 +5,6 @@ import { createRequire } from 'node:module';
 interface Item {
   locationSet: { include?: unknown[] };
   tags: Record<string, string | undefined>;
-  matchNames?: string[];
 }
 
 const OUTPUT = new URL('../src/categorize/knowledge/brands.generated.json', import.meta.url);
@@ -25,13 +24,12 @@ const GROUPS: Record<string, RegExp> = {
   groceries:
     /^brands\/shop\/(supermarket|convenience|wholesale|greengrocer|butcher|dairy|frozen_food|health_food|alcohol|wine|beverages|spices|chocolate|confectionery)$/,
   health:
-    /^brands\/healthcare\/|\/(pharmacy|chemist|dentist|doctors|clinic|hospital|optician|hearing_aids|medical_supply|nutrition_supplements|massage|fitness_centre)$/,
-  housing:
-    /^brands\/craft\/(plumber|painter|electrician|cleaning)$|\/(doityourself|hardware|paint|flooring|storage_rental|pest_control)$/,
+    /^brands\/healthcare\/|\/(pharmacy|chemist|dentist|doctors|clinic|hospital|optician|hearing_aids|medical_supply|nutrition_supplements|massage|fitness_centre|hairdresser|beauty)$/,
+  housing: /^brands\/craft\/(plumber|painter|electrician|cleaning)$|\/(storage_rental|pest_control)$/,
   bills: /^brands\/shop\/(mobile_phone|telecommunication|gas)$|^operators\/power\/line$/,
   leisure: /^brands\/(tourism|leisure)\/|^brands\/\w+\/(cinema|casino|travel_agency|ticket)$/,
   other:
-    /^brands\/\w+\/(hairdresser|beauty|laundry|dry_cleaning|copyshop|veterinary|animal_boarding|childcare|kindergarten|prep_school|post_office|tax_advisor)$/,
+    /^brands\/\w+\/(laundry|dry_cleaning|copyshop|veterinary|animal_boarding|childcare|kindergarten|prep_school|post_office|tax_advisor)$/,
   shopping: /^brands\/shop\//,
 };
 
@@ -51,7 +49,12 @@ for (const [group, kinds] of Object.entries(GROUPS)) {
   const names = Object.entries(nsi)
     .filter(([kind]) => Object.values(GROUPS).find((pattern) => pattern.test(kind)) === kinds)
     .flatMap(([, { items }]) => items.filter(isOurs))
-    .flatMap(({ tags }) => [tags.brand ?? tags.network ?? tags.operator, tags.name, tags['name:fr']])
+    .flatMap(({ tags }) => [
+      tags.brand ?? tags.network ?? tags.operator,
+      tags.name,
+      tags['name:fr'],
+      tags.alt_name,
+    ])
     .filter(isUsable)
     .filter((name) => !taken.has(name) && taken.add(name));
   index[group] = names.sort().join(',');

@@ -1,7 +1,7 @@
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Reason } from '@savings-rate/domain/records/transaction';
 import { hasDigits, isLoanKind, type AccountKinds } from './account-kinds';
-import { isAtShop, says, type Entry } from './entry';
+import { isAtShop, namesTrade, says, type Entry } from './entry';
 import { namesHolder, type Holders } from './holders';
 
 const MOVING = new Set<Reason>([
@@ -31,9 +31,12 @@ export function isVague(entry: Entry): boolean {
   const { guess, text, account } = entry;
   if (isAtShop(entry)) return false;
   if (guess.reason === 'cash') return account.type === 'credit' || !says(entry, 'cash');
-  if (guess.reason === 'unknown_sender') return text.isGenericName;
+  if (guess.reason === 'unknown_sender') return !namesTrade(text);
   if (guess.reason !== 'default') return false;
-  return entry.isOut ? account.type !== 'credit' && (text.isGenericName || says(entry, 'payment')) : true;
+  return (
+    !entry.isOut ||
+    (account.type !== 'credit' && (text.isGenericName || says(entry, 'payment', 'withdrawal', 'noise')))
+  );
 }
 
 const isPersonal = ({ guess }: Entry): boolean =>
@@ -67,8 +70,9 @@ function peopleAgree(sent: Entry, received: Entry, { holders }: PairContext): bo
   const [personal, other] = isPersonal(sent) ? [sent, received] : [received, sent];
   if (says(other, 'peer')) return true;
   // A wallet or a remitter pays out as a plain transfer, but Zelle and Interac say so on both sides.
+  if (isStranger(other)) return false;
   const isPlain =
-    other.text.accountDigits.length === 0 &&
+    !(other.text.hasDirection && other.text.accountDigits.length > 0) &&
     other.guess.reason !== 'borrowing' &&
     !says(other, 'savings', 'broker', 'account', 'investments');
   if (other.guess.reason === 'card_payment_received') return !isNamed(personal) && says(other, 'transfer');
@@ -85,11 +89,32 @@ function namesAnother({ text, account }: Entry, expected: Account, kinds: Accoun
   return [...kinds.keys()].some((other) => other !== account && hasDigits(other, text.accountDigits));
 }
 
+/** "Payment to card ending in 7733" is for no card with other digits. */
+function isToAnotherCard(sent: Entry, card: Account): boolean {
+  const { accountDigits } = sent.text;
+  const namesCard = sent.guess.reason === 'unlinked_card' && says(sent, 'ending') && accountDigits.length > 0;
+  return (
+    namesCard &&
+    card.mask !== undefined &&
+    !hasDigits(card, accountDigits) &&
+    !hasDigits(sent.account, accountDigits)
+  );
+}
+
+function isStranger({ guess, text, account }: Entry): boolean {
+  const isUnknown = guess.reason === 'unknown_sender' || guess.reason === 'default';
+  return isUnknown && !text.isGenericName && account.type !== 'credit';
+}
+
 /** Whether two rows of matching size and date can be the two sides of one movement. */
 export function canPair(sent: Entry, received: Entry, context: PairContext): boolean {
   const { kinds } = context;
   if (namesAnother(sent, received.account, kinds) || namesAnother(received, sent.account, kinds))
     return false;
+  if (isToAnotherCard(sent, received.account)) return false;
+  // An unknown name is the user's other bank only when the row across has no better explanation.
+  if (isStranger(received)) return sent.guess.reason === 'bank_transfer';
+  if (isStranger(sent) && !says(sent, 'payment')) return received.guess.reason === 'bank_transfer';
   if (isPersonal(sent) || isPersonal(received)) return peopleAgree(sent, received, context);
 
   const kind = kinds.get(received.account);

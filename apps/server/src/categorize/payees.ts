@@ -7,7 +7,11 @@ const NAMELESS = new Set<Reason>(['cash', 'cheque', 'deposit']);
 /** Rows between the user and the bank, which the bank's wording names best. */
 const WITH_THE_BANK = new Set<Reason>(['fee', 'interest', 'reward', 'card_payment_received']);
 /** One institution can hold the user's card, loan and savings, and a lesson on one says nothing of the others. */
-const PRODUCTS: Partial<Record<Reason, string>> = { unlinked_card: 'card', loan_payment: 'loan' };
+const PRODUCTS: Partial<Record<Reason, string>> = {
+  unlinked_card: 'card',
+  loan_payment: 'loan',
+  own_savings: 'savings',
+};
 const NAMES_ACCOUNT = new Set<Reason>([
   'unlinked_card',
   'loan_payment',
@@ -33,7 +37,9 @@ export function payeeKeyOf(entry: Entry): string | undefined {
 
   const name = text.nameKeys.join('').toLowerCase();
   if (NAMES_ACCOUNT.has(guess.reason)) {
-    return [name, PRODUCTS[guess.reason], ...text.accountDigits].filter(Boolean).join(' ') || undefined;
+    // Beside a name, a masked number is as likely a reference that changes each time.
+    const digits = text.isKnownName && !says(entry, 'bank') ? [] : text.accountDigits;
+    return [name, PRODUCTS[guess.reason], ...digits].filter(Boolean).join(' ') || undefined;
   }
   if (name) return name;
   // Emptying a wallet is one thing each time, but each payment from it goes to someone else.
@@ -47,7 +53,5 @@ export function payeeOf(entry: Entry): string {
   if (guess.reason === 'cheque')
     return [text.label, /\d{1,6}\b/.exec(entry.row.description)].join(' ').trim();
   if (NAMELESS.has(guess.reason) || isWithTheBank(entry)) return text.label;
-  if (!text.isGenericName) return text.name;
-  const digits = NAMES_ACCOUNT.has(guess.reason) ? text.accountDigits.slice(-1) : [];
-  return [text.label, ...digits].join(' ');
+  return text.isGenericName ? text.label : text.name;
 }

@@ -11,6 +11,7 @@ const MOST_CANDIDATES = 24;
 /** Whether a row says that it undoes an earlier one. The fee for a returned payment does not. */
 export function isReturn(entry: Entry): boolean {
   if (entry.account.type === 'other' || says(entry, 'fee')) return false;
+  if (!entry.isOut && says(entry, 'payroll', 'pension', 'government')) return false;
   if (!says(entry, 'undone')) {
     // "Return" alone is a shop's word, unless what comes back is a payment, a transfer or a deposit.
     return (

@@ -30,9 +30,11 @@ function guessCardCharge(entry: Entry): Verdict {
 function guessCardCredit(entry: Entry): Verdict {
   const { text } = entry;
   const isUndone = says(entry, 'refund', 'undone');
-  if (says(entry, 'reward') && !(text.looksLikeShop && !text.isGenericName))
+  const isPaid = (says(entry, 'thanks') || text.leadsWithTransfer) && !isUndone;
+  if (isPaid && !says(entry, 'redeemed')) return PAYMENT_RECEIVED;
+  const isShop = text.looksLikeShop && namesTrade(text);
+  if (says(entry, 'reward', 'redeemed') && !isShop && !says(entry, 'fee'))
     return verdict('other_income', 'reward');
-  if (says(entry, 'thanks') && !isUndone) return PAYMENT_RECEIVED;
   if (isBankCharge(entry)) return verdict('bills', 'refund');
   if (isUndone || says(entry, 'purchase')) return moneyBack(entry, 'refund');
   if (entry.typeCue === 'payment' || isBankTransfer(entry)) return PAYMENT_RECEIVED;
@@ -53,8 +55,8 @@ function guessCardCredit(entry: Entry): Verdict {
   if (isPayment && (!isMerchant || says(entry, 'issuer', 'creditCard'))) {
     if (!text.looksLikeShop || text.isGenericName || says(entry, 'bank')) return PAYMENT_RECEIVED;
   }
-  const isKnown = isMerchant || text.looksLikeShop || text.trade !== undefined;
-  return isKnown ? moneyBack(entry, 'refund') : verdict('other', 'default');
+  const isKnown = isMerchant || text.looksLikeShop;
+  return isKnown ? moneyBack(entry, 'refund') : verdict(spendingOn(entry).categoryId, 'default', 'always');
 }
 
 /** Inside a loan or an investment account, nearly everything is the user's own money moving. */

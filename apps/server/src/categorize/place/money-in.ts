@@ -1,19 +1,27 @@
 import { kindOf } from '@savings-rate/domain/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { isAtShop, namesTrade, says, verdict, type Entry } from '../entry';
-import { isBankTransfer, isBetweenPeople, isLoan, isOwnSavings, isRevolving } from './signs';
+import { BANK_TRANSFER } from './money-out';
+import {
+  isBankCharge,
+  isBankTransfer,
+  isBetweenPeople,
+  isLoan,
+  isOwnSavings,
+  isRevolving,
+  namesAccount,
+} from './signs';
 import { moneyBack, providerCategoryOf } from './spending';
 
 const PAY = verdict('pay', 'pay');
 const BENEFIT = verdict('other_income', 'benefit');
 const FROM_PERSON = verdict('other_income', 'from_person', 'always');
-const BANK_TRANSFER = verdict('transfer', 'bank_transfer', 'always');
 
 type Rule = (entry: Entry) => Verdict | undefined;
 
 function fromPeople(entry: Entry): Verdict | undefined {
   if (!isBetweenPeople(entry) || says(entry, 'broker')) return undefined;
-  if (says(entry, 'fee') && entry.text.isGenericName) return verdict('bills', 'refund');
+  if (isBankCharge(entry) && says(entry, 'fee')) return verdict('bills', 'refund');
   if (says(entry, 'wallet') && says(entry, 'refund')) return moneyBack(entry, 'refund');
   if (says(entry, 'payroll') && !entry.text.isPerson) return PAY;
   return says(entry, 'advance') && entry.text.isKnownName ? undefined : FROM_PERSON;
@@ -33,22 +41,24 @@ function fromGovernment(entry: Entry): Verdict | undefined {
 }
 
 function fromEmployer(entry: Entry): Verdict | undefined {
-  if (says(entry, 'reimbursement', 'expensePlan') && !isBankTransfer(entry))
+  if (says(entry, 'reimbursement', 'expensePlan') && !entry.text.leadsWithTransfer)
     return moneyBack(entry, 'reimbursement');
-  if (says(entry, 'advance', 'purchase')) return undefined;
-  if (says(entry, 'payroll'))
-    return says(entry, 'retirement', 'broker') && entry.text.isKnownName ? undefined : PAY;
-  const isOthersWord = says(entry, 'payLater', 'wallet', 'transfer', 'broker', 'refund', 'loan');
+  if (says(entry, 'advance')) return undefined;
+  if (says(entry, 'payroll')) return entry.text.leadsWithTransfer && namesAccount(entry) ? undefined : PAY;
+  if (says(entry, 'claim')) return moneyBack(entry, 'reimbursement');
+  const isOthersWord =
+    says(entry, 'payLater', 'wallet', 'refund', 'proceeds') || entry.text.leadsWithTransfer;
   return says(entry, 'pay') && !isOthersWord && !isAtShop(entry) ? PAY : undefined;
 }
 
 function fromBank(entry: Entry): Verdict | undefined {
-  if (isAtShop(entry) && !says(entry, 'fee')) return undefined;
-  if (says(entry, 'fee', 'interest') && says(entry, 'refund', 'undone')) return verdict('bills', 'refund');
-  if (says(entry, 'transfer')) return undefined;
+  const isFeeBack = says(entry, 'fee') && (entry.text.isGenericName || says(entry, 'reward'));
+  if (isFeeBack || (isBankCharge(entry) && says(entry, 'refund', 'undone')))
+    return verdict('bills', 'refund');
+  if (isAtShop(entry) || (says(entry, 'transfer') && says(entry, 'savings', 'account'))) return undefined;
   if (says(entry, 'interest')) return verdict('other_income', 'interest');
-  if (says(entry, 'reward')) return verdict('other_income', 'reward');
-  return says(entry, 'fee') && entry.text.isGenericName ? verdict('bills', 'refund') : undefined;
+  const isReward = says(entry, 'reward') || (says(entry, 'redeemed') && !isOwnSavings(entry));
+  return isReward ? verdict('other_income', 'reward') : undefined;
 }
 
 function borrowed(entry: Entry): Verdict | undefined {
@@ -72,20 +82,22 @@ function fromOwnSavings(entry: Entry): Verdict | undefined {
 }
 
 function fromMerchant(entry: Entry): Verdict | undefined {
+  if (says(entry, 'wager')) return moneyBack(entry, 'refund', 'always');
   // A school's "refund" is often a loan or a grant passed on.
   if (says(entry, 'refund'))
     return moneyBack(entry, 'refund', says(entry, 'school') && !isAtShop(entry) ? 'always' : undefined);
   if (says(entry, 'platform') && (says(entry, 'cashOut') || !says(entry, 'purchase'))) return PAY;
   if (says(entry, 'insurance', 'healthPlan')) return moneyBack(entry, 'reimbursement');
   if (says(entry, 'payLater', 'wallet')) return moneyBack(entry, 'refund');
-  const isDeposit = says(entry, 'cash', 'cheque', 'cashOut', 'deposit', 'directDeposit');
-  return says(entry, 'purchase') || (isAtShop(entry) && !isDeposit) ? moneyBack(entry, 'refund') : undefined;
+  const isDeposit =
+    says(entry, 'cash', 'cheque', 'cashOut', 'deposit', 'directDeposit') && !says(entry, 'purchase');
+  const isShop = namesTrade(entry.text) || says(entry, 'undone');
+  return isAtShop(entry) && isShop && !isDeposit ? moneyBack(entry, 'refund') : undefined;
 }
 
 function transferredIn(entry: Entry): Verdict | undefined {
   if (!isBankTransfer(entry)) return undefined;
-  const namesAccount = says(entry, 'account', 'bank') || entry.text.accountDigits.length > 0;
-  if (namesAccount) return BANK_TRANSFER;
+  if (namesAccount(entry)) return BANK_TRANSFER;
   if (entry.text.isPerson) return FROM_PERSON;
   return says(entry, 'company') ? undefined : BANK_TRANSFER;
 }
@@ -93,8 +105,8 @@ function transferredIn(entry: Entry): Verdict | undefined {
 function deposited(entry: Entry): Verdict | undefined {
   const { text } = entry;
   if (says(entry, 'cash', 'cheque') && !text.isKnownName) return verdict('other_income', 'deposit', 'always');
-  if (says(entry, 'bank', 'account', 'issuer') && !namesTrade(text) && !says(entry, 'directDeposit'))
-    return BANK_TRANSFER;
+  const isFromAccount = namesAccount(entry) || says(entry, 'issuer');
+  if (isFromAccount && !namesTrade(text) && !says(entry, 'directDeposit', 'purchase')) return BANK_TRANSFER;
   const provided = providerCategoryOf(entry);
   return provided && kindOf(provided) === 'income' ? verdict(provided, 'provider') : undefined;
 }

@@ -8,8 +8,11 @@ import {
   isLoan,
   isOwnSavings,
   isRevolving,
+  namesAccount,
 } from './signs';
 import { providerCategoryOf, spendingOn } from './spending';
+
+export const BANK_TRANSFER = verdict('transfer', 'bank_transfer', 'always');
 
 export function loanPayment(isMortgage: boolean): Verdict {
   return verdict(isMortgage ? 'housing' : 'debt', 'loan_payment');
@@ -17,23 +20,25 @@ export function loanPayment(isMortgage: boolean): Verdict {
 
 export function paymentToSomeone(entry: Entry): Verdict {
   const spending = spendingOn(entry);
-  const isBusiness = namesTrade(entry.text) || says(entry, 'company', 'insurance', 'government');
-  if (isBusiness && spending.reason !== 'default') return spending;
-  return verdict('other', 'to_person', isBusiness ? undefined : 'if_large');
+  const isKnownBusiness = namesTrade(entry.text) || says(entry, 'insurance', 'government');
+  return isKnownBusiness ? spending : verdict('other', 'to_person', 'if_large');
 }
 
 function transferOut(entry: Entry): Verdict {
   const { text } = entry;
-  const namesAccount = says(entry, 'account', 'bank') || text.accountDigits.length > 0;
-  if (text.isPerson && !namesAccount) return paymentToSomeone(entry);
+  if (namesAccount(entry)) return BANK_TRANSFER;
+  if (text.isPerson) return paymentToSomeone(entry);
   // A bank transfer can pay a business, but "Transfer to Vacation" only names a pot of savings.
   const isBill = text.isKnownName
     ? namesTrade(text) || says(entry, 'insurance', 'government')
     : says(entry, 'company');
-  if (!namesAccount && (isBill || (namesTrade(text) && text.trade?.categoryId === 'housing'))) {
+  if (
+    isBill ||
+    (namesTrade(text) && text.trade?.categoryId === 'housing' && !says(entry, 'tax', 'insurance'))
+  ) {
     return { ...spendingOn(entry), ...(!text.isKnownName && { doubt: 'if_large' }) };
   }
-  return verdict('transfer', 'bank_transfer', 'always');
+  return BANK_TRANSFER;
 }
 
 /** Money out of a checking or savings account. The first rule that fits decides. */
@@ -55,9 +60,8 @@ export function guessMoneyOut(entry: Entry): Verdict {
   if (isAtShop(entry) || namesTrade(text)) return spendingOn(entry);
   if (says(entry, 'cheque') && text.isGenericName) return verdict('other', 'cheque');
   if (says(entry, 'insurance', 'government', 'tax', 'healthPlan')) return spendingOn(entry);
-  if (says(entry, 'bank', 'account') || providerCategoryOf(entry) === 'transfer') {
-    return verdict('transfer', 'bank_transfer', 'always');
-  }
+  if (namesAccount(entry) || providerCategoryOf(entry) === 'transfer') return BANK_TRANSFER;
+  if (text.isPerson) return paymentToSomeone(entry);
   if (says(entry, 'withdrawal') && text.name === '') return verdict('other', 'cash');
   return spendingOn(entry);
 }

@@ -12,7 +12,10 @@ export function isBetweenPeople(entry: Entry): boolean {
 /** A bank's fee or interest, where "Condo Fees" is a merchant's. */
 export function isBankCharge(entry: Entry): boolean {
   if (!says(entry, 'fee', 'interest') || namesTrade(entry.text)) return false;
-  if (says(entry, 'peer', 'wallet')) return entry.text.isGenericName;
+  if (says(entry, 'peer', 'wallet'))
+    return (
+      entry.text.isGenericName || (says(entry, 'fee') && !entry.text.hasDirection && !entry.text.isPerson)
+    );
   return !says(entry, 'transfer') || says(entry, 'fee');
 }
 
@@ -58,12 +61,24 @@ export function isCardPayment(entry: Entry): boolean {
     const isDeposit = says(entry, 'savings', 'transfer') && !says(entry, 'card', 'creditCard') && !isPayment;
     return !isDeposit && !says(entry, 'loan', 'mortgage', 'broker') && (isPayment || !isAtShop(entry));
   }
-  if (isAtShop(entry) || says(entry, 'peer', 'cash')) return false;
-  const isShopsCard = says(entry, 'storeCard', 'bank', 'broker');
-  if (says(entry, 'creditCard')) return isShopsCard || !says(entry, 'insurance');
-  if (says(entry, 'card'))
-    return isShopsCard || isBankTransfer(entry) || !(namesTrade(text) || says(entry, 'insurance', 'wallet'));
+  const isIssuersTown = isPayment && says(entry, 'bank', 'creditCard') && !says(entry, 'purchase');
+  if ((isAtShop(entry) && !isIssuersTown) || says(entry, 'peer', 'cash')) return false;
+  const hasOwnCard = says(entry, 'storeCard', 'bank', 'broker');
+  if (says(entry, 'creditCard', 'card')) {
+    if (hasOwnCard || isBankTransfer(entry)) return true;
+    if (says(entry, 'insurance', 'wallet', 'government')) return false;
+    return isPayment || says(entry, 'creditCard') || !namesTrade(text);
+  }
   if (!isPayment || says(entry, 'loan', 'mortgage', 'lineOfCredit', 'insurance', 'transfer')) return false;
   if (says(entry, 'savings', 'investments', 'retirement', 'broker', 'account')) return false;
   return says(entry, 'storeCard') || (says(entry, 'bank') && !namesTrade(text));
+}
+
+/** Names an account or a bank as the other end: "Withdrawal to XXXX7781", "Transfer from Checking". */
+export function namesAccount(entry: Entry): boolean {
+  const { accountDigits, hasDirection } = entry.text;
+  return (
+    says(entry, 'account', 'bank') ||
+    (hasDirection && accountDigits.length > 0 && says(entry, 'transfer', 'withdrawal', 'deposit'))
+  );
 }

@@ -3,6 +3,7 @@ import { mergeCoverage } from '@savings-rate/domain/coverage';
 import { STARTING_RATES } from '@savings-rate/domain/exchange';
 import { ACCOUNT_TYPES, startsIncluded, type Account } from '@savings-rate/domain/records/banking';
 import { anAccount } from '@savings-rate/domain/testing/builders';
+import { maskAccountNumbers } from '../../banks/account-numbers';
 import type { AccountRow, Household } from '../categorize';
 
 export type Place = 'income' | 'spending' | 'neither';
@@ -51,7 +52,7 @@ export function readHousehold(text: string): LabelledHousehold {
         date,
         amountCents: Math.round(-Number(amount) * 100),
         currency: account.currency,
-        description,
+        description: maskAccountNumbers(description),
         place: place as Place,
         isUnknowable: mark === '?',
       });

@@ -4,7 +4,7 @@ import type { ByCategory } from '../knowledge/codes';
 import { AMBIGUOUS_INSTITUTIONS, FALSE_FRIENDS, INSTITUTIONS, MONEY_WORDS } from '../knowledge/institutions';
 import { COMMON_NAMES, MERCHANTS } from '../knowledge/merchants';
 import { CITIES } from '../knowledge/people-and-places';
-import { DEPARTMENTS, LEANINGS, TRADES } from '../knowledge/trades';
+import { BROAD_TRADES, DEPARTMENTS, LEANINGS, TRADES } from '../knowledge/trades';
 import { LEAD_INS, LINKS, PROCESSORS, WORDING } from '../knowledge/wording';
 import { PhraseTree, type Fit } from './phrase-tree';
 import { fold, lazily, phrasesOf } from './words';
@@ -14,6 +14,8 @@ export type Cue = keyof typeof WORDING | keyof typeof MONEY_WORDS | keyof typeof
 
 /** All that the knowledge files say about one phrase. */
 export interface Meaning {
+  /** Its words, folded. */
+  words: readonly string[];
   cues: Cue[];
   category?: CategoryId;
   /** What gave the category. A `name` is a brand that could as well be an ordinary word. */
@@ -24,20 +26,47 @@ export interface Meaning {
   processor?: keyof typeof PROCESSORS;
   isAmbiguous?: boolean;
   isDepartment?: boolean;
+  isBroad?: boolean;
 }
 
 /** The letters that it takes to recognise a phrase that is cut off, or glued to another word. */
 const SHORTEST_TRADE_PART = 5;
 const SHORTEST_BRAND_PART = 6;
 const SHORTEST_CUE_PART = 7;
+const SHORTEST_FIRST_WORDS = 8;
+/** A cut-off phrase must keep this share of its letters. */
+const LEAST_KEPT = 0.6;
+const LEAST_KEPT_OF_BRAND = 0.35;
 
-function allows({ cues, source, role, isAmbiguous }: Meaning, fit: Fit, letters: number): boolean {
+/** Whether a phrase's first letters are its first words, with none cut in two. */
+export function endsAtWord({ words }: Meaning, letters: number): boolean {
+  let count = 0;
+  return words.some((word) => (count += word.length) === letters);
+}
+
+function allows(meaning: Meaning, fit: Fit, letters: number): boolean {
+  const { cues, source, role, isAmbiguous, words } = meaning;
   // "Checks" and "Chases" are not what their singulars are.
   if (fit === 'whole') return source !== undefined && source !== 'name' && role === undefined;
-  if (isAmbiguous) return false;
+  if (isAmbiguous || letters < SHORTEST_TRADE_PART) return false;
+  if (fit === 'cut') {
+    const kept = letters / words.join('').length;
+    if (endsAtWord(meaning, letters)) {
+      return (
+        source === 'brand' &&
+        cues.length === 0 &&
+        letters >= SHORTEST_FIRST_WORDS &&
+        kept >= LEAST_KEPT_OF_BRAND
+      );
+    }
+    if (kept < LEAST_KEPT) return false;
+  }
   if (source === 'brand') return letters >= SHORTEST_BRAND_PART;
   if (cues.length > 0) return letters >= SHORTEST_CUE_PART && (fit === 'cut' || role === undefined);
-  return source === 'trade' && letters >= SHORTEST_TRADE_PART;
+  return (
+    source === 'trade' ||
+    (fit === 'cut' && source !== undefined && (source === 'leaning' || letters >= SHORTEST_BRAND_PART))
+  );
 }
 
 function agree(a: Meaning, b: Meaning): boolean {
@@ -48,15 +77,20 @@ export function listsOf<Key extends string>(lists: Partial<Record<Key, string>>)
   return Object.entries(lists) as [Key, string][];
 }
 
-const keyOf = (phrase: string): string => fold(phrase.replace(/^the | and(?= )/gi, ''));
+const wordsIn = (phrase: string): string[] =>
+  phrase
+    .replace(/^the | and(?= )/gi, '')
+    .split(/[ -]/)
+    .map(fold);
 
 function gatherMeanings(): Map<string, Meaning> {
   const meanings = new Map<string, Meaning>();
   const define = (list: string, describe: (meaning: Meaning, name: string) => void): void => {
     for (const phrase of phrasesOf(list)) {
       const spellings = phrase.split('=');
-      for (const key of spellings.map(keyOf)) {
-        const meaning = meanings.get(key) ?? { cues: [] };
+      for (const words of spellings.map(wordsIn)) {
+        const key = words.join('');
+        const meaning = meanings.get(key) ?? { words, cues: [] };
         meanings.set(key, meaning);
         describe(meaning, spellings[0] ?? phrase);
       }
@@ -93,6 +127,7 @@ function gatherMeanings(): Map<string, Meaning> {
   for (const [kind, list] of listsOf(PROCESSORS)) define(list, (meaning) => (meaning.processor = kind));
   define(AMBIGUOUS_INSTITUTIONS, (meaning) => (meaning.isAmbiguous = true));
   define(DEPARTMENTS, (meaning) => (meaning.isDepartment = true));
+  define(BROAD_TRADES, (meaning) => (meaning.isBroad = true));
   define(FALSE_FRIENDS, () => undefined);
   addBrandIndex(meanings);
   return meanings;
@@ -102,13 +137,14 @@ function gatherMeanings(): Map<string, Meaning> {
 function addBrandIndex(meanings: Map<string, Meaning>): void {
   for (const [group, list] of listsOf(brands)) {
     for (const name of phrasesOf(list)) {
-      const key = keyOf(name);
+      const words = wordsIn(name);
+      const key = words.join('');
       if (meanings.has(key)) continue;
-      const isOneWord = !/[ -]/.test(name.replace(/^the /i, ''));
+      const isOneWord = words.length === 1;
       const meaning: Meaning =
         group === 'bank' || group === 'loan' || group === 'insurance'
-          ? { cues: [group], name, isAmbiguous: isOneWord }
-          : { cues: [], name, category: group, source: isOneWord ? 'name' : 'brand' };
+          ? { words, cues: [group], name, isAmbiguous: isOneWord }
+          : { words, cues: [], name, category: group, source: isOneWord ? 'name' : 'brand' };
       meanings.set(key, meaning);
     }
   }

@@ -21,22 +21,23 @@ const ROOT = 0;
 const ALPHABET = 128;
 const PLURAL = 'S'.charCodeAt(0);
 const SHORTEST_SINGULAR = 4;
-/** A cut-off phrase must keep this share of its letters. */
-const LEAST_KEPT = 0.6;
+
+const RIVAL_LETTERS = 1;
 const SKIPPED_WORD = 'AND';
 
 /** Finds phrases letter by letter, so that spaces do not matter and the cost is the same at any size. */
 export class PhraseTree<Value> {
   private readonly edges = new Map<number, number>();
   private readonly values: (Value | undefined)[] = [undefined];
-  /** For each node, the shortest phrase below it; null when those phrases disagree. */
-  private readonly endings: ({ value: Value; length: number } | null | undefined)[] = [null];
+  /** For each node, the shortest phrase below it; null when one about as short means something else. */
+  private readonly endings: (Value | null)[] = [null];
+  private readonly endingLengths: number[] = [0];
 
   constructor(
     phrases: ReadonlyMap<string, Value>,
     private readonly tolerance: Tolerance<Value>,
   ) {
-    for (const [key, value] of phrases) this.add(key, value);
+    for (const [key, value] of [...phrases].sort(([a], [b]) => a.length - b.length)) this.add(key, value);
   }
 
   /** The longest phrase that starts at a word. */
@@ -63,15 +64,13 @@ export class PhraseTree<Value> {
       const value = this.values[node];
       const ending = this.endings[node];
       if (value !== undefined) best = { value, wordCount, fit: 'whole' };
-      else if (ending && letters >= ending.length * LEAST_KEPT) {
-        const isAllowed = this.tolerance.allows(ending.value, 'cut', letters);
-        if (isAllowed) best = { value: ending.value, wordCount, fit: 'cut' };
-      }
+      else if (ending && this.tolerance.allows(ending, 'cut', letters))
+        best = { value: ending, wordCount, fit: 'cut' };
     }
     return best;
   }
 
-  /** The phrases hidden inside a run of letters, with where each ends: PIZZA in "TONYSPIZZANYC". */
+  /** The phrases hidden inside a run of letters: PIZZA in "TONYSPIZZANYC". */
   *within(key: string): Generator<{ value: Value; letters: number; endsWord: boolean }> {
     for (let from = 0; from < key.length; from += 1) {
       let node: number | undefined = ROOT;
@@ -84,8 +83,8 @@ export class PhraseTree<Value> {
     }
   }
 
+  /** Phrases must come shortest first. */
   private add(key: string, value: Value): void {
-    const ending = { value, length: key.length };
     let node = ROOT;
     for (let at = 0; at < key.length; at += 1) {
       const edge = node * ALPHABET + (key.charCodeAt(at) % ALPHABET);
@@ -93,12 +92,12 @@ export class PhraseTree<Value> {
       if (node === this.values.length) {
         this.edges.set(edge, node);
         this.values.push(undefined);
-        this.endings.push(ending);
+        this.endings.push(value);
+        this.endingLengths.push(key.length);
       }
-      const known = this.endings[node];
-      if (!known || known === ending) continue;
-      if (!this.tolerance.agree(known.value, value)) this.endings[node] = null;
-      else if (key.length < known.length) this.endings[node] = ending;
+      const shortest = this.endings[node];
+      const isRival = shortest && key.length <= (this.endingLengths[node] ?? 0) + RIVAL_LETTERS;
+      if (isRival && !this.tolerance.agree(shortest, value)) this.endings[node] = null;
     }
     this.values[node] = value;
   }

@@ -1,4 +1,5 @@
 import { REGIONS, TOWN_PREFIXES, TRAILERS, WORDLIKE_REGIONS } from '../knowledge/people-and-places';
+import { FIELD_NAMES } from '../knowledge/wording';
 import { lexicon, type Meaning } from './lexicon';
 import type { Fit } from './phrase-tree';
 import { fold, lazily, phrasesOf, wordsOf, type Word } from './words';
@@ -17,12 +18,16 @@ const wordlikeRegions = setOf(WORDLIKE_REGIONS);
 const trailers = setOf(TRAILERS);
 const townPrefixes = setOf(TOWN_PREFIXES);
 
+const fieldNames = setOf(FIELD_NAMES);
+const FIELD_NAME: Meaning = { words: [], cues: ['noise'], role: 'wording' };
+
 export function piecesOf(description: string): Piece[] {
   const words = wordsOf(description);
   const pieces: Piece[] = [];
   let previousEnd = 0;
   for (let index = 0, word = words[0]; word; word = words[index]) {
-    const match = lexicon().matchAt(words, index);
+    const isField = description[word.end] === ':' && fieldNames().has(word.key);
+    const match = isField ? undefined : lexicon().matchAt(words, index);
     const next = index + (match?.wordCount ?? 1);
     let { key, end } = word;
     for (index += 1; index < next; index += 1) {
@@ -34,7 +39,7 @@ export function piecesOf(description: string): Piece[] {
       start: word.start,
       end,
       isCode: word.isCode && !match,
-      meaning: match?.value,
+      meaning: isField ? FIELD_NAME : match?.value,
       fit: match?.fit ?? 'whole',
       gap: description.slice(previousEnd, word.start),
     });
@@ -43,8 +48,8 @@ export function piecesOf(description: string): Piece[] {
   return pieces;
 }
 
-function couldBeTown({ isCode, meaning, fit }: Piece): boolean {
-  if (isCode) return false;
+function couldBeTown({ key, isCode, meaning, fit }: Piece): boolean {
+  if (isCode || key === 'OF') return false;
   if (!meaning || meaning.role === 'city' || fit !== 'whole') return true;
   return meaning.cues.length === 0 && meaning.source !== 'trade' && meaning.source !== 'brand';
 }
@@ -60,7 +65,9 @@ export function findLocation(pieces: readonly Piece[], nameStart: number): numbe
   if (!region || !town || at <= nameStart) return -1;
   if (region.meaning?.role === 'city') return at;
   if (!isRegion(region)) return -1;
-  if (town.meaning?.role === 'city' && at - 1 > nameStart) return at - 1;
+  // After a number, a town can be all that is left of a row that names no one.
+  const isAllLeft = at - 1 === nameStart && pieces[at - 2]?.isCode === true;
+  if (town.meaning?.role === 'city' && (at - 1 > nameStart || isAllLeft)) return at - 1;
 
   const hasTown = at - 1 > nameStart && couldBeTown(town);
   if (wordlikeRegions().has(region.key)) {

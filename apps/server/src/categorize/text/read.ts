@@ -3,7 +3,7 @@ import { GIVEN_NAMES } from '../knowledge/people-and-places';
 import type { Cue } from './lexicon';
 import { findNameStart, labelOf, nameAt, spell } from './payee';
 import { findLocation, piecesOf, type Piece } from './pieces';
-import { findTrade, STRENGTH, type Trade } from './trade';
+import { findTrade, isFirstWordsOnly, STRENGTH, type Trade } from './trade';
 import { fold, lazily } from './words';
 
 /** All that a description tells by itself. */
@@ -25,6 +25,8 @@ export interface Text {
   looksLikeShop: boolean;
   /** Starts with the bank's word for a transfer, or says to or from where. */
   leadsWithTransfer: boolean;
+  /** Says to whom or from whom. */
+  hasDirection: boolean;
   /** The last digits of the accounts that it names. */
   accountDigits: readonly string[];
   /** Other numbers that could be a card's last digits. */
@@ -37,7 +39,7 @@ const CACHED_DESCRIPTIONS = 20_000;
 /** No bank says anything useful later than this. */
 const LONGEST_READ = 240;
 const MASK_LENGTH = 4;
-const CARD_NUMBER = /^0*[45]\d{15}$/;
+
 const ACCOUNT_CUES = new Set<Cue | undefined>([
   'ending',
   'account',
@@ -48,23 +50,25 @@ const ACCOUNT_CUES = new Set<Cue | undefined>([
   'lineOfCredit',
 ]);
 
+const SENDING_CUES = new Set<Cue>(['transfer', 'wallet', 'payment']);
+
 const givenNames = lazily(() => new Set(GIVEN_NAMES.split(/\s+/).map(fold)));
 const hasCue = (piece: Piece | undefined, cue: Cue): boolean => piece?.meaning?.cues.includes(cue) ?? false;
 
-function digitsOf(pieces: readonly Piece[]): Pick<Text, 'accountDigits' | 'looseDigits'> {
-  const accountDigits: string[] = [];
-  const looseDigits: string[] = [];
-  for (const [index, { key, isCode, gap }] of pieces.entries()) {
-    if (!isCode || !/^X*\d\d+$/.test(key)) continue;
+/** The pieces that give an account's last digits, with those digits. */
+function findAccounts(pieces: readonly Piece[]): Map<Piece, string> {
+  const accounts = new Map<Piece, string>();
+  for (const [index, piece] of pieces.entries()) {
+    const { key, isCode, gap } = piece;
     const before = pieces[index - 1]?.meaning;
-    if (before?.cues[0] === 'noise') continue;
-    const digits = key.replace(/^X+/, '').slice(-MASK_LENGTH);
-    const isMasked = key.startsWith('X') || /\.\.|\*\*|…/.test(gap) || CARD_NUMBER.test(key);
+    if (!isCode || before?.cues[0] === 'noise' || !/^X*\d\d+$/.test(key)) continue;
+    const isMasked = key.startsWith('X') || /\.\.|\*\*|…/.test(gap);
     const followsLink = before?.role === 'link' && key.length >= MASK_LENGTH;
-    if (isMasked || followsLink || ACCOUNT_CUES.has(before?.cues[0])) accountDigits.push(digits);
-    else if (key.length === MASK_LENGTH) looseDigits.push(digits);
+    if (isMasked || followsLink || ACCOUNT_CUES.has(before?.cues[0])) {
+      accounts.set(piece, key.replace(/^X+/, '').slice(-MASK_LENGTH));
+    }
   }
-  return { accountDigits, looseDigits };
+  return accounts;
 }
 
 /** "Vanguard Cleaning" and "Dave Ortiz" are not the institutions whose names they hold. */
@@ -76,7 +80,7 @@ function isNamesake(piece: Piece, name: readonly Piece[]): boolean {
   const next = name[at + 1];
   const isPlainWord = (other: Piece | undefined): boolean =>
     !!other && !other.meaning?.cues.length && !other.meaning?.role;
-  if (meaning.isAmbiguous) return isPlainWord(next) || isPlainWord(name[at - 1]);
+  if (meaning.isAmbiguous) return at > 0 || isPlainWord(next);
   return (
     isPlainWord(next) &&
     next?.meaning?.source === 'trade' &&
@@ -88,7 +92,6 @@ function isNamesake(piece: Piece, name: readonly Piece[]): boolean {
 function cuesOf(pieces: readonly Piece[], name: readonly Piece[]): Set<Cue> {
   const cues = new Set<Cue>();
   for (const piece of pieces) {
-    if (piece.isCode && CARD_NUMBER.test(piece.key)) cues.add('creditCard');
     if (!piece.meaning?.cues.length || isNamesake(piece, name)) continue;
     for (const cue of piece.meaning.cues) cues.add(cue);
   }
@@ -108,7 +111,7 @@ function parse(description: string): Text {
   const [first] = name;
   const after = pieces.slice(start + name.length);
 
-  const isSent = isPeer || lead.some((piece) => hasCue(piece, 'transfer') || hasCue(piece, 'wallet'));
+  const isSent = isPeer || lead.some((piece) => piece.meaning?.cues.some((cue) => SENDING_CUES.has(cue)));
   const firstWord = first && fold(/^\S*/.exec(description.slice(first.start))?.[0] ?? '');
   const isPerson = isSent && givenNames().has(firstWord ?? '') && (isPeer || !first?.meaning?.name);
   // A person's name is no shop's, but a third word may still be a trade: "Sam Ortiz Plumbing".
@@ -120,12 +123,14 @@ function parse(description: string): Text {
   const isKnownName =
     !isPerson &&
     knownName !== undefined &&
+    !(first && isFirstWordsOnly(first)) &&
     (source === 'brand' || source === 'name'
       ? (trade?.strength ?? 0) >= STRENGTH.brand &&
         (trade?.strength !== STRENGTH.department || name.length === 1)
       : ownCues.some((cue) => cues.has(cue)));
   const shown = isKnownName ? knownName : spell(description, name);
   const needsLabel = name.length === 0 || (cues.size > 0 && !cues.has('purchase'));
+  const accounts = findAccounts(pieces);
   const transferAt = pieces.findIndex((piece) => hasCue(piece, 'transfer'));
   return {
     cues,
@@ -134,7 +139,7 @@ function parse(description: string): Text {
     isKnownName,
     isGenericName: !isKnownName && name.every(({ meaning }) => !!meaning?.cues.length || !!meaning?.role),
     isPerson,
-    label: needsLabel ? labelOf(description, pieces) : shown,
+    label: needsLabel ? labelOf(description, pieces, accounts) : shown,
     trade,
     looksLikeShop:
       location >= 0 ||
@@ -143,7 +148,11 @@ function parse(description: string): Text {
       /_[FVM]$/.test(description),
     leadsWithTransfer:
       transferAt >= 0 && (transferAt < start || pieces[transferAt + 1]?.meaning?.role === 'link'),
-    ...digitsOf(pieces),
+    accountDigits: [...accounts.values()],
+    looseDigits: pieces
+      .filter(({ isCode, key }) => isCode && key.length === MASK_LENGTH)
+      .map(({ key }) => key),
+    hasDirection: lead.some(({ meaning }) => meaning?.role === 'link'),
     otherKeys: (holderAt < 0 ? after : all.slice(holderAt))
       .filter(({ isCode, meaning }) => !isCode && !meaning?.cues.length)
       .map(({ key }) => key),

@@ -1,5 +1,5 @@
 import type { CategoryId } from '@savings-rate/domain/categories';
-import { lexicon, type Meaning } from './lexicon';
+import { endsAtWord, lexicon, type Meaning } from './lexicon';
 import type { Piece } from './pieces';
 
 /** What a description says that its merchant sells. */
@@ -26,10 +26,20 @@ const SHORTEST_HIDING_WORD = 7;
 const SHORTEST_HIDDEN_TRADE = 5;
 const SHORTEST_HIDDEN_ENDING = 4;
 
+/** Ends the part of a name that says what the business is: "Resto du Traversier", "Pizza on Transit Road". */
+const JOINING_WORD = /^(LE|LA|LES|DE|DU|DES|CHEZ|OF|AT|ON)$/;
+
+/** "La Quinta" for "La Quinta Inn & Suites": enough for a category, and not to rename the payee. */
+export function isFirstWordsOnly({ fit, meaning, key }: Piece): boolean {
+  return fit === 'cut' && meaning !== undefined && endsAtWord(meaning, key.length);
+}
+
 function strengthOf(piece: Piece, meaning: Meaning, name: readonly Piece[]): number {
   const isFirst = piece === name[0] || (piece === name[1] && name[0]?.key === 'THE');
   switch (meaning.source) {
     case 'brand':
+      if (isFirstWordsOnly(piece))
+        return isFirst && piece === name.at(-1) ? STRENGTH.commonName : STRENGTH.lastGuess;
       if (isFirst) return piece.fit === 'cut' && piece !== name.at(-1) ? STRENGTH.leaning : STRENGTH.brand;
       if (piece.fit === 'cut') return STRENGTH.leaning;
       return piece.key.length >= SHORTEST_LATER_BRAND ? STRENGTH.laterBrand : STRENGTH.partOfWord;
@@ -40,7 +50,7 @@ function strengthOf(piece: Piece, meaning: Meaning, name: readonly Piece[]): num
       const shop = name[0]?.meaning?.category;
       if (meaning.isDepartment && (shop === 'groceries' || shop === 'shopping')) return STRENGTH.department;
       if (piece.fit !== 'whole') return piece === name.at(-1) ? STRENGTH.laterTrade : STRENGTH.partOfWord;
-      return name.includes(piece) ? STRENGTH.trade : STRENGTH.laterTrade;
+      return name.includes(piece) && !meaning.isBroad ? STRENGTH.trade : STRENGTH.laterTrade;
     }
     default:
       return meaning.role === 'leadIn' && !name.includes(piece) ? 0 : STRENGTH.leaning;
@@ -63,15 +73,15 @@ function hiddenTrade({ key, meaning, isCode }: Piece): Trade | undefined {
 export function findTrade(pieces: readonly Piece[], name: readonly Piece[]): Trade | undefined {
   let best: Trade | undefined;
   let processor: Meaning['processor'];
+  let isPastHead = false;
   for (const piece of pieces) {
     const { meaning } = piece;
+    if (best && JOINING_WORD.test(piece.key)) isPastHead = true;
     if (meaning?.processor && piece.end <= (name[0]?.start ?? 0)) processor = meaning.processor;
     else if (meaning?.category) {
       const strength = strengthOf(piece, meaning, name);
-      const outranks =
-        strength === STRENGTH.laterBrand
-          ? strength > (best?.strength ?? 0)
-          : strength >= (best?.strength ?? 1);
+      const winsTies = !isPastHead && strength !== STRENGTH.laterBrand;
+      const outranks = strength > (best?.strength ?? 0) || (winsTies && strength === best?.strength);
       if (outranks) best = { categoryId: meaning.category, strength };
     }
   }

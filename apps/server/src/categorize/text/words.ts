@@ -11,7 +11,7 @@ export interface Word {
 const RUN = /[\p{L}\p{M}\d]+(?:['’][\p{L}\p{M}]+)*/gu;
 const PLAIN_WORD = /^[A-Z]+$/;
 /** A store number or a town glued to its neighbour: "SAQ23091", "0BROOKLYN". */
-const GLUED = /^(?:([A-Z]{3,4})(\d{3,})|([A-Z]{5,})(\d+)|(\d+)([A-Z]{6,}))$/;
+const GLUED = /^(?:([A-Z]{3,4})(\d{3,})|([A-Z]{5,})(\d\w*)|(\d+)([A-Z]{6,}))$/;
 const REFERENCE = /\d|^XXX|^[^AEIOUY]{6,}$/;
 
 /** The form in which text is compared: capitals and digits only. */
