@@ -1,6 +1,6 @@
+import { subscriptionAt } from './billing';
 import { DAY_MS } from './calendar';
 import type { Ledger } from './ledger';
-import { OWN_ID } from './records/fields';
 import type { Tier } from './records/user';
 import { refusal } from './refusal';
 
@@ -8,10 +8,7 @@ export const TRIAL_MS = 14 * DAY_MS;
 
 /** Pro during the trial, and for as long as a Pro period is paid for. */
 export function tierAt(ledger: Ledger, now: number): Tier {
-  if (now < ledger.profile.trialEndsAt) return 'pro';
-  const subscription = ledger.get('subscription', OWN_ID);
-  if (subscription?.plan !== 'pro') return 'standard';
-  return subscription.status === 'active' || now < subscription.periodEnd ? 'pro' : 'standard';
+  return subscriptionAt(ledger, now).plan;
 }
 
 export function requirePro(ledger: Ledger, now: number): void {

@@ -19,10 +19,13 @@ export type Cadence = RecurringCharge['cadence'];
 export const CHANNELS = ['push', 'sms', 'email'] as const;
 export type Channel = (typeof CHANNELS)[number];
 
+export const ALERT_KINDS = ['amount_over', 'new_subscription'] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+/** A rule that is on. `new_subscription` also covers the reminder before a charge. */
 export const alertRuleSchema = z.object({
-  id: idField,
-  kind: z.enum(['amount_over', 'new_subscription']),
-  thresholdCents: centsField.optional(),
+  id: z.enum(ALERT_KINDS).describe('Its kind: a user has at most one of each'),
+  thresholdCents: centsField.optional().describe('In the home currency'),
   channels: z.array(z.enum(CHANNELS)),
 });
 export type AlertRule = z.infer<typeof alertRuleSchema>;

@@ -1,3 +1,22 @@
+import { closingSchema } from '@savings-rate/domain/recovery';
 import type { Feature } from '../../feature';
+import { doneSchema } from '../../http/openApi';
+import { deleteUser } from '../auth/users';
+import { revokeLinks } from '../links/revoke';
+import { requirePassword } from '../recovery/password';
 
-export const closingFeature: Feature = {};
+export const closingFeature: Feature = {
+  routes(app, services) {
+    const schema = {
+      summary: 'Revoke the user’s bank links and delete all of their data',
+      body: closingSchema,
+      response: { 200: doneSchema },
+    };
+    app.delete('/account', { schema }, async (request) => {
+      await requirePassword(services, request, request.body.password);
+      await revokeLinks(services, request.userId);
+      await deleteUser(services, request.userId);
+      return {};
+    });
+  },
+};

@@ -1,22 +1,33 @@
+import { goalsByPriority, type GoalProgress } from '@savings-rate/domain/goals/progress';
 import type { Ledger } from '@savings-rate/domain/ledger';
 import { toDecimal } from '@savings-rate/domain/money';
-import type { BudgetLine, Contribution, Goal } from '@savings-rate/domain/records/planning';
+import type { BudgetLine, Contribution } from '@savings-rate/domain/records/planning';
 import type { Table } from './csv';
 
 const PRIORITIES = { 1: 'high', 2: 'medium', 3: 'low' } as const;
 
-export function goalsTable(ledger: Ledger): Table<Goal> {
+export function goalsTable(ledger: Ledger): Table<GoalProgress> {
   return {
-    columns: ['name', 'target', 'starting', 'currency', 'target_date', 'priority', 'goal_id'],
-    items: ledger.all('goal').toSorted((a, b) => a.createdAt - b.createdAt),
-    rowsOf: (goal) => [
+    columns: [
+      'name',
+      'target',
+      'starting',
+      'saved',
+      'currency',
+      'target_date',
+      'priority',
+      'status',
+      'goal_id',
+    ],
+    items: goalsByPriority(ledger),
+    rowsOf: ({ goal, savedCents, status }) => [
       [
         goal.name,
-        toDecimal(goal.targetCents),
-        toDecimal(goal.startingCents),
+        ...[goal.targetCents, goal.startingCents, savedCents].map(toDecimal),
         goal.currency,
         goal.targetDate,
         PRIORITIES[goal.priority],
+        status,
         goal.id,
       ],
     ],

@@ -1,0 +1,67 @@
+import { deservesReminder, reminderDay, ruleInForce } from '@savings-rate/domain/alerts/rules';
+import { reminderAlert } from '@savings-rate/domain/alerts/wording';
+import { dayAt, dayNumber, DAY_MS, type Day } from '@savings-rate/domain/calendar';
+import type { Ledger } from '@savings-rate/domain/ledger';
+import type { RecurringCharge } from '@savings-rate/domain/records/alerts';
+import { Documents } from '../../../db/documents';
+import type { Db } from '../../../db/schema';
+import { addTask, type TaskKind } from '../../../jobs/tasks';
+import type { Services } from '../../../services';
+import { notify } from '../../notifier/notify';
+
+// Each expected charge has a task of its own, so no job has to go through every user.
+
+const HOUR_MS = 3_600_000;
+const REMINDER_HOUR = 9;
+/** No time zone is further ahead of UTC. */
+const EARLIEST_ZONE_MS = 14 * HOUR_MS;
+
+function morningOf(day: Day, timeZone: string): number {
+  let midnight = dayNumber(day) * DAY_MS - EARLIEST_ZONE_MS;
+  while (dayAt(midnight, timeZone) < day) midnight += HOUR_MS / 2;
+  return midnight + REMINDER_HOUR * HOUR_MS;
+}
+
+export const reminder: TaskKind<Pick<RecurringCharge, 'id' | 'nextExpected'>> = {
+  name: 'reminder',
+  attempts: 20,
+  async run(services, { userId, payload: { id, nextExpected } }) {
+    if (!userId) return;
+    // A task runs again if the server dies just after its write, so the write leaves a mark.
+    const marks = new Documents<null>(services, 'reminder sent');
+    const mark = `${userId} ${id} ${nextExpected}`;
+    await services.ledgers.write(userId, async (write) => {
+      const { ledger } = write.draft;
+      const rule = ruleInForce(ledger, 'new_subscription', write.now);
+      const charge = ledger.get('recurringCharge', id);
+      if (!rule || charge?.nextExpected !== nextExpected) return;
+      if (!deservesReminder(charge, ledger.today(write.now)) || (await marks.find(mark))) return;
+      notify(services, write, {
+        topic: 'reminder',
+        channels: rule.channels,
+        ...reminderAlert(ledger.profile, charge),
+      });
+      write.alongside((db) => marks.save(db, userId, mark, null, { expiresAt: write.now + 7 * DAY_MS }));
+    });
+  },
+};
+
+/** Adds the reminders that these charges lack. Whether one is still wanted is decided when it is due. */
+export async function scheduleReminders(
+  services: Services,
+  db: Db,
+  { userId, ledger }: { userId: string; ledger: Ledger },
+  charges: readonly RecurringCharge[],
+): Promise<void> {
+  const today = ledger.today(services.clock());
+  for (const charge of charges.filter((candidate) => deservesReminder(candidate, today))) {
+    const { id, nextExpected } = charge;
+    const runAt = morningOf(reminderDay(charge), ledger.profile.timeZone);
+    await addTask(services, db, reminder, {
+      userId,
+      key: `${id} ${nextExpected}`,
+      payload: { id, nextExpected },
+      runAt,
+    });
+  }
+}

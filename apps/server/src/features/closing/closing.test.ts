@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { startTestServer, type TestServer } from '../../testing/testServer';
+import { call, succeeded } from '../../testing/testUser';
+
+async function busyUser(server: TestServer) {
+  const user = await server.signUp();
+  succeeded(await user.edit('setAlertRule', { id: 'amount_over', thresholdCents: 100 }));
+  await server.addRows(user, [['2026-11-26', -250, 'CORNER SHOP']], {}, true);
+  succeeded(await user.call('POST', '/links/start', {}));
+  succeeded(await user.call('POST', '/devices', { platform: 'ios' }));
+  return user;
+}
+
+/** Asks the database for its tables, so that one added later is searched too. */
+async function tablesMentioning({ services: { db } }: TestServer, userId: string) {
+  const found = [];
+  for (const { name } of await db.introspection.getTables()) {
+    const { rows } = await sql`select * from ${sql.table(name)}`.execute(db);
+    if (JSON.stringify(rows).includes(userId)) found.push(name);
+  }
+  return found.sort();
+}
+
+test('deleting an account leaves no row of that user in any table, and all of another’s', async () => {
+  const server = await startTestServer();
+  const [user, other] = [await busyUser(server), await busyUser(server)];
+  const used = ['applied_edits', 'documents', 'records', 'sessions', 'tasks', 'users'];
+  expect(await tablesMentioning(server, user.id)).toEqual(used);
+
+  succeeded(await user.call('DELETE', '/account', { password: user.login.password }));
+  await server.services.runner.runDue();
+  expect(await tablesMentioning(server, user.id)).toEqual([]);
+  expect(await tablesMentioning(server, other.id)).toEqual(used);
+  expect((await user.call('GET', '/sync')).status).toBe(401);
+  expect((await call(`${server.url}/auth/sign-in`, 'POST', user.login)).status).toBe(401);
+  expect((await (await server.signUp(user.login)).sync()).count('transaction')).toBe(0);
+});
+
+test('a wrong or missing password deletes nothing and keeps the user signed in', async () => {
+  const user = await busyUser(await startTestServer());
+  expect((await user.call('DELETE', '/account', { password: 'not it' })).status).toBe(403);
+  expect((await user.call('DELETE', '/account')).status).toBe(400);
+  expect((await user.sync()).count('transaction')).toBe(1);
+});
