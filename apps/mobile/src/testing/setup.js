@@ -32,6 +32,7 @@ jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(),
   disableAppSwitcherProtectionAsync: jest.fn(),
 }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

@@ -1,9 +1,10 @@
 import { aTransaction } from '@savings-rate/domain/testing/builders';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
 import { startSession, useSession } from '../../core/session';
+import { press } from '../../testing/acts';
 import { renderApp, TEST_USER } from '../../testing/render';
 
 const { SecurityLevel } = LocalAuthentication;
@@ -27,7 +28,6 @@ beforeEach(() => {
 const LOCKED = { profile: { biometricEnabled: true }, transactions: [aTransaction()] };
 const isLocked = () => screen.queryByText('Savings Rate is locked') !== null;
 const isAppInView = () => screen.queryByRole('tab', { name: 'Home' }) !== null;
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const become = (state) => act(async () => [...listeners].forEach((listener) => listener(state)));
 const passcodeAllowed = () => authenticate.mock.calls.map(([options]) => !options.disableDeviceFallback);
 

@@ -1,3 +1,55 @@
-import type { ReactNode } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Rise } from '../../components/Rise';
+import { TAB_BAR_SPACE } from '../../components/Screen';
+import { api } from '../../core/api';
+import { useSynced } from '../../sync/hooks';
+import { COLUMN_WIDTH, GUTTER } from '../../theme/theme';
+import { NoticeCard } from './parts/NoticeCard';
 
-export const NoticeHost = (): ReactNode => null;
+function useIsOnTabs(): boolean {
+  const root = use(NavigationContainerRefContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [root?.addListener('state', onChange), root?.addListener('ready', onChange)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [root],
+  );
+  return useSyncExternalStore(
+    subscribe,
+    () => root?.isReady() === true && root.getRootState()?.routes.at(-1)?.name === 'Tabs',
+  );
+}
+
+/** Only a user who wants push has their device registered for it. A failure is made up at the next start. */
+function usePushRegistration(): void {
+  const wantsPush = useSynced(({ ledger }) =>
+    ledger.all('alertRule').some(({ channels }) => channels.includes('push')),
+  );
+  useEffect(() => {
+    if (wantsPush) api.post('/devices', { platform: Platform.OS }).catch(() => undefined);
+  }, [wantsPush]);
+}
+
+/** The newest notice floats above the tab bar until it is dismissed. It never covers a form. */
+export function NoticeHost(): ReactNode {
+  const notices = useSynced(({ ledger }) => ledger.all('notice'));
+  const isOnTabs = useIsOnTabs();
+  const { bottom } = useSafeAreaInsets();
+  usePushRegistration();
+  if (!isOnTabs || notices.length === 0) return null;
+  const newest = notices.reduce((best, notice) => (notice.createdAt > best.createdAt ? notice : best));
+  return (
+    <View
+      className="absolute inset-x-0 items-center"
+      style={{ bottom: bottom + TAB_BAR_SPACE + 4, paddingHorizontal: GUTTER, pointerEvents: 'box-none' }}
+    >
+      <Rise key={newest.id} style={{ width: '100%', maxWidth: COLUMN_WIDTH - 2 * GUTTER }}>
+        <NoticeCard notice={newest} all={notices} />
+      </Rise>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ListRow } from '../../components/Row';
+import { useTexts } from '../../i18n/texts';
+import { useSubscription } from './parts/useSubscription';
+import { billingTexts } from './texts';
+
+/** The way in from Settings. */
+export function SubscriptionRow(): ReactNode {
+  const t = useTexts(billingTexts);
+  const navigation = useNavigation();
+  const { status } = useSubscription();
+  return (
+    <ListRow
+      bare
+      chevron
+      icon="star"
+      title={t('manage')}
+      detail={t(status)}
+      onPress={() => navigation.navigate('Subscription')}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import type { Checkout, CheckoutOutcome } from '@savings-rate/domain/billing';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../../components/Button';
+import { ErrorText } from '../../../components/Field';
+import { ListRow } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { showToast } from '../../../components/toast';
+import { api } from '../../../core/api';
+import { useRequest } from '../../../core/useRequest';
+import { useTexts } from '../../../i18n/texts';
+import { syncNow } from '../../../sync/actions';
+import { billingTexts } from '../texts';
+import { useSubscription } from './useSubscription';
+
+interface CheckoutSheetProps {
+  checkout: Checkout;
+  onEnd: (isSubscribed: boolean) => void;
+}
+
+function CheckoutSheet({ checkout, onEnd }: CheckoutSheetProps): ReactNode {
+  const t = useTexts(billingTexts);
+  const { busy, problem, run } = useRequest();
+  const finish = (outcome: CheckoutOutcome): Promise<unknown> =>
+    api.post(`/billing/checkout/${checkout.id}`, { outcome });
+
+  async function approve(): Promise<void> {
+    await finish('approved');
+    await syncNow();
+    showToast(t('subscribed'));
+    onEnd(true);
+  }
+
+  function cancel(): void {
+    if (busy) return;
+    // A checkout that the server never hears of again expires by itself.
+    finish('canceled').catch(() => undefined);
+    onEnd(false);
+  }
+
+  return (
+    <Sheet title={t('checkout')} onClose={cancel}>
+      <Text>{t('checkoutNote')}</Text>
+      {!checkout.takesPayment && (
+        <ListRow icon="information-circle" title={t('noPayment')} detail={t('noPaymentNote')} />
+      )}
+      <ErrorText>{problem?.message}</ErrorText>
+      <Button label={t('confirm')} busy={busy} onPress={() => run(approve)} />
+    </Sheet>
+  );
+}
+
+/** Opens the checkout, for those who have no running subscription. */
+export function CheckoutButton({ onSubscribed }: { onSubscribed?: () => void }): ReactNode {
+  const t = useTexts(billingTexts);
+  const { status } = useSubscription();
+  const { busy, problem, run } = useRequest();
+  const [checkout, setCheckout] = useState<Checkout>();
+
+  async function start(): Promise<void> {
+    setCheckout((await api.post<Checkout>('/billing/checkout', { plan: 'pro' })).data);
+  }
+
+  function end(isSubscribed: boolean): void {
+    setCheckout(undefined);
+    if (isSubscribed) onSubscribed?.();
+  }
+
+  return (
+    <>
+      <ErrorText>{problem?.message}</ErrorText>
+      {status !== 'active' && (
+        <Button label={t(status === 'none' ? 'getPro' : 'keepPro')} busy={busy} onPress={() => run(start)} />
+      )}
+      {checkout && <CheckoutSheet checkout={checkout} onEnd={end} />}
+    </>
+  );
+}

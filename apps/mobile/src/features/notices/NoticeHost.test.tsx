@@ -1,0 +1,27 @@
+import { put } from '@savings-rate/domain/change';
+import { aTransaction } from '@savings-rate/domain/testing/builders';
+import { screen } from '@testing-library/react-native';
+import { press } from '../../testing/acts';
+import { renderApp, settle } from '../../testing/render';
+
+const notice = (createdAt, about?) =>
+  put('notice', { id: `n${createdAt}`, title: `Notice ${createdAt}`, body: '', createdAt, about });
+
+test('shows the newest notice, then the next, until all are dismissed', async () => {
+  const server = await renderApp({ more: [notice(1), notice(3), notice(2)] });
+  await screen.findByText('Notice 3');
+  await press('Dismiss notice');
+  expect(screen.getByText('Notice 2')).toBeOnTheScreen();
+  await press('Dismiss all 2');
+  await settle();
+  expect(server.ledger.count('notice')).toBe(0);
+});
+
+test('opens its transaction, where no notice covers the form', async () => {
+  const row = aTransaction();
+  await renderApp({ transactions: [row], more: [notice(1), notice(2, { kind: 'transaction', id: row.id })] });
+  await press('View');
+  expect(screen.queryByText(/^Notice \d/)).toBeNull();
+  await press('Back');
+  expect(await screen.findByText('Notice 1')).toBeOnTheScreen();
+});
