@@ -92,7 +92,7 @@ const addContribution = defineEdit({
     refuseTakenId(draft, 'contribution', id);
     const today = draft.ledger.today(now);
     const fields = parseOrRefuse(contributionFieldsSchema(today), { amountCents, date: date ?? today });
-    draft.put('contribution', { id, goalId, ...fields });
+    draft.put('contribution', { id, goalId, ...fields, createdAt: now });
   },
 });
 

@@ -60,5 +60,8 @@ export function contributionsTo(ledger: Ledger, goalId: string): Contribution[] 
   return ledger
     .all('contribution')
     .filter((contribution) => contribution.goalId === goalId)
-    .sort((a, b) => b.date.localeCompare(a.date) || b.id.localeCompare(a.id));
+    .sort(
+      (a, b) =>
+        b.date.localeCompare(a.date) || (b.createdAt ?? 0) - (a.createdAt ?? 0) || b.id.localeCompare(a.id),
+    );
 }

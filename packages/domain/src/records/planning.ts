@@ -28,6 +28,7 @@ export const contributionSchema = z.object({
   goalId: idField,
   amountCents: centsField.describe('In the goal’s currency'),
   date: dayField,
+  createdAt: instantField.optional().describe('Set when the user records it'),
   transactionId: idField.optional().describe('Set when it comes from an allocation'),
 });
 export type Contribution = z.infer<typeof contributionSchema>;

@@ -1,7 +1,7 @@
 import { goalsReachedBy } from '@savings-rate/domain/goals/reaching';
 import type { Goal } from '@savings-rate/domain/records/planning';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
@@ -17,20 +17,26 @@ import { goalTexts } from './texts';
 
 const SHOWN_MS = 4000;
 
-/** It takes no presses, so the screen under it stays usable. */
-function Celebration({ goal }: { goal: Goal }): ReactNode {
+/** It goes by itself, or at a press anywhere. */
+function Celebration({ goal, onEnd }: { goal: Goal; onEnd: () => void }): ReactNode {
   const t = useTexts(goalTexts);
   const message = t('youReached', { name: goal.name });
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
     // A device without a motor still gets the words.
     notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
-  }, [message]);
+    const timer = setTimeout(onEnd, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message, onEnd]);
   return (
-    <View className="absolute inset-0 items-center justify-center overflow-hidden p-8" pointerEvents="none">
+    <View
+      className="absolute inset-0 items-center justify-center overflow-hidden bg-black/40 p-8"
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onEnd}
+    >
       {!useReducedMotion() && <Confetti />}
       <Rise style={{ width: '100%', maxWidth: 320 }}>
-        <Card highlighted role="alert" className="items-center gap-2 py-7" style={SHADOWS.floating}>
+        <Card role="alert" className="items-center gap-2 py-7" style={SHADOWS.floating}>
           <IconTile name="trophy" size={64} />
           <Text variant="title">{t('congratulations')}</Text>
           <Text tone="muted" className="max-w-full text-center">
@@ -47,6 +53,7 @@ export function CelebrationHost(): ReactNode {
   const goals = useSynced(({ ledger }) => ledger.all('goal'));
   const [waiting, setWaiting] = useState<readonly Goal[]>([]);
   const [current] = waiting;
+  const showNext = useCallback(() => setWaiting(([, ...later]) => later), []);
 
   useEffect(
     () =>
@@ -56,11 +63,6 @@ export function CelebrationHost(): ReactNode {
       }),
     [goals],
   );
-  useEffect(() => {
-    if (!current) return undefined;
-    const timer = setTimeout(() => setWaiting(([, ...later]) => later), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [current]);
 
-  return current ? <Celebration key={current.id} goal={current} /> : null;
+  return current ? <Celebration key={current.id} goal={current} onEnd={showNext} /> : null;
 }

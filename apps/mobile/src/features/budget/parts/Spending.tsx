@@ -16,6 +16,7 @@ export function Spending({ budget: { rows, spendingCents, plannedCents } }: { bu
   const format = useFormatter();
   const nameOf = ({ categoryId }: BudgetRow): string => CATEGORIES[categoryId].name[locale];
   const refunded = rows.filter(({ actualCents }) => actualCents < 0);
+  const unplannedCents = sumOf(rows, (row) => (row.plannedCents === null ? row.actualCents : 0));
   const slices = rows
     .filter(({ share }) => share > 0)
     .map((row) => ({ name: nameOf(row), share: row.share }));
@@ -30,6 +31,11 @@ export function Spending({ budget: { rows, spendingCents, plannedCents } }: { bu
         <Text variant="display">{format.money(spendingCents)}</Text>
         {plannedCents !== null && (
           <Text tone="muted">{t('ofPlanned', { planned: format.money(plannedCents) })}</Text>
+        )}
+        {plannedCents !== null && unplannedCents > 0 && (
+          <Text variant="caption" className="w-full">
+            {t('unplanned', { amount: format.money(unplannedCents) })}
+          </Text>
         )}
       </View>
       {slices.length > 0 ? <Donut slices={slices} /> : <Text tone="muted">{t('nothingSpent')}</Text>}

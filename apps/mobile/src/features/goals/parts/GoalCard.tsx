@@ -26,7 +26,10 @@ function Terms({ progress: { goal, status } }: { progress: GoalProgress }): Reac
   const today = useToday();
   const { priority, targetDate } = goal;
   const deadline =
-    targetDate && t(targetDate < today ? 'wasDue' : 'byDate', { date: format.day(targetDate, 'dayYear') });
+    targetDate &&
+    t(targetDate < today ? 'wasDue' : 'byDate', {
+      date: format.day(targetDate, 'dayYear').replaceAll(' ', '\u00a0'),
+    });
   const terms = status === 'active' ? [t(`priorityIs${priority}`), deadline] : [t(status)];
   return (
     <Text variant="caption" tone={status === 'reached' ? 'good' : 'muted'}>

@@ -24,7 +24,7 @@ export function ChargeCard({ charge }: { charge: RecurringCharge }): ReactNode {
     <Card tight testID="subscription">
       <ListRow bare icon="repeat" title={payee} detail={t(cadence)} value={amount} />
       <View className="flex-row flex-wrap items-center justify-end gap-x-4">
-        <Text variant="caption" className="grow">
+        <Text variant="caption" className="min-w-28 flex-1">
           {t(nextExpected < today ? 'late' : 'next', { date: format.day(nextExpected, 'dayYear') })}
         </Text>
         <View className="flex-row gap-4">

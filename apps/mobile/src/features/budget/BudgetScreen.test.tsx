@@ -1,0 +1,46 @@
+import { put } from '@savings-rate/domain/change';
+import { EXPENSE_CATEGORY_IDS } from '@savings-rate/domain/categories';
+import { aTransaction } from '@savings-rate/domain/testing/builders';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderApp, settle } from '../../testing/render';
+
+async function press(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+const diningPlan = (month: string, plannedCents: number) =>
+  put('budgetLine', { id: `${month}:dining`, month, categoryId: 'dining', plannedCents, currency: 'USD' });
+
+test('the chart speaks its largest categories and the rest', async () => {
+  const transactions = EXPENSE_CATEGORY_IDS.slice(0, 10).map((categoryId) => aTransaction({ categoryId }));
+  await renderApp({ path: 'budget', transactions });
+  const spoken = 'Spending by category: Housing 10%, Bills 10%, Groceries 10%, Dining 10%, The rest 60%';
+  expect(await screen.findByLabelText(spoken)).toBeTruthy();
+});
+
+test('a month of refunds alone has no chart, and says why', async () => {
+  await renderApp({ path: 'budget', transactions: [aTransaction({ amountCents: -6400 })] });
+  expect(await screen.findByText('Not in the chart, as refunds exceed spending: Shopping.')).toBeTruthy();
+  expect(screen.queryByLabelText(/Spending by category/)).toBeNull();
+});
+
+test('a bad amount is explained, and an empty one removes the plan', async () => {
+  const server = await renderApp({ path: 'budget', more: [diningPlan('2026-11', 20_000)] });
+  await press(/Dining/);
+  fireEvent.changeText(screen.getByLabelText('Planned for November'), '-5');
+  await press('Save');
+  expect(screen.getByText('The amount cannot be negative.')).toBeTruthy();
+  fireEvent.changeText(screen.getByLabelText('Planned for November'), '');
+  await press('Save');
+  await settle();
+  expect(server.ledger.count('budgetLine')).toBe(0);
+});
+
+test('copying asks before it replaces an amount', async () => {
+  const more = [diningPlan('2026-10', 30_000), diningPlan('2026-11', 20_000)];
+  await renderApp({ path: 'budget', more });
+  await press('Copy last month’s plan');
+  await press('Replace');
+  expect(await screen.findByText('$300.00 planned')).toBeTruthy();
+});

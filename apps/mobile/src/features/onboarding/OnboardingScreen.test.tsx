@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
+import { renderApp, settle } from '../../testing/render';
+
+const NEW_USER = { profile: { onboarded: false }, accounts: [] };
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('without biometrics there are three steps, and each can be passed', async () => {
+  const server = await renderApp(NEW_USER);
+  expect(await screen.findByText('Step 1 of 3')).toBeTruthy();
+  for (const name of ['Continue', 'Not now', 'Not now']) await press(name);
+  expect(await screen.findByText('Link an account to see your rate')).toBeTruthy();
+  await settle();
+  expect(server.ledger.profile).toMatchObject({ onboarded: true, biometricEnabled: false });
+});
+
+test('with biometrics, the second of four steps turns the lock on', async () => {
+  jest.mocked(getEnrolledLevelAsync).mockResolvedValue(3);
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
+  const server = await renderApp(NEW_USER);
+  await screen.findByText('Step 1 of 4');
+  await press('Continue');
+  await press('Turn on biometric unlock');
+  expect(await screen.findByText('Step 3 of 4')).toBeTruthy();
+  await settle();
+  expect(server.ledger.profile.biometricEnabled).toBe(true);
+});

@@ -1,0 +1,117 @@
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { startTestServer } from '../apps/server/src/testing/testServer';
+import { axeViolations, openSignedIn, see, THEMES } from './support/browser';
+
+const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
+
+async function withTrip() {
+  const server = await startTestServer();
+  const user = await server.signUp();
+  await user.edit('createGoal', { id: 'trip', name: 'Trip', targetCents: 100_000, startingCents: 90_000 });
+  return { server, user };
+}
+
+/** Counts every congratulation that the page shows from now on, however briefly. */
+async function countCongratulations(page: Page): Promise<() => Promise<number>> {
+  await page.evaluate(`{
+    window.congratulations = 0;
+    new MutationObserver((records) => {
+      const added = records.flatMap(({ addedNodes }) => [...addedNodes]);
+      window.congratulations += added.filter((node) => node.textContent.includes('Congratulations!')).length;
+    }).observe(document.body, { childList: true, subtree: true });
+  }`);
+  return () => page.evaluate('window.congratulations');
+}
+
+async function contribute(page: Page, amount: string): Promise<void> {
+  await press(page, 'Add a contribution');
+  await page.getByLabel('Amount').fill(amount);
+  await press(page, 'Add');
+}
+
+test('acceptance 5: a contribution reaches the goal, with one congratulation across two browsers', async () => {
+  const { server, user } = await withTrip();
+  const page = await openSignedIn(server, user, { path: '/app/goals/trip' });
+  const other = await openSignedIn(server, user, { path: '/app/goals' });
+  await see(other, '$900');
+  const counts = [await countCongratulations(page), await countCongratulations(other)];
+
+  await contribute(page, '100');
+  await see(page, 'Reached');
+  await expect.poll(async () => (await user.sync()).get('goal', 'trip')?.congratulated).toBe(true);
+  await press(other, 'Refresh');
+  await see(other, 'Reached');
+  await press(other, /^Trip/);
+  await contribute(other, '5');
+  await see(other, '$1,005');
+  expect(await Promise.all(counts.map((count) => count()))).toEqual([1, 0]);
+});
+
+test('acceptance 9: a goal renamed offline shows at once, and syncs when back online', async () => {
+  const { server, user } = await withTrip();
+  const page = await openSignedIn(server, user, { path: '/app/goals/trip' });
+  await see(page, 'Trip');
+  await page.context().setOffline(true);
+  await press(page, 'Edit goal');
+  await page.getByLabel('Name').fill('Lisbon');
+  await user.edit('editGoal', { id: 'trip', targetCents: 150_000 });
+  await press(page, 'Save');
+  await see(page, 'Lisbon');
+  await see(page, /Last updated/);
+  expect((await user.sync()).get('goal', 'trip')?.name).toBe('Trip');
+
+  await page.context().setOffline(false);
+  await see(page, 'of $1,500');
+  await expect
+    .poll(async () => (await user.sync()).get('goal', 'trip'))
+    .toMatchObject({ name: 'Lisbon', targetCents: 150_000 });
+});
+
+test('in French, the form explains an unclear amount and reads either spelling', async () => {
+  const server = await startTestServer();
+  const user = await server.signUp({ locale: 'fr-CA', homeCurrency: 'CAD' });
+  const page = await openSignedIn(server, user, { path: '/app/goals' });
+  await press(page, 'Nouvel objectif');
+  await page.getByLabel('Nom').fill('Voyage d’été');
+  await page.getByLabel('Montant visé').fill('2,400');
+  await page.getByLabel('Montant de départ').fill('1 234,56');
+  await page.getByLabel('Date visée').fill('2026-11-27');
+  await press(page, 'Enregistrer');
+  await see(page, /Écrivez 2400 ou 2,40/);
+  await see(page, 'Choisissez une date après aujourd’hui.');
+
+  await page.getByLabel('Montant visé').fill('$2,400.00');
+  await page.getByLabel('Date visée').fill('2027-06-30');
+  await press(page, 'Enregistrer');
+  await see(page, 'sur 2 400 $');
+  await expect
+    .poll(async () => (await user.sync()).all('goal'))
+    .toMatchObject([
+      { targetCents: 240_000, startingCents: 123_456, currency: 'CAD', targetDate: '2027-06-30' },
+    ]);
+});
+
+test.each(THEMES)('the goal screens pass axe in the %s theme, up to deleting', async (colorScheme) => {
+  const { server, user } = await withTrip();
+  const page = await openSignedIn(server, user, { path: '/app/goals', colorScheme });
+  await see(page, 'Trip');
+  expect(await axeViolations(page)).toEqual([]);
+  await press(page, /^Trip/);
+  await contribute(page, '');
+  await see(page, 'Enter an amount.');
+  expect(await axeViolations(page)).toEqual([]);
+  await page.getByLabel('Amount').fill('20');
+  await press(page, 'Add');
+  await see(page, '$920');
+  expect(await axeViolations(page)).toEqual([]);
+  await press(page, 'Edit goal');
+  await see(page, 'Target amount');
+  expect(await axeViolations(page)).toEqual([]);
+
+  await press(page, 'Back');
+  await press(page, 'Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await see(page, 'What are you saving for?');
+  await expect.poll(async () => (await user.sync()).count('goal')).toBe(0);
+});

@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { startTestServer, type BriefRow } from '../apps/server/src/testing/testServer';
+import { axeViolations, openSignedIn, see, THEMES } from './support/browser';
+
+test.each(THEMES)(
+  'acceptance 8: three monthly charges become a subscription (%s theme)',
+  async (colorScheme) => {
+    const server = await startTestServer();
+    const user = await server.signUp();
+    const page = await openSignedIn(server, user, { path: '/app/subscriptions', colorScheme });
+    await see(page, 'No subscriptions found');
+
+    const dates = ['2026-09-14', '2026-10-14', '2026-11-14'];
+    await server.addRows(
+      user,
+      dates.map((date): BriefRow => [date, -15.99, 'NETFLIX.COM']),
+    );
+    await page.getByRole('button', { name: 'Refresh' }).click();
+    await see(page, 'To review');
+    expect(await page.getByTestId('subscription').innerText()).toMatch(
+      /Netflix\s+Monthly\s+\$15\.99\s+Next on Dec 14, 2026/,
+    );
+    expect(await axeViolations(page)).toEqual([]);
+
+    await page.getByRole('button', { name: /^Confirm Netflix/ }).click();
+    await see(page, 'Confirmed');
+    await expect
+      .poll(async () => (await user.sync()).all('recurringCharge'))
+      .toMatchObject([{ status: 'confirmed' }]);
+  },
+);
