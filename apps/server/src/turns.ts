@@ -1,16 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const LONGEST_TURN_MS = 10;
-const ITEMS_BETWEEN_LOOKS = 64;
 
 /** Visits every item, letting other requests run every few milliseconds so that long work stalls nobody. */
 export async function eachInTurns<Item>(items: Iterable<Item>, visit: (item: Item) => void): Promise<void> {
   let turnStart = performance.now();
-  let count = 0;
   for (const item of items) {
     visit(item);
-    count += 1;
-    if (count % ITEMS_BETWEEN_LOOKS === 0 && performance.now() - turnStart > LONGEST_TURN_MS) {
+    if (performance.now() - turnStart > LONGEST_TURN_MS) {
       await nextTurn();
       turnStart = performance.now();
     }
