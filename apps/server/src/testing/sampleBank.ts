@@ -1,4 +1,5 @@
-import { SAMPLE_PROVIDER, type SampleBankId } from '../banks/sample/banks';
+import type { SampleBankId } from '../banks/sample/banks';
+import { SAMPLE_PROVIDER } from '../banks/sample/names';
 import { connectBank } from '../features/links/connect';
 import type { Server } from '../server';
 

@@ -2,8 +2,6 @@ import { CANADIAN_HOUSEHOLD } from './canada';
 import type { Household } from './household';
 import { US_HOUSEHOLD } from './us';
 
-export const SAMPLE_PROVIDER = 'sample';
-
 export const SAMPLE_BANK_IDS = ['us', 'ca'] as const;
 export type SampleBankId = (typeof SAMPLE_BANK_IDS)[number];
 
@@ -11,7 +9,3 @@ export const SAMPLE_BANKS: Readonly<Record<SampleBankId, Household>> = {
   us: US_HOUSEHOLD,
   ca: CANADIAN_HOUSEHOLD,
 };
-
-/** What the link page can make happen at a sample bank. */
-export const SIMULATIONS = ['activity', 'posting', 'expiry'] as const;
-export type Simulation = (typeof SIMULATIONS)[number];

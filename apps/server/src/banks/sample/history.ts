@@ -1,7 +1,8 @@
 import { addDays, addMonths, monthOf, type Day, type Month } from '@savings-rate/domain/calendar';
 import { sumOf, type Cents } from '@savings-rate/domain/money';
 import type { ProviderRow } from '../provider';
-import { SAMPLE_BANKS, type SampleBankId, type Simulation } from './banks';
+import { SAMPLE_BANKS, type SampleBankId } from './banks';
+import type { Simulation } from './names';
 import { Dice } from './dice';
 import type { SampleAccountType } from './household';
 import { cardBillDueIn, COFFEE_DOLLARS, entriesOf, type Entry } from './month';

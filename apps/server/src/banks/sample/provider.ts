@@ -14,7 +14,8 @@ import {
   type ProviderAccount,
   type Webhook,
 } from '../provider';
-import { SAMPLE_BANK_IDS, SAMPLE_BANKS, SAMPLE_PROVIDER, type Simulation } from './banks';
+import { SAMPLE_BANK_IDS, SAMPLE_BANKS } from './banks';
+import { SAMPLE_PROVIDER, type Simulation } from './names';
 import { accountIdOf, balanceOf, rowsAt, type Moment, type SampleItem } from './history';
 
 const MONTHS_OF_HISTORY = 13;

@@ -2,7 +2,7 @@ import type { Draft } from '@savings-rate/domain/draft';
 import type { Ledger } from '@savings-rate/domain/ledger';
 import { Refusal, refusal } from '@savings-rate/domain/refusal';
 import type { Connection, ProviderAccount } from '../../banks/provider';
-import { SAMPLE_PROVIDER } from '../../banks/sample/banks';
+import { SAMPLE_PROVIDER } from '../../banks/sample/names';
 import { newId } from '../../ids';
 import type { LedgerWrite } from '../../ledger/ledgers';
 import type { Services } from '../../services';

@@ -9,6 +9,7 @@ import { doneSchema } from '../../http/openApi';
 import { unlink } from '../../ledger/ingest';
 import type { Services } from '../../services';
 import { issueTicket } from '../auth/tickets';
+import { pageRoutes } from './parts/pageRoutes';
 import { syncingSchema, waitBriefly } from './parts/patience';
 import { syncLink, syncTask } from './parts/sync';
 import { webhookRoutes } from './parts/webhooks';
@@ -81,6 +82,7 @@ function linkRoutes(app: App, services: Services): void {
 export const linksFeature: Feature = {
   async routes(app, services) {
     linkRoutes(app, services);
+    pageRoutes(app, services);
     await app.register(async (scope: App) => webhookRoutes(scope, services));
   },
   tasks: [syncTask, revokeTask],

@@ -1,0 +1,40 @@
+import type { Choice, Question } from '../../statements/contract';
+import { button, card, el, figure, lines, muted, rowButton, title, type Child } from './elements';
+import { show } from './screen';
+import { format, t } from './texts';
+
+/** What a preview can ask. It never asks for a name, since it suggests one. */
+export type PreviewQuestion = Exclude<Question, { field: 'accountName' }>;
+
+function partsOf(question: PreviewQuestion, answer: (choice: Choice) => void): Child[] {
+  const why = muted(t('askedOnce', question.fileName));
+  if (question.field === 'dateOrder') {
+    const { examples } = question;
+    const [first] = examples;
+    const option = (dateOrder: 'mdy' | 'dmy', detail: string): Child =>
+      first &&
+      rowButton('', () => answer({ dateOrder }), lines(format.day(first[dateOrder], 'dayYear'), detail));
+    return [
+      title(t('dateQuestion', first?.written ?? '')),
+      why,
+      el('ul', {}, ...examples.map(({ description, written }) => figure(description, written))),
+      option('mdy', t('monthFirst')),
+      option('dmy', t('dayFirst')),
+    ];
+  }
+  const amounts = question.examples.map(({ description, writtenCents }) =>
+    figure(description, format.number(writtenCents / 100, 2)),
+  );
+  const options = (['positive', 'negative'] as const).map((purchaseSign) =>
+    rowButton('', () => answer({ purchaseSign }), el('span', { className: 'lines' }, t(purchaseSign))),
+  );
+  return [title(t('signQuestion')), why, el('ul', {}, ...amounts), ...options];
+}
+
+export function showQuestion(
+  question: PreviewQuestion,
+  answer: (choice: Choice) => void,
+  cancel: () => void,
+): void {
+  show([card(...partsOf(question, answer)), button('quiet', t('cancel'), cancel)]);
+}

@@ -1,0 +1,4 @@
+import type { PageState } from '../contract';
+
+/** What the server wrote into the page. */
+export const state = JSON.parse(document.getElementById('state')?.textContent ?? '') as PageState;
