@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Image } from 'react-native';
 
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro bundles assets through `require`
+const MARK = require('../../assets/splash.png') as number;
+
 /** A percent sign whose stroke points up. */
 export function Logo({ size = 64 }: { size?: number }): ReactNode {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro bundles assets through `require`
-  return (
-    <Image aria-hidden source={require('../../assets/splash.png')} style={{ width: size, height: size }} />
-  );
+  return <Image aria-hidden source={MARK} style={{ width: size, height: size }} />;
 }
