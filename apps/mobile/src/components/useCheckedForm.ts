@@ -25,17 +25,17 @@ export function useCheckedForm<Input extends object>(
 ): CheckedForm<Input> {
   const locale = useLocale();
   const { busy, problem, run } = useRequest();
-  const [tried, setTried] = useState(false);
+  const [tried, setTried] = useState<Input>();
   const refusals = refusalsByField(schema, input);
   const refusedField = problem && fieldOfCode[problem.code];
   return {
     busy,
     errorOf: (field) =>
       (tried ? refusals[field]?.text[locale] : undefined) ??
-      (refusedField === field ? problem?.message : undefined),
+      (refusedField === field && tried?.[field] === input[field] ? problem?.message : undefined),
     error: refusedField ? undefined : problem?.message,
     send() {
-      setTried(true);
+      setTried(input);
       if (Object.keys(refusals).length === 0) run(() => work(input));
     },
   };

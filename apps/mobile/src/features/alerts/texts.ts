@@ -19,7 +19,7 @@ export const alertTexts = defineTexts('alerts', {
   thresholdLabel: ['Tell me about transactions over', 'M’aviser des transactions de plus de'],
   channels: ['Tell me by', 'M’aviser par'],
   channelsOf: ['{{rule}}: tell me by', '{{rule}}\u00a0: m’aviser par'],
-  push: ['Push', 'Notification'],
+  push: ['Push', 'Appli'],
   sms: ['Text', 'Texto'],
   email: ['E-mail', 'Courriel'],
   inApp: [

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { SampleProvider } from '../../banks/sample/provider';
+import { linkSample } from '../../testing/sampleBank';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import { call, succeeded } from '../../testing/testUser';
 
@@ -35,6 +37,23 @@ test('deleting an account leaves no row of that user in any table, and all of an
   expect((await user.call('GET', '/sync')).status).toBe(401);
   expect((await call(`${server.url}/auth/sign-in`, 'POST', user.login)).status).toBe(401);
   expect((await (await server.signUp(user.login)).sync()).count('transaction')).toBe(0);
+});
+
+test('the user’s bank links are revoked, even if the bank answers only later', async () => {
+  const server = await startTestServer();
+  const user = await server.signUp();
+  await linkSample(server, user);
+  const revoke = vi
+    .spyOn(SampleProvider.prototype, 'revoke')
+    .mockRejectedValueOnce(new Error('The bank is down'));
+  onTestFinished(() => revoke.mockRestore());
+  succeeded(await user.call('DELETE', '/account', { password: user.login.password }));
+  for (let round = 0; round < 3; round += 1) {
+    await server.services.runner.runDue();
+    server.clock.now += 60_000;
+  }
+  expect(revoke).toHaveBeenCalledTimes(2);
+  expect(await tablesMentioning(server, user.id)).toEqual([]);
 });
 
 test('a wrong or missing password deletes nothing and keeps the user signed in', async () => {
