@@ -23,12 +23,28 @@ const LARGE_SHARE_OF_INCOME = 0.05;
 export const MONTHS_COMPARED = 12;
 const FEWEST_MONTHS_COMPARED = 3;
 
-function largestChange(
-  { recent, earlier }: Scene,
-  sign: 1 | -1,
-): { id: CategoryId; cents: Cents } | undefined {
+function oneOffPurchase({ recent, earlier }: Scene): CountedLine | undefined {
+  const least = Math.max(LEAST_LARGE_CENTS, recent.incomeCents * LARGE_SHARE_OF_INCOME);
+  const sizeable = [...recent.spent, ...earlier.spent].filter((line) => Math.abs(centsOf(line)) >= least / 2);
+  // Another sizeable line of the same payee is a habit, an instalment or the refund of this one.
+  const isOneOff = (line: CountedLine): boolean =>
+    !sizeable.some((other) => other !== line && other.transaction.payee === line.transaction.payee);
+  return largest(
+    recent.spent.filter(
+      (line) => centsOf(line) >= least && DAY_TO_DAY.includes(line.categoryId) && isOneOff(line),
+    ),
+    centsOf,
+  );
+}
+
+function largestChange(scene: Scene, sign: 1 | -1): { id: CategoryId; cents: Cents } | undefined {
+  const { recent, earlier } = scene;
+  // A one-off purchase has its own card, and is no habit to go back on.
+  const withOneOff = oneOffPurchase(scene)?.categoryId;
   if (!recent.isWhole || !earlier.isWhole) return undefined;
-  const changes = DAY_TO_DAY.filter((id) => recent.byCategory[id] >= 0 && earlier.byCategory[id] >= 0)
+  const changes = DAY_TO_DAY.filter(
+    (id) => id !== withOneOff && recent.byCategory[id] >= 0 && earlier.byCategory[id] >= 0,
+  )
     .map((id) => ({ id, cents: sign * (recent.byCategory[id] - earlier.byCategory[id]) }))
     .filter(
       ({ id, cents }) => cents >= Math.max(LEAST_CHANGE_CENTS, earlier.byCategory[id] * LEAST_CHANGE_SHARE),
@@ -50,9 +66,12 @@ export const categoryUp: AdviceRule = (scene) => {
     metricRef: change.id,
     title: say(`${name} went up`, `${name}\u00a0: en hausse`),
     body:
-      say(`${total} ${when}, ${more} more than before.`, `${total} ${when}, soit ${more} de plus qu’avant.`) +
+      say(
+        `${total} ${when}, ${more} more than in the 30 days before.`,
+        `${total} ${when}, soit ${more} de plus que les 30 jours d’avant.`,
+      ) +
       effect(change.cents, (points) =>
-        say(`Going back would add ${points}.`, `Revenir au niveau précédent ajouterait ${points}.`),
+        say(`Going back would add ${points}.`, `Revenir à ce niveau ajouterait ${points}.`),
       ),
   };
 };
@@ -72,24 +91,15 @@ export const categoryDown: AdviceRule = (scene) => {
     title: say(`${name} came down`, `${name}\u00a0: en baisse`),
     body:
       say(
-        `${total} ${when}, ${less} less than before.`,
-        `${total} ${when}, soit ${less} de moins qu’avant.`,
+        `${total} ${when}, ${less} less than in the 30 days before.`,
+        `${total} ${when}, soit ${less} de moins que les 30 jours d’avant.`,
       ) + effect(change.cents, (points) => say(`That added ${points}.`, `Vous y avez gagné ${points}.`)),
   };
 };
 
-export const largePurchase: AdviceRule = ({ recent, earlier, format, say, dollars, effect }) => {
-  const least = Math.max(LEAST_LARGE_CENTS, recent.incomeCents * LARGE_SHARE_OF_INCOME);
-  const sizeable = [...recent.spent, ...earlier.spent].filter((line) => Math.abs(centsOf(line)) >= least / 2);
-  // Another sizeable line of the same payee is a habit, an instalment or the refund of this one.
-  const isOneOff = (line: CountedLine): boolean =>
-    !sizeable.some((other) => other !== line && other.transaction.payee === line.transaction.payee);
-  const purchase = largest(
-    recent.spent.filter(
-      (line) => centsOf(line) >= least && DAY_TO_DAY.includes(line.categoryId) && isOneOff(line),
-    ),
-    centsOf,
-  );
+export const largePurchase: AdviceRule = (scene) => {
+  const { format, say, dollars, effect } = scene;
+  const purchase = oneOffPurchase(scene);
   if (!purchase) return undefined;
   const [amount, day] = [dollars(centsOf(purchase)), format.day(purchase.transaction.date)];
   return {

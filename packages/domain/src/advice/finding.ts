@@ -44,8 +44,8 @@ export function sceneOf(ledger: Ledger, today: Day): Scene {
   const { locale, homeCurrency } = ledger.profile;
   const format = formatterFor(locale, homeCurrency);
   const periods = periodsOf(ledger, today);
-  const { incomeCents, spendingCents, to } = periods.recent;
-  const hasIncome = incomeCents > 0 && incomeCents >= spendingCents / 2;
+  const { incomeCents, spendingCents, from, to } = periods.recent;
+  const hasIncome = incomeCents > Math.max(0, spendingCents / 5, periods.earlier.incomeCents / 3);
   const say = (english: string, french: string): string => (locale === 'en' ? english : french);
   const points = (value: number): string =>
     `${format.number(value, 1)}\u00a0${say('points', value < 2 ? 'point' : 'points')}`;
@@ -58,7 +58,7 @@ export function sceneOf(ledger: Ledger, today: Day): Scene {
     when:
       to === today
         ? say('in the last 30 days', 'ces 30 derniers jours')
-        : say(`in the 30 days to ${format.day(to)}`, `en 30 jours, au ${format.day(to)}`),
+        : say(`from ${format.day(from)} to ${format.day(to)}`, `du ${format.day(from)} au ${format.day(to)}`),
     say,
     dollars: (cents) => format.money(cents, { whole: true }),
     category: (id) => CATEGORIES[id].name[locale],

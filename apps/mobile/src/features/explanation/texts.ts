@@ -1,7 +1,7 @@
 import { defineTexts } from '../../i18n/texts';
 
 export const explanationTexts = defineTexts('explanation', {
-  soFar: ['{{month}} so far', '{{month}} à ce jour'],
+  soFar: ['{{month}} so far', '{{month}} à\u00a0ce\u00a0jour'],
   points_one: ['{{points}}\u00a0point', '{{points}}\u00a0point'],
   points_other: ['{{points}}\u00a0points', '{{points}}\u00a0points'],
   noIncome: ['No income recorded this month', 'Aucun revenu enregistré ce mois-ci'],
@@ -27,9 +27,9 @@ export const explanationTexts = defineTexts('explanation', {
     'Calculé sur le revenu net. Les retenues sur la paie, comme un REER collectif, ne sont pas vues.',
   ],
 
-  rose: ['Why it rose {{points}}', 'Pourquoi il a monté de {{points}}'],
-  fell: ['Why it fell {{points}}', 'Pourquoi il a baissé de {{points}}'],
-  steady: ['Why it held steady', 'Pourquoi il n’a pas bougé'],
+  rose: ['Why it rose {{points}}', 'Pourquoi cette hausse de {{points}}'],
+  fell: ['Why it fell {{points}}', 'Pourquoi cette baisse de {{points}}'],
+  steady: ['Why it held steady', 'Pourquoi le taux n’a pas bougé'],
   comparedWith: ['In points, compared with {{before}}.', 'En points, par rapport à {{before}}.'],
   unevenMonths: [
     'In points. {{before}} is a whole month, and {{month}} is not over yet.',
@@ -50,7 +50,7 @@ export const explanationTexts = defineTexts('explanation', {
   reversed: ['after {{amount}} was taken back', 'après une reprise de {{amount}}'],
 
   notCounted: ['Not counted', 'Non compté'],
-  transfer_out: ['Between your own accounts', 'Entre vos propres comptes'],
+  transfer_out: ['Between your own accounts', 'Entre vos comptes'],
   transfer_in: ['Moved in, or borrowed', 'Virements reçus ou emprunts'],
   pending: ['Still pending', 'Encore en attente'],
   excluded: ['Excluded by you', 'Exclu par vous'],
@@ -58,7 +58,7 @@ export const explanationTexts = defineTexts('explanation', {
   no_exchange_rate: ['No exchange rate', 'Aucun taux de change'],
   cardPaymentNote: [
     'The card purchases are counted, not the payment',
-    'Les achats par carte sont comptés, pas le paiement de la carte',
+    'Les achats comptent, pas le paiement de la carte',
   ],
   movedOutNote: ['Moving money is not spending it', 'Déplacer de l’argent n’est pas le dépenser'],
   movedInNote: [

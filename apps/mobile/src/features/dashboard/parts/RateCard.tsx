@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
+import { Text, type TextTone } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -18,6 +18,13 @@ import { dashboardTexts } from '../texts';
 import { ContextChip } from './ContextChip';
 import { ChangeLine, RateSentence } from './RateWords';
 import { Trend } from './Trend';
+
+const TOO_WIDE_FOR_A_DECIMAL = 1000;
+
+function toneOf(rate: number | null): TextTone {
+  if (rate === null) return 'muted';
+  return rate < 0 ? 'bad' : 'ink';
+}
 
 export function RateCard(): ReactNode {
   const t = useTexts(dashboardTexts);
@@ -32,25 +39,26 @@ export function RateCard(): ReactNode {
   // Statements arrive after their month, so without data the card leads to the latest month with a rate.
   const latestMonth = hasData ? undefined : latestRatedMonth(ledger, view);
   const explained = useExplanation(latestMonth ?? current.month, view);
-  const { trend } = current.trend.some(({ month }) => month === explained.month) ? current : explained;
+  const isRecent = current.trend.some(({ month }) => month === explained.month);
+  const { trend } = isRecent ? current : explained;
   const usesStatements = ledger.all('link').some(({ provider }) => provider === 'statements');
   const open = (month: Month): void => navigation.navigate('Explanation', { month, context: view.context });
 
   return (
-    <Card tight className="pb-0 pt-3.5">
+    <Card tight className="pb-0 pt-4">
       <View className="z-10 flex-row items-center gap-2">
         <Text variant="label" tone="muted" level={2} className="flex-1">
           {useMonthTitle(current)}
         </Text>
         {useTier() === 'pro' && (
-          <View className="-mb-[17px] -mr-1.5 -mt-2">
+          <View className="-my-2.5 -mr-1.5">
             <ContextChip value={context} onChange={setContext} />
           </View>
         )}
       </View>
       <View accessible={rate === null} {...(rate === null && { role: 'img', 'aria-label': t('noRate') })}>
-        <Text testID="rate" variant="hero" tone={rate !== null && rate < 0 ? 'bad' : 'ink'}>
-          {format.percent(rate, rate !== null && Math.abs(rate) >= 1000 ? 0 : 1)}
+        <Text testID="rate" variant="hero" tone={toneOf(rate)}>
+          {format.percent(rate, Math.abs(rate ?? 0) < TOO_WIDE_FOR_A_DECIMAL ? 1 : 0)}
         </Text>
       </View>
       <View className="gap-0.5">
@@ -59,7 +67,7 @@ export function RateCard(): ReactNode {
           <Text>
             {t.rich('latest', {
               rate: format.percent(explained.rate),
-              month: format.month(latestMonth, 'monthYear'),
+              month: format.month(latestMonth, isRecent ? 'monthName' : 'monthYear'),
             })}
           </Text>
         ) : (

@@ -59,7 +59,13 @@ export function Trend({ points, onOpen }: TrendProps): ReactNode {
       >
         {/* The running month's rate is the large number above. */}
         {state !== 'running' && (
-          <Text variant="tiny" tone="muted" numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT_SCALE}>
+          <Text
+            variant="tiny"
+            className={rate < 0 ? 'rounded bg-card px-0.5' : ''}
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+          >
             {format.percent(rate, 0)}
           </Text>
         )}
@@ -77,7 +83,7 @@ export function Trend({ points, onOpen }: TrendProps): ReactNode {
   }
 
   return (
-    <View className="-mx-2">
+    <View className="-mx-2 mt-1">
       <View
         accessible
         role="img"

@@ -34,7 +34,7 @@ export const checkTexts = defineTexts('checks', {
   ],
 
   answer_in_income: ['It’s income', 'Un revenu'],
-  answer_in_spending: ['Paid back', 'Remboursement'],
+  answer_in_spending: ['Paid back', 'Remboursé'],
   answer_in_not_counted: ['A transfer', 'Un virement'],
   answer_out_income: ['Income taken back', 'Un revenu repris'],
   answer_out_spending: ['It’s spending', 'Une dépense'],

@@ -19,12 +19,12 @@ export const noteTexts = defineTexts('notes', {
     'Le mois n’est pas fini, le taux bougera encore.',
   ],
   runningBeside: [
-    'The month is not over. On {{day}}, last month stood at <b>{{rate}}</b>.',
-    'Le mois n’est pas fini. Le {{day}}, le mois dernier en était à <b>{{rate}}</b>.',
+    'The month is not over. On {{day}}, your rate stood at <b>{{rate}}</b>.',
+    'Le mois n’est pas fini. Le {{day}}, votre taux était de <b>{{rate}}</b>.',
   ],
   runningBesideNothing: [
-    'The month is not over. By {{day}}, last month had no income yet.',
-    'Le mois n’est pas fini. Le {{day}}, le mois dernier n’avait encore aucun revenu.',
+    'The month is not over. Last month, no income had come in by {{day}}.',
+    'Le mois n’est pas fini. Le mois dernier, aucun revenu n’était encore entré le {{day}}.',
   ],
   expected_one: [
     'About <b>{{amount}}</b> from {{payee}} is still expected, around {{day}}.',
