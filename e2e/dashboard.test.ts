@@ -12,16 +12,16 @@ const shownRate = (page: Page) => page.getByTestId('rate').textContent();
 
 /** The dashboard's cards from top to bottom. */
 async function cardOrder(page: Page) {
-  const text = await page.getByRole('main').innerText();
-  const at = {
-    rate: text.indexOf('so far'),
-    advice: text.indexOf('last 30 days'),
-    goals: text.indexOf('See all'),
+  const cards = {
+    rate: page.getByTestId('rate'),
+    advice: page.getByTestId('advice'),
+    goals: page.getByText('See all'),
   };
-  return Object.entries(at)
-    .filter(([, index]) => index >= 0)
-    .sort(([, a], [, b]) => a - b)
-    .map(([key]) => key);
+  const found: [key: string, top: number][] = [];
+  for (const [key, card] of Object.entries(cards)) {
+    if (await card.isVisible()) found.push([key, (await card.boundingBox())!.y]);
+  }
+  return found.sort(([, a], [, b]) => a - b).map(([key]) => key);
 }
 
 test('a new user sees the empty state with a Link button, and no numbers', async () => {
@@ -137,7 +137,7 @@ test.each([
     server.clock.now += days * DAY_MS;
     const user = await halfYearUser(server, { locale });
     const page = await openSignedIn(server, user, { colorScheme });
-    await page.getByText(/ 30 (days|jours)/).waitFor();
+    await page.getByTestId('advice').waitFor();
     await see(page, 'Summer trip');
     const scrolls = await page.evaluate(
       `[...document.querySelectorAll('*')].some((box) => getComputedStyle(box).overflowY === 'auto' && box.scrollHeight > box.clientHeight)`,
@@ -151,7 +151,7 @@ test.each(THEMES)('a dismissed card leaves the dashboard and stays in Insights (
   const server = await startTestServer();
   const user = await halfYearUser(server);
   const page = await openSignedIn(server, user, { colorScheme });
-  await button(page, /last 30 days/).click();
+  await page.getByTestId('advice').click();
   await page.getByRole('checkbox', { name: 'Dismiss' }).click();
   await page.getByRole('checkbox', { name: 'Dismissed', checked: true }).waitFor();
   expect(await axeViolations(page)).toEqual([]);

@@ -120,7 +120,7 @@ describe('a card', () => {
     const accounts = [anAccount({ coverage: [{ from: '2026-11-01', to: '2026-11-30' }] })];
     const more = [pastCard('2026-12-20', 'category_up'), pastCard('2026-12-19', 'large_purchase')];
     const card = cardOn(aLedger({ accounts, transactions: household(), more }), '2026-12-20');
-    expect(card?.body).toMatch(/^\$410 from November 1 to November 30\./);
+    expect(card?.body).toMatch(/^\$410 in November\./);
   });
 
   it('follows the language and the home currency, and keeps its kind and feedback', () => {

@@ -28,6 +28,7 @@ function oneOffPurchase({ recent, earlier }: Scene): CountedLine | undefined {
   const sizeable = [...recent.spent, ...earlier.spent].filter((line) => Math.abs(centsOf(line)) >= least / 2);
   // Another sizeable line of the same payee is a habit, an instalment or the refund of this one.
   const isOneOff = (line: CountedLine): boolean =>
+    !line.transaction.splits &&
     !sizeable.some((other) => other !== line && other.transaction.payee === line.transaction.payee);
   return largest(
     recent.spent.filter(

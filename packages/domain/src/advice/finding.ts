@@ -1,4 +1,4 @@
-import type { Day } from '../calendar';
+import { firstDayOf, lastDayOf, monthOf, type Day } from '../calendar';
 import { CATEGORIES, type CategoryId } from '../categories';
 import { formatterFor, type Formatter } from '../format';
 import type { Ledger } from '../ledger';
@@ -49,16 +49,23 @@ export function sceneOf(ledger: Ledger, today: Day): Scene {
   const say = (english: string, french: string): string => (locale === 'en' ? english : french);
   const points = (value: number): string =>
     `${format.number(value, 1)}\u00a0${say('points', value < 2 ? 'point' : 'points')}`;
+
+  function when(): string {
+    if (to === today) return say('in the last 30 days', 'ces 30 derniers jours');
+    const month = monthOf(to);
+    if (from === firstDayOf(month) && to === lastDayOf(month))
+      return `${say('in', 'en')} ${format.month(month)}`;
+    const [first, last] = [format.day(from), format.day(to)];
+    return say(`from ${first} to ${last}`, `du ${first} au ${last}`);
+  }
+
   return {
     ...periods,
     ledger,
     today,
     format,
     hasIncome,
-    when:
-      to === today
-        ? say('in the last 30 days', 'ces 30 derniers jours')
-        : say(`from ${format.day(from)} to ${format.day(to)}`, `du ${format.day(from)} au ${format.day(to)}`),
+    when: when(),
     say,
     dollars: (cents) => format.money(cents, { whole: true }),
     category: (id) => CATEGORIES[id].name[locale],

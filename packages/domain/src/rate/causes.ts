@@ -6,7 +6,7 @@ import { pointsBetween, pointsOf, type Totals } from './totals';
 const CAUSES_NAMED = 3;
 
 /** Why the rate changed, in points that add up to the change shown. */
-export function causesOf(before: Totals, after: Totals): Cause[] {
+export function causesOf(before: Totals, after: Totals, hadExtraPayday: boolean): Cause[] {
   if (before.rate === null || after.rate === null) return [];
   const incomeDifference = after.incomeCents - before.incomeCents;
   // Each weight, divided by this month's income, is that cause's exact share of the change.
@@ -30,6 +30,7 @@ export function causesOf(before: Totals, after: Totals): Cause[] {
       of,
       differenceCents,
       points: pointsOf(weight, after.incomeCents),
+      followsExtraPayday: (hadExtraPayday && of === 'income' && differenceCents < 0) || undefined,
       figure: `change.${of}`,
     }))
     .filter(({ points }) => points !== 0);

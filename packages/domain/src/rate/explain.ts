@@ -9,6 +9,7 @@ import { monthLines } from './monthly';
 import { hasData, isHeld, stateOf, type Viewpoint } from './months';
 import { notCountedGroups } from './not-counted';
 import { notesOf } from './notes';
+import { hasExtraPayday, payStreams } from './paydays';
 import type { CategoryTotal, Explanation, Note } from './schema';
 import { monthTotals, pointsBetween, rateOf, totalsOf, type Totals } from './totals';
 
@@ -55,7 +56,9 @@ export function explain(ledger: Ledger, month: Month, view: Viewpoint): Explanat
   const months = monthsEndingWith(month, TREND_MONTHS);
   const active = months.map(totalsIn).filter((some) => some.incomeCents !== 0 || some.spendingCents !== 0);
   const lines = isShown ? monthLines(ledger, month, context) : [];
-  const notes = isShown ? notesOf(ledger, month, view) : [];
+  const streams = payStreams(ledger, month, view);
+  const notes = isShown ? notesOf(ledger, month, view, streams) : [];
+  const hadExtraPayday = streams.some((stream) => hasExtraPayday(stream, addMonths(month, -1)));
 
   return {
     month,
@@ -84,7 +87,7 @@ export function explain(ledger: Ledger, month: Month, view: Viewpoint): Explanat
     },
     notes,
     checks: isShown ? checksOf(ledger, month, context) : [],
-    causes: causesOf(lastMonth, totals),
+    causes: causesOf(lastMonth, totals, hadExtraPayday),
     spending: categoryTotals(lines, totals, 'spending'),
     income: categoryTotals(lines, totals, 'income'),
     notCounted: notCountedGroups(lines, homeCurrency).map(({ lines: _, ...total }) => total),

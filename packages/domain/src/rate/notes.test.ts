@@ -5,17 +5,15 @@ import { aLedger, anAccount, aTransaction } from '../testing/builders';
 import { explain } from './explain';
 
 const paidOn = (days: string) =>
-  days
-    .split(' ')
-    .map((day) =>
-      aTransaction({
-        date: `2026-${day}`,
-        amountCents: -200_000,
-        categoryId: 'pay',
-        reason: 'pay',
-        payee: 'Northwind',
-      }),
-    );
+  days.split(' ').map((day) =>
+    aTransaction({
+      date: `2026-${day}`,
+      amountCents: -200_000,
+      categoryId: 'pay',
+      reason: 'pay',
+      payee: 'Northwind',
+    }),
+  );
 
 function shownOn(
   today: string,
@@ -53,6 +51,12 @@ describe('regular pay', () => {
       ]);
     expect(withRent(150_000)).toMatchObject({ rate: null, awaitsPay: true, lastMonthRate: 100 });
     expect(withRent(450_000).awaitsPay).toBe(false);
+  });
+
+  it('says when income fell from a month with an extra payday', () => {
+    const spent = aTransaction({ date: '2026-10-05', amountCents: 300_000 });
+    const { causes } = shownOn('2026-12-03', [spent, ...paidOn('10-02 10-16 10-30 11-13 11-27')], '2026-11');
+    expect(causes.find(({ of }) => of === 'income')?.followsExtraPayday).toBe(true);
   });
 
   it('notices an extra and a missing payday, and nothing in a usual month', () => {

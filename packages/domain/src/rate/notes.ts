@@ -15,7 +15,7 @@ import { countedMonth } from '../records/transaction';
 import { figureOf } from './figures';
 import { basisOf } from './lines';
 import { isHeld, missingDaysIn, type Viewpoint } from './months';
-import { expectedPaydays, payStreams, type PayStream } from './paydays';
+import { expectedPaydays, hasExtraPayday, paydaysOf, type PayStream } from './paydays';
 import type { Note } from './schema';
 import { monthTotals, totalsOf } from './totals';
 
@@ -60,17 +60,18 @@ function expectedPayNotes(stream: PayStream, today: Day): Note[] {
 
 function paydayCountNotes(ledger: Ledger, stream: PayStream, month: Month, today: Day): Note[] {
   const { payee, rows, cadence } = stream;
+  const count = paydaysOf(stream, month);
   const lastBefore = rows.findLast((row) => countedMonth(row) < month);
-  if (!lastBefore || rows.length < FEWEST_PAYDAYS_FOR_A_HABIT) return [];
-  const count = rows.filter((row) => countedMonth(row) === month).length;
   const account = ledger.get('account', stream.accountId);
   const isMissingOne =
     count < cadence.perMonth &&
     month < monthOf(today) &&
+    rows.length >= FEWEST_PAYDAYS_FOR_A_HABIT &&
+    lastBefore !== undefined &&
     daysBetween(lastBefore.date, firstDayOf(month)) <= cadence.longestGap &&
     account !== undefined &&
     missingDaysIn(account, month, today).length === 0;
-  return count > cadence.perMonth || isMissingOne
+  return hasExtraPayday(stream, month) || isMissingOne
     ? [{ kind: 'paydays', payee, count, usualCount: cadence.perMonth }]
     : [];
 }
@@ -102,9 +103,13 @@ function conversionNotes(ledger: Ledger, month: Month, { context }: Viewpoint): 
 }
 
 /** What to know about a month, each only when it is true. */
-export function notesOf(ledger: Ledger, month: Month, view: Viewpoint): Note[] {
+export function notesOf(
+  ledger: Ledger,
+  month: Month,
+  view: Viewpoint,
+  streams: readonly PayStream[],
+): Note[] {
   const { today } = view;
-  const streams = payStreams(ledger, month, view);
   const isCurrent = month === monthOf(today);
   return [
     ...missingDataNotes(ledger, month, today),

@@ -11,7 +11,7 @@ import {
 } from '../calendar';
 import type { Ledger } from '../ledger';
 import { sumOf, type Cents } from '../money';
-import type { Transaction } from '../records/transaction';
+import { countedMonth, type Transaction } from '../records/transaction';
 import { monthly } from './monthly';
 import { isHeld, type Viewpoint } from './months';
 import { totalsOf } from './totals';
@@ -104,6 +104,14 @@ export function payStreams(ledger: Ledger, month: Month, view: Viewpoint): PaySt
   return [...byPayer.values()]
     .flatMap((paydays) => streamOf(paydays) ?? [])
     .sort((a, b) => b.usualCents - a.usualCents);
+}
+
+export function paydaysOf({ rows }: PayStream, month: Month): number {
+  return rows.filter((row) => countedMonth(row) === month).length;
+}
+
+export function hasExtraPayday(stream: PayStream, month: Month): boolean {
+  return paydaysOf(stream, month) > stream.cadence.perMonth;
 }
 
 const monthsAfter = (day: Day, count: number): Day =>

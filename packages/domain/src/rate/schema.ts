@@ -67,6 +67,7 @@ const causeSchema = z.object({
   of: z.enum(['income', 'rest', ...categoryField.options]),
   points: z.number(),
   differenceCents: cents.optional().describe('This month less last month'),
+  followsExtraPayday: z.literal(true).optional().describe('Income fell from a month with an extra payday'),
   figure: figure.optional(),
 });
 export type Cause = z.infer<typeof causeSchema>;

@@ -41,6 +41,7 @@ export const explanationTexts = defineTexts('explanation', {
   ],
   more: ['{{name}}, {{amount}} more', '{{name}}, {{amount}} de plus'],
   less: ['{{name}}, {{amount}} less', '{{name}}, {{amount}} de moins'],
+  extraPaydayBefore: ['{{before}} had an extra payday', '{{before}} comptait une paie de plus'],
   rest: ['Everything else', 'Tout le reste'],
 
   whereItWent: ['Where it went', 'Où est allé l’argent'],
@@ -57,8 +58,8 @@ export const explanationTexts = defineTexts('explanation', {
   account_left_out: ['In accounts left out of the rate', 'Dans des comptes hors du taux'],
   no_exchange_rate: ['No exchange rate', 'Aucun taux de change'],
   cardPaymentNote: [
-    'The card purchases are counted, not the payment',
-    'Les achats comptent, pas le paiement de la carte',
+    'Includes card payments: the purchases are counted instead',
+    'Dont les paiements de carte\u00a0: ce sont les achats qui comptent',
   ],
   movedOutNote: ['Moving money is not spending it', 'Déplacer de l’argent n’est pas le dépenser'],
   movedInNote: [

@@ -15,7 +15,7 @@ export function TodaysAdvice(): ReactNode {
   const open = (): void => navigation.navigate('Insights');
   if (card && card.feedback !== 'dismissed') {
     return (
-      <Card tight className="py-3" onPress={open}>
+      <Card tight testID="advice" className="py-3" onPress={open}>
         <AdviceWords brief card={card} />
       </Card>
     );

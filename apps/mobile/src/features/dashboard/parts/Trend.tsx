@@ -84,15 +84,27 @@ export function Trend({ points, onOpen }: TrendProps): ReactNode {
 
   return (
     <View className="-mx-2 mt-1">
+      <View className="absolute inset-0 flex-row">
+        {points.map((point) => (
+          <Touch
+            key={point.month}
+            aria-label={spoken(point)}
+            className="flex-1 rounded-tile active:bg-tint"
+            onPress={() => onOpen(point.month)}
+          />
+        ))}
+      </View>
       <View
         accessible
         role="img"
         aria-label={t('trend', { months: points.map(spoken).join('; ') })}
-        className="absolute inset-x-0 top-0"
+        pointerEvents="none"
       >
-        <Svg width="100%" height={HEIGHT} viewBox={`0 0 100 ${HEIGHT}`} preserveAspectRatio="none">
-          {area ? <Path d={area} fill={palette.accent} fillOpacity={0.12} /> : null}
-        </Svg>
+        <View className="absolute inset-0">
+          <Svg width="100%" height={HEIGHT} viewBox={`0 0 100 ${HEIGHT}`} preserveAspectRatio="none">
+            {area ? <Path d={area} fill={palette.accent} fillOpacity={0.12} /> : null}
+          </Svg>
+        </View>
         <View className="absolute inset-0">
           <Svg width="100%" height={HEIGHT}>
             <Line x1="2.5%" x2="97.5%" y1={zero} y2={zero} stroke={palette.line} />
@@ -107,26 +119,21 @@ export function Trend({ points, onOpen }: TrendProps): ReactNode {
             ))}
           </Svg>
         </View>
-      </View>
-      <View className="flex-row">
-        {points.map((point) => (
-          <Touch
-            key={point.month}
-            aria-label={spoken(point)}
-            className="flex-1 rounded-tile pb-1.5"
-            onPress={() => onOpen(point.month)}
-          >
-            <View style={{ height: HEIGHT }}>{mark(point)}</View>
-            <Text
-              variant="caption"
-              numberOfLines={1}
-              maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-              className="text-center"
-            >
-              {format.month(point.month, 'monthShort')}
-            </Text>
-          </Touch>
-        ))}
+        <View className="flex-row pb-1.5">
+          {points.map((point) => (
+            <View key={point.month} className="flex-1">
+              <View style={{ height: HEIGHT }}>{mark(point)}</View>
+              <Text
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+                className="text-center"
+              >
+                {format.month(point.month, 'monthShort')}
+              </Text>
+            </View>
+          ))}
+        </View>
       </View>
     </View>
   );

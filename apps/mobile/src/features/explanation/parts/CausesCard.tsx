@@ -44,6 +44,7 @@ export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
         <FigureRow
           key={cause.of}
           label={labelOf(cause)}
+          note={cause.followsExtraPayday && t('extraPaydayBefore', { before: capitalize(before) })}
           value={format.number(cause.points, 1, true)}
           valueTone={cause.points < 0 ? 'bad' : 'good'}
           onPress={figure === undefined ? undefined : () => onOpen(figure)}
