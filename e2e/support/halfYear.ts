@@ -64,5 +64,8 @@ export async function halfYearUser(
     const goal = { id: `goal${index}`, name, targetCents: 1_000_000 * (index + 1), startingCents: 620_000 };
     succeeded(await user.edit('createGoal', goal));
   }
+  // A sync waits only a moment for the day's advice, and a test should not depend on that race.
+  await user.sync();
+  await server.services.runner.runDue();
   return user;
 }

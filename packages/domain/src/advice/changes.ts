@@ -6,6 +6,7 @@ import { stateOf } from '../rate/months';
 import { monthTotals, pointsBetween } from '../rate/totals';
 import { largest, NAME_SLOT, type AdviceRule, type Scene } from './finding';
 import { centsOf } from './levers';
+import type { Period } from './periods';
 
 /** A monthly bill can fall in 30 days twice or not at all, so only day-to-day spending is compared. */
 const DAY_TO_DAY: readonly CategoryId[] = [
@@ -21,17 +22,18 @@ const LEAST_CHANGE_SHARE = 0.15;
 const LEAST_LARGE_CENTS = 20_000;
 const LARGE_SHARE_OF_INCOME = 0.05;
 export const MONTHS_COMPARED = 12;
+const LEAST_SHARE_OF_USUAL_INCOME = 0.8;
 const FEWEST_MONTHS_COMPARED = 3;
 
-function oneOffPurchase({ recent, earlier }: Scene): CountedLine | undefined {
-  const least = Math.max(LEAST_LARGE_CENTS, recent.incomeCents * LARGE_SHARE_OF_INCOME);
+function oneOffPurchase({ recent, earlier, usual }: Scene, period: Period): CountedLine | undefined {
+  const least = Math.max(LEAST_LARGE_CENTS, (usual?.incomeCents ?? 0) * LARGE_SHARE_OF_INCOME);
   const sizeable = [...recent.spent, ...earlier.spent].filter((line) => Math.abs(centsOf(line)) >= least / 2);
   // Another sizeable line of the same payee is a habit, an instalment or the refund of this one.
   const isOneOff = (line: CountedLine): boolean =>
     !line.transaction.splits &&
     !sizeable.some((other) => other !== line && other.transaction.payee === line.transaction.payee);
   return largest(
-    recent.spent.filter(
+    period.spent.filter(
       (line) => centsOf(line) >= least && DAY_TO_DAY.includes(line.categoryId) && isOneOff(line),
     ),
     centsOf,
@@ -40,11 +42,11 @@ function oneOffPurchase({ recent, earlier }: Scene): CountedLine | undefined {
 
 function largestChange(scene: Scene, sign: 1 | -1): { id: CategoryId; cents: Cents } | undefined {
   const { recent, earlier } = scene;
-  // A one-off purchase has its own card, and is no habit to go back on.
-  const withOneOff = oneOffPurchase(scene)?.categoryId;
+  // A one-off purchase has its own card, and is no change of habit.
+  const withOneOff = [recent, earlier].map((period) => oneOffPurchase(scene, period)?.categoryId);
   if (!recent.isWhole || !earlier.isWhole) return undefined;
   const changes = DAY_TO_DAY.filter(
-    (id) => id !== withOneOff && recent.byCategory[id] >= 0 && earlier.byCategory[id] >= 0,
+    (id) => !withOneOff.includes(id) && recent.byCategory[id] >= 0 && earlier.byCategory[id] >= 0,
   )
     .map((id) => ({ id, cents: sign * (recent.byCategory[id] - earlier.byCategory[id]) }))
     .filter(
@@ -100,7 +102,7 @@ export const categoryDown: AdviceRule = (scene) => {
 
 export const largePurchase: AdviceRule = (scene) => {
   const { format, say, dollars, effect } = scene;
-  const purchase = oneOffPurchase(scene);
+  const purchase = oneOffPurchase(scene, scene.recent);
   if (!purchase) return undefined;
   const [amount, day] = [dollars(centsOf(purchase)), format.day(purchase.transaction.date)];
   return {
@@ -142,9 +144,12 @@ export const bestMonth: AdviceRule = ({ ledger, today, format, say, points }) =>
   };
 };
 
-export const recentRate: AdviceRule = ({ recent, hasIncome, format, when, say, dollars }) => {
+export const recentRate: AdviceRule = ({ recent, usual, format, when, say, dollars }) => {
   const keptCents = recent.incomeCents - recent.spendingCents;
-  if (!hasIncome || !recent.isWhole || Math.abs(keptCents) < 100) return undefined;
+  // A payday just outside the 30 days would make them look far worse than they were.
+  const hasUsualPay =
+    usual !== undefined && recent.incomeCents >= usual.incomeCents * LEAST_SHARE_OF_USUAL_INCOME;
+  if (!hasUsualPay || !recent.isWhole || Math.abs(keptCents) < 100) return undefined;
   const [amount, rate] = [dollars(Math.abs(keptCents)), format.percent(recent.rate)];
   return {
     effectCents: 2,

@@ -25,8 +25,6 @@ export interface Scene extends Periods {
   ledger: Ledger;
   today: Day;
   format: Formatter;
-  /** False when so little came in that an amount in points would mean nothing. */
-  hasIncome: boolean;
   /** "in the last 30 days" */
   when: string;
   say(english: string, french: string): string;
@@ -44,8 +42,7 @@ export function sceneOf(ledger: Ledger, today: Day): Scene {
   const { locale, homeCurrency } = ledger.profile;
   const format = formatterFor(locale, homeCurrency);
   const periods = periodsOf(ledger, today);
-  const { incomeCents, spendingCents, from, to } = periods.recent;
-  const hasIncome = incomeCents > Math.max(0, spendingCents / 5, periods.earlier.incomeCents / 3);
+  const { from, to } = periods.recent;
   const say = (english: string, french: string): string => (locale === 'en' ? english : french);
   const points = (value: number): string =>
     `${format.number(value, 1)}\u00a0${say('points', value < 2 ? 'point' : 'points')}`;
@@ -64,14 +61,13 @@ export function sceneOf(ledger: Ledger, today: Day): Scene {
     ledger,
     today,
     format,
-    hasIncome,
     when: when(),
     say,
     dollars: (cents) => format.money(cents, { whole: true }),
     category: (id) => CATEGORIES[id].name[locale],
     points,
     effect(cents, sentence) {
-      const value = hasIncome ? pointsOf(cents, incomeCents) : 0;
+      const value = periods.usual ? pointsOf(cents, periods.usual.incomeCents) : 0;
       return value > 0 ? ` ${sentence(points(value))}` : '';
     },
   };

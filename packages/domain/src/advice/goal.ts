@@ -7,10 +7,10 @@ const LONGEST_WAIT_MONTHS = 120;
 
 /** The first goal, by priority, that the easiest cut would bring at least a month closer. */
 export const goalSooner: AdviceRule = (scene) => {
-  const { ledger, today, recent, hasIncome, say, dollars, category } = scene;
-  const keptCents = recent.incomeCents - recent.spendingCents;
+  const { ledger, today, usual, say, dollars, category } = scene;
+  const keptCents = usual?.keptCents ?? 0;
   const cut = easiestCut(scene);
-  if (!cut || !hasIncome || !recent.isWhole || keptCents <= 0) return undefined;
+  if (!cut || keptCents <= 0) return undefined;
 
   for (const { goal, leftCents: left } of openGoals(ledger)) {
     const { homeCurrency } = ledger.profile;

@@ -104,16 +104,16 @@ export const bills: AdviceRule = ({ recent, when, say, dollars, effect }) => {
   };
 };
 
-export const onePoint: AdviceRule = ({ recent, hasIncome, when, say, dollars }) => {
-  const cents = roundedRatio(recent.incomeCents, 100);
-  if (!hasIncome || cents < 100) return undefined;
-  const [income, point] = [dollars(recent.incomeCents), dollars(cents)];
+export const onePoint: AdviceRule = ({ recent, usual, say, dollars }) => {
+  const cents = roundedRatio(usual?.incomeCents ?? 0, 100);
+  if (!usual || cents < 100 || recent.spent.length === 0) return undefined;
+  const [income, point] = [dollars(usual.incomeCents), dollars(cents)];
   return {
     effectCents: 1,
     title: say(`One point is ${point}`, `Un point vaut ${point}`),
     body: say(
-      `${income} came in ${when}. Each ${point} that you keep adds 1 point.`,
-      `Vous avez reçu ${income} ${when}. Chaque tranche de ${point} gardée ajoute 1 point.`,
+      `With about ${income} coming in a month, each ${point} that you keep adds 1 point.`,
+      `Avec environ ${income} de revenus par mois, chaque tranche de ${point} gardée ajoute 1 point.`,
     ),
   };
 };

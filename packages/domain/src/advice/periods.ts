@@ -1,11 +1,15 @@
-import { addDays, addMonths, daysBetween, monthOf, type Day } from '../calendar';
+import { addDays, addMonths, daysBetween, monthOf, monthsEndingWith, type Day } from '../calendar';
 import type { Ledger } from '../ledger';
+import { medianOf } from '../median';
+import { roundedRatio, sumOf, type Cents } from '../money';
 import { basisOf, linesOf, type CountedLine } from '../rate/lines';
-import { missingDays, USUAL_DELAY_DAYS } from '../rate/months';
-import { totalsOf, type Totals } from '../rate/totals';
+import { missingDays, stateOf, USUAL_DELAY_DAYS } from '../rate/months';
+import { monthTotals, totalsOf, type Totals } from '../rate/totals';
 import type { DayRange } from '../records/banking';
 
 const PERIOD_DAYS = 30;
+const USUAL_MONTHS = 3;
+const LEAST_INCOME_SHARE = 0.2;
 /** Statements come once a month, so their users' data is often weeks old. Past this, it says little about today. */
 const OLDEST_USEFUL_DAYS = 62;
 
@@ -16,9 +20,16 @@ export interface Period extends DayRange, Totals {
   isWhole: boolean;
 }
 
+export interface UsualMonth {
+  incomeCents: Cents;
+  keptCents: Cents;
+}
+
 export interface Periods {
   recent: Period;
   earlier: Period;
+  /** What points are measured against. Absent when too little comes in for them to mean anything. */
+  usual: UsualMonth | undefined;
 }
 
 function periodEnding(ledger: Ledger, to: Day, today: Day): Period {
@@ -49,8 +60,26 @@ function lastDayWithData(ledger: Ledger, today: Day): Day | undefined {
   return end !== undefined && daysBetween(end, today) <= USUAL_DELAY_DAYS ? today : end;
 }
 
+/** Thirty days can hold a payday too few or too many, so the last whole months stand in where there are any. */
+function usualMonth(ledger: Ledger, recent: Period, today: Day): UsualMonth | undefined {
+  const whole = monthsEndingWith(monthOf(recent.to), USUAL_MONTHS + 1)
+    .filter((month) => ledger.month(month).length > 0 && stateOf(ledger, month, today) === 'whole')
+    .slice(-USUAL_MONTHS)
+    .map((month) => monthTotals(ledger, month));
+  const samples: Totals[] = whole.length > 0 ? whole : [recent];
+  const incomeCents = medianOf(samples.map((totals) => totals.incomeCents));
+  const keptCents = sumOf(samples, (totals) => totals.incomeCents - totals.spendingCents);
+  return incomeCents > Math.max(0, recent.spendingCents * LEAST_INCOME_SHARE)
+    ? { incomeCents, keptCents: roundedRatio(keptCents, samples.length) }
+    : undefined;
+}
+
 /** The last 30 days for which there is data, and the 30 before them. */
 export function periodsOf(ledger: Ledger, today: Day): Periods {
   const recent = periodEnding(ledger, lastDayWithData(ledger, today) ?? today, today);
-  return { recent, earlier: periodEnding(ledger, addDays(recent.from, -1), today) };
+  return {
+    recent,
+    earlier: periodEnding(ledger, addDays(recent.from, -1), today),
+    usual: usualMonth(ledger, recent, today),
+  };
 }

@@ -51,11 +51,16 @@ function runningNote(ledger: Ledger, view: Viewpoint): Note {
   return { kind: 'running', lastMonth: { day, rate: totalsOf(rows, basisOf(ledger, view.context)).rate } };
 }
 
-function expectedPayNotes(stream: PayStream, today: Day): Note[] {
-  const dates = expectedPaydays(stream, today);
-  return dates.length > 0
-    ? [{ kind: 'pay_expected', payee: stream.payee, dates, eachCents: stream.usualCents }]
-    : [];
+function expectedPayNotes(streams: readonly PayStream[], today: Day): Note[] {
+  return streams
+    .map((stream) => ({
+      kind: 'pay_expected' as const,
+      payee: stream.payee,
+      dates: expectedPaydays(stream, today),
+      eachCents: stream.usualCents,
+    }))
+    .filter(({ dates }) => dates.length > 0)
+    .sort((a, b) => String(a.dates).localeCompare(String(b.dates)));
 }
 
 function paydayCountNotes(ledger: Ledger, stream: PayStream, month: Month, today: Day): Note[] {
@@ -114,7 +119,7 @@ export function notesOf(
   return [
     ...missingDataNotes(ledger, month, today),
     ...(isCurrent ? [runningNote(ledger, view)] : []),
-    ...(isCurrent ? streams.flatMap((stream) => expectedPayNotes(stream, today)) : []),
+    ...(isCurrent ? expectedPayNotes(streams, today) : []),
     ...streams.flatMap((stream) => paydayCountNotes(ledger, stream, month, today)),
     ...cardNotes(ledger, month, view),
     ...conversionNotes(ledger, month, view),

@@ -10,6 +10,7 @@ import {
   type Month,
 } from '../calendar';
 import type { Ledger } from '../ledger';
+import { medianOf } from '../median';
 import { sumOf, type Cents } from '../money';
 import { countedMonth, type Transaction } from '../records/transaction';
 import { monthly } from './monthly';
@@ -69,12 +70,11 @@ function cadenceOf(days: readonly Day[]): Cadence | undefined {
   return undefined;
 }
 
-const medianOf = (paydays: readonly Payday[]): Cents =>
-  paydays.map(({ cents }) => cents).sort((a, b) => a - b)[(paydays.length - 1) >> 1] ?? 0;
+const usualOf = (paydays: readonly Payday[]): Cents => medianOf(paydays.map(({ cents }) => cents));
 
 function streamOf(paydays: readonly Payday[]): PayStream | undefined {
   // A bonus or a small top-up is no payday, and pay divided between two accounts is one.
-  const median = medianOf(paydays);
+  const median = usualOf(paydays);
   const byDay = new Map<Day, Payday>();
   for (const { row, cents } of paydays) {
     byDay.set(row.date, { row, cents: cents + (byDay.get(row.date)?.cents ?? 0) });
@@ -87,7 +87,7 @@ function streamOf(paydays: readonly Payday[]): PayStream | undefined {
   const latest = rows.at(-1);
   if (!cadence || !latest) return undefined;
   const { payee, accountId } = latest;
-  return { payee, accountId, cadence, rows, usualCents: medianOf(regular.slice(-3)) };
+  return { payee, accountId, cadence, rows, usualCents: usualOf(regular.slice(-3)) };
 }
 
 /** The regular pay seen in a month and the three before it, largest first. */

@@ -42,6 +42,7 @@ export const explanationTexts = defineTexts('explanation', {
   more: ['{{name}}, {{amount}} more', '{{name}}, {{amount}} de plus'],
   less: ['{{name}}, {{amount}} less', '{{name}}, {{amount}} de moins'],
   extraPaydayBefore: ['{{before}} had an extra payday', '{{before}} comptait une paie de plus'],
+  untilNow: ['{{cause}} so far', '{{cause}} à\u00a0ce\u00a0jour'],
   rest: ['Everything else', 'Tout le reste'],
 
   whereItWent: ['Where it went', 'Où est allé l’argent'],

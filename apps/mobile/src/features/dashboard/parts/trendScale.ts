@@ -1,3 +1,5 @@
+import { medianOf } from '@savings-rate/domain/median';
+
 /** A month is extreme when it is this many points, and this many times the usual spread, from the median. */
 const EXTREME_POINTS = 30;
 const EXTREME_SPREADS = 4;
@@ -11,11 +13,6 @@ export interface TrendScale {
   depthOf(rate: number): number;
   /** Which way a month is off the scale, if it is. */
   overflowOf(rate: number): 'above' | 'below' | undefined;
-}
-
-function medianOf(values: readonly number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  return ((sorted[(sorted.length - 1) >> 1] ?? 0) + (sorted[sorted.length >> 1] ?? 0)) / 2;
 }
 
 /** A scale that holds zero, and that one extreme month does not flatten. */

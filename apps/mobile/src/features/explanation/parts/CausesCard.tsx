@@ -28,10 +28,12 @@ export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
 
   function labelOf({ of, differenceCents = 0 }: Cause): string {
     if (of === 'rest') return t('rest');
-    return t(differenceCents > 0 ? 'more' : 'less', {
+    const cause = t(differenceCents > 0 ? 'more' : 'less', {
       name: of === 'income' ? t('income') : CATEGORIES[of].name[locale],
       amount: format.money(Math.abs(differenceCents), { whole: Math.abs(differenceCents) >= 100 }),
     });
+    // What is less today may catch up by the month's end.
+    return state === 'running' && differenceCents < 0 ? t('untilNow', { cause }) : cause;
   }
 
   return (
