@@ -4,7 +4,7 @@ import type { Account } from '@savings-rate/domain/records/banking';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { eachInTurns } from '../turns';
 import { hasDigits, isLoanKind, type AccountKinds } from './account-kinds';
-import { says, verdict, type Entry } from './entry';
+import { anyDigitsOf, says, verdict, type Entry } from './entry';
 import { namesHolder } from './holders';
 import type { PairContext } from './pair-rules';
 import { loanPayment } from './place/money-out';
@@ -84,7 +84,7 @@ function placeUnpaired(entry: Entry, household: Household): void {
   const isUsualBill = guess.reason === 'default' && usual.length > 0;
   if (!isCardPayment && !isUsualBill && guess.reason !== 'bank_transfer') return;
 
-  const digits = isCardPayment ? [...text.accountDigits, ...text.looseDigits] : text.accountDigits;
+  const digits = isCardPayment ? [...text.accountDigits, ...anyDigitsOf(entry)] : text.accountDigits;
   const named = [...kinds.keys()].filter((other) => other !== account && hasDigits(other, digits));
   const candidates = named.length > 0 ? named : usual;
   const cards = candidates.filter((other) => kinds.get(other) === 'card');

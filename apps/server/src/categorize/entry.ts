@@ -59,6 +59,7 @@ export function entryOf(row: AccountRow, account: Account): Entry {
 
 /** Whether the row gives any of these cues. */
 export function says({ text, typeCue }: Entry, ...cues: Cue[]): boolean {
+  if (text.cues.size === 0 && typeCue === undefined) return false;
   for (const cue of cues) if (cue === typeCue || text.cues.has(cue)) return true;
   return false;
 }
@@ -71,6 +72,11 @@ export function namesTrade({ trade }: Text): boolean {
 /** Whether the row went over a card network or a shop's till. */
 export function isAtShop(entry: Entry): boolean {
   return says(entry, 'purchase') || (entry.text.looksLikeShop && !entry.text.leadsWithTransfer);
+}
+
+/** Any four digits in the row, since an issuer may print a card's last ones with no word around them. */
+export function anyDigitsOf({ row }: Entry): string[] {
+  return row.description.match(/(?<!\d)\d{4}(?!\d)/g) ?? [];
 }
 
 export function sizeOf({ row }: Entry): number {

@@ -42,7 +42,7 @@ export function isVague(entry: Entry): boolean {
 const isPersonal = ({ guess }: Entry): boolean =>
   guess.reason === 'to_person' || guess.reason === 'from_person';
 
-/** "A MORIN" and "Alex Morin", or a name that one bank cut short; not "Alex Morin" and "Sam Morin". */
+/** "J DOE" and "Jo Doe", or a name that one bank cut short; not "Jo Doe" and "Sam Doe". */
 function isSameName(a: readonly string[], b: readonly string[]): boolean {
   const [shorter, longer] = a.length <= b.length ? [a, b] : [b, a];
   const isPartOf = (x: string, y: string): boolean => x.startsWith(y) || y.startsWith(x);
@@ -89,7 +89,7 @@ function namesAnother({ text, account }: Entry, expected: Account, kinds: Accoun
   return [...kinds.keys()].some((other) => other !== account && hasDigits(other, text.accountDigits));
 }
 
-/** "Payment to card ending in 7733" is for no card with other digits. */
+/** "Payment to card ending in 1234" is for no card with other digits. */
 function isToAnotherCard(sent: Entry, card: Account): boolean {
   const { accountDigits } = sent.text;
   const namesCard = sent.guess.reason === 'unlinked_card' && says(sent, 'ending') && accountDigits.length > 0;
@@ -142,13 +142,12 @@ function namesOwnSide(sent: Entry): boolean {
 
 /** Whether the rows point at each other, which decides between equally near candidates. */
 export function isEvident(sent: Entry, received: Entry): boolean {
-  const names = ({ text }: Entry, { account }: Entry): boolean =>
-    hasDigits(account, text.accountDigits) || hasDigits(account, text.looseDigits);
+  const names = ({ text }: Entry, { account }: Entry): boolean => hasDigits(account, text.accountDigits);
   const isCardPayment = sent.guess.reason === 'unlinked_card' && received.account.type === 'credit';
   return (
     names(sent, received) ||
     names(received, sent) ||
     isCardPayment ||
-    (isPersonal(sent) && isPersonal(received))
+    (isPersonal(sent) && sent.payeeKey === received.payeeKey)
   );
 }

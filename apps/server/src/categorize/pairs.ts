@@ -1,25 +1,25 @@
 import { convert, type RateTable } from '@savings-rate/domain/exchange';
 import type { Account } from '@savings-rate/domain/records/banking';
-import { eachInTurns } from '../turns';
+import { eachInTurns, mapInTurns } from '../turns';
 import { addTo, inFixedOrder, sizeOf, type Entry } from './entry';
 import { canPair, isEvident, isMoving, isVague, type PairContext } from './pair-rules';
 
 const MOST_DAYS_APART = 5;
 const EXCHANGE_TOLERANCE = 0.04;
 /** Keeps the work linear when thousands of rows share a day and an amount. */
-const MOST_CANDIDATES = 24;
+const MOST_CANDIDATES = 12;
 
-/** Unpaired money in, by day and account, each list from the smallest amount to the largest. */
-type Arrivals = Map<number, Map<Account, Entry[]>>;
+/** Unpaired money in, by account and day, each list from the smallest amount to the largest. */
+type Arrivals = Map<Account, Map<number, Entry[]>>;
 
 function indexArrivals(entries: readonly Entry[]): Arrivals {
   const arrivals: Arrivals = new Map();
   // Amounts in are negative, so the fixed order runs from the largest size down.
   for (const entry of entries.toReversed()) {
     if (entry.isOut || entry.twin) continue;
-    const ofDay = arrivals.get(entry.day) ?? new Map<Account, Entry[]>();
-    arrivals.set(entry.day, ofDay);
-    addTo(ofDay, entry.account, entry);
+    const byDay = arrivals.get(entry.account) ?? new Map<number, Entry[]>();
+    arrivals.set(entry.account, byDay);
+    addTo(byDay, entry.day, entry);
   }
   return arrivals;
 }
@@ -42,47 +42,62 @@ interface Round {
   acrossCurrencies: boolean;
 }
 
-/** Takes the arrival of a day that fits a row, if there is one. */
-function take(
-  sent: Entry,
-  ofDay: Map<Account, Entry[]> | undefined,
-  round: Round,
-  rates: RateTable,
-  fits: (received: Entry) => boolean,
-): Entry | undefined {
+/** A row that left, and the lists that hold an arrival of about its size. */
+interface Search {
+  sent: Entry;
+  places: { list: Entry[]; daysAfter: number; least: number; most: number }[];
+}
+
+function searchFor(sent: Entry, arrivals: Arrivals, acrossCurrencies: boolean, rates: RateTable): Search {
   const { amountCents, currency, date } = sent.row;
-  for (const [account, list] of ofDay ?? []) {
-    if (account === sent.account || (account.currency !== currency) !== round.acrossCurrencies) continue;
+  const places: Search['places'] = [];
+  for (const [account, byDay] of arrivals) {
+    if (account === sent.account || (account.currency !== currency) !== acrossCurrencies) continue;
     const size = convert(amountCents, currency, account.currency, date, rates);
     if (size === null) continue;
-    const slack = round.acrossCurrencies ? size * EXCHANGE_TOLERANCE : 0;
-    const first = firstOfAtLeast(list, size - slack);
-    for (let at = first; at < first + MOST_CANDIDATES; at += 1) {
-      const received = list[at];
-      if (!received || sizeOf(received) > size + slack) break;
-      if (received.row.currency === account.currency && fits(received)) return list.splice(at, 1)[0];
+    const slack = acrossCurrencies ? size * EXCHANGE_TOLERANCE : 0;
+    for (let daysAfter = -MOST_DAYS_APART; daysAfter <= MOST_DAYS_APART; daysAfter += 1) {
+      const list = byDay.get(sent.day + daysAfter);
+      const smallest = list?.[firstOfAtLeast(list, size - slack)];
+      if (smallest && sizeOf(smallest) <= size + slack)
+        places.push({ list, daysAfter, least: size - slack, most: size + slack });
     }
   }
-  return undefined;
+  // Of two days equally near, the later: money mostly arrives after it leaves.
+  return { sent, places: places.sort((a, b) => b.daysAfter - a.daysAfter) };
+}
+
+/** Pairs a row with the first fitting arrival that is so many days from it. */
+function pairAt(
+  gap: number,
+  { sent, places }: Search,
+  fits: (sent: Entry, received: Entry) => boolean,
+): void {
+  for (const { list, daysAfter, least, most } of places) {
+    if (sent.twin || Math.abs(daysAfter) !== gap) continue;
+    const first = firstOfAtLeast(list, least);
+    const candidates = list.slice(first, first + MOST_CANDIDATES);
+    const at = candidates.findIndex((received) => sizeOf(received) <= most && fits(sent, received));
+    const [received] = at < 0 ? [] : list.splice(first + at, 1);
+    if (!received) continue;
+    sent.twin = received;
+    received.twin = sent;
+  }
 }
 
 async function pairRound(round: Round, rates: RateTable, context: PairContext): Promise<void> {
   const arrivals = indexArrivals(round.received);
-  let waiting = arrivals.size > 0 ? round.sent : [];
+  const waiting = round.sent.filter(({ isOut, twin }) => isOut && !twin);
+  let searches = await mapInTurns(waiting, (sent) =>
+    searchFor(sent, arrivals, round.acrossCurrencies, rates),
+  );
+  const isPossible = (sent: Entry, received: Entry): boolean => canPair(sent, received, context);
+  const isLikely = (sent: Entry, received: Entry): boolean =>
+    isEvident(sent, received) && isPossible(sent, received);
   for (let gap = 0; gap <= MOST_DAYS_APART; gap += 1) {
-    for (const needsEvidence of [true, false]) {
-      waiting = waiting.filter(({ isOut, twin }) => isOut && !twin);
-      await eachInTurns(waiting, (sent) => {
-        const fits = (received: Entry): boolean =>
-          (!needsEvidence || isEvident(sent, received)) && canPair(sent, received, context);
-        // Money mostly arrives after it leaves.
-        const received =
-          take(sent, arrivals.get(sent.day + gap), round, rates, fits) ??
-          (gap > 0 ? take(sent, arrivals.get(sent.day - gap), round, rates, fits) : undefined);
-        if (!received) return;
-        sent.twin = received;
-        received.twin = sent;
-      });
+    for (const fits of [isLikely, isPossible]) {
+      searches = searches.filter(({ sent, places }) => !sent.twin && places.length > 0);
+      await eachInTurns(searches, (search) => pairAt(gap, search, fits));
     }
   }
 }
@@ -93,7 +108,9 @@ export async function findPairs(
   rates: RateTable,
   context: PairContext,
 ): Promise<void> {
-  const posted = entries.filter(({ row }) => !row.pending && row.amountCents !== 0);
+  const posted = entries.filter(
+    ({ row, account }) => !row.pending && row.amountCents !== 0 && row.currency === account.currency,
+  );
   const moving = posted.filter(isMoving).sort(inFixedOrder);
   const vague = posted.filter(isVague).sort(inFixedOrder);
   const hasCurrencies = new Set([...context.kinds.keys()].map(({ currency }) => currency)).size > 1;

@@ -1,79 +1,7 @@
 /*
- * Words and names that tell where money goes, and that may be part of a payee. `A=B=C` lists other
+ * Names that tell where money goes. `A=B=C` lists other
  * spellings of A, which is the name shown. See wording.ts for the format.
  */
-export const MONEY_WORDS = {
-  /** Sure to mean a credit card. */
-  creditCard: `credit card, credit cards, credit crd, cr card, cr crd, crcard, crcardpmt, ccpymt, cc pymt, cc pmt,
-    cc payment, card pymt, card pmt, crd pmt, crd pymt, card srvc, card services, card serv, card svcs, cardmember,
-    cardmember serv, card online, bankcard, storecard, store crd, c/c, credit card loc, carte de credit,
-    carte credit, remises visa`,
-  /** A credit card, unless the row reads as a purchase. */
-  card: `card, crd, cc, visa, mastercard, mastercrd, mcard, mstrcrd, mc, carte, platinum card, world elite,
-    signature visa`,
-  account: `checking, chequing, chk, chkg, ckg, dda, account, acct, acc, share, shares, spending account, compte,
-    cpt, folio, eop, ck, current account, everyday account, cheques account, compte cheques, compte courant`,
-  savings: `savings, saving, sav, svgs, svg, savgs, sv, esavings, way2save, keep the change, keepthechange,
-    save as you go, round up, round ups, roundup, autosave, auto save, bank the rest, simply save, money market,
-    mmkt, mma, hysa, hisa, high interest savings, high interest, emergency fund, rainy day, vault,
-    certificate of deposit, share certificate, term deposit, gic, christmas club, holiday club, regular share,
-    prime share, primary share, nomi find save, epargne, epargnes, compte epargne, et1, et2, et3, es1, es2,
-    depot a terme, cpg, fonds d'urgence, cd, time deposit, time account, savings bond, savings bonds, i bond,
-    tax free savings, esav, sav acct, savings acct, msa, savers account, nest egg, sinking fund, reserve fund,
-    savings goal, safety net, rainyday, epargne systematique, certificat de placement`,
-  investments: `investment, investments, invest, investing, invstmnt, invst, inv ppd, investor, brokerage, brkg,
-    securities, mutual fund, mutual funds, mut fund, contribution, contributions, contrib, tfsa, fhsa, resp, rdsp,
-    hsa, health savings, 529 plan, 529 college, 529 savings, 529 contrib, 529 ach, 529 direct, college savings,
-    able account, espp, wealth management, wealth mgmt, asset management, placement, placements, celi, celiapp,
-    reee, reei, courtage, valeurs mobilieres, fonds communs, fonds mutuels, investissement, investissements,
-    inv pla, funds inv, index fund, etf, stock plan, stock purchase, dividend reinvest, capital management,
-    capital mgmt, wealth, portfolio, advisors, trading account, crypto, bitcoin, 529, college fund,
-    education savings, tuition plan, prepaid college, gestion de patrimoine, fonds de placement, fonds mutuel`,
-  retirement: `ira, roth, roth ira, 401k, 403b, 457b, rrsp, rsp, rrif, rif, lif, lira, rmd, retirement,
-    retirement savings, retirement plan, thrift savings, thrift savings plan, tsp, reer, ferr, frv, epargne retraite`,
-  pension: `pension, pensions, pens, annuity, annuities, annuit, retiree, retired pay, ret pay, ret net,
-    retirement system, retirement sys, ret sys, ret syst, retirement benefit, ret benefit, superannuation, rente,
-    rentes, regime de retraite, retire, retirees, state retire, pers, strs, pension plan, ret plan pmt, pen pen,
-    caisse de retraite`,
-  mortgage: `mortgage, mortgages, mortg, mtg, mtge, mrtg, mtgpmt, mtg pymt, home loan, home loans, home lending,
-    home mtg, hypotheque, hypothecaire, pret hypothecaire, hyp`,
-  loan: `loan, loans, ln pmt, ln pymt, loanpmt, loan pymt, loan paymt, lns, lending, student ln, student loan,
-    auto loan, car loan, auto finance, auto fin, auto financing, motor credit, motor finance, acceptance, carpay,
-    auto lease, lease pmt, instalment loan, installment loan, spl, pret, prets, pret auto, pret etudiant,
-    financement, personal loan, ln, loan pay, loan payt, lns pre, stdnt loan, stud loan, studntloan, student aid,
-    vehicle loan, installment, fin svcs, credit corp, motor fin, pret personnel, aide fin etudes,
-    aide financiere aux etudes, location auto`,
-  lineOfCredit: `line of credit, line of cr, credit line, creditline, cr line, loc, ploc, plc pmt, heloc,
-    home equity line, equity line, homeline, scotialine, flexline, readiline, ready reserve, reserve line,
-    balance transfer, bal transfer, bal trans, marge de credit, marge, marge atout, transfert de solde`,
-  advance: `pay advance, payday, payday loan, payday advance, paycheck advance, salary advance, wage advance,
-    instacash, extracash, mypay, spotme, avance de salaire, avance sur salaire`,
-  proceeds: `proceeds, disbursement, disbursal, disburse, disb, funding, advance, deboursement, debours`,
-  insurance: `insurance, insur, ins, insurance co, ins prem, premium, premiums, prem, assurance, assurances, assur,
-    ass generales, life ins, life insurance, casualty, indemnity, underwriters, policy, ins ass, insprem, ins pymt,
-    ins pmt, ins paymt, insurance group, mutual ins, assurance vie, assurance auto, assurance habitation`,
-  benefit: `benefit, benefits, unemployment, unemp, ui benefit, ui benefits, ui payment, employment insurance,
-    disability, child support, child supp, chld supp, support payment, spousal support, alimony, family support,
-    child tax, child benefit, child tax ben, workers comp, workers benefit, carbon rebate, climate action, trillium,
-    stimulus, grant, grants, scholarship, bursary, fellowship, social assistance, income assistance, paid leave,
-    family leave, allocation, allocations, allocation famille, prestation, prestations, assurance emploi,
-    assurance parentale, pension alimentaire, aide sociale, credit de solidarite, credit solidarite, solidarite,
-    bourse, bourses, subvention, indemnite, provincial payment, federal payment, fpt, fpt fpt, canada workers,
-    groceries benefit, ui deposit, ui pymt, uia, dua, unemploy, edd ui, sdi, ssdi, ltd benefit, tanf, wic,
-    child sup, chld sup, chldsupprt, ch support, childsupp, maintenance enforcement, family responsibility, fro,
-    gi bill, va educ, pell, paiement federal, paiement provincial, soutien aux enfants, credit d'impot`,
-  tax: `tax, taxes, tax ref, taxrfd, tax rfd, tax refund, taxrefund, casttaxrfd, nysttaxrfd, sttaxrfd, usataxpymt,
-    tax pymt, tax pmt, taxpayment, income tax, gst, hst, gst hst, impot, impots, tps, tvq, acomptes provisionnels,
-    tax owing, tax instalment, tax installment, estimated tax, est tax, taxpymt, tax paymt, eftps, ista xrfd,
-    iit refund, pit refund, state refund, rit, rit rif, remb impot, tax tax`,
-  school: `university, univ, college, financial aid, fin aid, bursar, universite, cegep, aide financiere,
-    student refund, stu refund, bankmobile, touchnet`,
-  bank: `bank, bk, bancorp, savings bank, savings & loan, savings and credit union, credit union, fcu, cu,
-    federal credit, federal credit union, banque, caisse, caisse populaire`,
-  /** The end of a company's name. */
-  company: `inc, llc, llp, ltd, ltee, corp, corporation, co, company, lp, pllc, enr, limited, incorporated, com,
-    net, org`,
-} as const;
 
 export const INSTITUTIONS = {
   /** A payment to one is a card payment. */
@@ -271,14 +199,7 @@ export const AMBIGUOUS_INSTITUTIONS = `Dave, Wise, Chase, Merrill, Square, Rover
   Moka, Tangerine, Scotia, Desjardins, Dasher, Roadie, Pershing, Brigit, Santander, The Hartford, Edd, Citi, Chime,
   Intuit, WF, Canada, Current, Ally, Marcus, Stash, Empower, Principal, Kraken, Gemini, Newton, Digit, Albert, Cleo,
   Barclays, Meridian, Regions, Citizens, Huntington, Alliant, Upgrade, Prosper, Bilt, Neo, Wave, Lemonade,
-  Cash Money, Payoneer`;
-
-/** Phrases that hold a money word and mean something else. */
-export const FALSE_FRIENDS = `transfer co, transfer inc, transfer llc, transfer company, transfer ltd,
-  heat transfer, land transfer, title transfer, visa application, visa services, visa service, visa center,
-  visa centre, visa office, visa fee, visa processing, e visa, travel visa, gift card, greeting card, calling card,
-  green card, tax return, tax returns, check in, check up, food bank, west bank, left bank, bank st, bank street,
-  daylight savings, energy savings, savings club, savings center, savings centre, savings plus, family savings,
-  super savings, pay station, pay per view, security deposit, damage deposit, real estate investment,
-  real estate investments, investment properties, advance auto, premium outlets, cash n carry, cash & carry,
-  of interest, no fee`;
+  Cash Money, Payoneer, Carta, Alight, Baird, Janney, Altruist, Masterworks, Uphold, Oaken, Revolut, Oppenheimer,
+  Groundfloor, Cetera, Bluebird, Suncoast, Zions, Libro, Varo, Valon, Nesto, Athene, Brighthouse, Echelon, Unica,
+  Northbridge, Acima, Klover, Favor, Prolific, Curri, Qwick, Concur, Navan, Rippling, Deel, VAC, TRS, GIS, PERA,
+  RPC, PSV, TFS`;

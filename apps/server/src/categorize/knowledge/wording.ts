@@ -157,6 +157,7 @@ export const PROCESSORS = {
   any: `mb, pp, py, pwp, wpy, ckc, cko, stripe, sumup, izettle, iz, zettle, clover, clv, ls, wl, bt, fs, dri,
     paddle, intuit pymt, pos pur, gosq com, in store`,
   dining: `tst, toast, toasttab, spo, chownow, olo, uep, snack, menufy, slice`,
+  leisure: `eb, fh, tm`,
   shopping: `sp, shopify sp, shoppay`,
   /** Most of Square's small sellers serve food, so it is the last guess. */
   maybeDining: `sq, squ`,
@@ -179,5 +180,5 @@ export const BANK_TYPES = {
   refund: `RETURN, REFUND, REFUND_TRANSACTION`,
 } as const;
 
-/** The bank's words only before a colon: "DES:PAYROLL", but not "Clinique des Rives". */
+/** The bank's words only before a colon: "DES:PAYROLL", but not "Café des Arts". */
 export const FIELD_NAMES = `DES, CO, TIME, ET, DET, EED, NAME`;

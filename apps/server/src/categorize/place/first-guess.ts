@@ -11,7 +11,8 @@ function guessCardCharge(entry: Entry): Verdict {
   const { text } = entry;
   if (isBankCharge(entry) && !text.looksLikeShop) return verdict('bills', 'fee');
   if (says(entry, 'undone') && says(entry, 'payment', 'thanks') && !namesTrade(text)) return PAYMENT_RECEIVED;
-  if (says(entry, 'broker') && !says(entry, 'insurance')) return verdict('transfer', 'own_savings');
+  if (says(entry, 'broker') && !says(entry, 'insurance') && !text.isAmbiguousName)
+    return verdict('transfer', 'own_savings');
   if (isBetweenPeople(entry) && (text.isPerson || says(entry, 'peer', 'remitter')))
     return paymentToSomeone(entry);
   if (isAtShop(entry) || namesTrade(text)) return spendingOn(entry);

@@ -74,7 +74,7 @@ export function isCardPayment(entry: Entry): boolean {
   return says(entry, 'storeCard') || (says(entry, 'bank') && !namesTrade(text));
 }
 
-/** Names an account or a bank as the other end: "Withdrawal to XXXX7781", "Transfer from Checking". */
+/** Names an account or a bank as the other end: "Withdrawal to XXXX1234", "Transfer from Checking". */
 export function namesAccount(entry: Entry): boolean {
   const { accountDigits, hasDirection } = entry.text;
   return (

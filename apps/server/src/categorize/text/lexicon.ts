@@ -1,10 +1,13 @@
 import type { CategoryId } from '@savings-rate/domain/categories';
 import brands from '../knowledge/brands.generated.json';
 import type { ByCategory } from '../knowledge/codes';
-import { AMBIGUOUS_INSTITUTIONS, FALSE_FRIENDS, INSTITUTIONS, MONEY_WORDS } from '../knowledge/institutions';
-import { COMMON_NAMES, MERCHANTS } from '../knowledge/merchants';
+import { COMMON_NAMES } from '../knowledge/common-names';
+import { AMBIGUOUS_INSTITUTIONS, INSTITUTIONS } from '../knowledge/institutions';
+import { LEANINGS } from '../knowledge/leanings';
+import { MERCHANTS } from '../knowledge/merchants';
+import { FALSE_FRIENDS, MONEY_WORDS } from '../knowledge/money-words';
 import { CITIES } from '../knowledge/people-and-places';
-import { BROAD_TRADES, DEPARTMENTS, LEANINGS, TRADES } from '../knowledge/trades';
+import { BROAD_TRADES, DEPARTMENTS, TRADES } from '../knowledge/trades';
 import { LEAD_INS, LINKS, PROCESSORS, WORDING } from '../knowledge/wording';
 import { PhraseTree, type Fit } from './phrase-tree';
 import { fold, lazily, phrasesOf } from './words';
@@ -30,12 +33,15 @@ export interface Meaning {
 }
 
 /** The letters that it takes to recognise a phrase that is cut off, or glued to another word. */
-const SHORTEST_TRADE_PART = 5;
+const SHORTEST_CUT_TRADE = 4;
+const SHORTEST_GLUED_TRADE = 5;
 const SHORTEST_BRAND_PART = 6;
-const SHORTEST_CUE_PART = 7;
+const SHORTEST_CUT_CUE = 7;
+const SHORTEST_GLUED_CUE = 10;
 const SHORTEST_FIRST_WORDS = 8;
 /** A cut-off phrase must keep this share of its letters. */
 const LEAST_KEPT = 0.6;
+const LEAST_KEPT_OF_TRADE = 0.5;
 const LEAST_KEPT_OF_BRAND = 0.35;
 
 /** Whether a phrase's first letters are its first words, with none cut in two. */
@@ -44,29 +50,32 @@ export function endsAtWord({ words }: Meaning, letters: number): boolean {
   return words.some((word) => (count += word.length) === letters);
 }
 
+function allowsCut(meaning: Meaning, letters: number): boolean {
+  const { cues, source, words } = meaning;
+  const kept = letters / words.join('').length;
+  if (endsAtWord(meaning, letters)) {
+    return (
+      source === 'brand' &&
+      cues.length === 0 &&
+      letters >= SHORTEST_FIRST_WORDS &&
+      kept >= LEAST_KEPT_OF_BRAND
+    );
+  }
+  if (cues.length > 0 && source !== 'brand') return letters >= SHORTEST_CUT_CUE && kept >= LEAST_KEPT;
+  if (source === 'brand' || source === 'name') return letters >= SHORTEST_BRAND_PART && kept >= LEAST_KEPT;
+  return source !== undefined && letters >= SHORTEST_CUT_TRADE && kept >= LEAST_KEPT_OF_TRADE;
+}
+
 function allows(meaning: Meaning, fit: Fit, letters: number): boolean {
-  const { cues, source, role, isAmbiguous, words } = meaning;
+  const { cues, source, role, isAmbiguous } = meaning;
   // "Checks" and "Chases" are not what their singulars are.
   if (fit === 'whole') return source !== undefined && source !== 'name' && role === undefined;
-  if (isAmbiguous || letters < SHORTEST_TRADE_PART) return false;
-  if (fit === 'cut') {
-    const kept = letters / words.join('').length;
-    if (endsAtWord(meaning, letters)) {
-      return (
-        source === 'brand' &&
-        cues.length === 0 &&
-        letters >= SHORTEST_FIRST_WORDS &&
-        kept >= LEAST_KEPT_OF_BRAND
-      );
-    }
-    if (kept < LEAST_KEPT) return false;
-  }
+  if (isAmbiguous) return false;
+  if (fit === 'cut') return allowsCut(meaning, letters);
   if (source === 'brand') return letters >= SHORTEST_BRAND_PART;
-  if (cues.length > 0) return letters >= SHORTEST_CUE_PART && (fit === 'cut' || role === undefined);
-  return (
-    source === 'trade' ||
-    (fit === 'cut' && source !== undefined && (source === 'leaning' || letters >= SHORTEST_BRAND_PART))
-  );
+  // A short name starts too many other words: "Discovery", "Revolution".
+  if (cues.length > 0) return role === undefined && letters >= SHORTEST_GLUED_CUE;
+  return source === 'trade' && letters >= SHORTEST_GLUED_TRADE;
 }
 
 function agree(a: Meaning, b: Meaning): boolean {
@@ -139,12 +148,13 @@ function addBrandIndex(meanings: Map<string, Meaning>): void {
     for (const name of phrasesOf(list)) {
       const words = wordsIn(name);
       const key = words.join('');
-      if (meanings.has(key)) continue;
+      const known = meanings.get(key);
+      if (known && (known.category || known.cues[0] !== 'storeCard')) continue;
       const isOneWord = words.length === 1;
       const meaning: Meaning =
         group === 'bank' || group === 'loan' || group === 'insurance'
           ? { words, cues: [group], name, isAmbiguous: isOneWord }
-          : { words, cues: [], name, category: group, source: isOneWord ? 'name' : 'brand' };
+          : { words, cues: known?.cues ?? [], name, category: group, source: isOneWord ? 'name' : 'brand' };
       meanings.set(key, meaning);
     }
   }

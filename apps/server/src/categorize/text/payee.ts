@@ -1,6 +1,6 @@
 import type { Piece } from './pieces';
 
-/** A gap that ends a name: "Klarna*Shein", "Shop #12", "Pat Lee /rent", or a column's padding. */
+/** A gap that ends a name: "Affirm*Store", "Shop #12", "Jo Doe /rent", or a column's padding. */
 const BREAK = /[*#:;("@_]|\s[/-]|\s\s/;
 const LONGEST_PROCESSOR_MARK = 3;
 const MOST_NAME_PIECES = 6;
@@ -20,7 +20,10 @@ function comesBeforeName(pieces: readonly Piece[], index: number): boolean {
   if (!next) return piece.meaning?.role === 'link' || (index > 0 && piece.meaning?.role === 'leadIn');
   const { role, processor, name } = piece.meaning ?? {};
   const isStarred = next.gap.includes('*');
-  if (processor && (isStarred || (piece.meaning?.source === undefined && (!name || !isWording(next)))))
+  if (
+    processor &&
+    (isStarred || (processor !== 'leisure' && !piece.meaning?.source && (!name || !isWording(next))))
+  )
     return true;
   if (isStarred && !name && piece.key.length <= LONGEST_PROCESSOR_MARK) return true;
   if (role === 'link') return index > 0;

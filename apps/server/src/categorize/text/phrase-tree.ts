@@ -17,17 +17,40 @@ export interface Tolerance<Value> {
 }
 
 const ROOT = 0;
-/** Keys are capitals and digits, which all lie below this code. */
-const ALPHABET = 128;
 const PLURAL = 'S'.charCodeAt(0);
 const SHORTEST_SINGULAR = 4;
 
 const RIVAL_LETTERS = 1;
 const SKIPPED_WORD = 'AND';
 
+/** A tree's links as lists of siblings in typed arrays, which fill and search far faster than a Map. */
+class Edges {
+  private readonly firstChild: Int32Array;
+  private readonly nextSibling: Int32Array;
+  private readonly letter: Uint16Array;
+
+  constructor(mostEdges: number) {
+    this.firstChild = new Int32Array(mostEdges + 1);
+    this.nextSibling = new Int32Array(mostEdges + 1);
+    this.letter = new Uint16Array(mostEdges + 1);
+  }
+
+  get(parent: number, letter: number): number | undefined {
+    let child = this.firstChild[parent];
+    while (child && this.letter[child] !== letter) child = this.nextSibling[child];
+    return child === ROOT ? undefined : child;
+  }
+
+  set(parent: number, letter: number, child: number): void {
+    this.letter[child] = letter;
+    this.nextSibling[child] = this.firstChild[parent] ?? ROOT;
+    this.firstChild[parent] = child;
+  }
+}
+
 /** Finds phrases letter by letter, so that spaces do not matter and the cost is the same at any size. */
 export class PhraseTree<Value> {
-  private readonly edges = new Map<number, number>();
+  private readonly edges: Edges;
   private readonly values: (Value | undefined)[] = [undefined];
   /** For each node, the shortest phrase below it; null when one about as short means something else. */
   private readonly endings: (Value | null)[] = [null];
@@ -37,7 +60,9 @@ export class PhraseTree<Value> {
     phrases: ReadonlyMap<string, Value>,
     private readonly tolerance: Tolerance<Value>,
   ) {
-    for (const [key, value] of [...phrases].sort(([a], [b]) => a.length - b.length)) this.add(key, value);
+    const keys = [...phrases.keys()].sort((a, b) => a.length - b.length);
+    this.edges = new Edges(keys.reduce((letters, key) => letters + key.length, 0));
+    for (const key of keys) this.add(key, phrases.get(key) as Value);
   }
 
   /** The longest phrase that starts at a word. */
@@ -57,7 +82,7 @@ export class PhraseTree<Value> {
           const fit = isPlural ? 'whole' : 'glued';
           if (this.tolerance.allows(value, fit, letters)) best = { value, wordCount, fit };
         }
-        node = code < ALPHABET ? this.edges.get(node * ALPHABET + code) : undefined;
+        node = this.edges.get(node, code);
         if (node === undefined) return best;
         letters += 1;
       }
@@ -75,7 +100,7 @@ export class PhraseTree<Value> {
     for (let from = 0; from < key.length; from += 1) {
       let node: number | undefined = ROOT;
       for (let at = from; at < key.length; at += 1) {
-        node = this.edges.get(node * ALPHABET + (key.charCodeAt(at) % ALPHABET));
+        node = this.edges.get(node, key.charCodeAt(at));
         if (node === undefined) break;
         const value = this.values[node];
         if (value !== undefined) yield { value, letters: at - from + 1, endsWord: at === key.length - 1 };
@@ -87,10 +112,10 @@ export class PhraseTree<Value> {
   private add(key: string, value: Value): void {
     let node = ROOT;
     for (let at = 0; at < key.length; at += 1) {
-      const edge = node * ALPHABET + (key.charCodeAt(at) % ALPHABET);
-      node = this.edges.get(edge) ?? this.values.length;
+      const parent = node;
+      node = this.edges.get(parent, key.charCodeAt(at)) ?? this.values.length;
       if (node === this.values.length) {
-        this.edges.set(edge, node);
+        this.edges.set(parent, key.charCodeAt(at), node);
         this.values.push(undefined);
         this.endings.push(value);
         this.endingLengths.push(key.length);

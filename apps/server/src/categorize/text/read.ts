@@ -3,7 +3,7 @@ import { GIVEN_NAMES } from '../knowledge/people-and-places';
 import type { Cue } from './lexicon';
 import { findNameStart, labelOf, nameAt, spell } from './payee';
 import { findLocation, piecesOf, type Piece } from './pieces';
-import { findTrade, isFirstWordsOnly, STRENGTH, type Trade } from './trade';
+import { findTrade, isFirstWordsOnly, STRENGTH, tradeOfShape, type Trade } from './trade';
 import { fold, lazily } from './words';
 
 /** All that a description tells by itself. */
@@ -17,6 +17,8 @@ export interface Text {
   isKnownName: boolean;
   /** The name is only words such as "Savings" or "Visa". */
   isGenericName: boolean;
+  /** The name is an institution's and also an ordinary word or a person's. */
+  isAmbiguousName: boolean;
   isPerson: boolean;
   /** What to show when the name says too little. */
   label: string;
@@ -29,8 +31,7 @@ export interface Text {
   hasDirection: boolean;
   /** The last digits of the accounts that it names. */
   accountDigits: readonly string[];
-  /** Other numbers that could be a card's last digits. */
-  looseDigits: readonly string[];
+
   /** Unknown words after the name, where direct deposits and debits put the account's holder. */
   otherKeys: readonly string[];
 }
@@ -38,6 +39,9 @@ export interface Text {
 const CACHED_DESCRIPTIONS = 20_000;
 /** No bank says anything useful later than this. */
 const LONGEST_READ = 240;
+const DATE = /\d\d\/\d\d/g;
+const REFERENCE = /\b[a-z]*\d+[a-z]+\d\w*|\d{4,}/gi;
+const BLANK = '0000';
 const MASK_LENGTH = 4;
 
 const ACCOUNT_CUES = new Set<Cue | undefined>([
@@ -71,28 +75,25 @@ function findAccounts(pieces: readonly Piece[]): Map<Piece, string> {
   return accounts;
 }
 
-/** "Vanguard Cleaning" and "Dave Ortiz" are not the institutions whose names they hold. */
-function isNamesake(piece: Piece, name: readonly Piece[]): boolean {
+/** "Vanguard Cleaning" and "Dave Doe" are not the institutions whose names they hold. */
+function isNamesake(piece: Piece, name: readonly Piece[], isAtShop: boolean): boolean {
   const { meaning } = piece;
-  const at = name.indexOf(piece);
   if (!meaning?.name || meaning.source === 'brand') return false;
+  const at = name.indexOf(piece);
   if (at < 0) return meaning.isAmbiguous === true && piece.start > (name[0]?.start ?? 0);
   const next = name[at + 1];
-  const isPlainWord = (other: Piece | undefined): boolean =>
-    !!other && !other.meaning?.cues.length && !other.meaning?.role;
-  if (meaning.isAmbiguous) return at > 0 || isPlainWord(next);
+  const goesOn = next !== undefined && !next.meaning?.cues.length && !next.meaning?.role;
+  if (meaning.isAmbiguous) return at > 0 || goesOn || (isAtShop && meaning.cues[0] !== 'advance');
+  if (isAtShop && meaning.cues[0] === 'broker') return at > 0 || goesOn;
   return (
-    isPlainWord(next) &&
-    next?.meaning?.source === 'trade' &&
-    next.fit === 'whole' &&
-    meaning.cues[0] !== 'insurance'
+    goesOn && next.meaning?.source === 'trade' && next.fit === 'whole' && meaning.cues[0] !== 'insurance'
   );
 }
 
-function cuesOf(pieces: readonly Piece[], name: readonly Piece[]): Set<Cue> {
+function cuesOf(pieces: readonly Piece[], name: readonly Piece[], isAtShop: boolean): Set<Cue> {
   const cues = new Set<Cue>();
   for (const piece of pieces) {
-    if (!piece.meaning?.cues.length || isNamesake(piece, name)) continue;
+    if (!piece.meaning?.cues.length || isNamesake(piece, name, isAtShop)) continue;
     for (const cue of piece.meaning.cues) cues.add(cue);
   }
   return cues;
@@ -114,10 +115,10 @@ function parse(description: string): Text {
   const isSent = isPeer || lead.some((piece) => piece.meaning?.cues.some((cue) => SENDING_CUES.has(cue)));
   const firstWord = first && fold(/^\S*/.exec(description.slice(first.start))?.[0] ?? '');
   const isPerson = isSent && givenNames().has(firstWord ?? '') && (isPeer || !first?.meaning?.name);
-  // A person's name is no shop's, but a third word may still be a trade: "Sam Ortiz Plumbing".
+  // A person's name is no shop's, but a third word may still be a trade: "Sam Doe Plumbing".
   const telling = isPerson ? pieces.filter((piece) => piece !== first && piece !== name[1]) : pieces;
-  const cues = cuesOf(telling, name);
-  const trade = findTrade(telling, name);
+  const cues = cuesOf(telling, name, location >= 0 || lead.some((piece) => hasCue(piece, 'purchase')));
+  const trade = findTrade(telling, name) ?? (isSent ? undefined : tradeOfShape(description, name));
 
   const { name: knownName, source, cues: ownCues = [] } = first?.meaning ?? {};
   const isKnownName =
@@ -130,7 +131,7 @@ function parse(description: string): Text {
       : ownCues.some((cue) => cues.has(cue)));
   const shown = isKnownName ? knownName : spell(description, name);
   const needsLabel = name.length === 0 || (cues.size > 0 && !cues.has('purchase'));
-  const accounts = findAccounts(pieces);
+  const accounts = findAccounts(cues.has('purchase') ? [] : pieces);
   const transferAt = pieces.findIndex((piece) => hasCue(piece, 'transfer'));
   return {
     cues,
@@ -138,6 +139,7 @@ function parse(description: string): Text {
     nameKeys: isKnownName ? [fold(knownName)] : name.map(({ key }) => key),
     isKnownName,
     isGenericName: !isKnownName && name.every(({ meaning }) => !!meaning?.cues.length || !!meaning?.role),
+    isAmbiguousName: first?.meaning?.isAmbiguous === true,
     isPerson,
     label: needsLabel ? labelOf(description, pieces, accounts) : shown,
     trade,
@@ -149,9 +151,7 @@ function parse(description: string): Text {
     leadsWithTransfer:
       transferAt >= 0 && (transferAt < start || pieces[transferAt + 1]?.meaning?.role === 'link'),
     accountDigits: [...accounts.values()],
-    looseDigits: pieces
-      .filter(({ isCode, key }) => isCode && key.length === MASK_LENGTH)
-      .map(({ key }) => key),
+
     hasDirection: lead.some(({ meaning }) => meaning?.role === 'link'),
     otherKeys: (holderAt < 0 ? after : all.slice(holderAt))
       .filter(({ isCode, meaning }) => !isCode && !meaning?.cues.length)
@@ -161,9 +161,16 @@ function parse(description: string): Text {
 
 const cache = lazily(() => new LRUCache<string, Text>({ max: CACHED_DESCRIPTIONS }));
 
+function readCached(description: string): Text {
+  let text = cache().get(description);
+  if (!text) cache().set(description, (text = parse(description)));
+  return text;
+}
+
+/** Rows of one payee differ in dates and references. With those blanked, they are read once. */
 export function readDescription(description: string): Text {
   const kept = description.slice(0, LONGEST_READ);
-  let text = cache().get(kept);
-  if (!text) cache().set(kept, (text = parse(kept)));
-  return text;
+  const text = readCached(kept.replace(DATE, '0').replace(REFERENCE, BLANK));
+  const needsNumbers = text.accountDigits.length > 0 || text.label.includes('0');
+  return needsNumbers ? readCached(kept) : text;
 }

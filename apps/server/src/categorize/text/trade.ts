@@ -22,47 +22,67 @@ export const STRENGTH = {
 } as const;
 
 const SHORTEST_LATER_BRAND = 6;
-const SHORTEST_HIDING_WORD = 7;
+const SHORTEST_SURE_STUB = 5;
+const SHORTEST_HIDING_WORD = 5;
 const SHORTEST_HIDDEN_TRADE = 5;
-const SHORTEST_HIDDEN_ENDING = 4;
+const SHORTEST_HIDDEN_ENDING = 3;
 
-/** Ends the part of a name that says what the business is: "Resto du Traversier", "Pizza on Transit Road". */
+/** Ends the part of a name that says what the business is: "Resto de la Gare", "Pizza on Transit Road". */
 const JOINING_WORD = /^(LE|LA|LES|DE|DU|DES|CHEZ|OF|AT|ON)$/;
 
-/** "La Quinta" for "La Quinta Inn & Suites": enough for a category, and not to rename the payee. */
+/** "Hampton Inn" for "Hampton Inn & Suites": enough for a category, and not to rename the payee. */
 export function isFirstWordsOnly({ fit, meaning, key }: Piece): boolean {
   return fit === 'cut' && meaning !== undefined && endsAtWord(meaning, key.length);
 }
 
+function strengthOfBrand(piece: Piece, isFirst: boolean, isLast: boolean): number {
+  if (piece.fit !== 'cut') {
+    if (isFirst) return STRENGTH.brand;
+    return piece.key.length >= SHORTEST_LATER_BRAND ? STRENGTH.laterBrand : STRENGTH.partOfWord;
+  }
+  if (!isFirst) return 0;
+  if (isFirstWordsOnly(piece)) return isLast ? STRENGTH.commonName : STRENGTH.lastGuess;
+  return isLast ? STRENGTH.brand : STRENGTH.leaning;
+}
+
+function strengthOfTrade(piece: Piece, meaning: Meaning, name: readonly Piece[]): number {
+  const shop = name[0]?.meaning?.category;
+  const isLast = piece === name.at(-1);
+  if (piece.fit === 'glued') return isLast ? STRENGTH.laterTrade : STRENGTH.partOfWord;
+  if (piece.fit === 'cut') {
+    // Banks cut a name at its end, and a short stub may as well be a word of its own.
+    if (piece.key.length < SHORTEST_SURE_STUB) return isLast ? STRENGTH.leaning : 0;
+    return isLast ? STRENGTH.laterTrade : STRENGTH.lastGuess;
+  }
+  if (meaning.isDepartment && (shop === 'groceries' || shop === 'shopping')) return STRENGTH.department;
+  return name.includes(piece) && !meaning.isBroad ? STRENGTH.trade : STRENGTH.laterTrade;
+}
+
 function strengthOf(piece: Piece, meaning: Meaning, name: readonly Piece[]): number {
   const isFirst = piece === name[0] || (piece === name[1] && name[0]?.key === 'THE');
+  const isLast = piece === name.at(-1);
   switch (meaning.source) {
     case 'brand':
-      if (isFirstWordsOnly(piece))
-        return isFirst && piece === name.at(-1) ? STRENGTH.commonName : STRENGTH.lastGuess;
-      if (isFirst) return piece.fit === 'cut' && piece !== name.at(-1) ? STRENGTH.leaning : STRENGTH.brand;
-      if (piece.fit === 'cut') return STRENGTH.leaning;
-      return piece.key.length >= SHORTEST_LATER_BRAND ? STRENGTH.laterBrand : STRENGTH.partOfWord;
+      return strengthOfBrand(piece, isFirst, isLast);
     case 'name':
-      if (!isFirst) return STRENGTH.lastGuess;
-      return piece === name.at(-1) ? STRENGTH.brand : STRENGTH.commonName;
-    case 'trade': {
-      const shop = name[0]?.meaning?.category;
-      if (meaning.isDepartment && (shop === 'groceries' || shop === 'shopping')) return STRENGTH.department;
-      if (piece.fit !== 'whole') return piece === name.at(-1) ? STRENGTH.laterTrade : STRENGTH.partOfWord;
-      return name.includes(piece) && !meaning.isBroad ? STRENGTH.trade : STRENGTH.laterTrade;
-    }
+      if (!isFirst)
+        return piece.fit === 'whole' && piece.key.length >= SHORTEST_LATER_BRAND ? STRENGTH.lastGuess : 0;
+      return isLast ? STRENGTH.brand : STRENGTH.commonName;
+    case 'trade':
+      return strengthOfTrade(piece, meaning, name);
     default:
+      if (piece.fit === 'cut') return isLast ? STRENGTH.lastGuess : 0;
       return meaning.role === 'leadIn' && !name.includes(piece) ? 0 : STRENGTH.leaning;
   }
 }
 
-function hiddenTrade({ key, meaning, isCode }: Piece): Trade | undefined {
-  if (meaning || isCode || key.length < SHORTEST_HIDING_WORD) return undefined;
+function hiddenTrade({ key, meaning, fit, isCode }: Piece): Trade | undefined {
+  if ((meaning && fit === 'whole') || isCode || key.length < SHORTEST_HIDING_WORD) return undefined;
   let found: Trade | undefined;
   for (const { value, letters, endsWord } of lexicon().within(key)) {
     if (!value.category || value.source === 'name') continue;
-    if (letters < (endsWord ? SHORTEST_HIDDEN_ENDING : SHORTEST_HIDDEN_TRADE)) continue;
+    const shortestEnding = value.source === 'trade' ? SHORTEST_HIDDEN_ENDING : SHORTEST_HIDDEN_ENDING + 1;
+    if (letters < (endsWord ? shortestEnding : SHORTEST_HIDDEN_TRADE)) continue;
     const isFirm = value.source !== 'leaning' && letters >= SHORTEST_HIDDEN_TRADE;
     const strength = isFirm ? STRENGTH.partOfWord : STRENGTH.lastGuess;
     if (strength >= (found?.strength ?? 0)) found = { categoryId: value.category, strength };
@@ -92,6 +112,16 @@ export function findTrade(pieces: readonly Piece[], name: readonly Piece[]): Tra
   return withProcessor(best, processor);
 }
 
+/** With no word to go by, a name's shape: "Luigi's" is most often a place to eat, "acme.com" a shop. */
+export function tradeOfShape(description: string, name: readonly Piece[]): Trade | undefined {
+  const last = name.at(-1);
+  if (!last) return undefined;
+  if (/^\.(com|ca|co)\b/i.test(description.slice(last.end)))
+    return { categoryId: 'shopping', strength: STRENGTH.lastGuess };
+  const isPossessive = name.some(({ start, end }) => /['’]s$/i.test(description.slice(start, end)));
+  return isPossessive ? { categoryId: 'dining', strength: STRENGTH.lastGuess } : undefined;
+}
+
 function withProcessor(trade: Trade | undefined, processor: Meaning['processor']): Trade | undefined {
   const strength = trade?.strength ?? 0;
   if (processor === 'dining' && trade?.categoryId !== 'coffee' && trade?.categoryId !== 'dining') {
@@ -100,6 +130,8 @@ function withProcessor(trade: Trade | undefined, processor: Meaning['processor']
   if (processor === 'shopping' && strength < STRENGTH.laterTrade) {
     return { categoryId: 'shopping', strength: STRENGTH.partOfWord };
   }
+  if (processor === 'leisure' && strength < STRENGTH.brand)
+    return { categoryId: 'leisure', strength: STRENGTH.trade };
   if (processor === 'maybeDining' && strength <= STRENGTH.lastGuess) {
     return { categoryId: 'dining', strength: STRENGTH.lastGuess };
   }

@@ -9,8 +9,9 @@ export interface Word {
 }
 
 const RUN = /[\p{L}\p{M}\d]+(?:['’][\p{L}\p{M}]+)*/gu;
-const PLAIN_WORD = /^[A-Z]+$/;
-/** A store number or a town glued to its neighbour: "SAQ23091", "0BROOKLYN". */
+const PLAIN_WORD = /^[A-Z\d]*$/;
+const ASCII = /^[ -~]*$/;
+/** A store number or a town glued to its neighbour: "SHELL40117", "0BROOKLYN". */
 const GLUED = /^(?:([A-Z]{3,4})(\d{3,})|([A-Z]{5,})(\d\w*)|(\d+)([A-Z]{6,}))$/;
 const REFERENCE = /\d|^XXX|^[^AEIOUY]{6,}$/;
 
@@ -18,6 +19,7 @@ const REFERENCE = /\d|^XXX|^[^AEIOUY]{6,}$/;
 export function fold(text: string): string {
   const upper = text.toUpperCase();
   if (PLAIN_WORD.test(upper)) return upper;
+  if (ASCII.test(upper)) return upper.replace(/[^A-Z\d]/g, '');
   return upper
     .normalize('NFD')
     .replaceAll('Œ', 'OE')
