@@ -1,10 +1,8 @@
 import { DAY_MS } from '@savings-rate/domain/calendar';
-import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/src/testing/testServer';
 import { openSignedIn, see } from './support/browser';
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
+import { press } from './support/press';
 
 test('after the trial, a locked control leads through checkout to Pro, which can be cancelled', async () => {
   const server = await startTestServer();

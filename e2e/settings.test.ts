@@ -1,13 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { startMailServer } from '../apps/server/src/testing/mailServer';
 import { linkSample } from '../apps/server/src/testing/sampleBank';
 import { startTestServer } from '../apps/server/src/testing/testServer';
 import { call } from '../apps/server/src/testing/testUser';
 import { axeViolations, openApp, openSignedIn, openTab, see, signIn, THEMES } from './support/browser';
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
+import { press } from './support/press';
 
 test('switching to French changes labels, categories, the advice card and numbers', async () => {
   const server = await startTestServer();

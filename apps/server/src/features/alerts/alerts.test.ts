@@ -4,7 +4,8 @@ import { MINUTE_MS } from '../../http/limits';
 import { ingest } from '../../ledger/ingest';
 import { startMailServer } from '../../testing/mailServer';
 import { startTestServer, type BriefRow, type TestServerOptions } from '../../testing/testServer';
-import { succeeded } from '../../testing/testUser';
+import { linkSample } from '../../testing/sampleBank';
+import { call, succeeded } from '../../testing/testUser';
 
 const OVER_100 = { id: 'amount_over', thresholdCents: 10_000 } as const;
 const PURCHASE: BriefRow = ['2026-11-26', -250.37, 'HARBOUR BIKES'];
@@ -45,6 +46,20 @@ test('a large purchase is one notice over all channels, pending or posted, and s
   const [{ id }] = (await user.sync()).all('notice');
   for (let device = 0; device < 2; device += 1) succeeded(await user.edit('dismissNotice', { id }));
   expect(await notices()).toEqual([]);
+});
+
+test('linking a bank sends nothing, and its pending purchase is not told again when it posts', async () => {
+  const { server, user, notices } = await setUp();
+  await user.edit('setAlertRule', { id: 'amount_over', thresholdCents: 1 });
+  await user.edit('setAlertRule', { id: 'new_subscription' });
+  const linkId = await linkSample(server, user);
+  const { url } = (await user.call('POST', '/links/start', {})).body;
+  const alerts = async () => (await notices()).filter((text) => !text.startsWith('A charge is coming'));
+  expect(await alerts()).toEqual([]);
+  for (const simulation of ['activity', 'posting']) {
+    succeeded(await call(`${url}/simulate`, 'POST', { linkId, simulation }));
+    expect(await alerts(), simulation).toHaveLength(2);
+  }
 });
 
 test('history sends nothing', async () => {
