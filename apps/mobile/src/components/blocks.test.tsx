@@ -1,11 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { EngineContext } from '../sync/hooks';
 import { aLedger, TEST_NOW } from '@savings-rate/domain/testing/builders';
+import { press } from '../testing/acts';
 import { DateField } from './DateField';
 import { Sheet } from './Sheet';
-
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 test('a sheet with unsaved text asks before it closes', async () => {
   const onClose = jest.fn();

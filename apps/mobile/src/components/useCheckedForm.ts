@@ -11,6 +11,8 @@ export interface CheckedForm<Input> {
   /** What went wrong that is about no one field. */
   error: string | undefined;
   send(): void;
+  /** Takes the errors away until the next try. */
+  reset(): void;
 }
 
 /**
@@ -24,7 +26,7 @@ export function useCheckedForm<Input extends object>(
   fieldOfCode: Readonly<Record<string, keyof Input>> = {},
 ): CheckedForm<Input> {
   const locale = useLocale();
-  const { busy, problem, run } = useRequest();
+  const { busy, problem, run, clearProblem } = useRequest();
   const [tried, setTried] = useState<Input>();
   const refusals = refusalsByField(schema, input);
   const refusedField = problem && fieldOfCode[problem.code];
@@ -37,6 +39,10 @@ export function useCheckedForm<Input extends object>(
     send() {
       setTried(input);
       if (Object.keys(refusals).length === 0) run(() => work(input));
+    },
+    reset() {
+      setTried(false);
+      clearProblem();
     },
   };
 }

@@ -1,9 +1,9 @@
 import { put, remove } from '@savings-rate/domain/change';
 import { anAccount, TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { press } from '../../testing/acts';
 import { renderApp, settle } from '../../testing/render';
 
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const bank = {
   id: 'link',
   provider: 'sample',
@@ -29,7 +29,7 @@ test('leaves an account out of the rate while offline, and sends that later', as
   fireEvent.press(await screen.findByText('Everyday'));
   fireEvent.press(screen.getByRole('switch', { name: /Include in savings rate/, checked: true }));
   await settle();
-  press('Close');
+  await press('Close');
   expect(screen.getByText(/Not counted/)).toBeOnTheScreen();
   expect(screen.getByText(/Last updated 12:00\sPM · 1 edit waiting/)).toBeOnTheScreen();
 
@@ -45,11 +45,11 @@ test('unlinks only after confirmation', async () => {
     server.change([remove('account', 'checking'), remove('link', 'link')]),
   );
   fireEvent.press(await screen.findByRole('button', { name: 'Unlink Harbor Bank' }));
-  press('Cancel');
+  await press('Cancel');
   await settle();
   expect(server.ledger.count('link')).toBe(1);
 
-  press('Unlink Harbor Bank');
+  await press('Unlink Harbor Bank');
   fireEvent.press(screen.getAllByRole('button', { name: 'Unlink' }).at(-1));
   expect(await screen.findByText('No accounts yet')).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ test('badges the tab and offers Reconnect when a bank has stopped syncing', asyn
   server.on('POST /links/start', () => ({ url: 'http://inner:3000/link/ticket' }));
   expect(await screen.findByRole('tab', { name: /needs reconnecting/ })).toBeOnTheScreen();
   expect(screen.getByText('$1,234.56')).toBeOnTheScreen();
-  press('Reconnect');
+  await press('Reconnect');
   await screen.findByLabelText('Bank connection');
   expect(server.calls).toContainEqual({
     route: 'POST /links/start',
@@ -72,8 +72,8 @@ test('undoes the last import of a statement account', async () => {
   server.on('DELETE /accounts/checking/last-import', () => ({ removedCount: 12, accountRemoved: false }));
   expect(await screen.findByText('Data up to Nov 27, 2026')).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Everyday'));
-  press('Undo the last import');
-  press('Undo import');
+  await press('Undo the last import');
+  await press('Undo import');
   expect(await screen.findByText('Removed 12 transactions.')).toBeOnTheScreen();
 });
 

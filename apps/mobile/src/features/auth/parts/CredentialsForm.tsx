@@ -1,7 +1,6 @@
 import { signInSchema, signUpSchema, type SignedIn } from '@savings-rate/domain/credentials';
 import type { Locale } from '@savings-rate/domain/locale';
 import { HOME_CURRENCIES, type HomeCurrency } from '@savings-rate/domain/money';
-import { refusalsByField } from '@savings-rate/domain/refusal';
 import { getLocales } from 'expo-localization';
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
@@ -10,9 +9,9 @@ import { Card } from '../../../components/Card';
 import { EmailField, ErrorText, PasswordField } from '../../../components/Field';
 import { ChoicePills } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { useCheckedForm } from '../../../components/useCheckedForm';
 import { api } from '../../../core/api';
 import { startSession } from '../../../core/session';
-import { useRequest } from '../../../core/useRequest';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { authTexts } from '../texts';
 import { deviceTimeZone } from './deviceTimeZone';
@@ -27,32 +26,28 @@ function likelyCurrency(locale: Locale): HomeCurrency {
 export function CredentialsForm({ onForgot }: { onForgot: (email: string) => void }): ReactNode {
   const t = useTexts(authTexts);
   const locale = useLocale();
-  const request = useRequest();
   const passwordInput = useRef<TextInput>(null);
   const [isNew, setIsNew] = useState(false);
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const [chosenCurrency, setChosenCurrency] = useState<HomeCurrency>();
-  const [tried, setTried] = useState(false);
 
   const homeCurrency = chosenCurrency ?? likelyCurrency(locale);
   const input = isNew ? { email, password, locale, homeCurrency } : { email, password };
-  const refusals = refusalsByField(isNew ? signUpSchema : signInSchema, input);
-  const errorOf = (field: string): string | undefined => (tried ? refusals[field]?.text[locale] : undefined);
-
-  function send(): void {
-    setTried(true);
-    if (refusals.email || refusals.password) return;
-    const body = isNew ? { ...input, timeZone: deviceTimeZone() } : input;
-    request.run(async () =>
-      startSession((await api.post<SignedIn>(isNew ? '/auth/sign-up' : '/auth/sign-in', body)).data),
-    );
-  }
+  const { busy, error, errorOf, send, reset } = useCheckedForm(
+    isNew ? signUpSchema : signInSchema,
+    input,
+    async () => {
+      const reply = isNew
+        ? api.post<SignedIn>('/auth/sign-up', { ...input, timeZone: deviceTimeZone() })
+        : api.post<SignedIn>('/auth/sign-in', input);
+      startSession((await reply).data);
+    },
+  );
 
   function switchForm(): void {
     setIsNew(!isNew);
-    setTried(false);
-    request.clearProblem();
+    reset();
   }
 
   return (
@@ -85,8 +80,8 @@ export function CredentialsForm({ onForgot }: { onForgot: (email: string) => voi
             onChange={setChosenCurrency}
           />
         )}
-        <ErrorText>{request.problem?.message}</ErrorText>
-        <Button label={t(isNew ? 'signUp' : 'signIn')} busy={request.busy} onPress={send} />
+        <ErrorText>{error}</ErrorText>
+        <Button label={t(isNew ? 'signUp' : 'signIn')} busy={busy} onPress={send} />
         {isNew ? (
           <Text variant="caption" className="text-center">
             {t('trial')}
