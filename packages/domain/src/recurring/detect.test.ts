@@ -90,6 +90,11 @@ describe('one subscription', () => {
     expect(brief(bills, { categoryId: 'bills' })).toEqual(['monthly 7143 2026-09-12']);
   });
 
+  test('stays one through a bill’s widest swings', () => {
+    const bills = monthly(12, [7000, 7200, 6900, 16400, 6800, 15000, 15200, 14900]);
+    expect(brief(bills, { categoryId: 'bills' })).toEqual(['monthly 15033 2026-09-12']);
+  });
+
   test('may be a weekly box of groceries', () => {
     expect(brief(every(7, [6999, 6999, 7299, 6999]), { categoryId: 'groceries' })).toHaveLength(1);
   });
@@ -142,9 +147,12 @@ describe('two subscriptions at one payee stay apart', () => {
     ]);
   });
 
-  test('when both vary', () => {
+  test('when both are bills that vary', () => {
     const rows = [...monthly(5, [8000, 8200, 7900, 8100]), ...monthly(6, [15000, 15500, 14800, 15100])];
-    expect(brief(rows)).toEqual(['monthly 8067 2026-05-05', 'monthly 15133 2026-05-06']);
+    expect(brief(rows, { categoryId: 'bills' })).toEqual([
+      'monthly 8067 2026-05-05',
+      'monthly 15133 2026-05-06',
+    ]);
   });
 
   test('at different cadences', () => {
@@ -175,6 +183,8 @@ describe('habits are not subscriptions', () => {
     ['groceries', visits(fc.constant(7), fc.integer({ min: 6000, max: 14000 }))],
     ['dining', visits(fc.integer({ min: 3, max: 35 }), fc.integer({ min: 1800, max: 3200 }))],
     ['transport', visits(fc.integer({ min: 1, max: 14 }), fc.integer({ min: 900, max: 3500 }))],
+    ['transport', visits(fc.integer({ min: 4, max: 60 }), fc.integer({ min: 3800, max: 6200 }))],
+    ['shopping', visits(fc.integer({ min: 15, max: 60 }), fc.integer({ min: 2500, max: 14000 }))],
     ['shopping', visits(fc.integer({ min: 0, max: 20 }), fc.integer({ min: 500, max: 12000 }))],
   ] as const)('irregular %s (%#)', (categoryId, habit) => {
     const found = fc.sample(habit, { seed: 1, numRuns: 200 }).flatMap((rows) => brief(rows, { categoryId }));

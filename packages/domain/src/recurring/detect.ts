@@ -30,6 +30,12 @@ const MOST_AT_ONE_PRICE = 4;
 const EVERYDAY: ReadonlySet<CategoryId> = new Set(['groceries', 'dining', 'coffee']);
 /** Unless it is this long and punctual, as a delivery service's membership is. */
 const FEWEST_AMID_A_HABIT = 5;
+/** Purchases here often come close in price, so the same goes for any run whose price varies. */
+const SHOPS: ReadonlySet<CategoryId> = new Set([...EVERYDAY, 'shopping', 'transport']);
+
+function isNearlyAll(run: Run, otherCount: number): boolean {
+  return otherCount * 10 <= run.length;
+}
 
 function isCrowd(charges: readonly Charge[]): boolean {
   return charges.some(({ day }, index) => (charges[index + CROWD]?.day ?? Infinity) - day < 7);
@@ -61,7 +67,10 @@ function poolOf(charges: readonly Charge[]): Pool {
 function candidatesIn({ charges, repeated, crowded }: Pool, cadence: Cadence): Run[] {
   const exact = repeated.flatMap((group) => findRuns(group, cadence));
   if (crowded) return exact;
-  const runs = [...exact, ...findRuns(without(charges, exact), cadence)];
+  const varying = findRuns(without(charges, exact), cadence).filter(
+    (run) => !SHOPS.has(lastOf(run).transaction.categoryId) || isNearlyAll(run, charges.length - run.length),
+  );
+  const runs = [...exact, ...varying];
   return runs.length === 0 ? runs : extendRuns(runs, without(charges, runs), cadence);
 }
 
@@ -79,9 +88,12 @@ function believable(candidates: readonly Run[], pool: Pool, cadence: Cadence): R
   // Few other charges cost the same, unless they are a second subscription at that price.
   const distinct = candidates.filter((run) => {
     const prices = [...new Set(run.map(({ cents }) => cents))];
+    const [low, high] = [Math.min(...prices), Math.max(...prices)];
+    const isInRange = ({ cents }: Charge): boolean =>
+      areSteady([cents, Math.min(high, Math.max(low, cents))]);
     const alike = hasFixedPrice(run)
       ? prices.flatMap((cents) => around(run, pool.byPrice.get(cents) ?? []))
-      : around(run, pool.charges).filter((other) => prices.some((cents) => areSteady([cents, other.cents])));
+      : around(run, pool.charges).filter(isInRange);
     const unexplained = alike.filter((charge) => !inPunctualRuns.has(charge));
     return alike.length < run.length * MOST_AT_ONE_PRICE && unexplained.length * 2 <= run.length;
   });
@@ -93,7 +105,7 @@ function believable(candidates: readonly Run[], pool: Pool, cadence: Cadence): R
     if (isPunctual(run) && (!isEveryday || run.length >= FEWEST_AMID_A_HABIT)) return true;
     if (pool.crowded) return false;
     const others = around(run, pool.charges);
-    if (isEveryday) return others.length * 10 <= run.length;
+    if (isEveryday) return isNearlyAll(run, others.length);
     const allowed = hasFixedPrice(run) && cadence !== 'weekly' ? run.length * 2 : run.length / 2;
     return others.filter((charge) => !inDistinctRuns.has(charge)).length <= allowed;
   });

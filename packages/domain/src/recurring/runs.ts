@@ -8,7 +8,7 @@ export type Run = Charge[];
 
 export const FEWEST_CHARGES = 3;
 const DAY_TOLERANCE = 3;
-/** Once a run is established, a charge on its day may differ by this much: prices go up, and bills vary. */
+/** Once a fixed price is established, a charge on its day may still differ by this much: prices go up. */
 const LARGEST_PRICE_CHANGE = 0.5;
 /** A run also outlasts a pause or a missing statement. */
 const PERIODS_TO_NEXT = [1, 2, 3];
@@ -107,11 +107,13 @@ export function extendRuns(runs: readonly Run[], loose: readonly Charge[], caden
 
   function sequelOf(run: Run): Charge | undefined {
     const last = lastOf(run);
-    // A weekly amount that varies freely is shopping.
-    const mayChange = cadence !== 'weekly' || hasFixedPrice(run.slice(-FEWEST_CHARGES));
+    const isFixed = hasFixedPrice(run.slice(-FEWEST_CHARGES));
+    // A bill may swing by any amount, but a weekly amount that varies freely is shopping.
+    const mayChange = cadence !== 'weekly' || isFixed;
+    const largestChange = isFixed ? last.cents * LARGEST_PRICE_CHANGE : Infinity;
     const isSteady: Fits = (charge) => open.has(charge) && keepsPrice(run, charge);
     const isRepriced: Fits = (charge) =>
-      open.has(charge) && Math.abs(charge.cents - last.cents) <= last.cents * LARGEST_PRICE_CHANGE;
+      open.has(charge) && Math.abs(charge.cents - last.cents) <= largestChange;
     for (const periods of PERIODS_TO_NEXT) {
       const next = nextCharge(
         run,

@@ -1,13 +1,9 @@
 import { put } from '@savings-rate/domain/change';
 import { EXPENSE_CATEGORY_IDS } from '@savings-rate/domain/categories';
 import { aTransaction } from '@savings-rate/domain/testing/builders';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { press, type } from '../../testing/acts';
 import { renderApp, settle } from '../../testing/render';
-
-async function press(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 const diningPlan = (month: string, plannedCents: number) =>
   put('budgetLine', { id: `${month}:dining`, month, categoryId: 'dining', plannedCents, currency: 'USD' });
@@ -28,10 +24,10 @@ test('a month of refunds alone has no chart, and says why', async () => {
 test('a bad amount is explained, and an empty one removes the plan', async () => {
   const server = await renderApp({ path: 'budget', more: [diningPlan('2026-11', 20_000)] });
   await press(/Dining/);
-  fireEvent.changeText(screen.getByLabelText('Planned for November'), '-5');
+  await type('Planned for November', '-5');
   await press('Save');
   expect(screen.getByText('The amount cannot be negative.')).toBeTruthy();
-  fireEvent.changeText(screen.getByLabelText('Planned for November'), '');
+  await type('Planned for November', '');
   await press('Save');
   await settle();
   expect(server.ledger.count('budgetLine')).toBe(0);

@@ -1,9 +1,10 @@
 import { put } from '@savings-rate/domain/change';
 import type { Goal } from '@savings-rate/domain/records/planning';
 import { aTransaction, TEST_NOW } from '@savings-rate/domain/testing/builders';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { submit } from '../../sync/actions';
+import { press, type } from '../../testing/acts';
 import { renderApp, settle } from '../../testing/render';
 import { Confetti } from './parts/Confetti';
 
@@ -27,14 +28,9 @@ const goal = (fields: Partial<Goal> = {}) =>
     ...fields,
   });
 
-async function press(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function contribute(amount: string) {
   await press('Add a contribution');
-  fireEvent.changeText(screen.getByLabelText('Amount'), amount);
+  await type('Amount', amount);
   await press('Add');
   await settle();
 }
@@ -78,7 +74,7 @@ test('a goal reached on another device is not celebrated here', async () => {
 test('a goal whose date has passed can be renamed', async () => {
   const server = await renderApp({ path: 'goals/trip', more: [goal({ targetDate: '2026-01-01' })] });
   await press('Edit goal');
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Lisbon');
+  await type('Name', 'Lisbon');
   await press('Save');
   await settle();
   expect(server.ledger.get('goal', 'trip')).toMatchObject({ name: 'Lisbon', targetDate: '2026-01-01' });

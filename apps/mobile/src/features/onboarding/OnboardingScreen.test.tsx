@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
+import { press } from '../../testing/acts';
 import { renderApp, settle } from '../../testing/render';
 
 const NEW_USER = { profile: { onboarded: false }, accounts: [] };
-const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('without biometrics there are three steps, and each can be passed', async () => {
   const server = await renderApp(NEW_USER);
