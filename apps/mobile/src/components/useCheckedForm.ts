@@ -41,7 +41,7 @@ export function useCheckedForm<Input extends object>(
       if (Object.keys(refusals).length === 0) run(() => work(input));
     },
     reset() {
-      setTried(false);
+      setTried(undefined);
       clearProblem();
     },
   };
