@@ -14,7 +14,7 @@ function isMoneyBack({ guess }: Transaction): boolean {
 export function lessonKeyOf(transaction: Transaction): string | undefined {
   const { payeeKey, guess, amountCents } = transaction;
   if (payeeKey === undefined) return undefined;
-  if (guess.reason === 'pay') return `pay ${payeeKey}`;
+  if (guess.categoryId === 'pay') return `pay ${payeeKey}`;
   const isOutgoing = isMoneyBack(transaction) ? amountCents < 0 : amountCents > 0;
   return `${isOutgoing ? 'out' : 'in'} ${payeeKey}`;
 }

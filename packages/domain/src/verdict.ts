@@ -19,14 +19,18 @@ function lessonVerdict({ taughtCategoryId }: Transaction): Verdict | undefined {
 
 function automaticVerdict(transaction: Transaction, { twin, counterAccount }: Surroundings): Verdict {
   const { guess, amountCents } = transaction;
-  if (!counterAccount) return lessonVerdict(transaction) ?? guess;
-  if (guess.categoryId !== 'transfer') return lessonVerdict(transaction) ?? guess;
+  if (!counterAccount || guess.categoryId !== 'transfer') return lessonVerdict(transaction) ?? guess;
 
   const { type, includeInRate } = counterAccount;
-  if (amountCents > 0 && !includeInRate && (type === 'checking' || type === 'credit')) {
+  const isReturned = guess.reason === 'returned_payment';
+  const wasSent = isReturned ? amountCents < 0 : amountCents > 0;
+  if (wasSent && !includeInRate && (type === 'checking' || type === 'credit')) {
     // What that account buys is not counted, so the money sent to it stands in.
     const categoryId = type === 'credit' ? 'debt' : 'other';
-    return lessonVerdict(transaction) ?? { categoryId, reason: 'left_out_account', doubt: 'always' };
+    const standIn: Verdict = isReturned
+      ? { categoryId, reason: 'returned_payment' }
+      : { categoryId, reason: 'left_out_account', doubt: 'always' };
+    return lessonVerdict(transaction) ?? standIn;
   }
   const twinChoice = twin && chosenCategory(twin);
   if (twinChoice && twinChoice !== 'transfer' && kindOf(twinChoice) !== kindOf(twin.guess.categoryId)) {

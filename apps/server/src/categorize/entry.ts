@@ -2,7 +2,7 @@ import { dayNumber } from '@savings-rate/domain/calendar';
 import type { CategoryId } from '@savings-rate/domain/categories';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow, Reason, Verdict } from '@savings-rate/domain/records/transaction';
-import { cueOfBankType } from './text/bank-fields';
+import { cueOfBankType } from './text/bankFields';
 import type { Cue } from './text/lexicon';
 import { readDescription, type Text } from './text/read';
 import { STRENGTH } from './text/trade';
@@ -27,7 +27,7 @@ export interface Entry {
   counterAccount: Account | undefined;
 }
 
-const TYPE_PREFIX = /^\[([A-Z]{2})\]\s*/;
+const TYPE_PREFIX = /^\[([A-Z]{2})\]\s*(?=\S)/;
 /** Some banks give these types to every card purchase or bill, so a known trade outranks them. */
 const LOOSE_TYPES = new Set<Cue | undefined>(['cash', 'cheque', 'transfer', 'interest', 'fee']);
 
@@ -74,7 +74,7 @@ export function isAtShop(entry: Entry): boolean {
   return says(entry, 'purchase') || (entry.text.looksLikeShop && !entry.text.leadsWithTransfer);
 }
 
-/** Any four digits in the row, since an issuer may print a card's last ones with no word around them. */
+/** Any four digits in the row, since a bank may print an account's last ones with no word around them. */
 export function anyDigitsOf({ row }: Entry): string[] {
   return row.description.match(/(?<!\d)\d{4}(?!\d)/g) ?? [];
 }

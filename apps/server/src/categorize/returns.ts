@@ -1,8 +1,8 @@
 import { kindOf } from '@savings-rate/domain/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { eachInTurns } from '../turns';
-import { addTo, inFixedOrder, isAtShop, says, sizeOf, verdict, type Entry } from './entry';
-import { firstGuess } from './place/first-guess';
+import { addTo, inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from './entry';
+import { firstGuess } from './place/firstGuess';
 
 /** An e-Transfer that nobody accepts comes back after thirty days. */
 const MOST_DAYS_TO_RETURN = 35;
@@ -21,29 +21,18 @@ export function isReturn(entry: Entry): boolean {
       says(entry, 'payment', 'transfer', 'peer', 'cheque')
     );
   }
-  if (isAtShop(entry)) return false;
   return (
-    !entry.isOut ||
-    entry.text.isGenericName ||
-    says(
-      entry,
-      'payroll',
-      'pay',
-      'deposit',
-      'directDeposit',
-      'cheque',
-      'payment',
-      'peer',
-      'transfer',
-      'benefit',
-      'pension',
-      'government',
-    )
+    !isAtShop(entry) &&
+    (!entry.isOut || !namesTrade(entry.text) || says(entry, 'payroll', 'pay', 'deposit', 'directDeposit'))
   );
 }
 
 /** With the earlier row out of sight, a return has the place that its words would have the other way round. */
 export function guessReturn(entry: Entry): Verdict {
+  if (entry.isOut && entry.account.type === 'credit') {
+    const isPayment = says(entry, 'payment', 'thanks', 'transfer', 'cheque');
+    return verdict(isPayment ? 'transfer' : 'other', 'returned_payment');
+  }
   const { categoryId, reason, doubt } = firstGuess({ ...entry, isOut: !entry.isOut }, false);
   const isUnknown = entry.isOut && (reason === 'unknown_sender' || reason === 'default');
   if (isUnknown && !says(entry, 'deposit', 'directDeposit'))

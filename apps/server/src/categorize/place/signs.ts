@@ -27,16 +27,24 @@ export function isBankTransfer(entry: Entry): boolean {
 
 /** The user's own savings or investments, where "Savings Mart" is a shop and "Fidelity Life" an insurer. */
 export function isOwnSavings(entry: Entry): boolean {
+  const { text } = entry;
   const isInvested = says(entry, 'investments', 'retirement');
   if (says(entry, 'insurance') && !isInvested) return false;
   if (says(entry, 'broker')) return true;
-  if (!isInvested && !says(entry, 'savings')) return false;
+  if (!isInvested && !says(entry, 'savings')) return says(entry, 'maybeSavings') && isBetweenOwnPots(entry);
   if (isBankTransfer(entry)) return true;
-  if (isAtShop(entry) || namesTrade(entry.text)) return says(entry, 'school') && !isAtShop(entry);
-  // "Zelle to Oak Investments LLC" pays a landlord.
-  return says(entry, 'peer', 'wallet')
-    ? !says(entry, 'company')
-    : !entry.text.trade || isInvested || entry.text.isGenericName;
+  if (isAtShop(entry) || namesTrade(text)) return says(entry, 'school') && !isAtShop(entry);
+  // "Zelle to Oak Investments LLC" pays a landlord, and Ira may be a friend.
+  if (says(entry, 'peer', 'wallet'))
+    return text.isGenericName || (says(entry, 'savings', 'investments') && !says(entry, 'company'));
+  return !text.trade || isInvested || text.isGenericName || text.hasDirection;
+}
+
+function isBetweenOwnPots(entry: Entry): boolean {
+  if (isAtShop(entry) || says(entry, 'peer', 'wallet', 'fee', 'undone', 'refund')) return false;
+  const { leadsWithTransfer, isGenericName, hasDirection } = entry.text;
+  const isBare = hasDirection && !says(entry, 'payment', 'withdrawal', 'deposit', 'directDeposit', 'noise');
+  return leadsWithTransfer || isGenericName || isBare || says(entry, 'bank');
 }
 
 /** A loan or a mortgage, where "Pret A Manger" is lunch. */
@@ -76,9 +84,12 @@ export function isCardPayment(entry: Entry): boolean {
 
 /** Names an account or a bank as the other end: "Withdrawal to XXXX1234", "Transfer from Checking". */
 export function namesAccount(entry: Entry): boolean {
-  const { accountDigits, hasDirection } = entry.text;
+  const { accountDigits, hasDirection, isGenericName } = entry.text;
+  if (says(entry, 'bank') || (hasDirection && accountDigits.length > 0 && !says(entry, 'payment')))
+    return true;
+  // A biller's row may have the word "account" too.
   return (
-    says(entry, 'account', 'bank') ||
-    (hasDirection && accountDigits.length > 0 && says(entry, 'transfer', 'withdrawal', 'deposit'))
+    says(entry, 'account') &&
+    (isGenericName || says(entry, 'transfer') || (hasDirection && !says(entry, 'payment')))
   );
 }

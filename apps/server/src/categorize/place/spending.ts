@@ -1,7 +1,7 @@
 import { kindOf, type CategoryId } from '@savings-rate/domain/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { says, verdict, type Entry } from '../entry';
-import { categoryOfMerchantCode, categoryOfProvider } from '../text/bank-fields';
+import { categoryOfMerchantCode, categoryOfProvider } from '../text/bankFields';
 import { STRENGTH } from '../text/trade';
 
 function categoryOfCues(entry: Entry): CategoryId | undefined {
@@ -43,5 +43,7 @@ export function moneyBack(
   reason: 'refund' | 'reimbursement',
   doubt?: Verdict['doubt'],
 ): Verdict {
-  return verdict(spendingOn(entry).categoryId, reason, doubt);
+  // An employer's name says nothing of what it repays.
+  const isUnsaid = reason === 'reimbursement' && !says(entry, 'insurance', 'healthPlan');
+  return verdict(isUnsaid ? 'other' : spendingOn(entry).categoryId, reason, doubt);
 }

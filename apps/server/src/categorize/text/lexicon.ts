@@ -1,15 +1,15 @@
 import type { CategoryId } from '@savings-rate/domain/categories';
 import brands from '../knowledge/brands.generated.json';
 import type { ByCategory } from '../knowledge/codes';
-import { COMMON_NAMES } from '../knowledge/common-names';
+import { COMMON_NAMES } from '../knowledge/commonNames';
 import { AMBIGUOUS_INSTITUTIONS, INSTITUTIONS } from '../knowledge/institutions';
 import { LEANINGS } from '../knowledge/leanings';
 import { MERCHANTS } from '../knowledge/merchants';
-import { FALSE_FRIENDS, MONEY_WORDS } from '../knowledge/money-words';
-import { CITIES } from '../knowledge/people-and-places';
+import { FALSE_FRIENDS, MONEY_WORDS } from '../knowledge/moneyWords';
+import { CITIES } from '../knowledge/peopleAndPlaces';
 import { BROAD_TRADES, DEPARTMENTS, TRADES } from '../knowledge/trades';
 import { LEAD_INS, LINKS, PROCESSORS, WORDING } from '../knowledge/wording';
-import { PhraseTree, type Fit } from './phrase-tree';
+import { PhraseTree, type Fit } from './phraseTree';
 import { fold, lazily, phrasesOf } from './words';
 
 /** Something that a description tells about where its money went. */
@@ -116,8 +116,8 @@ function gatherMeanings(): Map<string, Meaning> {
     }
   };
 
-  defineCategories(MERCHANTS, 'brand');
   defineCategories(COMMON_NAMES, 'name');
+  defineCategories(MERCHANTS, 'brand');
   defineCategories(TRADES, 'trade');
   defineCategories(LEANINGS, 'leaning');
   define(LEAD_INS, (meaning) => (meaning.role = 'leadIn'));
@@ -150,6 +150,12 @@ function addBrandIndex(meanings: Map<string, Meaning>): void {
       const key = words.join('');
       const known = meanings.get(key);
       if (known && (known.category || known.cues[0] !== 'storeCard')) continue;
+      // "Peet's Coffee" must not become a second payee beside our "Peet's".
+      const isLongerName = words.some((_, count) => {
+        const own = meanings.get(words.slice(0, count).join(''));
+        return own?.source === 'brand' && own.category === group;
+      });
+      if (isLongerName) continue;
       const isOneWord = words.length === 1;
       const meaning: Meaning =
         group === 'bank' || group === 'loan' || group === 'insurance'

@@ -16,7 +16,9 @@ function comesBeforeName(pieces: readonly Piece[], index: number): boolean {
   const piece = pieces[index];
   const next = pieces[index + 1];
   if (!piece) return false;
-  if (piece.isCode || isWording(piece)) return true;
+  // After a processor's mark, even a bank's word is the merchant's name.
+  const followsMark = piece.gap.includes('*') && pieces[index - 1]?.meaning?.processor !== undefined;
+  if (piece.isCode || (isWording(piece) && !followsMark)) return true;
   if (!next) return piece.meaning?.role === 'link' || (index > 0 && piece.meaning?.role === 'leadIn');
   const { role, processor, name } = piece.meaning ?? {};
   const isStarred = next.gap.includes('*');
@@ -26,7 +28,7 @@ function comesBeforeName(pieces: readonly Piece[], index: number): boolean {
   )
     return true;
   if (isStarred && !name && piece.key.length <= LONGEST_PROCESSOR_MARK) return true;
-  if (role === 'link') return index > 0;
+  if (role === 'link') return index > 0 || piece.key === 'TO' || piece.key === 'FROM';
   if (role === 'leadIn' && next.meaning?.role && comesBeforeName(pieces, index + 1)) {
     return next.meaning.role !== 'link' || !piece.meaning?.category;
   }
@@ -67,7 +69,7 @@ function capitalize(word: string, at: number): string {
   const isAcronym =
     /^([^aeiouyà-ÿ]{2,4}|atm|abm|usa|us|ach|hoa|ira|cpe|tfsa|rrsp|resp|celi|reer|reee)$/.test(lower) &&
     !/^(st|mr|mrs|dr|mt|ft)$/.test(lower);
-  return isAcronym ? word.toUpperCase() : lower.charAt(0).toUpperCase() + lower.slice(1);
+  return isAcronym ? word.toUpperCase() : lower.replace(/^[ldo]['’].|^./u, (start) => start.toUpperCase());
 }
 
 /** Text as people write it. Text that already mixes capitals and small letters is mostly left so. */

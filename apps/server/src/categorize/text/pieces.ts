@@ -1,7 +1,7 @@
-import { REGIONS, TOWN_PREFIXES, TRAILERS, WORDLIKE_REGIONS } from '../knowledge/people-and-places';
+import { REGIONS, TOWN_PREFIXES, TRAILERS, WORDLIKE_REGIONS } from '../knowledge/peopleAndPlaces';
 import { FIELD_NAMES } from '../knowledge/wording';
 import { lexicon, type Meaning } from './lexicon';
-import type { Fit } from './phrase-tree';
+import type { Fit } from './phraseTree';
 import { fold, lazily, phrasesOf, wordsOf, type Word } from './words';
 
 /** A known phrase of a description, or one unknown word or code. */
@@ -67,7 +67,12 @@ export function findLocation(pieces: readonly Piece[], nameStart: number): numbe
   if (!isRegion(region)) return -1;
   // After a number, a town can be all that is left of a row that names no one.
   const isAllLeft = at - 1 === nameStart && pieces[at - 2]?.isCode === true;
-  if (town.meaning?.role === 'city' && (at - 1 > nameStart || isAllLeft)) return at - 1;
+  if (
+    isAllLeft
+      ? couldBeTown(town) && (town.gap === '' || town.meaning?.role === 'city')
+      : town.meaning?.role === 'city' && at - 1 > nameStart
+  )
+    return at - 1;
 
   const hasTown = at - 1 > nameStart && couldBeTown(town);
   if (wordlikeRegions().has(region.key)) {

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { GIVEN_NAMES } from '../knowledge/people-and-places';
+import { GIVEN_NAMES } from '../knowledge/peopleAndPlaces';
 import type { Cue } from './lexicon';
 import { findNameStart, labelOf, nameAt, spell } from './payee';
 import { findLocation, piecesOf, type Piece } from './pieces';
@@ -44,6 +44,7 @@ const REFERENCE = /\b[a-z]*\d+[a-z]+\d\w*|\d{4,}/gi;
 const BLANK = '0000';
 const MASK_LENGTH = 4;
 
+const DIRECTION = /^(TO|FROM|FR|FRM|TF|A|DE|VERS)$/;
 const ACCOUNT_CUES = new Set<Cue | undefined>([
   'ending',
   'account',
@@ -66,8 +67,11 @@ function findAccounts(pieces: readonly Piece[]): Map<Piece, string> {
     const { key, isCode, gap } = piece;
     const before = pieces[index - 1]?.meaning;
     if (!isCode || before?.cues[0] === 'noise' || !/^X*\d\d+$/.test(key)) continue;
-    const isMasked = key.startsWith('X') || /\.\.|\*\*|…/.test(gap);
-    const followsLink = before?.role === 'link' && key.length >= MASK_LENGTH;
+    // Long references are masked like accounts, and stand right after the kind of row.
+    const isReference =
+      before?.cues[0] === 'payment' || before?.cues[0] === 'transfer' || before?.cues[0] === 'peer';
+    const isMasked = !isReference && (key.startsWith('X') || /\.\.|\*\*|…/.test(gap));
+    const followsLink = DIRECTION.test(before?.words.at(-1) ?? '') && key.length >= MASK_LENGTH;
     if (isMasked || followsLink || ACCOUNT_CUES.has(before?.cues[0])) {
       accounts.set(piece, key.replace(/^X+/, '').slice(-MASK_LENGTH));
     }
@@ -88,6 +92,11 @@ function isNamesake(piece: Piece, name: readonly Piece[], isAtShop: boolean): bo
   return (
     goesOn && next.meaning?.source === 'trade' && next.fit === 'whole' && meaning.cues[0] !== 'insurance'
   );
+}
+
+function isGenericWord({ meaning }: Piece): boolean {
+  if (!meaning || meaning.role === 'city' || meaning.cues[0] === 'school') return false;
+  return meaning.cues.length > 0 || meaning.role !== undefined;
 }
 
 function cuesOf(pieces: readonly Piece[], name: readonly Piece[], isAtShop: boolean): Set<Cue> {
@@ -138,7 +147,7 @@ function parse(description: string): Text {
     name: shown,
     nameKeys: isKnownName ? [fold(knownName)] : name.map(({ key }) => key),
     isKnownName,
-    isGenericName: !isKnownName && name.every(({ meaning }) => !!meaning?.cues.length || !!meaning?.role),
+    isGenericName: !isKnownName && name.every(isGenericWord),
     isAmbiguousName: first?.meaning?.isAmbiguous === true,
     isPerson,
     label: needsLabel ? labelOf(description, pieces, accounts) : shown,
@@ -152,7 +161,9 @@ function parse(description: string): Text {
       transferAt >= 0 && (transferAt < start || pieces[transferAt + 1]?.meaning?.role === 'link'),
     accountDigits: [...accounts.values()],
 
-    hasDirection: lead.some(({ meaning }) => meaning?.role === 'link'),
+    hasDirection: pieces.some(
+      ({ key }, at) => DIRECTION.test(key) && (at < start || accounts.has(pieces[at + 1] as Piece)),
+    ),
     otherKeys: (holderAt < 0 ? after : all.slice(holderAt))
       .filter(({ isCode, meaning }) => !isCode && !meaning?.cues.length)
       .map(({ key }) => key),

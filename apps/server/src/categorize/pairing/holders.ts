@@ -1,4 +1,4 @@
-import { says, type Entry } from './entry';
+import { says, type Entry } from '../entry';
 
 /** The words of the account holders' names, which banks print on direct deposits and debits. */
 export type Holders = ReadonlySet<string>;

@@ -1,7 +1,7 @@
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { isAtShop, namesTrade, says, verdict, type Entry } from '../entry';
-import { guessMoneyIn } from './money-in';
-import { guessMoneyOut, loanPayment, paymentToSomeone } from './money-out';
+import { guessMoneyIn } from './moneyIn';
+import { guessMoneyOut, loanPayment, paymentToSomeone } from './moneyOut';
 import { isBankCharge, isBankTransfer, isBetweenPeople } from './signs';
 import { moneyBack, spendingOn } from './spending';
 
@@ -10,7 +10,7 @@ const PAYMENT_RECEIVED = verdict('transfer', 'card_payment_received');
 function guessCardCharge(entry: Entry): Verdict {
   const { text } = entry;
   if (isBankCharge(entry) && !text.looksLikeShop) return verdict('bills', 'fee');
-  if (says(entry, 'undone') && says(entry, 'payment', 'thanks') && !namesTrade(text)) return PAYMENT_RECEIVED;
+
   if (says(entry, 'broker') && !says(entry, 'insurance') && !text.isAmbiguousName)
     return verdict('transfer', 'own_savings');
   if (isBetweenPeople(entry) && (text.isPerson || says(entry, 'peer', 'remitter')))

@@ -1,7 +1,7 @@
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Reason } from '@savings-rate/domain/records/transaction';
-import { hasDigits, isLoanKind, type AccountKinds } from './account-kinds';
-import { isAtShop, namesTrade, says, type Entry } from './entry';
+import { hasDigits, isLoanKind, type AccountKinds } from '../accountKinds';
+import { isAtShop, namesTrade, says, type Entry } from '../entry';
 import { namesHolder, type Holders } from './holders';
 
 const MOVING = new Set<Reason>([
@@ -79,7 +79,10 @@ function peopleAgree(sent: Entry, received: Entry, { holders }: PairContext): bo
   const isMovingMoney =
     isVague(other) || other.guess.reason === 'bank_transfer' || other.account.type === 'other';
   return (
-    isPlain && isMovingMoney && (isVague(other) || !personal.text.isPerson || namesHolder(personal, holders))
+    isPlain &&
+    isMovingMoney &&
+    (!says(personal, 'peer') || !isNamed(personal) || namesHolder(personal, holders)) &&
+    !(personal.text.isPerson && says(personal, 'wallet'))
   );
 }
 

@@ -1,8 +1,8 @@
 import { convert, type RateTable } from '@savings-rate/domain/exchange';
 import type { Account } from '@savings-rate/domain/records/banking';
-import { eachInTurns, mapInTurns } from '../turns';
-import { addTo, inFixedOrder, sizeOf, type Entry } from './entry';
-import { canPair, isEvident, isMoving, isVague, type PairContext } from './pair-rules';
+import { eachInTurns, mapInTurns } from '../../turns';
+import { addTo, inFixedOrder, sizeOf, type Entry } from '../entry';
+import { canPair, isEvident, isMoving, isVague, type PairContext } from './pairRules';
 
 const MOST_DAYS_APART = 5;
 const EXCHANGE_TOLERANCE = 0.04;

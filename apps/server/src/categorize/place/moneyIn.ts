@@ -1,7 +1,7 @@
 import { kindOf } from '@savings-rate/domain/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { isAtShop, namesTrade, says, verdict, type Entry } from '../entry';
-import { BANK_TRANSFER } from './money-out';
+import { BANK_TRANSFER } from './moneyOut';
 import {
   isBankCharge,
   isBankTransfer,
@@ -43,7 +43,7 @@ function fromGovernment(entry: Entry): Verdict | undefined {
 function fromEmployer(entry: Entry): Verdict | undefined {
   if (says(entry, 'reimbursement', 'expensePlan') && !entry.text.leadsWithTransfer)
     return moneyBack(entry, 'reimbursement');
-  if (says(entry, 'advance')) return undefined;
+  if (says(entry, 'advance') && (entry.text.isKnownName || !says(entry, 'payroll'))) return undefined;
   if (says(entry, 'payroll')) return entry.text.leadsWithTransfer && namesAccount(entry) ? undefined : PAY;
   if (says(entry, 'claim')) return moneyBack(entry, 'reimbursement');
   const isOthersWord =
@@ -86,7 +86,7 @@ function fromMerchant(entry: Entry): Verdict | undefined {
   // A school's "refund" is often a loan or a grant passed on.
   if (says(entry, 'refund'))
     return moneyBack(entry, 'refund', says(entry, 'school') && !isAtShop(entry) ? 'always' : undefined);
-  if (says(entry, 'platform') && (says(entry, 'cashOut') || !says(entry, 'purchase'))) return PAY;
+  if (says(entry, 'platform') && (says(entry, 'cashOut') || !says(entry, 'purchase', 'wallet'))) return PAY;
   if (says(entry, 'insurance', 'healthPlan')) return moneyBack(entry, 'reimbursement');
   if (says(entry, 'payLater', 'wallet')) return moneyBack(entry, 'refund');
   const isDeposit =
@@ -104,7 +104,8 @@ function transferredIn(entry: Entry): Verdict | undefined {
 
 function deposited(entry: Entry): Verdict | undefined {
   const { text } = entry;
-  if (says(entry, 'cash', 'cheque') && !text.isKnownName) return verdict('other_income', 'deposit', 'always');
+  if (says(entry, 'cash', 'cheque') && (!text.isKnownName || says(entry, 'bank')))
+    return verdict('other_income', 'deposit', 'always');
   const isFromAccount = namesAccount(entry) || says(entry, 'issuer');
   if (isFromAccount && !namesTrade(text) && !says(entry, 'directDeposit', 'purchase')) return BANK_TRANSFER;
   const provided = providerCategoryOf(entry);

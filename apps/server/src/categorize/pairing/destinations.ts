@@ -2,12 +2,12 @@ import { dayNumber } from '@savings-rate/domain/calendar';
 import { covers } from '@savings-rate/domain/coverage';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
-import { eachInTurns } from '../turns';
-import { hasDigits, isLoanKind, type AccountKinds } from './account-kinds';
-import { anyDigitsOf, says, verdict, type Entry } from './entry';
+import { eachInTurns } from '../../turns';
+import { hasDigits, isLoanKind, type AccountKinds } from '../accountKinds';
+import { anyDigitsOf, says, verdict, type Entry } from '../entry';
 import { namesHolder } from './holders';
-import type { PairContext } from './pair-rules';
-import { loanPayment } from './place/money-out';
+import type { PairContext } from './pairRules';
+import { loanPayment } from '../place/moneyOut';
 
 const DAYS_IN_TRANSIT = 5;
 /** A bill-pay service may mail a cheque, which reaches the card too late to pair. */
@@ -84,7 +84,7 @@ function placeUnpaired(entry: Entry, household: Household): void {
   const isUsualBill = guess.reason === 'default' && usual.length > 0;
   if (!isCardPayment && !isUsualBill && guess.reason !== 'bank_transfer') return;
 
-  const digits = isCardPayment ? [...text.accountDigits, ...anyDigitsOf(entry)] : text.accountDigits;
+  const digits = [...text.accountDigits, ...anyDigitsOf(entry)];
   const named = [...kinds.keys()].filter((other) => other !== account && hasDigits(other, digits));
   const candidates = named.length > 0 ? named : usual;
   const cards = candidates.filter((other) => kinds.get(other) === 'card');

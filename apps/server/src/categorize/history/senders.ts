@@ -1,9 +1,7 @@
 import { kindOf } from '@savings-rate/domain/categories';
-import type { Account } from '@savings-rate/domain/records/banking';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
-import { eachInTurns } from '../turns';
-import { addTo, inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from './entry';
-import { moneyBack } from './place/spending';
+import { inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from '../entry';
+import { moneyBack } from '../place/spending';
 
 /** Days between deposits that are weekly, every two weeks or twice a month, and monthly. */
 const PAY_GAPS = [
@@ -14,8 +12,6 @@ const PAY_GAPS = [
 const FEWEST_REGULAR_DEPOSITS = 3;
 const LEAST_REGULAR_SHARE = 0.6;
 const SMALLEST_PAY_CENTS = 150_00;
-/** Amounts within this ratio of each other are the same habit. */
-const HABIT_RATIO = 1.25;
 const PAY_RATIO = 2;
 
 function isRegular(deposits: readonly Entry[], fewest: number): boolean {
@@ -70,7 +66,11 @@ function guessUnknownSender(entry: Entry, purchases: Purchases | undefined, isPa
   return isShop && !isDeposit && !isPaid ? moneyBack(entry, 'refund', 'always') : entry.guess;
 }
 
-function settleMoneyIn(arrivals: readonly Entry[], purchases: Purchases | undefined): void {
+/** Settles the money in among one payee's rows, by its rhythm and by what was bought there. */
+export function settleMoneyIn(rows: readonly Entry[]): void {
+  const arrivals = rows.filter(({ isOut }) => !isOut);
+  if (arrivals.length === 0) return;
+  const purchases = purchasesAmong(rows);
   const unknown = arrivals.filter(({ guess }) => guess.reason === 'unknown_sender').sort(inFixedOrder);
   const isDirect = unknown.every((entry) => says(entry, 'directDeposit'));
   const isRegularPay = isRegular(unknown, isDirect ? 2 : FEWEST_REGULAR_DEPOSITS);
@@ -108,50 +108,7 @@ function isRefundOf(entry: Entry, purchases: Purchases, arrivalCount: number): b
     says(entry, 'cashOut', 'payroll', 'directDeposit', 'transfer')
   )
     return false;
-  const isCustomer = arrivalCount < purchases.count && sizeOf(entry) <= purchases.largestCents;
+  const isCustomer =
+    (arrivalCount < purchases.count || isAtShop(entry)) && sizeOf(entry) <= purchases.largestCents;
   return purchases.sizes.has(sizeOf(entry)) || (isCustomer && !says(entry, 'deposit', 'payment'));
-}
-
-/** A payment to a person is no longer one-off once that person has had another like it. */
-function settleHabits(payments: readonly Entry[], ratio: number): void {
-  const bySize = payments.toSorted((a, b) => sizeOf(a) - sizeOf(b));
-  for (const [index, entry] of bySize.entries()) {
-    const previous = bySize[index - 1];
-    if (!previous || sizeOf(entry) > sizeOf(previous) * ratio) continue;
-    for (const habit of [entry, previous]) habit.guess = verdict(habit.guess.categoryId, habit.guess.reason);
-  }
-}
-
-/**
- * Spouses who send each other money show a different name on each side, so their rows do not pair. The same
- * sum reaching another linked account that very day is reason to ask.
- */
-function doubtLookalikes(entries: readonly Entry[]): void {
-  const arrivedIn = new Map<string, Set<Account>>();
-  const keyOf = (entry: Entry): string => `${entry.day} ${sizeOf(entry)}`;
-  for (const entry of entries) {
-    if (entry.guess.reason !== 'from_person') continue;
-    arrivedIn.set(keyOf(entry), (arrivedIn.get(keyOf(entry)) ?? new Set<Account>()).add(entry.account));
-  }
-  for (const entry of arrivedIn.size > 0 ? entries : []) {
-    if (entry.guess.reason !== 'to_person') continue;
-    const isMirrored = [...(arrivedIn.get(keyOf(entry)) ?? [])].some((account) => account !== entry.account);
-    if (isMirrored) entry.guess = { ...entry.guess, doubt: 'always' };
-  }
-}
-
-/** Improves guesses by each payee's other rows: its rhythm, and what was bought there. */
-export async function learnFromHistory(entries: readonly Entry[]): Promise<void> {
-  const byPayee = new Map<string | undefined, Entry[]>();
-  await eachInTurns(entries, (entry) => {
-    if (!entry.twin) addTo(byPayee, entry.payeeKey, entry);
-  });
-  await eachInTurns(byPayee, ([payeeKey, rows]) => {
-    const payments = rows.filter(({ guess }) => guess.doubt === 'if_large');
-    // With no name to go by, only the very same amount shows a habit.
-    if (payments.length > 1) settleHabits(payments, payeeKey === undefined ? 1 : HABIT_RATIO);
-    const arrivals = rows.filter(({ isOut }) => !isOut);
-    if (payeeKey !== undefined && arrivals.length > 0) settleMoneyIn(arrivals, purchasesAmong(rows));
-  });
-  doubtLookalikes(entries);
 }

@@ -46,11 +46,7 @@ export function guessMoneyOut(entry: Entry): Verdict {
   const { text } = entry;
   if (isBankCharge(entry) && !says(entry, 'mortgage')) return verdict('bills', 'fee');
   if (isCardPayment(entry)) return verdict('debt', 'unlinked_card');
-  if (isRevolving(entry) && !says(entry, 'mortgage')) {
-    return namesTrade(text) && text.trade?.categoryId === 'bills'
-      ? verdict('bills', 'fee')
-      : verdict('transfer', 'borrowing');
-  }
+  if (isRevolving(entry) && !says(entry, 'mortgage')) return verdict('transfer', 'borrowing');
   if (isLoan(entry)) return loanPayment(says(entry, 'mortgage'));
   if (isOwnSavings(entry)) return verdict('transfer', 'own_savings');
   if (isBetweenPeople(entry)) return paymentToSomeone(entry);
@@ -61,6 +57,7 @@ export function guessMoneyOut(entry: Entry): Verdict {
   if (says(entry, 'cheque') && text.isGenericName) return verdict('other', 'cheque');
   if (says(entry, 'insurance', 'government', 'tax', 'healthPlan')) return spendingOn(entry);
   if (namesAccount(entry) || providerCategoryOf(entry) === 'transfer') return BANK_TRANSFER;
+  if (says(entry, 'maybeSavings')) return { ...spendingOn(entry), doubt: 'always' };
   if (text.isPerson) return paymentToSomeone(entry);
   if (says(entry, 'withdrawal') && text.name === '') return verdict('other', 'cash');
   return spendingOn(entry);

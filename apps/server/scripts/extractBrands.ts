@@ -1,4 +1,4 @@
-// Writes the categoriser's brand index from name-suggestion-index: npx tsx apps/server/scripts/extract-brands.ts
+// Writes the categoriser's brand index from name-suggestion-index: npx tsx apps/server/scripts/extractBrands.ts
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 

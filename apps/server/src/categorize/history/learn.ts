@@ -1,0 +1,17 @@
+import { eachInTurns } from '../../turns';
+import { addTo, type Entry } from '../entry';
+import { doubtLookalikes, settleMoneyOut } from './habits';
+import { settleMoneyIn } from './senders';
+
+/** Improves guesses by each payee's other rows. */
+export async function learnFromHistory(entries: readonly Entry[]): Promise<void> {
+  const byPayee = new Map<string | undefined, Entry[]>();
+  await eachInTurns(entries, (entry) => {
+    if (!entry.twin) addTo(byPayee, entry.payeeKey, entry);
+  });
+  await eachInTurns(byPayee, ([payeeKey, rows]) => {
+    settleMoneyOut(rows, payeeKey !== undefined);
+    if (payeeKey !== undefined) settleMoneyIn(rows);
+  });
+  doubtLookalikes(entries);
+}
