@@ -81,7 +81,7 @@ describe('a card', () => {
     ],
     [
       'goal_sooner',
-      'Reach Emergency fund sooner: Saving $2,057 a month, your recent pace, takes 12 months. With $100 less on Dining, it takes 11.',
+      'Reach “Emergency fund” sooner: Putting in the $2,057 that you keep a month takes 12 months. With $100 less on Dining, it takes 11.',
     ],
   ])('of kind %s states its figures', (kind, text) => {
     const card = cardOn(aLedger({ transactions: household(), more: [goal, pastCard(today, kind)] }));

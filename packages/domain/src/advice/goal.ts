@@ -23,10 +23,10 @@ export const goalSooner: AdviceRule = (scene) => {
       effectCents: cut.cents * 2,
       metricRef: goal.id,
       name: goal.name,
-      title: say(`Reach ${NAME_SLOT} sooner`, `${NAME_SLOT}\u00a0: plus tôt`),
+      title: say(`Reach “${NAME_SLOT}” sooner`, `Atteindre «\u00a0${NAME_SLOT}\u00a0» plus tôt`),
       body: say(
-        `Saving ${kept} a month, your recent pace, takes ${months} months. With ${less} less on ${name}, it takes ${sooner}.`,
-        `À ${kept} par mois, votre rythme récent, il faut ${months} mois. Avec ${less} de moins (${name}), il en faut ${sooner}.`,
+        `Putting in the ${kept} that you keep a month takes ${months} months. With ${less} less on ${name}, it takes ${sooner}.`,
+        `En y versant les ${kept} gardés par mois, il faut ${months} mois. Avec ${less} de moins (${name}), il en faut ${sooner}.`,
       ),
     };
   }
