@@ -6,10 +6,10 @@ import { chooseCategory, lessonKeyOf } from '../lessons';
 import { sumOf, type Cents } from '../money';
 import type { ContextId } from '../records/fields';
 import { countedMonth, type Transaction } from '../records/transaction';
-import { basisOf, placeOfCategory, type Basis, type CountedLine } from './lines';
+import { basisOf, linesOf, netIn, placeOfCategory, type Basis, type CountedLine, type Place } from './lines';
 import { monthLines } from './monthly';
 import type { Answer, Check } from './schema';
-import { monthTotals, pointsBetween, rateOf, totalsOf, type Totals } from './totals';
+import { monthTotals, pointsBetween, rateOf, type Totals } from './totals';
 
 const MOST_CHECKS = 3;
 const LEAST_EFFECT_POINTS = 1;
@@ -66,13 +66,10 @@ function rateAfter(
   const changed = draft
     .changesOf('transaction')
     .flatMap(({ record }) => (record && countedMonth(record) === month ? [record] : []));
-  const unchanged = changed.map((row) => ledger.require('transaction', row.id));
-  const before = totalsOf(unchanged, basis);
-  const after = totalsOf(changed, basis);
-  return rateOf(
-    totals.incomeCents - before.incomeCents + after.incomeCents,
-    totals.spendingCents - before.spendingCents + after.spendingCents,
-  );
+  const before = changed.flatMap((row) => linesOf(ledger.require('transaction', row.id), basis));
+  const after = changed.flatMap((row) => linesOf(row, basis));
+  const moreOut = (place: Place): Cents => netIn(place, after) - netIn(place, before);
+  return rateOf(totals.incomeCents - moreOut('income'), totals.spendingCents + moreOut('spending'));
 }
 
 /** Losing or gaining a rate altogether outweighs any change in points. */

@@ -1,7 +1,7 @@
 import { kindOf, type CategoryId } from '../categories';
 import { convert, type RateTable } from '../exchange';
 import type { Ledger } from '../ledger';
-import { roundedRatio, type Cents } from '../money';
+import { roundedRatio, sumOf, type Cents } from '../money';
 import { CONTEXT_IDS, type ContextId } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 
@@ -129,6 +129,11 @@ export function visitLines(transaction: Transaction, basis: Basis, visit: LineVi
     amountBefore = amountSoFar;
     homeBefore = homeSoFar;
   }
+}
+
+/** Money out, less money in, of the lines in one place. */
+export function netIn(place: Place, lines: readonly CountedLine[]): Cents {
+  return sumOf(lines, (line) => (line.place === place ? (line.homeCents ?? 0) : 0));
 }
 
 /** One line for a plain transaction, and one for each line of a split, in order. */

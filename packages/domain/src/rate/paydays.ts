@@ -13,9 +13,9 @@ import type { Ledger } from '../ledger';
 import { medianOf } from '../median';
 import { sumOf, type Cents } from '../money';
 import { countedMonth, type Transaction } from '../records/transaction';
+import { linesOf, netIn } from './lines';
 import { monthly } from './monthly';
 import { isHeld, type Viewpoint } from './months';
-import { totalsOf } from './totals';
 
 const MONTHS_OF_HISTORY = 4;
 /** Weekends and holidays move pay by a few days. */
@@ -55,7 +55,7 @@ export interface PayStream {
 const paydaysIn = monthly((rows, basis): Payday[] =>
   rows
     .filter(({ categoryId, reason }) => categoryId === 'pay' || reason === 'benefit')
-    .map((row) => ({ row, cents: totalsOf([row], basis).incomeCents }))
+    .map((row) => ({ row, cents: -netIn('income', linesOf(row, basis)) }))
     .filter(({ cents }) => cents > 0),
 );
 

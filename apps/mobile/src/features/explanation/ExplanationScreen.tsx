@@ -1,8 +1,7 @@
 import { monthOf } from '@savings-rate/domain/calendar';
 import { isHeld } from '@savings-rate/domain/rate/months';
-import { Fragment, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState, Loading } from '../../components/EmptyState';
 import { MonthPicker } from '../../components/MonthPicker';
 import { StackScreen } from '../../components/Screen';
@@ -10,13 +9,7 @@ import { useTexts } from '../../i18n/texts';
 import { useFormatter } from '../../i18n/useFormatter';
 import type { RouteProps } from '../../navigation/routes';
 import { useLedger } from '../../sync/hooks';
-import { CategoryRows } from './parts/CategoryRows';
-import { CausesCard } from './parts/CausesCard';
-import { ChecksCard } from './parts/ChecksCard';
-import { ContextLine } from './parts/ContextLine';
-import { NotCountedCard } from './parts/NotCountedCard';
-import { NotesCard } from './parts/NotesCard';
-import { SumCard } from './parts/SumCard';
+import { MonthCards } from './parts/MonthCards';
 import { explanationTexts } from './texts';
 import { useExplanation, useMonthTitle, useViewpoint } from './useExplanation';
 
@@ -32,8 +25,10 @@ export function ExplanationScreen({ route, navigation }: RouteProps<'Explanation
     .filter((some) => isHeld(some, view))
     .sort()
     .reverse();
-  const onOpen = (figure: string): void => navigation.navigate('Figure', { month, figure, context });
-  const part = { explanation, onOpen };
+  const onOpen = useCallback(
+    (figure: string) => navigation.navigate('Figure', { month, figure, context }),
+    [navigation, month, context],
+  );
 
   function content(): ReactNode {
     if (!isHeld(month, view)) return <Loading />;
@@ -45,21 +40,7 @@ export function ExplanationScreen({ route, navigation }: RouteProps<'Explanation
         </EmptyState>
       );
     }
-    return (
-      <Fragment key={month}>
-        <ContextLine context={context} />
-        <SumCard {...part} />
-        <NotesCard {...part} />
-        <ChecksCard {...part} />
-        <CausesCard {...part} />
-        {explanation.spending.length > 0 && (
-          <Card tight title={t('whereItWent')}>
-            <CategoryRows totals={explanation.spending} onOpen={onOpen} />
-          </Card>
-        )}
-        <NotCountedCard {...part} />
-      </Fragment>
-    );
+    return <MonthCards key={month} explanation={explanation} onOpen={onOpen} />;
   }
 
   return (

@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { useLedger } from '../../../sync/hooks';
+import { useSynced } from '../../../sync/hooks';
 import type { IconName } from '../../../theme/icons';
 import { noteTexts } from './noteTexts';
 import type { PartProps } from './part';
@@ -27,7 +27,7 @@ const ICONS: Readonly<Record<Note['kind'], IconName>> = {
 function Sentence({ note }: { note: Note }): ReactNode {
   const t = useTexts(noteTexts);
   const format = useFormatter();
-  const ledger = useLedger();
+  const accounts = useSynced(({ ledger }) => ledger.all('account'));
 
   const listOf = (items: string[]): string =>
     items.length > 1
@@ -41,7 +41,7 @@ function Sentence({ note }: { note: Note }): ReactNode {
   }
 
   function accountName(id: string): string {
-    const { name, mask } = ledger.require('account', id);
+    const { name = '', mask } = accounts.find((account) => account.id === id) ?? {};
     return mask && !name.includes(mask) ? `${name}\u00a0${mask}` : name;
   }
 
