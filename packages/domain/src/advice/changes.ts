@@ -4,7 +4,7 @@ import type { Cents } from '../money';
 import type { CountedLine } from '../rate/lines';
 import { stateOf } from '../rate/months';
 import { monthTotals, pointsBetween } from '../rate/totals';
-import { largest, NAME_SLOT, type AdviceRule, type Scene } from './finding';
+import { largest, NAME_SLOT, type AdviceRule, type Finding, type Scene } from './finding';
 import { centsOf } from './levers';
 import type { Period } from './periods';
 
@@ -55,50 +55,32 @@ function largestChange(scene: Scene, sign: 1 | -1): { id: CategoryId; cents: Cen
   return largest(changes, ({ cents }) => cents);
 }
 
-export const categoryUp: AdviceRule = (scene) => {
+function categoryChange(scene: Scene, sign: 1 | -1): Finding | undefined {
   const { recent, when, say, dollars, category, effect } = scene;
-  const change = largestChange(scene, 1);
+  const change = largestChange(scene, sign);
   if (!change) return undefined;
-  const [name, total, more] = [
-    category(change.id),
-    dollars(recent.byCategory[change.id]),
-    dollars(change.cents),
-  ];
+  const isUp = sign > 0;
+  const [name, by] = [category(change.id), dollars(change.cents)];
+  const comparison = say(
+    `${by} ${isUp ? 'more' : 'less'} than in the 30 days before`,
+    `soit ${by} de ${isUp ? 'plus' : 'moins'} que les 30 jours d’avant`,
+  );
+  const outcome = (points: string): string =>
+    isUp
+      ? say(`Going back would add ${points}.`, `Revenir à ce niveau ajouterait ${points}.`)
+      : say(`That added ${points}.`, `Vous y avez gagné ${points}.`);
   return {
     effectCents: change.cents,
     metricRef: change.id,
-    title: say(`${name} went up`, `${name}\u00a0: en hausse`),
-    body:
-      say(
-        `${total} ${when}, ${more} more than in the 30 days before.`,
-        `${total} ${when}, soit ${more} de plus que les 30 jours d’avant.`,
-      ) +
-      effect(change.cents, (points) =>
-        say(`Going back would add ${points}.`, `Revenir à ce niveau ajouterait ${points}.`),
-      ),
+    title: isUp
+      ? say(`${name} went up`, `${name}\u00a0: en hausse`)
+      : say(`${name} came down`, `${name}\u00a0: en baisse`),
+    body: `${dollars(recent.byCategory[change.id])} ${when}, ${comparison}.${effect(change.cents, outcome)}`,
   };
-};
+}
 
-export const categoryDown: AdviceRule = (scene) => {
-  const { recent, when, say, dollars, category, effect } = scene;
-  const change = largestChange(scene, -1);
-  if (!change) return undefined;
-  const [name, total, less] = [
-    category(change.id),
-    dollars(recent.byCategory[change.id]),
-    dollars(change.cents),
-  ];
-  return {
-    effectCents: change.cents,
-    metricRef: change.id,
-    title: say(`${name} came down`, `${name}\u00a0: en baisse`),
-    body:
-      say(
-        `${total} ${when}, ${less} less than in the 30 days before.`,
-        `${total} ${when}, soit ${less} de moins que les 30 jours d’avant.`,
-      ) + effect(change.cents, (points) => say(`That added ${points}.`, `Vous y avez gagné ${points}.`)),
-  };
-};
+export const categoryUp: AdviceRule = (scene) => categoryChange(scene, 1);
+export const categoryDown: AdviceRule = (scene) => categoryChange(scene, -1);
 
 export const largePurchase: AdviceRule = (scene) => {
   const { format, say, dollars, effect } = scene;
