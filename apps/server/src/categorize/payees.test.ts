@@ -13,6 +13,7 @@ describe('a payee', () => {
     ['-[PR]DOE BAKERY GUELPH ON', 'Doe Bakery'],
     ['-Achat /CAFÉ DES ARTS', 'Café des Arts'],
     ["-Achat /BISTRO DE L'ANSE", "Bistro de L'Anse"],
+    ['-Paiement facture /VILLE DE LAVAL', 'Ville de Laval'],
     ['-MOBILE VET CLINIC', 'Mobile Vet Clinic'],
     ['-Zelle payment to Jo Doe for "house"; Conf# sy9is9jry', 'Jo Doe'],
     ['+ZORBEX INC DES:PAYROLL ID:0042 INDN:JO DOE CO ID:XXXXX56669 PPD', 'Zorbex'],

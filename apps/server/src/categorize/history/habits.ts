@@ -42,7 +42,7 @@ export function settleMoneyOut(rows: readonly Entry[], isNamed: boolean): void {
   if (rows.length < 2) return;
   // With no name to go by, only the very same amount shows a habit.
   clearHabits(
-    rows.filter(({ guess }) => guess.doubt === 'if_large'),
+    rows.filter(({ guess, isOut }) => isOut && guess.doubt === 'if_large'),
     isNamed ? HABIT_RATIO : 1,
   );
 

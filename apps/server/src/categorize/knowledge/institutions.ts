@@ -146,7 +146,8 @@ export const INSTITUTIONS = {
     Ameritas, Penn Mutual, Securian, TruStage, Elephant Insurance, Clearcover, The General Insurance,
     Infinity Insurance, MAPFRE, Hanover Insurance, Cincinnati Insurance, Westfield Insurance, Grange Insurance,
     Acuity Insurance, Sentry Insurance, PEMCO, Homesite, Citizens Property, Unica, Echelon, Northbridge,
-    CAA Insurance, BCAA, Allstate Canada, Humania, UV Assurance, Assomption Vie`,
+    CAA Insurance, BCAA, Allstate Canada, Humania, UV Assurance, Assomption Vie, Voya Life, TIAA Life,
+    USAA Insurance=USAA.com Pay Int Life=USAA.com Pay Ext Life=USAA.com Pay Ext PC=USAA.com Pay Int PC`,
   /** Insurers and plans for health costs. */
   healthPlan: `Blue Cross=Blue Shield=BCBS=Blue Cross Blue Shield=Croix Bleue=Medavie, Aetna, Cigna,
     UnitedHealthcare=UHC=United Health, Humana, Anthem, Kaiser Permanente=Kaiser, Ambetter, Molina Healthcare,

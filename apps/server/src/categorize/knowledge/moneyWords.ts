@@ -73,7 +73,7 @@ export const MONEY_WORDS = {
     tax pymt, tax pmt, taxpayment, income tax, gst, hst, gst hst, impot, impots, tps, tvq, acomptes provisionnels,
     tax owing, tax instalment, tax installment, estimated tax, est tax, taxpymt, tax paymt, eftps, ista xrfd,
     iit refund, pit refund, state refund, rit, rit rif, remb impot, tax tax, pasttaxrfd, mnsttaxrfd, gasttaxrfd,
-    njsttaxrfd, vataxrefund, gst tps`,
+    njsttaxrfd, vataxrefund, gst tps, withholding, withheld, tax w/h, retenue d'impot`,
   school: `university, univ, college, financial aid, fin aid, bursar, universite, cegep, aide financiere,
     student refund, stu refund, bankmobile, touchnet`,
   bank: `bank, bk, bancorp, savings bank, savings & loan, savings and credit union, credit union, fcu, cu,

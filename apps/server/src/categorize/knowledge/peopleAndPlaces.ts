@@ -6,7 +6,7 @@ export const REGIONS = `AL, AK, AZ, AR, CA, CO, CT, DE, DC, FL, GA, HI, ID, IL, 
 export const WORDLIKE_REGIONS = `CO, DE, ID, IN, ON, OR`;
 
 /** What may follow the region. */
-export const TRAILERS = `US, USA, CAN, CANADA, CARD, DATE, USD, CAD, APPLE, GOOGLE, PAY`;
+export const TRAILERS = `US, USA, CAN, CANADA, CARD, DATE, USD, CAD`;
 
 /** A one-word town is found by the region after it, so this needs only large cities and names of several words. */
 export const CITIES = `New York, New York City, Brooklyn, Bronx, Long Island City, Staten Island, Los Angeles,

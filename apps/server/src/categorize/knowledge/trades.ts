@@ -85,7 +85,8 @@ export const TRADES: ByCategory = {
     concession, refreshments, coca cola, pepsi, buvette, comptoir, resto bar, resto pub, delices, patates, friterie,
     brochetterie, shish taouk, sushis, chocolats favoris, donair, hakka, karahi, karhai, paan, salsa, cheesesteaks,
     hoagies, tavola, churrasco, crabe, homard, fruits de mer, bar & resto, wurst haus, poboy, po boy, jerk chicken,
-    pupusas, halal grill, sweets & snacks`,
+    pupusas, halal grill, sweets & snacks, tex mex, surf & turf, cupcakery, uyghur, yemeni, mongolian,
+    cajun seafood, dessert bar`,
   coffee: `coffee, coffeehouse, coffee house, coffee shop, coffee bar, coffee co, coffe, cafe, caffe, caffeine,
     espresso, espresso bar, roasters, roaster, roastery, roasting, latte, cappuccino, mocha, java, barista, kaffee,
     tea, teahouse, tea house, bubble tea, boba, chai, matcha, brulerie, torrefacteur, salon de the, coffee roasters,
@@ -112,7 +113,9 @@ export const TRADES: ByCategory = {
     roadside, wrecker, dealership, powersports, truck rental, rental car, car hire, driver license, drivers license,
     license plate, plate renewal, auto tag, tag agency, tag office, vehicle registration, dept of transportation,
     driving school, charging, station d'essence, petroliere, parcometre, agence de mobilite, societe de transport,
-    covoiturage, centre auto, vitres d'auto, debosselage, immatriculation, location d'auto`,
+    covoiturage, centre auto, vitres d'auto, debosselage, immatriculation, location d'auto, streetcar, tram,
+    window tint, vehreg, veh reg, toyota, honda, chevrolet, nissan, subaru, hyundai, mazda, bmw, volkswagen, lexus,
+    chrysler, buick, cadillac, acura, volvo, mitsubishi`,
   health: `pharmacy, pharm, pharma, drug, drugs, drugstore, drug store, apothecary, rx, medical, medicine, med ctr,
     med center, health, healthcare, hospital, hosp, clinic, urgent care, family practice, physician, doctor,
     doctors, pediatric, pediatrics, dental, dentl, dentist, dentistry, dds, dmd, orthodontic, orthodontist, ortho,
@@ -139,7 +142,8 @@ export const TRADES: ByCategory = {
     nail spa, nail bar, beauty salon, beauty bar, threading, eyebrow, lashes, blowout, sauna, fitness center,
     rec center, health & fitness, personal training, bootcamp, barbell, boxing, kickboxing, cycle studio, workout,
     soins, podiatre, denturologiste, orthodontiste, acupuncteur, centre medical, clsc, laboratoire, entrainement,
-    salon de coiffure, ongles, chemist, urgent, cpap, endoscopy, sleep center`,
+    salon de coiffure, ongles, chemist, urgent, cpap, endoscopy, sleep center, radiological, spine, optic,
+    orthotics, physiatry`,
   shopping: `clothing, clothiers, apparel, fashion, menswear, bridal, boutique, shoes, shoe, footwear, boots,
     jewelers, jewelry, jewellers, jewellery, department store, dept store, outlet, thrift, consignment, vintage,
     antique, furniture, furnishings, mattress, home decor, appliance, electronics, computer, camera, book, books,
@@ -164,7 +168,8 @@ export const TRADES: ByCategory = {
     greeting card, soap, soaps, fragrance, makeup, pet shop, pet center, tackle, bait, ammo, firearms, guns,
     archery, running co, ski shop, surf shop, skate shop, pro shop, team store, campus store, museum store, vapor,
     hemp, cbd, online store, webstore, merchandise, centre de renovation, centre jardin, velo, velos, electronique,
-    informatique, mercerie, aubaines, decoration, matelas, electromenagers`,
+    informatique, mercerie, aubaines, decoration, matelas, electromenagers, bldg materials, building materials,
+    bldg supply, armory, towels`,
   leisure: `hotel, motel, inn, suites, resort, lodge, lodging, hostel, bed & breakfast, campground, camping,
     rv park, cabins, airline, airways, air lines, airfare, inflight, cruise, travel, vacation, vacations, tours,
     cinema, theater, theatre, movie, imax, playhouse, opera, symphony, orchestra, ballet, concert, festival, comedy,
@@ -215,7 +220,7 @@ export const TRADES: ByCategory = {
     tax preparation, county clerk, clerk of court, municipal court, secretary of state, consulate, embassy, permit,
     permits, photography, photographer, copy center, print shop, courier, freight, mailbox,
     centre de la petite enfance, commission scolaire, centre de services scolaire, paroisse, dons, cordonnerie,
-    imprimerie`,
+    imprimerie, animal`,
 };
 
 /** A shop's counter that outranks the shop: "Costco Gas". */
@@ -225,4 +230,4 @@ export const DEPARTMENTS = `gas, gas station, gas bar, gasoline, fuel, fuel cent
 /** Trade words that give way to any other in the same name: "Thai Cafe", "College Pizza". */
 export const BROAD_TRADES = `cafe, garage, rest, lounge, kitchen, inn, travel, health, gas, storage, spa, college,
   university, school, court, foods, library, church, dairy, orchard, vintage, outlet, boutique, gift, gifts,
-  breakfast, chinese, italian, mexican, japanese, korean, hospital`;
+  breakfast, chinese, italian, mexican, japanese, korean, hospital, toyota, honda`;

@@ -18,8 +18,8 @@ function guessCardCharge(entry: Entry): Verdict {
   if (isAtShop(entry) || namesTrade(text)) return spendingOn(entry);
   if (
     says(entry, 'lineOfCredit') ||
-    isBankTransfer(entry) ||
-    (says(entry, 'proceeds') && text.isGenericName)
+    text.leadsWithTransfer ||
+    (says(entry, 'transfer', 'proceeds') && text.isGenericName)
   ) {
     return verdict('transfer', 'borrowing');
   }
@@ -33,7 +33,7 @@ function guessCardCredit(entry: Entry): Verdict {
   const isUndone = says(entry, 'refund', 'undone');
   const isPaid = (says(entry, 'thanks') || text.leadsWithTransfer) && !isUndone;
   if (isPaid && !says(entry, 'redeemed')) return PAYMENT_RECEIVED;
-  const isShop = text.looksLikeShop && namesTrade(text);
+  const isShop = (text.looksLikeShop || isUndone) && namesTrade(text);
   if (says(entry, 'reward', 'redeemed') && !isShop && !says(entry, 'fee'))
     return verdict('other_income', 'reward');
   if (isBankCharge(entry)) return verdict('bills', 'refund');
@@ -53,7 +53,7 @@ function guessCardCredit(entry: Entry): Verdict {
     'account',
     'payroll',
   );
-  if (isPayment && (!isMerchant || says(entry, 'issuer', 'creditCard'))) {
+  if (isPayment && (!isMerchant || says(entry, 'issuer', 'creditCard', 'storeCard'))) {
     if (!text.looksLikeShop || text.isGenericName || says(entry, 'bank')) return PAYMENT_RECEIVED;
   }
   const isKnown = isMerchant || text.looksLikeShop;

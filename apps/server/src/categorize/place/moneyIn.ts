@@ -37,7 +37,8 @@ function fromGovernment(entry: Entry): Verdict | undefined {
     return says(entry, 'payroll', 'pay') && !says(entry, 'benefit') ? PAY : BENEFIT;
   if (!says(entry, 'benefit')) return undefined;
   // An insurer's "benefit" may repay a bill or replace pay.
-  return says(entry, 'insurance', 'healthPlan') ? undefined : BENEFIT;
+  if (says(entry, 'healthPlan', 'claim')) return undefined;
+  return says(entry, 'insurance') ? { ...BENEFIT, doubt: 'always' } : BENEFIT;
 }
 
 function fromEmployer(entry: Entry): Verdict | undefined {
@@ -87,7 +88,8 @@ function fromMerchant(entry: Entry): Verdict | undefined {
   if (says(entry, 'refund'))
     return moneyBack(entry, 'refund', says(entry, 'school') && !isAtShop(entry) ? 'always' : undefined);
   if (says(entry, 'platform') && (says(entry, 'cashOut') || !says(entry, 'purchase', 'wallet'))) return PAY;
-  if (says(entry, 'insurance', 'healthPlan')) return moneyBack(entry, 'reimbursement');
+  // Insurers also pay out annuities and plans, in larger sums than claims.
+  if (says(entry, 'insurance', 'healthPlan')) return moneyBack(entry, 'reimbursement', 'if_large');
   if (says(entry, 'payLater', 'wallet')) return moneyBack(entry, 'refund');
   const isDeposit =
     says(entry, 'cash', 'cheque', 'cashOut', 'deposit', 'directDeposit') && !says(entry, 'purchase');

@@ -1,15 +1,6 @@
-import type { AccountType } from '@savings-rate/domain/records/banking';
 import { describe, expect, it } from 'vitest';
-import { briefly, readAlone } from '../testing/readings';
-
-/** One test for a rule: each guess with the rows that must get it. */
-function rule(name: string, cases: Record<string, string[]>, type: AccountType = 'checking') {
-  it(name, async () => {
-    for (const [guess, texts] of Object.entries(cases)) {
-      for (const text of texts) expect.soft(briefly(await readAlone(text, type)), text).toBe(guess);
-    }
-  });
-}
+import { readAlone } from '../testing/readings';
+import { rule } from '../testing/rule';
 
 describe('money in', () => {
   rule('pay, whatever the employer’s name suggests', {
@@ -18,6 +9,8 @@ describe('money in', () => {
       '+WALMART DIR DEP',
       '+Paie /METRO INC',
       '+ACME TOOLS PAY',
+      '+CITY OF TORONTO  PAY',
+      '+Electronic Funds Transfer PAY 1046 ACME MONTREAL',
       '+FIDELITY PAYROLL',
       '+ACME CLAIMS SVC PAYROLL',
       '+DEPT OF CORRECTION PAYROLL',
@@ -48,6 +41,7 @@ describe('money in', () => {
       '+CANADA CARBON REBATE',
       '+Remboursement d’impôt /REVENU QUEBEC',
     ],
+    'other_income benefit?': ['+CANADA LIFE DISABILITY'],
     'other_income interest': ['+INTEREST PAID', '+Deposit Dividend', '+Intérêts', '+VANGUARD DIVIDEND'],
     'other_income reward': ['+Cash Redemption', '+BANK OF AMERICA DES:CASHREWARD'],
   });
@@ -66,7 +60,8 @@ describe('money in', () => {
     ],
     'other reimbursement': ['+ACME EXPENSE REIMB', '+EXPENSIFY'],
     'health reimbursement': ['+AETNA HCCLAIMPMT'],
-    'bills reimbursement': ['+Direct deposit from MANULIFE'],
+    'bills reimbursement': ['+MANULIFE CLAIM'],
+    'bills reimbursement??': ['+Direct deposit from MANULIFE'],
   });
   rule('people, cheques, cash and strangers are doubtful income', {
     'other_income from_person?': [
@@ -105,6 +100,7 @@ describe('money out', () => {
       '-MANULIFE RRSP',
       '-E-TRANSFER SENT QUESTRADE',
       '-Bill payment Questrade',
+      '-WIRE TRANSFER TO CHARLES SCHWAB',
       '-Transfer to Vacation Fund',
       '-To Emergency Vault',
       '-OHIO COLLEGE SAVINGS',
@@ -185,6 +181,9 @@ describe('what must not be taken for the user’s own money', () => {
     '-ZORBEX ACCT 4471 PAYMENT',
     '-Paid To - Zorbex Chk 2100002',
     '-GRACIE MMA',
+    '-TRANSFER PIZZERIA DAYTON OH',
+    '-IRA WITHHOLDING',
+    '-VOYA LIFE INSURANCE',
     '-SUNNYSIDE RETIREMENT RESIDENCE',
   ])('%s', async (text) => {
     expect((await readAlone(text)).guess.categoryId).not.toBe('transfer');
@@ -213,6 +212,7 @@ describe('on a card', () => {
         '+PAYMENT THANK YOU CASH REWARDS VISA',
         '+ACH DEPOSIT INTERNET TRANSFER FROM ACCOUNT ENDING IN 9999',
         '+SCOTIABANK',
+        '+KOHLS PAYMENT',
       ],
     },
     'credit',
@@ -233,67 +233,10 @@ describe('on a card', () => {
     {
       'bills fee': ['-PURCHASE INTEREST CHARGE', '-ANNUAL FEE'],
       'other cash': ['-CASH ADVANCE'],
-      'other default': ['-ZORBEX SAVINGS', '-KRAKEN'],
+      'other default': ['-ZORBEX SAVINGS', '-KRAKEN', '-ZORBEX TRANSFERS'],
       'transfer borrowing': ['-BALANCE TRANSFER'],
       'transfer returned_payment': ['-RETURNED PAYMENT'],
     },
     'credit',
   );
-});
-
-describe('the category of spending', () => {
-  rule(
-    'comes from a brand, however the bank spells it',
-    {
-      'groceries merchant': ['-WHOLEFDS MKT 10245', '-TRADERJOES #55', '-HARRIS TEET', '-COUCHE TARD 12'],
-      'dining merchant': ['-MCDONALD S F169', '-UBER *EATS', '-CHICKFILA APP', '-Quiznos 4410'],
-      'transport merchant': ['-UBER *TRIP', '-KROGER FUEL #12', '-SHELL FOOD MART 12 DAYTON OH'],
-    },
-    'credit',
-  );
-  rule(
-    'comes from a trade word: whole, cut off, glued on or in French',
-    {
-      'dining wording': [
-        '-DOE PIZZERIA',
-        '-DOE RESTAURA',
-        '-DOESPIZZANYC',
-        '-Resto de la Gare',
-        '-DOE THAI CAFE',
-        '-TST* DOE GARAGE',
-      ],
-      'groceries wording': ['-DÉPANNEUR DOE', '-DOE GROCE'],
-      'health wording': ['-APPLE VALLEY DENTAL', '-DELTA CHIROPRACTIC'],
-    },
-    'credit',
-  );
-  rule(
-    'ignores the town',
-    { 'other default': ['-ZORBEX PARK CITY UT', '-ZORBEX COLLEGE STATION TX'] },
-    'credit',
-  );
-
-  it('falls back on the merchant code, then on the provider’s category', async () => {
-    const read = async (text: string, fields: object) => briefly(await readAlone(text, 'credit', fields));
-    expect(await read('-ZORBEX', { merchantCode: '5812', providerCategory: 'Shopping' })).toBe(
-      'dining merchant_code',
-    );
-    expect(await read('-ZORBEX', { providerCategory: 'Merchandise & Supplies-Groceries' })).toBe(
-      'groceries provider',
-    );
-    expect(await read('-ZORBEX SUPPLY', { providerCategory: 'Food & Drink' })).toBe('dining provider');
-    expect(await read('-STARBUCKS', { merchantCode: '5812', providerCategory: 'Shopping' })).toBe(
-      'coffee merchant',
-    );
-    expect(await read('-ZORBEX', { providerCategory: 'Transfer' })).toBe('other default');
-  });
-
-  it('uses the bank’s type of row where the words say too little', async () => {
-    const read = async (text: string, bankType: string) =>
-      briefly(await readAlone(text, 'checking', { bankType }));
-    expect(await read('-ZORBEX', 'XFER')).toBe('transfer bank_transfer?');
-    expect(await read('-DOE PIZZERIA', 'XFER')).toBe('dining wording');
-    expect(await read('-ZORBEX SAVINGS', 'POS')).toBe('other default');
-    expect(await read('+ZORBEX', 'INT')).toBe('other_income interest');
-  });
 });

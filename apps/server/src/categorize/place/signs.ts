@@ -22,7 +22,9 @@ export function isBankCharge(entry: Entry): boolean {
 /** A transfer by the bank, where "Acme Transfer & Storage" is a mover. */
 export function isBankTransfer(entry: Entry): boolean {
   if (!says(entry, 'transfer') || says(entry, 'purchase')) return false;
-  return entry.text.leadsWithTransfer || !(entry.text.looksLikeShop || namesTrade(entry.text));
+  const { text } = entry;
+  if (!text.leadsWithTransfer) return !text.looksLikeShop && !namesTrade(text);
+  return text.hasDirection || !text.looksLikeShop || !namesTrade(text);
 }
 
 /** The user's own savings or investments, where "Savings Mart" is a shop and "Fidelity Life" an insurer. */
@@ -30,7 +32,8 @@ export function isOwnSavings(entry: Entry): boolean {
   const { text } = entry;
   const isInvested = says(entry, 'investments', 'retirement');
   if (says(entry, 'insurance') && !isInvested) return false;
-  if (says(entry, 'broker')) return true;
+  if (says(entry, 'tax') && !says(entry, 'transfer', 'savings')) return false;
+  if (says(entry, 'broker')) return !(says(entry, 'purchase') && namesTrade(text));
   if (!isInvested && !says(entry, 'savings')) return says(entry, 'maybeSavings') && isBetweenOwnPots(entry);
   if (isBankTransfer(entry)) return true;
   if (isAtShop(entry) || namesTrade(text)) return says(entry, 'school') && !isAtShop(entry);

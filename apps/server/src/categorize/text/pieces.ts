@@ -48,6 +48,10 @@ export function piecesOf(description: string): Piece[] {
   return pieces;
 }
 
+export function isRegion({ key }: Piece): boolean {
+  return regions().has(key);
+}
+
 function couldBeTown({ key, isCode, meaning, fit }: Piece): boolean {
   if (isCode || key === 'OF') return false;
   if (!meaning || meaning.role === 'city' || fit !== 'whole') return true;
@@ -56,14 +60,13 @@ function couldBeTown({ key, isCode, meaning, fit }: Piece): boolean {
 
 /** Where "OAKLAND CA" and what follows it begins, or -1. */
 export function findLocation(pieces: readonly Piece[], nameStart: number): number {
-  const isRegion = ({ key }: Piece): boolean => regions().has(key);
   const isTrailer = (piece: Piece): boolean =>
     piece.isCode || trailers().has(piece.key) || piece.meaning?.cues[0] === 'purchase';
   const at = pieces.findLastIndex((piece) => !isTrailer(piece));
   const region = pieces[at];
   const town = pieces[at - 1];
   if (!region || !town || at <= nameStart) return -1;
-  if (region.meaning?.role === 'city') return at;
+  if (region.meaning?.role === 'city') return town.key === 'OF' || town.key === 'DE' ? -1 : at;
   if (!isRegion(region)) return -1;
   // After a number, a town can be all that is left of a row that names no one.
   const isAllLeft = at - 1 === nameStart && pieces[at - 2]?.isCode === true;

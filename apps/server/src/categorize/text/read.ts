@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { GIVEN_NAMES } from '../knowledge/peopleAndPlaces';
 import type { Cue } from './lexicon';
 import { findNameStart, labelOf, nameAt, spell } from './payee';
-import { findLocation, piecesOf, type Piece } from './pieces';
+import { findLocation, isRegion, piecesOf, type Piece } from './pieces';
 import { findTrade, isFirstWordsOnly, STRENGTH, tradeOfShape, type Trade } from './trade';
 import { fold, lazily } from './words';
 
@@ -117,16 +117,20 @@ function parse(description: string): Text {
   const isPeer = lead.some((piece) => hasCue(piece, 'peer'));
   const location = isPeer ? -1 : findLocation(own, start);
   const pieces = location < 0 ? own : own.slice(0, location);
+  // A city alone may be the end of any name, such as an employer's.
+  const hasRegion = location >= 0 && own.slice(location).some(isRegion);
   const name = nameAt(pieces, start, isPeer);
   const [first] = name;
   const after = pieces.slice(start + name.length);
 
   const isSent = isPeer || lead.some((piece) => piece.meaning?.cues.some((cue) => SENDING_CUES.has(cue)));
   const firstWord = first && fold(/^\S*/.exec(description.slice(first.start))?.[0] ?? '');
-  const isPerson = isSent && givenNames().has(firstWord ?? '') && (isPeer || !first?.meaning?.name);
+  const isBroker = hasCue(first, 'broker') && first?.meaning?.isAmbiguous !== true;
+  const isPerson =
+    isSent && givenNames().has(firstWord ?? '') && !isBroker && (isPeer || !first?.meaning?.name);
   // A person's name is no shop's, but a third word may still be a trade: "Sam Doe Plumbing".
   const telling = isPerson ? pieces.filter((piece) => piece !== first && piece !== name[1]) : pieces;
-  const cues = cuesOf(telling, name, location >= 0 || lead.some((piece) => hasCue(piece, 'purchase')));
+  const cues = cuesOf(telling, name, hasRegion || lead.some((piece) => hasCue(piece, 'purchase')));
   const trade = findTrade(telling, name) ?? (isSent ? undefined : tradeOfShape(description, name));
 
   const { name: knownName, source, cues: ownCues = [] } = first?.meaning ?? {};
@@ -153,14 +157,13 @@ function parse(description: string): Text {
     label: needsLabel ? labelOf(description, pieces, accounts) : shown,
     trade,
     looksLikeShop:
-      location >= 0 ||
+      hasRegion ||
       lead.some(({ meaning }) => meaning?.processor !== undefined && meaning.processor !== 'any') ||
       (after[0]?.gap.includes('#') === true && trade !== undefined) ||
       /_[FVM]$/.test(description),
     leadsWithTransfer:
       transferAt >= 0 && (transferAt < start || pieces[transferAt + 1]?.meaning?.role === 'link'),
     accountDigits: [...accounts.values()],
-
     hasDirection: pieces.some(
       ({ key }, at) => DIRECTION.test(key) && (at < start || accounts.has(pieces[at + 1] as Piece)),
     ),

@@ -81,8 +81,9 @@ function hiddenTrade({ key, meaning, fit, isCode }: Piece): Trade | undefined {
   let found: Trade | undefined;
   for (const { value, letters, endsWord } of lexicon().within(key)) {
     if (!value.category || value.source === 'name') continue;
-    const shortestEnding = value.source === 'trade' ? SHORTEST_HIDDEN_ENDING : SHORTEST_HIDDEN_TRADE;
-    if (letters < (endsWord ? shortestEnding : SHORTEST_HIDDEN_TRADE)) continue;
+    const shortestTrade = endsWord ? SHORTEST_HIDDEN_ENDING : SHORTEST_HIDDEN_ENDING + 1;
+    if (letters < (value.source === 'trade' && !value.isBroad ? shortestTrade : SHORTEST_HIDDEN_TRADE))
+      continue;
     const isFirm = value.source !== 'leaning' && letters >= SHORTEST_HIDDEN_TRADE;
     const strength = isFirm ? STRENGTH.partOfWord : STRENGTH.lastGuess;
     if (strength >= (found?.strength ?? 0)) found = { categoryId: value.category, strength };
