@@ -50,6 +50,7 @@ describe('a payee’s key', () => {
   it.each([
     '-CHEQUE 104',
     '-SEND E-TFR ***x7k',
+    '-Interac e-Transfer® Out',
     '+MOBILE DEPOSIT',
     '-VENMO PAYMENT 1042',
     '-ATM WITHDRAWAL MAIN ST',

@@ -22,7 +22,7 @@ const NAMES_ACCOUNT = new Set<Reason>([
 
 function isWithTheBank(entry: Entry): boolean {
   const { guess, text } = entry;
-  if (text.isKnownName && guess.reason !== 'card_payment_received') return false;
+  if (text.isKnownName && !text.trade && guess.reason !== 'card_payment_received') return false;
   return (
     WITH_THE_BANK.has(guess.reason) ||
     (guess.reason === 'refund' && guess.categoryId === 'bills' && says(entry, 'fee'))

@@ -121,6 +121,8 @@ export const WORDING = {
     remboursement de depenses, exp rdd`,
   claim: `claim, claims, clm, claimpmt, hcclaimpmt, claim pmt, hdc, health dental claim, reclamation, reclamations,
     hdc sdr, health claim, dental claim`,
+  /** From an employer it is pay, and from a bank a reward. */
+  bonus: `bonus, boni`,
   /** Points on a card, or an investment cashed in. */
   redeemed: `redemption, redeem, redeemed, rdm, redemptn, rachat`,
   /** An earlier row undone. */
@@ -150,7 +152,7 @@ export const WORDING = {
     paiement preautorise, msp div, entry class code, ach trace number, trace number, ref number, id number,
     company id, entry memo, posted today, edi, ach tran, eft cr, eft dr, aft cr, aft dr, pre authorized credit,
     send, receive, websingle, web recur, web single, tel single, ach entry, ap cc, pro pro, cms ges, eub fsp,
-    future amount, aba contr bnk, paid from`,
+    future amount, aba contr bnk, paid from, b/m`,
 } as const;
 
 /** The bank's only while more of its wording follows: "Mobile Payment", but not "Mobile Vet Clinic". */
@@ -160,7 +162,7 @@ export const LEAD_INS = `online, internet, mobile, web, auto, automatic, automat
   one time, new, pc, td, rbc, bmo, cibc, wf, non wf, non chase`;
 
 /** Between the bank's wording and a name. */
-export const LINKS = `to, from, fr, frm, by, at, on, for, with, via, a, de, du, au, par, pour, sur, vers`;
+export const LINKS = `to, from, fr, frm, by, at, on, for, with, via, a, de, du, au, par, pour, sur, vers, in, out`;
 
 /** Card processors and platforms that print their own mark before the merchant's name. */
 export const PROCESSORS = {

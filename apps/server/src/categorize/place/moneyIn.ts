@@ -46,6 +46,8 @@ function fromEmployer(entry: Entry): Verdict | undefined {
     return moneyBack(entry, 'reimbursement');
   if (says(entry, 'advance') && (entry.text.isKnownName || !says(entry, 'payroll'))) return undefined;
   if (says(entry, 'payroll')) return entry.text.leadsWithTransfer && namesAccount(entry) ? undefined : PAY;
+  if (says(entry, 'bonus') && !entry.text.isGenericName && !says(entry, 'bank', 'issuer', 'broker'))
+    return PAY;
   if (says(entry, 'claim')) return moneyBack(entry, 'reimbursement');
   const isOthersWord =
     says(entry, 'payLater', 'wallet', 'refund', 'proceeds') || entry.text.leadsWithTransfer;

@@ -24,6 +24,7 @@ describe('the category of spending', () => {
         '-TST* DOE GARAGE',
       ],
       'groceries wording': ['-DÉPANNEUR DOE', '-DOE GROCE'],
+      'housing wording': ['-DOE COURT APARTMENTS'],
       'health wording': ['-APPLE VALLEY DENTAL', '-DELTA CHIROPRACTIC'],
     },
     'credit',

@@ -89,7 +89,7 @@ export class PhraseTree<Value> {
       const value = this.values[node];
       const ending = this.endings[node];
       if (value !== undefined) best = { value, wordCount, fit: 'whole' };
-      else if (ending && this.tolerance.allows(ending, 'cut', letters))
+      else if (ending && best?.wordCount !== wordCount && this.tolerance.allows(ending, 'cut', letters))
         best = { value: ending, wordCount, fit: 'cut' };
     }
     return best;

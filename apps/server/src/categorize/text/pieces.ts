@@ -66,7 +66,8 @@ export function findLocation(pieces: readonly Piece[], nameStart: number): numbe
   const region = pieces[at];
   const town = pieces[at - 1];
   if (!region || !town || at <= nameStart) return -1;
-  if (region.meaning?.role === 'city') return town.key === 'OF' || town.key === 'DE' ? -1 : at;
+  if (region.meaning?.role === 'city')
+    return /^(OF|DE)$/.test(town.meaning?.words.at(-1) ?? town.key) ? -1 : at;
   if (!isRegion(region)) return -1;
   // After a number, a town can be all that is left of a row that names no one.
   const isAllLeft = at - 1 === nameStart && pieces[at - 2]?.isCode === true;

@@ -70,7 +70,8 @@ function findAccounts(pieces: readonly Piece[]): Map<Piece, string> {
     // Long references are masked like accounts, and stand right after the kind of row.
     const isReference =
       before?.cues[0] === 'payment' || before?.cues[0] === 'transfer' || before?.cues[0] === 'peer';
-    const isMasked = !isReference && (key.startsWith('X') || /\.\.|\*\*|…/.test(gap));
+    const isMasked =
+      !isReference && key.length >= MASK_LENGTH && (key.startsWith('X') || /\.\.|\*\*|…/.test(gap));
     const followsLink = DIRECTION.test(before?.words.at(-1) ?? '') && key.length >= MASK_LENGTH;
     if (isMasked || followsLink || ACCOUNT_CUES.has(before?.cues[0])) {
       accounts.set(piece, key.replace(/^X+/, '').slice(-MASK_LENGTH));

@@ -8,7 +8,8 @@ export interface Word {
   isCode: boolean;
 }
 
-const RUN = /[\p{L}\p{M}\d]+(?:['’][\p{L}\p{M}]+)*/gu;
+/** French "l'" and "d'" are words of their own. */
+const RUN = /[ldLD](?=['’]\p{L})|[\p{L}\p{M}\d]+(?:['’][\p{L}\p{M}]+)*/gu;
 const PLAIN_WORD = /^[A-Z\d]*$/;
 const ASCII = /^[ -~]*$/;
 /** A store number or a town glued to its neighbour: "SHELL40117", "0BROOKLYN". */
