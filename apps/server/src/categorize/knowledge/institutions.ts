@@ -114,7 +114,7 @@ export const INSTITUTIONS = {
     Regional Acceptance, Sheffield Financial, John Deere Financial, Kubota Credit, Lendmark, Republic Finance,
     Tower Loan, Reach Financial, LendingPoint, Figure Lending, Cherry Technologies, Aqua Finance, EnerBank,
     Sunlight Financial, CRI Student, Midland Credit, Portfolio Recovery, Eden Park, Rifco, CarFinco,
-    Westlake Financial=Westlake Payment`,
+    Westlake Financial=Westlake Payment, SoFi Lending=SoFi Bank PL`,
   advance: `EarnIn=Activehours, Dave=Dave Inc=Dave.com=Dave ExtraCash, Brigit, MoneyLion, Cleo AI=MeetCleo,
     Albert Instant, Klover, FloatMe, Empower Finance=Empower Advance, Possible Finance, Advance America,
     ACE Cash Express, Speedy Cash, Check Into Cash, Check 'n Go, CashNetUSA, Money Mart, Cash Money, Cash 4 You,

@@ -19,7 +19,8 @@ export const WORDING = {
     purchase authorized on, purchase intl, recurring debit card, recurring debit purchase, debit pin, pin debit,
     debit sig, sig debit, visa pos, pos visa, chk crd, ck crd, debit card debit, debit card credit, online purchase,
     web purchase, achat en ligne, achat point de vente, pos merchandise, purchase ret, debit purchase ret,
-    debit purchase visa, debit purchase ret visa, pos adjustment, pos transaction, retail refund, merch return`,
+    debit purchase visa, debit purchase ret visa, pos adjustment, pos transaction, retail refund, merch return,
+    achat direct`,
   payment: `payment, payments, paymnt, paymt, payme, paymen, pymt, pymts, pymnt, pmt, pmts, pmnt, payt, pyt, epay,
     epayment, epayments, epmt, e pymt, autopay, auto pymt, auto pmt, auto payment, autopmt, auto paymt, directpay,
     bill pay, bill payment, bill pmt, bill pymt, bill paymt, billpmt, bpy, bp pmt, web pay, webpayment, web pymt,
@@ -29,7 +30,7 @@ export const WORDING = {
     edi payment, repayment, repay, surepay, e bill, billpayer, bill payer, e pay, pymnts, paymnts, autopaybus,
     auto pay, bpy fac, pymt fact, paymentus, dc pymnts, paid to, hydro bill pmt, internet bill pay,
     internet bill payment, phone bill pmt, telephone bill pmt, fuel bill pmt, water bill pmt, cable bill pmt,
-    remboursement automatique, online ach payment, pyt to, pyt frm`,
+    remboursement automatique, online ach payment, pyt to, pyt frm, paiement de factures, paiement factures`,
   thanks: `thank you, payment thank, thank yo, thanks, paiement merci, recu merci, paiement caisse,
     payment received, pymt received, pmt received, paiement recu, payment from, pmt from, directpay full balance,
     directpay minimum payment, paiemen t merci`,
@@ -60,7 +61,8 @@ export const WORDING = {
     interac etrnsfr ad recvd, wire type intl in, wire type intl out, wire type wire in, wire type wire out,
     wire type book, wt, chips credit, quick pay, p2p payment, pay a person, virement interac de, virement interac a,
     retrait virement interac, depot virement interac, virement de personne a personne, virement entre personnes,
-    rbc international money, cash sent, cash received, sent money, money received`,
+    rbc international money, cash sent, cash received, sent money, money received, zelle db, zelle cr,
+    fulfill request, e transfer load`,
   /** Services that hold a balance and also pay merchants. */
   wallet: `venmo, paypal, pypl, cash app, sqc, square cash, apple cash, facebook pay, meta pay, fbpay`,
   cashOut: `cash out, payout, payouts, instant pay, instant transfer, fast pay, express pay, visa direct,
@@ -152,7 +154,7 @@ export const WORDING = {
     paiement preautorise, msp div, entry class code, ach trace number, trace number, ref number, id number,
     company id, entry memo, posted today, edi, ach tran, eft cr, eft dr, aft cr, aft dr, pre authorized credit,
     send, receive, websingle, web recur, web single, tel single, ach entry, ap cc, pro pro, cms ges, eub fsp,
-    future amount, aba contr bnk, paid from, b/m`,
+    future amount, aba contr bnk, paid from, b/m, retrait preautorise`,
 } as const;
 
 /** The bank's only while more of its wording follows: "Mobile Payment", but not "Mobile Vet Clinic". */
@@ -162,7 +164,8 @@ export const LEAD_INS = `online, internet, mobile, web, auto, automatic, automat
   one time, new, pc, td, rbc, bmo, cibc, wf, non wf, non chase`;
 
 /** Between the bank's wording and a name. */
-export const LINKS = `to, from, fr, frm, by, at, on, for, with, via, a, de, du, au, par, pour, sur, vers, in, out`;
+export const LINKS = `to, from, fr, frm, by, at, on, for, with, via, a, de, du, au, par, pour, sur, vers, in, out,
+  of`;
 
 /** Card processors and platforms that print their own mark before the merchant's name. */
 export const PROCESSORS = {

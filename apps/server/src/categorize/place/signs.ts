@@ -36,6 +36,9 @@ export function isOwnSavings(entry: Entry): boolean {
   if (says(entry, 'broker')) return !(says(entry, 'purchase') && namesTrade(text));
   if (!isInvested && !says(entry, 'savings')) return says(entry, 'maybeSavings') && isBetweenOwnPots(entry);
   if (isBankTransfer(entry)) return true;
+  // One "purchases" a certificate or a fund too, but not in a town.
+  const isProduct = text.isGenericName || says(entry, 'investments');
+  if (says(entry, 'purchase') && isProduct && !text.looksLikeShop && !text.trade) return true;
   if (isAtShop(entry) || namesTrade(text)) return says(entry, 'school') && !isAtShop(entry);
   // "Zelle to Oak Investments LLC" pays a landlord, and Ira may be a friend.
   if (says(entry, 'peer', 'wallet'))
