@@ -69,7 +69,7 @@ export function allocate(draft: Draft, transaction: Transaction, allocations: Al
     throw refusal(
       'no_exchange_rate',
       `There is no exchange rate for ${currency}, so “${payee}” cannot go to a goal.`,
-      `Sans taux de change pour ${currency}, « ${payee} » ne peut pas être affecté à un objectif.`,
+      `Sans taux de change pour ${currency}, «\u00a0${payee}\u00a0» ne peut pas être affecté à un objectif.`,
     );
   }
   draft.put('transaction', { ...transaction, allocations: allocations.length > 0 ? allocations : undefined });
@@ -84,7 +84,7 @@ export function allocateRest(draft: Draft, transaction: Transaction, goalId: str
     throw refusal(
       'nothing_to_allocate',
       `“${payee}” has nothing left to allocate.`,
-      `Il ne reste rien à affecter dans « ${payee} ».`,
+      `Il ne reste rien à affecter dans «\u00a0${payee}\u00a0».`,
     );
   }
   allocate(draft, transaction, [...others, { goalId, amountCents }]);
@@ -96,7 +96,7 @@ export function refuseIfSplit({ splits, payee }: Transaction): void {
   throw refusal(
     'transaction_split',
     `“${payee}” is split. Remove the split to give it one category.`,
-    `« ${payee} » est fractionné. Retirez le fractionnement pour lui donner une seule catégorie.`,
+    `«\u00a0${payee}\u00a0» est fractionné. Retirez le fractionnement pour lui donner une seule catégorie.`,
     409,
   );
 }

@@ -5,12 +5,13 @@ import type { CountedLine } from '@savings-rate/domain/rate/lines';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { ListProps } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n/texts';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useToday } from '../../sync/hooks';
+import { ROW_KEYS } from './parts/rowKeys';
 import { useBasis } from './parts/useBasis';
 import { TransactionRow, type TransactionRowProps } from './TransactionRow';
 
@@ -76,15 +77,17 @@ export function TransactionList(props: TransactionListProps): ReactNode {
     );
 
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      maintainVisibleContentPosition={START_AT_TOP}
-      onEndReachedThreshold={3}
-      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
-      {...list}
-    />
+    <View className="flex-1" {...ROW_KEYS}>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={START_AT_TOP}
+        onEndReachedThreshold={3}
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+        {...list}
+      />
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/Row';
+import { ROW_TEST_ID } from './parts/rowKeys';
 import { summaryOf, type Reader } from './parts/rowSummary';
 
 export interface TransactionRowProps {
@@ -38,7 +39,7 @@ export const TransactionRow = memo(function TransactionRow(props: TransactionRow
   return (
     <ListRow
       singleLine
-      testID="transaction"
+      testID={ROW_TEST_ID}
       className="mb-2 select-none"
       icon={icon}
       title={payee}

@@ -58,7 +58,6 @@ export function TransactionsScreen(): ReactNode {
     <TabScreen
       title={t('title')}
       right={<MoreMenu onSelect={selection.start} />}
-      footer={selection.ids && <SelectionBar ids={selection.ids} onDone={selection.stop} />}
       list={(listProps) => (
         <TransactionList
           {...listProps}
@@ -73,7 +72,11 @@ export function TransactionsScreen(): ReactNode {
         />
       )}
     >
-      <FilterBar filters={filters} onChange={setFilters} />
+      {selection.ids ? (
+        <SelectionBar ids={selection.ids} onDone={selection.stop} />
+      ) : (
+        <FilterBar filters={filters} onChange={setFilters} />
+      )}
     </TabScreen>
   );
 }

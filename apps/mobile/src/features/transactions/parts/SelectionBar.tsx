@@ -38,7 +38,7 @@ interface SelectionBarProps {
   onDone: () => void;
 }
 
-/** What can be done to the selected rows. Each action is one edit. */
+/** What can be done to the selected rows, one edit each. As high as the filters that it replaces, so no row moves. */
 export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
   const [t, list, common] = [useTexts(selectionTexts), useTexts(listTexts), useTexts(commonTexts)];
   const [ledger, locale, navigation] = [useLedger(), useLocale(), useNavigation()];
@@ -87,7 +87,7 @@ export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
     <View
       role="toolbar"
       aria-label={list('select')}
-      className="rounded-card border border-accent bg-card px-1 pb-1"
+      className="rounded-card border border-accent bg-card px-1"
     >
       <View className="flex-row items-center pl-3">
         <Text variant="heading" aria-live="polite" className="flex-1">
@@ -101,7 +101,7 @@ export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
             key={index}
             disabled={count === 0}
             onPress={onPress}
-            className="min-h-[52px] flex-1 items-center justify-center gap-1 rounded-control"
+            className="min-h-[50px] flex-1 items-center gap-0.5 rounded-control"
           >
             <Icon name={icon} tone="link" />
             <Text variant="label" className="text-center">
