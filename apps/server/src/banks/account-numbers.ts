@@ -1,7 +1,7 @@
 const ACCOUNT_WORDS =
   'account|acct?|a/c|compte|cpte?|folio|card|crd|carte|visa|mastercard|savings?|sav|checking|chequing|chk|' +
   '[ée]pargne|loan|pr[êe]t|mortgage|to|from|fr|tf|vers';
-const NUMBER = String.raw`\d(?:-?\d){4,}`;
+const NUMBER = String.raw`\d(?:[-#]?\d){4,}`;
 
 const HAS_LONG_NUMBER = /\d(?:[ -]?\d){4}/;
 const CARD_NUMBER = /\d{13,}|\b\d{4}([ -])(?:\d{4}\1\d{4}\1\d{3,4}|\d{6}\1\d{5})\b/g;

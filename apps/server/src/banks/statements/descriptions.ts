@@ -14,8 +14,9 @@ const ENTITIES: Readonly<Record<string, string>> = {
   nbsp: ' ',
 };
 const NEEDS_CLEANING = /[^ -%'-~]|^ | $/;
+const SOURCE_NOTE = /^download(?:ed)? from \S+ ?/i;
 const BOILERPLATE =
-  /^(?:[-*.;_ ]*|n\/?a|null|none|no description|transferred|downloaded from .*|download from .*|rewards earned:.*|[\dA-Z]*; ?\d{5};.*)$/i;
+  /^(?:[-*.;_ ]*|n\/?a|null|none|no description|transferred|rewards earned:.*|[\dA-Z]*; ?\d{5};.*)$/i;
 
 /** One line of plain text. Runs of spaces stay, since banks pad their fields with them. */
 export function cleanText(text: string): string {
@@ -44,7 +45,7 @@ export function completes(whole: string, part: string): boolean {
 export function describe(texts: readonly string[], fallback: string | undefined, ownDigits?: string): string {
   let joined = '';
   for (const raw of texts) {
-    const text = raw && cleanText(raw.slice(0, 2 * LONGEST_DESCRIPTION));
+    const text = raw && cleanText(raw.slice(0, 2 * LONGEST_DESCRIPTION)).replace(SOURCE_NOTE, '');
     if (!text || BOILERPLATE.test(text)) continue;
     if (!joined) joined = text;
     else if (!completes(joined, text)) joined = completes(text, joined) ? text : `${joined} ${text}`;

@@ -27,7 +27,7 @@ const SAMPLE_ROWS = 300;
 const MONEY: readonly Role[] = ['amount', 'out', 'in'];
 const CURRENCY = /^(?:USD|CAD|EUR|GBP|AUD|MXN)$/;
 const MASKED_CARD = /^\d{0,6}[*xX•][*xX• -]{2,}\d{4}$|^\d{15,16}$/;
-const ACCOUNT_CODE = /^(?:EOP|PCA|E[ST] ?\d+|CS|PR ?\d+|MC ?\d+)$/;
+const ACCOUNT_CODE = /^(?:EOP|PCA|E[ST] ?\d+|CS|PR ?\d+|MC ?\d+)$/i;
 const TYPE_WORD = /^(?:debit|credit|check|dslip|pos|atm|other|xfer|dep|int|fee|payment|[A-Z]+_[A-Z_]+)$/i;
 
 function headerIndex(lines: readonly Line[]): number {

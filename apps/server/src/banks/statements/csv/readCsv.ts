@@ -15,6 +15,7 @@ import { readTable } from './table';
 
 const EXAMPLE_COUNT = 3;
 const MOST_CARDS = 10;
+const LEAST_CARD_SHARE = 0.9;
 /** BMO starts a description with the kind of row: `[DN]`. */
 const KIND_PREFIX = /^\[([A-Z]{2})\]/;
 const CATEGORY_IN_MEMO = /~ Category: (.+)$/;
@@ -45,7 +46,9 @@ function byAccount(entries: readonly Entry[], { columns, layout }: Shape): Entry
 }
 
 function cardMasksOf(entries: readonly Entry[], { columns }: Shape): string[] | undefined {
-  if (!columns.card) return undefined;
+  // A debit card serves several accounts, and is named on some rows only.
+  const namedCount = entries.filter(({ cells }) => cellAt(cells, columns.card)).length;
+  if (namedCount < LEAST_CARD_SHARE * entries.length) return undefined;
   const uses = new Map<string, number>();
   for (const { cells } of entries) {
     const card = cellAt(cells, columns.card);

@@ -102,7 +102,8 @@ export function signsOf(entries: readonly Entry[], descriptions: readonly string
   const worded = descriptions.slice(0, SAMPLE_ROWS).map(textDirection);
   const clues = cluesIn(entries, descriptions, worded);
   // A checking account's payment to a card may be thanked too, but it goes the way that most rows go.
-  const isCard = clues.byCardPayment !== undefined && clues.byCardPayment === usualSign(clues);
+  const usual = usualSign(clues);
+  const isCard = usual !== undefined && clues.byCardPayment === usual && clues.byWording !== opposite(usual);
   const signed = (sign: PurchaseSign): Signs => ({
     inflows: sign === 'negative' ? written : written.map((cents) => -cents),
     isCard,
@@ -118,7 +119,8 @@ export function signsOf(entries: readonly Entry[], descriptions: readonly string
 
   if (!columns.amount) {
     const said = isCard ? clues.byCardPayment : clues.byWording;
-    const isAllIn = clues.negativeCount === 0 && said !== 'negative';
+    const isAllIn =
+      said !== 'negative' && !shape.body.some(({ cells }) => /[1-9]/.test(cellAt(cells, columns.out)));
     const isContradicted = isOrderAssumed && (said === 'positive' || isAllIn);
     return isContradicted ? { inflows: written, doubt: clues } : signed('negative');
   }

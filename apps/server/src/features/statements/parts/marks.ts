@@ -6,6 +6,7 @@ import type { Book } from './book';
 import type { Mark } from './memory';
 
 const MOST_FORMER_MASKS = 20;
+const MOST_NAMES = 5;
 
 /** How a statement identifies its account, if it does. */
 export function marksOf(statement: Statement, hash: (text: string) => string): Mark[] {
@@ -58,4 +59,10 @@ export function noteMarks(book: Book, marks: readonly Mark[], isReplacement: boo
   };
   book.account = { ...account, ...masks };
   book.memory = { ...memory, marks: [...memory.marks, ...unknown] };
+}
+
+/** A name that led to this account once leads to it again. */
+export function noteName(book: Book, name: string): void {
+  const names = new Set([fold(name), ...book.memory.names]);
+  book.memory = { ...book.memory, names: [...names].slice(0, MOST_NAMES) };
 }

@@ -17,6 +17,8 @@ export interface Mark {
 /** What earlier files have told us of an account. */
 export interface Memory {
   marks: Mark[];
+  /** The other names that the user has given with the account's files. */
+  names: string[];
   /** The user's answers, for each layout that the account's files have had. */
   answers: Record<string, Answers>;
   /** Each file's first to last row. Unlike coverage, these are never widened. */
@@ -46,7 +48,7 @@ export interface LastImport {
 }
 
 export const STATEMENTS_PROVIDER = 'statements';
-export const NO_MEMORY: Memory = { marks: [], answers: {}, spans: [] };
+export const NO_MEMORY: Memory = { marks: [], names: [], answers: {}, spans: [] };
 
 export function accountDocuments(services: Services): Documents<AccountDocument> {
   return new Documents(services, 'statement account');

@@ -9,7 +9,7 @@ import { spanOf, type Statement } from '../../../banks/statements/statement';
 import { newId } from '../../../ids';
 import type { AccountSummary, Choice, SampleRow, StatementSummary } from '../contract';
 import { Book } from './book';
-import { marksOf, noteMarks } from './marks';
+import { marksOf, noteMarks, noteName } from './marks';
 import { NO_MEMORY } from './memory';
 import { newAccountFor } from './newAccount';
 import { Unanswered } from './questions';
@@ -120,6 +120,7 @@ async function planStatement(
   if (!target.book && !isNamed && !maySuggest) throw new Unanswered({ ...place, field: 'accountName' });
   if (!target.book) books.push(book);
   book.bank ??= statement.hints.bank;
+  if (choice.accountName && !choice.accountId) noteName(book, choice.accountName);
 
   const candidates = target.candidates.map((own) => summaryOf(own));
   const dates = spanOf(clear.rows) ?? clear.period ?? { from: today, to: today };

@@ -114,7 +114,10 @@ async function unknownBook(candidates: readonly Book[], clues: Clues): Promise<B
   const fitting = candidates.filter((book) =>
     suits(book, statement.type ?? choice.accountType, statement.currency ?? choice.currency),
   );
-  const named = fitting.filter(({ account }) => fold(account.name) === name);
+  const named = [
+    ...fitting.filter(({ account }) => fold(account.name) === name),
+    ...fitting.filter(({ memory }) => name && memory.names.includes(name)),
+  ];
   // The same confirmation sent twice makes one account.
   if (choice.accountId === NEW_ACCOUNT) return statement.number ? undefined : firstSharing(named, clues);
 
