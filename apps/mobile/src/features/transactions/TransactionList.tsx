@@ -13,6 +13,7 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { useToday } from '../../sync/hooks';
 import { ROW_KEYS } from './parts/rowKeys';
 import { useBasis } from './parts/useBasis';
+import { useListCell } from './parts/useListCell';
 import { TransactionRow, type TransactionRowProps } from './TransactionRow';
 
 export type ListItem =
@@ -58,6 +59,7 @@ export function TransactionList(props: TransactionListProps): ReactNode {
   const thisYear = useToday().slice(0, 4);
   const reader = useMemo(() => ({ basis, format, locale }), [basis, format, locale]);
   const items = useMemo(() => underDates(rows), [rows]);
+  const Cell = useListCell(items.length);
   const open = useCallback((id: string) => navigation.navigate('Transaction', { id }), [navigation]);
 
   const renderItem = ({ item }: { item: ListItem }): ReactElement =>
@@ -83,6 +85,7 @@ export function TransactionList(props: TransactionListProps): ReactNode {
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        CellRendererComponent={Cell}
         maintainVisibleContentPosition={START_AT_TOP}
         onEndReachedThreshold={3}
         keyboardDismissMode={Platform.select({ native: 'on-drag' })}
