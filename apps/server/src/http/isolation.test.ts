@@ -8,7 +8,7 @@ import { call, succeeded, type TestUser } from '../testing/testUser';
 
 const SECRET = 'zanzibar';
 const PUBLIC_ROUTES =
-  /^\/(health|auth\/(sign-up|sign-in|demo|.*password.*|recovery.*)|webhooks\/|link\/\{ticket\})/;
+  /^\/(health|auth\/(sign-up|sign-in|demo|reset|reset-code)$|webhooks\/|link\/\{ticket\})/;
 
 const recordsOf = async (user: TestUser) => {
   const copy = await user.sync();
@@ -58,6 +58,7 @@ test('one user can neither read nor change another’s records on any route', as
   succeeded(await owner.call('POST', '/goals', { id: 'goal', ...goal }));
   const contribution = { id: 'contribution', amountCents: 100, date: '2026-11-03' };
   succeeded(await owner.call('POST', '/goals/goal/contributions', contribution));
+  succeeded(await owner.call('PATCH', '/alert-rules/new_subscription', {}));
   await owner.sync();
   await server.services.runner.runDue();
   const copy = await owner.sync();
@@ -65,6 +66,7 @@ test('one user can neither read nor change another’s records on any route', as
 
   const idIn: Record<string, string> = {
     accounts: 'owned',
+    'alert-rules': 'new_subscription',
     advice: copy.all('advice')[0].id,
     contributions: 'contribution',
     goals: 'goal',
@@ -93,7 +95,9 @@ test('one user can neither read nor change another’s records on any route', as
     ({ isOpen, path }) => !isOpen && path !== '/auth/sign-out',
   );
   for (const { method, path, fields } of operations) {
-    const namesOwnersRecord = /\{(id|goalId)\}/.test(path) || fields.some((field) => field in ownersFields);
+    // An alert rule's id is its kind, the same for every user.
+    const namesOwnersRecord =
+      /(?<!alert-rules\/)\{(id|goalId)\}/.test(path) || fields.some((field) => field in ownersFields);
     const id = idIn[path.split('/')[1]];
     const url = path.replace(
       /\{(\w+)\}/g,

@@ -1,0 +1,64 @@
+// Each folder in fixtures/ was written by a release, under a key made for it alone. Every later one must open it.
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { DAY_MS } from '@savings-rate/domain/calendar';
+import { RECORD_SCHEMAS } from '@savings-rate/domain/records/kinds';
+import { describe, expect, test } from 'vitest';
+import { DATABASE_FILE } from './db/open';
+import { restoreBackup } from './features/backups/restore';
+import { readSettings } from './settings';
+import { scratchFolder } from './testing/scratch';
+import { emptyStorage, startTestServer } from './testing/testServer';
+import { succeeded, TestUser } from './testing/testUser';
+
+const FIXTURES = join(import.meta.dirname, 'fixtures');
+const expectedOf = (name: string) => JSON.parse(readFileSync(join(FIXTURES, name, 'expected.json'), 'utf8'));
+
+describe.each(readdirSync(FIXTURES))('%s', (name) => {
+  const KEY_FILE = join(FIXTURES, name, 'secret.key');
+  const expected = expectedOf(name);
+
+  async function expectWhole(env: Record<string, string>) {
+    const server = await startTestServer({ env });
+    const [saver, linked] = expected.users.map(
+      ({ id, token, login }) => new TestUser(server.url, id, token, login),
+    );
+    succeeded(await saver.edit('editTransaction', expected.edit, 'replayed'));
+    for (const [index, user] of [saver, linked].entries()) {
+      const { records, rate } = expected.users[index];
+      const copy = await user.sync();
+      for (const [kind, record] of records)
+        expect(RECORD_SCHEMAS[kind].parse(copy.get(kind, record.id))).toMatchObject(record);
+      expect((await user.call('GET', '/rate?month=2026-11')).body.rate).toBe(rate);
+      succeeded(await user.call('POST', '/auth/sign-in', user.login));
+    }
+
+    // What stays on the server: an import's undo, and a link's token and cursor.
+    succeeded(
+      await saver.call('DELETE', `/accounts/${(await saver.sync()).all('account')[0].id}/last-import`),
+    );
+    expect((await saver.sync()).count('transaction')).toBe(0);
+    const before = (await linked.sync()).count('transaction');
+    server.clock.now += 20 * DAY_MS;
+    succeeded(await linked.call('POST', '/links/refresh', {}));
+    await expect.poll(async () => (await linked.sync()).count('transaction')).toBeGreaterThan(before);
+  }
+
+  test('its database opens whole', async () => {
+    const DATA_DIR = scratchFolder();
+    copyFileSync(join(FIXTURES, name, DATABASE_FILE), join(DATA_DIR, DATABASE_FILE));
+    await expectWhole({ DATA_DIR, KEY_FILE });
+  });
+
+  test('its backup restores whole', async () => {
+    const env = { ...(await emptyStorage()), KEY_FILE };
+    await restoreBackup(readSettings(env), join(FIXTURES, name, 'data.backup'), false);
+    await expectWhole(env);
+  });
+});
+
+test('the fixtures hold every kind of record', () => {
+  const users = readdirSync(FIXTURES).flatMap((name) => expectedOf(name).users);
+  const kinds = new Set(users.flatMap(({ records }) => records.map(([kind]) => kind)));
+  expect([...kinds].sort()).toEqual(Object.keys(RECORD_SCHEMAS).sort());
+});
