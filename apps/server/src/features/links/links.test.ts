@@ -31,7 +31,7 @@ const failWith = (error: Error) => () => Promise.reject(error);
 
 /** Makes the bank hang until the returned function is called. */
 function stall(bank: ScriptedBank) {
-  let release = () => {};
+  let release!: () => void;
   const released = new Promise<void>((resolve) => (release = resolve));
   bank.beforePage = () => released;
   return release;
