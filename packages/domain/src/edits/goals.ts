@@ -18,6 +18,11 @@ const newIdField = z
   .regex(/^[\w-]{1,50}$/)
   .describe('Made by the client');
 
+// An edit can wait offline until after the target date that it sets.
+const madeOnField = dayField
+  .optional()
+  .describe('The day that the user made this edit, which a new target date must follow; today unless given');
+
 function refuseTakenId(draft: Draft, kind: 'goal' | 'contribution', id: string): void {
   if (!draft.get(kind, id)) return;
   throw refusal('already_exists', 'This item already exists.', 'Cet élément existe déjà.', 409);
@@ -30,15 +35,16 @@ const createGoal = defineEdit({
   input: goalFieldsSchema.partial({ startingCents: true, targetDate: true, priority: true }).extend({
     id: newIdField,
     currency: homeCurrencyField.optional().describe('The home currency unless given'),
+    madeOn: madeOnField,
   }),
-  effect(draft, { targetDate = null, startingCents = 0, priority = 2, currency, ...fields }, now) {
+  effect(draft, { targetDate = null, startingCents = 0, priority = 2, currency, madeOn, ...fields }, now) {
     const { ledger } = draft;
     refuseTakenId(draft, 'goal', fields.id);
     draft.put('goal', {
       ...fields,
       startingCents,
       priority,
-      targetDate: parseOrRefuse(targetDateRule(ledger.today(now)), targetDate) ?? undefined,
+      targetDate: parseOrRefuse(targetDateRule(madeOn ?? ledger.today(now)), targetDate) ?? undefined,
       currency: currency ?? ledger.profile.homeCurrency,
       archived: false,
       congratulated: false,
@@ -51,11 +57,13 @@ const editGoal = defineEdit({
   summary: 'Change a goal, archive it or bring it back',
   method: 'PATCH',
   path: '/goals/:id',
-  input: goalFieldsSchema.partial().extend({ id: idField, archived: z.boolean().optional() }),
-  effect(draft, { targetDate, ...fields }, now) {
+  input: goalFieldsSchema
+    .partial()
+    .extend({ id: idField, archived: z.boolean().optional(), madeOn: madeOnField }),
+  effect(draft, { targetDate, madeOn, ...fields }, now) {
     const goal = { ...draft.require('goal', fields.id), ...given(fields) };
     if (targetDate !== undefined) {
-      const rule = targetDateRule(draft.ledger.today(now), goal.targetDate);
+      const rule = targetDateRule(madeOn ?? draft.ledger.today(now), goal.targetDate);
       goal.targetDate = parseOrRefuse(rule, targetDate) ?? undefined;
     }
     draft.put('goal', goal);

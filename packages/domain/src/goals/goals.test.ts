@@ -65,6 +65,18 @@ describe('limits', () => {
     expect(trip(ledger)?.goal.targetDate).toBeUndefined();
   });
 
+  test('a date chosen offline holds when the edit arrives after it', () => {
+    const ledger = aLedger();
+    const madeOn = '2026-11-27';
+    applyEdit(ledger, 'createGoal', { ...TRIP, targetDate: '2026-11-28', madeOn }, AFTER_TRIAL);
+    applyEdit(ledger, 'editGoal', { id: 'trip', targetDate: '2026-11-29', madeOn }, AFTER_TRIAL);
+    expect(trip(ledger)?.goal.targetDate).toBe('2026-11-29');
+    expect(trip(ledger)?.goal).not.toHaveProperty('madeOn');
+    expect(() => applyEdit(ledger, 'editGoal', { id: 'trip', targetDate: madeOn, madeOn })).toThrow(
+      refused('goal_date_passed'),
+    );
+  });
+
   test('a contribution is more than 0 and not dated ahead', () => {
     const input = { id: 'c1', goalId: 'trip', amountCents: 100, date: '2026-11-28' };
     expect(() => applyEdit(withTrip(), 'addContribution', input)).toThrow(refused('date_ahead'));
