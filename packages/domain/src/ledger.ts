@@ -28,6 +28,34 @@ class Shelf<Item> {
 
 const NO_TRANSACTIONS: readonly Transaction[] = [];
 
+/** Transactions shelved by a key of theirs. No shelf is empty. */
+class Filing {
+  readonly shelves = new Map<string, Shelf<Transaction>>();
+
+  constructor(
+    private readonly keyOf: (transaction: Transaction) => string | undefined,
+    private readonly order?: (a: Transaction, b: Transaction) => number,
+  ) {}
+
+  under(key: string): readonly Transaction[] {
+    return this.shelves.get(key)?.list() ?? NO_TRANSACTIONS;
+  }
+
+  replace(before: Transaction | undefined, after: Transaction | null): void {
+    if (before) this.set(before, null);
+    if (after) this.set(after, after);
+  }
+
+  private set(transaction: Transaction, item: Transaction | null): void {
+    const key = this.keyOf(transaction);
+    if (key === undefined) return;
+    let shelf = this.shelves.get(key);
+    if (!shelf) this.shelves.set(key, (shelf = new Shelf(this.order)));
+    shelf.set(transaction.id, item);
+    if (shelf.byId.size === 0) this.shelves.delete(key);
+  }
+}
+
 export function newestFirst(a: Transaction, b: Transaction): number {
   if (a.date !== b.date) return a.date < b.date ? 1 : -1;
   return a.id < b.id ? 1 : -1;
@@ -40,7 +68,8 @@ export function newestFirst(a: Transaction, b: Transaction): number {
 export class Ledger {
   rates: RateTable = STARTING_RATES;
   private readonly kinds = new Map<Kind, Shelf<unknown>>();
-  private readonly countedIn = new Map<Month, Shelf<Transaction>>();
+  private readonly byMonth = new Filing(countedMonth, newestFirst);
+  private readonly byPayee = new Filing(({ payeeKey }) => payeeKey);
 
   constructor(changes: Iterable<Change> = []) {
     this.apply(changes);
@@ -76,12 +105,17 @@ export class Ledger {
 
   /** The transactions that count in a month, newest first. */
   month(month: Month): readonly Transaction[] {
-    return this.countedIn.get(month)?.list() ?? NO_TRANSACTIONS;
+    return this.byMonth.under(month);
+  }
+
+  /** One payee's transactions, in no stated order. */
+  ofPayee(payeeKey: string): readonly Transaction[] {
+    return this.byPayee.under(payeeKey);
   }
 
   /** The months that have transactions, newest first. */
   months(): Month[] {
-    return [...this.countedIn.keys()].sort().reverse();
+    return [...this.byMonth.shelves.keys()].sort().reverse();
   }
 
   /** Applies changes in order, and returns the changes that undo them. */
@@ -97,17 +131,8 @@ export class Ledger {
   }
 
   private refile(before: Transaction | undefined, after: Transaction | null): void {
-    if (before) {
-      const shelf = this.countedIn.get(countedMonth(before));
-      shelf?.set(before.id, null);
-      if (shelf?.byId.size === 0) this.countedIn.delete(countedMonth(before));
-    }
-    if (after) {
-      const month = countedMonth(after);
-      const shelf = this.countedIn.get(month) ?? new Shelf(newestFirst);
-      this.countedIn.set(month, shelf);
-      shelf.set(after.id, after);
-    }
+    this.byMonth.replace(before, after);
+    this.byPayee.replace(before, after);
   }
 
   private shelf<K extends Kind>(kind: K): Shelf<RecordOf<K>> {

@@ -19,28 +19,19 @@ export function lessonKeyOf(transaction: Transaction): string | undefined {
   return `${isOutgoing ? 'out' : 'in'} ${payeeKey}`;
 }
 
-/** The other rows that a lesson taught on this one would fit, less those that the user categorised. */
-export function siblingsOf(transaction: Transaction, among: readonly Transaction[]): Transaction[] {
-  const key = lessonKeyOf(transaction);
-  if (key === undefined) return [];
-  return among.filter(
-    (other) =>
-      other.payeeKey === transaction.payeeKey &&
-      other.id !== transaction.id &&
-      !chosenCategory(other) &&
-      lessonKeyOf(other) === key,
-  );
-}
-
-export interface Teaching {
+interface Teaching {
   /** Also changes the payee's earlier rows that are not doubtful. */
   wholePayee?: boolean;
   /** The rows that the lesson may reach; all of them unless given. */
   among?: readonly Transaction[];
 }
 
-function currentSiblings(draft: Draft, transaction: Transaction, among?: Teaching['among']): Transaction[] {
-  return siblingsOf(transaction, among ?? draft.ledger.all('transaction'))
+/** The rows that share this one's lesson, as the draft has them, less those that the user categorised. */
+function siblingsOf(draft: Draft, transaction: Transaction, among?: Teaching['among']): Transaction[] {
+  const { payeeKey = '' } = transaction;
+  const key = lessonKeyOf(transaction);
+  return (among ?? draft.ledger.ofPayee(payeeKey))
+    .filter((other) => other.payeeKey === payeeKey && lessonKeyOf(other) === key)
     .flatMap(({ id }) => draft.get('transaction', id) ?? [])
     .filter((sibling) => !chosenCategory(sibling));
 }
@@ -51,18 +42,41 @@ function putWithTwin(draft: Draft, transaction: Transaction): void {
   if (twin) draft.putSettled(twin);
 }
 
-/** Sets a row's category for good, and teaches it to the payee's future and doubtful rows. */
-export function chooseCategory(draft: Draft, id: string, categoryId: CategoryId, how: Teaching = {}): void {
-  const transaction = draft.require('transaction', id);
+/** Sets the row's own category and its payee's lesson. Returns the lesson's key, if the row teaches one. */
+function chooseForRow(draft: Draft, transaction: Transaction, categoryId: CategoryId): string | undefined {
   putWithTwin(draft, { ...transaction, categoryId, reason: 'user' });
 
   const key = lessonKeyOf(transaction);
   // Calling one refund income must not turn the merchant's purchases into income.
-  if (key === undefined || (isMoneyBack(transaction) && kindOf(categoryId) !== 'expense')) return;
-  draft.put('lesson', { id: key, categoryId, transactionId: id });
-  for (const sibling of currentSiblings(draft, transaction, how.among)) {
+  if (key === undefined || (isMoneyBack(transaction) && kindOf(categoryId) !== 'expense')) return undefined;
+  // A row that repeats a lesson does not take it over, or undoing that row would undo the whole lesson.
+  if (draft.get('lesson', key)?.categoryId !== categoryId) {
+    draft.put('lesson', { id: key, categoryId, transactionId: transaction.id });
+  }
+  return key;
+}
+
+function teachSiblings(draft: Draft, teacher: Transaction, categoryId: CategoryId, how: Teaching = {}): void {
+  for (const sibling of siblingsOf(draft, teacher, how.among)) {
     if (how.wholePayee || sibling.doubt) draft.putSettled({ ...sibling, taughtCategoryId: categoryId });
   }
+}
+
+/** Sets a row's category for good, and teaches it to the payee's future and doubtful rows. */
+export function chooseCategory(draft: Draft, id: string, categoryId: CategoryId, how?: Teaching): void {
+  const transaction = draft.require('transaction', id);
+  if (chooseForRow(draft, transaction, categoryId)) teachSiblings(draft, transaction, categoryId, how);
+}
+
+/** Like choosing the category of each row in turn, but going through each payee's rows once. */
+export function chooseCategoryOfEach(draft: Draft, ids: Iterable<string>, categoryId: CategoryId): void {
+  const teachers = new Map<string, Transaction>();
+  for (const id of ids) {
+    const transaction = draft.require('transaction', id);
+    const key = chooseForRow(draft, transaction, categoryId);
+    if (key) teachers.set(key, transaction);
+  }
+  for (const teacher of teachers.values()) teachSiblings(draft, teacher, categoryId);
 }
 
 /** Takes back the user's category for a row, with the lesson that it taught. */
@@ -79,5 +93,5 @@ export function forgetCategory(draft: Draft, id: string): void {
   putWithTwin(draft, { ...untaught(transaction), reason: transaction.guess.reason });
   if (!ownLesson) return;
   draft.remove('lesson', ownLesson.id);
-  for (const sibling of currentSiblings(draft, transaction)) draft.putSettled(untaught(sibling));
+  for (const sibling of siblingsOf(draft, transaction)) draft.putSettled(untaught(sibling));
 }

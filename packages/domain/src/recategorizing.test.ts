@@ -57,3 +57,13 @@ it.each<[string, (ledger: Ledger) => void]>([
   for (const choice of undo) applyEdit(ledger, 'editTransaction', choice);
   expect([categoriesOf(ledger), ledger.all('lesson')]).toEqual(before);
 });
+
+it('undoing a category that the payee already had as a lesson leaves the lesson’s rows alone', () => {
+  const ledger = payeeLedger();
+  choose(ledger, 'b', 'transfer', true);
+  const before = [categoriesOf(ledger), ledger.all('lesson')];
+  const undo = choicesToRestore(ledger, ledger.require('transaction', 'a'));
+  choose(ledger, 'a', 'transfer');
+  for (const choice of undo) applyEdit(ledger, 'editTransaction', choice);
+  expect([categoriesOf(ledger), ledger.all('lesson')]).toEqual(before);
+});

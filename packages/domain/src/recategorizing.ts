@@ -5,20 +5,6 @@ import { chooseCategory, lessonKeyOf } from './lessons';
 import type { Lesson, Transaction } from './records/transaction';
 import { chosenCategory } from './verdict';
 
-/** Like choosing the category of each row in turn, in one pass over the ledger. */
-export function chooseCategoryOfEach(draft: Draft, ids: Iterable<string>, categoryId: CategoryId): void {
-  for (const id of ids) chooseCategory(draft, id, categoryId, { among: [] });
-
-  const doubtfulByKey = new Map<string | undefined, Transaction[]>();
-  for (const { id } of draft.changesOf('lesson')) doubtfulByKey.set(id, []);
-  for (const row of draft.ledger.all('transaction')) {
-    if (row.doubt) doubtfulByKey.get(lessonKeyOf(row))?.push(row);
-  }
-  for (const { id, record } of draft.changesOf('lesson')) {
-    if (record) chooseCategory(draft, record.transactionId, categoryId, { among: doubtfulByKey.get(id) });
-  }
-}
-
 /** The lesson that this row's payee has, whichever row taught it. */
 export function lessonFor(ledger: Ledger, transaction: Transaction): Lesson | undefined {
   const key = lessonKeyOf(transaction);

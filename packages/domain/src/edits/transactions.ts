@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { chooseCategory, forgetCategory } from '../lessons';
+import { chooseCategory, chooseCategoryOfEach, forgetCategory } from '../lessons';
 import { allocateRest, refuseIfSplit } from '../parts';
-import { chooseCategoryOfEach } from '../recategorizing';
 import { categoryField, contextField, idField, type ContextId } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { orRefuse } from '../refusal';
