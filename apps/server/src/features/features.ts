@@ -10,6 +10,7 @@ import { demoFeature } from './demo/feature';
 import { editsFeature } from './edits/feature';
 import { exchangeFeature } from './exchange/feature';
 import { exportFeature } from './export/feature';
+import { leftoversFeature } from './leftovers/feature';
 import { linksFeature } from './links/feature';
 import { notifierFeature } from './notifier/feature';
 import { rateFeature } from './rate/feature';
@@ -27,6 +28,7 @@ export const FEATURES: readonly Feature[] = [
   editsFeature,
   linksFeature,
   statementsFeature,
+  leftoversFeature,
   exchangeFeature,
   demoFeature,
   rateFeature,
