@@ -1,6 +1,7 @@
 import type { Day } from '../calendar';
 import type { Ledger } from '../ledger';
 import type { RecurringCharge } from '../records/alerts';
+import { chargeGroupOf } from './charges';
 import { isOngoing } from './schedule';
 
 const GROUPS = ['detected', 'confirmed', 'ended', 'ignored'] as const;
@@ -10,14 +11,24 @@ function groupOf(charge: RecurringCharge, today: Day): RecurringGroup {
   return charge.status === 'ignored' || isOngoing(charge, today) ? charge.status : 'ended';
 }
 
+/**
+ * The user has since made its last charge a transfer or income. Detection only runs on bank data, so the
+ * record stays until then, with the user's answer, in case the edit is undone.
+ */
+export function isDisowned(ledger: Ledger, { lastTransactionId }: RecurringCharge): boolean {
+  const last = ledger.get('transaction', lastTransactionId);
+  return last !== undefined && chargeGroupOf(last) === undefined;
+}
+
 /** The groups that hold anything, in the order to show, each with the next charge first. */
 export function recurringGroups(
   ledger: Ledger,
   today: Day,
 ): { group: RecurringGroup; charges: RecurringCharge[] }[] {
-  const all = [...ledger.all('recurringCharge')].sort(
-    (a, b) => a.nextExpected.localeCompare(b.nextExpected) || a.id.localeCompare(b.id),
-  );
+  const all = ledger
+    .all('recurringCharge')
+    .filter((charge) => !isDisowned(ledger, charge))
+    .sort((a, b) => a.nextExpected.localeCompare(b.nextExpected) || a.id.localeCompare(b.id));
   return GROUPS.map((group) => ({
     group,
     charges: all.filter((charge) => groupOf(charge, today) === group),

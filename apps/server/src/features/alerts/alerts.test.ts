@@ -70,6 +70,46 @@ test('history sends nothing', async () => {
   expect(await notices()).toEqual([]);
 });
 
+test('a statement that carries an account forward is news, and its first or an older one is not', async () => {
+  const { user, notices } = await setUp();
+  await user.edit('setAlertRule', OVER_100);
+  await user.edit('setAlertRule', { id: 'new_subscription' });
+  async function upload(...rows: BriefRow[]) {
+    const lines = rows.map(([date, dollars, text]) => `${date},${text},${-dollars},`);
+    const csv = ['Date,Description,Debit,Credit', ...lines].join('\n');
+    succeeded(await user.upload('bank.csv', csv, { accountName: 'Chequing' }));
+    return (await notices()).map((text) => text.split('. ')[0]).sort();
+  }
+  const charge = (date: string, name: string): BriefRow => [date, -15.99, name];
+  expect(
+    await upload(charge('2026-10-22', 'NETFLIX.COM'), charge('2026-11-10', 'SPOTIFY'), [
+      '2026-11-19',
+      -300,
+      'IKEA',
+    ]),
+  ).toEqual([]);
+  expect(
+    await upload(
+      charge('2026-09-10', 'SPOTIFY'),
+      charge('2026-09-22', 'NETFLIX.COM'),
+      charge('2026-10-10', 'SPOTIFY'),
+    ),
+  ).toEqual([]);
+  const latest = [charge('2026-11-22', 'NETFLIX.COM'), PURCHASE];
+  for (let time = 0; time < 2; time += 1) {
+    expect(await upload(...latest)).toEqual(['A new subscription', 'A transaction over $100.00']);
+  }
+});
+
+test('a subscription that the user has called a transfer gets no reminder', async () => {
+  const { server, user, notices } = await setUp();
+  await user.edit('setAlertRule', { id: 'new_subscription' });
+  const [, , last] = await server.addRows(user, MONTHLY);
+  await user.edit('editTransaction', { id: last.id, categoryId: 'transfer' });
+  server.clock.now += 6 * DAY_MS;
+  expect(await notices()).toEqual([]);
+});
+
 test('an alert waits for a mail server that is down, outlives a restart, and is sent once', async () => {
   const mail = await startMailServer();
   await mail.stop();

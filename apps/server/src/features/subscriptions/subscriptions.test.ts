@@ -1,4 +1,5 @@
 import { DAY_MS } from '@savings-rate/domain/calendar';
+import { recurringGroups } from '@savings-rate/domain/recurring/groups';
 import { expect, test } from 'vitest';
 import { ingest, unlink } from '../../ledger/ingest';
 import { startTestServer, type BriefRow } from '../../testing/testServer';
@@ -59,6 +60,17 @@ test('a subscription goes when its account is unlinked, even a confirmed one', a
   await user.edit('reviewRecurringCharge', { id, status: 'confirmed' });
   await server.services.ledgers.write(user.id, (write) => unlink(server.services, write, ['checking']));
   expect(await charges()).toEqual([]);
+});
+
+test('a subscription whose charges become transfers leaves the list at once, and an undo brings it back', async () => {
+  const { user, charges, id } = await withNetflix();
+  await user.edit('reviewRecurringCharge', { id, status: 'confirmed' });
+  const [{ lastTransactionId }] = await charges();
+  const listed = async () => recurringGroups(await user.sync(), '2026-08-20').map(({ group }) => group);
+  await user.edit('editTransaction', { id: lastTransactionId, categoryId: 'transfer', wholePayee: true });
+  expect(await listed()).toEqual([]);
+  await user.edit('editTransaction', { id: lastTransactionId, categoryId: null });
+  expect(await listed()).toEqual(['confirmed']);
 });
 
 test('monthly pay, savings transfers and card payments are not subscriptions', async () => {

@@ -3,6 +3,7 @@ import { reminderAlert } from '@savings-rate/domain/alerts/wording';
 import { dayAt, dayNumber, DAY_MS, type Day } from '@savings-rate/domain/calendar';
 import type { Ledger } from '@savings-rate/domain/ledger';
 import type { RecurringCharge } from '@savings-rate/domain/records/alerts';
+import { isDisowned } from '@savings-rate/domain/recurring/groups';
 import { Documents } from '../../../db/documents';
 import type { Db } from '../../../db/schema';
 import { addTask, type TaskKind } from '../../../jobs/tasks';
@@ -34,7 +35,7 @@ export const reminder: TaskKind<Pick<RecurringCharge, 'id' | 'nextExpected'>> = 
       const { ledger } = write.draft;
       const rule = ruleInForce(ledger, 'new_subscription', write.now);
       const charge = ledger.get('recurringCharge', id);
-      if (!rule || charge?.nextExpected !== nextExpected) return;
+      if (!rule || charge?.nextExpected !== nextExpected || isDisowned(ledger, charge)) return;
       if (!deservesReminder(charge, ledger.today(write.now)) || (await marks.find(mark))) return;
       notify(services, write, {
         topic: 'reminder',

@@ -3,6 +3,7 @@ import type { Draft } from '@savings-rate/domain/draft';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 import { bankRowOf } from '@savings-rate/domain/revision';
+import { SAMPLE_PROVIDER } from '../../../banks/sample/names';
 import { ingest, unlink } from '../../../ledger/ingest';
 import type { LedgerWrite } from '../../../ledger/ledgers';
 import type { Services } from '../../../services';
@@ -19,8 +20,6 @@ import {
 } from './memory';
 import { plan, type Upload } from './plan';
 
-const SAMPLE_PROVIDER = 'sample';
-
 function accountsFrom(draft: Draft, provider: string): Account[] {
   return draft.all('account').filter(({ linkId }) => draft.get('link', linkId)?.provider === provider);
 }
@@ -34,6 +33,13 @@ async function openBooks(services: Services, { draft, userId }: LedgerWrite): Pr
   }
   await eachInTurns(draft.all('transaction'), (row) => books.get(row.accountId)?.rows.set(row, row));
   return [...books.values()].sort((a, b) => a.account.name.localeCompare(b.account.name));
+}
+
+/** Files are news when they carry known accounts forward. A first file, or an older one, is history. */
+function isNews(books: readonly Book[]): boolean {
+  const reachesFurther = ({ before, memory }: Book): boolean =>
+    memory.spans.some((span) => before?.memory.spans.every(({ to }) => to < span.to));
+  return books.every(({ before }) => before) && books.some(reachesFurther);
 }
 
 async function store(services: Services, write: LedgerWrite, books: readonly Book[]): Promise<void> {
@@ -66,7 +72,7 @@ async function store(services: Services, write: LedgerWrite, books: readonly Boo
     isSameValue({ ...account, balanceCents: 0 }, { ...before?.account, balanceCents: 0 });
   // With the same rows and accounts, categorising again would find nothing new.
   if (added.length + revised.length + removedIds.length > 0 || !books.every(isSame)) {
-    const arrival = await ingest(services, write, { added, revised, removedIds });
+    const arrival = await ingest(services, write, { added, revised, removedIds, isNews: isNews(books) });
     for (const { id, accountId } of arrival.added) undos.get(accountId)?.addedIds.push(id);
   }
 
