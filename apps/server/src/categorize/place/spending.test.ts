@@ -18,6 +18,7 @@ describe('the category of spending', () => {
       'dining wording': [
         '-DOE PIZZERIA',
         '-DOE RESTAURA',
+        '-DOE HARDWARE RESTAURA',
         '-DOESPIZZANYC',
         '-Resto de la Gare',
         '-DOE THAI CAFE',

@@ -23,6 +23,7 @@ export const STRENGTH = {
 
 const SHORTEST_LATER_BRAND = 6;
 const SHORTEST_SURE_STUB = 5;
+const SHORTEST_FIRM_STUB = 7;
 const SHORTEST_HIDING_WORD = 5;
 const SHORTEST_HIDDEN_TRADE = 5;
 const SHORTEST_HIDDEN_ENDING = 3;
@@ -52,7 +53,8 @@ function strengthOfTrade(piece: Piece, meaning: Meaning, name: readonly Piece[])
   if (piece.fit === 'cut') {
     // Banks cut a name at its end, and a short stub may as well be a word of its own.
     if (piece.key.length < SHORTEST_SURE_STUB) return isLast ? STRENGTH.leaning : 0;
-    return isLast ? STRENGTH.laterTrade : STRENGTH.lastGuess;
+    if (!isLast) return STRENGTH.lastGuess;
+    return piece.key.length >= SHORTEST_FIRM_STUB && !meaning.isBroad ? STRENGTH.trade : STRENGTH.laterTrade;
   }
   if (meaning.isDepartment && (shop === 'groceries' || shop === 'shopping')) return STRENGTH.department;
   return name.includes(piece) && !meaning.isBroad ? STRENGTH.trade : STRENGTH.laterTrade;
