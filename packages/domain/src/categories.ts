@@ -1,6 +1,6 @@
 import { localized, type Localized } from './locale';
 
-export type CategoryKind = 'income' | 'expense' | 'transfer';
+type CategoryKind = 'income' | 'expense' | 'transfer';
 
 interface Category {
   kind: CategoryKind;

@@ -3,7 +3,7 @@ import { homeCurrencyField, localeField, timeZoneField } from './records/fields'
 import { orRefuse } from './refusal';
 
 const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 256;
+const MAX_PASSWORD_LENGTH = 256;
 const MAX_EMAIL_LENGTH = 254;
 
 export const emailField = z
@@ -36,7 +36,6 @@ export const passwordField = z
   .refine(Boolean, orRefuse('missing_password', 'Enter your password.', 'Entrez votre mot de passe.'));
 
 export const signInSchema = z.object({ email: emailField, password: passwordField });
-export type SignInInput = z.input<typeof signInSchema>;
 
 export const signUpSchema = z.object({
   email: emailField,

@@ -3,8 +3,8 @@ import { convert } from './exchange';
 import { formatterFor } from './format';
 import type { Locale } from './locale';
 import { sumOf, type Cents } from './money';
-import type { Allocation, Transaction } from './records/transaction';
-import { refusal, type Refusal } from './refusal';
+import type { Allocation, SplitLine, Transaction } from './records/transaction';
+import { refusal } from './refusal';
 
 export const MIN_SPLIT_LINES = 2;
 export const MAX_SPLIT_LINES = 20;
@@ -18,50 +18,35 @@ function sizeIn(locale: Locale, { amountCents, currency }: Transaction, homeCurr
   return formatterFor(locale, homeCurrency).money(Math.abs(amountCents), { currency });
 }
 
-/** What a split's lines leave of the amount, signed like it. They fit when this is zero. */
-export function unsplitCents({ amountCents }: Transaction, lines: Amounts): Cents {
-  return amountCents - totalOf(lines);
-}
-
 /** What allocations leave of the transaction's size. Negative when they exceed it. */
-export function unallocatedCents(transaction: Transaction, allocations?: Amounts): Cents {
-  return Math.abs(transaction.amountCents) - totalOf(allocations ?? transaction.allocations ?? []);
+function unallocatedCents(transaction: Transaction, allocations: Amounts): Cents {
+  return Math.abs(transaction.amountCents) - totalOf(allocations);
 }
 
-/** Why these lines do not split the transaction, if they don't. */
-export function splitProblem(
-  transaction: Transaction,
-  lines: Amounts,
-  homeCurrency: string,
-): Refusal | undefined {
-  if (unsplitCents(transaction, lines) === 0) return undefined;
-  return refusal(
-    'split_total',
-    `The lines must total ${sizeIn('en', transaction, homeCurrency)}.`,
-    `Les lignes doivent totaliser ${sizeIn('fr-CA', transaction, homeCurrency)}.`,
-  );
-}
-
-/** Why these allocations do not fit the transaction, if they don't. */
-export function allocationProblem(
-  transaction: Transaction,
-  allocations: Amounts,
-  homeCurrency: string,
-): Refusal | undefined {
-  if (unallocatedCents(transaction, allocations) >= 0) return undefined;
-  return refusal(
-    'over_allocated',
-    `Allocations cannot exceed ${sizeIn('en', transaction, homeCurrency)}.`,
-    `Les affectations ne peuvent pas dépasser ${sizeIn('fr-CA', transaction, homeCurrency)}.`,
-  );
+/** Stores a transaction's split once its lines are seen to sum to it. */
+export function split(draft: Draft, transaction: Transaction, lines: SplitLine[]): void {
+  const { homeCurrency } = draft.ledger.profile;
+  if (totalOf(lines) !== transaction.amountCents) {
+    throw refusal(
+      'split_total',
+      `The lines must total ${sizeIn('en', transaction, homeCurrency)}.`,
+      `Les lignes doivent totaliser ${sizeIn('fr-CA', transaction, homeCurrency)}.`,
+    );
+  }
+  draft.put('transaction', { ...transaction, splits: lines });
 }
 
 /** Stores a transaction's allocations once they are seen to fit it and their goals. */
 export function allocate(draft: Draft, transaction: Transaction, allocations: Allocation[]): void {
   const { payee, currency, date } = transaction;
   const { profile, rates } = draft.ledger;
-  const problem = allocationProblem(transaction, allocations, profile.homeCurrency);
-  if (problem) throw problem;
+  if (unallocatedCents(transaction, allocations) < 0) {
+    throw refusal(
+      'over_allocated',
+      `Allocations cannot exceed ${sizeIn('en', transaction, profile.homeCurrency)}.`,
+      `Les affectations ne peuvent pas dépasser ${sizeIn('fr-CA', transaction, profile.homeCurrency)}.`,
+    );
+  }
   for (const { goalId, amountCents } of allocations) {
     if (goalId === undefined) continue;
     if (convert(amountCents, currency, draft.require('goal', goalId).currency, date, rates) !== null)

@@ -3,7 +3,7 @@ import type { Account } from './records/banking';
 import type { Transaction, Verdict } from './records/transaction';
 
 /** What a verdict depends on beside the row itself. */
-export interface Surroundings {
+interface Surroundings {
   twin: Transaction | undefined;
   counterAccount: Account | undefined;
 }

@@ -1,5 +1,6 @@
 import { addDays, dayNumber } from '@savings-rate/domain/calendar';
 import { covers } from '@savings-rate/domain/coverage';
+import { addToGroup } from '@savings-rate/domain/grouping';
 import type { DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 import { spanOf } from './statements/statement';
@@ -126,7 +127,7 @@ async function pair(held: readonly Side[], fresh: readonly Side[], rules: readon
     const waiting = new Map<string, Side[]>();
     await eachInTurns(freeHeld.reverse(), (side) => {
       const key = heldKey(side);
-      if (key !== undefined && !waiting.get(key)?.push(side)) waiting.set(key, [side]);
+      if (key !== undefined) addToGroup(waiting, key, side);
     });
     await eachInTurns(freeFresh, (side) => {
       for (const key of freshKeys(side)) {

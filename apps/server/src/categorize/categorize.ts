@@ -1,10 +1,11 @@
 import type { RateTable } from '@savings-rate/domain/exchange';
+import { addToGroup } from '@savings-rate/domain/grouping';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Reading } from '@savings-rate/domain/records/transaction';
 import { mapInTurns } from '../turns';
 import { isLoanKind, kindOfAccount } from './accountKinds';
 import { placeByDestination } from './pairing/destinations';
-import { addTo, entryOf, type AccountRow, type Entry } from './entry';
+import { entryOf, type AccountRow, type Entry } from './entry';
 import { learnFromHistory } from './history/learn';
 import { findHolders } from './pairing/holders';
 import { findPairs } from './pairing/pairs';
@@ -39,7 +40,7 @@ export async function categorize({ accounts, rows, rates }: Household): Promise<
     const account = accountsById.get(row.accountId);
     if (!account) throw new Error(`Row ${row.id} belongs to no account`);
     const entry = entryOf(row, account);
-    addTo(byAccount, account, entry);
+    addToGroup(byAccount, account, entry);
     return entry;
   });
   const kinds = new Map(

@@ -97,9 +97,3 @@ export function inFixedOrder(a: Entry, b: Entry): number {
     compareText(a.row.id, b.row.id)
   );
 }
-
-export function addTo<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}

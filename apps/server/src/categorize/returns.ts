@@ -1,7 +1,8 @@
 import { kindOf } from '@savings-rate/domain/categories';
+import { addToGroup } from '@savings-rate/domain/grouping';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { eachInTurns } from '../turns';
-import { addTo, inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from './entry';
+import { inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from './entry';
 import { firstGuess } from './place/firstGuess';
 
 /** An e-Transfer that nobody accepts comes back after thirty days. */
@@ -74,7 +75,7 @@ export async function matchReturns(entries: readonly Entry[]): Promise<void> {
   const earlier = new Map<string, Entry[]>();
   await eachInTurns(involved, (entry) => {
     const key = `${entry.account.id} ${sizeOf(entry)}`;
-    if (!isUndoing(entry)) return addTo(earlier, key, entry);
+    if (!isUndoing(entry)) return addToGroup(earlier, key, entry);
     const candidates = earlier.get(key) ?? [];
     const original = findOriginal(entry, candidates);
     if (!original) return;

@@ -16,7 +16,7 @@ export const centsOf = ({ homeCents }: CountedLine): Cents => homeCents ?? 0;
 const roundCut = (spentCents: Cents, share: number): Cents | undefined =>
   ROUND_CUTS.find((cents) => cents <= spentCents * share);
 
-export interface Cut {
+interface Cut {
   categoryId: CategoryId;
   cents: Cents;
 }

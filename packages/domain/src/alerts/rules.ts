@@ -9,7 +9,7 @@ import type { Transaction } from '../records/transaction';
 import { isOngoing } from '../recurring/schedule';
 import { tierAt } from '../tiers';
 
-export const REMINDER_DAYS = 3;
+const REMINDER_DAYS = 3;
 /** Older rows are history, as when a bank is reconnected after a month. */
 const NEWS_DAYS = 10;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { allocate, MAX_ALLOCATIONS, MAX_SPLIT_LINES, MIN_SPLIT_LINES, splitProblem } from '../parts';
+import { allocate, MAX_ALLOCATIONS, MAX_SPLIT_LINES, MIN_SPLIT_LINES, split } from '../parts';
 import { idField } from '../records/fields';
 import { allocationSchema, splitLineSchema } from '../records/transaction';
 import { orRefuse } from '../refusal';
@@ -29,10 +29,7 @@ const setSplit = defineEdit({
   }),
   needsPro: () => true,
   effect(draft, { id, lines }) {
-    const transaction = draft.require('transaction', id);
-    const problem = splitProblem(transaction, lines, draft.ledger.profile.homeCurrency);
-    if (problem) throw problem;
-    draft.put('transaction', { ...transaction, splits: lines });
+    split(draft, draft.require('transaction', id), lines);
   },
 });
 

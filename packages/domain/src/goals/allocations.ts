@@ -4,11 +4,11 @@ import type { Cents } from '../money';
 import type { Transaction } from '../records/transaction';
 
 function centsByGoal(transaction: Transaction | null | undefined): Map<string, Cents> {
-  const totals = new Map<string, Cents>();
+  const byGoal = new Map<string, Cents>();
   for (const { goalId, amountCents } of transaction?.allocations ?? []) {
-    if (goalId !== undefined) totals.set(goalId, (totals.get(goalId) ?? 0) + amountCents);
+    if (goalId !== undefined) byGoal.set(goalId, amountCents);
   }
-  return totals;
+  return byGoal;
 }
 
 function contribute(draft: Draft, id: string, transaction: Transaction, goalId: string, cents: Cents): void {
@@ -39,13 +39,9 @@ export function contributeAllocations(draft: Draft): void {
   }
 }
 
-/** Takes a goal out of a transaction's allocations. A part that also has a context keeps it. */
+/** Takes a goal out of a transaction's allocations. */
 export function unallocate(draft: Draft, transaction: Transaction, goalId: string): void {
   if (!transaction.allocations?.some((allocation) => allocation.goalId === goalId)) return;
-  const kept = transaction.allocations.flatMap((allocation) => {
-    const { goalId: allocatedTo, ...rest } = allocation;
-    if (allocatedTo !== goalId) return [allocation];
-    return rest.contextId === undefined ? [] : [rest];
-  });
+  const kept = transaction.allocations.filter((allocation) => allocation.goalId !== goalId);
   draft.put('transaction', { ...transaction, allocations: kept.length > 0 ? kept : undefined });
 }

@@ -5,7 +5,7 @@ import { dayField } from '../records/fields';
 import { goalSchema } from '../records/planning';
 import { orRefuse, refusalsByField, type Refusal } from '../refusal';
 
-export const LONGEST_GOAL_NAME = 60;
+const LONGEST_GOAL_NAME = 60;
 const LARGEST_CENTS = 1_000_000_000;
 
 /** For amounts that the user plans or sets aside. */

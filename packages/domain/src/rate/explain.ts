@@ -7,13 +7,13 @@ import { checksOf } from './checks';
 import { basisOf, type CountedLine, type Place } from './lines';
 import { monthLines } from './monthly';
 import { hasData, isHeld, stateOf, type Viewpoint } from './months';
-import { notCountedGroups } from './not-counted';
+import { notCountedGroups } from './notCounted';
 import { notesOf } from './notes';
 import { hasExtraPayday, payStreams } from './paydays';
 import type { CategoryTotal, Explanation, Note } from './schema';
 import { monthTotals, pointsBetween, rateOf, totalsOf, type Totals } from './totals';
 
-export const TREND_MONTHS = 6;
+const TREND_MONTHS = 6;
 
 function categoryTotals(lines: readonly CountedLine[], totals: Totals, place: Place): CategoryTotal[] {
   const found = new Map<CategoryId, CategoryTotal>();

@@ -6,7 +6,7 @@ import type { ContextId } from '../records/fields';
 import { linesOfCheck } from './checks';
 import { placeOfCategory, type CountedLine } from './lines';
 import { monthLines } from './monthly';
-import { notCountedGroups } from './not-counted';
+import { notCountedGroups } from './notCounted';
 import type { NotCountedTotal } from './schema';
 import { monthTotals } from './totals';
 

@@ -14,7 +14,7 @@ export interface Viewpoint {
 }
 
 export const MONTH_STATES = ['whole', 'partial', 'running'] as const;
-export type MonthState = (typeof MONTH_STATES)[number];
+type MonthState = (typeof MONTH_STATES)[number];
 
 /** A bank is often a weekend behind, which is not worth a warning. */
 export const USUAL_DELAY_DAYS = 3;

@@ -9,6 +9,7 @@ import {
   type Day,
   type Month,
 } from '../calendar';
+import { addToGroup } from '../grouping';
 import type { Ledger } from '../ledger';
 import { medianOf } from '../median';
 import { sumOf, type Cents } from '../money';
@@ -95,10 +96,7 @@ export function payStreams(ledger: Ledger, month: Month, view: Viewpoint): PaySt
   const byPayer = new Map<string, Payday[]>();
   for (const earlier of monthsEndingWith(month, MONTHS_OF_HISTORY)) {
     for (const payday of isHeld(earlier, view) ? paydaysIn(ledger, earlier, view.context) : []) {
-      const key = payday.row.payeeKey ?? payday.row.payee;
-      const known = byPayer.get(key);
-      if (known) known.push(payday);
-      else byPayer.set(key, [payday]);
+      addToGroup(byPayer, payday.row.payeeKey ?? payday.row.payee, payday);
     }
   }
   return [...byPayer.values()]

@@ -59,9 +59,3 @@ export function areSteady(amounts: readonly Cents[]): boolean {
   const total = amounts.reduce((sum, cents) => sum + cents, 0);
   return amounts.every((cents) => Math.abs(cents * amounts.length - total) <= total * PRICE_TOLERANCE);
 }
-
-export function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}

@@ -1,8 +1,9 @@
 import type { CategoryId } from '../categories';
+import { addToGroup } from '../grouping';
 import type { Cents } from '../money';
 import type { Cadence } from '../records/alerts';
 import type { Transaction } from '../records/transaction';
-import { addToGroup, areSteady, chargesBetween, chargesOf, type Charge } from './charges';
+import { areSteady, chargesBetween, chargesOf, type Charge } from './charges';
 import {
   extendRuns,
   FEWEST_CHARGES,

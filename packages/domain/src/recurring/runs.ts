@@ -23,7 +23,7 @@ export function nextDateOf(run: Run, cadence: Cadence, periods?: number): string
   return dayAfter(dates, cadence, periods);
 }
 
-// Calendar arithmetic was most of the cost of detection, and a ledger has few distinct days.
+// Calendar arithmetic is slow, and a ledger has few distinct days.
 const knownDueDays = { monthly: new Map<number, number>(), yearly: new Map<number, number>() };
 
 function dueDayOf(run: Run, cadence: Cadence, periods = 1): number {

@@ -1,5 +1,5 @@
 import { fold } from '@savings-rate/domain/locale';
-import { maskAccountNumbers } from '../account-numbers';
+import { maskAccountNumbers } from '../accountNumbers';
 
 const LONGEST_DESCRIPTION = 300;
 /** The same word in both languages, for a row of which the bank said nothing. */

@@ -1,5 +1,5 @@
 import { refusal, type Refusal } from '@savings-rate/domain/refusal';
-import { maskAccountNumbers } from '../account-numbers';
+import { maskAccountNumbers } from '../accountNumbers';
 import { cleanText } from './descriptions';
 
 const LONGEST_QUOTE = 40;

@@ -1,6 +1,7 @@
 import { dayOfMonth, monthOf } from '@savings-rate/domain/calendar';
+import { addToGroup } from '@savings-rate/domain/grouping';
 import type { Account } from '@savings-rate/domain/records/banking';
-import { addTo, isAtShop, says, sizeOf, verdict, type Entry } from '../entry';
+import { isAtShop, says, sizeOf, verdict, type Entry } from '../entry';
 
 /** Amounts to one person within this ratio of each other are the same habit. */
 const HABIT_RATIO = 1.25;
@@ -47,7 +48,7 @@ export function settleMoneyOut(rows: readonly Entry[], isNamed: boolean): void {
   );
 
   const bySize = new Map<number, Entry[]>();
-  for (const entry of rows) if (isUnexplained(entry)) addTo(bySize, sizeOf(entry), entry);
+  for (const entry of rows) if (isUnexplained(entry)) addToGroup(bySize, sizeOf(entry), entry);
   for (const series of bySize.values()) {
     if (series.length < 2) continue;
     const isHousing = isRent(series);

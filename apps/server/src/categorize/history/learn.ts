@@ -1,5 +1,6 @@
+import { addToGroup } from '@savings-rate/domain/grouping';
 import { eachInTurns } from '../../turns';
-import { addTo, type Entry } from '../entry';
+import { type Entry } from '../entry';
 import { doubtLookalikes, settleMoneyOut } from './habits';
 import { settleMoneyIn } from './senders';
 
@@ -7,7 +8,7 @@ import { settleMoneyIn } from './senders';
 export async function learnFromHistory(entries: readonly Entry[]): Promise<void> {
   const byPayee = new Map<string | undefined, Entry[]>();
   await eachInTurns(entries, (entry) => {
-    if (!entry.twin) addTo(byPayee, entry.payeeKey, entry);
+    if (!entry.twin) addToGroup(byPayee, entry.payeeKey, entry);
   });
   await eachInTurns(byPayee, ([payeeKey, rows]) => {
     settleMoneyOut(rows, payeeKey !== undefined);

@@ -1,7 +1,8 @@
 import { convert, type RateTable } from '@savings-rate/domain/exchange';
+import { addToGroup } from '@savings-rate/domain/grouping';
 import type { Account } from '@savings-rate/domain/records/banking';
 import { eachInTurns, mapInTurns } from '../../turns';
-import { addTo, inFixedOrder, sizeOf, type Entry } from '../entry';
+import { inFixedOrder, sizeOf, type Entry } from '../entry';
 import { canPair, isEvident, isMoving, isVague, type PairContext } from './pairRules';
 
 const MOST_DAYS_APART = 5;
@@ -19,7 +20,7 @@ function indexArrivals(entries: readonly Entry[]): Arrivals {
     if (entry.isOut || entry.twin) continue;
     const byDay = arrivals.get(entry.account) ?? new Map<number, Entry[]>();
     arrivals.set(entry.account, byDay);
-    addTo(byDay, entry.day, entry);
+    addToGroup(byDay, entry.day, entry);
   }
   return arrivals;
 }

@@ -3,7 +3,7 @@ import { mergeCoverage } from '@savings-rate/domain/coverage';
 import { STARTING_RATES } from '@savings-rate/domain/exchange';
 import { ACCOUNT_TYPES, startsIncluded, type Account } from '@savings-rate/domain/records/banking';
 import { anAccount } from '@savings-rate/domain/testing/builders';
-import { maskAccountNumbers } from '../../banks/account-numbers';
+import { maskAccountNumbers } from '../../banks/accountNumbers';
 import type { AccountRow, Household } from '../categorize';
 
 export type Place = 'income' | 'spending' | 'neither';

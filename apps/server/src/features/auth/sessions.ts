@@ -5,7 +5,7 @@ import { newToken } from '../../ids';
 import type { Services } from '../../services';
 
 /** A token ends this long after its last use. */
-export const SESSION_MS = 30 * DAY_MS;
+const SESSION_MS = 30 * DAY_MS;
 
 function hashOf({ vault }: Services, token: string): string {
   return vault.hash('session', token);

@@ -6,7 +6,7 @@ import { sealArchive } from './parts/archive';
 import { FolderShelf, offsiteShelf, PARTIAL, type Shelf } from './parts/shelves';
 import { readTables } from './parts/tables';
 
-export const DAILY_BACKUPS_KEPT = 30;
+const DAILY_BACKUPS_KEPT = 30;
 const DAILY_NAME = /^daily-[\dTZ-]+\.backup$/;
 
 type Parts = Pick<Services, 'settings' | 'database' | 'vault' | 'clock'>;

@@ -5,7 +5,7 @@ import type { Services } from '../../services';
 /** Longer than a device is likely to stay offline with an edit whose reply it never got. */
 const KEY_MEMORY_MS = 365 * DAY_MS;
 
-export interface SentEdit {
+interface SentEdit {
   name: EditName;
   input: unknown;
   idempotencyKey?: string;

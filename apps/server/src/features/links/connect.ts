@@ -12,7 +12,7 @@ import { saveState, stateOf, type KnownAccount, type LinkState } from './parts/l
 import { promiseSync } from './parts/sync';
 import { revokeAccess } from './revoke';
 
-export interface LinkRequest {
+interface LinkRequest {
   userId: string;
   provider: string;
   handoff: string;

@@ -8,7 +8,7 @@ import type { LedgerWrite } from '../../ledger/ledgers';
 import type { Services } from '../../services';
 import { notifierOf, type Message } from './notifier';
 
-export interface Notification {
+interface Notification {
   /** Names the kind of message in the log, which never holds its text. */
   topic: string;
   title: Localized;

@@ -1,5 +1,6 @@
+import { addToGroup } from '@savings-rate/domain/grouping';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
-import { addToGroup, chargeGroupOf } from '@savings-rate/domain/recurring/charges';
+import { chargeGroupOf } from '@savings-rate/domain/recurring/charges';
 import { detectSeries } from '@savings-rate/domain/recurring/detect';
 import { reconcileRecurring } from '@savings-rate/domain/recurring/reconcile';
 import type { Feature } from '../../feature';

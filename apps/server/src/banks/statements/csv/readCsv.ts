@@ -1,5 +1,5 @@
 import type { Day } from '@savings-rate/domain/calendar';
-import { lastFourOf } from '../../account-numbers';
+import { lastFourOf } from '../../accountNumbers';
 import type { DateReadings } from '../dates';
 import { describe, labelFrom, merchantCodeFrom } from '../descriptions';
 import { accountNumberFrom, accountTypeFrom, currencyFrom } from '../identity';

@@ -1,6 +1,6 @@
 import type { Draft } from '@savings-rate/domain/draft';
 import { startsIncluded } from '@savings-rate/domain/records/banking';
-import { lastFourOf, maskAccountNumbers } from '../../../banks/account-numbers';
+import { lastFourOf, maskAccountNumbers } from '../../../banks/accountNumbers';
 import type { ProviderAccount } from '../../../banks/provider';
 import { newId } from '../../../ids';
 import type { KnownAccount } from './linkState';

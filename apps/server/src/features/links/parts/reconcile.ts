@@ -1,6 +1,6 @@
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
-import { maskAccountNumbers } from '../../../banks/account-numbers';
+import { maskAccountNumbers } from '../../../banks/accountNumbers';
 import type { ProviderRow } from '../../../banks/provider';
 import { matchRows } from '../../../banks/matching';
 import type { News } from './ask';

@@ -11,7 +11,7 @@ import type { News } from './ask';
 import { saveState, type LinkState } from './linkState';
 import { reconcile, type RowChanges } from './reconcile';
 
-export interface Sync {
+interface Sync {
   linkId: string;
   state: LinkState;
   news: News;

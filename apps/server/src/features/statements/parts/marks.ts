@@ -1,6 +1,6 @@
 import { fold } from '@savings-rate/domain/locale';
 import type { Account } from '@savings-rate/domain/records/banking';
-import { lastFourOf } from '../../../banks/account-numbers';
+import { lastFourOf } from '../../../banks/accountNumbers';
 import type { Statement } from '../../../banks/statements/statement';
 import type { Book } from './book';
 import type { Mark } from './memory';

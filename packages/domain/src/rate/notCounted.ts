@@ -2,7 +2,7 @@ import { sumOf } from '../money';
 import { NOT_COUNTED_REASONS, type CountedLine } from './lines';
 import type { NotCountedTotal } from './schema';
 
-export interface NotCountedGroup extends NotCountedTotal {
+interface NotCountedGroup extends NotCountedTotal {
   lines: CountedLine[];
 }
 

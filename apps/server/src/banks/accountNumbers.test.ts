@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { maskAccountNumbers } from './account-numbers';
+import { maskAccountNumbers } from './accountNumbers';
 
 test.each([
   ['TF 0005191000000004826', 'TF XXXX4826'],
