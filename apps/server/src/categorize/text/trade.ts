@@ -49,12 +49,13 @@ function strengthOfBrand(piece: Piece, isFirst: boolean, isLast: boolean): numbe
 function strengthOfTrade(piece: Piece, meaning: Meaning, name: readonly Piece[]): number {
   const shop = name[0]?.meaning?.category;
   const isLast = piece === name.at(-1);
-  if (piece.fit === 'glued') return isLast ? STRENGTH.laterTrade : STRENGTH.partOfWord;
+  const atEnd =
+    piece.key.length >= SHORTEST_FIRM_STUB && !meaning.isBroad ? STRENGTH.trade : STRENGTH.laterTrade;
+  if (piece.fit === 'glued') return isLast ? atEnd : STRENGTH.partOfWord;
   if (piece.fit === 'cut') {
     // Banks cut a name at its end, and a short stub may as well be a word of its own.
     if (piece.key.length < SHORTEST_SURE_STUB) return isLast ? STRENGTH.leaning : 0;
-    if (!isLast) return STRENGTH.lastGuess;
-    return piece.key.length >= SHORTEST_FIRM_STUB && !meaning.isBroad ? STRENGTH.trade : STRENGTH.laterTrade;
+    return isLast ? atEnd : STRENGTH.lastGuess;
   }
   if (meaning.isDepartment && (shop === 'groceries' || shop === 'shopping')) return STRENGTH.department;
   return name.includes(piece) && !meaning.isBroad ? STRENGTH.trade : STRENGTH.laterTrade;
