@@ -85,7 +85,7 @@ test('one user can neither read nor change another’s records on any route', as
     categoryId: 'dining',
     feedback: 'helpful',
     status: 'ignored',
-    outcome: 'completed',
+    outcome: 'approved',
     includeInRate: false,
     amountCents: 100,
     date: '2026-11-03',
