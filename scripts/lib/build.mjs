@@ -15,7 +15,7 @@ async function compressFilesIn(folder) {
   const names = readdirSync(folder, { recursive: true }).filter((name) =>
     /\.(js|css|html|svg|json)$/.test(name),
   );
-  const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+  const brotli = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
   await Promise.all(
     names.map(async (name) => {
       const path = join(folder, name);
@@ -47,11 +47,9 @@ async function buildServer() {
       js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
     },
   });
-  const page = 'apps/server/src/features/links/page/main.ts';
-  if (!existsSync(join(ROOT, page))) return;
   await build({
     ...shared,
-    entryPoints: [page],
+    entryPoints: ['apps/server/src/features/links/page/main.ts'],
     outdir: join(WEB, LINK_PAGE),
     minify: true,
     target: ['es2020', 'safari15'],

@@ -12,7 +12,6 @@ export const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 const NONCES_DRAWN_AT_ONCE = 512;
-export const SEAL_OVERHEAD_BYTES = NONCE_BYTES + TAG_BYTES;
 
 function subkey(key: Uint8Array, purpose: string): KeyObject {
   return createSecretKey(Buffer.from(hkdfSync('sha256', key, '', `savings-rate ${purpose}`, KEY_BYTES)));

@@ -9,6 +9,7 @@ import Fastify, {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Settings } from '../settings';
+import { answerBadAddress } from './errors';
 import { CONNECTION_LIMITS, MAX_BODY_BYTES } from './limits';
 
 export type App = FastifyInstance<
@@ -33,12 +34,18 @@ export function createApp(settings: Settings, stream?: LogStream): App {
   const app = Fastify({
     ...CONNECTION_LIMITS,
     bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: answerBadAddress,
     trustProxy: settings.TRUST_PROXY ?? false,
     // Addresses hold tickets, so requests are logged by their route alone.
     logController: new Fastify.LogController({ disableRequestLogging: true }),
     logger: { level: settings.LOG_LEVEL, base: null, stream, serializers: { err: describeError } },
   }).withTypeProvider<ZodTypeProvider>();
 
+  // Many clients name JSON on every request, also on those without a body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    parseJson(request, body || '{}', done),
+  );
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
     const result = schema.safeParse(input ?? {});
     const issue = result.error?.issues[0];

@@ -1,6 +1,6 @@
 import { localeFor, type Locale } from '@savings-rate/domain/locale';
 import { Refusal, refusal } from '@savings-rate/domain/refusal';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
 import type { App } from './app';
 
@@ -31,6 +31,12 @@ function refusalFor({ statusCode = 500 }: FastifyError): Refusal {
     'Le serveur n’a pas pu terminer. Réessayez dans un instant.',
     500,
   );
+}
+
+/** For an address that the router cannot read. Fastify's own answer would repeat it, in English. */
+export function answerBadAddress(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, text, status } = refusalFor(error);
+  void reply.status(status).send({ code, message: text[localeFor(request.headers['accept-language'])] });
 }
 
 /** Every error is answered as `{code, message}`, in the user's language. */

@@ -22,6 +22,18 @@ test('bad bodies get a coded error', async () => {
   expect(await call(`${url}/nowhere`, 'GET')).toMatchObject({ status: 404, body: { code: 'no_such_route' } });
 });
 
+test('an unreadable address gets a coded error, and an empty JSON body is no error', async () => {
+  const user = await (await startTestServer()).signUp();
+  for (const id of ['%zz', 'x'.repeat(200)]) {
+    expect((await user.call('DELETE', `/goals/${id}`)).body).toEqual({
+      code: 'bad_request',
+      message: 'This request is malformed.',
+    });
+  }
+  const headers = { 'content-type': 'application/json' };
+  expect((await user.call('POST', '/auth/sign-out', undefined, headers)).status).toBe(200);
+});
+
 test('a body that never finishes is dropped', async () => {
   const { app, url } = await startTestServer();
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });

@@ -1,5 +1,5 @@
 // Writes a database and a backup in today's format, with every kind of record, for formats.test.ts to open.
-// Run it once when a release changes a stored format: npx tsx apps/server/scripts/write-format-fixture.ts NAME
+// Run it once when a release changes a stored format: npx tsx apps/server/scripts/writeFormatFixture.ts NAME
 import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { RECORD_SCHEMAS, type Kind } from '@savings-rate/domain/records/kinds';
