@@ -43,6 +43,8 @@ export function readAmount(text: string, fileMark?: DecimalMark): Cents | undefi
     const bare = text
       .replace(CURRENCY_SIGNS, '')
       .replace(/[−–]/, '-')
+      // USAA puts a minus before every amount, and so two before a deposit.
+      .replace(/^--(?=\d)/, '')
       .replace(/(?<!\d)\s|\s(?!\d)|\s(?=\d{3}(?!\d))|['’]/g, '');
     const [, before, plain, bracketed, suffixed, after = ''] = SIGNED.exec(bare) ?? [];
     cents = unsignedCents(plain ?? bracketed ?? suffixed ?? '', fileMark);

@@ -16,7 +16,7 @@ const ENTITIES: Readonly<Record<string, string>> = {
 const NEEDS_CLEANING = /[^ -%'-~]|^ | $/;
 const SOURCE_NOTE = /^download(?:ed)? from \S+ ?/i;
 const BOILERPLATE =
-  /^(?:[-*.;_ ]*|n\/?a|null|none|no description|transferred|rewards earned:.*|[\dA-Z]*; ?\d{5};.*)$/i;
+  /^(?:[-*.;_ ]*|n\/?a|null|none|no description|transferred|rewards earned:.*|reference: \w+|[\dA-Z]*; ?\d{5};.*)$/i;
 
 /** One line of plain text. Runs of spaces stay, since banks pad their fields with them. */
 export function cleanText(text: string): string {

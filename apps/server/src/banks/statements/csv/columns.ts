@@ -3,9 +3,9 @@ import { readDate, readDateCell } from '../dates';
 import { missingColumn, noTransactions } from '../refusals';
 import { headerWords, rolesOf, type Role } from './headers';
 import { layoutFor, type Layout } from './layouts';
-import { guessMoneyColumns } from './moneyColumns';
+import { guessMoneyColumns, guessOtherSide } from './moneyColumns';
 import { looksLikeTransaction, type Line } from './table';
-import { isTotalsLine, plainDirection } from './wording';
+import { isStatus, isTotalsLine, plainDirection } from './wording';
 
 /** The columns that have each role, the one to prefer first. */
 export type Columns = Partial<Record<Role, number[]>>;
@@ -24,11 +24,15 @@ export interface Shape {
 
 const HEADER_SEARCH_LINES = 100;
 const SAMPLE_ROWS = 300;
+const MOST_TYPE_WORDS = 3;
 const MONEY: readonly Role[] = ['amount', 'out', 'in'];
+const TEXT: readonly Role[] = ['description', 'memo', 'note', 'party', 'type', 'category'];
 const CURRENCY = /^(?:USD|CAD|EUR|GBP|AUD|MXN)$/;
 const MASKED_CARD = /^\d{0,6}[*xX•][*xX• -]{2,}\d{4}$|^\d{15,16}$/;
 const ACCOUNT_CODE = /^(?:EOP|PCA|E[ST] ?\d+|CS|PR ?\d+|MC ?\d+)$/i;
+const LEADING_ACCOUNT = /^\D*\d{6,}[^.,]*$/;
 const TYPE_WORD = /^(?:debit|credit|check|dslip|pos|atm|other|xfer|dep|int|fee|payment|[A-Z]+_[A-Z_]+)$/i;
+const UNNAMED_TYPE = /^(?:debit|credit|dr|cr|d|c|purchase|payment)$/i;
 
 function headerIndex(lines: readonly Line[]): number {
   const top = lines.slice(0, HEADER_SEARCH_LINES);
@@ -43,6 +47,14 @@ function headerIndex(lines: readonly Line[]): number {
   const above = top.findIndex(({ cells }) => looksLikeTransaction(cells)) - 1;
   const isHeader = (roles[above]?.filter(Boolean).length ?? 0) >= 2 && !top[above]?.cells.some(isAmount);
   return isHeader ? above : -1;
+}
+
+/** PNC opens a file with the account's number, the period and its two balances, and no header. */
+function summaryIndex(lines: readonly Line[]): number {
+  const at = lines.slice(0, HEADER_SEARCH_LINES).findIndex(({ cells }) => looksLikeTransaction(cells));
+  const filled = lines[at]?.cells.filter(Boolean) ?? [];
+  const fits = [(cell: string) => /^\d{6,}$/.test(cell), readDate, readDate, isAmount, isAmount];
+  return filled.length === fits.length && filled.every((cell, index) => fits[index]?.(cell)) ? at : -1;
 }
 
 function mostCommon(numbers: readonly number[]): number {
@@ -64,6 +76,9 @@ function checkedRole(role: Role | undefined, name: string, cells: readonly strin
   if (role === 'description' && /^(?:details|transaction|operation)$/.test(name)) {
     return mostly(cells, (cell) => TYPE_WORD.test(cell) || /^[A-Z_]{2,8}$/.test(cell)) ? 'type' : role;
   }
+  if (name === 'action' && mostly(cells, (cell) => cell.split(' ').length > MOST_TYPE_WORDS))
+    return 'description';
+  if (name === 'state' && !mostly(cells, isStatus)) return 'unused';
   if (role === 'accountNumber' && hasWords && !mostly(cells, (cell) => /\d{3}/.test(cell)))
     return 'accountName';
   if (role === 'postedDate' && hasWords && !cells.some((cell) => readDateCell(cell))) return 'status';
@@ -120,13 +135,19 @@ function addGuesses(columns: Columns, cellsAt: readonly string[][], hasHeader: b
     for (const at of free((cell) => MASKED_CARD.test(cell))) {
       if (new Set(cellsAt[at]).size <= 5 && !mostly(cellsAt[at] ?? [], isAmount)) add(columns, 'card', at);
     }
-    for (const at of free((cell) => /^(?:posted|pending|cleared)$/i.test(cell))) add(columns, 'status', at);
+    // Credit unions start each row with its account. Unlike a reference, it repeats.
+    const [leading = []] = cellsAt;
+    const repeats = new Set(leading).size * 2 <= leading.length;
+    if (!code && repeats && columns.date?.[0] === 1 && free((cell) => LEADING_ACCOUNT.test(cell)).includes(0))
+      add(columns, 'accountNumber', 0);
+    for (const at of free(isStatus)) add(columns, 'status', at);
     for (const at of free((cell) => CURRENCY.test(cell))) add(columns, 'currency', at);
-    for (const at of free((cell) => /^(?:debit|credit|dr|cr|d|c)$/i.test(cell))) add(columns, 'type', at);
+    for (const at of free((cell) => UNNAMED_TYPE.test(cell))) add(columns, 'type', at);
   }
   const isUnnamed = !MONEY.some((role) => columns[role]);
   if (isUnnamed) Object.assign(columns, guessMoneyColumns(cellsAt, Object.values(columns).flat()));
-  if (!columns.description && !columns.memo) {
+  else Object.assign(columns, guessOtherSide(cellsAt, columns));
+  if (!columns.description && !columns.memo && !columns.party) {
     const texts = free(
       (cell) => /\p{L}{2}/u.test(cell) && !isAmount(cell) && !readDate(cell) && !CURRENCY.test(cell),
     );
@@ -143,7 +164,7 @@ function addGuesses(columns: Columns, cellsAt: readonly string[][], hasHeader: b
 export function shapeOf(lines: Line[]): Shape {
   const headerAt = headerIndex(lines);
   const header = lines[headerAt]?.cells;
-  const body = lines.slice(headerAt + 1);
+  const body = lines.slice((header ? headerAt : summaryIndex(lines)) + 1);
   const top = body.slice(0, SAMPLE_ROWS).map(({ cells }) => cells);
   const found = top.filter((cells) => looksLikeTransaction(cells) && !isTotalsLine(cells[0] ?? ''));
   // Under a header, rows that cannot be read are refused one by one, with their line.
@@ -158,9 +179,7 @@ export function shapeOf(lines: Line[]): Shape {
   const columns = header ? namedColumns(header, cellsAt) : {};
   const isOrderAssumed = addGuesses(columns, cellsAt, header !== undefined);
   if (!MONEY.some((role) => columns[role])) throw missingColumn('amount');
-  if (!(columns.description ?? columns.memo ?? columns.note ?? columns.type ?? columns.category)) {
-    throw missingColumn('description');
-  }
+  if (!TEXT.some((role) => columns[role])) throw missingColumn('description');
   const isFilled = (at: number): boolean => cellsAt[at]?.some(Boolean) ?? false;
   // A signed amount says it all, unless both sides are given too.
   if (columns.amount?.some(isFilled) && !(columns.out?.some(isFilled) && columns.in?.some(isFilled))) {

@@ -3,11 +3,11 @@ import { decimalMarkOf, isAmount, readAmount, type DecimalMark } from '../amount
 import { readDateCell, type DateReadings } from '../dates';
 import { badAmount, badDate, tooManyRows } from '../refusals';
 import { MAX_FILE_ROWS } from '../statement';
-import type { Shape } from './columns';
+import type { Columns, Shape } from './columns';
 import { headerWords } from './headers';
 import { isAside, mended } from './oddLines';
 import type { Line } from './table';
-import { isBalanceLine, isPending, isVoid } from './wording';
+import { isBalanceLine, isPaidElsewhere, isPending, isVoid } from './wording';
 
 /** A transaction's line, before the date order and the sign of a purchase are known. */
 export interface Entry {
@@ -56,6 +56,10 @@ function usualSignOf(body: readonly Line[], columns: readonly number[] | undefin
   return Math.sign(lead);
 }
 
+function fillsBothSides(cells: readonly string[], columns: Columns): boolean {
+  return isAmount(cellAt(cells, columns.out)) && isAmount(cellAt(cells, columns.in));
+}
+
 /** The transactions of a table. Titles, totals and balances are passed over; any other odd line is refused. */
 export function entriesOf(shape: Shape, separator: string): Entry[] {
   const { body, columns, header } = shape;
@@ -66,6 +70,10 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
         { columns: columns.out ?? [], direction: -1, usual: usualSignOf(body, columns.out) },
         { columns: columns.in ?? [], direction: 1, usual: usualSignOf(body, columns.in) },
       ];
+  // Where the unused side is always 0, a row with a 0 and a blank has lost its amount.
+  const sample = body.slice(0, SAMPLE_ROWS);
+  const writesZeros =
+    sample.filter(({ cells }) => fillsBothSides(cells, columns)).length * 2 >= sample.length;
   const headerLine = header?.map(headerWords).join();
   const dates = new Map<string, DateReadings | undefined>();
   const dateOf = (written: string): DateReadings | undefined => {
@@ -88,7 +96,7 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
         if (cents !== 0) break;
       }
     }
-    return found;
+    return found?.cents === 0 && writesZeros && !fillsBothSides(cells, columns) ? undefined : found;
   }
 
   const entries: Entry[] = [];
@@ -111,14 +119,14 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
     const writtenDate = cellAt(cells, columns.date) || writtenPosted;
     const [date, postedDate] = [dateOf(writtenDate), dateOf(writtenPosted)];
     const description = cellAt(cells, columns.description);
-    const status = cellAt(cells, columns.status);
+    const statuses = columns.status?.map((at) => cells[at] ?? '') ?? [];
     const pending =
       isUnderPending ||
-      isPending(status) ||
+      statuses.some(isPending) ||
       (!postedDate && isPending(writtenPosted)) ||
       (!date && (isPending(writtenDate) || isPending(description)));
     if (!date && !pending) throw badDate(number, writtenDate);
-    if (isVoid(status)) continue;
+    if (statuses.some(isVoid) || isPaidElsewhere(cellAt(cells, columns.funding))) continue;
     const balance = readAmount(cellAt(cells, columns.balance), mark);
     const amount = isBalanceLine(description) ? undefined : amountOf(number, cells);
     if (amount) {

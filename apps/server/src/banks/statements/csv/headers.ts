@@ -11,6 +11,8 @@ export type Role =
   | 'description'
   | 'memo'
   | 'note'
+  | 'party'
+  | 'funding'
   | 'type'
   | 'status'
   | 'category'
@@ -24,19 +26,23 @@ export type Role =
   | 'unused';
 
 const OUT = String.raw`\b(?:debit(?:s|ed)?|dr|withdrawals?|withdrawls?|retraits?|out|outflows?|charges?|purchases?|achats?|spent|sorties?|depenses?|expenses?)\b`;
-const IN = String.raw`\b(?:credit(?:s|ed)?|cr|deposits?|depots?|in$|inflows?|received|entrees?|income|revenus?|additions)\b`;
+const IN = String.raw`\b(?:credit(?:s|ed)?|cr|deposits?|depots?|in$|inflows?|loads|received|entrees?|income|revenus?|additions)\b`;
 
 /** A header has the role of the first line that fits it, in lower case without accents or punctuation. */
 const WORDS: readonly [Role, RegExp][] = [
   [
     'unused',
-    /^(?:filter|time|heure|address|city|state|zip|country|receipt|item|tags?|labels?)\b|member|holder|titulaire|purchased by|name on card|extended|appears on|foreign|etrangere|original (?:amount|currency)|exchange|taux|reward|points|cash ?back|\bfees?\b|\btip\b|\btax\b|limit|statement (?:date|period)|due date|time ?zone/,
+    /^(?:filter|time|heure|address|city|state |zip|country|receipt|item|tags?|labels?)\b|member|holder|titulaire|purchased by|name on card|appears on|foreign|etrangere|original (?:amount|currency)|exchange|taux|reward|points|cash ?back|\bfees?\b|\btip\b|\btax\b|limit|statement (?:date|period)|due date|time ?zone/,
   ],
   [
     'postedDate',
     /^(?:posted|posting|cleared on)$|(?=.*(?:date|\bon$))(?=.*(?:post|clear|settle|process|book|inscription|comptabilis|report|value|valeur|effective|complet))/,
   ],
   ['date', /\bdate|date$|^(?:day|jour|when|timestamp|created (?:on|at))$/],
+  ['status', /^(?:state|balance impact)$/],
+  ['note', /extended/],
+  ['party', /^(?:from|to|sender|recipient)$/],
+  ['funding', /^funding source$/],
   ['balance', /balance|\bbal\b|\bsolde|running total/],
   ['accountType', /account type|type (?:of account|de compte)|^product$/],
   ['accountName', /account (?:nick)?name|nom du compte/],

@@ -48,6 +48,18 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'Discover', ...US, ...CARD, purchases: 'positive', header: 'Trans. Date,Post Date,Description,Amount,Category' },
   { bank: 'Ally', ...US, monthFirst: undefined, header: 'Date,Time,Amount,Type,Description', only: '' },
   { bank: 'Schwab', ...US, ...CHECKING, header: 'Date,Type,CheckNumber,Description,Withdrawal,Deposit,RunningBalance' },
+  { bank: 'Citizens', ...US, header: 'Transaction Type,Date,Account Type,Amount,Reference No.,Credits,Debits' },
+  { bank: 'Huntington', ...US, header: 'Date,Reference Number,Payee Name,Memo,Amount,Category Name' },
+  // Two online banking systems that many US credit unions use.
+  { ...US, header: 'Transaction ID,Posting Date,Effective Date,Transaction Type,Amount,Check Number' },
+  { ...US, header: 'Transaction Number,Date,Description,Memo,Amount Debit,Amount Credit,Check Number' },
+  { bank: 'Fidelity', ...US, header: 'Run Date,Action,Symbol' },
+  { bank: 'Navy Federal', ...US, purchases: 'byType', header: 'Posting Date,Amount,Credit Debit Indicator,Type Group' },
+  { bank: 'SoFi', ...US, monthFirst: undefined, header: 'Date,Description,Type,Amount,Current balance,Status', only: '' },
+  { bank: 'Truist', ...US, purchases: undefined, header: 'Posted Date,Transaction Date,Transaction Type,Check/Serial #' },
+  { bank: 'Venmo', ...US, header: 'Datetime,From,To,Amount (total),Funding Source' },
+  { bank: 'PC Financial', ...CANADA, monthFirst: true, header: 'Description,Type,Card Holder Name,Date,Time,Amount' },
+  { bank: 'Rogers Bank', ...CANADA, ...CARD, purchases: 'positive', header: 'Activity Type,Merchant Category Description,Merchant Name,Name on Card' },
   // US Bank and Tangerine.
   { monthFirst: true, purchases: 'negative', header: 'Date,Transaction,Name,Memo,Amount' },
   { bank: 'Tangerine', ...CANADA, ...CARD, monthFirst: true, header: 'Transaction date,Transaction,Name,Memo,Amount' },

@@ -84,3 +84,15 @@ export function guessMoneyColumns(cellsAt: readonly string[][], taken: readonly 
   });
   return candidates.sort((a, b) => b.score - a.score)[0]?.columns ?? {};
 }
+
+/** Where a header names only money out or only money in, the unnamed column that fills the other rows. */
+export function guessOtherSide(cellsAt: readonly string[][], columns: Columns): Columns {
+  const named = columns.out ?? columns.in;
+  if (!named || columns.amount || (columns.out && columns.in)) return {};
+  const taken = Object.values(columns).flat();
+  const isNamedRow = (row: number): boolean => named.some((at) => readAmount(cellsAt[at]?.[row] ?? '', '.'));
+  const other = cellsAt
+    .flatMap((cells, at) => (taken.includes(at) ? [] : numbersIn(cells, at)))
+    .find((own) => isUsed(own) && own.values.every((cents, row) => !cents || !isNamedRow(row)));
+  return other ? { [columns.out ? 'in' : 'out']: [other.at] } : {};
+}

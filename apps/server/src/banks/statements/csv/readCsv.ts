@@ -64,11 +64,29 @@ function cardMasksOf(entries: readonly Entry[], { columns }: Shape): string[] | 
 /** The balance after the newest posted row, turned so that money owed is negative. */
 function closingBalance(entries: readonly Entry[], rows: readonly FileRow[]): Statement['balance'] {
   const steps = entries.flatMap(({ balance, pending }, at) =>
-    balance === undefined || pending ? [] : [{ balance, cents: -(rows[at]?.amountCents ?? 0) }],
+    pending ? [] : [{ balance, cents: -(rows[at]?.amountCents ?? 0) }],
   );
   const chain = chainOf(steps);
-  const newest = chain?.newestFirst ? steps[0] : steps.at(-1);
-  return chain && newest && { cents: chain.effect * newest.balance || 0 };
+  if (!chain) return undefined;
+  // The newest rows may have no balance yet.
+  let since = 0;
+  for (const { balance, cents } of chain.newestFirst ? steps : steps.toReversed()) {
+    if (balance !== undefined) return { cents: chain.effect * balance + since || 0 };
+    since += cents;
+  }
+  return undefined;
+}
+
+function partiesOf({ cells }: Entry, { columns }: Shape): string[] {
+  return columns.party?.flatMap((at) => cells[at] || []) ?? [];
+}
+
+/** A wallet names both sides of a payment. The one name that is in them all is the account holder's. */
+function holderIn(entries: readonly Entry[], shape: Shape): string | undefined {
+  if (!shape.columns.party) return undefined;
+  const pairs = entries.map((entry) => partiesOf(entry, shape)).filter((names) => names.length > 1);
+  const [name, other] = pairs[0]?.filter((own) => pairs.every((names) => names.includes(own))) ?? [];
+  return other === undefined ? name : undefined;
 }
 
 function dateExamples(entries: readonly Entry[], rows: readonly FileRow[]): DateExample[] {
@@ -98,15 +116,19 @@ function statementOf(
   const newest = spanOf(
     entries.flatMap(({ date }) => (date ? [{ date: date[dates.order] as Day }] : [])),
   )?.to;
+  const holder = holderIn(entries, shape);
 
-  const rows = entries.map(({ line, cells, date, postedDate, amountAt, pending }): FileRow => {
+  const rows = entries.map((entry): FileRow => {
+    const { line, cells, date, postedDate, amountAt, pending } = entry;
     const day = date?.[dates.order] ?? newest;
     if (!day) throw badDate(line, '');
     const parts = texts.map((at) => cells[at] ?? '');
     const [prefix = '', kind] = KIND_PREFIX.exec(parts[0] ?? '') ?? [];
     if (kind) parts[0] = parts[0]?.slice(prefix.length) ?? '';
     const memo = cellAt(cells, columns.memo).slice(0, 200);
-    if (!parts.some(Boolean)) parts.push(cellAt(cells, columns.note));
+    if (!parts.some(Boolean)) {
+      parts.push(...partiesOf(entry, shape).filter((name) => name !== holder), cellAt(cells, columns.note));
+    }
     const bankType = kind ?? labelFrom(cellAt(cells, columns.type));
     const category = labelFrom(cellAt(cells, columns.category) || CATEGORY_IN_MEMO.exec(memo)?.[1]);
     const cheque = Number(cellAt(cells, columns.cheque));

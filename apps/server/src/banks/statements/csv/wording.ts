@@ -59,9 +59,18 @@ export function isPending(text: string): boolean {
   );
 }
 
-/** The money never moved. */
+/** The money has not moved: a failure, a bill yet to be paid, or PayPal's memo of an authorisation. */
 export function isVoid(status: string): boolean {
-  return /^(?:declined|denied|failed|cancel+ed|void(?:ed)?|rejected|reverted|refus[ée]e?|annul[ée]e?)$/i.test(
+  return /^(?:declined|denied|failed|cancel+ed|void(?:ed)?|rejected|reverted|expired|memo|scheduled\b.*|refus[ée]e?|annul[ée]e?)$/i.test(
     status,
   );
+}
+
+export function isStatus(cell: string): boolean {
+  return /^(?:posted|pending|cleared|completed?)$/i.test(cell) || isVoid(cell);
+}
+
+/** A wallet also lists what it charged straight to a card or a bank, whose own statement has that row. */
+export function isPaidElsewhere(fundingSource: string): boolean {
+  return fundingSource !== '' && !/balance/i.test(fundingSource);
 }

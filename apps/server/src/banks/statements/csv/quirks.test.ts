@@ -1,0 +1,93 @@
+import { describe, expect, test } from 'vitest';
+import { read } from '../testing';
+
+/** Each row as its amount, positive for money in, and its description. */
+const rowsOf = (...lines) =>
+  read(lines.join('\n'), 'checking').flatMap(({ rows }) =>
+    rows.map(({ amountCents, description }) => `${-amountCents / 100 || 0} ${description}`),
+  );
+
+describe('money that has not moved is no transaction', () => {
+  test.each([
+    ['Status', 'Posted', 'Scheduled Bill Pay'],
+    ['State', 'COMPLETED', 'REVERTED'],
+    ['Status,Balance Impact', 'Completed,Debit', 'Completed,Memo'],
+  ])('under %s', (header, moved, unmoved) => {
+    const lines = [`2026-11-02,ALDI,-5.00,${moved}`, `2026-11-03,LIDL,-6.00,${unmoved}`];
+    expect(rowsOf(`Date,Name,Amount,${header}`, ...lines)).toEqual(['-5 ALDI']);
+  });
+});
+
+describe('two columns of money', () => {
+  test('are both read when the header names only one in a known word', () => {
+    const lines = ['2026-11-02,ACME,900.00,0.00', '2026-11-03,ALDI,0.00,5.00'];
+    expect(rowsOf('Date,Description,Top-ups,Withdrawal', ...lines)).toEqual(['900 ACME', '-5 ALDI']);
+  });
+
+  const zeros = ['Date;Description;Debit;Credit', '2026-11-02;ALDI;5.00;0', '2026-11-03;ACME;0;900.00'];
+
+  test('refuse a blank beside the unused side’s 0', () => {
+    expect(() => rowsOf(...zeros, '2026-11-04;LIDL;;0')).toThrow('Line 4: the amount is missing');
+  });
+
+  test('keep a row that is really 0', () => {
+    expect(rowsOf(...zeros, '2026-11-04;FEE WAIVED;0;0')).toContain('0 FEE WAIVED');
+    const blanks = zeros.map((line) => line.replace(/;0(?=;|$)/, ';'));
+    expect(rowsOf(...blanks, '2026-11-04;FEE WAIVED;0.00;')).toContain('0 FEE WAIVED');
+  });
+});
+
+test.each([
+  [
+    'an Action column that holds the wording',
+    'Run Date,Action,Symbol,Description,Type,Amount ($)',
+    '11/13/2026,DEBIT CARD PURCHASE ALDI,,No Description,Cash,-5.00',
+    '-5 DEBIT CARD PURCHASE ALDI',
+  ],
+  [
+    'an extended text that is the only one',
+    'Date,Transaction_Type,Debit_Amount,Credit_Amount,Extended_Text',
+    '11/13/2026,POS Purchase,5.00,,ALDI',
+    '-5 ALDI',
+  ],
+  [
+    'a first line of figures about the account',
+    '0000001234567890,2026/11/01,2026/11/30,100.00,95.00',
+    '2026/11/13,5.00,ALDI,,00041,DEBIT',
+    '-5 ALDI',
+  ],
+])('reads %s', (_, first, second, row) => {
+  expect(rowsOf(first, second)).toEqual([row]);
+});
+
+test('two minus signs are a deposit', () => {
+  const lines = ['posted,,11/13/2026,,ACME PAYROLL,--900.00', 'posted,,11/14/2026,,ALDI,-5.00'];
+  expect(rowsOf(...lines)).toEqual(['900 ACME PAYROLL', '-5 ALDI']);
+});
+
+test('a wallet’s rows name the other person, and leave out what a card paid', () => {
+  expect(
+    rowsOf(
+      'Datetime,Type,Note,From,To,Amount (total),Funding Source',
+      '2026-11-02T18:00:00,Payment,tickets,Sam Roe,Pat Doe,+ $40.00,',
+      '2026-11-03T18:00:00,Charge,dinner,Lee Poe,Pat Doe,- $25.00,Venmo balance',
+      '2026-11-04T18:00:00,Payment,rent,Pat Doe,Lee Poe,- $900.00,Visa *1234',
+      '2026-11-05T18:00:00,Standard Transfer,,,,- $15.00,',
+    ),
+  ).toEqual(['40 Sam Roe tickets', '-25 Lee Poe dinner', '-15 Standard Transfer']);
+});
+
+test('the closing balance includes the newest rows, which have none yet', () => {
+  const lines = ['2026-11-04,C,-1.00,', '2026-11-03,B,-5.00,90.00', '2026-11-02,A,-7.00,95.00'];
+  const [{ balance }] = read(['Date,Description,Amount,Balance', ...lines].join('\n'), 'checking');
+  expect(balance?.cents).toBe(8900);
+});
+
+test('an account that starts each row of a file with no header keeps its rows apart', () => {
+  const lines = ['CHQ-00001', 'SAV-00002'].flatMap((account) => [
+    `100012345678-${account},02-Nov-2026,ALDI,,5.00,,95.00`,
+    `100012345678-${account},03-Nov-2026,ACME,,,10.00,105.00`,
+  ]);
+  expect(read(lines.join('\n'), 'checking')).toHaveLength(2);
+  expect(rowsOf(...lines)).toEqual(['-5 ALDI', '10 ACME', '-5 ALDI', '10 ACME']);
+});
