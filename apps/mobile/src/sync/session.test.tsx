@@ -2,6 +2,7 @@ import { put } from '@savings-rate/domain/change';
 import { refusal } from '@savings-rate/domain/refusal';
 import { aProfile } from '@savings-rate/domain/testing/builders';
 import { act, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 import { AppState } from 'react-native';
 import { signOut } from '../core/api';
 import { startSession } from '../core/session';
@@ -24,6 +25,15 @@ test.each([408, 429, 500, 503])('a %i leaves the edit waiting', async (status) =
 
 test('a Wi-Fi sign-in page does not pass for the server', async () => {
   (await renderApp()).on('PATCH /accounts/checking', () => '<html>Welcome to the café</html>');
+  closeAccount();
+  await settle();
+  expect(screen.getByText(/1 edit waiting/)).toBeOnTheScreen();
+});
+
+test.each([403, 404, 405])('a proxy’s own %i page leaves the edit waiting', async (status) => {
+  (await renderApp()).on('PATCH /accounts/checking', () => {
+    throw new AxiosError('Failed', undefined, undefined, undefined, { status, data: '<html>No</html>' });
+  });
   closeAccount();
   await settle();
   expect(screen.getByText(/1 edit waiting/)).toBeOnTheScreen();

@@ -18,9 +18,10 @@ export const httpTransport: Transport = {
       fromOurServer(await api.request({ method, url, data: body, headers: { 'Idempotency-Key': key } }));
       return { outcome: 'applied' };
     } catch (error) {
-      const { status, message } = problemOf(error);
+      const { status, code, message } = problemOf(error);
       if (status === undefined) throw error;
-      const isRefusal = status >= 400 && status < 500 && !WORTH_RETRYING.has(status);
+      // A proxy's own 404 page, shown while the server restarts, has no code and refuses nothing.
+      const isRefusal = code !== 'unknown' && status >= 400 && status < 500 && !WORTH_RETRYING.has(status);
       return isRefusal ? { outcome: 'refused', message } : { outcome: 'postponed' };
     }
   },

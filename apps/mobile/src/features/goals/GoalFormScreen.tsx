@@ -68,8 +68,8 @@ export function GoalFormScreen({ route }: RouteProps<'GoalForm'>): ReactNode {
     setTried(true);
     if (Object.values(problems).some(Boolean)) return;
     const saved = goal
-      ? !isChanged || submit('editGoal', { id, ...changed })
-      : submit('createGoal', { id, currency, ...fields });
+      ? !isChanged || submit('editGoal', { id, ...changed, madeOn: today })
+      : submit('createGoal', { id, currency, ...fields, madeOn: today });
     if (saved) leave();
   }
 
