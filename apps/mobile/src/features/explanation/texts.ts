@@ -30,6 +30,12 @@ export const explanationTexts = defineTexts('explanation', {
   rose: ['Why it rose {{points}}', 'Pourquoi cette hausse de {{points}}'],
   fell: ['Why it fell {{points}}', 'Pourquoi cette baisse de {{points}}'],
   steady: ['Why it held steady', 'Pourquoi le taux n’a pas bougé'],
+  tooEarly: ['Too early to compare with {{before}}', 'Trop tôt pour comparer avec {{before}}'],
+  tooEarlyWhy: [
+    'Only part of this month’s income and spending is in. The comparison settles as the month goes on.',
+    'Seule une partie des revenus et des dépenses du mois est connue. La comparaison se précisera au fil des jours.',
+  ],
+  compareAnyway: ['Compare anyway', 'Comparer quand même'],
   comparedWith: ['In points, compared with {{before}}.', 'En points, par rapport à {{before}}.'],
   unevenMonths: [
     'In points. {{before}} is a whole month, and {{month}} is not over yet.',

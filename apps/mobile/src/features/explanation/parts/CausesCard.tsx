@@ -1,7 +1,8 @@
 import { CATEGORIES } from '@savings-rate/domain/categories';
 import { capitalize } from '@savings-rate/domain/format';
-import type { Cause } from '@savings-rate/domain/rate/schema';
-import type { ReactNode } from 'react';
+import type { Cause, Explanation } from '@savings-rate/domain/rate/schema';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FigureRow } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -11,16 +12,40 @@ import { explanationTexts } from '../texts';
 import { usePoints } from '../usePoints';
 import type { PartProps } from './part';
 
+const MOST_CANCELLING_POINTS = 60;
+
+/** Against a fraction of a month's income, each difference is worth dozens of points that say nothing yet. */
+function isTooEarly({ state, awaitsPay, causes, change }: Explanation): boolean {
+  const incomeLags = causes.some(({ of, differenceCents = 0 }) => of === 'income' && differenceCents < 0);
+  const cancelling = causes.reduce((sum, { points }) => sum + Math.abs(points), 0) - Math.abs(change ?? 0);
+  return state === 'running' && incomeLags && (awaitsPay || cancelling > MOST_CANCELLING_POINTS);
+}
+
 export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
   const t = useTexts(explanationTexts);
   const locale = useLocale();
   const format = useFormatter();
   const points = usePoints();
+  const [isAskedFor, setIsAskedFor] = useState(false);
   const { causes, change, trend, month, state } = explanation;
   const lastMonth = trend.at(-2);
   if (causes.length === 0 || change === null || !lastMonth) return null;
 
   const before = format.month(lastMonth.month);
+  const isEarly = isTooEarly(explanation);
+  if (isEarly && !isAskedFor) {
+    return (
+      <Card tight title={t('tooEarly', { before })}>
+        <Text tone="muted">{t('tooEarlyWhy')}</Text>
+        <Button
+          kind="quiet"
+          label={t('compareAnyway')}
+          className="self-start"
+          onPress={() => setIsAskedFor(true)}
+        />
+      </Card>
+    );
+  }
   const comparison =
     state === 'running' && lastMonth.state === 'whole'
       ? t('unevenMonths', { before: capitalize(before), month: format.month(month) })
@@ -41,14 +66,16 @@ export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
       tight
       title={change === 0 ? t('steady') : t(change > 0 ? 'rose' : 'fell', { points: points(change) })}
     >
-      <Text variant="caption">{comparison}</Text>
+      <Text variant="caption" className="pb-1">
+        {comparison}
+      </Text>
       {causes.map(({ figure, ...cause }) => (
         <FigureRow
           key={cause.of}
           label={labelOf(cause)}
           note={cause.followsExtraPayday && t('extraPaydayBefore', { before: capitalize(before) })}
           value={format.number(cause.points, 1, true)}
-          valueTone={cause.points < 0 ? 'bad' : 'good'}
+          valueTone={isEarly ? 'muted' : cause.points < 0 ? 'bad' : 'good'}
           onPress={figure === undefined ? undefined : () => onOpen(figure)}
         />
       ))}
