@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import palettes from '../apps/mobile/src/theme/palettes.json';
@@ -60,7 +61,7 @@ test('a replaced card continues its account', async () => {
   await user.upload('old.ofx', cardOfx('4000000000002222', '20260910').text);
   const page = await openLinkPage(server, user);
   await chooseFiles(page, [cardOfx('4000000000003333', '20261012')]);
-  await page.getByLabel('Add to').selectOption({ label: 'Continues Credit card …2222' });
+  await page.getByLabel('Add to').selectOption({ label: 'Continues Credit card ••2222' });
   await page.getByLabel('Account name').waitFor({ state: 'detached' });
   await press(page, 'Add 1 transaction');
   await told(page).toHaveLength(1);
@@ -135,4 +136,12 @@ test.each(THEMES)('every view has the app’s %s colours and large targets, and 
   await check('Two new transactions came in.');
   await press(page, /^Expire the login/);
   await check('Reconnect');
+});
+
+test('its icons are among those that the app’s font keeps', () => {
+  const read = (path: string) => readFileSync(new URL(`../apps/${path}`, import.meta.url), 'utf8');
+  const used = read('server/src/features/links/page/main.css').match(/(?<=content: '\\)\w+/g) ?? [];
+  const kept = Object.values(JSON.parse(read('mobile/src/theme/glyphs.generated.json')));
+  expect(used).not.toEqual([]);
+  expect(used.filter((code) => !kept.includes(parseInt(code, 16)))).toEqual([]);
 });

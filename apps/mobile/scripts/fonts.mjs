@@ -1,4 +1,5 @@
 // Cuts Inter and Ionicons down to what the app uses. `npm run fonts -- rocket` also adds the icon "rocket".
+// To drop an icon, delete its line in glyphs.generated.json and run this again.
 import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import subsetFont from 'subset-font';
