@@ -74,7 +74,7 @@ test('the month, an exclusion and a note typed just before leaving are all kept'
   expect(await rowOf(page, '$82.16').innerText()).toContain('Groceries · Excluded · Counts in December');
 });
 
-test('the keyboard walks down a long list in order, and the list goes on to its oldest row', async () => {
+test('the keyboard walks down a long list in order, which goes on to its oldest row, and a search shortens it', async () => {
   const { server, user, page } = await openHousehold();
   await server.addRows(
     user,
@@ -94,6 +94,10 @@ test('the keyboard walks down a long list in order, and the list goes on to its 
       return rowOf(page, '$1,001.00').count();
     })
     .toBe(1);
+
+  await page.getByLabel('Search', { exact: true }).fill('trader');
+  await rowOf(page, '$82.16').waitFor();
+  await expect.poll(() => rowOf(page, 'Hardware').count()).toBe(0);
 });
 
 test.each(THEMES)('the transaction screens pass axe in the %s theme', async (colorScheme) => {

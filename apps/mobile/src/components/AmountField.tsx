@@ -25,17 +25,20 @@ const SIGNED_KEYPAD = Platform.select<Partial<TextFieldProps>>({
 /** Holds an amount as it is typed. Read it with `useTypedAmount`, or `parseAmount` for a list of them. */
 export function AmountField({ currency, signed, ...field }: AmountFieldProps): ReactNode {
   const { homeCurrency } = useProfile();
+  const unit = currency === undefined || currency === homeCurrency ? '$' : currency;
+  const isUnitFirst = useLocale() === 'en' && unit === '$';
+  const unitText = (
+    <Text tone="muted" className={isUnitFirst ? '-mr-2 pl-3' : 'pr-3'}>
+      {unit}
+    </Text>
+  );
   return (
     <TextField
       {...(signed ? SIGNED_KEYPAD : { inputMode: 'decimal' })}
       autoComplete="off"
       autoCorrect={false}
       selectTextOnFocus
-      trailing={
-        <Text variant="strong" tone="muted" className="pr-3">
-          {currency === undefined || currency === homeCurrency ? '$' : currency}
-        </Text>
-      }
+      {...(isUnitFirst ? { leading: unitText } : { trailing: unitText })}
       {...field}
     />
   );

@@ -63,12 +63,14 @@ export function FieldFrame(props: FieldFrameProps): ReactNode {
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
   icon?: IconName;
-  /** Inside the box, at the right. */
+  /** Inside the box, before and after the text. */
+  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, hideLabel, error, hint, icon, trailing, className, onFocus, onBlur, ...input } = props;
+  const { label, hideLabel, error, hint, icon, leading, trailing, className, onFocus, onBlur, ...input } =
+    props;
   const [focused, setFocused] = useState(false);
   const noteId = useId();
   const palette = usePalette();
@@ -79,6 +81,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           <Icon name={icon} />
         </View>
       )}
+      {leading}
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}

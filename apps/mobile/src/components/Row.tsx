@@ -99,10 +99,13 @@ export interface FigureRowProps extends RowFrameProps {
   valueTone?: TextTone;
   /** For a total. */
   strong?: boolean;
+  /** Keeps no room for a chevron, in a card where no figure opens anything. */
+  flush?: boolean;
 }
 
 /** A labelled figure inside a card, with a chevron when it opens something. Figures line up either way. */
-export function FigureRow({ label, note, value, valueTone, strong, ...rest }: FigureRowProps): ReactNode {
+export function FigureRow(props: FigureRowProps): ReactNode {
+  const { label, note, value, valueTone, strong, flush, ...rest } = props;
   return (
     <RowFrame className="min-h-11 gap-2 rounded-lg py-1" {...rest}>
       <View className="flex-1">
@@ -112,7 +115,7 @@ export function FigureRow({ label, note, value, valueTone, strong, ...rest }: Fi
       <Text variant="strong" tone={valueTone} className="max-w-[60%] text-right">
         {value}
       </Text>
-      <View className="w-4">{rest.onPress && <Icon name="chevron-forward" size={16} />}</View>
+      {!flush && <View className="w-4">{rest.onPress && <Icon name="chevron-forward" size={16} />}</View>}
     </RowFrame>
   );
 }

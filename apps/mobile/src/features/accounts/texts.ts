@@ -18,7 +18,7 @@ export const accountTexts = defineTexts('accounts', {
   isClosed: ['Closed', 'Fermé'],
   lastSync: ['Last sync: {{when}}', 'Synchro\u00a0: {{when}}'],
   neverSynced: ['Not synced yet', 'Pas encore synchronisé'],
-  dataUntil: ['Data up to {{day}}', 'Données jusqu’au {{day}}'],
+  dataUntil: ['Data up to {{day}}', 'Jusqu’au {{day}}'],
 
   needsReauth: [
     'This bank has stopped syncing. Your data is still here.',
@@ -49,7 +49,7 @@ export const accountTexts = defineTexts('accounts', {
     'Its transactions will be deleted, with your edits to them. Your rate will be worked out again.',
     'Ses transactions seront supprimées, ainsi que vos modifications. Votre taux sera recalculé.',
   ],
-  unlinked: ['Unlinked {{name}}.', 'Dissociation faite\u00a0: {{name}}.'],
+  unlinked: ['Unlinked {{name}}.', 'Vous avez dissocié {{name}}.'],
 
   undoImport: ['Undo the last import', 'Annuler la dernière importation'],
   undoTitle: ['Undo the last import?', 'Annuler la dernière importation?'],

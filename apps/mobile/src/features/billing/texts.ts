@@ -28,7 +28,7 @@ export const billingTexts = defineTexts('billing', {
   planning: ['Unlimited goals and a monthly budget', 'Objectifs illimités et budget mensuel'],
   proPlan: ['Pro adds', 'En plus avec Pro'],
   splits: ['Splits across categories', 'Fractionnement par catégorie'],
-  allocations: ['Allocations to goals and contexts', 'Répartition par objectif ou contexte'],
+  allocations: ['Allocations to goals and contexts', 'Affectations aux objectifs et contextes'],
   contexts: ['Personal, joint and business filters', 'Filtres personnel, commun, affaires'],
   batches: ['Editing many transactions at once', 'Modifications par lots'],
   detection: ['Subscription detection', 'Détection des abonnements'],

@@ -11,7 +11,8 @@ const diningPlan = (month: string, plannedCents: number) =>
 test('the chart speaks its largest categories and the rest', async () => {
   const transactions = EXPENSE_CATEGORY_IDS.slice(0, 10).map((categoryId) => aTransaction({ categoryId }));
   await renderApp({ path: 'budget', transactions });
-  const spoken = 'Spending by category: Housing 10%, Bills 10%, Groceries 10%, Dining 10%, The rest 60%';
+  const spoken =
+    'Spending by category: Housing 10%, Bills 10%, Groceries 10%, Dining 10%, Everything else 60%';
   expect(await screen.findByLabelText(spoken)).toBeTruthy();
 });
 

@@ -1,4 +1,4 @@
-import { budgetMonths, budgetOf, type BudgetRow } from '@savings-rate/domain/budget';
+import { budgetMonths, budgetOf, effectOfCopying, type BudgetRow } from '@savings-rate/domain/budget';
 import { monthOf, type Month } from '@savings-rate/domain/calendar';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -25,6 +25,7 @@ export function BudgetScreen(): ReactNode {
   const month = chosen ?? monthOf(today);
   const budget = wholeFrom === null || month >= wholeFrom ? budgetOf(ledger, month) : undefined;
   const hasPlan = budget?.plannedCents !== null;
+  const startsByCopying = !hasPlan && effectOfCopying(ledger, month) !== 'nothing';
 
   return (
     <TabScreen title={t('budget')}>
@@ -42,7 +43,7 @@ export function BudgetScreen(): ReactNode {
           {!hasPlan && (
             <View className="gap-3 pb-2">
               <Text tone="muted">{t('howToPlan')}</Text>
-              <CopyButton month={month} />
+              {startsByCopying && <CopyButton month={month} />}
             </View>
           )}
           {budget.rows.map((row) => (
@@ -50,7 +51,7 @@ export function BudgetScreen(): ReactNode {
           ))}
         </Card>
       )}
-      {budget && hasPlan && <CopyButton month={month} />}
+      {budget && !startsByCopying && <CopyButton month={month} />}
       {editing && <PlanSheet month={month} row={editing} onClose={() => setEditing(undefined)} />}
     </TabScreen>
   );

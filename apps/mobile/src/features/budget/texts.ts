@@ -10,7 +10,7 @@ export const budgetTexts = defineTexts('budget', {
   ],
   nothingSpent: ['No spending this month.', 'Aucune dépense ce mois-ci.'],
   chart: ['Spending by category: {{slices}}', 'Dépenses par catégorie\u00a0: {{slices}}'],
-  rest: ['The rest', 'Le reste'],
+  rest: ['Everything else', 'Tout le reste'],
   refundedNote: [
     'Not in the chart, as refunds exceed spending: {{categories}}.',
     'Hors du graphique, car les remboursements dépassent les dépenses\u00a0: {{categories}}.',

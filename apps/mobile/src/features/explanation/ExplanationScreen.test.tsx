@@ -40,8 +40,24 @@ test('names the days that an account lacks', async () => {
   const accounts = [anAccount({ coverage: [{ from: '2026-11-01', to: '2026-11-12' }] })];
   await renderApp({ path: 'rate/2026-11', accounts, transactions });
   expect(
-    await screen.findByText(/Checking 1111 has no data from November 13 to November 27/),
+    await screen.findByText(/Checking ••1111 has no data from November 13 to November 27/),
   ).toBeOnTheScreen();
+});
+
+test('early in a month, points that mostly cancel out wait until they are asked for', async () => {
+  const pay = (date, amountCents) => aTransaction({ date, amountCents, categoryId: 'pay' });
+  const rows = [
+    pay('2026-10-01', -500_000),
+    aTransaction({ date: '2026-10-02', amountCents: 400_000 }),
+    pay('2026-11-01', -100_000),
+    aTransaction({ date: '2026-11-02', amountCents: 70_000 }),
+  ];
+  await renderApp({ path: 'rate/2026-11', transactions: rows });
+  expect(await screen.findByText('Too early to compare with October')).toBeOnTheScreen();
+  expect(screen.queryByText('−320.0')).toBeNull();
+  press('Compare anyway');
+  for (const text of [/^Why it rose 10.0/, '−320.0', '+330.0'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 test('a month without data says so', async () => {

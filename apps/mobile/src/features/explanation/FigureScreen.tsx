@@ -37,13 +37,13 @@ function rowsOf(figure: Figure | undefined): readonly CountedLine[] {
   );
 }
 
-function TotalRow({ figure, strong }: { figure: Figure; strong?: boolean }): ReactNode {
+function TotalRow({ figure, ...look }: { figure: Figure; strong?: boolean; flush: boolean }): ReactNode {
   const t = useTexts(explanationTexts);
   const format = useFormatter();
   return (
     <FigureRow
       testID="total"
-      strong={strong}
+      {...look}
       label={capitalize(format.month(figure.month, 'monthYear'))}
       note={t('transactions', { count: new Set(figure.lines.map(({ transaction }) => transaction)).size })}
       value={format.money(figure.totalCents, { currency: figure.currency })}
@@ -63,11 +63,12 @@ function TotalCard({ figure, categories, onOpen }: TotalCardProps): ReactNode {
   if (before) {
     return (
       <Card tight>
-        <TotalRow figure={figure} />
-        <TotalRow figure={before} />
+        <TotalRow flush figure={figure} />
+        <TotalRow flush figure={before} />
         <Divider />
         <FigureRow
           strong
+          flush
           label={t('difference')}
           value={format.money(totalCents - before.totalCents, { signed: true })}
         />
@@ -76,7 +77,7 @@ function TotalCard({ figure, categories, onOpen }: TotalCardProps): ReactNode {
   }
   return (
     <Card tight>
-      <TotalRow strong figure={figure} />
+      <TotalRow strong flush={categories.length === 0} figure={figure} />
       {categories.length > 0 && <Divider className="my-1" />}
       <CategoryRows totals={categories} onOpen={onOpen} />
     </Card>
@@ -110,7 +111,7 @@ export function FigureScreen({ route, navigation }: RouteProps<'Figure'>): React
     );
   }
   const header = (
-    <View className="gap-3">
+    <View className="gap-3 pb-1">
       <ContextLine context={context} />
       <TotalCard
         figure={figure}

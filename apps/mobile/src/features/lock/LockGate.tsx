@@ -25,7 +25,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
         </View>
       </OverlaysHidden>
       {isCovered && (
-        <View className="absolute inset-0 bg-page">
+        <View role="main" className="absolute inset-0 bg-page">
           <ScrollView contentContainerClassName="grow items-center justify-center p-4">
             {isLocked && protection ? (
               <LockScreen hasBiometrics={protection === 'biometrics'} onUnlock={recognize} />

@@ -1,7 +1,7 @@
 import { defineTexts } from '../../i18n/texts';
 
 export const lockTexts = defineTexts('lock', {
-  title: ['Savings Rate is locked', 'L’appli est verrouillée'],
+  title: ['Savings Rate is locked', 'L’application est verrouillée'],
   byBiometrics: [
     'Unlock it with your fingerprint or face.',
     'Déverrouillez-la avec votre empreinte ou votre visage.',

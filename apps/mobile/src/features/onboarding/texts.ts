@@ -12,9 +12,6 @@ export const onboardingTexts = defineTexts('onboarding', {
     'Votre taux d’épargne est la part de vos revenus que vous n’avez pas dépensée.',
   ],
   example: ['For example', 'Par exemple'],
-  income: ['Came in', 'Revenus'],
-  spending: ['Was spent', 'Dépenses'],
-  kept: ['Kept', 'Gardé'],
   transfers: [
     'Moving money between your own accounts is not spending.',
     'Un virement entre vos comptes n’est pas une dépense.',

@@ -1,6 +1,7 @@
 import { HOME_CURRENCIES } from '@savings-rate/domain/money';
 import { useState, type ReactNode } from 'react';
 import { Card } from '../../components/Card';
+import { ChoiceRow } from '../../components/ChoiceRow';
 import { confirm } from '../../components/confirm';
 import { IconTile } from '../../components/Icon';
 import { ListRow, SwitchRow } from '../../components/Row';
@@ -15,7 +16,6 @@ import { useProfile, useWaitingCount } from '../../sync/hooks';
 import { AlertsRow } from '../alerts/AlertsRow';
 import { SubscriptionRow } from '../billing/SubscriptionRow';
 import { useBiometricLock } from '../lock/useBiometricLock';
-import { ChoiceRow } from './parts/ChoiceRow';
 import { ExportSheet } from './parts/ExportSheet';
 import { settingsTexts } from './texts';
 

@@ -23,8 +23,8 @@ export const settingsTexts = defineTexts('settings', {
   ],
   transactions: ['Transactions', 'Transactions'],
   goals: ['Goals', 'Objectifs'],
-  contributions: ['Contributions', 'Contributions'],
-  budget: ['Budget plans', 'Plans de budget'],
+  contributions: ['Contributions', 'Versements'],
+  budget: ['Budget plans', 'Budgets'],
 
   changePassword: ['Change password', 'Changer le mot de passe'],
   currentPassword: ['Current password', 'Mot de passe actuel'],

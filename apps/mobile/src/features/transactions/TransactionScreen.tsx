@@ -3,10 +3,10 @@ import { capitalize } from '@savings-rate/domain/format';
 import { countedMonth } from '@savings-rate/domain/records/transaction';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
+import { ChoiceRow } from '../../components/ChoiceRow';
 import { useProGate } from '../../components/Pro';
 import { ListRow, SwitchRow } from '../../components/Row';
 import { StackScreen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { commonTexts } from '../../i18n/common';
 import { useLocale, useTexts } from '../../i18n/texts';
 import { useFormatter } from '../../i18n/useFormatter';
@@ -14,7 +14,6 @@ import type { RouteProps } from '../../navigation/routes';
 import { submit } from '../../sync/actions';
 import { useLedger } from '../../sync/hooks';
 import { CategoryRow } from './parts/CategoryRow';
-import { ChoiceRow } from './parts/ChoiceRow';
 import { contextChoices } from './parts/choices';
 import { NotesField } from './parts/NotesField';
 import { flowOf } from './parts/rowSummary';
@@ -63,12 +62,11 @@ export function TransactionScreen({ route, navigation }: RouteProps<'Transaction
         {splits ? splitRow : <CategoryRow key={id} transaction={transaction} />}
         <ChoiceRow<(typeof MONTH_SHIFTS)[number]>
           title={t('countsIn')}
+          note={t('countsInHint')}
           choices={months}
           value={transaction.monthShift ?? 0}
           onChoose={(monthShift) => submit('editTransaction', { id, monthShift })}
-        >
-          <Text tone="muted">{t('countsInHint')}</Text>
-        </ChoiceRow>
+        />
         <SwitchRow
           label={t('exclude')}
           value={transaction.excludedFromRate ?? false}

@@ -27,7 +27,7 @@ export const listTexts = defineTexts('transactionList', {
   select: ['Select several', 'Sélectionner'],
   selectDetail: ['Or press and hold a transaction', 'Ou appuyez longuement sur une transaction'],
   subscriptions: ['Subscriptions', 'Abonnements'],
-  subscriptionsDetail: ['Charges that come back', 'Les frais qui reviennent'],
+  subscriptionsDetail: ['Charges that come back', 'Les prélèvements qui reviennent'],
   noneTitle: ['No transactions yet', 'Aucune transaction'],
   noneMessage: ['Link an account and they will appear here.', 'Liez un compte et elles s’afficheront ici.'],
   link: ['Link an account', 'Lier un compte'],
@@ -53,7 +53,7 @@ export const selectionTexts = defineTexts('transactionSelection', {
   goal: ['Goal', 'Objectif'],
   toGoal: ['Allocate to a goal', 'Affecter à un objectif'],
   toGoalHint: [
-    'The goal gets what is not allocated yet of each transaction.',
+    'The goal gets the unallocated part of each transaction.',
     'L’objectif reçoit la part non affectée de chaque transaction.',
   ],
   noGoals: ['You have no goals yet.', 'Vous n’avez pas encore d’objectif.'],
@@ -108,7 +108,7 @@ export const detailTexts = defineTexts('transactionDetail', {
   transferDetail: ['Your own money moving: not counted', 'Votre propre argent qui circule\u00a0: non compté'],
   incomeDetail: ['Counts as income', 'Compte comme revenu'],
   notes: ['Notes', 'Notes'],
-  changed: ['Changed to <b>{{category}}</b>.', 'Classée dans <b>{{category}}</b>.'],
+  changed: ['Filed under <b>{{category}}</b>.', 'Classée dans <b>{{category}}</b>.'],
   taught: [
     'New ones from {{payee}} will be too.',
     'Les prochaines transactions de {{payee}} le seront aussi.',

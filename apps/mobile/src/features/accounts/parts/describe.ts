@@ -8,10 +8,11 @@ export function isFromFiles(link: BankLink): boolean {
   return link.provider === 'statements';
 }
 
-/** "Checking ••1111", and a foreign currency when no balance names it. */
-export function useAccountKind({ type, mask, currency, balanceCents }: Account): string {
+/** "Checking ••1111", less a type that the name already says, and a foreign currency when no balance names it. */
+export function useAccountKind({ name, type, mask, currency, balanceCents }: Account): string {
   const { homeCurrency } = useProfile();
-  const kind = [useTexts(accountTexts)(type), mask && `••${mask}`].filter(Boolean).join(' ');
+  const typeName = useTexts(accountTexts)(type);
+  const kind = [(typeName !== name || !mask) && typeName, mask && `••${mask}`].filter(Boolean).join(' ');
   return currency === homeCurrency || balanceCents !== undefined ? kind : `${kind} · ${currency}`;
 }
 

@@ -11,6 +11,7 @@ import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useSynced } from '../../../sync/hooks';
 import type { IconName } from '../../../theme/icons';
+import { accountLabel } from '../../accounts/accountLabel';
 import { noteTexts } from './noteTexts';
 import type { PartProps } from './part';
 
@@ -41,8 +42,7 @@ function Sentence({ note }: { note: Note }): ReactNode {
   }
 
   function accountName(id: string): string {
-    const { name = '', mask } = accounts.find((account) => account.id === id) ?? {};
-    return mask && !name.includes(mask) ? `${name}\u00a0${mask}` : name;
+    return accountLabel(accounts.find((account) => account.id === id) ?? { name: '' });
   }
 
   switch (note.kind) {

@@ -33,10 +33,10 @@ export const checkTexts = defineTexts('checks', {
     '{{condition}}, ce mois n’aurait aucun revenu.',
   ],
 
-  answer_in_income: ['It’s income', 'Un revenu'],
+  answer_in_income: ['It’s income', 'Revenu'],
   answer_in_spending: ['Paid back', 'Remboursé'],
-  answer_in_not_counted: ['A transfer', 'Un virement'],
-  answer_out_income: ['Income taken back', 'Un revenu repris'],
-  answer_out_spending: ['It’s spending', 'Une dépense'],
-  answer_out_not_counted: ['A transfer', 'Un virement'],
+  answer_in_not_counted: ['A transfer', 'Virement'],
+  answer_out_income: ['Income taken back', 'Revenu repris'],
+  answer_out_spending: ['It’s spending', 'Dépense'],
+  answer_out_not_counted: ['A transfer', 'Virement'],
 });

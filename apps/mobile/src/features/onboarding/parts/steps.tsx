@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useSynced } from '../../../sync/hooks';
+import { explanationTexts } from '../../explanation/texts';
 import { goalTexts } from '../../goals/texts';
 import { useBiometricLock } from '../../lock/useBiometricLock';
 import { onboardingTexts } from '../texts';
@@ -16,6 +17,7 @@ const EXAMPLE = { incomeCents: 500_000, spendingCents: 400_000 };
 
 export function RateStep(props: StepProps): ReactNode {
   const t = useTexts(onboardingTexts);
+  const terms = useTexts(explanationTexts);
   const format = useFormatter();
   const { incomeCents, spendingCents } = EXAMPLE;
   const dollars = (cents: number): string => format.money(cents, { whole: true });
@@ -23,10 +25,10 @@ export function RateStep(props: StepProps): ReactNode {
   return (
     <Step {...props} icon="trending-up" title={t('rateTitle')} message={t('rateMessage')}>
       <Card tight title={t('example')}>
-        <FigureRow label={t('income')} value={income} />
-        <FigureRow label={t('spending')} value={dollars(-spendingCents)} />
+        <FigureRow flush label={terms('income')} value={income} />
+        <FigureRow flush label={terms('spending')} value={dollars(-spendingCents)} />
         <Divider />
-        <FigureRow strong label={t('kept')} value={kept} />
+        <FigureRow flush strong label={terms('kept')} value={kept} />
         <Text variant="heading" tone="link" className="pb-2.5">
           {`${kept} ÷ ${income} = ${format.percent(rateOf(incomeCents, spendingCents), 0)}`}
         </Text>

@@ -6,16 +6,16 @@ import {
   type CategoryChoice,
 } from '@savings-rate/domain/recategorizing';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Text } from '../../../components/Text';
 import { commonTexts } from '../../../i18n/common';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { submit } from '../../../sync/actions';
 import { useLedger } from '../../../sync/hooks';
 import { detailTexts, listTexts } from '../texts';
-import { ChoiceRow } from './ChoiceRow';
 import { categoryChoices } from './choices';
 
 interface CategoryChange {
@@ -37,8 +37,12 @@ function ChangeNote({ transaction, change, onChange }: ChangeNoteProps): ReactNo
   const [ledger, locale] = [useLedger(), useLocale()];
   const { id, payee, categoryId } = transaction;
   const { othersChanged, hadLesson, undo } = change;
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- it reads every row, so not again for each edit of a note
-  const count = useMemo(() => countFollowers(ledger, transaction), [change]);
+  // The change is drawn first, and the payee's other rows are counted just after.
+  const isDrawn = useDeferredValue<CategoryChange | null>(change, null) === change;
+  const count = useMemo(
+    () => (isDrawn ? countFollowers(ledger, transaction) : 0),
+    [ledger, transaction, isDrawn],
+  );
 
   function changeOthers(): void {
     if (submit('editTransaction', { id, categoryId, wholePayee: true }))
@@ -50,7 +54,7 @@ function ChangeNote({ transaction, change, onChange }: ChangeNoteProps): ReactNo
 
   // Money moved between linked accounts is a transfer, whatever its payee was taught.
   const reachesNewOnes =
-    !transaction.counterAccountId && lessonFor(ledger, transaction)?.transactionId === id;
+    !transaction.counterAccountId && lessonFor(ledger, transaction)?.categoryId === categoryId;
   const canUndo = !(othersChanged && hadLesson);
   return (
     <View className={`mb-2 rounded-tile bg-tint px-3 pt-2.5 ${canUndo ? '' : 'pb-2.5'}`}>

@@ -11,8 +11,9 @@ import { commonTexts } from '../../../i18n/common';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useLedger, useWholeFrom } from '../../../sync/hooks';
+import { accountLabel } from '../../accounts/accountLabel';
 import { listTexts } from '../texts';
-import { accountLabel, categoryChoices, contextChoices } from './choices';
+import { categoryChoices, contextChoices } from './choices';
 
 interface FilterPillProps<Value> {
   title: string;

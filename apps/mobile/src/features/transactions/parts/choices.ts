@@ -1,6 +1,5 @@
 import { CATEGORIES, CATEGORY_IDS, kindOf, type CategoryId } from '@savings-rate/domain/categories';
 import type { Locale } from '@savings-rate/domain/locale';
-import type { Account } from '@savings-rate/domain/records/banking';
 import { CONTEXT_IDS, type ContextId } from '@savings-rate/domain/records/fields';
 import type { Choice } from '../../../components/Pill';
 import { commonTexts } from '../../../i18n/common';
@@ -31,8 +30,4 @@ export function categoryChoices(locale: Locale): Choice<CategoryId>[] {
 export function contextChoices(locale: Locale): Choice<ContextId>[] {
   const t = translator(commonTexts, locale);
   return CONTEXT_IDS.map((value) => ({ value, label: t(value), icon: CONTEXT_ICONS[value] }));
-}
-
-export function accountLabel({ name, mask }: Account): string {
-  return mask && !name.includes(mask) ? `${name}\u00a0••${mask}` : name;
 }

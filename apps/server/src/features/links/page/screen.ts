@@ -18,7 +18,8 @@ const footer = el(
   el('div', { className: 'status' }, statusText, bar),
   actions,
 );
-document.body.append(el('main', {}, content, footer));
+// Named, as the app around its frame has a main landmark too.
+document.body.append(el('main', { ariaLabel: document.title }, content, footer));
 
 let hasChanged = false;
 
