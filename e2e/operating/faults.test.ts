@@ -10,7 +10,6 @@ import { seededRandom } from '../support/random';
 import { spawnServer } from '../support/serverProcess';
 
 const KILLS = Number(process.env.KILLS ?? 6);
-const LONGEST_LIFE_MS = 2500;
 /** More than two chunks, so that a kill can fall between them. */
 const ROWS_A_FILE = 4500;
 
@@ -99,12 +98,18 @@ async function faultRun(env: Record<string, string>) {
     clients.push(new Importer(await TestUser.signUp(server.url)));
   }
 
+  // A server lives for up to twice a cold import's time, so that on any machine kills fall before, in and after one.
+  const importers = clients.filter((client) => client instanceof Importer);
+  const start = performance.now();
+  await Promise.all(importers.map((importer) => importer.step()));
+  const longestLife = 2 * (performance.now() - start);
+
   for (let kill = 0; kill < KILLS; kill += 1) {
     let isKilled = false;
     const work = clients.map(async (client) => {
       while (!isKilled) await client.step().catch((error) => isKilled || Promise.reject(error));
     });
-    const killing = sleep(random() * LONGEST_LIFE_MS).then(() => ((isKilled = true), server.stop('SIGKILL')));
+    const killing = sleep(random() * longestLife).then(() => ((isKilled = true), server.stop('SIGKILL')));
     await Promise.all([...work, killing]);
     server = await spawnServer(env);
     for (const client of clients) client.user.serverUrl = server.url;

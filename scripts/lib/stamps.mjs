@@ -3,7 +3,8 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSy
 import { dirname, join } from 'node:path';
 import { ROOT } from './run.mjs';
 
-const NOT_SOURCE = /^(node_modules|\.expo|dist|android|ios|fixtures)$|\.test\.tsx?$|-env\.d\.ts$/;
+const NOT_SOURCE =
+  /^(node_modules|\.expo|dist|android|ios|fixtures)$|\.test\.tsx?$|-env\.d\.ts$|\.tsbuildinfo$/;
 
 /** The files at or under a path of the project, less tests and what tools leave there. */
 export function sourcesIn(path) {
