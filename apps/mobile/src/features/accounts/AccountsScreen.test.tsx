@@ -15,6 +15,12 @@ const files = { id: 'link', provider: 'statements', institutionName: 'Statements
 const open = (link, accounts = [anAccount({ name: 'Everyday', balanceCents: 123456 })]) =>
   renderApp({ path: 'accounts', accounts, more: [put('link', link)] });
 
+test('does not repeat a type that is also the account’s name', async () => {
+  await open(bank, [anAccount({ name: 'Checking' })]);
+  expect(await screen.findByText('••1111')).toBeOnTheScreen();
+  expect(screen.getAllByText(/Checking/)).toHaveLength(1);
+});
+
 test('lists a bank’s accounts with type, number, balance and last sync', async () => {
   await open(bank);
   expect(await screen.findByRole('heading', { name: 'Harbor Bank' })).toBeOnTheScreen();

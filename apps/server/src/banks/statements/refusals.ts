@@ -96,8 +96,8 @@ export function noTransactions(): Refusal {
 export function notAStatement(): Refusal {
   return refusal(
     'not_a_statement',
-    'This is not a CSV, OFX, QFX or QBO file. PDF, Excel and zip files cannot be read: download the transactions from your bank in one of those formats.',
-    'Ce n’est pas un fichier CSV, OFX, QFX ou QBO. Les fichiers PDF, Excel et zip ne peuvent pas être lus\u00a0: téléchargez les opérations de votre banque dans l’un de ces formats.',
+    'This is not a CSV, OFX, QFX or QBO file. PDF, Excel and zip files cannot be read: download the transactions from your bank as CSV or OFX.',
+    'Ce n’est pas un fichier CSV, OFX, QFX ou QBO. Les fichiers PDF, Excel et zip ne peuvent pas être lus\u00a0: téléchargez vos transactions en CSV ou en OFX sur le site de votre banque.',
   );
 }
 

@@ -50,7 +50,7 @@ export function AccountSheet({ account, fromFiles, onClose }: AccountSheetProps)
   return (
     <Sheet title={name} onClose={onClose}>
       <Text variant="caption" className="-mt-1">
-        {`${useAccountKind(account)} · ${useLastSync(account.lastSyncAt)}`}
+        {[useAccountKind(account), useLastSync(account.lastSyncAt)].filter(Boolean).join(' · ')}
       </Text>
       <View>
         <SwitchRow

@@ -12,8 +12,9 @@ export function isFromFiles(link: BankLink): boolean {
 export function useAccountKind({ name, type, mask, currency, balanceCents }: Account): string {
   const { homeCurrency } = useProfile();
   const typeName = useTexts(accountTexts)(type);
-  const kind = [(typeName !== name || !mask) && typeName, mask && `••${mask}`].filter(Boolean).join(' ');
-  return currency === homeCurrency || balanceCents !== undefined ? kind : `${kind} · ${currency}`;
+  const kind = [typeName !== name && typeName, mask && `••${mask}`].filter(Boolean).join(' ');
+  const namesCurrency = currency !== homeCurrency && balanceCents === undefined;
+  return [kind, namesCurrency && currency].filter(Boolean).join(' · ');
 }
 
 export function useLastSync(instant: number | undefined): string {
