@@ -3,6 +3,7 @@ import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY_MS } from '@savings-rate/domain/calendar';
 import { RECORD_SCHEMAS } from '@savings-rate/domain/records/kinds';
+import { TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { describe, expect, test } from 'vitest';
 import { DATABASE_FILE } from './db/open';
 import { restoreBackup } from './features/backups/restore';
@@ -19,7 +20,8 @@ describe.each(readdirSync(FIXTURES))('%s', (name) => {
   const expected = expectedOf(name);
 
   async function expectWhole(env: Record<string, string>) {
-    const server = await startTestServer({ env });
+    // A day later, since today's advice card is rewritten whenever it would read differently.
+    const server = await startTestServer({ env, now: TEST_NOW + DAY_MS });
     const [saver, linked] = expected.users.map(
       ({ id, token, login }) => new TestUser(server.url, id, token, login),
     );
