@@ -20,11 +20,11 @@ function kindOfOther(account: Account, entries: readonly Entry[]): AccountKind {
   if (cues.has('mortgage')) return 'mortgage';
   if (cues.has('loan')) return 'loan';
   const isInvestedRow = (entry: Entry): boolean =>
-    says(entry, 'investments', 'retirement', 'broker') ||
+    says(entry, 'investments', 'retirement', 'broker', 'maybeSavings', 'likelySavings') ||
     (!entry.isOut && says(entry, 'interest') && !says(entry, 'payment'));
   const isLoanRow = (entry: Entry): boolean =>
-    says(entry, 'loan', 'mortgage') ||
-    (entry.isOut ? says(entry, 'interest', 'fee') : says(entry, 'payment', 'thanks'));
+    says(entry, 'loan', 'mortgage', 'principal') ||
+    (entry.isOut ? says(entry, 'interest') : says(entry, 'payment', 'thanks'));
   if (cues.has('investments') || cues.has('retirement') || cues.has('broker')) return 'investments';
   const isOwed = (account.balanceCents ?? 0) < 0;
   if (!isOwed && entries.filter(isLoanRow).length <= entries.filter(isInvestedRow).length)

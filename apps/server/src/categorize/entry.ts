@@ -69,9 +69,19 @@ export function namesTrade({ trade }: Text): boolean {
   return trade !== undefined && trade.strength >= STRENGTH.laterTrade;
 }
 
+/** Whether nothing tells what a payment is, beyond a hint at its category. */
+export function isUnrecognised({ guess, text }: Pick<Entry, 'guess' | 'text'>): boolean {
+  const isHinted = guess.reason === 'wording' && text.trade !== undefined && !namesTrade(text);
+  return guess.reason === 'default' || (isHinted && !text.cues.has('insurance') && !text.cues.has('tax'));
+}
+
 /** Whether the row went over a card network or a shop's till. */
 export function isAtShop(entry: Entry): boolean {
-  return says(entry, 'purchase') || (entry.text.looksLikeShop && !entry.text.leadsWithTransfer);
+  // A row that names the account's holder came through the clearing house.
+  return (
+    (says(entry, 'purchase') && !says(entry, 'holder')) ||
+    (entry.text.looksLikeShop && !entry.text.leadsWithTransfer)
+  );
 }
 
 /** Any four digits in the row, since a bank may print an account's last ones with no word around them. */

@@ -13,7 +13,13 @@ const MOST_CANDIDATES = 24;
 export function isReturn(entry: Entry): boolean {
   if (entry.account.type === 'other' || says(entry, 'fee')) return false;
   if (!entry.isOut && says(entry, 'payroll', 'pension', 'government')) return false;
+  if (!entry.isOut && entry.account.type === 'credit' && says(entry, 'thanks')) return false;
+  // To a tax office, "Rev" is revenue.
+  if (entry.isOut && says(entry, 'tax', 'government') && says(entry, 'payment')) return false;
   if (!says(entry, 'undone')) {
+    // Some cards undo a payment by repeating its words with the other sign.
+    if (entry.isOut && entry.account.type === 'credit')
+      return says(entry, 'thanks') && entry.text.isGenericName;
     // "Return" alone is a shop's word, unless what comes back is a payment, a transfer or a deposit.
     return (
       says(entry, 'refund') &&

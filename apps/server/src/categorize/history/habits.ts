@@ -1,7 +1,7 @@
 import { dayOfMonth, monthOf } from '@savings-rate/domain/calendar';
 import { addToGroup } from '@savings-rate/domain/grouping';
 import type { Account } from '@savings-rate/domain/records/banking';
-import { isAtShop, says, sizeOf, verdict, type Entry } from '../entry';
+import { isAtShop, isUnrecognised, says, sizeOf, verdict, type Entry } from '../entry';
 
 /** Amounts to one person within this ratio of each other are the same habit. */
 const HABIT_RATIO = 1.25;
@@ -20,7 +20,7 @@ function clearHabits(payments: readonly Entry[], ratio: number): void {
 
 function isUnexplained(entry: Entry): boolean {
   const { guess, account, isOut } = entry;
-  const isUnknown = guess.reason === 'default' || guess.reason === 'to_person' || guess.reason === 'cheque';
+  const isUnknown = isUnrecognised(entry) || guess.reason === 'to_person' || guess.reason === 'cheque';
   return isOut && isUnknown && account.type !== 'credit' && !isAtShop(entry);
 }
 
@@ -35,7 +35,7 @@ function isRent(series: readonly Entry[]): boolean {
 
 /** Whole dollars, again and again, to a name that we do not know: banks have many short words for saving. */
 function couldBeSaving(entry: Entry): boolean {
-  return entry.guess.reason === 'default' && sizeOf(entry) % 100 === 0 && !says(entry, 'payment', 'company');
+  return isUnrecognised(entry) && sizeOf(entry) % 100 === 0 && !says(entry, 'payment', 'company', 'benefit');
 }
 
 /** Settles the money out among one payee's rows, or among all the rows that name no one. */
@@ -54,8 +54,7 @@ export function settleMoneyOut(rows: readonly Entry[], isNamed: boolean): void {
     const isHousing = isRent(series);
     for (const entry of series) {
       if (!isHousing && couldBeSaving(entry)) entry.guess = { ...entry.guess, doubt: 'always' };
-      if (isHousing && entry.guess.reason !== 'default')
-        entry.guess = { ...entry.guess, categoryId: 'housing' };
+      if (isHousing && !isUnrecognised(entry)) entry.guess = { ...entry.guess, categoryId: 'housing' };
     }
   }
 }

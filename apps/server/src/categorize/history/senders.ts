@@ -1,5 +1,6 @@
 import { kindOf } from '@savings-rate/domain/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
+import { addToGroup } from '@savings-rate/domain/grouping';
 import { inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from '../entry';
 import { moneyBack } from '../place/spending';
 
@@ -61,15 +62,33 @@ function guessUnknownSender(entry: Entry, purchases: Purchases | undefined, isPa
     return verdict(purchases.latest.guess.categoryId, 'refund', fits && !isPaid ? undefined : 'always');
   }
   if (says(entry, 'directDeposit')) return verdict('pay', 'pay', isPaid ? undefined : 'always');
+  // A shop refunds to the card, and pays its staff through the clearing house.
+  const couldBePay =
+    says(entry, 'noise', 'payment') &&
+    sizeOf(entry) >= SMALLEST_PAY_CENTS &&
+    text.trade?.categoryId !== 'bills';
   const isShop =
-    isAtShop(entry) || (text.isKnownName && namesTrade(text) && text.trade?.categoryId !== 'housing');
-  return isShop && !isDeposit && !isPaid ? moneyBack(entry, 'refund', 'always') : entry.guess;
+    isAtShop(entry) ||
+    (!couldBePay && text.isKnownName && namesTrade(text) && text.trade?.categoryId !== 'housing');
+  // A dentist or a health plan pays back more often than it employs without saying so.
+  const isHealth = namesTrade(text) && text.trade?.categoryId === 'health' && !text.isKnownName;
+  return ((isShop && !isDeposit) || isHealth) && !isPaid ? moneyBack(entry, 'refund', 'always') : entry.guess;
+}
+
+/** Money that an employer takes out again lowers pay, unless it went over the employer's till. */
+function takePayBack(rows: readonly Entry[]): void {
+  for (const entry of rows) {
+    const isTaken = entry.isOut && entry.account.type !== 'credit' && !isAtShop(entry) && !says(entry, 'fee');
+    if (isTaken && says(entry, 'payroll', 'directDeposit', 'undone', 'claim'))
+      entry.guess = verdict('pay', 'returned_payment');
+  }
 }
 
 /** Settles the money in among one payee's rows, by its rhythm and by what was bought there. */
 export function settleMoneyIn(rows: readonly Entry[]): void {
   const arrivals = rows.filter(({ isOut }) => !isOut);
   if (arrivals.length === 0) return;
+  if (arrivals.some(({ guess }) => guess.reason === 'pay')) takePayBack(rows);
   const purchases = purchasesAmong(rows);
   const unknown = arrivals.filter(({ guess }) => guess.reason === 'unknown_sender').sort(inFixedOrder);
   const isDirect = unknown.every((entry) => says(entry, 'directDeposit'));
@@ -111,4 +130,25 @@ function isRefundOf(entry: Entry, purchases: Purchases, arrivalCount: number): b
   const isCustomer =
     (arrivalCount < purchases.count || isAtShop(entry)) && sizeOf(entry) <= purchases.largestCents;
   return purchases.sizes.has(sizeOf(entry)) || (isCustomer && !says(entry, 'deposit', 'payment'));
+}
+
+/** A credit worded just like a charge on the same card is its refund, whatever the merchant is called. */
+export function findCardRefunds(entries: readonly Entry[]): void {
+  const isNamedOnCard = ({ account, text, twin }: Entry): boolean =>
+    account.type === 'credit' && !text.isGenericName && !twin;
+  const onCards = entries.filter(isNamedOnCard);
+  const keyOf = ({ account, row }: Entry): string => `${account.id} ${row.description}`;
+  const credits = new Map<string, Entry[]>();
+  for (const entry of onCards) {
+    const { reason } = entry.guess;
+    if (reason === 'card_payment_received' || reason === 'reward') addToGroup(credits, keyOf(entry), entry);
+  }
+  for (const charge of credits.size > 0 ? onCards : []) {
+    if (!charge.isOut || kindOf(charge.guess.categoryId) !== 'expense' || says(charge, 'bank')) continue;
+    for (const credit of credits.get(keyOf(charge)) ?? []) {
+      credit.guess = verdict(charge.guess.categoryId, 'refund');
+      credit.payeeKey = charge.payeeKey;
+    }
+    credits.delete(keyOf(charge));
+  }
 }

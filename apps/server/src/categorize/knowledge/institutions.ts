@@ -153,7 +153,8 @@ export const INSTITUTIONS = {
     UnitedHealthcare=UHC=United Health, Humana, Anthem, Kaiser Permanente=Kaiser, Ambetter, Molina Healthcare,
     Oscar Health, Highmark, Premera, Regence, CareFirst, Wellcare, Delta Dental, VSP, EyeMed, Tricare, Medicare,
     Green Shield, WageWorks, PayFlex, Inspira Financial, Navia Benefit, WEX Health, FSAFEDS, RAMQ,
-    Pacific Blue Cross, Alberta Blue Cross, Manitoba Blue Cross`,
+    Pacific Blue Cross, Alberta Blue Cross, Manitoba Blue Cross, FSA, DCFSA, Flex Spending, Medical Mutual,
+    Assurance dentaire, Assurance médicaments, Assurance collective`,
   payroll: `ADP=ADP TotalSource, Paychex, Gusto, Paycom, Paylocity, Paycor, TriNet, Insperity, Justworks, Rippling,
     Zenefits, Ceridian=Dayforce, UKG, isolved, OnPay, SurePayroll, Deel, Payworks, Wagepoint, Nethris, Employeur D,
     DailyPay, Payactiv, DFAS=DFAS Cleveland=DFAS IN`,
@@ -204,5 +205,5 @@ export const AMBIGUOUS_INSTITUTIONS = `Dave, Wise, Chase, Merrill, Square, Rover
   Barclays, Meridian, Regions, Citizens, Huntington, Alliant, Upgrade, Prosper, Bilt, Neo, Wave, Lemonade,
   Cash Money, Payoneer, Carta, Alight, Baird, Janney, Altruist, Masterworks, Uphold, Oaken, Revolut, Oppenheimer,
   Groundfloor, Cetera, Bluebird, Suncoast, Zions, Libro, Varo, Valon, Nesto, Athene, Brighthouse, Echelon, Unica,
-  Northbridge, Acima, Klover, Favor, Prolific, Curri, Qwick, Concur, Navan, Rippling, Deel, VAC, TRS, GIS, PERA,
-  RPC, PSV, TFS`;
+  Northbridge, Acima, Klover, Favor, Prolific, Curri, Qwick, Navan, Rippling, Deel, VAC, TRS, GIS, PERA, RPC, PSV,
+  TFS`;

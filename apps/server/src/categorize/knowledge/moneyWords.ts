@@ -20,11 +20,15 @@ export const MONEY_WORDS = {
     certificat de placement, ssv, find & save, save matic, cont sav plan, save when i get paid, save when i spend,
     smart saver, savings booster, surprise savings, open cd, new cd, cd deposit, cd purchase, cd maturity,
     cd account, et4, et5, es3, epargne a terme, epargne stable, placement garanti, guaranteed investment,
-    gic maturity`,
+    gic maturity, xmas club, trouvepargne`,
   /** Savings in a transfer, and as likely a business's name anywhere else. */
-  maybeSavings: `sv, mma, vault, cd, msa, investor, contribution, contributions, asset management, placement,
-    placements, capital management, capital mgmt, wealth, portfolio, advisors, crypto, 529, funds, fund, stocks,
-    save, certificate`,
+  maybeSavings: `sv, mma, vault, cd, msa, contribution, contributions, advisors, funds, fund, save`,
+  /** More often savings than not, away from a till. */
+  likelySavings: `investor, asset management, placement, placements, capital management, capital mgmt, wealth,
+    portfolio, crypto, 529, stocks, certificate, inv, asset mgmt, asset mgt, investors, fds, gestion privee,
+    gestion d'actifs, fiducie, equities, scholarship trust, scholarship plan`,
+  /** Short for earnings, and for much else. */
+  maybeInterest: `int, div`,
   investments: `investment, investments, invest, investing, invstmnt, invst, inv ppd, brokerage, brkg, securities,
     mutual fund, mutual funds, mut fund, contrib, tfsa, fhsa, resp, rdsp, hsa, health savings, 529 plan,
     529 college, 529 savings, 529 contrib, 529 ach, 529 direct, college savings, able account, espp,
@@ -40,7 +44,7 @@ export const MONEY_WORDS = {
   pension: `pension, pensions, pens, annuity, annuities, annuit, retiree, retired pay, ret pay, ret net,
     retirement system, retirement sys, ret sys, ret syst, retirement benefit, ret benefit, superannuation, rente,
     rentes, regime de retraite, retire, retirees, state retire, pers, strs, pension plan, ret plan pmt, pen pen,
-    caisse de retraite`,
+    caisse de retraite, pen`,
   mortgage: `mortgage, mortgages, mortg, mtg, mtge, mrtg, mtgpmt, mtg pymt, home loan, home loans, home lending,
     home mtg, hypotheque, hypothecaire, pret hypothecaire, hyp`,
   loan: `loan, loans, ln pmt, ln pymt, loanpmt, loan pymt, loan paymt, lns, lending, student ln, student loan,
@@ -52,7 +56,8 @@ export const MONEY_WORDS = {
   lineOfCredit: `line of credit, line of cr, credit line, creditline, cr line, loc, ploc, plc pmt, heloc,
     home equity line, equity line, homeline, scotialine, flexline, readiline, ready reserve, reserve line,
     balance transfer, bal transfer, bal trans, marge de credit, marge, marge atout, transfert de solde, mc1, mc2,
-    mc3, loc pymt, loc pmt, loc payment, royal credit line, checking plus, overdraft line, cash reserve, checkline`,
+    mc3, loc pymt, loc pmt, loc payment, royal credit line, checking plus, overdraft line, cash reserve, checkline,
+    personal line, marge de credit hypothecaire, marge hypothecaire, home equity loc, home equity line of credit`,
   advance: `pay advance, payday, payday loan, payday advance, paycheck advance, salary advance, wage advance,
     instacash, extracash, mypay, spotme, avance de salaire, avance sur salaire`,
   proceeds: `proceeds, disbursement, disbursal, disburse, disb, funding, advance, deboursement, debours`,
@@ -70,12 +75,16 @@ export const MONEY_WORDS = {
     groceries benefit, ui deposit, ui pymt, uia, dua, unemploy, edd ui, sdi, ssdi, ltd benefit, tanf, wic,
     child sup, chld sup, chldsupprt, ch support, childsupp, maintenance enforcement, family responsibility, fro,
     gi bill, va educ, pell, paiement federal, paiement provincial, soutien aux enfants, credit d'impot,
-    prov local gvt payment, gvt payment, gov payment, govt payment, ccb ace, student grant`,
+    prov local gvt payment, gvt payment, gov payment, govt payment, ccb ace, student grant, assurance salaire,
+    assurance invalidite, unemployment insurance`,
   tax: `tax, taxes, tax ref, taxrfd, tax rfd, tax refund, taxrefund, casttaxrfd, nysttaxrfd, sttaxrfd, usataxpymt,
     tax pymt, tax pmt, taxpayment, income tax, gst, hst, gst hst, impot, impots, tps, tvq, acomptes provisionnels,
     tax owing, tax instalment, tax installment, estimated tax, est tax, taxpymt, tax paymt, eftps, ista xrfd,
     iit refund, pit refund, state refund, rit, rit rif, remb impot, tax tax, pasttaxrfd, mnsttaxrfd, gasttaxrfd,
-    njsttaxrfd, vataxrefund, gst tps, withholding, withheld, tax w/h, retenue d'impot`,
+    njsttaxrfd, vataxrefund, gst tps, withholding, withheld, tax w/h, retenue d'impot, prop tax rfd,
+    prop tax refund, property tax refund, property tax rebate, dor`,
+  /** A refund from one is most often of tax. */
+  state: `state of, st of, commonwealth of, comm of, province of`,
   school: `university, univ, college, financial aid, fin aid, bursar, universite, cegep, aide financiere,
     student refund, stu refund, bankmobile, touchnet`,
   bank: `bank, bk, bancorp, savings bank, savings & loan, savings and credit union, credit union, fcu, cu,
@@ -93,4 +102,11 @@ export const FALSE_FRIENDS = `transfer co, transfer inc, transfer llc, transfer 
   daylight savings, energy savings, savings club, savings center, savings centre, savings plus, family savings,
   super savings, pay station, pay per view, security deposit, damage deposit, real estate investment,
   real estate investments, investment properties, advance auto, premium outlets, cash n carry, cash & carry,
-  of interest, no fee`;
+  of interest, no fee, airport transfer, airport transfers`;
+
+/** What people call their own accounts and pots, so that "Transfer to New Car" names no person. */
+export const POT_NAMES = `my, our, new, next, big, main, joint, family, house, home, car, truck, trip, fun, future,
+  goal, goals, down, baby, kids, wedding, holiday, christmas, xmas, summer, winter, long, short, term, high, yield,
+  emergency, reserve, buffer, bucket, pot, jar, pocket, space, envelope, budget, spending, spend, personal,
+  business, other, second, primary, secondary, everyday, daily, growth, stash, free, classic, advantage, mon, ma,
+  mes, projet, projets, maison, voyage, vacances, coussin, urgence, conjoint`;

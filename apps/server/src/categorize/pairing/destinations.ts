@@ -5,9 +5,11 @@ import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { eachInTurns } from '../../turns';
 import { hasDigits, isLoanKind, type AccountKinds } from '../accountKinds';
 import { anyDigitsOf, says, verdict, type Entry } from '../entry';
-import { namesHolder } from './holders';
+import { namesHolder, type Holders } from './holders';
 import type { PairContext } from './pairRules';
+import { FROM_PERSON } from '../place/moneyIn';
 import { loanPayment } from '../place/moneyOut';
+import { namesAccount } from '../place/signs';
 
 const DAYS_IN_TRANSIT = 5;
 /** A bill-pay service may mail a cheque, which reaches the card too late to pair. */
@@ -45,7 +47,7 @@ const paymentKey = (account: Account, day: number, cents: number): string =>
 
 function isInTransit({ day }: Entry, card: Account): boolean {
   const lastDay = card.coverage.at(-1)?.to;
-  return !card.closed && lastDay !== undefined && Math.abs(day - dayNumber(lastDay)) <= DAYS_IN_TRANSIT;
+  return lastDay !== undefined && Math.abs(day - dayNumber(lastDay)) <= DAYS_IN_TRANSIT;
 }
 
 function arrivedLate({ day, row }: Entry, card: Account, { strayPayments }: Household): boolean {
@@ -71,6 +73,11 @@ function placeCardPayment(
   else entry.guess = verdict('debt', cards.every(isCovered) ? 'unlinked_card' : 'card_not_covered');
 }
 
+/** No list holds every given name. With no twin to say otherwise, a name that means nothing is a person's. */
+function namesSomeoneElse(entry: Entry, holders: Holders): boolean {
+  return entry.text.couldBePerson && !namesAccount(entry) && !namesHolder(entry, holders);
+}
+
 /** A transfer or card payment with no twin may still show which linked account is at its other end. */
 function placeUnpaired(entry: Entry, household: Household): void {
   const { kinds, pairedWith, holders } = household;
@@ -87,6 +94,10 @@ function placeUnpaired(entry: Entry, household: Household): void {
   const digits = [...text.accountDigits, ...anyDigitsOf(entry)];
   const named = [...kinds.keys()].filter((other) => other !== account && hasDigits(other, digits));
   const candidates = named.length > 0 ? named : usual;
+  if (candidates.length === 0 && guess.reason === 'bank_transfer' && namesSomeoneElse(entry, holders)) {
+    entry.guess = isOut ? verdict('other', 'to_person', 'always') : FROM_PERSON;
+    return;
+  }
   const cards = candidates.filter((other) => kinds.get(other) === 'card');
   if (isOut && cards.length > 0 && (isCardPayment || cards.length === candidates.length)) {
     placeCardPayment(entry, cards, named.length > 0, household);

@@ -1,7 +1,7 @@
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Reason } from '@savings-rate/domain/records/transaction';
 import { hasDigits, isLoanKind, type AccountKinds } from '../accountKinds';
-import { isAtShop, namesTrade, says, type Entry } from '../entry';
+import { isAtShop, isUnrecognised, namesTrade, says, type Entry } from '../entry';
 import { namesHolder, type Holders } from './holders';
 
 const MOVING = new Set<Reason>([
@@ -26,13 +26,22 @@ export function isMoving(entry: Entry): boolean {
   );
 }
 
+/** A shop that is paid like a bill may have a card of its own. */
+function isStoreBill(entry: Entry): boolean {
+  const { guess, account } = entry;
+  const isShop = guess.categoryId === 'shopping' && entry.isOut && account.type !== 'credit';
+  return isShop && says(entry, 'payment', 'card') && !says(entry, 'wallet', 'payLater', 'peer');
+}
+
 /** Says so little that a transfer on the other side explains it: a bare "Deposit", a bill paid to an unknown name. */
 export function isVague(entry: Entry): boolean {
   const { guess, text, account } = entry;
   if (isAtShop(entry)) return false;
   if (guess.reason === 'cash') return account.type === 'credit' || !says(entry, 'cash');
   if (guess.reason === 'unknown_sender') return !namesTrade(text);
-  if (guess.reason !== 'default') return false;
+  if (isStoreBill(entry)) return true;
+  if (guess.reason === 'refund') return says(entry, 'overpaid');
+  if (!isUnrecognised(entry)) return false;
   return (
     !entry.isOut ||
     (account.type !== 'credit' && (text.isGenericName || says(entry, 'payment', 'withdrawal', 'noise')))
@@ -71,6 +80,7 @@ function peopleAgree(sent: Entry, received: Entry, { holders }: PairContext): bo
   if (says(other, 'peer')) return true;
   // A wallet or a remitter pays out as a plain transfer, but Zelle and Interac say so on both sides.
   if (isStranger(other)) return false;
+  if (!says(personal, 'peer', 'wallet') && hasDigits(personal.account, other.text.accountDigits)) return true;
   const isPlain =
     !(other.text.hasDirection && other.text.accountDigits.length > 0) &&
     other.guess.reason !== 'borrowing' &&
@@ -104,9 +114,15 @@ function isToAnotherCard(sent: Entry, card: Account): boolean {
   );
 }
 
-function isStranger({ guess, text, account }: Entry): boolean {
-  const isUnknown = guess.reason === 'unknown_sender' || guess.reason === 'default';
-  return isUnknown && !text.isGenericName && account.type !== 'credit';
+function isStranger(entry: Entry): boolean {
+  const { guess, text, account } = entry;
+  const isUnplaced = guess.reason === 'unknown_sender' || isUnrecognised(entry);
+  return isUnplaced && !says(entry, 'bank') && !text.isGenericName && account.type !== 'credit';
+}
+
+function isPlainTransfer(entry: Entry): boolean {
+  const { guess, account } = entry;
+  return guess.reason === 'bank_transfer' || (account.type === 'other' && guess.reason === 'own_savings');
 }
 
 /** Whether two rows of matching size and date can be the two sides of one movement. */
@@ -115,9 +131,19 @@ export function canPair(sent: Entry, received: Entry, context: PairContext): boo
   if (namesAnother(sent, received.account, kinds) || namesAnother(received, sent.account, kinds))
     return false;
   if (isToAnotherCard(sent, received.account)) return false;
+  // One bank prints a word that we do not know alike on both sides.
+  if (!isMoving(sent) && !isMoving(received)) return sent.row.description === received.row.description;
+  if (isStoreBill(sent)) return received.guess.reason === 'card_payment_received';
+  if (says(received, 'overpaid')) return sent.account.type === 'credit';
   // An unknown name is the user's other bank only when the row across has no better explanation.
-  if (isStranger(received)) return sent.guess.reason === 'bank_transfer';
-  if (isStranger(sent) && !says(sent, 'payment')) return received.guess.reason === 'bank_transfer';
+  if (isStranger(received)) return isPlainTransfer(sent);
+  if (
+    isStranger(sent) &&
+    isPlainTransfer(received) &&
+    (received.account.type === 'other' || !says(sent, 'payment'))
+  )
+    return true;
+  if (isStranger(sent) && !says(sent, 'payment')) return false;
   if (isPersonal(sent) || isPersonal(received)) return peopleAgree(sent, received, context);
 
   const kind = kinds.get(received.account);
@@ -132,6 +158,7 @@ export function canPair(sent: Entry, received: Entry, context: PairContext): boo
     case 'own_savings':
       return !isDebt || sent.account.type === 'other' || namesOwnSide(sent);
     case 'default':
+    case 'wording':
       return isDebt || sent.text.isGenericName;
     default:
       return true;

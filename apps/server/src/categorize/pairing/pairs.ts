@@ -115,11 +115,16 @@ export async function findPairs(
   const moving = posted.filter(isMoving).sort(inFixedOrder);
   const vague = posted.filter(isVague).sort(inFixedOrder);
   const hasCurrencies = new Set([...context.kinds.keys()].map(({ currency }) => currency)).size > 1;
+  const exchanges = hasCurrencies ? moving.filter(({ guess }) => guess.reason === 'bank_transfer') : [];
+  const bare = hasCurrencies ? vague.filter(({ text }) => text.isGenericName) : [];
   const rounds: Round[] = [
     { sent: moving, received: moving, acrossCurrencies: false },
     { sent: moving, received: vague, acrossCurrencies: false },
     { sent: vague, received: moving, acrossCurrencies: false },
+    { sent: vague, received: vague, acrossCurrencies: false },
     { sent: hasCurrencies ? moving : [], received: moving, acrossCurrencies: true },
+    { sent: exchanges, received: bare, acrossCurrencies: true },
+    { sent: bare, received: exchanges, acrossCurrencies: true },
   ];
   for (const round of rounds) await pairRound(round, rates, context);
 }

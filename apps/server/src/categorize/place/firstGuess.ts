@@ -2,7 +2,7 @@ import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { isAtShop, namesTrade, says, verdict, type Entry } from '../entry';
 import { guessMoneyIn } from './moneyIn';
 import { guessMoneyOut, loanPayment, paymentToSomeone } from './moneyOut';
-import { isBankCharge, isBankTransfer, isBetweenPeople } from './signs';
+import { isBankCharge, isBankTransfer, isBetweenPeople, isCardPayment } from './signs';
 import { moneyBack, spendingOn } from './spending';
 
 const PAYMENT_RECEIVED = verdict('transfer', 'card_payment_received');
@@ -16,6 +16,13 @@ function guessCardCharge(entry: Entry): Verdict {
   if (isBetweenPeople(entry) && (text.isPerson || says(entry, 'peer', 'remitter')))
     return paymentToSomeone(entry);
   if (isAtShop(entry) || namesTrade(text)) return spendingOn(entry);
+  if (text.looksLikeShop && !text.hasDirection && !says(entry, 'lineOfCredit', 'cash'))
+    return spendingOn(entry);
+  // A line of credit can pay a card.
+  if (says(entry, 'card', 'creditCard') && says(entry, 'payment', 'bank') && isCardPayment(entry))
+    return verdict('debt', 'unlinked_card');
+  // An overpaid card sends the balance back.
+  if (says(entry, 'overpaid')) return verdict('transfer', 'bank_transfer');
   if (
     says(entry, 'lineOfCredit') ||
     text.leadsWithTransfer ||
@@ -31,7 +38,9 @@ function guessCardCharge(entry: Entry): Verdict {
 function guessCardCredit(entry: Entry): Verdict {
   const { text } = entry;
   const isUndone = says(entry, 'refund', 'undone');
-  const isPaid = (says(entry, 'thanks') || text.leadsWithTransfer) && !isUndone;
+  const isPaid = says(entry, 'thanks')
+    ? !isUndone || text.isGenericName
+    : text.leadsWithTransfer && !isUndone;
   if (isPaid && !says(entry, 'redeemed')) return PAYMENT_RECEIVED;
   const isShop = (text.looksLikeShop || isUndone) && namesTrade(text);
   if (says(entry, 'reward', 'redeemed') && !isShop && !says(entry, 'fee'))
@@ -56,6 +65,7 @@ function guessCardCredit(entry: Entry): Verdict {
   if (isPayment && (!isMerchant || says(entry, 'issuer', 'creditCard', 'storeCard'))) {
     if (!text.looksLikeShop || text.isGenericName || says(entry, 'bank')) return PAYMENT_RECEIVED;
   }
+  if (text.isGenericName && says(entry, 'noise') && !text.looksLikeShop) return PAYMENT_RECEIVED;
   const isKnown = isMerchant || text.looksLikeShop;
   return isKnown ? moneyBack(entry, 'refund') : verdict(spendingOn(entry).categoryId, 'default', 'always');
 }

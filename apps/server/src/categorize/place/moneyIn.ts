@@ -15,7 +15,7 @@ import { moneyBack, providerCategoryOf } from './spending';
 
 const PAY = verdict('pay', 'pay');
 const BENEFIT = verdict('other_income', 'benefit');
-const FROM_PERSON = verdict('other_income', 'from_person', 'always');
+export const FROM_PERSON = verdict('other_income', 'from_person', 'always');
 
 type Rule = (entry: Entry) => Verdict | undefined;
 
@@ -35,15 +35,16 @@ function fromGovernment(entry: Entry): Verdict | undefined {
   if (says(entry, 'reimbursement')) return undefined;
   if (says(entry, 'government'))
     return says(entry, 'payroll', 'pay') && !says(entry, 'benefit') ? PAY : BENEFIT;
+  if (says(entry, 'state') && says(entry, 'refund')) return { ...BENEFIT, doubt: 'always' };
   if (!says(entry, 'benefit')) return undefined;
   // An insurer's "benefit" may repay a bill or replace pay.
-  if (says(entry, 'healthPlan', 'claim')) return undefined;
-  return says(entry, 'insurance') ? { ...BENEFIT, doubt: 'always' } : BENEFIT;
+  if (says(entry, 'healthPlan') || (says(entry, 'claim') && !entry.text.isGenericName)) return undefined;
+  return says(entry, 'insurance', 'claim') ? { ...BENEFIT, doubt: 'always' } : BENEFIT;
 }
 
 function fromEmployer(entry: Entry): Verdict | undefined {
-  if (says(entry, 'reimbursement', 'expensePlan') && !entry.text.leadsWithTransfer)
-    return moneyBack(entry, 'reimbursement');
+  const isRepaid = says(entry, 'reimbursement') || (says(entry, 'expensePlan') && !says(entry, 'payroll'));
+  if (isRepaid && !entry.text.leadsWithTransfer) return moneyBack(entry, 'reimbursement');
   if (says(entry, 'advance') && (entry.text.isKnownName || !says(entry, 'payroll'))) return undefined;
   if (says(entry, 'payroll')) return entry.text.leadsWithTransfer && namesAccount(entry) ? undefined : PAY;
   if (says(entry, 'bonus') && !entry.text.isGenericName && !says(entry, 'bank', 'issuer', 'broker'))
@@ -79,6 +80,8 @@ function borrowed(entry: Entry): Verdict | undefined {
 
 function fromOwnSavings(entry: Entry): Verdict | undefined {
   if (!isOwnSavings(entry)) return undefined;
+  if (says(entry, 'maybeInterest') && !says(entry, 'transfer'))
+    return verdict('other_income', 'interest', 'always');
   return says(entry, 'retirement')
     ? verdict('transfer', 'retirement_withdrawal', 'always')
     : verdict('transfer', 'own_savings');

@@ -1,5 +1,5 @@
 import type { Verdict } from '@savings-rate/domain/records/transaction';
-import { isAtShop, namesTrade, says, verdict, type Entry } from '../entry';
+import { isAtShop, isUnrecognised, namesTrade, says, sizeOf, verdict, type Entry } from '../entry';
 import {
   isBankCharge,
   isBankTransfer,
@@ -11,6 +11,8 @@ import {
   namesAccount,
 } from './signs';
 import { providerCategoryOf, spendingOn } from './spending';
+
+const ROUND_CENTS = 50_00;
 
 export const BANK_TRANSFER = verdict('transfer', 'bank_transfer', 'always');
 
@@ -41,6 +43,21 @@ function transferOut(entry: Entry): Verdict {
   return BANK_TRANSFER;
 }
 
+/** A broker's name beside a trade may be a namesake's. */
+function saving(entry: Entry): Verdict {
+  const isSure = !namesTrade(entry.text) || says(entry, 'savings', 'investments', 'retirement', 'transfer');
+  return verdict('transfer', 'own_savings', isSure ? undefined : 'always');
+}
+
+/** Bills rarely come to a round sum, and banks have many short words for saving. */
+function toUnknownName(entry: Entry): Verdict {
+  const spending = spendingOn(entry);
+  const isRound = sizeOf(entry) % ROUND_CENTS === 0 && !says(entry, 'benefit', 'company');
+  return isRound && isUnrecognised({ guess: spending, text: entry.text })
+    ? { ...spending, doubt: 'if_large' }
+    : spending;
+}
+
 /** Money out of a checking or savings account. The first rule that fits decides. */
 export function guessMoneyOut(entry: Entry): Verdict {
   const { text } = entry;
@@ -48,17 +65,22 @@ export function guessMoneyOut(entry: Entry): Verdict {
   if (isCardPayment(entry)) return verdict('debt', 'unlinked_card');
   if (isRevolving(entry) && !says(entry, 'mortgage')) return verdict('transfer', 'borrowing');
   if (isLoan(entry)) return loanPayment(says(entry, 'mortgage'));
-  if (isOwnSavings(entry)) return verdict('transfer', 'own_savings');
+  if (isOwnSavings(entry)) return saving(entry);
   if (isBetweenPeople(entry)) return paymentToSomeone(entry);
   if (says(entry, 'wallet', 'payLater')) return spendingOn(entry);
   if (isBankTransfer(entry)) return transferOut(entry);
   if (says(entry, 'cash') && !says(entry, 'purchase')) return verdict('other', 'cash');
-  if (isAtShop(entry) || namesTrade(text)) return spendingOn(entry);
+  if (isAtShop(entry)) return spendingOn(entry);
+  if (says(entry, 'likelySavings') && !text.isPerson && !says(entry, 'tax', 'government'))
+    return namesTrade(text)
+      ? { ...spendingOn(entry), doubt: 'always' }
+      : verdict('transfer', 'own_savings', 'always');
+  if (namesTrade(text)) return spendingOn(entry);
   if (says(entry, 'cheque') && text.isGenericName) return verdict('other', 'cheque');
   if (says(entry, 'insurance', 'government', 'tax', 'healthPlan')) return spendingOn(entry);
   if (namesAccount(entry) || providerCategoryOf(entry) === 'transfer') return BANK_TRANSFER;
   if (says(entry, 'maybeSavings')) return { ...spendingOn(entry), doubt: 'always' };
   if (text.isPerson) return paymentToSomeone(entry);
   if (says(entry, 'withdrawal') && text.name === '') return verdict('other', 'cash');
-  return spendingOn(entry);
+  return toUnknownName(entry);
 }

@@ -34,15 +34,22 @@ export function isOwnSavings(entry: Entry): boolean {
   if (says(entry, 'insurance') && !isInvested) return false;
   if (says(entry, 'tax') && !says(entry, 'transfer', 'savings')) return false;
   if (says(entry, 'broker')) return !(says(entry, 'purchase') && namesTrade(text));
-  if (!isInvested && !says(entry, 'savings')) return says(entry, 'maybeSavings') && isBetweenOwnPots(entry);
+  if (!isInvested && !says(entry, 'savings'))
+    return says(entry, 'maybeSavings', 'likelySavings') && isBetweenOwnPots(entry);
   if (isBankTransfer(entry)) return true;
+  // With cash or a cheque, "savings" is the account that the row is in.
+  if (!isInvested && (says(entry, 'cash') || (says(entry, 'cheque') && entry.account.type === 'savings')))
+    return false;
   // One "purchases" a certificate or a fund too, but not in a town.
   const isProduct = text.isGenericName || says(entry, 'investments');
   if (says(entry, 'purchase') && isProduct && !text.looksLikeShop && !text.trade) return true;
   if (isAtShop(entry) || namesTrade(text)) return says(entry, 'school') && !isAtShop(entry);
   // "Zelle to Oak Investments LLC" pays a landlord, and Ira may be a friend.
   if (says(entry, 'peer', 'wallet'))
-    return text.isGenericName || (says(entry, 'savings', 'investments') && !says(entry, 'company'));
+    return (
+      text.isGenericName ||
+      (says(entry, 'savings', 'investments') && !says(entry, 'company') && !text.isPerson)
+    );
   return !text.trade || isInvested || text.isGenericName || text.hasDirection;
 }
 
@@ -64,7 +71,9 @@ export function isLoan(entry: Entry): boolean {
 export function isRevolving(entry: Entry): boolean {
   if (says(entry, 'advance'))
     return !says(entry, 'peer') || entry.text.isKnownName || entry.text.isGenericName;
-  return says(entry, 'lineOfCredit') && !isAtShop(entry) && !says(entry, 'peer');
+  const isShop =
+    isAtShop(entry) || (namesTrade(entry.text) && !says(entry, 'payment', 'transfer', 'proceeds'));
+  return says(entry, 'lineOfCredit') && !isShop && !says(entry, 'peer');
 }
 
 /** A payment to a credit card, where "Visa Debit Purchase" and "Visa Photo Studio" are not. */
@@ -73,7 +82,8 @@ export function isCardPayment(entry: Entry): boolean {
   const isPayment = says(entry, 'payment', 'thanks');
   if (says(entry, 'issuer')) {
     const isDeposit = says(entry, 'savings', 'transfer') && !says(entry, 'card', 'creditCard') && !isPayment;
-    return !isDeposit && !says(entry, 'loan', 'mortgage', 'broker') && (isPayment || !isAtShop(entry));
+    const isInvested = says(entry, 'broker') && !says(entry, 'card', 'creditCard');
+    return !isDeposit && !isInvested && !says(entry, 'loan', 'mortgage') && (isPayment || !isAtShop(entry));
   }
   const isIssuersTown = isPayment && says(entry, 'bank', 'creditCard') && !says(entry, 'purchase');
   if ((isAtShop(entry) && !isIssuersTown) || says(entry, 'peer', 'cash')) return false;

@@ -7,6 +7,8 @@ const MOST_NAME_PIECES = 6;
 const MOST_LABEL_PIECES = 7;
 const LONGEST_ACRONYM = 4;
 const WORD = /[\p{L}\p{M}'’]+/gu;
+/** French "d'" and "l'", which are pieces of their own. */
+const ELIDED = /(?<=^| )([dl]) /gi;
 const SMALL_WORDS = /^(of|the|and|to|from|on|in|at|for|de|du|des|et|au|à)$/;
 
 const isWording = (piece: Piece | undefined): boolean => piece?.meaning?.role === 'wording';
@@ -102,6 +104,9 @@ export function labelOf(
   while (kept.length > 1 && kept.at(-1)?.meaning?.role === 'link') kept.pop();
   const label = kept
     .map((piece) => accounts.get(piece) ?? description.slice(piece.start, piece.end))
-    .join(' ');
+    .join(' ')
+    .replace(ELIDED, (whole, letter: string) =>
+      description.includes(`${letter}'`) || description.includes(`${letter}’`) ? `${letter}’` : whole,
+    );
   return readable(label || description.trim());
 }

@@ -12,7 +12,7 @@ export interface Piece extends Word {
   gap: string;
 }
 
-const setOf = (list: string): (() => Set<string>) => lazily(() => new Set(phrasesOf(list).map(fold)));
+export const setOf = (list: string): (() => Set<string>) => lazily(() => new Set(phrasesOf(list).map(fold)));
 const regions = setOf(REGIONS);
 const wordlikeRegions = setOf(WORDLIKE_REGIONS);
 const trailers = setOf(TRAILERS);

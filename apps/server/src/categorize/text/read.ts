@@ -1,8 +1,9 @@
 import { LRUCache } from 'lru-cache';
+import { POT_NAMES } from '../knowledge/moneyWords';
 import { GIVEN_NAMES } from '../knowledge/peopleAndPlaces';
 import type { Cue } from './lexicon';
 import { findNameStart, labelOf, nameAt, spell } from './payee';
-import { findLocation, isRegion, piecesOf, type Piece } from './pieces';
+import { findLocation, isRegion, piecesOf, setOf, type Piece } from './pieces';
 import { findTrade, isFirstWordsOnly, STRENGTH, tradeOfShape, type Trade } from './trade';
 import { fold, lazily } from './words';
 
@@ -20,6 +21,8 @@ export interface Text {
   /** The name is an institution's and also an ordinary word or a person's. */
   isAmbiguousName: boolean;
   isPerson: boolean;
+  /** Sent to or by two or three words that mean nothing to us, as most people's names do. */
+  couldBePerson: boolean;
   /** What to show when the name says too little. */
   label: string;
   trade: Trade | undefined;
@@ -45,6 +48,7 @@ const BLANK = '0000';
 const MASK_LENGTH = 4;
 
 const DIRECTION = /^(TO|FROM|FR|FRM|TF|A|DE|VERS)$/;
+const SENT_OR_RECEIVED = /^(SENT|RECEIVED|ENVOYE|RECU)$/;
 const ACCOUNT_CUES = new Set<Cue | undefined>([
   'ending',
   'account',
@@ -58,6 +62,10 @@ const ACCOUNT_CUES = new Set<Cue | undefined>([
 const SENDING_CUES = new Set<Cue>(['transfer', 'wallet', 'payment']);
 
 const givenNames = lazily(() => new Set(GIVEN_NAMES.split(/\s+/).map(fold)));
+const potNames = setOf(POT_NAMES);
+const couldBeInName = ({ key, meaning, fit }: Piece): boolean =>
+  (!meaning || fit !== 'whole' || meaning.role === 'city') && !potNames().has(key);
+const isAddressing = ({ key }: Piece): boolean => DIRECTION.test(key) || SENT_OR_RECEIVED.test(key);
 const hasCue = (piece: Piece | undefined, cue: Cue): boolean => piece?.meaning?.cues.includes(cue) ?? false;
 
 /** The pieces that give an account's last digits, with those digits. */
@@ -146,15 +154,20 @@ function parse(description: string): Text {
   const shown = isKnownName ? knownName : spell(description, name);
   const needsLabel = name.length === 0 || (cues.size > 0 && !cues.has('purchase'));
   const accounts = findAccounts(cues.has('purchase') ? [] : pieces);
+  const isGenericName = !isKnownName && name.every(isGenericWord);
+  // Some banks call a move between one's own accounts an "eTransfer".
+  if (isGenericName && accounts.size > 0 && name.length > 0 && cues.has('transfer')) cues.delete('peer');
   const transferAt = pieces.findIndex((piece) => hasCue(piece, 'transfer'));
   return {
     cues,
     name: shown,
     nameKeys: isKnownName ? [fold(knownName)] : name.map(({ key }) => key),
     isKnownName,
-    isGenericName: !isKnownName && name.every(isGenericWord),
+    isGenericName,
     isAmbiguousName: first?.meaning?.isAmbiguous === true,
     isPerson,
+    couldBePerson:
+      isSent && lead.some(isAddressing) && name.length >= 2 && name.length <= 3 && name.every(couldBeInName),
     label: needsLabel ? labelOf(description, pieces, accounts) : shown,
     trade,
     looksLikeShop:
