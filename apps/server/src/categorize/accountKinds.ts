@@ -43,6 +43,9 @@ export function isLoanKind(kind: AccountKind | undefined): boolean {
   return kind === 'loan' || kind === 'mortgage';
 }
 
-export function hasDigits({ mask, formerMasks }: Account, digits: readonly string[]): boolean {
-  return digits.some((last) => last === mask || formerMasks?.includes(last));
+/** An account from a file without its number may have the digits in the name that the user gave it. */
+export function hasDigits({ mask, formerMasks, name }: Account, digits: readonly string[]): boolean {
+  return digits.some(
+    (last) => (mask ? last === mask : name.endsWith(` ${last}`)) || formerMasks?.includes(last),
+  );
 }
