@@ -14,7 +14,7 @@ describe('a payee', () => {
     ['-Achat /CAFÉ DES ARTS', 'Café des Arts'],
     ["-Achat /BISTRO DE L'ANSE", "Bistro de L'Anse"],
     ['-Paiement facture /VILLE DE LAVAL', 'Ville de Laval'],
-    ["-Frais fixes d'utilisation", "Frais fixes d'utilisation"],
+    ["-Frais fixes d'utilisation", 'Frais fixes d’utilisation'],
     ['-MOBILE VET CLINIC', 'Mobile Vet Clinic'],
     ['-Zelle payment to Jo Doe for "house"; Conf# sy9is9jry', 'Jo Doe'],
     ['+ZORBEX INC DES:PAYROLL ID:0042 INDN:JO DOE CO ID:XXXXX56669 PPD', 'Zorbex'],
