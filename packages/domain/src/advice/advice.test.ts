@@ -60,7 +60,7 @@ describe('a card', () => {
     ],
     [
       'category_up',
-      'Dining went up: $410 in the last 30 days, $130 more than in the 30 days before. Going back would add 2.6 points.',
+      'Dining went up: $410 in the last 30 days, $130 more than in the 30 days before. Undoing the rise would add 2.6 points.',
     ],
     [
       'category_down',
@@ -81,7 +81,7 @@ describe('a card', () => {
     ],
     [
       'goal_sooner',
-      'Reach “Emergency fund” sooner: Putting in the $2,057 that you keep a month takes 12 months. With $100 less on Dining, it takes 11.',
+      'Reach “Emergency fund” sooner: At the $2,057 that you keep a month, it is 12 months away. Spending $100 less on Dining makes it 11.',
     ],
   ])('of kind %s states its figures', (kind, text) => {
     const card = cardOn(aLedger({ transactions: household(), more: [goal, pastCard(today, kind)] }));
@@ -120,8 +120,17 @@ describe('a card', () => {
 
   it('gives no points without income', () => {
     expect(cardOn(aLedger({ transactions: [spend('11-05', 90, 'dining')] }))?.body).toBe(
-      '$90 in the last 30 days, $90 more than in the 30 days before.',
+      '$90 in the last 30 days, after nothing in the 30 days before.',
     );
+  });
+
+  it.each([
+    ['en', '10-10', 'Nothing in the last 30 days, after $90 in the 30 days before.'],
+    ['fr-CA', '10-10', 'Aucune dépense ces 30 derniers jours, contre 90 $ les 30 jours précédents.'],
+    ['fr-CA', '11-10', '90 $ ces 30 derniers jours, contre rien les 30 jours précédents.'],
+  ] as const)('states an amount once when the other period had none (%s, %s)', (locale, date, body) => {
+    const card = cardOn(aLedger({ profile: { locale }, transactions: [spend(date, 90, 'dining')] }));
+    expect(card?.body.replaceAll('\u00a0', ' ')).toBe(body);
   });
 
   it('speaks of the last days with data when statements are behind, and compares only whole periods', () => {

@@ -55,19 +55,37 @@ function largestChange(scene: Scene, sign: 1 | -1): { id: CategoryId; cents: Cen
   return largest(changes, ({ cents }) => cents);
 }
 
+/** Beside a period without spending, a difference would only repeat the other period's amount. */
+function comparison({ recent, earlier, when, say, dollars }: Scene, id: CategoryId): string {
+  const [now, before] = [recent.byCategory[id], earlier.byCategory[id]];
+  const [spent, by] = [dollars(now), dollars(Math.abs(now - before))];
+  if (now === 0) {
+    return say(
+      `Nothing ${when}, after ${by} in the 30 days before.`,
+      `Aucune dépense ${when}, contre ${by} les 30 jours précédents.`,
+    );
+  }
+  if (before === 0) {
+    return say(
+      `${spent} ${when}, after nothing in the 30 days before.`,
+      `${spent} ${when}, contre rien les 30 jours précédents.`,
+    );
+  }
+  return say(
+    `${spent} ${when}, ${by} ${now > before ? 'more' : 'less'} than in the 30 days before.`,
+    `${spent} ${when}, soit ${by} de ${now > before ? 'plus' : 'moins'} que les 30 jours précédents.`,
+  );
+}
+
 function categoryChange(scene: Scene, sign: 1 | -1): Finding | undefined {
-  const { recent, when, say, dollars, category, effect } = scene;
+  const { say, category, effect } = scene;
   const change = largestChange(scene, sign);
   if (!change) return undefined;
   const isUp = sign > 0;
-  const [name, by] = [category(change.id), dollars(change.cents)];
-  const comparison = say(
-    `${by} ${isUp ? 'more' : 'less'} than in the 30 days before`,
-    `soit ${by} de ${isUp ? 'plus' : 'moins'} que les 30 jours d’avant`,
-  );
+  const name = category(change.id);
   const outcome = (points: string): string =>
     isUp
-      ? say(`Going back would add ${points}.`, `Revenir à ce niveau ajouterait ${points}.`)
+      ? say(`Undoing the rise would add ${points}.`, `Effacer cette hausse ajouterait ${points}.`)
       : say(`That added ${points}.`, `Vous y avez gagné ${points}.`);
   return {
     effectCents: change.cents,
@@ -75,7 +93,7 @@ function categoryChange(scene: Scene, sign: 1 | -1): Finding | undefined {
     title: isUp
       ? say(`${name} went up`, `${name}\u00a0: en hausse`)
       : say(`${name} came down`, `${name}\u00a0: en baisse`),
-    body: `${dollars(recent.byCategory[change.id])} ${when}, ${comparison}.${effect(change.cents, outcome)}`,
+    body: comparison(scene, change.id) + effect(change.cents, outcome),
   };
 }
 

@@ -25,8 +25,8 @@ export const goalSooner: AdviceRule = (scene) => {
       name: goal.name,
       title: say(`Reach “${NAME_SLOT}” sooner`, `Atteindre «\u00a0${NAME_SLOT}\u00a0» plus tôt`),
       body: say(
-        `Putting in the ${kept} that you keep a month takes ${months} months. With ${less} less on ${name}, it takes ${sooner}.`,
-        `En y versant les ${kept} gardés par mois, il faut ${months} mois. Avec ${less} de moins (${name}), il en faut ${sooner}.`,
+        `At the ${kept} that you keep a month, it is ${months} months away. Spending ${less} less on ${name} makes it ${sooner}.`,
+        `À ${kept} gardés par mois, il vous faut ${months} mois. Avec ${less} de moins côté ${name.toLowerCase()}, il en faudrait ${sooner}.`,
       ),
     };
   }
