@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { goalsByPriority } from '@savings-rate/domain/goals/progress';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { TabScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useTexts } from '../../i18n/texts';
@@ -37,11 +37,10 @@ export function GoalsScreen(): ReactNode {
       title={t('goals')}
       right={<IconButton icon="add" tone="link" label={t('newGoal')} onPress={create} />}
       list={(listProps) => (
-        <FlashList
+        <List
           {...listProps}
           data={goals}
           keyExtractor={({ goal }) => goal.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <View className="gap-2 pb-3">
               {item === firstArchived && (

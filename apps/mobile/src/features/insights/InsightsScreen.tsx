@@ -1,9 +1,9 @@
 import type { AdviceCard } from '@savings-rate/domain/records/advice';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { Pill } from '../../components/Pill';
 import { StackScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -68,7 +68,7 @@ export function InsightsScreen(): ReactNode {
     <StackScreen
       title={t('title')}
       list={(props) => (
-        <FlashList
+        <List
           {...props}
           data={cards}
           keyExtractor={({ id }) => id}

@@ -3,9 +3,10 @@ import type { Day } from '@savings-rate/domain/calendar';
 import { capitalize } from '@savings-rate/domain/format';
 import type { CountedLine } from '@savings-rate/domain/rate/lines';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, View } from 'react-native';
+import { List } from '../../components/List';
 import type { ListProps } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n/texts';
@@ -13,7 +14,6 @@ import { useFormatter } from '../../i18n/useFormatter';
 import { useToday } from '../../sync/hooks';
 import { ROW_KEYS } from './parts/rowKeys';
 import { useBasis } from './parts/useBasis';
-import { useListCell } from './parts/useListCell';
 import { TransactionRow, type TransactionRowProps } from './TransactionRow';
 
 export type ListItem =
@@ -48,8 +48,6 @@ function underDates(rows: TransactionListProps['rows']): ListItem[] {
 
 const keyOf = ({ key }: ListItem): string => key;
 const typeOf = (item: ListItem): string => ('day' in item ? 'day' : 'row');
-// Holding the rows in view still would hide new ones that arrive above them.
-const START_AT_TOP = { disabled: true };
 
 /** Rows under their dates. A row opens its transaction, unless `onPress` is given. */
 export function TransactionList(props: TransactionListProps): ReactNode {
@@ -59,7 +57,6 @@ export function TransactionList(props: TransactionListProps): ReactNode {
   const thisYear = useToday().slice(0, 4);
   const reader = useMemo(() => ({ basis, format, locale }), [basis, format, locale]);
   const items = useMemo(() => underDates(rows), [rows]);
-  const Cell = useListCell(items.length);
   const open = useCallback((id: string) => navigation.navigate('Transaction', { id }), [navigation]);
 
   const renderItem = ({ item }: { item: ListItem }): ReactElement =>
@@ -80,13 +77,11 @@ export function TransactionList(props: TransactionListProps): ReactNode {
 
   return (
     <View className="flex-1" {...ROW_KEYS}>
-      <FlashList
+      <List
         data={items}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        CellRendererComponent={Cell}
-        maintainVisibleContentPosition={START_AT_TOP}
         onEndReachedThreshold={3}
         keyboardDismissMode={Platform.select({ native: 'on-drag' })}
         {...list}
