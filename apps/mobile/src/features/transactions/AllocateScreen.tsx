@@ -11,7 +11,7 @@ import { useLedger } from '../../sync/hooks';
 import { contextChoices } from './parts/choices';
 import { PartsEditor } from './parts/PartsEditor';
 import type { Part } from './parts/usePartLines';
-import { listTexts, partTexts, selectionTexts } from './texts';
+import { partTexts, selectionTexts } from './texts';
 
 /** Sets a goal's id apart from a context's, in one list of choices. */
 const GOAL = 'goal ';
@@ -26,7 +26,7 @@ function allocationOf({ target, cents: amountCents }: Part<string>): Allocation 
 }
 
 export function AllocateScreen({ route }: RouteProps<'Allocate'>): ReactNode {
-  const [t, list, selection] = [useTexts(partTexts), useTexts(listTexts), useTexts(selectionTexts)];
+  const [t, selection] = [useTexts(partTexts), useTexts(selectionTexts)];
   const [common, ledger, locale] = [useTexts(commonTexts), useLedger(), useLocale()];
   const { id } = route.params;
   const transaction = ledger.require('transaction', id);
@@ -42,7 +42,7 @@ export function AllocateScreen({ route }: RouteProps<'Allocate'>): ReactNode {
       detail: selection('goal'),
       icon: 'flag',
     })),
-    ...contextChoices(locale).map((choice) => ({ ...choice, detail: list('context') })),
+    ...contextChoices(locale).map((choice) => ({ ...choice, detail: common('context') })),
   ];
   const suggestions = choices.map(({ value }) => value).filter((target) => target !== contextId);
 

@@ -17,7 +17,6 @@ export const listTexts = defineTexts('transactionList', {
   clearSearch: ['Clear the search', 'Effacer la recherche'],
   account: ['Account', 'Compte'],
   category: ['Category', 'Catégorie'],
-  context: ['Context', 'Contexte'],
   filterIs: ['{{filter}}: {{value}}', '{{filter}}\u00a0: {{value}}'],
   allMonths: ['All months', 'Tous les mois'],
   allAccounts: ['All accounts', 'Tous les comptes'],
@@ -99,7 +98,7 @@ export const detailTexts = defineTexts('transactionDetail', {
   date: ['Date', 'Date'],
   bankText: ['Bank’s text', 'Libellé'],
   exclude: ['Exclude from savings rate', 'Exclure du taux d’épargne'],
-  countsIn: ['Counts in', 'Compte en'],
+  countsIn: ['Counts in', 'Mois compté'],
   countsInHint: [
     'For pay that came early, or rent that slipped to the 1st.',
     'Pour une paie arrivée d’avance ou un loyer passé au 1er du mois.',

@@ -124,7 +124,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
         />
         <FilterPill
           pro
-          title={t('context')}
+          title={common('context')}
           allLabel={t('allContexts')}
           choices={() => contextChoices(locale)}
           value={filters.contextId}

@@ -1,7 +1,7 @@
 import { transactionEdits } from '@savings-rate/domain/edits/transactions';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { refusalsByField } from '@savings-rate/domain/refusal';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { TextField } from '../../../components/Field';
 import { useLeaveGuard } from '../../../components/useLeaveGuard';
@@ -13,7 +13,10 @@ import { detailTexts } from '../texts';
 const PAUSE_MS = 800;
 
 /** Saves by itself: after a pause in typing, and when the field, the screen or the app is left. */
-export function NotesField({ transaction: { id, notes = '' } }: { transaction: Transaction }): ReactNode {
+export const NotesField = memo(function NotesField({
+  id,
+  notes = '',
+}: Pick<Transaction, 'id' | 'notes'>): ReactNode {
   const t = useTexts(detailTexts);
   const locale = useLocale();
   // Only unsaved text is held here, so that a note changed on another device shows.
@@ -56,4 +59,4 @@ export function NotesField({ transaction: { id, notes = '' } }: { transaction: T
       }}
     />
   );
-}
+});

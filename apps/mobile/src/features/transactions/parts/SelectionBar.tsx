@@ -76,7 +76,7 @@ export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
 
   const actions: [IconName, string, () => void][] = [
     ['pricetag', list('category'), () => setAsking('category')],
-    ['people', list('context'), () => setAsking('context')],
+    ['people', common('context'), () => setAsking('context')],
     allExcluded
       ? ['eye', t('include'), () => change({ excludedFromRate: false }, t('included', { count }))]
       : ['eye-off', t('exclude'), () => change({ excludedFromRate: true }, t('excluded', { count }))],
@@ -120,7 +120,7 @@ export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
       )}
       {asking === 'context' && (
         <ChoiceSheet
-          title={list('context')}
+          title={common('context')}
           choices={contextChoices(locale)}
           onChoose={(contextId) => change({ contextId }, t('moved', { count, name: common(contextId) }))}
           onClose={close}

@@ -1,7 +1,7 @@
 import { convert, rateOn } from '@savings-rate/domain/exchange';
 import { capitalize } from '@savings-rate/domain/format';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
 import { IconTile } from '../../../components/Icon';
@@ -16,7 +16,7 @@ import { countingTexts } from './countingTexts';
 import { summaryOf } from './rowSummary';
 import { useBasis } from './useBasis';
 
-function Fact({ label, value }: { label: string; value: string }): ReactNode {
+const Fact = memo(function Fact({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View className="flex-row gap-4">
       <Text variant="caption">{label}</Text>
@@ -25,7 +25,7 @@ function Fact({ label, value }: { label: string; value: string }): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 /** What the bank said of a transaction, and how it counts. */
 export function SummaryCard({ transaction }: { transaction: Transaction }): ReactNode {

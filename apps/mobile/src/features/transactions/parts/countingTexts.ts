@@ -145,7 +145,7 @@ const REASON_ENTRIES = {
   to_person: ['it reads as money sent to someone else', 'cet argent semble aller à une autre personne'],
   merchant: [
     'we recognize {{payee}}, which goes in {{category}}',
-    'nous reconnaissons {{payee}}, qui va dans {{category}}',
+    'nous reconnaissons {{payee}}, classé dans {{category}}',
   ],
   wording: ['the bank’s text reads as {{category}}', 'son libellé correspond à {{category}}'],
   merchant_code: [
