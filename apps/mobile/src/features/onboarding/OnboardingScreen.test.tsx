@@ -1,3 +1,4 @@
+import { aTransaction } from '@savings-rate/domain/testing/builders';
 import { screen } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 import { press } from '../../testing/acts';
@@ -24,4 +25,17 @@ test('with biometrics, the second of four steps turns the lock on', async () => 
   expect(await screen.findByText('Step 3 of 4')).toBeTruthy();
   await settle();
   expect(server.ledger.profile.biometricEnabled).toBe(true);
+});
+
+test('once accounts are linked, their step gives the latest whole month’s rate', async () => {
+  jest.mocked(getEnrolledLevelAsync).mockResolvedValue(0);
+  const transactions = [
+    aTransaction({ date: '2026-10-02', amountCents: -500_000, categoryId: 'pay' }),
+    aTransaction({ date: '2026-10-05', amountCents: 400_000 }),
+    aTransaction({ date: '2026-11-05' }),
+  ];
+  await renderApp({ profile: { onboarded: false }, transactions });
+  await press('Continue');
+  expect(await screen.findByText('October 2026')).toBeTruthy();
+  expect(screen.getByText('You kept 20.0% of your income')).toBeTruthy();
 });

@@ -1,4 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Month } from '@savings-rate/domain/calendar';
+import { capitalize } from '@savings-rate/domain/format';
+import { latestFullMonth } from '@savings-rate/domain/rate/months';
 import { rateOf } from '@savings-rate/domain/rate/totals';
 import { useEffect, type ReactNode } from 'react';
 import { Card, Divider } from '../../../components/Card';
@@ -6,8 +9,9 @@ import { FigureRow } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { useSynced } from '../../../sync/hooks';
+import { useLedger, useSynced } from '../../../sync/hooks';
 import { explanationTexts } from '../../explanation/texts';
+import { useExplanation, useViewpoint } from '../../explanation/useExplanation';
 import { goalTexts } from '../../goals/texts';
 import { useBiometricLock } from '../../lock/useBiometricLock';
 import { onboardingTexts } from '../texts';
@@ -55,10 +59,30 @@ export function LockStep(props: StepProps): ReactNode {
   );
 }
 
+/** An import ends on a number, here as anywhere. */
+function FirstRate({ month }: { month: Month }): ReactNode {
+  const terms = useTexts(explanationTexts);
+  const format = useFormatter();
+  const { rate } = useExplanation(month, useViewpoint(undefined));
+  if (rate === null) return null;
+  return (
+    <Card className="items-center gap-1">
+      <Text variant="label" tone="muted">
+        {capitalize(format.month(month, 'monthYear'))}
+      </Text>
+      <Text variant="heading" className="text-center">
+        {terms(rate < 0 ? 'overspentShare' : 'keptShare', { rate: format.percent(Math.abs(rate)) })}
+      </Text>
+    </Card>
+  );
+}
+
 export function LinkStep(props: StepProps): ReactNode {
   const t = useTexts(onboardingTexts);
   const navigation = useNavigation();
-  const count = useSynced(({ ledger }) => ledger.count('account'));
+  const ledger = useLedger();
+  const month = latestFullMonth(ledger, useViewpoint(undefined));
+  const count = ledger.count('account');
   const done = count > 0;
   return (
     <Step
@@ -68,7 +92,9 @@ export function LinkStep(props: StepProps): ReactNode {
       title={done ? t('linked', { count }) : t('linkTitle')}
       message={t(done ? 'linkedMessage' : 'linkMessage')}
       offer={{ label: t(done ? 'linkAnother' : 'link'), onPress: () => navigation.navigate('Link') }}
-    />
+    >
+      {month && <FirstRate month={month} />}
+    </Step>
   );
 }
 
