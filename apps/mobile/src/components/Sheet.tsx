@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Platform, ScrollView, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ import { Rise } from './Rise';
 import { ListRow } from './Row';
 import { Text } from './Text';
 import { ToastHost } from './toast';
+import { useLeaveGuard } from './useLeaveGuard';
 
 const DISMISSING_DRAG = 60;
 
@@ -31,6 +33,7 @@ function OpenSheet({ title, onClose, dirty, children }: SheetProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const [drag, setDrag] = useState<{ from: number; to: number }>();
   const isAsking = useIsAsking();
+  const isOnScreenInView = useIsFocused();
   const dragged = drag ? Math.max(0, drag.to - drag.from) : 0;
   const heightOf = (event: GestureResponderEvent): number => event.nativeEvent.pageY;
 
@@ -39,6 +42,8 @@ function OpenSheet({ title, onClose, dirty, children }: SheetProps): ReactNode {
     else onClose();
   }
 
+  // A browser's Back can change the tab under a sheet, which then waits there with what was typed.
+  if (!isOnScreenInView) return null;
   return (
     <Overlay
       label={title}
@@ -86,9 +91,21 @@ function OpenSheet({ title, onClose, dirty, children }: SheetProps): ReactNode {
   );
 }
 
+/** A browser's Back and its close button would otherwise take the sheet away without a question. */
+function LeaveGuard(): null {
+  useLeaveGuard(true);
+  return null;
+}
+
 /** A bottom sheet for a short form or a picker. Its children are 12 apart, and scroll. */
 export function Sheet({ visible = true, ...rest }: SheetProps): ReactNode {
-  return visible ? <OpenSheet {...rest} /> : null;
+  if (!visible) return null;
+  return (
+    <>
+      <OpenSheet {...rest} />
+      {rest.dirty && <LeaveGuard />}
+    </>
+  );
 }
 
 export interface ChoiceSheetProps<Value> extends SheetProps {

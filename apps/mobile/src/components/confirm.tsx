@@ -1,4 +1,5 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useId, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { commonTexts } from '../i18n/common';
@@ -68,6 +69,9 @@ export function DialogHost(): ReactNode {
     return () => withdrawHost(id);
   }, [id]);
 
+  // A browser's Back can take away the screen that asked.
+  const root = use(NavigationContainerRefContext);
+  useEffect(() => (asked ? root?.addListener('state', () => asked.answer(false)) : undefined), [root, asked]);
   if (!asked) return null;
   const { title, message, confirmLabel, cancelLabel = t('cancel'), destructive = true, answer } = asked;
   return (

@@ -28,8 +28,9 @@ function Benefits({ lines }: { lines: readonly string[] }): ReactNode {
 
 export function PaywallScreen({ navigation }: RouteProps<'Paywall'>): ReactNode {
   const t = useTexts(billingTexts);
+  const leave = (): void => (navigation.isFocused() ? navigation.goBack() : undefined);
   return (
-    <StackScreen title={t('plans')} footer={<CheckoutButton onSubscribed={() => navigation.goBack()} />}>
+    <StackScreen title={t('plans')} footer={<CheckoutButton onSubscribed={leave} />}>
       <StatusRow />
       <Card title={t('standardPlan')}>
         <Benefits lines={IN_STANDARD.map((key) => t(key))} />

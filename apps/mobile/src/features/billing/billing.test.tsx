@@ -1,7 +1,7 @@
 import { put } from '@savings-rate/domain/change';
 import { refusal } from '@savings-rate/domain/refusal';
 import { TEST_NOW } from '@savings-rate/domain/testing/builders';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { press } from '../../testing/acts';
 import { renderApp } from '../../testing/render';
 
@@ -41,4 +41,19 @@ test.each([
   await renderApp({ path: 'settings/subscription', profile, more: [subscription(status)] });
   expect(await screen.findByText(text)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('a checkout that ends after the paywall was left stays where the user is', async () => {
+  const server = await renderApp({ path: 'settings', profile });
+  let pay;
+  server.on('POST /billing/checkout', () => ({ id: 'c1', takesPayment: false }));
+  server.on('POST /billing/checkout/c1', () => new Promise((resolve) => (pay = resolve)));
+  await press(/Alerts/);
+  await press('Get Pro');
+  await press('Confirm');
+  // As a browser's Back would, from under the sheet.
+  await press('Back');
+  await act(async () => pay({}));
+  await screen.findByText('You have Pro.');
+  expect(screen.getByRole('button', { name: /Manage subscription/ })).toBeOnTheScreen();
 });

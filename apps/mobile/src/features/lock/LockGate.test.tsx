@@ -1,11 +1,12 @@
+import { put } from '@savings-rate/domain/change';
 import { aTransaction } from '@savings-rate/domain/testing/builders';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
-import { AppState, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { startSession, useSession } from '../../core/session';
 import { press } from '../../testing/acts';
-import { renderApp, TEST_USER } from '../../testing/render';
+import { renderApp, settle, TEST_USER } from '../../testing/render';
 
 const { SecurityLevel } = LocalAuthentication;
 const authenticate = jest.mocked(LocalAuthentication.authenticateAsync);
@@ -115,4 +116,20 @@ test('the password is a way in that keeps waiting edits', async () => {
   await coldStart();
   await press('Sign in with your password');
   expect(useSession.getState()).toEqual({ user: null, ending: 'expired' });
+});
+
+test('a screen reader finds the lock’s heading and its two named buttons, and nothing of the app', async () => {
+  const server = await coldStart();
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  server.change([put('notice', { id: 'n', title: 'A transaction over $200.00', body: '', createdAt: 1 })]);
+  await settle();
+  expect(screen.getByRole('heading')).toHaveTextContent('Savings Rate is locked');
+  expect(screen.getAllByRole('button')).toEqual(
+    ['Unlock', 'Sign in with your password'].map((name) => screen.getByRole('button', { name })),
+  );
+  expect(announce).not.toHaveBeenCalled();
+
+  authenticate.mockResolvedValue({ success: true });
+  await press('Unlock');
+  expect(announce).toHaveBeenCalledWith('A transaction over $200.00');
 });

@@ -2,6 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useCallback, useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OverlaysHidden } from '../../components/Overlay';
 import { Rise } from '../../components/Rise';
 import { TAB_BAR_SPACE } from '../../components/Screen';
 import { api } from '../../core/api';
@@ -40,7 +41,8 @@ export function NoticeHost(): ReactNode {
   const isOnTabs = useIsOnTabs();
   const { bottom } = useSafeAreaInsets();
   usePushRegistration();
-  if (!isOnTabs || notices.length === 0) return null;
+  // A screen reader would speak a new notice through the lock.
+  if (use(OverlaysHidden) || !isOnTabs || notices.length === 0) return null;
   const newest = notices.reduce((best, notice) => (notice.createdAt > best.createdAt ? notice : best));
   return (
     <View

@@ -48,6 +48,7 @@ export function LockScreen({ hasBiometrics, onUnlock }: LockScreenProps): ReactN
   return (
     <EmptyState
       icon="lock-closed"
+      level={1}
       title={t('title')}
       message={t(needsPasscode ? 'byPasscode' : 'byBiometrics')}
     >
