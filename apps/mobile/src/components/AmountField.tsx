@@ -52,18 +52,23 @@ export interface TypedAmount {
   problem: string | undefined;
   isBlank: boolean;
   isChanged: boolean;
+  /** What `refuse` was last told, until the text changes. */
+  refused: string | undefined;
+  refuse(problem: string | undefined): void;
 }
 
 export function useTypedAmount(initialCents?: Cents | null): TypedAmount {
   const locale = useLocale();
   const [initial] = useState(typeof initialCents === 'number' ? amountAsTyped(initialCents, locale) : '');
-  const [value, onChangeText] = useState(initial);
+  const [{ value, refused }, setTyped] = useState<{ value: string; refused?: string }>({ value: initial });
   const read = parseAmount(value, locale);
   return {
-    field: { value, onChangeText },
+    field: { value, onChangeText: (text) => setTyped({ value: text }) },
     cents: read instanceof Refusal ? undefined : read,
     problem: read instanceof Refusal ? read.text[locale] : undefined,
     isBlank: value.trim() === '',
     isChanged: value !== initial,
+    refused,
+    refuse: (problem) => setTyped({ value, refused: problem }),
   };
 }

@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { makeDay, type Day } from '@savings-rate/domain/calendar';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { commonTexts } from '../i18n/common';
 import { useLocale, useTexts } from '../i18n/texts';
@@ -27,6 +27,16 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
   const { link } = usePalette();
   const [open, setOpen] = useState(false);
   const shown = value ? format.day(value, 'dayYear') : t('chooseDate');
+  // Android's dialog goes back to `value` whenever these change, losing the day that was being chosen.
+  const close = useCallback(() => setOpen(false), []);
+  const choose = useCallback(
+    (_event: unknown, date: Date) => {
+      // Android's dialog has closed by now; iOS's calendar stays, as it also reports a turned year.
+      setOpen(Platform.OS === 'ios');
+      onChange(dayOf(date));
+    },
+    [onChange],
+  );
   return (
     <View>
       <FieldFrame {...field} focused={open}>
@@ -60,12 +70,8 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
           value={atNoon(value ?? min ?? today)}
           minimumDate={min ? atNoon(min) : undefined}
           maximumDate={max ? atNoon(max) : undefined}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, date) => {
-            // Android's dialog has closed by now; iOS's calendar stays, as it also reports a turned year.
-            setOpen(Platform.OS === 'ios');
-            onChange(dayOf(date));
-          }}
+          onDismiss={close}
+          onValueChange={choose}
         />
       )}
     </View>

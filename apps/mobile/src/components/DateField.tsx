@@ -5,10 +5,15 @@ import { FieldFrame, type FieldProps } from './Field';
 
 export interface DateFieldProps extends FieldProps {
   value: Day | undefined;
-  /** Undefined when the field is cleared. */
+  /** Undefined when the field is cleared, and not a real day while it is half typed: see `useTypedDay`. */
   onChange: (day: Day | undefined) => void;
   min?: Day;
   max?: Day;
+}
+
+/** A browser gives no value for a date that lacks a part. */
+function typedIn({ value, validity }: HTMLInputElement): string | undefined {
+  return value || (validity.badInput ? '' : undefined);
 }
 
 export function DateField({ value, onChange, min, max = '2999-12-31', ...field }: DateFieldProps): ReactNode {
@@ -25,9 +30,12 @@ export function DateField({ value, onChange, min, max = '2999-12-31', ...field }
         value={value ?? ''}
         min={min}
         max={max}
-        onChange={(event) => onChange(event.target.value || undefined)}
+        onChange={(event) => onChange(typedIn(event.target))}
         onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onBlur={(event) => {
+          setFocused(false);
+          onChange(typedIn(event.target));
+        }}
         style={{
           flex: 1,
           height: 44,

@@ -1,5 +1,5 @@
-import { useId, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useId, useState, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { commonTexts } from '../i18n/common';
 import { useTexts } from '../i18n/texts';
 import type { IconName } from '../theme/icons';
@@ -19,6 +19,10 @@ export interface FieldProps {
 
 /** A problem in words, announced when it appears. Nothing when there is none. */
 export function ErrorText({ children, id }: { children: string | undefined; id?: string }): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (children && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(children);
+  }, [children]);
   if (!children) return null;
   return (
     <Text id={id} role="alert" aria-live="polite" variant="caption" tone="bad">
@@ -87,6 +91,8 @@ export function TextField(props: TextFieldProps): ReactNode {
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? noteId : undefined}
         placeholderTextColor={palette.muted}
+        // A field that grows leaves scrolling to the screen, which iOS then moves clear of the keyboard.
+        scrollEnabled={!input.multiline}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={`min-w-0 flex-1 rounded-xl px-3 py-2.5 font-regular text-[16px] text-ink ${input.multiline ? 'min-h-[88px]' : 'min-h-11'}`}
         onFocus={(event) => {

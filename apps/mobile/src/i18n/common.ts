@@ -7,7 +7,6 @@ export const commonTexts = defineTexts('common', {
   cancel: ['Cancel', 'Annuler'],
   close: ['Close', 'Fermer'],
   delete: ['Delete', 'Supprimer'],
-  done: ['Done', 'Terminé'],
   save: ['Save', 'Enregistrer'],
   undo: ['Undo', 'Annuler'],
   retry: ['Try again', 'Réessayer'],
@@ -21,6 +20,10 @@ export const commonTexts = defineTexts('common', {
   joint: ['Joint', 'Commun'],
   business: ['Business', 'Affaires'],
   chooseDate: ['Choose a date', 'Choisir une date'],
+  unfinishedDate: [
+    'Enter a day, a month and a four-digit year.',
+    'Entrez un jour, un mois et une année de quatre chiffres.',
+  ],
   clearField: ['Clear {{label}}', 'Effacer {{label}}'],
   showTyping: ['Show what I type', 'Afficher ma saisie'],
   hideTyping: ['Hide what I type', 'Masquer ma saisie'],

@@ -1,4 +1,5 @@
 import { put } from '@savings-rate/domain/change';
+import { refusal } from '@savings-rate/domain/refusal';
 import { TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -38,4 +39,31 @@ test('without Pro, rules are shown as paused and lead to the paywall', async () 
   expect(await screen.findByText('Standard and Pro')).toBeOnTheScreen();
   await settle();
   expect(server.appliedEdits).toEqual([]);
+});
+
+test('an error goes once its amount is retyped', async () => {
+  await renderApp({ path: 'settings/alerts' });
+  await press(/Large transactions/, 'switch');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount.');
+  await type('Tell me about transactions over', '200');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('starting again forgets the wrong code and its error', async () => {
+  const server = await renderApp({ path: 'settings/alerts', more });
+  server.on('POST /phone/code', () => ({ delivery: 'sms' }));
+  server.on('PUT /phone', () => {
+    throw refusal('wrong_code', 'This code is wrong.', '');
+  });
+  await press('Text', 'checkbox');
+  await type('Phone number', '514 555 0123');
+  await press('Send a code');
+  await type('Code', '111111');
+  await press('Verify');
+  await screen.findByText('This code is wrong.');
+  await press('Start again');
+  await press('Send a code');
+  expect(await screen.findByLabelText('Code')).toHaveDisplayValue('');
+  expect(screen.queryByRole('alert')).toBeNull();
 });

@@ -1,39 +1,31 @@
 import { ALERT_KINDS } from '@savings-rate/domain/records/alerts';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../components/Button';
-import { confirm } from '../../components/confirm';
 import { ListRow } from '../../components/Row';
 import { StackScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { showError } from '../../components/toast';
-import { api } from '../../core/api';
-import { useRequest } from '../../core/useRequest';
+import { useRemoval } from '../../components/useRemoval';
 import { useTexts } from '../../i18n/texts';
-import { syncNow } from '../../sync/actions';
 import { useLedger, useTier } from '../../sync/hooks';
 import { RuleCard } from './parts/RuleCard';
 import { alertTexts } from './texts';
 
 function PhoneRow({ digits }: { digits: string }): ReactNode {
   const t = useTexts(alertTexts);
-  const { busy, run } = useRequest(({ message }) => showError(message));
-  async function remove(): Promise<void> {
-    if (!(await confirm({ title: t('removeTitle'), message: t('removeNote'), confirmLabel: t('remove') })))
-      return;
-    // Waiting edits go first: one that chooses text messages would be refused afterwards.
-    run(() =>
-      syncNow()
-        .then(() => api.delete('/phone'))
-        .then(syncNow),
-    );
-  }
+  const { busy, remove } = useRemoval();
+  const question = { title: t('removeTitle'), message: t('removeNote'), confirmLabel: t('remove') };
   return (
     <ListRow
       icon="call"
       title={t('phone')}
       detail={t('phoneEnding', { digits })}
       trailing={
-        <IconButton icon="trash" label={t('removePhone')} busy={busy} onPress={() => void remove()} />
+        <IconButton
+          icon="trash"
+          label={t('removePhone')}
+          busy={busy}
+          onPress={() => remove({ question, path: '/phone' })}
+        />
       }
     />
   );

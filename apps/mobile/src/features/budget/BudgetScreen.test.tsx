@@ -41,3 +41,29 @@ test('copying asks before it replaces an amount', async () => {
   await press('Replace');
   expect(await screen.findByText('$300.00 planned')).toBeTruthy();
 });
+
+test('a sheet with a typed amount asks before it closes', async () => {
+  await renderApp({ path: 'budget' });
+  await press(/Dining/);
+  await type('Planned for November', '80');
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('80')).toBeTruthy();
+  await press('Close');
+  await press('Discard');
+  expect(screen.queryByDisplayValue('80')).toBeNull();
+});
+
+test('a plan is compared with the spending that it covers', async () => {
+  const dining = aTransaction({ categoryId: 'dining', amountCents: 5000 });
+  const server = await renderApp({
+    path: 'budget',
+    transactions: [dining],
+    more: [diningPlan('2026-11', 20_000)],
+  });
+  expect(await screen.findByText('of $200.00 planned')).toBeTruthy();
+  server.change([put('transaction', aTransaction({ categoryId: 'housing', amountCents: 150_000 }))]);
+  await settle();
+  expect(screen.getByText('$50.00 of $200.00 in the categories with a plan')).toBeTruthy();
+  expect(screen.queryByText('of $200.00 planned')).toBeNull();
+});

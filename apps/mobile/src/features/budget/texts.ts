@@ -4,9 +4,9 @@ export const budgetTexts = defineTexts('budget', {
   budget: ['Budget', 'Budget'],
   spent: ['Spent', 'Dépensé'],
   ofPlanned: ['of {{planned}} planned', 'sur {{planned}} prévus'],
-  unplanned: [
-    'Includes {{amount}} in categories with no plan.',
-    'Dont {{amount}} dans des catégories sans montant prévu.',
+  inPlanned: [
+    '{{spent}} of {{planned}} in the categories with a plan',
+    '{{spent}} sur {{planned}} dans les catégories prévues',
   ],
   nothingSpent: ['No spending this month.', 'Aucune dépense ce mois-ci.'],
   chart: ['Spending by category: {{slices}}', 'Dépenses par catégorie\u00a0: {{slices}}'],

@@ -8,6 +8,7 @@ import { TextField } from '../../components/Field';
 import { ChoicePills } from '../../components/Pill';
 import { StackScreen } from '../../components/Screen';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { useTypedDay } from '../../components/useTypedDay';
 import { newId } from '../../core/ids';
 import { commonTexts } from '../../i18n/common';
 import { useLocale, useTexts } from '../../i18n/texts';
@@ -40,7 +41,7 @@ export function GoalFormScreen({ route }: RouteProps<'GoalForm'>): ReactNode {
   const [name, setName] = useState(initial.name);
   const target = useTypedAmount(goal?.targetCents);
   const starting = useTypedAmount(initial.startingCents || undefined);
-  const [targetDate, setTargetDate] = useState(initial.targetDate);
+  const date = useTypedDay(goal?.targetDate);
   const [priority, setPriority] = useState(initial.priority);
   const [tried, setTried] = useState(false);
 
@@ -48,19 +49,21 @@ export function GoalFormScreen({ route }: RouteProps<'GoalForm'>): ReactNode {
     name,
     targetCents: target.cents ?? 0,
     startingCents: starting.cents ?? 0,
-    targetDate,
+    targetDate: date.day ?? null,
     priority,
   };
   const changed = changedFields(initial, fields);
   const isChanged = Object.keys(changed).length > 0;
-  const leave = useLeaveGuard(isChanged || target.isChanged || starting.isChanged);
+  const leave = useLeaveGuard(
+    isChanged || target.isChanged || starting.isChanged || date.problem !== undefined,
+  );
 
   const refusals = goalRefusals(fields, today, goal?.targetDate);
   const problems = {
     name: refusals.name?.text[locale],
     target: target.problem ?? refusals.targetCents?.text[locale],
     starting: starting.isBlank ? undefined : (starting.problem ?? refusals.startingCents?.text[locale]),
-    targetDate: refusals.targetDate?.text[locale],
+    targetDate: date.problem ?? refusals.targetDate?.text[locale],
   };
   const errors = tried ? problems : undefined;
 
@@ -99,13 +102,7 @@ export function GoalFormScreen({ route }: RouteProps<'GoalForm'>): ReactNode {
         onSubmitEditing={save}
         {...starting.field}
       />
-      <DateField
-        label={t('targetDate')}
-        value={targetDate ?? undefined}
-        min={addDays(today, 1)}
-        error={errors?.targetDate}
-        onChange={(date) => setTargetDate(date ?? null)}
-      />
+      <DateField label={t('targetDate')} min={addDays(today, 1)} error={errors?.targetDate} {...date.field} />
       <ChoicePills
         label={t('priority')}
         choices={PRIORITIES.map((value) => ({ value, label: t(`priority${value}`) }))}

@@ -5,11 +5,11 @@ import { Button } from '../../../components/Button';
 import { SwitchRow } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useRemoval } from '../../../components/useRemoval';
 import { useTexts } from '../../../i18n/texts';
 import { submit } from '../../../sync/actions';
 import { accountTexts } from '../texts';
 import { useAccountKind, useLastSync } from './describe';
-import { useRemoval } from './useRemoval';
 
 interface AccountSheetProps {
   account: Account;

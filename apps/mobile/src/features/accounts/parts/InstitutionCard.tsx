@@ -6,11 +6,11 @@ import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useRemoval } from '../../../components/useRemoval';
 import { useTexts } from '../../../i18n/texts';
 import { accountTexts } from '../texts';
 import { AccountRow } from './AccountRow';
 import { useLastSync } from './describe';
-import { useRemoval } from './useRemoval';
 
 export function BankCard({ link, accounts }: { link: BankLink; accounts: Account[] }): ReactNode {
   const t = useTexts(accountTexts);

@@ -32,6 +32,11 @@ export function PhoneSheet({ onVerified, onClose }: PhoneSheetProps): ReactNode 
     setSent((await api.post<CodeSent>('/phone/code', input)).data),
   );
   const checking = useCheckedForm(phoneCheckSchema, { phone, code }, verify, { wrong_code: 'code' });
+  function startAgain(): void {
+    setSent(undefined);
+    setCode('');
+    checking.reset();
+  }
 
   return (
     <Sheet title={t('verifyTitle')} dirty={phone !== ''} onClose={onClose}>
@@ -50,7 +55,7 @@ export function PhoneSheet({ onVerified, onClose }: PhoneSheetProps): ReactNode 
           />
           <ErrorText>{checking.error}</ErrorText>
           <Button label={t('verify')} busy={checking.busy} onPress={checking.send} />
-          <Button kind="quiet" label={t('otherNumber')} onPress={() => setSent(undefined)} />
+          <Button kind="quiet" label={t('otherNumber')} onPress={startAgain} />
         </>
       ) : (
         <>

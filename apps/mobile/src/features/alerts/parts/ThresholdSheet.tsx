@@ -1,5 +1,5 @@
 import type { Cents } from '@savings-rate/domain/money';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AmountField, useTypedAmount } from '../../../components/AmountField';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
@@ -19,12 +19,11 @@ export function ThresholdSheet({
   const t = useTexts(alertTexts);
   const common = useTexts(commonTexts);
   const amount = useTypedAmount(cents);
-  const [error, setError] = useState<string>();
 
   function save(): void {
-    if (amount.cents === undefined) return setError(amount.problem);
+    if (amount.cents === undefined) return amount.refuse(amount.problem);
     const refusal = trySubmit('setAlertRule', { id: 'amount_over', thresholdCents: amount.cents });
-    if (refusal) setError(problemOf(refusal).message);
+    if (refusal) amount.refuse(problemOf(refusal).message);
     else onClose();
   }
 
@@ -34,7 +33,7 @@ export function ThresholdSheet({
         autoFocus
         label={t('thresholdLabel')}
         {...amount.field}
-        error={error}
+        error={amount.refused}
         onSubmitEditing={save}
       />
       <Button label={common('save')} onPress={save} />

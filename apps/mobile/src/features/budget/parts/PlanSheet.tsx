@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { BudgetRow } from '@savings-rate/domain/budget';
 import type { Month } from '@savings-rate/domain/calendar';
 import { CATEGORIES } from '@savings-rate/domain/categories';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AmountField, useTypedAmount } from '../../../components/AmountField';
 import { Button } from '../../../components/Button';
 import { FigureRow } from '../../../components/Row';
@@ -29,7 +29,6 @@ export function PlanSheet({ month, row, onClose }: PlanSheetProps): ReactNode {
   const { homeCurrency: currency } = useProfile();
   const { categoryId, actualCents } = row;
   const amount = useTypedAmount(row.plannedCents);
-  const [refused, setRefused] = useState<{ text: string; problem: string }>();
 
   /** Why the typed plan was not kept, if it was not. */
   function keepPlan(): string | undefined {
@@ -41,7 +40,7 @@ export function PlanSheet({ month, row, onClose }: PlanSheetProps): ReactNode {
 
   function save(): boolean {
     const problem = keepPlan();
-    if (problem) setRefused({ text: amount.field.value, problem });
+    if (problem) amount.refuse(problem);
     else onClose();
     return !problem;
   }
@@ -61,7 +60,7 @@ export function PlanSheet({ month, row, onClose }: PlanSheetProps): ReactNode {
         autoFocus
         label={t('plannedFor', { month: format.month(month) })}
         hint={t('plannedHint')}
-        error={refused?.text === amount.field.value ? refused.problem : undefined}
+        error={amount.refused}
         onSubmitEditing={save}
         {...amount.field}
       />

@@ -16,7 +16,9 @@ export function Spending({ budget: { rows, spendingCents, plannedCents } }: { bu
   const format = useFormatter();
   const nameOf = ({ categoryId }: BudgetRow): string => CATEGORIES[categoryId].name[locale];
   const refunded = rows.filter(({ actualCents }) => actualCents < 0);
-  const unplannedCents = sumOf(rows, (row) => (row.plannedCents === null ? row.actualCents : 0));
+  const plannedSpendingCents = sumOf(rows, (row) => (row.plannedCents === null ? 0 : row.actualCents));
+  // Beside a plan that covers only some categories, the month's total would look far over.
+  const isAllPlanned = plannedSpendingCents === spendingCents;
   const slices = rows
     .filter(({ share }) => share > 0)
     .map((row) => ({ name: nameOf(row), share: row.share }));
@@ -29,12 +31,15 @@ export function Spending({ budget: { rows, spendingCents, plannedCents } }: { bu
     <View className="gap-4">
       <View className="flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="display">{format.money(spendingCents)}</Text>
-        {plannedCents !== null && (
+        {plannedCents !== null && isAllPlanned && (
           <Text tone="muted">{t('ofPlanned', { planned: format.money(plannedCents) })}</Text>
         )}
-        {plannedCents !== null && unplannedCents > 0 && (
+        {plannedCents !== null && !isAllPlanned && (
           <Text variant="caption" className="w-full">
-            {t('unplanned', { amount: format.money(unplannedCents) })}
+            {t('inPlanned', {
+              spent: format.money(plannedSpendingCents),
+              planned: format.money(plannedCents),
+            })}
           </Text>
         )}
       </View>

@@ -1,4 +1,3 @@
-import type { Day } from '@savings-rate/domain/calendar';
 import { contributionFieldsSchema } from '@savings-rate/domain/goals/rules';
 import type { Goal } from '@savings-rate/domain/records/planning';
 import { refusalsByField } from '@savings-rate/domain/refusal';
@@ -7,6 +6,7 @@ import { AmountField, useTypedAmount } from '../../../components/AmountField';
 import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/DateField';
 import { Sheet } from '../../../components/Sheet';
+import { useTypedDay } from '../../../components/useTypedDay';
 import { newId } from '../../../core/ids';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { submit } from '../../../sync/actions';
@@ -19,14 +19,14 @@ export function ContributionSheet({ goal, onClose }: { goal: Goal; onClose: () =
   const today = useToday();
   const [id] = useState(newId);
   const amount = useTypedAmount();
-  const [date, setDate] = useState<Day | undefined>(today);
+  const date = useTypedDay(today);
   const [tried, setTried] = useState(false);
-  const fields = { amountCents: amount.cents ?? 0, date: date ?? today };
+  const fields = { amountCents: amount.cents ?? 0, date: date.day ?? today };
   const refusals = refusalsByField(contributionFieldsSchema(today), fields);
 
   function add(): void {
     setTried(true);
-    if (Object.keys(refusals).length > 0) return;
+    if (date.problem || Object.keys(refusals).length > 0) return;
     if (submit('addContribution', { id, goalId: goal.id, ...fields })) onClose();
   }
 
@@ -42,10 +42,9 @@ export function ContributionSheet({ goal, onClose }: { goal: Goal; onClose: () =
       />
       <DateField
         label={t('date')}
-        value={date}
         max={today}
-        error={tried ? refusals.date?.text[locale] : undefined}
-        onChange={setDate}
+        error={tried ? (date.problem ?? refusals.date?.text[locale]) : undefined}
+        {...date.field}
       />
       <Button label={t('add')} onPress={add} />
     </Sheet>

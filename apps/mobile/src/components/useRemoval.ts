@@ -1,8 +1,8 @@
-import { confirm, type Question } from '../../../components/confirm';
-import { showError, showToast } from '../../../components/toast';
-import { api } from '../../../core/api';
-import { useRequest } from '../../../core/useRequest';
-import { syncNow } from '../../../sync/actions';
+import { confirm, type Question } from './confirm';
+import { showError, showToast } from './toast';
+import { api } from '../core/api';
+import { useRequest } from '../core/useRequest';
+import { syncNow } from '../sync/actions';
 
 /** Removing years of rows takes longer than other requests. */
 const TIMEOUT_MS = 120_000;
@@ -11,21 +11,21 @@ interface Removal<Reply> {
   question: Question;
   path: string;
   /** What to say afterwards. */
-  outcome: (reply: Reply) => string;
+  outcome?: (reply: Reply) => string;
 }
 
-/** Asks, deletes on the server, then syncs. It needs a connection, as only the server can redo the pairing. */
+/** Asks, deletes on the server, then syncs. It needs a connection. */
 export function useRemoval(): { busy: boolean; remove<Reply>(removal: Removal<Reply>): void } {
   const { busy, run } = useRequest(({ message }) => showError(message));
 
   async function askAndRemove<Reply>({ question, path, outcome }: Removal<Reply>): Promise<void> {
     if (!(await confirm(question))) return;
     run(async () => {
-      // Edits made before this go first, while their rows still exist.
+      // Edits made before this go first, while what they refer to still exists.
       await syncNow();
       const { data } = await api.delete<Reply>(path, { timeout: TIMEOUT_MS });
       await syncNow();
-      showToast(outcome(data));
+      if (outcome) showToast(outcome(data));
     });
   }
 
