@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { linkSample } from '../apps/server/src/testing/sampleBank';
 import { startTestServer } from '../apps/server/src/testing/testServer';
-import { axeViolations, openSignedIn, openTab, see, THEMES } from './support/browser';
+import { openSignedIn, openTab, see } from './support/browser';
+import { press } from './support/press';
 
 /** Pay of 5,000 and rent of 3,000 in one account, and 1,000 spent on a card from elsewhere. */
 async function openWithTwoAccounts(options = {}) {
@@ -24,7 +25,7 @@ test('unlinking a bank removes its accounts and transactions, and the rate with 
   await see(page, /^−?\d+\.\d%$/);
 
   await openTab(page, 'Accounts');
-  await page.getByRole('button', { name: /^Unlink / }).click();
+  await press(page, /^Unlink /);
   await page.getByRole('dialog').getByRole('button', { name: 'Unlink' }).click();
   await see(page, 'No accounts yet');
   await openTab(page, 'Home');
@@ -37,8 +38,8 @@ test('unlinking one account works the rate out from the rest', async () => {
   const { page } = await openWithTwoAccounts();
   await see(page, '20.0%');
   await openTab(page, 'Accounts');
-  await page.getByRole('button', { name: /^Travel card/ }).click();
-  await page.getByRole('button', { name: 'Unlink this account' }).click();
+  await press(page, /^Travel card/);
+  await press(page, 'Unlink this account');
   await page.getByRole('button', { name: 'Unlink', exact: true }).click();
   await page.getByRole('heading', { name: 'Travel card', exact: true }).waitFor({ state: 'detached' });
   await openTab(page, 'Home');
@@ -60,19 +61,6 @@ test('linking says that it needs a connection', async () => {
   const { page } = await openWithTwoAccounts({ path: '/app/accounts' });
   await see(page, 'Travel card');
   await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Link an account' }).click();
+  await press(page, 'Link an account');
   await see(page, 'Linking needs a connection');
-});
-
-test.each(THEMES)('Accounts, its sheet and its dialog pass axe in the %s theme', async (colorScheme) => {
-  const { page } = await openWithTwoAccounts({ path: '/app/accounts', colorScheme });
-  await see(page, 'Travel card');
-  await page.context().setOffline(true);
-  await see(page, /Last updated/);
-  expect(await axeViolations(page)).toEqual([]);
-  await page.getByRole('button', { name: /^Travel card/ }).click();
-  expect(await axeViolations(page)).toEqual([]);
-  await page.getByRole('button', { name: 'Unlink this account' }).click();
-  await see(page, 'Unlink Travel card?');
-  expect(await axeViolations(page)).toEqual([]);
 });

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/src/testing/testServer';
-import { axeViolations, openSignedIn, see, THEMES } from './support/browser';
+import { axeViolations } from './support/axe';
+import { openSignedIn, see, THEMES } from './support/browser';
+import { press } from './support/press';
 
 test.each(THEMES)(
   'a plan is made and copied to next month, passing axe in the %s theme',
@@ -17,16 +19,16 @@ test.each(THEMES)(
     await see(page, '$336.00');
     await see(page, '−$64.00');
 
-    await page.getByRole('button', { name: /^Groceries/ }).click();
+    await press(page, /^Groceries/);
     await page.getByLabel('Planned for November').fill('$250');
     expect(await axeViolations(page)).toEqual([]);
     await page.keyboard.press('Enter');
     await see(page, '$50.00 over');
     expect(await axeViolations(page)).toEqual([]);
 
-    await page.getByRole('button', { name: /^Month/ }).click();
+    await press(page, /^Month/);
     await page.getByRole('radio', { name: 'December 2026' }).click();
-    await page.getByRole('button', { name: 'Copy last month’s plan' }).click();
+    await press(page, 'Copy last month’s plan');
     await see(page, '$250.00 left');
     await expect
       .poll(async () => (await user.sync()).get('budgetLine', '2026-12:groceries')?.plannedCents)

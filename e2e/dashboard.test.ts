@@ -4,7 +4,8 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/src/testing/testServer';
 import { succeeded } from '../apps/server/src/testing/testUser';
-import { axeViolations, openSignedIn, openTab, see, THEMES } from './support/browser';
+import { axeViolations } from './support/axe';
+import { openSignedIn, openTab, see, THEMES } from './support/browser';
 import { halfYearRows, halfYearUser } from './support/halfYear';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });

@@ -1,7 +1,8 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/src/testing/testServer';
-import { axeViolations, openSignedIn, see, THEMES, type PageOptions } from './support/browser';
+import { axeViolations } from './support/axe';
+import { openSignedIn, see, THEMES, type PageOptions } from './support/browser';
 import { halfYearUser } from './support/halfYear';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });

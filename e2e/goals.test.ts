@@ -1,9 +1,9 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/src/testing/testServer';
-import { axeViolations, openSignedIn, see, THEMES } from './support/browser';
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
+import { axeViolations } from './support/axe';
+import { openSignedIn, see, THEMES } from './support/browser';
+import { press } from './support/press';
 
 async function withTrip() {
   const server = await startTestServer();
@@ -114,4 +114,16 @@ test.each(THEMES)('the goal screens pass axe in the %s theme, up to deleting', a
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await see(page, 'What are you saving for?');
   await expect.poll(async () => (await user.sync()).count('goal')).toBe(0);
+});
+
+test('a half-typed date is pointed out, not dropped', async () => {
+  const { server, user } = await withTrip();
+  const page = await openSignedIn(server, user, { path: '/app/goal-form/trip' });
+  const date = page.getByLabel('Target date');
+  await date.pressSequentially('0630');
+  await press(page, 'Save');
+  await see(page, 'Enter a day, a month and a four-digit year.');
+  await date.fill('2027-06-30');
+  await press(page, 'Save');
+  await expect.poll(async () => (await user.sync()).get('goal', 'trip')?.targetDate).toBe('2027-06-30');
 });

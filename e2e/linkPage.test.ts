@@ -5,8 +5,10 @@ import palettes from '../apps/mobile/src/theme/palettes.json';
 import { linkSample } from '../apps/server/src/testing/sampleBank';
 import { startTestServer, type TestServer } from '../apps/server/src/testing/testServer';
 import type { TestUser } from '../apps/server/src/testing/testUser';
-import { axeViolations, openApp, see, THEMES } from './support/browser';
-import { CARD_FILE, CHECKING_FILE, chooseFiles, press } from './support/linkPage';
+import { axeViolations } from './support/axe';
+import { openApp, see, THEMES } from './support/browser';
+import { CARD_FILE, CHECKING_FILE, chooseFiles } from './support/linkPage';
+import { press } from './support/press';
 
 const UNCLEAR_DATES = {
   name: 'unclear.csv',

@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/src/testing/testServer';
 import { openSignedIn, openTab, see, signIn } from './support/browser';
+import { press } from './support/press';
 
 /** A month at 20%, with a purchase of 500 whose detail screen is at `path`. */
 async function setUp() {
@@ -35,7 +36,7 @@ const storedEdits = (page: Page) =>
   page.evaluate(`Object.keys(localStorage).filter((key) => key.includes('.queue.')).length`);
 
 async function chooseDining(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /^Category/ }).click();
+  await press(page, /^Category/);
   await page.getByRole('radio', { name: 'Dining' }).click();
 }
 
@@ -45,7 +46,7 @@ test('an edit made offline shows at once, and survives a reload and a new sign-i
   await cutEdits(page);
   await page.context().setOffline(true);
   await exclusion(page).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await press(page, 'Back');
   await see(page, '30.0%');
   await see(page, /Last updated 12:00\sPM · 1 edit waiting/);
 
@@ -131,7 +132,7 @@ test('a change from another device arrives within 30 seconds while the app is op
   const { server, user, id } = await setUp();
   const page = await openSignedIn(server, user, { path: '/app/accounts' });
   await page.clock.install();
-  await page.getByRole('button', { name: 'Refresh' }).click();
+  await press(page, 'Refresh');
   await page.getByRole('button', { name: 'Refresh' }).and(page.locator('[aria-busy=false]')).waitFor();
   await openTab(page, 'Home');
   await see(page, '20.0%');

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/src/testing/testServer';
-import { axeViolations, openApp, see, signIn, THEMES } from './support/browser';
+import { axeViolations } from './support/axe';
+import { openApp, see, signIn, THEMES } from './support/browser';
+import { press } from './support/press';
 
 test.each(THEMES)(
   'onboarding explains the rate and ends with a first goal (%s theme)',
@@ -13,18 +15,18 @@ test.each(THEMES)(
     await see(page, '$1,000 ÷ $5,000 = 20%');
     expect(await axeViolations(page)).toEqual([]);
 
-    await page.getByRole('button', { name: 'Continue' }).click();
-    await page.getByRole('button', { name: 'Link an account' }).click();
+    await press(page, 'Continue');
+    await press(page, 'Link an account');
     await page.locator('iframe').waitFor();
-    await page.getByRole('button', { name: 'Back' }).click();
+    await press(page, 'Back');
     await see(page, 'Step 2 of 3');
     expect(await axeViolations(page)).toEqual([]);
 
-    await page.getByRole('button', { name: 'Not now' }).click();
-    await page.getByRole('button', { name: 'Create a goal' }).click();
+    await press(page, 'Not now');
+    await press(page, 'Create a goal');
     await page.getByLabel('Name').fill('Emergency fund');
     await page.getByLabel('Target amount').fill('10,000');
-    await page.getByRole('button', { name: 'Save' }).click();
+    await press(page, 'Save');
     await see(page, 'Link an account to see your rate');
     await expect
       .poll(async () => (await user.sync()).all('goal'))
@@ -37,7 +39,7 @@ test('one tap skips to the dashboard, and the next sign-in starts there', async 
   const user = await server.signUp();
   const page = await openApp(server);
   await signIn(page, user);
-  await page.getByRole('button', { name: 'Skip' }).click();
+  await press(page, 'Skip');
   await see(page, 'Link an account to see your rate');
   await expect.poll(async () => (await user.sync()).profile.onboarded).toBe(true);
 

@@ -19,7 +19,7 @@ test('after the trial, a locked control leads through checkout to Pro, which can
   await press(page, 'Get Pro');
   await see(page, 'No payment is taken');
   await press(page, 'Confirm');
-  await press(page, 'Manage subscription');
+  await press(page, /^Manage subscription/);
   await see(page, 'Renews on January 12.');
   await press(page, 'Cancel subscription');
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel subscription' }).click();

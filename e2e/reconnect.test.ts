@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { linkSample } from '../apps/server/src/testing/sampleBank';
 import { startTestServer } from '../apps/server/src/testing/testServer';
 import { call, succeeded } from '../apps/server/src/testing/testUser';
-import { axeViolations, openSignedIn, THEMES } from './support/browser';
+import { axeViolations } from './support/axe';
+import { openSignedIn, THEMES } from './support/browser';
 
 test.each(THEMES)('an expired login shows a badge and a notice until Reconnect (%s)', async (colorScheme) => {
   const server = await startTestServer();

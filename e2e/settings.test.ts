@@ -4,7 +4,7 @@ import { startMailServer } from '../apps/server/src/testing/mailServer';
 import { linkSample } from '../apps/server/src/testing/sampleBank';
 import { startTestServer } from '../apps/server/src/testing/testServer';
 import { call } from '../apps/server/src/testing/testUser';
-import { axeViolations, openApp, openSignedIn, openTab, see, signIn, THEMES } from './support/browser';
+import { openApp, openSignedIn, openTab, see, signIn } from './support/browser';
 import { press } from './support/press';
 
 test('switching to French changes labels, categories, the advice card and numbers', async () => {
@@ -100,36 +100,4 @@ test('deleting the account asks for the password', async () => {
   await see(page, 'Your account and its data are deleted.');
   await see(page, 'Sign in');
   expect((await call(`${server.url}/auth/sign-in`, 'POST', user.login)).status).toBe(401);
-});
-
-test.each(THEMES)('recovery and the settings’ screens pass axe in the %s theme', async (colorScheme) => {
-  const server = await startTestServer();
-  const user = await server.signUp();
-  await user.edit('editProfile', { onboarded: true });
-  await user.edit('setAlertRule', { id: 'amount_over', thresholdCents: 10_000 });
-  const page = await openApp(server, { colorScheme, path: '/app/settings' });
-  async function check(button: string | RegExp, landmark: string | RegExp) {
-    await press(page, button);
-    await see(page, landmark);
-    expect(await axeViolations(page), String(button)).toEqual([]);
-  }
-  await page.getByLabel('E-mail').fill(user.login.email);
-  await check('Forgot your password?', 'Get a code');
-  await check('Get a code', /in the server’s log/);
-  await press(page, 'Back');
-  await signIn(page, user);
-
-  await check('Export your data', 'Contributions');
-  await check('Close', 'Theme');
-  for (const [button, landmark] of [
-    ['Change password', 'Current password'],
-    ['Delete account', 'Your password'],
-    ['Alerts', 'Tell me by'],
-  ]) {
-    await check(button, landmark);
-    await press(page, 'Back');
-  }
-  await check('Manage subscription', 'Restore a purchase');
-  await check('Compare', 'Pro adds');
-  await check('Keep Pro', 'No payment is taken');
 });

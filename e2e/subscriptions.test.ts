@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { startTestServer, type BriefRow } from '../apps/server/src/testing/testServer';
-import { axeViolations, openSignedIn, see, THEMES } from './support/browser';
+import { axeViolations } from './support/axe';
+import { openSignedIn, see, THEMES } from './support/browser';
+import { press } from './support/press';
 
 test.each(THEMES)(
   'acceptance 8: three monthly charges become a subscription (%s theme)',
@@ -15,14 +17,14 @@ test.each(THEMES)(
       user,
       dates.map((date): BriefRow => [date, -15.99, 'NETFLIX.COM']),
     );
-    await page.getByRole('button', { name: 'Refresh' }).click();
+    await press(page, 'Refresh');
     await see(page, 'To review');
     expect(await page.getByTestId('subscription').innerText()).toMatch(
       /Netflix\s+Monthly\s+\$15\.99\s+Next on Dec 14, 2026/,
     );
     expect(await axeViolations(page)).toEqual([]);
 
-    await page.getByRole('button', { name: /^Confirm Netflix/ }).click();
+    await press(page, /^Confirm Netflix/);
     await see(page, 'Confirmed');
     await expect
       .poll(async () => (await user.sync()).all('recurringCharge'))

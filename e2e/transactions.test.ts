@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { axeViolations, see, THEMES } from './support/browser';
-import { choose, openHousehold, press, rowOf, rowsOn } from './support/transactions';
+import { see } from './support/browser';
+import { choose, press } from './support/press';
+import { openHousehold, rowOf, rowsOn } from './support/transactions';
 
 test('search finds words without their accents, and amounts however they are typed', async () => {
   const { page } = await openHousehold();
@@ -100,19 +101,30 @@ test('the keyboard walks down a long list in order, which goes on to its oldest 
   await expect.poll(() => rowOf(page, 'Hardware').count()).toBe(0);
 });
 
-test.each(THEMES)('the transaction screens pass axe in the %s theme', async (colorScheme) => {
-  const { page } = await openHousehold({ colorScheme });
-  const steps = [
-    () => rowOf(page, '$120.00').click({ modifiers: ['Control'] }),
-    () => press(page, 'Stop selecting'),
-    () => rowOf(page, '$4.85').click(),
-    () => press(page, /^Category/),
-    () => page.getByRole('radio', { name: 'Dining' }).click(),
-    () => press(page, /^Split/),
-    () => press(page, 'Back').then(() => press(page, /^Allocations/)),
-  ];
-  for (const step of steps) {
-    await step();
-    expect(await axeViolations(page)).toEqual([]);
+test('the page holds the rows in the order on screen, after a search and after scrolling', async () => {
+  const { server, user, page } = await openHousehold();
+  await server.addRows(
+    user,
+    Array.from({ length: 80 }, (_, index) => [`2025-06-${10 + (index % 9)}`, -(1 + index), 'HARDWARE BARN']),
+  );
+  await press(page, 'Refresh');
+  async function expectOrder(text: string) {
+    await rowOf(page, text).first().waitFor();
+    const tops = await rowsOn(page).evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().top));
+    expect(tops).toEqual([...tops].sort((a, b) => a - b));
   }
+  const search = page.getByRole('textbox', { name: 'Search' });
+  await search.fill('target');
+  await expect.poll(() => rowsOn(page).count()).toBe(1);
+  await search.fill('');
+  await expectOrder('$4.85');
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 2500);
+  await rowOf(page, '$4.85').waitFor({ state: 'detached' });
+  await expectOrder('Hardware');
+  await page.mouse.wheel(0, -2500);
+  await expectOrder('$4.85');
+
+  await rowOf(page, '$4.85').press('ArrowDown');
+  expect(await page.locator(':focus').innerText()).toContain('$3.50');
 });

@@ -1,4 +1,5 @@
 import type { FrameLocator, Page } from 'playwright-core';
+import { press } from './press';
 
 export interface TextFile {
   name: string;
@@ -21,10 +22,6 @@ export const CARD_FILE: TextFile = {
 10/14/2026,10/15/2026,BEST BUY #0450,Shopping,Sale,-820.00,
 10/03/2026,10/04/2026,SAFEWAY #1612,Groceries,Sale,-180.00,`,
 };
-
-export async function press(scope: Page | FrameLocator, name: string | RegExp): Promise<void> {
-  await scope.getByRole('button', { name, exact: true }).first().click();
-}
 
 /** Presses the link page's button and picks files in the dialog that it opens. */
 export async function chooseFiles(

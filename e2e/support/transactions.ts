@@ -12,16 +12,6 @@ export function rowOf(page: Page, text: string): Locator {
   return rowsOn(page).filter({ hasText: text });
 }
 
-export async function press(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
-
-/** Opens a sheet by its button, and picks one of its choices. */
-export async function choose(page: Page, button: string | RegExp, choice: string | RegExp): Promise<void> {
-  await press(page, button);
-  await page.getByRole('radio', { name: choice }).click();
-}
-
 /** The Transactions tab of a user with two accounts, six rows and a goal, `daysOn` days after signing up. */
 export async function openHousehold({ daysOn = 0, ...options }: PageOptions & { daysOn?: number } = {}) {
   const server = await startTestServer();

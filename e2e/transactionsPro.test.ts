@@ -1,7 +1,8 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { openTab, see } from './support/browser';
-import { choose, openHousehold, press, rowOf } from './support/transactions';
+import { choose, press } from './support/press';
+import { openHousehold, rowOf } from './support/transactions';
 
 const LONG_PRESS = { delay: 900 };
 const amount = (page: Page, line: number) => page.getByRole('textbox', { name: `Amount, line ${line}` });
