@@ -12,7 +12,7 @@ const MOST_CANDIDATES = 24;
 /** Whether a row says that it undoes an earlier one. The fee for a returned payment does not. */
 export function isReturn(entry: Entry): boolean {
   if (entry.account.type === 'other' || says(entry, 'fee')) return false;
-  if (!entry.isOut && says(entry, 'payroll', 'pension', 'government')) return false;
+  if (!entry.isOut && says(entry, 'payroll', 'pension', 'government', 'benefit')) return false;
   if (!entry.isOut && entry.account.type === 'credit' && says(entry, 'thanks')) return false;
   // To a tax office, "Rev" is revenue.
   if (entry.isOut && says(entry, 'tax', 'government') && says(entry, 'payment')) return false;
@@ -44,7 +44,9 @@ export function guessReturn(entry: Entry): Verdict {
   const isUnknown = entry.isOut && (reason === 'unknown_sender' || reason === 'default');
   if (isUnknown && !says(entry, 'deposit', 'directDeposit'))
     return verdict('other', 'returned_payment', 'always');
-  return verdict(categoryId, 'returned_payment', doubt === 'always' ? doubt : undefined);
+  // In a name that we do not know, "Rev" or "Recall" may be just a word.
+  const isUnsure = doubt === 'always' || (entry.text.hasOwnWords && reason === 'default');
+  return verdict(categoryId, 'returned_payment', isUnsure ? 'always' : undefined);
 }
 
 const sharesName = (a: Entry, b: Entry): boolean =>

@@ -1,12 +1,11 @@
-import { dayOfMonth, monthOf } from '@savings-rate/domain/calendar';
+import { monthOf, type Month } from '@savings-rate/domain/calendar';
 import { addToGroup } from '@savings-rate/domain/grouping';
-import type { Account } from '@savings-rate/domain/records/banking';
+import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { isAtShop, isUnrecognised, says, sizeOf, verdict, type Entry } from '../entry';
+import { couldBeRent, isChosenSum, isOddSum } from '../place/sums';
 
 /** Amounts to one person within this ratio of each other are the same habit. */
 const HABIT_RATIO = 1.25;
-const SMALLEST_RENT_CENTS = 600_00;
-const RENT_DAYS = { from: 28, until: 3 };
 
 /** A payment to a person is no longer one-off once that person has had another like it. */
 function clearHabits(payments: readonly Entry[], ratio: number): void {
@@ -18,61 +17,81 @@ function clearHabits(payments: readonly Entry[], ratio: number): void {
   }
 }
 
-function isUnexplained(entry: Entry): boolean {
-  const { guess, account, isOut } = entry;
-  const isUnknown = isUnrecognised(entry) || guess.reason === 'to_person' || guess.reason === 'cheque';
-  return isOut && isUnknown && account.type !== 'credit' && !isAtShop(entry);
+const monthsOf = (rows: readonly Entry[]): Set<Month> => new Set(rows.map(({ row }) => monthOf(row.date)));
+
+/** The months in which a row says that it pays the rent or the mortgage. */
+export function findHousedMonths(entries: readonly Entry[]): Set<Month> {
+  const isHome = (entry: Entry): boolean =>
+    entry.isOut && entry.guess.categoryId === 'housing' && !isUnrecognised(entry);
+  return monthsOf(
+    entries.filter((entry) => isHome(entry) && (couldBeRent(entry) || says(entry, 'mortgage'))),
+  );
 }
 
-/** The same large sum at the turn of every month. */
-function isRent(series: readonly Entry[]): boolean {
-  const isDue = (entry: Entry): boolean => {
-    const day = dayOfMonth(entry.row.date);
-    return sizeOf(entry) >= SMALLEST_RENT_CENTS && (day >= RENT_DAYS.from || day <= RENT_DAYS.until);
-  };
-  return series.every(isDue) && new Set(series.map(({ row }) => monthOf(row.date))).size > 1;
+/** The same large sum at the turn of each month, when nothing else pays for a home. */
+function isRent(series: readonly Entry[], housed: ReadonlySet<Month>): boolean {
+  if (!series.every(couldBeRent)) return false;
+  const months = [...monthsOf(series)];
+  return months.length > 1 && !months.every((month) => housed.has(month));
 }
 
-/** Whole dollars, again and again, to a name that we do not know: banks have many short words for saving. */
+/** No list holds every fund company or every bank's short word for saving, and insurers sell funds too. */
 function couldBeSaving(entry: Entry): boolean {
-  return isUnrecognised(entry) && sizeOf(entry) % 100 === 0 && !says(entry, 'payment', 'company', 'benefit');
+  const isInsurer = entry.guess.reason === 'merchant' && says(entry, 'insurance') && !says(entry, 'premium');
+  return (isUnrecognised(entry) || isInsurer) && !says(entry, 'benefit');
+}
+
+/** Bills come to the cent, so the rounder and the more often a sum is paid, the likelier it is saved. */
+function doubtOfDebit(entry: Entry, repeats: boolean): Verdict['doubt'] {
+  if (!isChosenSum(entry))
+    return repeats && !isOddSum(entry) && !says(entry, 'payment', 'company', 'insurance')
+      ? 'always'
+      : undefined;
+  return repeats || !says(entry, 'company', 'insurance') ? 'always' : 'if_large';
+}
+
+/** Card bills differ each month and come to the cent; money put aside does neither. */
+function isCardSeries(transfers: readonly Entry[]): boolean {
+  const isBill = (entry: Entry): boolean =>
+    entry.isOut && entry.guess.doubt !== undefined && entry.text.accountDigits.length > 0 && isOddSum(entry);
+  return (
+    transfers.length > 1 &&
+    transfers.every(isBill) &&
+    new Set(transfers.map(sizeOf)).size > 1 &&
+    monthsOf(transfers).size === transfers.length &&
+    !transfers.some((entry) => says(entry, 'account'))
+  );
 }
 
 /** Settles the money out among one payee's rows, or among all the rows that name no one. */
-export function settleMoneyOut(rows: readonly Entry[], isNamed: boolean): void {
-  if (rows.length < 2) return;
+export function settleMoneyOut(rows: readonly Entry[], isNamed: boolean, housed: ReadonlySet<Month>): void {
+  const direct = rows.filter((entry) => entry.account.type !== 'credit' && !isAtShop(entry));
   // With no name to go by, only the very same amount shows a habit.
   clearHabits(
     rows.filter(({ guess, isOut }) => isOut && guess.doubt === 'if_large'),
     isNamed ? HABIT_RATIO : 1,
   );
+  if (direct.length === 0) return;
 
+  const transfers = direct.filter(({ guess }) => guess.reason === 'bank_transfer');
+  if (isNamed && isCardSeries(transfers))
+    for (const entry of transfers) entry.guess = verdict('debt', 'unlinked_card', 'always');
+
+  const debits = direct.filter(({ isOut }) => isOut);
+  const isBilled = isNamed && debits.some(isOddSum);
+  const isHabit = isNamed && debits.length > 1 && debits.every(isChosenSum);
   const bySize = new Map<number, Entry[]>();
-  for (const entry of rows) if (isUnexplained(entry)) addToGroup(bySize, sizeOf(entry), entry);
+  for (const entry of debits) addToGroup(bySize, sizeOf(entry), entry);
   for (const series of bySize.values()) {
-    if (series.length < 2) continue;
-    const isHousing = isRent(series);
+    const isHousing = isRent(series, housed);
     for (const entry of series) {
-      if (!isHousing && couldBeSaving(entry)) entry.guess = { ...entry.guess, doubt: 'always' };
-      if (isHousing && !isUnrecognised(entry)) entry.guess = { ...entry.guess, categoryId: 'housing' };
+      const { guess } = entry;
+      if (guess.reason === 'to_person' || guess.reason === 'cheque') {
+        if (isHousing) entry.guess = { ...guess, categoryId: 'housing' };
+      } else if (!isHousing && (!isBilled || series.length > 1) && !guess.doubt && couldBeSaving(entry)) {
+        const doubt = doubtOfDebit(entry, isHabit || series.length > 1);
+        entry.guess = verdict(guess.categoryId, guess.reason, doubt);
+      }
     }
-  }
-}
-
-/**
- * Spouses who send each other money show a different name on each side, so their rows do not pair. The same
- * sum reaching another linked account that very day is reason to ask.
- */
-export function doubtLookalikes(entries: readonly Entry[]): void {
-  const arrivedIn = new Map<string, Set<Account>>();
-  const keyOf = (entry: Entry): string => `${entry.day} ${sizeOf(entry)}`;
-  for (const entry of entries) {
-    if (entry.guess.reason !== 'from_person') continue;
-    arrivedIn.set(keyOf(entry), (arrivedIn.get(keyOf(entry)) ?? new Set<Account>()).add(entry.account));
-  }
-  for (const entry of arrivedIn.size > 0 ? entries : []) {
-    if (entry.guess.reason !== 'to_person') continue;
-    const isMirrored = [...(arrivedIn.get(keyOf(entry)) ?? [])].some((account) => account !== entry.account);
-    if (isMirrored) entry.guess = { ...entry.guess, doubt: 'always' };
   }
 }

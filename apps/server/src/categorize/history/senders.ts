@@ -1,8 +1,10 @@
 import { kindOf } from '@savings-rate/domain/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { addToGroup } from '@savings-rate/domain/grouping';
+import { medianOf } from '@savings-rate/domain/median';
 import { inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from '../entry';
 import { moneyBack } from '../place/spending';
+import { isChosenSum, isOddSum } from '../place/sums';
 
 /** Days between deposits that are weekly, every two weeks or twice a month, and monthly. */
 const PAY_GAPS = [
@@ -75,6 +77,21 @@ function guessUnknownSender(entry: Entry, purchases: Purchases | undefined, isPa
   return ((isShop && !isDeposit) || isHealth) && !isPaid ? moneyBack(entry, 'refund', 'always') : entry.guess;
 }
 
+/** An employer may be called like a broker or a lender. */
+function couldBeWages(entry: Entry): boolean {
+  const { reason, doubt } = entry.guess;
+  const isNamesake = doubt !== undefined && (reason === 'own_savings' || reason === 'borrowing');
+  return reason === 'unknown_sender' || (isNamesake && isOddSum(entry));
+}
+
+const isWage = (entry: Entry): boolean => entry.guess.reason === 'pay' && says(entry, 'payroll', 'pay');
+
+/** An employer that marks its wages as such repays expenses in smaller sums that are not round. */
+function isExpenseClaim(entry: Entry, usualPay: number, purchases: Purchases | undefined): boolean {
+  const isSmall = sizeOf(entry) * PAY_RATIO < usualPay;
+  return isSmall && !purchases && !isChosenSum(entry) && !isAtShop(entry) && !says(entry, 'directDeposit');
+}
+
 /** Money that an employer takes out again lowers pay, unless it went over the employer's till. */
 function takePayBack(rows: readonly Entry[]): void {
   for (const entry of rows) {
@@ -90,9 +107,12 @@ export function settleMoneyIn(rows: readonly Entry[]): void {
   if (arrivals.length === 0) return;
   if (arrivals.some(({ guess }) => guess.reason === 'pay')) takePayBack(rows);
   const purchases = purchasesAmong(rows);
-  const unknown = arrivals.filter(({ guess }) => guess.reason === 'unknown_sender').sort(inFixedOrder);
+  const unknown = arrivals.filter(couldBeWages).sort(inFixedOrder);
   const isDirect = unknown.every((entry) => says(entry, 'directDeposit'));
   const isRegularPay = isRegular(unknown, isDirect ? 2 : FEWEST_REGULAR_DEPOSITS);
+  // Pay comes to the cent; round sums may be the user's own, from a bank or a fund that we do not know.
+  const isRound = unknown.every(isChosenSum);
+  const usualPay = medianOf(arrivals.filter(isWage).map(sizeOf));
   const isPaid =
     arrivals.some(({ guess }) => guess.reason === 'pay') ||
     (isDirect && unknown.length >= FEWEST_REGULAR_DEPOSITS);
@@ -105,9 +125,12 @@ export function settleMoneyIn(rows: readonly Entry[]): void {
   for (const entry of arrivals) {
     const { reason } = entry.guess;
     if (reason === 'unknown_sender') {
-      entry.guess = isRegularPay
-        ? verdict('pay', 'regular_deposit')
-        : guessUnknownSender(entry, purchases, isPaid);
+      if (isExpenseClaim(entry, usualPay, purchases))
+        entry.guess = moneyBack(entry, 'reimbursement', 'always');
+      else if (isRegularPay) entry.guess = verdict('pay', 'regular_deposit', isRound ? 'always' : undefined);
+      else entry.guess = guessUnknownSender(entry, purchases, isPaid);
+    } else if (isRegularPay && couldBeWages(entry)) {
+      entry.guess = verdict('pay', 'regular_deposit', 'always');
     } else if (reason === 'reimbursement' && isAnnuity && !says(entry, 'reimbursement', 'claim')) {
       entry.guess = verdict('other_income', 'benefit', 'always');
     } else if (purchases && isRefundOf(entry, purchases, arrivals.length)) {

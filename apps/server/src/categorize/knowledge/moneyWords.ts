@@ -10,6 +10,8 @@ export const MONEY_WORDS = {
     signature visa`,
   account: `checking, chequing, chk, chkg, ckg, dda, account, acct, acc, share, shares, spending account, compte,
     cpt, folio, eop, ck, current account, everyday account, cheques account, compte cheques, compte courant`,
+  /** A credit union's word for savings. */
+  share: `share, shares`,
   savings: `savings, saving, sav, svgs, svg, savgs, esavings, way2save, keep the change, keepthechange,
     save as you go, round up, round ups, roundup, autosave, auto save, bank the rest, simply save, money market,
     mmkt, hysa, hisa, high interest savings, high interest, emergency fund, rainy day, certificate of deposit,
@@ -22,11 +24,11 @@ export const MONEY_WORDS = {
     cd account, et4, et5, es3, epargne a terme, epargne stable, placement garanti, guaranteed investment,
     gic maturity, xmas club, trouvepargne`,
   /** Savings in a transfer, and as likely a business's name anywhere else. */
-  maybeSavings: `sv, mma, vault, cd, msa, contribution, contributions, advisors, funds, fund, save`,
+  maybeSavings: `sv, mma, vault, cd, msa, contribution, contributions, fund, save, saver`,
   /** More often savings than not, away from a till. */
   likelySavings: `investor, asset management, placement, placements, capital management, capital mgmt, wealth,
     portfolio, crypto, 529, stocks, certificate, inv, asset mgmt, asset mgt, investors, fds, gestion privee,
-    gestion d'actifs, fiducie, equities, scholarship trust, scholarship plan`,
+    gestion d'actifs, fiducie, equities, scholarship trust, scholarship plan, advisors, funds, wlth, assets`,
   /** Short for earnings, and for much else. */
   maybeInterest: `int, div`,
   investments: `investment, investments, invest, investing, invstmnt, invst, inv ppd, brokerage, brkg, securities,
@@ -36,11 +38,14 @@ export const MONEY_WORDS = {
     fonds mutuels, investissement, investissements, inv pla, funds inv, index fund, etf, stock plan, stock purchase,
     dividend reinvest, trading account, bitcoin, college fund, education savings, tuition plan, prepaid college,
     gestion de patrimoine, fonds de placement, fonds mutuel, bkrg, brokrg, bkg svc, 529 gsp, 529 acct, 529 account,
-    you invest, self directed, direct investing, mutual fd, mut fd, funds purchase, fund purchase, shares purchase,
+    you invest, self directed, direct investing, mutual fd, mut fd, mutual fds, mut fds, mut funds, funds purchase, fund purchase, shares purchase,
     share purchase, funds buy, achat de fonds, achat de parts, achat de titres`,
   retirement: `ira, roth, roth ira, 401k, 403b, 457b, rrsp, rsp, rrif, rif, lif, lira, rmd, retirement,
     retirement savings, retirement plan, thrift savings, thrift savings plan, tsp, reer, ferr, frv,
-    epargne retraite, rsp matic, rsp rer, rif fer, sep ira, simple ira, trad ira, solo 401k, spousal rsp, rver`,
+    epargne retraite, rsp matic, rsp rer, rif fer, sep ira, simple ira, trad ira, solo 401k, deferred comp, spousal rsp, rver`,
+  /** Products whose names are nobody else's. */
+  product: `tfsa, fhsa, resp, rdsp, rrsp, rsp, rrif, gic, hysa, hisa, hsa, espp, 401k, 403b, 457b, brokerage, bkrg, celi,
+    celiapp, reee, reei, reer, ferr, rver, cpg, heloc, ploc, homeline, scotialine, flexline, readiline`,
   pension: `pension, pensions, pens, annuity, annuities, annuit, retiree, retired pay, ret pay, ret net,
     retirement system, retirement sys, ret sys, ret syst, retirement benefit, ret benefit, superannuation, rente,
     rentes, regime de retraite, retire, retirees, state retire, pers, strs, pension plan, ret plan pmt, pen pen,
@@ -53,7 +58,7 @@ export const MONEY_WORDS = {
     financement, personal loan, ln, loan pay, loan payt, lns pre, stdnt loan, stud loan, studntloan, student aid,
     vehicle loan, installment, fin svcs, credit corp, motor fin, pret personnel, aide fin etudes,
     aide financiere aux etudes, location auto, pr1, pr2, pr3, pr4, pr5, consumer loans`,
-  lineOfCredit: `line of credit, line of cr, credit line, creditline, cr line, loc, ploc, plc pmt, heloc,
+  lineOfCredit: `line of credit, line of cr, credit line, creditline, cr line, loc, ploc, plc pmt, plc payment, heloc,
     home equity line, equity line, homeline, scotialine, flexline, readiline, ready reserve, reserve line,
     balance transfer, bal transfer, bal trans, marge de credit, marge, marge atout, transfert de solde, mc1, mc2,
     mc3, loc pymt, loc pmt, loc payment, royal credit line, checking plus, overdraft line, cash reserve, checkline,
@@ -65,6 +70,8 @@ export const MONEY_WORDS = {
     ass generales, life ins, life insurance, casualty, indemnity, underwriters, policy, ins ass, insprem, ins pymt,
     ins pmt, ins paymt, insurance group, mutual ins, assurance vie, assurance auto, assurance habitation,
     auto insurance, home insurance, renters insurance`,
+  /** Tells an insurer's bill from the funds that it also sells. */
+  premium: `insurance, insur, ins, ins prem, premium, prem, assurance, assurances, life ins, ins pymt, ins pmt`,
   benefit: `benefit, benefits, unemployment, unemp, ui benefit, ui benefits, ui payment, employment insurance,
     disability, child support, child supp, chld supp, support payment, spousal support, alimony, family support,
     child tax, child benefit, child tax ben, workers comp, workers benefit, carbon rebate, climate action, trillium,

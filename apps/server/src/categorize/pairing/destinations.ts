@@ -1,4 +1,4 @@
-import { dayNumber } from '@savings-rate/domain/calendar';
+import { dayNumber, monthOf } from '@savings-rate/domain/calendar';
 import { covers } from '@savings-rate/domain/coverage';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
@@ -10,6 +10,7 @@ import type { PairContext } from './pairRules';
 import { FROM_PERSON } from '../place/moneyIn';
 import { loanPayment } from '../place/moneyOut';
 import { namesAccount } from '../place/signs';
+import { isOddSum } from '../place/sums';
 
 const DAYS_IN_TRANSIT = 5;
 /** A bill-pay service may mail a cheque, which reaches the card too late to pair. */
@@ -39,11 +40,15 @@ interface Household extends PairContext {
   pairedWith: Map<string, Set<Account>>;
   /** Payments that reached a card and have no twin, by account, day and amount. */
   strayPayments: Set<string>;
+  /** The months in which each card shows a payment. */
+  paidMonths: Set<string>;
 }
 
 const habitKey = ({ payeeKey, isOut }: Entry): string => `${isOut} ${payeeKey}`;
 const paymentKey = (account: Account, day: number, cents: number): string =>
   `${account.id} ${day} ${Math.abs(cents)}`;
+
+const monthKey = (card: Account, { row }: Entry): string => `${card.id} ${monthOf(row.date)}`;
 
 function isInTransit({ day }: Entry, card: Account): boolean {
   const lastDay = card.coverage.at(-1)?.to;
@@ -70,7 +75,12 @@ function placeCardPayment(
   entry.counterAccount = awaited ?? reached;
   if (entry.counterAccount)
     entry.guess = verdict('transfer', awaited ? 'card_payment_in_transit' : 'card_payment');
-  else entry.guess = verdict('debt', cards.every(isCovered) ? 'unlinked_card' : 'card_not_covered');
+  else if (!cards.every(isCovered)) entry.guess = verdict('debt', 'card_not_covered');
+  else {
+    // A card is paid every month, so one that shows no payment may have lost this one in a closed gap.
+    const isMissed = cards.some((card) => !household.paidMonths.has(monthKey(card, entry)));
+    entry.guess = verdict('debt', 'unlinked_card', isMissed ? 'always' : undefined);
+  }
 }
 
 /** No list holds every given name. With no twin to say otherwise, a name that means nothing is a person's. */
@@ -78,11 +88,26 @@ function namesSomeoneElse(entry: Entry, holders: Holders): boolean {
   return entry.text.couldBePerson && !namesAccount(entry) && !namesHolder(entry, holders);
 }
 
+/**
+ * Issuers and banks hold savings too, so these wait until no twin is found: a transfer to a card's issuer, and
+ * a bank's own debit of a sum that nobody chose.
+ */
+function couldPayIssuer(entry: Entry): boolean {
+  if (!entry.isOut || entry.guess.reason !== 'bank_transfer') return false;
+  const isBanksDebit = says(entry, 'bank') && !says(entry, 'transfer', 'account') && !entry.text.hasDirection;
+  return says(entry, 'issuer') || (isBanksDebit && isOddSum(entry));
+}
+
 /** A transfer or card payment with no twin may still show which linked account is at its other end. */
 function placeUnpaired(entry: Entry, household: Household): void {
   const { kinds, pairedWith, holders } = household;
   const { guess, text, account, isOut } = entry;
-  const isCardPayment = guess.reason === 'unlinked_card';
+  const isToIssuer = couldPayIssuer(entry);
+  if (isToIssuer) {
+    const isSure = says(entry, 'issuer') && isOddSum(entry);
+    entry.guess = verdict('debt', 'unlinked_card', isSure ? undefined : 'always');
+  }
+  const isCardPayment = guess.reason === 'unlinked_card' || isToIssuer;
   const usual = [...(pairedWith.get(habitKey(entry)) ?? [])].filter((other) => other !== account);
   if (guess.reason === 'to_person' || guess.reason === 'from_person') {
     if (namesHolder(entry, holders)) entry.guess = verdict('transfer', 'bank_transfer', 'always');
@@ -93,7 +118,10 @@ function placeUnpaired(entry: Entry, household: Household): void {
 
   const digits = [...text.accountDigits, ...anyDigitsOf(entry)];
   const named = [...kinds.keys()].filter((other) => other !== account && hasDigits(other, digits));
-  const candidates = named.length > 0 ? named : usual;
+  // An odd sum that reached a card too late to pair shows which card it was for.
+  const isReached = (other: Account): boolean => arrivedLate(entry, other, household);
+  const reached = isCardPayment && isOddSum(entry) ? [...kinds.keys()].filter(isReached) : [];
+  const candidates = [named, reached].find((accounts) => accounts.length > 0) ?? usual;
   if (candidates.length === 0 && guess.reason === 'bank_transfer' && namesSomeoneElse(entry, holders)) {
     entry.guess = isOut ? verdict('other', 'to_person', 'always') : FROM_PERSON;
     return;
@@ -105,6 +133,7 @@ function placeUnpaired(entry: Entry, household: Household): void {
   }
   const [other] = candidates;
   const kind = other && kinds.get(other);
+  if (isToIssuer && (kind === 'savings' || kind === 'checking')) entry.guess = guess;
   if (!other || candidates.length > 1 || (isCardPayment && kind === 'checking')) return;
   if (isLoanKind(kind))
     entry.guess = isOut ? loanPayment(kind === 'mortgage') : verdict('transfer', 'borrowing');
@@ -117,11 +146,17 @@ function placeUnpaired(entry: Entry, household: Household): void {
 
 /** Settles each row that moves money by the account at its other end. */
 export async function placeByDestination(entries: readonly Entry[], context: PairContext): Promise<void> {
-  const household: Household = { ...context, pairedWith: new Map(), strayPayments: new Set() };
+  const household: Household = {
+    ...context,
+    pairedWith: new Map(),
+    strayPayments: new Set(),
+    paidMonths: new Set(),
+  };
   const pairGuesses = new Map<Entry, Verdict>();
   const accounts = [...context.kinds.keys()];
   await eachInTurns(entries, (entry) => {
     const { twin, guess, account, day, row } = entry;
+    if (guess.reason === 'card_payment_received') household.paidMonths.add(monthKey(account, entry));
     if (!twin) {
       if (guess.reason === 'card_payment_received')
         household.strayPayments.add(paymentKey(account, day, row.amountCents));

@@ -2,6 +2,7 @@ import type { Account } from '@savings-rate/domain/records/banking';
 import type { Reason } from '@savings-rate/domain/records/transaction';
 import { hasDigits, isLoanKind, type AccountKinds } from '../accountKinds';
 import { isAtShop, isUnrecognised, namesTrade, says, type Entry } from '../entry';
+import { isOddSum } from '../place/sums';
 import { namesHolder, type Holders } from './holders';
 
 const MOVING = new Set<Reason>([
@@ -33,6 +34,11 @@ function isStoreBill(entry: Entry): boolean {
   return isShop && says(entry, 'payment', 'card') && !says(entry, 'wallet', 'payLater', 'peer');
 }
 
+function isWordedAsDebit(entry: Entry): boolean {
+  const { account, text } = entry;
+  return account.type !== 'credit' && (text.isGenericName || says(entry, 'payment', 'withdrawal', 'noise'));
+}
+
 /** Says so little that a transfer on the other side explains it: a bare "Deposit", a bill paid to an unknown name. */
 export function isVague(entry: Entry): boolean {
   const { guess, text, account } = entry;
@@ -42,10 +48,7 @@ export function isVague(entry: Entry): boolean {
   if (isStoreBill(entry)) return true;
   if (guess.reason === 'refund') return says(entry, 'overpaid');
   if (!isUnrecognised(entry)) return false;
-  return (
-    !entry.isOut ||
-    (account.type !== 'credit' && (text.isGenericName || says(entry, 'payment', 'withdrawal', 'noise')))
-  );
+  return !entry.isOut || isWordedAsDebit(entry) || isOddSum(entry);
 }
 
 const isPersonal = ({ guess }: Entry): boolean =>
@@ -130,10 +133,14 @@ export function canPair(sent: Entry, received: Entry, context: PairContext): boo
   const { kinds } = context;
   if (namesAnother(sent, received.account, kinds) || namesAnother(received, sent.account, kinds))
     return false;
-  if (isToAnotherCard(sent, received.account)) return false;
+  // A replaced card, or a second holder's, has other digits.
+  if (isToAnotherCard(sent, received.account) && !isOddSum(sent)) return false;
   // One bank prints a word that we do not know alike on both sides.
   if (!isMoving(sent) && !isMoving(received)) return sent.row.description === received.row.description;
-  if (isStoreBill(sent)) return received.guess.reason === 'card_payment_received';
+  const paysCard = received.guess.reason === 'card_payment_received';
+  if (isStoreBill(sent)) return paysCard;
+  // Only a sum that matches to the cent ties a charge that says nothing to a card's payment.
+  if (isUnrecognised(sent) && !isWordedAsDebit(sent)) return paysCard;
   if (says(received, 'overpaid')) return sent.account.type === 'credit';
   // An unknown name is the user's other bank only when the row across has no better explanation.
   if (isStranger(received)) return isPlainTransfer(sent);
@@ -143,7 +150,7 @@ export function canPair(sent: Entry, received: Entry, context: PairContext): boo
     (received.account.type === 'other' || !says(sent, 'payment'))
   )
     return true;
-  if (isStranger(sent) && !says(sent, 'payment')) return false;
+  if (isStranger(sent) && !says(sent, 'payment')) return paysCard && isOddSum(sent);
   if (isPersonal(sent) || isPersonal(received)) return peopleAgree(sent, received, context);
 
   const kind = kinds.get(received.account);

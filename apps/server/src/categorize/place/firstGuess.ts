@@ -1,5 +1,6 @@
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { isAtShop, namesTrade, says, verdict, type Entry } from '../entry';
+import { weighed } from './evidence';
 import { guessMoneyIn } from './moneyIn';
 import { guessMoneyOut, loanPayment, paymentToSomeone } from './moneyOut';
 import { isBankCharge, isBankTransfer, isBetweenPeople, isCardPayment } from './signs';
@@ -19,7 +20,8 @@ function guessCardCharge(entry: Entry): Verdict {
   if (text.looksLikeShop && !text.hasDirection && !says(entry, 'lineOfCredit', 'cash'))
     return spendingOn(entry);
   // A line of credit can pay a card.
-  if (says(entry, 'card', 'creditCard') && says(entry, 'payment', 'bank') && isCardPayment(entry))
+  const namesCard = says(entry, 'card', 'creditCard', 'issuer') && !says(entry, 'lineOfCredit', 'cash');
+  if (namesCard && (!text.hasOwnWords || says(entry, 'payment', 'bank')) && isCardPayment(entry))
     return verdict('debt', 'unlinked_card');
   // An overpaid card sends the balance back.
   if (says(entry, 'overpaid')) return verdict('transfer', 'bank_transfer');
@@ -84,5 +86,5 @@ export function firstGuess(entry: Entry, isLoanAccount: boolean): Verdict {
   const { account, isOut } = entry;
   if (account.type === 'other') return guessInOtherAccount(entry, isLoanAccount);
   if (account.type === 'credit') return isOut ? guessCardCharge(entry) : guessCardCredit(entry);
-  return isOut || entry.row.amountCents === 0 ? guessMoneyOut(entry) : guessMoneyIn(entry);
+  return weighed(entry, isOut || entry.row.amountCents === 0 ? guessMoneyOut(entry) : guessMoneyIn(entry));
 }

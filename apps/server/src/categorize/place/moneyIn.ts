@@ -12,6 +12,7 @@ import {
   namesAccount,
 } from './signs';
 import { moneyBack, providerCategoryOf } from './spending';
+import { isChosenSum } from './sums';
 
 const PAY = verdict('pay', 'pay');
 const BENEFIT = verdict('other_income', 'benefit');
@@ -61,15 +62,25 @@ function fromBank(entry: Entry): Verdict | undefined {
     return verdict('bills', 'refund');
   if (isAtShop(entry) || (says(entry, 'transfer') && says(entry, 'savings', 'account'))) return undefined;
   if (says(entry, 'interest')) return verdict('other_income', 'interest');
+  if (says(entry, 'redeemed') && says(entry, 'maybeSavings', 'likelySavings'))
+    return verdict('transfer', 'own_savings');
   const isReward = says(entry, 'reward') || (says(entry, 'redeemed') && !isOwnSavings(entry));
   return isReward ? verdict('other_income', 'reward') : undefined;
 }
 
+/** "Advance" or "Funding" with a round sum, from a lender that we do not know. */
+const isUnnamedLoan = (entry: Entry): boolean =>
+  says(entry, 'proceeds') &&
+  isChosenSum(entry) &&
+  !entry.text.isKnownName &&
+  !namesTrade(entry.text) &&
+  !isOwnSavings(entry);
+
 function borrowed(entry: Entry): Verdict | undefined {
   if (says(entry, 'refund')) return undefined;
   const isFromCard = says(entry, 'creditCard', 'card') && (isBankTransfer(entry) || says(entry, 'cash'));
-  if (isRevolving(entry) || isFromCard) return verdict('transfer', 'borrowing');
-  if (!isLoan(entry)) return undefined;
+  if (isRevolving(entry) || isFromCard || says(entry, 'cashAdvance')) return verdict('transfer', 'borrowing');
+  if (!isLoan(entry)) return isUnnamedLoan(entry) ? verdict('transfer', 'borrowing', 'always') : undefined;
   // A mortgage servicer mostly sends back escrow.
   return verdict(
     'transfer',

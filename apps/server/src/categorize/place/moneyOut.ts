@@ -1,5 +1,5 @@
 import type { Verdict } from '@savings-rate/domain/records/transaction';
-import { isAtShop, isUnrecognised, namesTrade, says, sizeOf, verdict, type Entry } from '../entry';
+import { isAtShop, namesTrade, says, verdict, type Entry } from '../entry';
 import {
   isBankCharge,
   isBankTransfer,
@@ -11,8 +11,7 @@ import {
   namesAccount,
 } from './signs';
 import { providerCategoryOf, spendingOn } from './spending';
-
-const ROUND_CENTS = 50_00;
+import { isOddSum } from './sums';
 
 export const BANK_TRANSFER = verdict('transfer', 'bank_transfer', 'always');
 
@@ -43,19 +42,14 @@ function transferOut(entry: Entry): Verdict {
   return BANK_TRANSFER;
 }
 
-/** A broker's name beside a trade may be a namesake's. */
+/** A broker's name beside a trade, or with more words and an odd sum, is most likely a namesake's. */
 function saving(entry: Entry): Verdict {
-  const isSure = !namesTrade(entry.text) || says(entry, 'savings', 'investments', 'retirement', 'transfer');
-  return verdict('transfer', 'own_savings', isSure ? undefined : 'always');
-}
-
-/** Bills rarely come to a round sum, and banks have many short words for saving. */
-function toUnknownName(entry: Entry): Verdict {
-  const spending = spendingOn(entry);
-  const isRound = sizeOf(entry) % ROUND_CENTS === 0 && !says(entry, 'benefit', 'company');
-  return isRound && isUnrecognised({ guess: spending, text: entry.text })
-    ? { ...spending, doubt: 'if_large' }
-    : spending;
+  const { text } = entry;
+  const isSaid = says(entry, 'savings', 'investments', 'retirement', 'transfer');
+  const isNamesake = text.hasOwnWords && (namesTrade(text) || isOddSum(entry));
+  return !isSaid && isNamesake && says(entry, 'broker')
+    ? { ...spendingOn(entry), doubt: 'always' }
+    : verdict('transfer', 'own_savings');
 }
 
 /** Money out of a checking or savings account. The first rule that fits decides. */
@@ -82,5 +76,5 @@ export function guessMoneyOut(entry: Entry): Verdict {
   if (says(entry, 'maybeSavings')) return { ...spendingOn(entry), doubt: 'always' };
   if (text.isPerson) return paymentToSomeone(entry);
   if (says(entry, 'withdrawal') && text.name === '') return verdict('other', 'cash');
-  return toUnknownName(entry);
+  return spendingOn(entry);
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { readAlone } from '../testing/readings';
+import { guessesOf, readAlone } from '../testing/readings';
 import { rule } from '../testing/rule';
 
 describe('money in', () => {
@@ -164,6 +164,38 @@ describe('money out', () => {
     'other cheque': ['-CHEQUE 104', '-Check # 2210'],
     'other merchant': ['-IRS USATAXPYMT', '-CRA TAX INSTALMENT'],
     'shopping merchant': ['-KLARNA', '-AFTERPAY'],
+  });
+});
+
+describe('weak evidence', () => {
+  rule('one word among unknown ones is doubtful, and a product or a second word is not', {
+    'transfer own_savings?': ['-ZORBEX INVESTMENTS', '-VANGUARD QUUX', '+ZORBEX SECURITIES'],
+    'transfer own_savings': [
+      '-ZORBEX TFSA',
+      '-ZORBEX MUTUAL FUNDS',
+      '-VANGUARD QUUX ROTH',
+      '+ZORBEX FUNDS REDEMPTION',
+    ],
+    'other to_person??': ['-e-Transfer to Zorbex Investments'],
+    'transfer borrowing?': ['+ZORBEX LENDING', '+ZORBEX ADVANCE'],
+  });
+
+  it.each([
+    ['-385.00 FIDELITY PLUMBING TYPE: SALE CO: FIDELITY PLUMBING', 'housing wording'],
+    ['-640.00 SCHWAB FAMILY DENTIS', 'health wording?'],
+    ['-133.18 VANGUARD QUUX', 'other default?'],
+    ['-62.18 ZORBEX LOC 353', 'other default'],
+    ['+1812.40 NELNET', 'transfer borrowing?'],
+    ['+10412.50 INTEREST', 'other_income interest?'],
+    ['+2500.00 ZORBEX REDEMPTION', 'other_income reward?'],
+    ['-1210.66 Transfer to AMEX', 'debt unlinked_card'],
+    ['-500.00 Transfer to AMEX', 'debt unlinked_card?'],
+    ['-1988.30 WELLS FARGO ACH', 'debt unlinked_card?'],
+    ['-610.00 TRANSFER TO XXXXXXXXXXXX9999', 'debt unlinked_card'],
+    ['-250.00 Transfer To Share 0001', 'transfer own_savings'],
+    ['-250.00 Transfer To DOE,JO Share 0001', 'transfer bank_transfer?'],
+  ])('%s is %s', async (row, guess) => {
+    expect(await guessesOf(`account checking USD 1111\n2026-11-10 ${row}`)).toEqual([guess]);
   });
 });
 

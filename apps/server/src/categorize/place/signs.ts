@@ -33,6 +33,7 @@ export function isOwnSavings(entry: Entry): boolean {
   const isInvested = says(entry, 'investments', 'retirement');
   if (says(entry, 'insurance') && !isInvested) return false;
   if (says(entry, 'tax') && !says(entry, 'transfer', 'savings')) return false;
+  if (says(entry, 'share') && text.isGenericName && isBankTransfer(entry)) return !says(entry, 'cheque');
   if (says(entry, 'broker')) return !(says(entry, 'purchase') && namesTrade(text));
   if (!isInvested && !says(entry, 'savings'))
     return says(entry, 'maybeSavings', 'likelySavings') && isBetweenOwnPots(entry);
@@ -45,11 +46,7 @@ export function isOwnSavings(entry: Entry): boolean {
   if (says(entry, 'purchase') && isProduct && !text.looksLikeShop && !text.trade) return true;
   if (isAtShop(entry) || namesTrade(text)) return says(entry, 'school') && !isAtShop(entry);
   // "Zelle to Oak Investments LLC" pays a landlord, and Ira may be a friend.
-  if (says(entry, 'peer', 'wallet'))
-    return (
-      text.isGenericName ||
-      (says(entry, 'savings', 'investments') && !says(entry, 'company') && !text.isPerson)
-    );
+  if (says(entry, 'peer', 'wallet')) return text.isGenericName || (!text.hasLoneMoneyWord && !text.isPerson);
   return !text.trade || isInvested || text.isGenericName || text.hasDirection;
 }
 
@@ -73,7 +70,9 @@ export function isRevolving(entry: Entry): boolean {
     return !says(entry, 'peer') || entry.text.isKnownName || entry.text.isGenericName;
   const isShop =
     isAtShop(entry) || (namesTrade(entry.text) && !says(entry, 'payment', 'transfer', 'proceeds'));
-  return says(entry, 'lineOfCredit') && !isShop && !says(entry, 'peer');
+  // "Loc" is also a union's local, or a location.
+  const isName = entry.text.hasLoneMoneyWord && !says(entry, 'payment', 'transfer', 'proceeds', 'bank');
+  return says(entry, 'lineOfCredit') && !isShop && !isName && !says(entry, 'peer');
 }
 
 /** A payment to a credit card, where "Visa Debit Purchase" and "Visa Photo Studio" are not. */

@@ -20,6 +20,11 @@ const townPrefixes = setOf(TOWN_PREFIXES);
 
 const fieldNames = setOf(FIELD_NAMES);
 const FIELD_NAME: Meaning = { words: [], cues: ['noise'], role: 'wording' };
+const HOLDER_FIELD: Meaning = { words: [], cues: ['holder'], role: 'wording' };
+
+/** After the company's field, "NAME:" is the account holder's. */
+const fieldOf = ({ key, start }: Word, description: string): Meaning =>
+  key === 'NAME' && description.lastIndexOf('CO:', start) >= 0 ? HOLDER_FIELD : FIELD_NAME;
 
 export function piecesOf(description: string): Piece[] {
   const words = wordsOf(description);
@@ -39,7 +44,7 @@ export function piecesOf(description: string): Piece[] {
       start: word.start,
       end,
       isCode: word.isCode && !match,
-      meaning: isField ? FIELD_NAME : match?.value,
+      meaning: isField ? fieldOf(word, description) : match?.value,
       fit: match?.fit ?? 'whole',
       gap: description.slice(previousEnd, word.start),
     });

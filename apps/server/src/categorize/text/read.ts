@@ -18,6 +18,10 @@ export interface Text {
   isKnownName: boolean;
   /** The name is only words such as "Savings" or "Visa". */
   isGenericName: boolean;
+  /** The name has words besides an institution's and those such as "Savings". */
+  hasOwnWords: boolean;
+  /** Among such words, a single one speaks of saving or borrowing. */
+  hasLoneMoneyWord: boolean;
   /** The name is an institution's and also an ordinary word or a person's. */
   isAmbiguousName: boolean;
   isPerson: boolean;
@@ -46,8 +50,11 @@ const DATE = /\d\d\/\d\d/g;
 const REFERENCE = /\b[a-z]*\d+[a-z]+\d\w*|\d{4,}/gi;
 const BLANK = '0000';
 const MASK_LENGTH = 4;
+/** Only a card's number has sixteen digits. */
+const CARD_MASK = /^X{12}\d{4}$/;
 
 const DIRECTION = /^(TO|FROM|FR|FRM|TF|A|DE|VERS)$/;
+const BARE_PURCHASE = /^PURCH(ASE)?$/;
 const SENT_OR_RECEIVED = /^(SENT|RECEIVED|ENVOYE|RECU)$/;
 const ACCOUNT_CUES = new Set<Cue | undefined>([
   'ending',
@@ -59,6 +66,15 @@ const ACCOUNT_CUES = new Set<Cue | undefined>([
   'lineOfCredit',
 ]);
 
+const MONEY_CUES = new Set<Cue>([
+  'broker',
+  'savings',
+  'likelySavings',
+  'investments',
+  'retirement',
+  'loan',
+  'lineOfCredit',
+]);
 const SENDING_CUES = new Set<Cue>(['transfer', 'wallet', 'payment']);
 
 const givenNames = lazily(() => new Set(GIVEN_NAMES.split(/\s+/).map(fold)));
@@ -92,7 +108,8 @@ function findAccounts(pieces: readonly Piece[]): Map<Piece, string> {
 function isNamesake(piece: Piece, name: readonly Piece[], isAtShop: boolean): boolean {
   const { meaning } = piece;
   if (!meaning?.name || meaning.source === 'brand') return false;
-  const at = name.indexOf(piece);
+  // Some banks print the name a second time.
+  const at = name.findIndex((own) => own.meaning === meaning);
   if (at < 0) return meaning.isAmbiguous === true && piece.start > (name[0]?.start ?? 0);
   const next = name[at + 1];
   const goesOn = next !== undefined && !next.meaning?.cues.length && !next.meaning?.role;
@@ -106,6 +123,14 @@ function isNamesake(piece: Piece, name: readonly Piece[], isAtShop: boolean): bo
 function isGenericWord({ meaning }: Piece): boolean {
   if (!meaning || meaning.role === 'city' || meaning.cues[0] === 'school') return false;
   return meaning.cues.length > 0 || meaning.role !== undefined;
+}
+
+function countMoneyWords(pieces: readonly Piece[]): number {
+  let count = 0;
+  for (const { meaning, fit } of pieces) {
+    if (meaning?.cues.some((cue) => MONEY_CUES.has(cue))) count += fit === 'whole' ? meaning.words.length : 1;
+  }
+  return count;
 }
 
 function cuesOf(pieces: readonly Piece[], name: readonly Piece[], isAtShop: boolean): Set<Cue> {
@@ -154,7 +179,14 @@ function parse(description: string): Text {
   const shown = isKnownName ? knownName : spell(description, name);
   const needsLabel = name.length === 0 || (cues.size > 0 && !cues.has('purchase'));
   const accounts = findAccounts(cues.has('purchase') ? [] : pieces);
-  const isGenericName = !isKnownName && name.every(isGenericWord);
+  const hasOwnWords = !name.every(isGenericWord);
+  const isGenericName = !isKnownName && !hasOwnWords;
+  // Fund companies print "Purchase" after their name, and tills before it or with a town.
+  const isBareWord = (piece: Piece): boolean => !hasCue(piece, 'purchase') || BARE_PURCHASE.test(piece.key);
+  if (cues.has('purchase') && location < 0 && !trade && start === 0 && hasOwnWords && after.every(isBareWord))
+    cues.delete('purchase');
+  const isCardNumber = [...accounts.keys()].some(({ key }) => CARD_MASK.test(key));
+  if (isCardNumber && !cues.has('savings') && !cues.has('account')) cues.add('card');
   // Some banks call a move between one's own accounts an "eTransfer".
   if (isGenericName && accounts.size > 0 && name.length > 0 && cues.has('transfer')) cues.delete('peer');
   const transferAt = pieces.findIndex((piece) => hasCue(piece, 'transfer'));
@@ -164,6 +196,8 @@ function parse(description: string): Text {
     nameKeys: isKnownName ? [fold(knownName)] : name.map(({ key }) => key),
     isKnownName,
     isGenericName,
+    hasOwnWords,
+    hasLoneMoneyWord: hasOwnWords && cues.size > 0 && !cues.has('product') && countMoneyWords(telling) === 1,
     isAmbiguousName: first?.meaning?.isAmbiguous === true,
     isPerson,
     couldBePerson:
