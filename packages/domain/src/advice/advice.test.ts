@@ -68,7 +68,7 @@ describe('a card', () => {
     ],
     [
       'large_purchase',
-      'One large purchase: You spent $700 at Main Street Garage on November 22. That alone took 14.0 points off your rate.',
+      'One large purchase: You spent $700 at Main Street Garage on November 22. In a usual month, that is 14.0 points.',
     ],
     [
       'small_purchases',
@@ -117,6 +117,37 @@ describe('a card', () => {
     const card = cardOn(aLedger({ transactions, more: [pastCard(today, 'easiest_lever')] }));
     expect(card?.body).toMatch(/\$100 less would add 2\.0\spoints/);
   });
+
+  it('measures a large purchase in a whole month against that month, as its explanation does', () => {
+    const transactions = [...household(), spend('11-25', -2000, 'other_income')];
+    const accounts = [anAccount({ coverage: [{ from: '2026-08-01', to: '2026-12-05' }] })];
+    expect(cardOn(aLedger({ accounts, transactions }), '2026-12-05')?.body).toMatch(
+      /That took 10\.0\spoints off November’s rate\.$/,
+    );
+  });
+
+  it('takes a refund for no change of habit', () => {
+    const shopping = [spend('10-25', 190, 'shopping'), spend('11-04', -190, 'shopping')];
+    const transactions = [...household(), ...shopping, spend('11-26', 195, 'shopping')];
+    expect(cardOn(aLedger({ transactions, more: [pastCard(today, 'category_down')] }))).toMatchObject({
+      title: 'Groceries came down',
+    });
+  });
+
+  it.each<AdviceKind>(['easiest_lever', 'category_up'])(
+    'of kind %s takes a one-off purchase for no habit, split or not',
+    (kind) => {
+      const lines = [
+        { categoryId: 'shopping', amountCents: 75_000 },
+        { categoryId: 'other', amountCents: 15_000 },
+      ] as const;
+      for (const splits of [undefined, [...lines]]) {
+        const transactions = [...household(), spend('11-14', 900, 'shopping', { splits })];
+        const card = cardOn(aLedger({ transactions, more: [pastCard(today, kind)] }));
+        expect(card).toMatchObject({ kind, metricRef: 'dining' });
+      }
+    },
+  );
 
   it('gives no points without income', () => {
     expect(cardOn(aLedger({ transactions: [spend('11-05', 90, 'dining')] }))?.body).toBe(

@@ -1,12 +1,11 @@
-import { addMonths, monthOf, monthsEndingWith } from '../calendar';
+import { addMonths, monthOf, monthsEndingWith, type Month } from '../calendar';
 import type { CategoryId } from '../categories';
 import type { Cents } from '../money';
-import type { CountedLine } from '../rate/lines';
 import { stateOf } from '../rate/months';
-import { monthTotals, pointsBetween } from '../rate/totals';
+import { monthTotals, pointsBetween, pointsOf } from '../rate/totals';
+import { countedMonth } from '../records/transaction';
 import { largest, NAME_SLOT, type AdviceRule, type Finding, type Scene } from './finding';
-import { centsOf } from './levers';
-import type { Period } from './periods';
+import { centsOf, habitsOf, oneOffsOf } from './habits';
 
 /** A monthly bill can fall in 30 days twice or not at all, so only day-to-day spending is compared. */
 const DAY_TO_DAY: readonly CategoryId[] = [
@@ -19,38 +18,22 @@ const DAY_TO_DAY: readonly CategoryId[] = [
 ];
 const LEAST_CHANGE_CENTS = 2500;
 const LEAST_CHANGE_SHARE = 0.15;
-const LEAST_LARGE_CENTS = 20_000;
-const LARGE_SHARE_OF_INCOME = 0.05;
+/** Everyday purchases must make most of a change. */
+const LEAST_SHARE_OF_HABIT = 0.5;
 export const MONTHS_COMPARED = 12;
 const LEAST_SHARE_OF_USUAL_INCOME = 0.8;
 const FEWEST_MONTHS_COMPARED = 3;
 
-function oneOffPurchase({ recent, earlier, usual }: Scene, period: Period): CountedLine | undefined {
-  const least = Math.max(LEAST_LARGE_CENTS, (usual?.incomeCents ?? 0) * LARGE_SHARE_OF_INCOME);
-  const sizeable = [...recent.spent, ...earlier.spent].filter((line) => Math.abs(centsOf(line)) >= least / 2);
-  // Another sizeable line of the same payee is a habit, an instalment or the refund of this one.
-  const isOneOff = (line: CountedLine): boolean =>
-    !line.transaction.splits &&
-    !sizeable.some((other) => other !== line && other.transaction.payee === line.transaction.payee);
-  return largest(
-    period.spent.filter(
-      (line) => centsOf(line) >= least && DAY_TO_DAY.includes(line.categoryId) && isOneOff(line),
-    ),
-    centsOf,
-  );
-}
-
 function largestChange(scene: Scene, sign: 1 | -1): { id: CategoryId; cents: Cents } | undefined {
   const { recent, earlier } = scene;
-  // A one-off purchase has its own card, and is no change of habit.
-  const withOneOff = [recent, earlier].map((period) => oneOffPurchase(scene, period)?.categoryId);
   if (!recent.isWhole || !earlier.isWhole) return undefined;
-  const changes = DAY_TO_DAY.filter(
-    (id) => !withOneOff.includes(id) && recent.byCategory[id] >= 0 && earlier.byCategory[id] >= 0,
-  )
+  const [habitNow, habitBefore] = [habitsOf(scene, recent), habitsOf(scene, earlier)];
+  const changes = DAY_TO_DAY.filter((id) => recent.byCategory[id] >= 0 && earlier.byCategory[id] >= 0)
     .map((id) => ({ id, cents: sign * (recent.byCategory[id] - earlier.byCategory[id]) }))
     .filter(
-      ({ id, cents }) => cents >= Math.max(LEAST_CHANGE_CENTS, earlier.byCategory[id] * LEAST_CHANGE_SHARE),
+      ({ id, cents }) =>
+        cents >= Math.max(LEAST_CHANGE_CENTS, earlier.byCategory[id] * LEAST_CHANGE_SHARE) &&
+        sign * (habitNow(id) - habitBefore(id)) > cents * LEAST_SHARE_OF_HABIT,
     );
   return largest(changes, ({ cents }) => cents);
 }
@@ -100,24 +83,38 @@ function categoryChange(scene: Scene, sign: 1 | -1): Finding | undefined {
 export const categoryUp: AdviceRule = (scene) => categoryChange(scene, 1);
 export const categoryDown: AdviceRule = (scene) => categoryChange(scene, -1);
 
+/** A whole month's points are the ones that its explanation shows. Another's income is not known yet. */
+function costInPoints(scene: Scene, cents: Cents, month: Month): string {
+  const { ledger, today, format, say, points, effect } = scene;
+  const { incomeCents } = monthTotals(ledger, month);
+  if (stateOf(ledger, month, today) !== 'whole' || incomeCents < cents) {
+    return effect(cents, (usual) =>
+      say(`In a usual month, that is ${usual}.`, `Dans un mois habituel, cela vaut ${usual}.`),
+    );
+  }
+  const [cost, name] = [points(pointsOf(cents, incomeCents)), format.month(month)];
+  return say(` That took ${cost} off ${name}’s rate.`, ` Cela vous a coûté ${cost} en ${name}.`);
+}
+
 export const largePurchase: AdviceRule = (scene) => {
-  const { format, say, dollars, effect } = scene;
-  const purchase = oneOffPurchase(scene, scene.recent);
+  const { format, say, dollars } = scene;
+  const whole = oneOffsOf(scene, scene.recent).filter(
+    ({ categoryId, transaction }) => DAY_TO_DAY.includes(categoryId) && !transaction.splits,
+  );
+  const purchase = largest(whole, centsOf);
   if (!purchase) return undefined;
-  const [amount, day] = [dollars(centsOf(purchase)), format.day(purchase.transaction.date)];
+  const { transaction, categoryId } = purchase;
+  const [amount, day] = [dollars(centsOf(purchase)), format.day(transaction.date)];
   return {
     effectCents: centsOf(purchase),
-    metricRef: purchase.categoryId,
-    name: purchase.transaction.payee,
+    metricRef: categoryId,
+    name: transaction.payee,
     title: say('One large purchase', 'Une grosse dépense'),
     body:
       say(
         `You spent ${amount} at ${NAME_SLOT} on ${day}.`,
         `Vous avez dépensé ${amount} chez ${NAME_SLOT} le ${day}.`,
-      ) +
-      effect(centsOf(purchase), (points) =>
-        say(`That alone took ${points} off your rate.`, `À elle seule, cette dépense a coûté ${points}.`),
-      ),
+      ) + costInPoints(scene, centsOf(purchase), countedMonth(transaction)),
   };
 };
 
@@ -158,7 +155,7 @@ export const recentRate: AdviceRule = ({ recent, usual, format, when, say, dolla
       keptCents > 0
         ? say(
             `You kept ${amount} ${when}, or ${rate} of your income. Moving it to savings won’t lower your rate.`,
-            `Vous avez gardé ${amount} ${when}, soit ${rate} de vos revenus. Les virer à l’épargne ne baisse pas votre taux.`,
+            `Vous avez gardé ${amount} ${when}, soit ${rate} de vos revenus. Épargner cette somme ne réduit pas votre taux.`,
           )
         : say(
             `You spent ${amount} more than came in ${when}. Spending that much less would bring you back to zero.`,

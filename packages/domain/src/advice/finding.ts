@@ -53,7 +53,7 @@ export function sceneOf(ledger: Ledger, today: Day): Scene {
     if (from === firstDayOf(month) && to === lastDayOf(month))
       return `${say('in', 'en')} ${format.month(month)}`;
     const [first, last] = [format.day(from), format.day(to)];
-    return say(`from ${first} to ${last}`, `du ${first} au ${last}`);
+    return say(`between ${first} and ${last}`, `du ${first} au ${last}`);
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { CategoryId } from '../categories';
 import { roundedRatio, sumOf, type Cents } from '../money';
-import type { CountedLine } from '../rate/lines';
 import { largest, type AdviceRule, type Scene } from './finding';
+import { centsOf, habitsOf } from './habits';
 
 /** What can be cut next week. Housing, health and loans never are. */
 const FLEXIBLE: readonly CategoryId[] = ['dining', 'coffee', 'shopping', 'leisure'];
@@ -9,8 +9,6 @@ const ROUND_CUTS: readonly Cents[] = [50_000, 20_000, 10_000, 5000, 2500, 1000];
 const SMALL_PURCHASE_CENTS = 1500;
 const FEWEST_SMALL_PURCHASES = 8;
 const LEAST_FEES_CENTS = 500;
-
-export const centsOf = ({ homeCents }: CountedLine): Cents => homeCents ?? 0;
 
 /** The largest round amount within a share of what was spent. */
 const roundCut = (spentCents: Cents, share: number): Cents | undefined =>
@@ -21,10 +19,13 @@ interface Cut {
   cents: Cents;
 }
 
-/** About a quarter of the largest flexible category. */
-export function easiestCut({ recent }: Scene): Cut | undefined {
-  const categoryId = largest(FLEXIBLE, (id) => recent.byCategory[id]);
-  const cents = categoryId && roundCut(recent.byCategory[categoryId], 1 / 4);
+/** About a quarter of the largest flexible habit. */
+export function easiestCut(scene: Scene): Cut | undefined {
+  const { recent } = scene;
+  const habit = habitsOf(scene, recent);
+  const room = (id: CategoryId): Cents => Math.min(habit(id), recent.byCategory[id]);
+  const categoryId = largest(FLEXIBLE, room);
+  const cents = categoryId && roundCut(room(categoryId), 1 / 4);
   return categoryId && cents ? { categoryId, cents } : undefined;
 }
 
