@@ -133,10 +133,13 @@ export const bestMonth: AdviceRule = ({ ledger, today, format, say, points }) =>
   return {
     effectCents: (monthTotals(ledger, month).incomeCents * lead) / 100,
     metricRef: month,
-    title: say(`Your best month of the last ${rates.length}`, `Votre meilleur mois sur ${rates.length}`),
+    title: say(
+      `Your best month of the last ${rates.length}`,
+      `Le meilleur de vos ${rates.length} derniers mois`,
+    ),
     body: say(
       `You kept ${kept} in ${name}, ${points(lead)} more than in your next best.`,
-      `Vous avez gardé ${kept} en ${name}, soit ${points(lead)} de plus qu’à votre deuxième meilleur mois.`,
+      `Vous avez gardé ${kept} en ${name}, soit ${points(lead)} de plus que votre deuxième meilleur taux.`,
     ),
   };
 };
