@@ -1,4 +1,6 @@
+import type { Day } from './calendar';
 import type { Draft } from './draft';
+import type { Ledger } from './ledger';
 import type { Notice } from './records/user';
 
 /** Whether what a notice says still holds: its record exists, and a link still needs signing in. */
@@ -6,6 +8,10 @@ function isCurrent(draft: Draft, { about }: Notice): boolean {
   if (!about) return true;
   if (about.kind === 'link') return draft.get('link', about.id)?.status === 'needs_reauth';
   return draft.get(about.kind, about.id) !== undefined;
+}
+
+export function lapsedNotices(ledger: Ledger, today: Day): Notice[] {
+  return ledger.all('notice').filter(({ lastDay = today }) => lastDay < today);
 }
 
 export function dropOutdatedNotices(draft: Draft): void {

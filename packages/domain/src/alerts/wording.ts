@@ -9,6 +9,7 @@ export interface AlertText {
   title: Localized;
   body: Localized;
   about?: Notice['about'];
+  lastDay?: Notice['lastDay'];
 }
 
 /** More than this at once become one message. */
@@ -96,6 +97,7 @@ export function reminderAlert(profile: Profile, charge: RecurringCharge): AlertT
       (format) => `${payee}: about ${amount(format)} is expected on ${format.day(nextExpected)}.`,
       (format) => `${payee}\u00a0: environ ${amount(format)} prévus le ${format.day(nextExpected)}.`,
     ),
+    lastDay: nextExpected,
     about: { kind: 'recurringCharge', id },
   };
 }

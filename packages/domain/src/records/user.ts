@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { homeCurrencyField, idField, instantField, localeField, timeZoneField } from './fields';
+import { dayField, homeCurrencyField, idField, instantField, localeField, timeZoneField } from './fields';
 
 export const profileSchema = z.object({
   id: idField,
@@ -37,6 +37,7 @@ export const noticeSchema = z.object({
     .object({ kind: z.enum(['link', 'transaction', 'recurringCharge']), id: idField })
     .optional()
     .describe('The record that it opens'),
+  lastDay: dayField.optional().describe('After this day it is no longer true, and goes'),
   createdAt: instantField,
 });
 export type Notice = z.infer<typeof noticeSchema>;

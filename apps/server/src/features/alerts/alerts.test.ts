@@ -131,7 +131,7 @@ test('an alert waits for a mail server that is down, outlives a restart, and is 
   ]);
 });
 
-test('a new subscription is told once, and a reminder comes three days ahead at 9 local time', async () => {
+test('a new subscription is told once, and a reminder shows from 9 a.m. three days ahead to the day', async () => {
   const { server, user, news, notices } = await setUp();
   await user.edit('setAlertRule', { id: 'new_subscription' });
   await news(MONTHLY);
@@ -145,6 +145,11 @@ test('a new subscription is told once, and a reminder comes three days ahead at 
   server.clock.now += DAY_MS;
   await news([PURCHASE]);
   expect(await notices()).toHaveLength(2);
+
+  server.clock.now = Date.parse('2026-12-05T23:00-08:00');
+  expect(await notices()).toHaveLength(2);
+  server.clock.now = Date.parse('2026-12-06T00:00-08:00');
+  await expect.poll(notices).toEqual([expect.stringMatching(/^A new subscription/)]);
 });
 
 test.each([

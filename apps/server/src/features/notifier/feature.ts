@@ -1,3 +1,4 @@
+import { lapsedNotices } from '@savings-rate/domain/notices';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../http/openApi';
@@ -21,5 +22,12 @@ export const notifierFeature: Feature = {
       await notifierOf(services).registerDevice(userId, body);
       return {};
     });
+  },
+
+  async onSync({ ledgers, clock }, userId) {
+    const ledger = await ledgers.read(userId);
+    const lapsed = lapsedNotices(ledger, ledger.today(clock()));
+    if (lapsed.length === 0) return;
+    await ledgers.write(userId, ({ draft }) => lapsed.forEach(({ id }) => draft.remove('notice', id)));
   },
 };

@@ -14,6 +14,7 @@ interface Notification {
   title: Localized;
   body: Localized;
   about?: Notice['about'];
+  lastDay?: Notice['lastDay'];
   /** Push when left out. */
   channels?: readonly Channel[];
 }
@@ -32,7 +33,7 @@ export const delivery: TaskKind<{ channel: Channel; message: Message }> = {
 /** Tells the user something if, and only if, the write is stored. Delivery happens after it. */
 export function notify(services: Services, write: LedgerWrite, notification: Notification): void {
   const { draft, userId, now } = write;
-  const { topic, about, channels = ['push'] } = notification;
+  const { topic, about, lastDay, channels = ['push'] } = notification;
   const { locale } = draft.require('profile', OWN_ID);
   const text = { id: newId(), title: notification.title[locale], body: notification.body[locale] };
   for (const channel of channels) {
@@ -44,5 +45,5 @@ export function notify(services: Services, write: LedgerWrite, notification: Not
   if (channels.every((channel) => notifier.delivers(channel))) return;
   const newestFirst = draft.all('notice').toSorted((a, b) => b.createdAt - a.createdAt);
   for (const { id } of newestFirst.slice(MOST_NOTICES - 1)) draft.remove('notice', id);
-  draft.put('notice', { ...text, about, createdAt: now });
+  draft.put('notice', { ...text, about, lastDay, createdAt: now });
 }
