@@ -19,10 +19,12 @@ export function usualSign({ positiveCount, negativeCount }: SignClues): Purchase
 }
 
 function signFor(clues: SignClues, type?: AccountType, answer?: PurchaseSign): PurchaseSign | undefined {
-  const { byBalance, byCardPayment, byWording, negativeCount } = clues;
+  const { byBalance, byCardPayment, byBarePayment, byWording, negativeCount } = clues;
   const usual = usualSign(clues);
   if (type === 'credit') {
-    return byCardPayment ?? answer ?? usual ?? (byBalance && opposite(byBalance)) ?? byWording;
+    return (
+      byCardPayment ?? answer ?? byBarePayment ?? usual ?? (byBalance && opposite(byBalance)) ?? byWording
+    );
   }
   if ((type === 'checking' || type === 'savings') && byBalance) return byBalance;
   // Banks write withdrawals negative, so only a file that looks otherwise is asked about.
@@ -42,11 +44,13 @@ function dayFirst(statement: Statement): Statement {
 }
 
 function reversed(statement: Statement): Statement {
-  const { rows, balance } = statement;
+  const { rows, balance, signDoubt } = statement;
+  const settled = new Set(signDoubt?.settledRows);
   return {
     ...statement,
-    rows: rows.map((row) => ({ ...row, amountCents: -row.amountCents || 0 })),
-    balance: balance && { ...balance, cents: -balance.cents || 0 },
+    rows: rows.map((row, at) => (settled.has(at) ? row : { ...row, amountCents: -row.amountCents || 0 })),
+    // A balance with a date of its own was stated, not worked out from the rows.
+    balance: balance && !balance.date ? { cents: -balance.cents || 0 } : balance,
   };
 }
 

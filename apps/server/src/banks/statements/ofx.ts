@@ -5,6 +5,7 @@ import { readDate } from './dates';
 import { describe, labelFrom, merchantCodeFrom } from './descriptions';
 import { accountNumberFrom, accountTypeFrom, currencyFrom } from './identity';
 import { walkElements } from './ofxElements';
+import { mendSigns } from './ofxSigns';
 import { badAmount, badDate, cutShort, tooManyRows } from './refusals';
 import { MAX_FILE_ROWS, type FileRow, type Statement } from './statement';
 
@@ -33,7 +34,6 @@ const LIST_ENDS = /TRANLISTP?$|STMTRS$|^OFX$|^LEDGERBAL$/;
 /** Their values are kept under `PARENT.NAME`, since other parents use the same names. */
 const PARENTS = new Set(['LEDGERBAL', 'AVAILBAL', 'CURRENCY', 'ORIGCURRENCY']);
 const NESTED = new Set(['BALAMT', 'DTASOF', 'CURSYM']);
-const ROWS_TO_TRUST_TYPES = 3;
 /** Banks escape neither `&` nor `<` in a name. */
 const BARE_BRACKET = /<(?![!?]|\/?[a-z][\w.:-]*(?:\s[^<>]*)?\/?>)/gi;
 
@@ -97,17 +97,6 @@ function sectionsIn(text: string): { bank?: string; sections: Section[] } {
   return { bank, sections };
 }
 
-/** A few banks write debits without a minus. Elsewhere the sign wins over the type. */
-function signByType(rows: FileRow[]): void {
-  const debits = rows.filter(({ bankType, amountCents }) => bankType === 'DEBIT' && amountCents !== 0);
-  if (debits.length < ROWS_TO_TRUST_TYPES || debits.some(({ amountCents }) => amountCents > 0)) return;
-  const isUnsigned = rows.every(({ amountCents }) => amountCents <= 0);
-  for (const row of rows) {
-    const staysIn = isUnsigned && /^(?:CREDIT|DEP|DIRECTDEP|INT|DIV)$/.test(row.bankType ?? '');
-    if (!staysIn) row.amountCents = -row.amountCents || 0;
-  }
-}
-
 export function readOfx(original: string): Statement[] {
   const text = original.replace(BARE_BRACKET, '&lt;');
   const days = new Map<string, Day | undefined>();
@@ -147,19 +136,21 @@ export function readOfx(original: string): Statement[] {
     // A period with no rows still says that nothing happened in it.
     if (entries.length === 0 && !(number && period && type !== 'other')) return [];
     const rows = entries.map((entry) => rowOf(entry, number?.digits));
-    signByType(rows);
+    const accountType = type ?? accountTypeFrom(values.get('ACCTTYPE'));
+    const signDoubt = mendSigns(rows, accountType, (row) => lineAt(text, entries[row]?.at ?? 0));
     const cents = readAmount(values.get('LEDGERBAL.BALAMT') ?? '', '.');
     return [
       {
         number,
         label: number ? undefined : labelFrom(values.get('ACCTID')),
-        type: type ?? accountTypeFrom(values.get('ACCTTYPE')),
+        type: accountType,
         currency: currencyFrom(values.get('CURDEF')),
         hints: { bank },
         layout: 'ofx',
         rows,
         period,
         balance: cents === undefined ? undefined : { cents, date: dayOf(values.get('LEDGERBAL.DTASOF')) },
+        signDoubt,
       },
     ];
   });

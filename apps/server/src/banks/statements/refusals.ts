@@ -50,6 +50,15 @@ export function noDirection(line: number): Refusal {
   );
 }
 
+export function unclearFee(line: number): Refusal {
+  return atLine(
+    'unclear_fee',
+    line,
+    'nothing says whether this amount includes its fee. Download the file with balances or as OFX. If the amounts do include the fees, delete the fee column.',
+    'rien n’indique si ce montant comprend ses frais. Téléchargez le fichier avec les soldes ou en OFX. Si les montants comprennent bien les frais, supprimez la colonne des frais.',
+  );
+}
+
 export function badQuotes(line: number): Refusal {
   return atLine(
     'bad_quotes',

@@ -6,6 +6,7 @@ import type { BankRow } from '@savings-rate/domain/records/transaction';
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
 export const MAX_FILE_ROWS = 250_000;
 export const MAX_FILE_ACCOUNTS = 50;
+export const SIGN_EXAMPLE_COUNT = 4;
 
 export type DateOrder = 'mdy' | 'dmy';
 export type PurchaseSign = 'positive' | 'negative';
@@ -39,8 +40,12 @@ export interface SignClues {
   byWording?: PurchaseSign;
   /** From a row that thanks for a payment, if the account is a card. */
   byCardPayment?: PurchaseSign;
+  /** From a row that says no more than "Payment", if the account is a card. */
+  byBarePayment?: PurchaseSign;
   /** From the running balance, if it is money held. On a card it is money owed. */
   byBalance?: PurchaseSign;
+  /** The places of the rows that are money in whatever the answer, in an OFX file with no minus signs. */
+  settledRows?: number[];
   examples: SignExample[];
 }
 

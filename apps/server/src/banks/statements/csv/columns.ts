@@ -5,7 +5,7 @@ import { headerWords, rolesOf, type Role } from './headers';
 import { layoutFor, type Layout } from './layouts';
 import { guessMoneyColumns, guessOtherSide } from './moneyColumns';
 import { looksLikeTransaction, type Line } from './table';
-import { isStatus, isTotalsLine, plainDirection } from './wording';
+import { isStatus, isTotalsLine, plainDirection } from '../wording';
 
 /** The columns that have each role, the one to prefer first. */
 export type Columns = Partial<Record<Role, number[]>>;
@@ -72,7 +72,8 @@ function mostly(cells: readonly string[], fits: (cell: string) => unknown): bool
 function checkedRole(role: Role | undefined, name: string, cells: readonly string[]): Role | undefined {
   const hasWords = mostly(cells, (cell) => /\p{L}/u.test(cell) && !isAmount(cell));
   if (!role) return mostly(cells, (cell) => cell.length > 1 && plainDirection(cell)) ? 'type' : undefined;
-  if (MONEY.includes(role) && mostly(cells, (cell) => /^\p{L}+$/u.test(cell))) return 'type';
+  const isWordFor = role === 'amount' ? (cell: string) => /^\p{L}+$/u.test(cell) : plainDirection;
+  if (MONEY.includes(role) && hasWords && mostly(cells, isWordFor)) return 'type';
   if (role === 'description' && /^(?:details|transaction|operation)$/.test(name)) {
     return mostly(cells, (cell) => TYPE_WORD.test(cell) || /^[A-Z_]{2,8}$/.test(cell)) ? 'type' : role;
   }
@@ -101,6 +102,14 @@ function namedColumns(header: readonly string[], cellsAt: readonly string[][]): 
     (names[a] ?? '').localeCompare(names[b] ?? '');
   columns.date?.sort(preferring(/trans|operation|purchase|achat/));
   columns.amount?.sort(preferring(/^net|^(?:transaction )?(?:amount|montant)$|total/));
+  // Beside a fee, a net amount or a total already has it.
+  const net = columns.amount?.find((at) => /\b(?:net|total)\b/.test(names[at] ?? ''));
+  if (columns.fee && net !== undefined)
+    Object.assign(columns, {
+      amount: [net],
+      unused: [...(columns.unused ?? []), ...columns.fee],
+      fee: undefined,
+    });
   columns.description?.sort(preferring(/^(?:transaction )?description|^payee/));
   columns.type?.sort(preferring(/type/));
   // Beside a description, a column called Transaction holds the bank's word for the kind of row.
@@ -119,7 +128,9 @@ function addGuesses(columns: Columns, cellsAt: readonly string[][], hasHeader: b
     return cellsAt.flatMap((cells, at) => (!taken.includes(at) && mostly(cells, fits) ? [at] : []));
   };
   if (!columns.date && !columns.postedDate) {
-    const [first, second] = free(readDate);
+    const [first, ...others] = free(readDate);
+    // A reference may start with the date and still not be one.
+    const second = others.find((at) => cellsAt[at]?.every((cell) => cell.length <= 8 || /\D/.test(cell)));
     if (first === undefined) throw noTransactions();
     const earlierIn = (a: number, b: number): boolean | undefined =>
       cellsAt[a]?.some(

@@ -7,7 +7,15 @@ import type { Columns, Shape } from './columns';
 import { headerWords } from './headers';
 import { isAside, mended } from './oddLines';
 import type { Line } from './table';
-import { isBalanceLine, isPaidElsewhere, isPending, isVoid } from './wording';
+import {
+  isBalanceLine,
+  isPaidElsewhere,
+  isPending,
+  isVoid,
+  isWalletHold,
+  isWalletTopUp,
+  PENDING_PREFIX,
+} from '../wording';
 
 /** A transaction's line, before the date order and the sign of a purchase are known. */
 export interface Entry {
@@ -23,6 +31,8 @@ export interface Entry {
   cents: Cents;
   /** The column that the amount is from. */
   amountAt: number;
+  /** From a column of its own, and positive unless it was given back. */
+  fee: Cents;
   balance?: Cents;
   pending: boolean;
 }
@@ -48,9 +58,11 @@ function fileDecimalMark({ body, columns }: Shape): DecimalMark | undefined {
 }
 
 /** Banks write a column of money out, or of money in, with either sign. The rarer sign is a reversal. */
-function usualSignOf(body: readonly Line[], columns: readonly number[] | undefined): number {
+function usualSignOf({ body, columns: all }: Shape, columns: readonly number[] | undefined): number {
   let lead = 0;
   for (const { cells } of body.slice(0, SAMPLE_ROWS)) {
+    // Some credit unions write a hold with the other sign.
+    if (PENDING_PREFIX.test(cellAt(cells, all.description))) continue;
     lead += Math.sign(readAmount(cellAt(cells, columns), '.') ?? 0);
   }
   return Math.sign(lead);
@@ -67,8 +79,8 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
   const sides = columns.amount
     ? [{ columns: columns.amount, direction: 0, usual: 0 }]
     : [
-        { columns: columns.out ?? [], direction: -1, usual: usualSignOf(body, columns.out) },
-        { columns: columns.in ?? [], direction: 1, usual: usualSignOf(body, columns.in) },
+        { columns: columns.out ?? [], direction: -1, usual: usualSignOf(shape, columns.out) },
+        { columns: columns.in ?? [], direction: 1, usual: usualSignOf(shape, columns.in) },
       ];
   // Where the unused side is always 0, a row with a 0 and a blank has lost its amount.
   const sample = body.slice(0, SAMPLE_ROWS);
@@ -81,7 +93,11 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
     return dates.get(written);
   };
 
-  function amountOf(line: number, cells: readonly string[]): { cents: Cents; amountAt: number } | undefined {
+  function amountOf(
+    line: number,
+    cells: readonly string[],
+    pending: boolean,
+  ): { cents: Cents; amountAt: number } | undefined {
     let found: { cents: Cents; amountAt: number } | undefined;
     for (const side of sides) {
       for (const at of side.columns) {
@@ -89,9 +105,8 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
         if (NO_AMOUNT.test(text)) continue;
         const written = readAmount(text, mark);
         if (written === undefined) throw badAmount(line, text);
-        const cents = side.direction
-          ? side.direction * written * (side.usual || Math.sign(written))
-          : written;
+        const usual = (!pending && side.usual) || Math.sign(written);
+        const cents = side.direction ? side.direction * written * usual : written;
         found = { cents: (found?.cents ?? 0) + cents, amountAt: found?.cents ? found.amountAt : at };
         if (cents !== 0) break;
       }
@@ -99,19 +114,30 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
     return found?.cents === 0 && writesZeros && !fillsBothSides(cells, columns) ? undefined : found;
   }
 
+  const feeSign = usualSignOf(shape, columns.fee) || 1;
+  function feeOf(line: number, cells: readonly string[]): Cents {
+    const text = cellAt(cells, columns.fee);
+    const written = NO_AMOUNT.test(text) ? 0 : readAmount(text, mark);
+    if (written === undefined) throw badAmount(line, text);
+    return feeSign * written;
+  }
+
   const entries: Entry[] = [];
   const moneyColumns = sides.flatMap((side) => side.columns);
+  const isDated = ({ cells }: Line): boolean =>
+    dateOf(cellAt(cells, columns.date) || cellAt(cells, columns.postedDate)) !== undefined;
+  const lastDated = body.findLast(isDated)?.number ?? 0;
   let section = 0;
   let isUnderPending = false;
   let lastBalance: Cents | undefined;
 
   for (const line of body) {
     const { number } = line;
-    if (!dateOf(cellAt(line.cells, columns.date) || cellAt(line.cells, columns.postedDate))) {
+    if (!isDated(line)) {
       const words = line.cells.map(headerWords).join();
       if (words === headerLine && entries.at(-1)?.section === section) section += 1;
       if (/^(?:pending|posted) transactions,*$/.test(words)) isUnderPending = isPending(words);
-      const place = { isAtTop: entries.length === 0, isLast: line === body.at(-1) };
+      const place = { isAtTop: entries.length === 0, isAtEnd: number > lastDated };
       if (words === headerLine || isAside(line.cells, moneyColumns, place)) continue;
     }
     const cells = mended(line, shape, separator);
@@ -119,18 +145,24 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
     const writtenDate = cellAt(cells, columns.date) || writtenPosted;
     const [date, postedDate] = [dateOf(writtenDate), dateOf(writtenPosted)];
     const description = cellAt(cells, columns.description);
+    const type = cellAt(cells, columns.type);
     const statuses = columns.status?.map((at) => cells[at] ?? '') ?? [];
     const pending =
       isUnderPending ||
-      statuses.some(isPending) ||
+      (statuses.some(isPending) && !isWalletTopUp(type)) ||
+      PENDING_PREFIX.test(description) ||
       (!postedDate && isPending(writtenPosted)) ||
       (!date && (isPending(writtenDate) || isPending(description)));
     if (!date && !pending) throw badDate(number, writtenDate);
-    if (statuses.some(isVoid) || isPaidElsewhere(cellAt(cells, columns.funding))) continue;
+    if (statuses.some(isVoid) || isWalletHold(type) || isPaidElsewhere(cellAt(cells, columns.funding)))
+      continue;
     const balance = readAmount(cellAt(cells, columns.balance), mark);
-    const amount = isBalanceLine(description) ? undefined : amountOf(number, cells);
-    if (amount) {
-      const { cents, amountAt } = amount;
+    const isBalance = isBalanceLine(description);
+    const amount = isBalance ? undefined : amountOf(number, cells, pending);
+    const fee = isBalance ? 0 : feeOf(number, cells);
+    // Beside two columns of money, a fee may have its row to itself.
+    if (amount ?? (fee !== 0 && !columns.amount)) {
+      const { cents = 0, amountAt = 0 } = amount ?? {};
       const entry = {
         line: number,
         cells,
@@ -140,6 +172,7 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
         postedDate,
         cents,
         amountAt,
+        fee,
         balance,
         pending,
       };
@@ -148,7 +181,7 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
       // A notice, such as a new interest rate, leaves the balance as it was.
       const isNotice = balance !== undefined && balance === lastBalance;
       const isTitle = entries.length === 0 && cells.filter(Boolean).length === 1;
-      if (!(pending || isNotice || isTitle || isBalanceLine(description))) throw badAmount(number, '');
+      if (!(pending || isNotice || isTitle || isBalance)) throw badAmount(number, '');
     }
     lastBalance = balance;
   }

@@ -7,6 +7,7 @@ export type Role =
   | 'amount'
   | 'out'
   | 'in'
+  | 'fee'
   | 'balance'
   | 'description'
   | 'memo'
@@ -30,6 +31,10 @@ const IN = String.raw`\b(?:credit(?:s|ed)?|cr|deposits?|depots?|in$|inflows?|loa
 
 /** A header has the role of the first line that fits it, in lower case without accents or punctuation. */
 const WORDS: readonly [Role, RegExp][] = [
+  [
+    'fee',
+    /^(?:(?:total|transaction|transfer|service|processing|amount) )?(?:fees?|frais)(?: amount| usd| cad)?$/,
+  ],
   [
     'unused',
     /^(?:filter|time|heure|address|city|state |zip|country|receipt|item|tags?|labels?)\b|member|holder|titulaire|purchased by|name on card|appears on|foreign|etrangere|original (?:amount|currency)|exchange|taux|reward|points|cash ?back|\bfees?\b|\btip\b|\btax\b|limit|statement (?:date|period)|due date|time ?zone/,

@@ -19,7 +19,9 @@ export interface Layout {
   monthFirst?: true;
   /** `byType` trusts the type column over the signs. */
   purchases?: PurchaseSign | 'byType';
-  /** The account number column holds card holders' numbers. */
+  /** Whether an amount has its row's fee in it. A running balance shows this too. */
+  fees?: 'included' | 'apart';
+  /** The account number column holds the card that a row was paid with. */
   holders?: true;
   /** Each repeat of the header starts another account. */
   headerPerAccount?: true;
@@ -43,6 +45,7 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'Citi', ...US, ...CARD, header: 'Status,Date,Description,Debit,Credit', only: 'Member Name' },
   { bank: 'Capital One', ...CARD, header: 'Transaction Date,Posted Date,Card No.,Description,Debit,Credit' },
   { bank: 'Capital One', ...US, ...CHECKING, purchases: undefined, header: 'Account Number,Transaction Description,Transaction Date,Transaction Type,Transaction Amount' },
+  { bank: 'American Express', ...CANADA, ...CARD, purchases: 'positive', holders: true, header: 'Date,Date Processed,Description,Amount' },
   { bank: 'American Express', ...US, ...CARD, purchases: 'positive', holders: true, header: 'Date,Description,Card Member,Account #,Amount' },
   { bank: 'American Express', ...US, ...CARD, purchases: 'positive', header: 'Date,Description,Amount,Appears On Your Statement As' },
   { bank: 'Discover', ...US, ...CARD, purchases: 'positive', header: 'Trans. Date,Post Date,Description,Amount,Category' },
@@ -53,11 +56,19 @@ const LAYOUTS: readonly Layout[] = [
   // Two online banking systems that many US credit unions use.
   { ...US, header: 'Transaction ID,Posting Date,Effective Date,Transaction Type,Amount,Check Number' },
   { ...US, header: 'Transaction Number,Date,Description,Memo,Amount Debit,Amount Credit,Check Number' },
-  { bank: 'Fidelity', ...US, header: 'Run Date,Action,Symbol' },
+  { bank: 'Fidelity', ...US, fees: 'included', header: 'Run Date,Action,Symbol' },
   { bank: 'Navy Federal', ...US, purchases: 'byType', header: 'Posting Date,Amount,Credit Debit Indicator,Type Group' },
   { bank: 'SoFi', ...US, monthFirst: undefined, header: 'Date,Description,Type,Amount,Current balance,Status', only: '' },
   { bank: 'Truist', ...US, purchases: undefined, header: 'Posted Date,Transaction Date,Transaction Type,Check/Serial #' },
   { bank: 'Venmo', ...US, header: 'Datetime,From,To,Amount (total),Funding Source' },
+  { bank: 'Cash App', ...US, ...CHECKING, holders: true, header: 'Transaction Type,Net Amount,Asset Type,Asset Price' },
+  { bank: 'PayPal', purchases: 'negative', header: 'Date,Time,TimeZone,Name,Type,Status' },
+  { bank: 'PayPal', purchases: 'negative', header: 'Date,Time,Time Zone,Name,Type,Status' },
+  { bank: 'Revolut', purchases: 'negative', fees: 'apart', header: 'Product,Started Date,Completed Date,Amount,Fee' },
+  { bank: 'Wise', purchases: 'negative', fees: 'included', header: 'TransferWise ID,Date,Amount' },
+  { bank: 'TD Bank', ...US, header: 'Date,Bank RTN,Account Number,Debit,Credit' },
+  { bank: 'Triangle', ...CANADA, ...CARD, purchases: 'positive', header: 'Ref,Transaction Date,Posted Date,Type,Description,Amount', only: 'Category' },
+  { bank: 'MBNA', ...CANADA, ...CARD, monthFirst: true, header: 'Posted Date,Payee,Address,Amount', only: '' },
   { bank: 'PC Financial', ...CANADA, monthFirst: true, header: 'Description,Type,Card Holder Name,Date,Time,Amount' },
   { bank: 'Rogers Bank', ...CANADA, ...CARD, purchases: 'positive', header: 'Activity Type,Merchant Category Description,Merchant Name,Name on Card' },
   // US Bank and Tangerine.
@@ -78,6 +89,7 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'EQ Bank', ...CANADA, type: 'savings', header: 'Transfer date,Description,Balance' },
   { bank: 'Wealthsimple', ...CANADA, ...CHECKING, header: 'date,transaction,description,amount,balance', only: 'currency' },
   { bank: 'Wealthsimple', ...CANADA, ...CARD, purchases: 'positive', header: 'transaction_date,post_date,type,details,amount,currency' },
+  { bank: 'Wealthsimple', ...CANADA, ...CARD, header: 'transaction_date,transaction_type,status,merchant,amount,currency', only: 'category' },
   // TD Canada Trust: date, description, out, in, balance.
   { monthFirst: true, row: /^[^|]+\|[^|]*[a-z][^|]*\|(?:[\d.]+\||\|[\d.]+)\|-?[\d.]+$/i },
 ];

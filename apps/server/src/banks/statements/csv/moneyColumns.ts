@@ -19,6 +19,8 @@ interface Candidate {
 
 /** A few odd rows do not disqualify a column: they are refused later, with their line. */
 const LEAST_SHARE = 0.7;
+const FEW_ROWS = 3;
+const MONEY_LIKE = 3;
 const NEARLY_AN_AMOUNT = /^\D{0,4}\d[\d ,.]{0,20}[.,]\d\d\D{0,4}$/;
 
 function shareOf<Item>(items: readonly Item[], fits: (item: Item, row: number) => unknown): number {
@@ -41,7 +43,7 @@ function singles(numbers: readonly Numbers[]): Candidate[] {
     .map(({ at, values, isMoneyLike }) => ({
       columns: { amount: [at] },
       amounts: values.map((cents) => cents ?? 0),
-      score: isMoneyLike ? 3 : 0,
+      score: isMoneyLike ? MONEY_LIKE : 0,
     }));
 }
 
@@ -57,7 +59,11 @@ function pairs(numbers: readonly Numbers[], width: number): Candidate[] {
     const amounts = out.values.map((cents, row) => Math.abs(into.values[row] ?? 0) - Math.abs(cents ?? 0));
     // An empty column at the very end may be no more than a trailing separator.
     const bonus = used.length === 2 ? 1 : into.at === width - 1 && width !== 4 ? -0.5 : 0.5;
-    const score = (used.every(({ isMoneyLike }) => isMoneyLike) ? 3 : 0) + bonus;
+    // Too few rows to check a balance, and perhaps none with cents: the full column after the two is one.
+    const isBeforeBalance =
+      amounts.length <= FEW_ROWS &&
+      numbers.some(({ at, values }) => at > into.at && values.every((cents = -1) => cents >= 0));
+    const score = (isBeforeBalance || used.every(({ isMoneyLike }) => isMoneyLike) ? MONEY_LIKE : 0) + bonus;
     return [{ columns: { out: [out.at], in: [into.at] }, amounts, score }];
   });
 }
@@ -82,7 +88,9 @@ export function guessMoneyColumns(cellsAt: readonly string[][], taken: readonly 
       score: candidate.score + 5,
     };
   });
-  return candidates.sort((a, b) => b.score - a.score)[0]?.columns ?? {};
+  const [best, second] = candidates.sort((a, b) => b.score - a.score);
+  // Of two columns of whole numbers, either could be a reference.
+  return !best || (best.score === 0 && second) ? {} : best.columns;
 }
 
 /** Where a header names only money out or only money in, the unnamed column that fills the other rows. */

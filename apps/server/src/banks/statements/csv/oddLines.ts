@@ -3,7 +3,7 @@ import { readDate } from '../dates';
 import { badColumns } from '../refusals';
 import type { Shape } from './columns';
 import type { Line } from './table';
-import { isTotalsLine } from './wording';
+import { isTotalsLine } from '../wording';
 
 const SOME_DATE = /\d[-/]\d\d?[-/]\d/;
 const SOME_CENTS = /\d[.,]\d\d(?![\d/-])/;
@@ -12,14 +12,14 @@ const SOME_CENTS = /\d[.,]\d\d(?![\d/-])/;
 export function isAside(
   cells: readonly string[],
   moneyColumns: readonly number[],
-  { isAtTop, isLast }: { isAtTop: boolean; isLast: boolean },
+  { isAtTop, isAtEnd }: { isAtTop: boolean; isAtEnd: boolean },
 ): boolean {
   const filled = cells.filter(Boolean);
   const text = filled.join(' ');
   if (SOME_DATE.test(text) && SOME_CENTS.test(text)) {
     return isTotalsLine(filled[0] ?? '');
   }
-  if (filled.some(isTotalsLine) || (isLast && filled.every(isAmount))) return true;
+  if (filled.some(isTotalsLine) || (isAtEnd && filled.every(isAmount))) return true;
   // Export details above a table that has no header: "Rows, 12".
   if (isAtTop && filled.length <= 2 && !SOME_CENTS.test(text)) return true;
   return !moneyColumns.some((at) => isAmount(cells[at] ?? ''));

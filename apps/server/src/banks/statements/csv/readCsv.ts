@@ -9,9 +9,11 @@ import { chainOf } from './balances';
 import { shapeOf, type Shape } from './columns';
 import { dateOrderOf } from './dateOrder';
 import { cellAt, entriesOf, type Entry } from './entries';
+import { withFees } from './fees';
 import { currencyInHeader, headerWords } from './headers';
 import { signsOf } from './signs';
 import { readTable } from './table';
+import { PENDING_PREFIX } from '../wording';
 
 const EXAMPLE_COUNT = 3;
 const MOST_CARDS = 10;
@@ -125,6 +127,7 @@ function statementOf(
     const parts = texts.map((at) => cells[at] ?? '');
     const [prefix = '', kind] = KIND_PREFIX.exec(parts[0] ?? '') ?? [];
     if (kind) parts[0] = parts[0]?.slice(prefix.length) ?? '';
+    if (pending) parts[0] = parts[0]?.replace(PENDING_PREFIX, '') ?? '';
     const memo = cellAt(cells, columns.memo).slice(0, 200);
     if (!parts.some(Boolean)) {
       parts.push(...partiesOf(entry, shape).filter((name) => name !== holder), cellAt(cells, columns.note));
@@ -147,7 +150,7 @@ function statementOf(
     };
   });
   const descriptions = rows.map(({ description }) => description);
-  const { inflows, doubt, isCard } = signsOf(entries, descriptions, shape);
+  const { inflows, doubt, isCard } = withFees(signsOf(entries, descriptions, shape), entries, layout);
   rows.forEach((row, at) => (row.amountCents = -(inflows[at] ?? 0) || 0));
 
   const cardMasks = cardMasksOf(entries, shape);

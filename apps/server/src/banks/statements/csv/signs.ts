@@ -1,11 +1,18 @@
 import type { Cents } from '@savings-rate/domain/money';
 import { opposite, usualSign } from '../answers';
 import { noDirection } from '../refusals';
-import type { PurchaseSign, SignClues } from '../statement';
+import { SIGN_EXAMPLE_COUNT, type PurchaseSign, type SignClues } from '../statement';
 import { chainOf } from './balances';
 import type { Shape } from './columns';
 import { cellAt, type Entry } from './entries';
-import { isCardPayment, plainDirection, textDirection, typeDirection, type Direction } from './wording';
+import {
+  isBarePayment,
+  isCardPayment,
+  plainDirection,
+  textDirection,
+  typeDirection,
+  type Direction,
+} from '../wording';
 
 export interface Signs {
   /** Each entry's amount, positive for money in. In doubt, as the file wrote it. */
@@ -18,7 +25,7 @@ export interface Signs {
 type Directions = (Direction | undefined)[];
 
 const SAMPLE_ROWS = 2000;
-const EXAMPLE_COUNT = 4;
+const ROWS_TO_DOUBT_A_LAYOUT = 3;
 const LEAST_AGREEMENT = 0.8;
 
 /** The sign of a purchase, where the rows whose direction is known nearly all agree on it. */
@@ -78,18 +85,21 @@ function cluesIn(entries: readonly Entry[], descriptions: readonly string[], wor
   const positive = examples.filter(({ writtenCents }) => writtenCents > 0);
   const negative = examples.filter(({ writtenCents }) => writtenCents < 0);
   const byWording = vote(entries, worded);
-  const half = Math.max(EXAMPLE_COUNT / 2, EXAMPLE_COUNT - negative.length);
+  const signBy = (isMoneyIn: (description: string) => boolean): PurchaseSign | undefined =>
+    vote(
+      entries,
+      examples.map(({ description }) => (isMoneyIn(description) ? 1 : undefined)),
+    );
+  const half = Math.max(SIGN_EXAMPLE_COUNT / 2, SIGN_EXAMPLE_COUNT - negative.length);
   return {
     positiveCount: positive.length,
     negativeCount: negative.length,
     // One oddly worded row does not turn a whole file around.
     byWording: byWording === 'positive' && worded.filter(Boolean).length < 2 ? undefined : byWording,
-    byCardPayment: vote(
-      entries,
-      examples.map(({ description }) => (isCardPayment(description) ? 1 : undefined)),
-    ),
+    byCardPayment: signBy(isCardPayment),
+    byBarePayment: signBy(isBarePayment),
     byBalance: chain && isHeld ? (chain.effect === 1 ? 'negative' : 'positive') : undefined,
-    examples: [...positive.slice(0, half), ...negative].slice(0, EXAMPLE_COUNT),
+    examples: [...positive.slice(0, half), ...negative].slice(0, SIGN_EXAMPLE_COUNT),
   };
 }
 
@@ -122,8 +132,13 @@ export function signsOf(entries: readonly Entry[], descriptions: readonly string
     const isAllIn =
       said !== 'negative' && !shape.body.some(({ cells }) => /[1-9]/.test(cellAt(cells, columns.out)));
     const isContradicted = isOrderAssumed && (said === 'positive' || isAllIn);
-    return isContradicted ? { inflows: written, doubt: clues } : signed('negative');
+    // Here the columns gave the signs, so their count says nothing.
+    const doubt = { ...clues, positiveCount: 0, negativeCount: 0 };
+    return isContradicted ? { inflows: written, doubt } : signed('negative');
   }
+  // A refund may keep its purchase's type, so a row or two do not overrule a known layout.
+  if (layout.purchases && layout.purchases !== 'byType' && entries.length < ROWS_TO_DOUBT_A_LAYOUT)
+    return signed(layout.purchases);
   const stated = statedDirections(entries, shape);
   const byText = (at: number): Direction | undefined =>
     isCardPayment(descriptions[at] ?? '') ? 1 : textDirection(descriptions[at] ?? '');
@@ -132,7 +147,9 @@ export function signsOf(entries: readonly Entry[], descriptions: readonly string
   if (isAllStated && (isUnsigned || layout.purchases === 'byType')) return directed((at) => stated[at]);
   if (isUnsigned) {
     const byBalance = balanceDirections(entries);
-    if (hasBoth(stated) || hasBoth(byBalance)) {
+    // No balance comes before the oldest row, so only its wording can show a deposit there.
+    const isPayThenSpending = byBalance.includes(-1) && worded.some((own, at) => own === 1 && !byBalance[at]);
+    if (hasBoth(stated) || hasBoth(byBalance) || isPayThenSpending) {
       const agreement = Math.sign(
         byBalance.reduce<number>(
           (sum, own = 0 as Direction, at) => sum + own * (stated[at] ?? worded[at] ?? 0),

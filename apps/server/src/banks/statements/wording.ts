@@ -8,7 +8,7 @@ const PLAIN_OUT = /^(?:debit|dr|db|d|withdrawal|retrait|check|cheque|out|expense
 const TYPE_IN =
   /refund|return|revers|rembours|credit(?! card)|deposit|\bdep\b|depot|dividend|received|\bin$|cash ?back|reward/;
 const TYPE_OUT =
-  /debit|withdraw|retrait|purchase|achat|\bsale\b|\bfees?\b|frais|charge|check|cheque|\bpos\b|\batm\b|spend|\bsent\b|\bout$|installment/;
+  /debit|withdraw|retrait|purchase|achat|\bsale\b|\bfees?\b|frais|charge|check(?!out|ing)|cheque|\bpos\b|\batm\b|spend|\bsent\b|\bout$|installment/;
 const TEXT_IN =
   /payroll|\bpaie\b|salary|salaire|paycheck|\bdir(?:ect)? dep|^(?:mobile |atm |e?check )?deposit|^depot|interest (?:paid|earned|received|credit)|refund|remboursement d.achat|transfer (?:received|from)/;
 const TEXT_OUT =
@@ -39,6 +39,13 @@ export function isCardPayment(description: string): boolean {
   return CARD_PAYMENT.test(description);
 }
 
+/** On a card, this pays it off. On another account it is a bill. */
+export function isBarePayment(description: string): boolean {
+  return /^(?:(?:online|mobile|internet|electronic|automatic) )?(?:payment|paiement|autopay)$/i.test(
+    description,
+  );
+}
+
 const BALANCE_LINE =
   /^(?:(?:beginning|opening|starting|previous|ending|closing|final|current|new|daily(?: ledger)?) bal(?:ance)?\b(?: as of| on| at|\W*$|\W*\d)|balance(?: (?:brought |carried )?forward| as of|\W*$)|solde (?:d.ouverture|de (?:cl[oô]ture|fermeture)|initial|final|pr[ée]c[ée]dent|report[ée]|au ))/i;
 const TOTALS_LINE =
@@ -59,9 +66,24 @@ export function isPending(text: string): boolean {
   );
 }
 
+/** Where a file has no status column, a hold's description starts with `Pending - 11/13 -`. */
+export const PENDING_PREFIX = /^(?:pending|en attente) ?[-:–] ?(?:\d\d?\/\d\d? - )?/i;
+
+/** PayPal lists a hold as pending and its release as completed, beside the payment itself. */
+export function isWalletHold(type: string): boolean {
+  return /^(?:account hold for open authorization|reversal of general account hold|void of authorization|general authorization)$/i.test(
+    type,
+  );
+}
+
+/** PayPal spends a bank's money at once, and calls it pending ever after. */
+export function isWalletTopUp(type: string): boolean {
+  return /^bank deposit to pp account/i.test(type);
+}
+
 /** The money has not moved: a failure, a bill yet to be paid, or PayPal's memo of an authorisation. */
 export function isVoid(status: string): boolean {
-  return /^(?:declined|denied|failed|cancel+ed|void(?:ed)?|rejected|reverted|expired|memo|scheduled\b.*|refus[ée]e?|annul[ée]e?)$/i.test(
+  return /^(?:(?:payment|card|transfer|transaction) )?(?:declined|denied|failed|cancel+ed|void(?:ed)?|rejected|reverted|expired|memo|scheduled\b.*|refus[ée]e?|annul[ée]e?)$/i.test(
     status,
   );
 }
