@@ -44,14 +44,20 @@ test('a file is merged into the table each day, and reaches devices', async () =
 });
 
 test.each([
-  ['not JSON', '<html>Maintenance</html>'],
-  ['of another shape', '{"rates":{}}'],
-  ['wrong in a rate', observations(['2026-11-26', '1.43'], ['2026-11-27', '143'])],
-  ['wrong in a day', observations(['2026-13-01', '1.43'])],
-])('a source that is %s leaves the last known rates, and says so', async (_, content) => {
+  ['not JSON', '<html>Maintenance</html>', 'is not valid JSON'],
+  ['of another shape', '{"rates":{}}', 'is not a list'],
+  ['of another series', observations(['2026-11-26', '0.70']).replace('USDCAD', 'CADUSD'), 'has no FXUSDCAD'],
+  [
+    'wrong in a rate',
+    observations(['2026-11-26', '1.43'], ['2026-11-27', '143']),
+    '1.FXUSDCAD.v” is not a number',
+  ],
+  ['not a number in a rate', observations(['2026-11-26', true]), 'is not a number'],
+  ['wrong in a day', observations(['11/26/2026', '1.43']), 'is not a day'],
+])('a source that is %s leaves the last known rates, and says why', async (_, content, cause) => {
   const { server } = await withFile(content);
   expect(await ratesAfter(server)).toEqual(STARTING_RATES);
-  expect(server.logLines.join()).toContain('RATES_SOURCE cannot be read');
+  expect(server.logLines.find((line) => line.includes('RATES_SOURCE cannot be read'))).toContain(cause);
 });
 
 test('a URL that is down is tried again', async () => {

@@ -1,24 +1,31 @@
+import { isDay } from '@savings-rate/domain/calendar';
 import { RATE_SCALE, type RateTable, type ReferenceRate } from '@savings-rate/domain/exchange';
-import { dayField } from '@savings-rate/domain/records/fields';
 import { z } from 'zod';
 
+const NOT_A_RATE = 'is not a number from 0.5 to 3';
 /** Far wider than the dollars have ever been apart: a value outside it is a mistake in the source. */
-const PLAUSIBLE_RATE = z.coerce.number().min(0.5).max(3);
+const PLAUSIBLE_RATE = z
+  .union([z.string(), z.number()], NOT_A_RATE)
+  .transform(Number)
+  .pipe(z.number(NOT_A_RATE).min(0.5, NOT_A_RATE).max(3, NOT_A_RATE));
 
-const observationsSchema = z.object({
-  observations: z.array(
-    z.object({
-      d: dayField,
-      FXUSDCAD: z.object({ v: z.union([z.literal(''), z.null(), PLAUSIBLE_RATE]).optional() }).nullish(),
-    }),
-  ),
+const observationSchema = z.object({
+  d: z.string().refine(isDay, 'is not a day written as 2026-03-12'),
+  FXUSDCAD: z.object({ v: z.preprocess((v) => (v === '' ? null : v), PLAUSIBLE_RATE.nullish()) }).nullish(),
+});
+
+const sourceSchema = z.object({
+  observations: z
+    .array(observationSchema, 'is not a list of Bank of Canada observations')
+    .refine((days) => days.length === 0 || days.some((day) => day.FXUSDCAD), 'has no FXUSDCAD series'),
 });
 
 /** Reads the Bank of Canada's observations format. A day without a value is left out. */
 export function ratesIn(json: string): ReferenceRate[] {
-  const result = observationsSchema.safeParse(JSON.parse(json));
+  const result = sourceSchema.safeParse(JSON.parse(json));
   if (!result.success) {
-    throw new Error(`“${result.error.issues[0]?.path.join('.')}” is not as in Bank of Canada observations`);
+    const [issue] = result.error.issues;
+    throw new Error(`“${issue?.path.join('.')}” ${issue?.message}`);
   }
   return result.data.observations.flatMap(({ d: day, FXUSDCAD: series }): ReferenceRate[] =>
     series?.v ? [[day, Math.round(series.v * RATE_SCALE)]] : [],
