@@ -1,28 +1,47 @@
 import type { Localized } from '@savings-rate/domain/locale';
+import { sumOf } from '@savings-rate/domain/money';
 import { Refusal } from '@savings-rate/domain/refusal';
 import { readStatements } from './read';
-import type { Statement } from './statement';
+import { aboutFile, tooMuchAtOnce } from './refusals';
+import { MAX_UPLOAD_ROWS, type Statement } from './statement';
 
 const ROWS_A_PIECE = 50;
 
-/** A file's reading as it crosses threads. Its rows are pieces of JSON, which can be opened in turns. */
-export type Packed =
-  | { statements: (Omit<Statement, 'rows'> & { pieces: string[] })[] }
-  | { refusal: { code: string; text: Localized } };
+export interface UploadedFile {
+  name: string;
+  bytes: Uint8Array;
+}
 
-export function readPacked(bytes: Uint8Array): Packed {
-  try {
-    const statements = readStatements(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
-    return {
-      statements: statements.map(({ rows, ...rest }) => ({
-        ...rest,
-        pieces: Array.from({ length: Math.ceil(rows.length / ROWS_A_PIECE) }, (_, at) =>
-          JSON.stringify(rows.slice(at * ROWS_A_PIECE, (at + 1) * ROWS_A_PIECE)),
-        ),
-      })),
-    };
-  } catch (error) {
-    if (error instanceof Refusal) return { refusal: { code: error.code, text: error.text } };
-    throw error;
+/** Its rows are pieces of JSON, which can be opened in turns. */
+type PackedStatement = Omit<Statement, 'rows'> & { pieces: string[] };
+
+/** An upload's reading as it crosses threads: each file's statements, or the first refusal. */
+export type Packed = { files: PackedStatement[][] } | { refusal: { code: string; text: Localized } };
+
+function pack({ rows, ...rest }: Statement): PackedStatement {
+  const pieces = Array.from({ length: Math.ceil(rows.length / ROWS_A_PIECE) }, (_, at) =>
+    JSON.stringify(rows.slice(at * ROWS_A_PIECE, (at + 1) * ROWS_A_PIECE)),
+  );
+  return { ...rest, pieces };
+}
+
+function refused({ code, text }: Refusal): Packed {
+  return { refusal: { code, text } };
+}
+
+export function readPacked(uploaded: readonly UploadedFile[]): Packed {
+  const files: PackedStatement[][] = [];
+  let rowCount = 0;
+  for (const { name, bytes } of uploaded) {
+    try {
+      const statements = readStatements(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+      rowCount += sumOf(statements, ({ rows }) => rows.length);
+      if (rowCount > MAX_UPLOAD_ROWS) return refused(tooMuchAtOnce());
+      files.push(statements.map(pack));
+    } catch (error) {
+      if (error instanceof Refusal) return refused(aboutFile(name, error));
+      throw error;
+    }
   }
+  return { files };
 }

@@ -1,4 +1,4 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import { readPacked } from './packed';
+import { readPacked, type UploadedFile } from './packed';
 
-parentPort?.postMessage((workerData as Uint8Array[]).map(readPacked));
+parentPort?.postMessage(readPacked(workerData as UploadedFile[]));

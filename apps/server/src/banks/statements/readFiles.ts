@@ -1,18 +1,13 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { sumOf } from '@savings-rate/domain/money';
-import { Refusal, refusal } from '@savings-rate/domain/refusal';
+import { Refusal } from '@savings-rate/domain/refusal';
 import { Semaphore } from 'async-mutex';
 import { eachInTurns } from '../../turns';
 import { labelFrom } from './descriptions';
-import { readPacked, type Packed } from './packed';
-import { tooLarge, tooManyRows } from './refusals';
-import { MAX_FILE_ROWS, type FileRow, type Statement } from './statement';
-
-export interface UploadedFile {
-  name: string;
-  bytes: Uint8Array;
-}
+import { readPacked, type Packed, type UploadedFile } from './packed';
+import { tooMuchAtOnce } from './refusals';
+import type { FileRow, Statement } from './statement';
 
 export interface ReadFile {
   name: string;
@@ -24,7 +19,7 @@ const MOST_BYTES_READ_IN_PLACE = 48 * 1024;
 const MOST_HEAP_MB = 768;
 const threads = new Semaphore(2);
 
-function startWorker(workerData: Uint8Array[]): Worker {
+function startWorker(workerData: readonly UploadedFile[]): Worker {
   const isSource = import.meta.url.endsWith('.ts');
   const url = new URL(isSource ? './read.worker.ts' : './read.worker.js', import.meta.url);
   const options = { workerData, resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB } };
@@ -34,38 +29,29 @@ function startWorker(workerData: Uint8Array[]): Worker {
   return new Worker(loader, { ...options, eval: true, execArgv: [] });
 }
 
-function readAll(contents: Uint8Array[]): Packed[] | Promise<Packed[]> {
-  if (sumOf(contents, ({ length }) => length) <= MOST_BYTES_READ_IN_PLACE) return contents.map(readPacked);
+function readAll(files: readonly UploadedFile[]): Packed | Promise<Packed> {
+  if (sumOf(files, ({ bytes }) => bytes.length) <= MOST_BYTES_READ_IN_PLACE) return readPacked(files);
   return threads.runExclusive(async () => {
-    const [results] = (await once(startWorker(contents), 'message').catch((error: { code?: string }) => {
-      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooLarge() : error;
-    })) as [Packed[]];
-    return results;
+    const [packed] = (await once(startWorker(files), 'message').catch((error: { code?: string }) => {
+      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooMuchAtOnce() : error;
+    })) as [Packed];
+    return packed;
   });
-}
-
-export function aboutFile(name: string, { code, text }: Pick<Refusal, 'code' | 'text'>): Refusal {
-  return name
-    ? refusal(code, `${name}: ${text.en}`, `${name}\u00a0: ${text['fr-CA']}`)
-    : new Refusal(code, text);
 }
 
 /** Reads files without stalling other requests. One that cannot be read refuses them all. */
 export async function readFiles(files: readonly UploadedFile[]): Promise<ReadFile[]> {
-  const results = await readAll(files.map(({ bytes }) => bytes));
+  const packed = await readAll(files);
+  if ('refusal' in packed) throw new Refusal(packed.refusal.code, packed.refusal.text);
   const read: ReadFile[] = [];
-  let rowCount = 0;
-  for (const [at, result] of results.entries()) {
-    const name = labelFrom(files[at]?.name) ?? '';
-    if ('refusal' in result) throw aboutFile(name, result.refusal);
+  for (const [at, own] of packed.files.entries()) {
     const statements: Statement[] = [];
-    for (const { pieces, ...rest } of result.statements) {
+    for (const { pieces, ...rest } of own) {
       const rows: FileRow[] = [];
       await eachInTurns(pieces, (piece) => rows.push(...(JSON.parse(piece) as FileRow[])));
-      if ((rowCount += rows.length) > MAX_FILE_ROWS) throw tooManyRows();
       statements.push({ ...rest, rows });
     }
-    read.push({ name, statements });
+    read.push({ name: labelFrom(files[at]?.name) ?? '', statements });
   }
   return read;
 }

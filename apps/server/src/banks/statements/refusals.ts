@@ -1,6 +1,6 @@
-import { refusal, type Refusal } from '@savings-rate/domain/refusal';
+import { Refusal, refusal } from '@savings-rate/domain/refusal';
 import { maskAccountNumbers } from '../accountNumbers';
-import { cleanText } from './descriptions';
+import { cleanText, labelFrom } from './descriptions';
 
 const LONGEST_QUOTE = 40;
 
@@ -113,16 +113,24 @@ export function notAStatement(): Refusal {
 export function tooLarge(): Refusal {
   return refusal(
     'file_too_large',
-    'One upload can be at most 50 MB. Download a shorter period, or add the files one at a time.',
-    'Un envoi ne peut pas dépasser 50\u00a0Mo. Téléchargez une période plus courte ou ajoutez les fichiers un à la fois.',
+    'A file can be at most 50 MB. Download a shorter period.',
+    'Un fichier ne peut pas dépasser 50\u00a0Mo. Téléchargez une période plus courte.',
   );
 }
 
 export function tooManyRows(): Refusal {
   return refusal(
     'too_many_rows',
-    'One upload can have at most 250,000 rows. Download a shorter period, or add the files one at a time.',
-    'Un envoi ne peut pas dépasser 250\u00a0000 lignes. Téléchargez une période plus courte ou ajoutez les fichiers un à la fois.',
+    'A file can have at most 250,000 rows. Download a shorter period.',
+    'Un fichier ne peut pas dépasser 250\u00a0000 lignes. Téléchargez une période plus courte.',
+  );
+}
+
+export function tooMuchAtOnce(): Refusal {
+  return refusal(
+    'file_too_large',
+    'A file can be at most 50 MB, and files added together at most 100 MB and 500,000 rows. Add fewer at a time, or download a shorter period.',
+    'Un fichier ne peut pas dépasser 50\u00a0Mo, ni des fichiers ajoutés ensemble 100\u00a0Mo et 500\u00a0000 lignes. Ajoutez-en moins à la fois ou téléchargez une période plus courte.',
   );
 }
 
@@ -132,4 +140,12 @@ export function tooManyAccounts(limit: number): Refusal {
     `A file can hold at most ${limit} accounts.`,
     `Un fichier ne peut pas contenir plus de ${limit} comptes.`,
   );
+}
+
+/** Starts a refusal with the name of the file that it is about. */
+export function aboutFile(fileName: string, { code, text }: Pick<Refusal, 'code' | 'text'>): Refusal {
+  const name = labelFrom(fileName);
+  return name
+    ? refusal(code, `${name}: ${text.en}`, `${name}\u00a0: ${text['fr-CA']}`)
+    : new Refusal(code, text);
 }

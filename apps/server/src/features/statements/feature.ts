@@ -1,13 +1,13 @@
 import multipart from '@fastify/multipart';
 import { idField } from '@savings-rate/domain/records/fields';
 import { z } from 'zod';
-import { readFiles } from '../../banks/statements/readFiles';
 import type { Feature } from '../../feature';
 import { localeOf } from '../../http/errors';
 import type { StatementsProblem } from './contract';
 import { FORM_LIMITS, readForm } from './parts/form';
 import { importFiles } from './parts/importFiles';
 import { Unanswered } from './parts/questions';
+import { Readings } from './parts/readings';
 import { undoLastImport } from './parts/undo';
 
 const uploadSchema = {
@@ -27,6 +27,7 @@ const undoSchema = {
 export const statementsFeature: Feature = {
   async routes(app, services) {
     await app.register(multipart, { limits: FORM_LIMITS });
+    const readings = new Readings();
 
     app.post(
       '/link/:ticket/statements',
@@ -34,7 +35,7 @@ export const statementsFeature: Feature = {
       async (request, reply) => {
         const form = await readForm(request);
         const { preview: isPreview, removeSamples, choices, ...common } = form.fields;
-        const files = await readFiles(form.files.splice(0));
+        const files = await readings.of(request.userId, form.files.splice(0), isPreview);
         const openedFromId = request.ticket?.accountId;
         try {
           return await importFiles(services, request.userId, {

@@ -1,6 +1,6 @@
 import { sumOf } from '@savings-rate/domain/money';
-import { tooLarge } from '../../../banks/statements/refusals';
-import { MAX_FILE_BYTES } from '../../../banks/statements/statement';
+import { aboutFile, tooLarge, tooMuchAtOnce } from '../../../banks/statements/refusals';
+import { MAX_FILE_BYTES, MAX_UPLOAD_BYTES } from '../../../banks/statements/statement';
 import type { Choice, StatementFields, StatementsReply } from '../../statements/contract';
 import { button, card, el, lines, title } from './elements';
 import { showQuestion, type PreviewQuestion } from './questions';
@@ -25,7 +25,10 @@ export class Upload {
   ) {}
 
   async start(): Promise<void> {
-    if (sumOf(this.files, (file) => file.size) > MAX_FILE_BYTES) say(tooLarge().text[state.locale], 'bad');
+    const large = this.files.find(({ size }) => size > MAX_FILE_BYTES);
+    const isTooMuch = sumOf(this.files, ({ size }) => size) > MAX_UPLOAD_BYTES;
+    const refusal = large ? aboutFile(large.name, tooLarge()) : isTooMuch && tooMuchAtOnce();
+    if (refusal) say(refusal.text[state.locale], 'bad');
     else await this.preview({});
   }
 

@@ -10,10 +10,10 @@ import { mergeCoverage } from '@savings-rate/domain/coverage';
 import type { Account, DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
 import { bankRowOf } from '@savings-rate/domain/revision';
+import { matchRows } from '../../../banks/matching';
 import { completes } from '../../../banks/statements/descriptions';
 import { spanOf, type Statement } from '../../../banks/statements/statement';
 import { eachInTurns, mapInTurns } from '../../../turns';
-import { matchRows } from '../../../banks/matching';
 import type { Before, Memory } from './memory';
 
 const MONTH_EDGE_DAYS = 7;

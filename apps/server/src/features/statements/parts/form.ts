@@ -4,9 +4,9 @@ import { parseOrRefuse, Refusal, refusal } from '@savings-rate/domain/refusal';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { cleanText } from '../../../banks/statements/descriptions';
-import type { UploadedFile } from '../../../banks/statements/readFiles';
-import { tooLarge } from '../../../banks/statements/refusals';
-import { MAX_FILE_BYTES } from '../../../banks/statements/statement';
+import type { UploadedFile } from '../../../banks/statements/packed';
+import { aboutFile, tooLarge, tooMuchAtOnce } from '../../../banks/statements/refusals';
+import { MAX_FILE_BYTES, MAX_UPLOAD_BYTES } from '../../../banks/statements/statement';
 
 const MOST_FILES = 60;
 /** Room in the body for the fields and the parts' headers. */
@@ -61,20 +61,21 @@ async function readParts(request: FastifyRequest): Promise<{ values: object; fil
       const french = `Ajoutez au plus ${MOST_FILES} fichiers à la fois.`;
       throw refusal('too_many_files', `Add at most ${MOST_FILES} files at a time.`, french);
     }
+    const name = part.filename ?? '';
     const chunks: Buffer[] = [];
     for await (const chunk of part.file as AsyncIterable<Buffer>) {
-      if ((size += chunk.length) > MAX_FILE_BYTES) throw tooLarge();
+      if ((size += chunk.length) > MAX_UPLOAD_BYTES) throw tooMuchAtOnce();
       chunks.push(chunk);
     }
-    if (part.file.truncated) throw tooLarge();
-    files.push({ name: part.filename ?? '', bytes: Buffer.concat(chunks) });
+    if (part.file.truncated) throw aboutFile(name, tooLarge());
+    files.push({ name, bytes: Buffer.concat(chunks) });
   }
   return { values: Object.fromEntries(values), files };
 }
 
 /** The files and fields of an upload. The files are held in memory only. */
 export async function readForm(request: FastifyRequest): Promise<Form> {
-  if (Number(request.headers['content-length']) > MAX_FILE_BYTES + FORM_BYTES) throw tooLarge();
+  if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES + FORM_BYTES) throw tooMuchAtOnce();
   const { values, files } = await readParts(request).catch((error: unknown) => {
     if (error instanceof Refusal) throw error;
     throw refusal(

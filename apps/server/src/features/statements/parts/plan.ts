@@ -171,6 +171,7 @@ export async function plan(setting: Setting, upload: Upload): Promise<StatementS
         marks: marksOf(statement, setting.hash),
         choice: { ...commonChoiceFor(statement, file, upload.common), ...upload.choices[key] },
         openedFromId: file.statements.length === 1 ? upload.openedFromId : undefined,
+        isAlone: upload.files.length === 1,
         taken,
         maySuggest: upload.isPreview,
       };

@@ -1,6 +1,6 @@
 import { localized, type Localized } from '@savings-rate/domain/locale';
 import { Refusal } from '@savings-rate/domain/refusal';
-import { aboutFile } from '../../../banks/statements/readFiles';
+import { aboutFile } from '../../../banks/statements/refusals';
 import type { Question } from '../contract';
 
 const CODES = { dateOrder: 'date_order', purchaseSign: 'purchase_sign', accountName: 'which_account' };

@@ -3,13 +3,13 @@ import { covers } from '@savings-rate/domain/coverage';
 import { fold } from '@savings-rate/domain/locale';
 import type { AccountType } from '@savings-rate/domain/records/banking';
 import { notFound, refusal } from '@savings-rate/domain/refusal';
+import { POSTING_DAYS } from '../../../banks/matching';
 import { withAnswers } from '../../../banks/statements/answers';
 import type { Statement } from '../../../banks/statements/statement';
 import { eachInTurns } from '../../../turns';
 import type { Choice } from '../contract';
 import type { Book } from './book';
 import { isSameMark, mayBeSameNumber } from './marks';
-import { POSTING_DAYS } from '../../../banks/matching';
 import type { Mark } from './memory';
 
 export const NEW_ACCOUNT = 'new';
@@ -21,6 +21,8 @@ export interface Clues {
   choice: Choice;
   /** The account that the link page was opened from. */
   openedFromId?: string;
+  /** The upload has no other file. */
+  isAlone: boolean;
   /** The accounts that other parts of the same file went to. */
   taken: ReadonlySet<Book>;
   /** A preview may suggest what an import must not assume. */
@@ -108,8 +110,22 @@ async function likelyBook(candidates: readonly Book[], clues: Clues): Promise<Bo
   return possible.length === 1 ? possible[0] : undefined;
 }
 
+/** The account that the page was opened from, unless the statement shows that it is another's. */
+async function openedBook(candidates: readonly Book[], clues: Clues): Promise<Book | undefined> {
+  const { statement, openedFromId, isAlone } = clues;
+  const opened = candidates.find(({ account }) => account.id === openedFromId);
+  if (!opened) return undefined;
+  const others = candidates.filter((book) => book !== opened);
+  const knowsLayout = ({ memory }: Book): boolean => statement.layout in memory.answers;
+  const looksOtherwise =
+    !suits(opened, statement.hints.type, undefined) || (!isAlone && others.some(knowsLayout));
+  if (looksOtherwise && !knowsLayout(opened) && (await sharesRows(opened, clues)) !== true) return undefined;
+  if (!isAlone && (await sharesRows(opened, clues)) === false) return undefined;
+  return (await firstSharing([opened, ...others], clues)) ?? opened;
+}
+
 async function unknownBook(candidates: readonly Book[], clues: Clues): Promise<Book | undefined> {
-  const { statement, marks, choice, openedFromId, maySuggest } = clues;
+  const { statement, marks, choice, maySuggest } = clues;
   const name = choice.accountName && fold(choice.accountName);
   const fitting = candidates.filter((book) =>
     suits(book, statement.type ?? choice.accountType, statement.currency ?? choice.currency),
@@ -129,7 +145,7 @@ async function unknownBook(candidates: readonly Book[], clues: Clues): Promise<B
   const book =
     named.find((own) => open.includes(own) && own.account.type === choice.accountType) ??
     named.find((own) => open.includes(own)) ??
-    open.find(({ account }) => !name && account.id === openedFromId) ??
+    (name ? undefined : await openedBook(open, clues)) ??
     open.find(({ account }) => namesMask(name, account.mask) || namesMask(account.name, marks[0]?.mask)) ??
     (await firstSharing(inOtherFormat, clues));
   if (book || name || !maySuggest) return book;

@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { MAX_FILE_BYTES } from '../../banks/statements/statement';
+import { ofxOf } from '../../banks/statements/testing';
+import { csv, NAMED, start, UNCLEAR } from './testing';
+
+test('an upload is stored whole or not at all, samples included', async () => {
+  const { server, user, send, rows } = await start();
+  await server.services.ledgers.write(user.id, ({ draft }) => {
+    draft.put('link', { id: 'link', provider: 'sample', institutionName: 'Sample', status: 'active' });
+  });
+  await server.addRows(user, [['2026-11-02', -9, 'MADE UP']]);
+  const good = ofxOf([['2026-11-02', -5, 'ALDI']]);
+  const fields = { ...NAMED, removeSamples: true };
+  for (const bad of [UNCLEAR, csv('2026-11-02,LIDL,lots')])
+    expect((await send([good, bad], fields)).status).toBe(422);
+  expect((await send(good, { ...fields, preview: true })).body.hasSamples).toBe(true);
+  expect(await rows()).toMatchObject([{ description: 'MADE UP' }]);
+  expect((await send(good, fields)).body.hasSamples).toBe(false);
+  expect(await rows()).toMatchObject([{ description: 'ALDI' }]);
+});
+
+test('a long file is read on another thread, with the same results and refusals', async () => {
+  const { send, add } = await start();
+  const long = csv(...Array.from({ length: 3000 }, () => '2026-11-16,PEETS COFFEE,-4.50'));
+  expect(await add(long, NAMED)).toMatchObject([{ newCount: 3000, moneyOutCents: 1_350_000 }]);
+  expect((await send(`${long}\n2026-11-31,ALDI,-1.00`, NAMED)).body.message).toContain('Line 3002');
+});
+
+test('a bad upload is refused with its cause', async () => {
+  const { send } = await start();
+  const file = csv('2026-11-16,PEETS,-4.50');
+  expect((await send([], NAMED)).body.code).toBe('no_file');
+  expect((await send(file, { accountType: 'piggy bank' })).body.message).toContain('accountType');
+  expect((await send(file, { choices: '{' })).body.message).toContain('choices');
+});
+
+test('the size limit is each file’s own, and an upload may hold two files’ worth', async () => {
+  const { send } = await start();
+  const messageFor = async (...shares) => {
+    const files = shares.map((share) => Buffer.alloc(Math.ceil(share * MAX_FILE_BYTES), '%PDF'));
+    return (await send(files, NAMED)).body.message;
+  };
+  expect(await messageFor(1.000001)).toContain('statement.csv: A file can be at most 50 MB.');
+  expect(await messageFor(0.6, 0.6)).toContain('statement.csv: This is not a CSV');
+  expect(await messageFor(0.7, 0.7, 0.7)).toContain('together at most 100 MB');
+});
+
+test('a file that changed after its preview is read again', async () => {
+  const { add, rows } = await start();
+  await add(csv('2026-11-16,PEETS,-4.50'), { ...NAMED, preview: true });
+  await add(csv('2026-11-16,PEETS,-5.50'), NAMED);
+  expect(await rows()).toMatchObject([{ amountCents: 550 }]);
+});

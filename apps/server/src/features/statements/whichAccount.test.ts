@@ -1,0 +1,95 @@
+import { describe, expect, test } from 'vitest';
+import { fixture, ofxOf } from '../../banks/statements/testing';
+import { confirming, csv, NAMED, start } from './testing';
+
+describe('which account', () => {
+  test('is asked when a file names none, unless the page was opened from one', async () => {
+    const { send, add, rows } = await start({ locale: 'fr-CA' });
+    const file = csv('2026-11-15,KROGER,-5.00');
+    const { status, body } = await send(file);
+    expect([status, body.code]).toEqual([422, 'which_account']);
+    expect(body.message).toContain('Choisissez un compte');
+    const [{ account }] = await add(csv('2026-10-15,KROGER,-5.00'), NAMED);
+    await add(file, {}, { accountId: account.id });
+    expect((await rows()).map(({ accountId }) => accountId)).toEqual([account.id, account.id]);
+  });
+
+  test('is the file’s word over the user’s', async () => {
+    const { add, accounts } = await start();
+    await add(fixture('rbc-multi.csv'), { ...NAMED, currency: 'EUR' });
+    await add(fixture('rbc-multi.csv'), { accountName: 'Another' });
+    expect(
+      (await accounts()).map(({ mask, type, currency }) => `${mask} ${type} ${currency}`).sort(),
+    ).toEqual(['0921 savings USD', '4409 checking CAD', '6618 credit CAD']);
+  });
+
+  test('tells apart numbers that end alike, and types that share a number', async () => {
+    const { add, rows } = await start();
+    const row = [['2026-11-02', -5, 'FEE']];
+    await add([ofxOf(row), ofxOf(row, { number: '7770001111' }), ofxOf(row, { type: 'SAVINGS' })], NAMED);
+    expect(await rows()).toHaveLength(3);
+  });
+
+  test('knows a number of which another file gave only the end', async () => {
+    const { add, accounts } = await start();
+    await add(fixture('capitalone-360-checking.csv'));
+    await add(ofxOf([['2026-11-30', 0.21, 'Interest']], { number: '36001230694' }));
+    expect(await accounts()).toHaveLength(1);
+  });
+
+  test('lets a replaced card continue the old one', async () => {
+    const { add, accounts } = await start();
+    const card = (number, day) => ofxOf([[day, -5, 'ALDI']], { type: 'CARD', number, from: day, to: day });
+    const [{ account }] = await add(card('4000000000002222', '2026-10-15'));
+    const replacement = card('4000000000003333', '2026-11-15');
+    expect(await add(replacement, { preview: true })).toMatchObject([
+      { account: { id: 'new' }, fileMask: '3333', candidates: [{ id: account.id, mask: '2222' }] },
+    ]);
+    await add(replacement, { accountId: account.id });
+    await add(card('4000000000002222', '2026-09-15'));
+    expect(await accounts()).toMatchObject([{ mask: '3333', formerMasks: ['2222'] }]);
+  });
+
+  test('is never another user’s', async () => {
+    const { server, add, rows } = await start();
+    const [{ account }] = await add(csv('2026-11-15,KROGER,-5.00'), NAMED);
+    const other = await server.signUp();
+    const upload = await other.upload('a.csv', csv('2026-11-16,ALDI,-1.00'), { accountId: account.id });
+    const undo = await other.call('DELETE', `/accounts/${account.id}/last-import`);
+    expect([upload.status, undo.status, (await rows()).length]).toEqual([404, 404, 1]);
+  });
+});
+
+describe('on a page opened from an account', () => {
+  const card = (...rows) => ['Trans. Date,Post Date,Description,Amount,Category', ...rows].join('\n');
+  const days = (month, name) =>
+    [13, 14, 15].map((day) => `2026-${month}-${day},${name},-${day + name.length}.00`);
+
+  test('a card’s file goes to the card, and an unknown card to a new account', async () => {
+    const { add } = await start();
+    const [{ account: checking }] = await add(csv(...days(10, 'ALDI')), NAMED);
+    const files = [csv(...days(11, 'ALDI')), card('11/20/2026,11/21/2026,SHELL,5.00,Gasoline')];
+    const idsOf = async () =>
+      (await add(files, { preview: true }, { accountId: checking.id })).map(({ account }) => account.id);
+    expect(await idsOf()).toEqual([checking.id, 'new']);
+    const october = card('10/20/2026,10/21/2026,SHELL,6.00,Gasoline');
+    const [{ account: credit }] = await add(october, confirming(await add(october, { preview: true })));
+    expect(await idsOf()).toEqual([checking.id, credit.id]);
+  });
+
+  test('a file with another account’s rows goes to that one', async () => {
+    const { add } = await start();
+    const [{ account: opened }] = await add(csv(...days(10, 'ALDI')), NAMED);
+    const joint = csv(...days(11, 'KROGER'));
+    const [{ account }] = await add(joint, { accountName: 'Joint' });
+    expect(await add(joint, {}, { accountId: opened.id })).toMatchObject([{ account, newCount: 0 }]);
+  });
+
+  test('two files with other rows on the same days are not both its own', async () => {
+    const { add } = await start();
+    const [{ account }] = await add(csv(...days(10, 'ALDI')), NAMED);
+    const files = [csv(...days(11, 'ALDI')), csv(...days(11, 'MONTHLY FEE'))];
+    const preview = await add(files, { preview: true }, { accountId: account.id });
+    expect(preview.map((own) => own.account.id)).toEqual([account.id, 'new']);
+  });
+});
