@@ -70,3 +70,13 @@ test('thousands of equal amounts on one day match one to one', async () => {
   const many = (name) => days(1, 5000).map((at) => row(5, { description: `${name} ${at}` }));
   expect(await newRows(many('ALDI'), [...many('LIDL'), row(5)])).toHaveLength(1);
 });
+
+test('a date with no label is known for the posting date when its rows come later', async () => {
+  const made = days(1, 20).flatMap((at) => [
+    row(at),
+    row(at, { amountCents: 1000 + at, description: 'ALDI' }),
+  ]);
+  const later = made.map((own) => ({ ...own, date: addDays(own.date, 2) }));
+  expect(await newRows(made, later)).toEqual([]);
+  expect(await newRows(later, made)).toEqual([]);
+});

@@ -17,7 +17,7 @@ export interface Held {
 class Side {
   twin?: Side;
   readonly day: number;
-  readonly postedDay?: number;
+  postedDay?: number;
   private ownStems?: string[];
 
   constructor(readonly row: BankRow) {
@@ -44,6 +44,7 @@ const FURTHEST_DAYS = 31;
 const MOST_COMPARED = 24;
 /** With this share of rows found only days apart, one file has posting dates and the other has not. */
 const LAGGING_SHARE = 0.2;
+const ROWS_TO_SHOW_A_LAG = 3;
 const SAME_DAY_OR_LATER = Array.from({ length: POSTING_DAYS + 1 }, (_, days) => days);
 
 const keyAt = ({ row }: Side, day: number | undefined): string => `${row.amountCents} ${row.currency} ${day}`;
@@ -90,7 +91,7 @@ function alikeFirst(rules: readonly Rule[]): Rule[] {
  */
 function laggedRule(spans: readonly DayRange[], freshSpan: DayRange[]): Rule {
   const kindOf = (side: Side): string =>
-    hasTwoDates(side) ? 'both' : side.row.postedDate ? 'posted' : 'made';
+    hasTwoDates(side) ? 'both' : side.postedDay === undefined ? 'made' : 'posted';
   return {
     heldKey: (held) => `${keyAt(held, held.day)} ${kindOf(held)}`,
     freshKeys(fresh) {
@@ -144,7 +145,37 @@ async function pair(held: readonly Side[], fresh: readonly Side[], rules: readon
   return count;
 }
 
+/** The rows that no other row of their side shares an amount with, by that amount. */
+async function singularIn(sides: readonly Side[]): Promise<Map<number, Side | undefined>> {
+  const singular = new Map<number, Side | undefined>();
+  await eachInTurns(sides, (side) => {
+    const { amountCents } = side.row;
+    singular.set(amountCents, singular.has(amountCents) ? undefined : side);
+  });
+  return singular;
+}
+
+/** A file that says only "Date" may mean the posting date: then its rows come later than the other's. */
+async function markPostingDates(held: readonly Side[], fresh: readonly Side[]): Promise<void> {
+  const [singularHeld, singularFresh] = [await singularIn(held), await singularIn(fresh)];
+  const lags: number[] = [];
+  await eachInTurns(singularFresh, ([cents, side]) => {
+    const other = singularHeld.get(cents);
+    if (side && other && Math.abs(side.day - other.day) <= POSTING_DAYS && alike(other, side))
+      lags.push(side.day - other.day);
+  });
+  for (const [sides, sign] of [
+    [fresh, 1],
+    [held, -1],
+  ] as const) {
+    const laterCount = lags.filter((lag) => lag * sign > 0).length;
+    if (laterCount < ROWS_TO_SHOW_A_LAG || laterCount * 2 <= lags.length) continue;
+    for (const side of sides) side.postedDay ??= side.day;
+  }
+}
+
 async function pairPosted(held: Side[], fresh: Side[], { coverage, spans }: Held): Promise<void> {
+  await markPostingDates(held, fresh);
   const span = spanOf(fresh.map(({ row }) => row));
   const sameDay = [IDENTICAL, ...alikeFirst(eitherDateRules(coverage))];
   const lagged = laggedRule(spans, span ? [span] : []);

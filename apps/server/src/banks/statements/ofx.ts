@@ -1,6 +1,6 @@
-import type { Day } from '@savings-rate/domain/calendar';
+import { daysBetween, type Day } from '@savings-rate/domain/calendar';
 import type { AccountType } from '@savings-rate/domain/records/banking';
-import { readAmount } from './amounts';
+import { decimalMarkOf, readAmount, type DecimalMark } from './amounts';
 import { readDate } from './dates';
 import { describe, labelFrom, merchantCodeFrom } from './descriptions';
 import { accountNumberFrom, accountTypeFrom, currencyFrom } from './identity';
@@ -8,6 +8,7 @@ import { walkElements } from './ofxElements';
 import { mendSigns } from './ofxSigns';
 import { badAmount, badDate, cutShort, tooManyRows } from './refusals';
 import { MAX_FILE_ROWS, type FileRow, type Statement } from './statement';
+import { isBalanceLine, PENDING_PREFIX } from './wording';
 
 type Values = Map<string, string>;
 
@@ -34,6 +35,8 @@ const LIST_ENDS = /TRANLISTP?$|STMTRS$|^OFX$|^LEDGERBAL$/;
 /** Their values are kept under `PARENT.NAME`, since other parents use the same names. */
 const PARENTS = new Set(['LEDGERBAL', 'AVAILBAL', 'CURRENCY', 'ORIGCURRENCY']);
 const NESTED = new Set(['BALAMT', 'DTASOF', 'CURSYM']);
+/** A purchase date further than this from its posting is a filler, such as 1970-01-01. */
+const MOST_DAYS_TO_POST = 366;
 /** Banks escape neither `&` nor `<` in a name. */
 const BARE_BRACKET = /<(?![!?]|\/?[a-z][\w.:-]*(?:\s[^<>]*)?\/?>)/gi;
 
@@ -97,6 +100,15 @@ function sectionsIn(text: string): { bank?: string; sections: Section[] } {
   return { bank, sections };
 }
 
+/** Tells `1,450` as a thousand from `1,450` as a dollar and a half. */
+function decimalMarkIn(entries: readonly Entry[]): DecimalMark {
+  for (const { values } of entries) {
+    const mark = decimalMarkOf(values.get('TRNAMT') ?? '');
+    if (mark) return mark;
+  }
+  return '.';
+}
+
 export function readOfx(original: string): Statement[] {
   const text = original.replace(BARE_BRACKET, '&lt;');
   const days = new Map<string, Day | undefined>();
@@ -106,36 +118,41 @@ export function readOfx(original: string): Statement[] {
     return days.get(digits);
   };
 
-  function rowOf({ at, pending, values }: Entry, ownDigits?: string): FileRow {
+  function rowOf({ at, pending, values }: Entry, mark: DecimalMark, ownDigits?: string): FileRow {
     const postedDate = dayOf(values.get('DTPOSTED'));
-    const date = dayOf(values.get('DTUSER') ?? values.get('DTTRAN')) ?? postedDate;
+    const madeOn = dayOf(values.get('DTUSER') ?? values.get('DTTRAN'));
+    const isFiller = madeOn && postedDate && Math.abs(daysBetween(madeOn, postedDate)) > MOST_DAYS_TO_POST;
+    const date = !madeOn || isFiller ? postedDate : madeOn;
     if (!date) throw badDate(lineAt(text, at), values.get('DTPOSTED') ?? '');
     const amount = values.get('TRNAMT') ?? '';
-    const cents = readAmount(amount, amount.includes('.') ? '.' : ',');
+    const cents = readAmount(amount, mark);
     if (cents === undefined) throw badAmount(lineAt(text, at), amount);
     const bankType = labelFrom(values.get('TRNTYPE'))?.toUpperCase();
     const cheque = Number(values.get('CHECKNUM'));
-    const texts = [values.get('NAME') ?? '', values.get('EXTDNAME') ?? '', values.get('MEMO') ?? ''];
+    const name = values.get('NAME') ?? '';
+    const texts = [name.replace(PENDING_PREFIX, ''), values.get('EXTDNAME') ?? '', values.get('MEMO') ?? ''];
     return {
       date,
       postedDate,
       amountCents: -cents || 0,
       currency: currencyFrom(values.get('CURRENCY.CURSYM')),
       description: describe(texts, cheque > 0 ? `CHECK ${cheque}` : bankType, ownDigits),
-      pending: pending || undefined,
+      pending: pending || bankType === 'HOLD' || PENDING_PREFIX.test(name) || undefined,
       bankType,
       merchantCode: merchantCodeFrom(values.get('SIC')),
     };
   }
 
   const { bank, sections } = sectionsIn(text);
-  return sections.flatMap(({ type, values, entries }): Statement[] => {
+  return sections.flatMap(({ type, values, entries: all }): Statement[] => {
+    const entries = all.filter(({ values: own }) => !isBalanceLine(own.get('NAME') ?? ''));
     const number = accountNumberFrom(values.get('ACCTID'));
     const [from, to] = [dayOf(values.get('DTSTART')), dayOf(values.get('DTEND'))];
     const period = from && to && from <= to ? { from, to } : undefined;
     // A period with no rows still says that nothing happened in it.
     if (entries.length === 0 && !(number && period && type !== 'other')) return [];
-    const rows = entries.map((entry) => rowOf(entry, number?.digits));
+    const mark = decimalMarkIn(entries);
+    const rows = entries.map((entry) => rowOf(entry, mark, number?.digits));
     const accountType = type ?? accountTypeFrom(values.get('ACCTTYPE'));
     const signDoubt = mendSigns(rows, accountType, (row) => lineAt(text, entries[row]?.at ?? 0));
     const cents = readAmount(values.get('LEDGERBAL.BALAMT') ?? '', '.');

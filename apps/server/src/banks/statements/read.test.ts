@@ -134,10 +134,24 @@ describe('OFX', () => {
     [`${paid}<NAME></NAME><MEMO><![CDATA[A & W]]></MEMO>`, { description: 'A & W' }],
     [`${paid}<NAME>I <3 PIZZA<SIC>5812`, { description: 'I <3 PIZZA', merchantCode: '5812' }],
     [`${paid}<DTUSER>20261031`, { date: '2026-10-31', postedDate: '2026-11-04' }],
+    [`${paid}<DTUSER>19700101`, { date: '2026-11-04' }],
+    [`${paid}<NAME>Pending - 11/03 - HOTEL`, { description: 'HOTEL', pending: true }],
+    [paid.replace('CHECK', 'HOLD'), { pending: true }],
+    [paid.replace('5.00', '1,450'), { amountCents: 145_000 }],
+    [paid.replace('5.00', '14,50'), { amountCents: 1450 }],
     [`${paid}<CURRENCY><CURRATE>1.4<CURSYM>CAD</CURRENCY>`, { currency: 'CAD' }],
     [`${paid}<ORIGCURRENCY><CURRATE>1.4<CURSYM>CAD</ORIGCURRENCY>`, { currency: undefined }],
   ])('reads %s', (entry, row) => {
     expect(withEntry(entry)[0].rows).toEqual([expect.objectContaining(row)]);
+  });
+
+  test('a balance is no transaction, but a shoe shop is', () => {
+    const rows = [
+      ['2026-11-01', 900, 'Beginning balance as of 11/01/2026'],
+      ['2026-11-02', -90, 'NEW BALANCE #0412'],
+    ];
+    expect(amountsOf(read(ofxOf(rows)))).toEqual([9000]);
+    expect(amountsOf(read(csv(...rows.map(([day, dollars, name]) => [day, name, dollars]))))).toEqual([9000]);
   });
 
   test('the other side of a transfer is not the file’s account', () => {

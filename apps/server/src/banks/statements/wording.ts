@@ -46,10 +46,11 @@ export function isBarePayment(description: string): boolean {
   );
 }
 
+/** Not "New Balance" alone, which sells shoes. */
 const BALANCE_LINE =
-  /^(?:(?:beginning|opening|starting|previous|ending|closing|final|current|new|daily(?: ledger)?) bal(?:ance)?\b(?: as of| on| at|\W*$|\W*\d)|balance(?: (?:brought |carried )?forward| as of|\W*$)|solde (?:d.ouverture|de (?:cl[oô]ture|fermeture)|initial|final|pr[ée]c[ée]dent|report[ée]|au ))/i;
+  /^(?:(?:beginning|opening|starting|previous|ending|closing|final|current|daily(?: ledger)?) bal(?:ance)?\b(?: as of| on\b| at\b|\W*$|\W*\d)|new balance as of|balance(?: (?:brought |carried )?forward| as of|\W*$)|solde (?:d.ouverture|de (?:cl[oô]ture|fermeture)|initial|final|pr[ée]c[ée]dent|report[ée]|au ))/i;
 const TOTALS_LINE =
-  /^(?:(?:grand |sub-? ?|transactions? )?totals?|totaux|sous-total|sum|somme|net|balance|solde)\b/i;
+  /^(?:(?:grand |sub-? ?|transactions? )?totals?|totaux|sous-total|sum|somme|net|(?:new )?balance|solde)\b/i;
 
 export function isBalanceLine(text: string): boolean {
   return BALANCE_LINE.test(text);
