@@ -12,6 +12,8 @@ const PRODUCTS: Partial<Record<Reason, string>> = {
   loan_payment: 'loan',
   own_savings: 'savings',
 };
+/** The rest of such a row is the machine's number and street. */
+const MACHINE = /\bA[TB]M\b/i;
 const NAMES_ACCOUNT = new Set<Reason>([
   'unlinked_card',
   'loan_payment',
@@ -35,7 +37,7 @@ export function payeeKeyOf(entry: Entry): string | undefined {
   if (NAMELESS.has(guess.reason)) return undefined;
   if (isWithTheBank(entry)) return fold(text.label).toLowerCase() || undefined;
 
-  const name = text.nameKeys.join('').toLowerCase();
+  const name = text.nameKey;
   if (NAMES_ACCOUNT.has(guess.reason)) {
     // Beside a name, a masked number is as likely a reference that changes each time.
     const digits = text.isKnownName && !says(entry, 'bank') ? [] : text.accountDigits;
@@ -52,6 +54,10 @@ export function payeeOf(entry: Entry): string {
   const { text, guess } = entry;
   if (guess.reason === 'cheque')
     return [text.label, /\d{1,6}\b/.exec(entry.row.description)].join(' ').trim();
+  const machine = NAMELESS.has(guess.reason) ? MACHINE.exec(entry.row.description)?.[0] : undefined;
+  if (machine) return `${machine.toUpperCase()} ${entry.isOut ? 'Withdrawal' : 'Deposit'}`;
   if (NAMELESS.has(guess.reason) || isWithTheBank(entry)) return text.label;
-  return text.isGenericName ? text.label : text.name;
+  // "Canada" alone does not say which benefit it is.
+  const saysTooLittle = text.isGenericName || (text.isAmbiguousName && says(entry, 'government'));
+  return saysTooLittle ? text.label : text.name;
 }

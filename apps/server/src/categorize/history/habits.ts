@@ -1,11 +1,14 @@
 import { monthOf, type Month } from '@savings-rate/domain/calendar';
+import type { CategoryId } from '@savings-rate/domain/categories';
 import { addToGroup } from '@savings-rate/domain/grouping';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
-import { isAtShop, isUnrecognised, says, sizeOf, verdict, type Entry } from '../entry';
+import { isAtShop, isUnrecognised, namesTrade, says, sizeOf, verdict, type Entry } from '../entry';
 import { couldBeRent, isChosenSum, isOddSum } from '../place/sums';
 
 /** Amounts to one person within this ratio of each other are the same habit. */
 const HABIT_RATIO = 1.25;
+/** Other trades seldom take a fixed sum each month, so their word may be just part of a firm's name. */
+const BILLED = new Set<CategoryId>(['housing', 'bills', 'health', 'other']);
 
 /** A payment to a person is no longer one-off once that person has had another like it. */
 function clearHabits(payments: readonly Entry[], ratio: number): void {
@@ -23,9 +26,8 @@ const monthsOf = (rows: readonly Entry[]): Set<Month> => new Set(rows.map(({ row
 export function findHousedMonths(entries: readonly Entry[]): Set<Month> {
   const isHome = (entry: Entry): boolean =>
     entry.isOut && entry.guess.categoryId === 'housing' && !isUnrecognised(entry);
-  return monthsOf(
-    entries.filter((entry) => isHome(entry) && (couldBeRent(entry) || says(entry, 'mortgage'))),
-  );
+  const isLarge = (entry: Entry): boolean => says(entry, 'mortgage') || couldBeRent(entry);
+  return monthsOf(entries.filter((entry) => isHome(entry) && isLarge(entry)));
 }
 
 /** The same large sum at the turn of each month, when nothing else pays for a home. */
@@ -38,11 +40,22 @@ function isRent(series: readonly Entry[], housed: ReadonlySet<Month>): boolean {
 /** No list holds every fund company or every bank's short word for saving, and insurers sell funds too. */
 function couldBeSaving(entry: Entry): boolean {
   const isInsurer = entry.guess.reason === 'merchant' && says(entry, 'insurance') && !says(entry, 'premium');
-  return (isUnrecognised(entry) || isInsurer) && !says(entry, 'benefit');
+  const isOddTrade = entry.guess.reason === 'wording' && !BILLED.has(entry.guess.categoryId);
+  return (isUnrecognised(entry) || isInsurer || isOddTrade) && !says(entry, 'benefit');
+}
+
+function isUnexplained(entry: Entry): boolean {
+  const { guess, account, isOut } = entry;
+  if (!isOut || account.type === 'credit') return false;
+  return (
+    (guess.reason === 'to_person' || guess.reason === 'cheque' || couldBeSaving(entry)) && !isAtShop(entry)
+  );
 }
 
 /** Bills come to the cent, so the rounder and the more often a sum is paid, the likelier it is saved. */
 function doubtOfDebit(entry: Entry, repeats: boolean): Verdict['doubt'] {
+  if (namesTrade(entry.text) && !says(entry, 'insurance'))
+    return repeats && isChosenSum(entry) ? 'always' : undefined;
   if (!isChosenSum(entry))
     return repeats && !isOddSum(entry) && !says(entry, 'payment', 'company', 'insurance')
       ? 'always'
@@ -65,19 +78,17 @@ function isCardSeries(transfers: readonly Entry[]): boolean {
 
 /** Settles the money out among one payee's rows, or among all the rows that name no one. */
 export function settleMoneyOut(rows: readonly Entry[], isNamed: boolean, housed: ReadonlySet<Month>): void {
-  const direct = rows.filter((entry) => entry.account.type !== 'credit' && !isAtShop(entry));
   // With no name to go by, only the very same amount shows a habit.
   clearHabits(
     rows.filter(({ guess, isOut }) => isOut && guess.doubt === 'if_large'),
     isNamed ? HABIT_RATIO : 1,
   );
-  if (direct.length === 0) return;
 
-  const transfers = direct.filter(({ guess }) => guess.reason === 'bank_transfer');
+  const transfers = rows.filter(({ guess }) => guess.reason === 'bank_transfer');
   if (isNamed && isCardSeries(transfers))
     for (const entry of transfers) entry.guess = verdict('debt', 'unlinked_card', 'always');
 
-  const debits = direct.filter(({ isOut }) => isOut);
+  const debits = rows.filter(isUnexplained);
   const isBilled = isNamed && debits.some(isOddSum);
   const isHabit = isNamed && debits.length > 1 && debits.every(isChosenSum);
   const bySize = new Map<number, Entry[]>();
@@ -88,10 +99,25 @@ export function settleMoneyOut(rows: readonly Entry[], isNamed: boolean, housed:
       const { guess } = entry;
       if (guess.reason === 'to_person' || guess.reason === 'cheque') {
         if (isHousing) entry.guess = { ...guess, categoryId: 'housing' };
-      } else if (!isHousing && (!isBilled || series.length > 1) && !guess.doubt && couldBeSaving(entry)) {
+      } else if (!isHousing && (!isBilled || series.length > 1) && !guess.doubt) {
         const doubt = doubtOfDebit(entry, isHabit || series.length > 1);
         entry.guess = verdict(guess.categoryId, guess.reason, doubt);
       }
     }
+  }
+}
+
+/** What goes back to an unknown name that sent a round sum may repay an advance. */
+export function doubtRepayments(entries: readonly Entry[]): void {
+  const couldBeLent = (entry: Entry): boolean =>
+    (entry.guess.reason === 'unknown_sender' || entry.guess.reason === 'borrowing') &&
+    entry.guess.doubt !== undefined &&
+    entry.text.hasOwnWords &&
+    !entry.isOut &&
+    isChosenSum(entry);
+  const lenders = new Set(entries.filter(couldBeLent).map(({ text }) => text.nameKeys[0]));
+  for (const entry of lenders.size > 0 ? entries : []) {
+    if (lenders.has(entry.text.nameKeys[0]) && isUnrecognised(entry) && isUnexplained(entry))
+      entry.guess = { ...entry.guess, doubt: 'always' };
   }
 }

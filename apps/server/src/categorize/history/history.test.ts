@@ -29,7 +29,7 @@ describe('a sender’s history', () => {
   it('takes an employer’s small, odd deposit that does not say pay for expenses, and asks', async () => {
     const guesses = await inChecking(
       '10-02 +900.00 ZORBEX PAYROLL',
-      '10-09 +212.40 ZORBEX ACH',
+      '10-09 +212.40 ZORBEX AP',
       '10-12 +250.00 ZORBEX ACH',
       '11-20 +812.40 ZORBEX ACH',
     );
@@ -113,6 +113,8 @@ describe('a debit to an unknown name', () => {
     ['-200.00 ZQX ACH PURCHASE', 'other default?', 'other default?'],
     ['-200.00 ZQX INC', 'other default??', 'other default?'],
     ['-200.00 MANULIFE', 'bills merchant??', 'bills merchant?'],
+    ['-200.00 CANOE ZQX', 'leisure wording', 'leisure wording?'],
+    ['-200.00 ZQX DENTAL', 'health wording', 'health wording'],
     ['-212.00 ZQX', 'other default', 'other default?'],
     ['-212.00 ZQX PAYMENT', 'other default', 'other default'],
     ['-219.99 ZQX', 'other default', 'other default'],
@@ -125,6 +127,12 @@ describe('a debit to an unknown name', () => {
   it('is no saving when the payee’s other debits come to the cent', async () => {
     expect(await inChecking('10-15 -200.00 ZQX', '11-15 -187.42 ZQX')).toEqual(
       Array(2).fill('other default'),
+    );
+  });
+
+  it('may repay a round sum that came from that name', async () => {
+    expect((await inChecking('10-09 +300.00 ZQX DRAW', '10-16 -315.20 ZQX PAYMENT'))[1]).toBe(
+      'other default?',
     );
   });
 

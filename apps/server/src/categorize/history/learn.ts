@@ -1,7 +1,8 @@
 import { addToGroup } from '@savings-rate/domain/grouping';
 import { eachInTurns } from '../../turns';
 import { type Entry } from '../entry';
-import { findHousedMonths, settleMoneyOut } from './habits';
+import { findExpenseClaims } from './employers';
+import { doubtRepayments, findHousedMonths, settleMoneyOut } from './habits';
 import { settleMirrors } from './mirrors';
 import { findCardRefunds, settleMoneyIn } from './senders';
 
@@ -17,5 +18,7 @@ export async function learnFromHistory(entries: readonly Entry[]): Promise<void>
     settleMoneyOut(rows, payeeKey !== undefined, housed);
     if (payeeKey !== undefined) settleMoneyIn(rows);
   });
+  findExpenseClaims(entries);
+  doubtRepayments(entries);
   settleMirrors(entries);
 }

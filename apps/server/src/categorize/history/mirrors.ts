@@ -39,21 +39,25 @@ function couldBeOneMove(sent: Entry, arrived: Entry): boolean {
 }
 
 function findMirrors(entries: readonly Entry[]): [sent: Entry, arrived: Entry][] {
-  const arrivals = new Map<string, Entry[]>();
-  const sizes = new Set<number>();
+  // By amount, then by day.
+  const arrivals = new Map<number, Map<number, Entry[]>>();
   const isArrival = ({ isOut, twin, guess }: Entry): boolean =>
     !isOut && !twin && UNEXPLAINED.has(guess.reason);
   for (const entry of entries.filter(isArrival).sort(inFixedOrder)) {
-    addToGroup(arrivals, `${entry.day} ${sizeOf(entry)}`, entry);
-    sizes.add(sizeOf(entry));
+    const byDay = arrivals.get(sizeOf(entry)) ?? new Map<number, Entry[]>();
+    arrivals.set(sizeOf(entry), byDay);
+    addToGroup(byDay, entry.day, entry);
   }
   const isSpent = (entry: Entry): boolean =>
     entry.isOut && !entry.twin && kindOf(entry.guess.categoryId) === 'expense' && !isAtShop(entry);
   return entries
-    .filter((entry) => sizes.has(sizeOf(entry)) && isSpent(entry))
+    .filter((entry) => arrivals.has(sizeOf(entry)) && isSpent(entry))
     .flatMap((sent) => {
       for (let gap = -MOST_DAYS_APART; gap <= MOST_DAYS_APART; gap += 1) {
-        const sameDay = arrivals.get(`${sent.day + gap} ${sizeOf(sent)}`)?.slice(0, MOST_CANDIDATES);
+        const sameDay = arrivals
+          .get(sizeOf(sent))
+          ?.get(sent.day + gap)
+          ?.slice(0, MOST_CANDIDATES);
         const arrived = sameDay?.find((other) => couldBeOneMove(sent, other));
         if (arrived) return [[sent, arrived] as [Entry, Entry]];
       }

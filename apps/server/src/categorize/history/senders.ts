@@ -1,7 +1,6 @@
 import { kindOf } from '@savings-rate/domain/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { addToGroup } from '@savings-rate/domain/grouping';
-import { medianOf } from '@savings-rate/domain/median';
 import { inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from '../entry';
 import { moneyBack } from '../place/spending';
 import { isChosenSum, isOddSum } from '../place/sums';
@@ -84,14 +83,6 @@ function couldBeWages(entry: Entry): boolean {
   return reason === 'unknown_sender' || (isNamesake && isOddSum(entry));
 }
 
-const isWage = (entry: Entry): boolean => entry.guess.reason === 'pay' && says(entry, 'payroll', 'pay');
-
-/** An employer that marks its wages as such repays expenses in smaller sums that are not round. */
-function isExpenseClaim(entry: Entry, usualPay: number, purchases: Purchases | undefined): boolean {
-  const isSmall = sizeOf(entry) * PAY_RATIO < usualPay;
-  return isSmall && !purchases && !isChosenSum(entry) && !isAtShop(entry) && !says(entry, 'directDeposit');
-}
-
 /** Money that an employer takes out again lowers pay, unless it went over the employer's till. */
 function takePayBack(rows: readonly Entry[]): void {
   for (const entry of rows) {
@@ -112,12 +103,11 @@ export function settleMoneyIn(rows: readonly Entry[]): void {
   const isRegularPay = isRegular(unknown, isDirect ? 2 : FEWEST_REGULAR_DEPOSITS);
   // Pay comes to the cent; round sums may be the user's own, from a bank or a fund that we do not know.
   const isRound = unknown.every(isChosenSum);
-  const usualPay = medianOf(arrivals.filter(isWage).map(sizeOf));
   const isPaid =
     arrivals.some(({ guess }) => guess.reason === 'pay') ||
     (isDirect && unknown.length >= FEWEST_REGULAR_DEPOSITS);
   const repaid = arrivals.filter(
-    (entry) => entry.guess.reason === 'reimbursement' && !says(entry, 'reimbursement', 'claim'),
+    (entry) => entry.guess.reason === 'reimbursement' && !says(entry, 'reimbursement', 'claim', 'healthPlan'),
   );
   // An insurer that sends the same sum again and again is paying an annuity or a benefit.
   const isAnnuity = new Set(repaid.map(sizeOf)).size === 1 && isRegular(repaid.sort(inFixedOrder), 2);
@@ -125,9 +115,7 @@ export function settleMoneyIn(rows: readonly Entry[]): void {
   for (const entry of arrivals) {
     const { reason } = entry.guess;
     if (reason === 'unknown_sender') {
-      if (isExpenseClaim(entry, usualPay, purchases))
-        entry.guess = moneyBack(entry, 'reimbursement', 'always');
-      else if (isRegularPay) entry.guess = verdict('pay', 'regular_deposit', isRound ? 'always' : undefined);
+      if (isRegularPay) entry.guess = verdict('pay', 'regular_deposit', isRound ? 'always' : undefined);
       else entry.guess = guessUnknownSender(entry, purchases, isPaid);
     } else if (isRegularPay && couldBeWages(entry)) {
       entry.guess = verdict('pay', 'regular_deposit', 'always');
@@ -136,8 +124,18 @@ export function settleMoneyIn(rows: readonly Entry[]): void {
     } else if (purchases && isRefundOf(entry, purchases, arrivals.length)) {
       const doubt = reason === 'refund' ? entry.guess.doubt : undefined;
       entry.guess = verdict(purchases.latest.guess.categoryId, 'refund', doubt);
-    }
+    } else if (reason === 'refund' && isFromStranger(entry))
+      entry.guess = { doubt: 'if_large', ...entry.guess };
   }
+}
+
+/** With no purchase in sight, an unknown name's "refund" may be of tax, or a loan passed on by a school. */
+function isFromStranger(entry: Entry): boolean {
+  const { account, text } = entry;
+  const isNamed = text.hasOwnWords && !text.isKnownName && !namesTrade(text);
+  return (
+    isNamed && account.type !== 'credit' && !isAtShop(entry) && !says(entry, 'fee', 'insurance', 'mortgage')
+  );
 }
 
 function isRefundOf(entry: Entry, purchases: Purchases, arrivalCount: number): boolean {

@@ -102,6 +102,12 @@ function couldPayIssuer(entry: Entry): boolean {
 function placeUnpaired(entry: Entry, household: Household): void {
   const { kinds, pairedWith, holders } = household;
   const { guess, text, account, isOut } = entry;
+  if (guess.reason === 'to_person' || guess.reason === 'from_person') {
+    if (namesHolder(entry, holders)) entry.guess = verdict('transfer', 'bank_transfer', 'always');
+    return;
+  }
+  if (guess.reason !== 'unlinked_card' && guess.reason !== 'bank_transfer' && guess.reason !== 'default')
+    return;
   const isToIssuer = couldPayIssuer(entry);
   if (isToIssuer) {
     const isSure = says(entry, 'issuer') && isOddSum(entry);
@@ -109,12 +115,7 @@ function placeUnpaired(entry: Entry, household: Household): void {
   }
   const isCardPayment = guess.reason === 'unlinked_card' || isToIssuer;
   const usual = [...(pairedWith.get(habitKey(entry)) ?? [])].filter((other) => other !== account);
-  if (guess.reason === 'to_person' || guess.reason === 'from_person') {
-    if (namesHolder(entry, holders)) entry.guess = verdict('transfer', 'bank_transfer', 'always');
-    return;
-  }
-  const isUsualBill = guess.reason === 'default' && usual.length > 0;
-  if (!isCardPayment && !isUsualBill && guess.reason !== 'bank_transfer') return;
+  if (guess.reason === 'default' && usual.length === 0) return;
 
   const digits = [...text.accountDigits, ...anyDigitsOf(entry)];
   const named = [...kinds.keys()].filter((other) => other !== account && hasDigits(other, digits));

@@ -88,6 +88,7 @@ function pairAt(
 
 async function pairRound(round: Round, rates: RateTable, context: PairContext): Promise<void> {
   const arrivals = indexArrivals(round.received);
+  if (arrivals.size === 0) return;
   const waiting = round.sent.filter(({ isOut, twin }) => isOut && !twin);
   let searches = await mapInTurns(waiting, (sent) =>
     searchFor(sent, arrivals, round.acrossCurrencies, rates),
@@ -109,6 +110,7 @@ export async function findPairs(
   rates: RateTable,
   context: PairContext,
 ): Promise<void> {
+  if (context.kinds.size < 2) return;
   const posted = entries.filter(
     ({ row, account }) => !row.pending && row.amountCents !== 0 && row.currency === account.currency,
   );

@@ -8,7 +8,15 @@ const LARGEST_USUAL_INTEREST_CENTS = 1000_00;
 
 /** A word among unknown ones may be only part of a name: "Oak Investments", "Vanguard Lawns". */
 function restsOnOneWord(entry: Entry): boolean {
-  return entry.text.hasLoneMoneyWord && !isBankTransfer(entry) && !says(entry, 'bank');
+  const { hasLoneMoneyWord, hasDirection, accountDigits } = entry.text;
+  const isToAccount = (hasDirection && accountDigits.length > 0) || says(entry, 'bank');
+  return hasLoneMoneyWord && !isToAccount && !isBankTransfer(entry);
+}
+
+function isWeakSaving(entry: Entry): boolean {
+  // Brokers issue cards and loans too, whose payments have cents.
+  const couldBeBill = entry.isOut && says(entry, 'broker') && says(entry, 'payment') && isOddSum(entry);
+  return couldBeBill || (restsOnOneWord(entry) && !says(entry, 'redeemed'));
 }
 
 function isWeakBorrowing(entry: Entry): boolean {
@@ -20,7 +28,7 @@ function isWeakBorrowing(entry: Entry): boolean {
 function isWeak(entry: Entry, { reason }: Verdict): boolean {
   switch (reason) {
     case 'own_savings':
-      return restsOnOneWord(entry) && !says(entry, 'redeemed');
+      return isWeakSaving(entry);
     case 'borrowing':
       return isWeakBorrowing(entry);
     // A deposit that comes to term may be worded like its interest, and a fund's redemption like points.

@@ -33,7 +33,8 @@ function fromGovernment(entry: Entry): Verdict | undefined {
   if (says(entry, 'pension')) return PAY;
   if (says(entry, 'tax'))
     return says(entry, 'refund') || !says(entry, 'payroll', 'pay') ? BENEFIT : undefined;
-  if (says(entry, 'reimbursement')) return undefined;
+  if (says(entry, 'reimbursement') || (says(entry, 'retirement') && !says(entry, 'benefit')))
+    return undefined;
   if (says(entry, 'government'))
     return says(entry, 'payroll', 'pay') && !says(entry, 'benefit') ? PAY : BENEFIT;
   if (says(entry, 'state') && says(entry, 'refund')) return { ...BENEFIT, doubt: 'always' };

@@ -11,7 +11,7 @@ import {
   namesAccount,
 } from './signs';
 import { providerCategoryOf, spendingOn } from './spending';
-import { isOddSum } from './sums';
+import { isChosenSum, isOddSum } from './sums';
 
 export const BANK_TRANSFER = verdict('transfer', 'bank_transfer', 'always');
 
@@ -46,7 +46,8 @@ function transferOut(entry: Entry): Verdict {
 function saving(entry: Entry): Verdict {
   const { text } = entry;
   const isSaid = says(entry, 'savings', 'investments', 'retirement', 'transfer');
-  const isNamesake = text.hasOwnWords && (namesTrade(text) || isOddSum(entry));
+  const isNamesake =
+    text.hasOwnWords && (namesTrade(text) || (text.trade ? !isChosenSum(entry) : isOddSum(entry)));
   return !isSaid && isNamesake && says(entry, 'broker')
     ? { ...spendingOn(entry), doubt: 'always' }
     : verdict('transfer', 'own_savings');

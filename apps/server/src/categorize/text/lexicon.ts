@@ -10,16 +10,16 @@ import { CITIES } from '../knowledge/peopleAndPlaces';
 import { BROAD_TRADES, DEPARTMENTS, TRADES } from '../knowledge/trades';
 import { LEAD_INS, LINKS, PROCESSORS, WORDING } from '../knowledge/wording';
 import { PhraseTree, type Fit } from './phraseTree';
-import { fold, lazily, phrasesOf } from './words';
+import { foldWords, lazily, phrasesOf } from './words';
 
 /** Something that a description tells about where its money went. */
 export type Cue = keyof typeof WORDING | keyof typeof MONEY_WORDS | keyof typeof INSTITUTIONS;
 
 /** All that the knowledge files say about one phrase. */
 export interface Meaning {
-  /** Its words, folded. */
-  words: readonly string[];
-  cues: Cue[];
+  /** Its words, folded, with a space between them. */
+  spelling: string;
+  cues: readonly Cue[];
   category?: CategoryId;
   /** What gave the category. A `name` is a brand that could as well be an ordinary word. */
   source?: 'brand' | 'name' | 'trade' | 'leaning';
@@ -44,15 +44,17 @@ const LEAST_KEPT = 0.6;
 const LEAST_KEPT_OF_TRADE = 0.5;
 const LEAST_KEPT_OF_BRAND = 0.35;
 
+export const wordsIn = ({ spelling }: Meaning): string[] => spelling.split(' ');
+
 /** Whether a phrase's first letters are its first words, with none cut in two. */
-export function endsAtWord({ words }: Meaning, letters: number): boolean {
+export function endsAtWord(meaning: Meaning, letters: number): boolean {
   let count = 0;
-  return words.some((word) => (count += word.length) === letters);
+  return wordsIn(meaning).some((word) => (count += word.length) === letters);
 }
 
 function allowsCut(meaning: Meaning, letters: number): boolean {
-  const { cues, source, words } = meaning;
-  const kept = letters / words.join('').length;
+  const { cues, source } = meaning;
+  const kept = letters / wordsIn(meaning).join('').length;
   if (endsAtWord(meaning, letters)) {
     return (
       source === 'brand' &&
@@ -86,31 +88,58 @@ export function listsOf<Key extends string>(lists: Partial<Record<Key, string>>)
   return Object.entries(lists) as [Key, string][];
 }
 
-const wordsIn = (phrase: string): string[] =>
-  phrase
-    .replace(/^the | and(?= )/gi, '')
-    .split(/[ -]/)
-    .map(fold);
+/** Every field is set, so that all meanings share one shape and reading them stays fast. */
+function meaningOf(spelling: string): Meaning {
+  return {
+    spelling,
+    cues: NO_CUES,
+    category: undefined,
+    source: undefined,
+    name: undefined,
+    role: undefined,
+    processor: undefined,
+    isAmbiguous: false,
+    isDepartment: false,
+    isBroad: false,
+  };
+}
+
+const NO_CUES: readonly Cue[] = [];
+const UNSPOKEN = /(?<=^|[,=])\s*the | and(?= )/gi;
+
+/** Visits each spelling in a list, with its phrase's name. Folding a list whole is far faster than by word. */
+function eachSpelling(list: string, visit: (key: string, spelling: string, name: string) => void): void {
+  const folded = foldWords(list.replace(UNSPOKEN, '').replaceAll('-', ' '));
+  const spellings = folded.split(/ ?[,=] ?/);
+  const keys = folded.replaceAll(' ', '').split(/[,=]/);
+  let index = 0;
+  for (const phrase of phrasesOf(list)) {
+    const names = phrase.includes('=') ? phrase.split('=') : undefined;
+    for (const end = index + (names?.length ?? 1); index < end; index += 1)
+      visit(keys[index] ?? '', spellings[index] ?? '', names?.[0] ?? phrase);
+  }
+}
+
+function addCue(meaning: Meaning, cue: Cue): void {
+  meaning.cues = [...meaning.cues, cue];
+}
 
 function gatherMeanings(): Map<string, Meaning> {
   const meanings = new Map<string, Meaning>();
   const define = (list: string, describe: (meaning: Meaning, name: string) => void): void => {
-    for (const phrase of phrasesOf(list)) {
-      const spellings = phrase.split('=');
-      for (const words of spellings.map(wordsIn)) {
-        const key = words.join('');
-        const meaning = meanings.get(key) ?? { words, cues: [] };
-        meanings.set(key, meaning);
-        describe(meaning, spellings[0] ?? phrase);
-      }
-    }
+    eachSpelling(list, (key, spelling, name) => {
+      let meaning = meanings.get(key);
+      if (!meaning) meanings.set(key, (meaning = meaningOf(spelling)));
+      describe(meaning, name);
+    });
   };
   // A phrase keeps the first category that it is given.
   const defineCategories = (lists: ByCategory, source: Meaning['source']): void => {
     for (const [category, list] of listsOf(lists)) {
       define(list, (meaning, name) => {
         if (meaning.category) return;
-        Object.assign(meaning, { category, source });
+        meaning.category = category;
+        meaning.source = source;
         if (source === 'brand' || source === 'name') meaning.name = name;
       });
     }
@@ -124,12 +153,15 @@ function gatherMeanings(): Map<string, Meaning> {
   define(LINKS, (meaning) => (meaning.role = 'link'));
   define(CITIES, (meaning) => (meaning.role = 'city'));
   for (const [cue, list] of listsOf(WORDING)) {
-    define(list, (meaning) => Object.assign(meaning, { role: 'wording' }).cues.push(cue));
+    define(list, (meaning) => {
+      meaning.role = 'wording';
+      addCue(meaning, cue);
+    });
   }
-  for (const [cue, list] of listsOf(MONEY_WORDS)) define(list, ({ cues }) => cues.push(cue));
+  for (const [cue, list] of listsOf(MONEY_WORDS)) define(list, (meaning) => addCue(meaning, cue));
   for (const [cue, list] of listsOf(INSTITUTIONS)) {
     define(list, (meaning, name) => {
-      meaning.cues.push(cue);
+      addCue(meaning, cue);
       meaning.name ??= name;
     });
   }
@@ -142,27 +174,37 @@ function gatherMeanings(): Map<string, Meaning> {
   return meanings;
 }
 
+/** "Peet's Coffee" must not become a second payee beside our "Peet's". */
+function extendsOwnBrand(spelling: string, group: string, meanings: Map<string, Meaning>): boolean {
+  let key = '';
+  for (let from = 0, to = spelling.indexOf(' '); to >= 0; from = to + 1, to = spelling.indexOf(' ', from)) {
+    key += spelling.slice(from, to);
+    const own = meanings.get(key);
+    if (own?.source === 'brand' && own.category === group) return true;
+  }
+  return false;
+}
+
 /** The index fills in what our own lists leave out. Its one-word names are often ordinary words. */
 function addBrandIndex(meanings: Map<string, Meaning>): void {
   for (const [group, list] of listsOf(brands)) {
-    for (const name of phrasesOf(list)) {
-      const words = wordsIn(name);
-      const key = words.join('');
+    eachSpelling(list, (key, spelling, name) => {
       const known = meanings.get(key);
-      if (known && (known.category || known.cues[0] !== 'storeCard')) continue;
-      // "Peet's Coffee" must not become a second payee beside our "Peet's".
-      const isLongerName = words.some((_, count) => {
-        const own = meanings.get(words.slice(0, count).join(''));
-        return own?.source === 'brand' && own.category === group;
-      });
-      if (isLongerName) continue;
-      const isOneWord = words.length === 1;
-      const meaning: Meaning =
-        group === 'bank' || group === 'loan' || group === 'insurance'
-          ? { words, cues: [group], name, isAmbiguous: isOneWord }
-          : { words, cues: known?.cues ?? [], name, category: group, source: isOneWord ? 'name' : 'brand' };
+      if (known && (known.category || known.cues[0] !== 'storeCard')) return;
+      if (extendsOwnBrand(spelling, group, meanings)) return;
+      const isOneWord = key.length === spelling.length;
+      const meaning = meaningOf(spelling);
+      meaning.name = name;
+      if (group === 'bank' || group === 'loan' || group === 'insurance') {
+        addCue(meaning, group);
+        meaning.isAmbiguous = isOneWord;
+      } else {
+        meaning.cues = known?.cues ?? NO_CUES;
+        meaning.category = group;
+        meaning.source = isOneWord ? 'name' : 'brand';
+      }
       meanings.set(key, meaning);
-    }
+    });
   }
 }
 

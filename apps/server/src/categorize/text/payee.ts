@@ -69,8 +69,9 @@ function capitalize(word: string, at: number): string {
   const lower = word.toLowerCase();
   if (at > 0 && SMALL_WORDS.test(lower)) return lower;
   const isAcronym =
-    /^([^aeiouyà-ÿ]{2,4}|atm|abm|usa|us|ach|hoa|ira|cpe|tfsa|rrsp|resp|celi|reer|reee)$/.test(lower) &&
-    !/^(st|mr|mrs|dr|mt|ft)$/.test(lower);
+    /^([^aeiouyà-ÿ]{2,4}|atm|abm|usa|us|ach|hoa|ira|cpe|cisss|ciusss|tfsa|rrsp|resp|celi|reer|reee)$/.test(
+      lower,
+    ) && !/^(st|mr|mrs|dr|mt|ft)$/.test(lower);
   return isAcronym ? word.toUpperCase() : lower.replace(/^[ldo]['’].|^./u, (start) => start.toUpperCase());
 }
 

@@ -60,9 +60,14 @@ export class PhraseTree<Value> {
     phrases: ReadonlyMap<string, Value>,
     private readonly tolerance: Tolerance<Value>,
   ) {
-    const keys = [...phrases.keys()].sort((a, b) => a.length - b.length);
-    this.edges = new Edges(keys.reduce((letters, key) => letters + key.length, 0));
-    for (const key of keys) this.add(key, phrases.get(key) as Value);
+    const byLength: string[][] = [];
+    let letters = 0;
+    for (const key of phrases.keys()) {
+      (byLength[key.length] ??= []).push(key);
+      letters += key.length;
+    }
+    this.edges = new Edges(letters);
+    for (const key of byLength.flat()) this.add(key, phrases.get(key) as Value);
   }
 
   /** The longest phrase that starts at a word. */

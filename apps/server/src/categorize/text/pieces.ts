@@ -19,8 +19,8 @@ const trailers = setOf(TRAILERS);
 const townPrefixes = setOf(TOWN_PREFIXES);
 
 const fieldNames = setOf(FIELD_NAMES);
-const FIELD_NAME: Meaning = { words: [], cues: ['noise'], role: 'wording' };
-const HOLDER_FIELD: Meaning = { words: [], cues: ['holder'], role: 'wording' };
+const FIELD_NAME: Meaning = { spelling: '', cues: ['noise'], role: 'wording' };
+const HOLDER_FIELD: Meaning = { spelling: '', cues: ['holder'], role: 'wording' };
 
 /** After the company's field, "NAME:" is the account holder's. */
 const fieldOf = ({ key, start }: Word, description: string): Meaning =>
@@ -71,8 +71,7 @@ export function findLocation(pieces: readonly Piece[], nameStart: number): numbe
   const region = pieces[at];
   const town = pieces[at - 1];
   if (!region || !town || at <= nameStart) return -1;
-  if (region.meaning?.role === 'city')
-    return /^(OF|DE)$/.test(town.meaning?.words.at(-1) ?? town.key) ? -1 : at;
+  if (region.meaning?.role === 'city') return /\b(OF|DE)$/.test(town.meaning?.spelling ?? town.key) ? -1 : at;
   if (!isRegion(region)) return -1;
   // After a number, a town can be all that is left of a row that names no one.
   const isAllLeft = at - 1 === nameStart && pieces[at - 2]?.isCode === true;

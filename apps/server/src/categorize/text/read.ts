@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { POT_NAMES } from '../knowledge/moneyWords';
 import { GIVEN_NAMES } from '../knowledge/peopleAndPlaces';
-import type { Cue } from './lexicon';
+import { wordsIn, type Cue } from './lexicon';
 import { findNameStart, labelOf, nameAt, spell } from './payee';
 import { findLocation, isRegion, piecesOf, setOf, type Piece } from './pieces';
 import { findTrade, isFirstWordsOnly, STRENGTH, tradeOfShape, type Trade } from './trade';
@@ -14,6 +14,8 @@ export interface Text {
   name: string;
   /** The counterparty's words in the form in which they are compared. */
   nameKeys: readonly string[];
+  /** The same as one word, for a payee's key. */
+  nameKey: string;
   /** The name is a known merchant's or institution's. */
   isKnownName: boolean;
   /** The name is only words such as "Savings" or "Visa". */
@@ -46,6 +48,7 @@ export interface Text {
 const CACHED_DESCRIPTIONS = 20_000;
 /** No bank says anything useful later than this. */
 const LONGEST_READ = 240;
+const DIGIT = /\d/;
 const DATE = /\d\d\/\d\d/g;
 const REFERENCE = /\b[a-z]*\d+[a-z]+\d\w*|\d{4,}/gi;
 const BLANK = '0000';
@@ -53,7 +56,7 @@ const MASK_LENGTH = 4;
 /** Only a card's number has sixteen digits. */
 const CARD_MASK = /^X{12}\d{4}$/;
 
-const DIRECTION = /^(TO|FROM|FR|FRM|TF|A|DE|VERS)$/;
+const DIRECTION = /\b(TO|FROM|FR|FRM|TF|A|DE|VERS)$/;
 const BARE_PURCHASE = /^PURCH(ASE)?$/;
 const SENT_OR_RECEIVED = /^(SENT|RECEIVED|ENVOYE|RECU)$/;
 const ACCOUNT_CUES = new Set<Cue | undefined>([
@@ -96,7 +99,7 @@ function findAccounts(pieces: readonly Piece[]): Map<Piece, string> {
       before?.cues[0] === 'payment' || before?.cues[0] === 'transfer' || before?.cues[0] === 'peer';
     const isMasked =
       !isReference && key.length >= MASK_LENGTH && (key.startsWith('X') || /\.\.|\*\*|…/.test(gap));
-    const followsLink = DIRECTION.test(before?.words.at(-1) ?? '') && key.length >= MASK_LENGTH;
+    const followsLink = DIRECTION.test(before?.spelling ?? '') && key.length >= MASK_LENGTH;
     if (isMasked || followsLink || ACCOUNT_CUES.has(before?.cues[0])) {
       accounts.set(piece, key.replace(/^X+/, '').slice(-MASK_LENGTH));
     }
@@ -128,7 +131,8 @@ function isGenericWord({ meaning }: Piece): boolean {
 function countMoneyWords(pieces: readonly Piece[]): number {
   let count = 0;
   for (const { meaning, fit } of pieces) {
-    if (meaning?.cues.some((cue) => MONEY_CUES.has(cue))) count += fit === 'whole' ? meaning.words.length : 1;
+    if (meaning?.cues.some((cue) => MONEY_CUES.has(cue)))
+      count += fit === 'whole' ? wordsIn(meaning).length : 1;
   }
   return count;
 }
@@ -182,18 +186,22 @@ function parse(description: string): Text {
   const hasOwnWords = !name.every(isGenericWord);
   const isGenericName = !isKnownName && !hasOwnWords;
   // Fund companies print "Purchase" after their name, and tills before it or with a town.
-  const isBareWord = (piece: Piece): boolean => !hasCue(piece, 'purchase') || BARE_PURCHASE.test(piece.key);
-  if (cues.has('purchase') && location < 0 && !trade && start === 0 && hasOwnWords && after.every(isBareWord))
-    cues.delete('purchase');
+  if (cues.has('purchase') && location < 0 && hasOwnWords && (trade?.strength ?? 0) < STRENGTH.laterTrade) {
+    const isTills = (piece: Piece): boolean =>
+      hasCue(piece, 'purchase') && !(after.includes(piece) && BARE_PURCHASE.test(piece.key));
+    if (!pieces.some(isTills)) cues.delete('purchase');
+  }
   const isCardNumber = [...accounts.keys()].some(({ key }) => CARD_MASK.test(key));
   if (isCardNumber && !cues.has('savings') && !cues.has('account')) cues.add('card');
   // Some banks call a move between one's own accounts an "eTransfer".
   if (isGenericName && accounts.size > 0 && name.length > 0 && cues.has('transfer')) cues.delete('peer');
+  const nameKeys = isKnownName ? [fold(knownName)] : name.map(({ key }) => key);
   const transferAt = pieces.findIndex((piece) => hasCue(piece, 'transfer'));
   return {
     cues,
     name: shown,
-    nameKeys: isKnownName ? [fold(knownName)] : name.map(({ key }) => key),
+    nameKeys,
+    nameKey: nameKeys.join('').toLowerCase(),
     isKnownName,
     isGenericName,
     hasOwnWords,
@@ -232,6 +240,7 @@ function readCached(description: string): Text {
 /** Rows of one payee differ in dates and references. With those blanked, they are read once. */
 export function readDescription(description: string): Text {
   const kept = description.slice(0, LONGEST_READ);
+  if (!DIGIT.test(kept)) return readCached(kept);
   const text = readCached(kept.replace(DATE, '0').replace(REFERENCE, BLANK));
   const needsNumbers = text.accountDigits.length > 0 || text.label.includes('0');
   return needsNumbers ? readCached(kept) : text;

@@ -11,6 +11,7 @@ export interface Word {
 /** French "l'" and "d'" are words of their own. */
 const RUN = /[ldLD](?=['’]\p{L})|[\p{L}\p{M}\d]+(?:['’][\p{L}\p{M}]+)*/gu;
 const PLAIN_WORD = /^[A-Z\d]*$/;
+const LETTER = /\p{L}/u;
 const ASCII = /^[ -~]*$/;
 /** A store number or a town glued to its neighbour: "SHELL40117", "0BROOKLYN". */
 const GLUED = /^(?:([A-Z]{3,4})(\d{3,})|([A-Z]{5,})(\d\w*)|(\d+)([A-Z]{6,}))$/;
@@ -21,10 +22,17 @@ export function fold(text: string): string {
   const upper = text.toUpperCase();
   if (PLAIN_WORD.test(upper)) return upper;
   if (ASCII.test(upper)) return upper.replace(/[^A-Z\d]/g, '');
-  return upper
+  return foldWords(upper).replace(/[ ,=]/g, '');
+}
+
+/** Folds the words of a list, and keeps the spaces, commas and equals signs between them. */
+export function foldWords(list: string): string {
+  return list
+    .toUpperCase()
     .normalize('NFD')
     .replaceAll('Œ', 'OE')
-    .replace(/[^\p{L}\d]/gu, '');
+    .replace(/[^A-Z\d ,=]/gu, (other) => (LETTER.test(other) ? other : ''))
+    .replace(/ {2,}/g, ' ');
 }
 
 export function wordsOf(text: string): Word[] {
