@@ -68,7 +68,7 @@ describe('a card', () => {
     ],
     [
       'large_purchase',
-      'One large purchase: You spent $700 at Main Street Garage on November 22. In a usual month, that is 14.0 points.',
+      'One large purchase: You paid Main Street Garage $700 on November 22. In a usual month, that is 14.0 points.',
     ],
     [
       'small_purchases',
@@ -148,6 +148,20 @@ describe('a card', () => {
       }
     },
   );
+
+  it('sizes a lever by its everyday spending, and says so', () => {
+    const transactions = [...household(), spend('11-14', 2000, 'dining', { payee: 'Wedding Hall' })];
+    expect(cardOn(aLedger({ transactions, more: [pastCard(today, 'easiest_lever')] }))?.body).toMatch(
+      /^\$410 in the last 30 days, one-offs aside\. Spending \$100 less/,
+    );
+  });
+
+  it('says by how much spending passed income', () => {
+    const transactions = [...household(), spend('11-14', 1000, 'health')];
+    expect(cardOn(aLedger({ transactions, more: [pastCard(today, 'recent_rate')] }))?.body).toMatch(
+      /^You spent \$555 more than your income in the last 30 days\./,
+    );
+  });
 
   it('gives no points without income', () => {
     expect(cardOn(aLedger({ transactions: [spend('11-05', 90, 'dining')] }))?.body).toBe(

@@ -112,8 +112,8 @@ export const largePurchase: AdviceRule = (scene) => {
     title: say('One large purchase', 'Une grosse dépense'),
     body:
       say(
-        `You spent ${amount} at ${NAME_SLOT} on ${day}.`,
-        `Vous avez dépensé ${amount} chez ${NAME_SLOT} le ${day}.`,
+        `You paid ${NAME_SLOT} ${amount} on ${day}.`,
+        `Vous avez payé ${amount} à ${NAME_SLOT} le ${day}.`,
       ) + costInPoints(scene, centsOf(purchase), countedMonth(transaction)),
   };
 };
@@ -161,7 +161,7 @@ export const recentRate: AdviceRule = ({ recent, usual, format, when, say, dolla
             `Vous avez gardé ${amount} ${when}, soit ${rate} de vos revenus. Épargner cette somme ne réduit pas votre taux.`,
           )
         : say(
-            `You spent ${amount} more than came in ${when}. Spending that much less would bring you back to zero.`,
+            `You spent ${amount} more than your income ${when}. Spending that much less would bring you back to zero.`,
             `Vous avez dépensé ${amount} de plus que vos revenus ${when}. C’est l’écart à combler pour revenir à zéro.`,
           ),
   };

@@ -17,6 +17,8 @@ const roundCut = (spentCents: Cents, share: number): Cents | undefined =>
 interface Cut {
   categoryId: CategoryId;
   cents: Cents;
+  /** The spending that it comes out of. */
+  roomCents: Cents;
 }
 
 /** About a quarter of the largest flexible habit. */
@@ -26,7 +28,7 @@ export function easiestCut(scene: Scene): Cut | undefined {
   const room = (id: CategoryId): Cents => Math.min(habit(id), recent.byCategory[id]);
   const categoryId = largest(FLEXIBLE, room);
   const cents = categoryId && roundCut(room(categoryId), 1 / 4);
-  return categoryId && cents ? { categoryId, cents } : undefined;
+  return categoryId && cents ? { categoryId, cents, roomCents: room(categoryId) } : undefined;
 }
 
 export const easiestLever: AdviceRule = (scene) => {
@@ -35,12 +37,14 @@ export const easiestLever: AdviceRule = (scene) => {
   if (!cut) return undefined;
   const name = category(cut.categoryId);
   const less = dollars(cut.cents);
+  const hasOneOff = cut.roomCents < recent.byCategory[cut.categoryId];
+  const aside = hasOneOff ? say(', one-offs aside', ', sans les grosses dépenses') : '';
   return {
     effectCents: cut.cents,
     metricRef: cut.categoryId,
     title: say(`${name} is your easiest lever`, `${name}\u00a0: votre meilleur levier`),
     body:
-      `${dollars(recent.byCategory[cut.categoryId])} ${when}.` +
+      `${dollars(cut.roomCents)} ${when}${aside}.` +
       effect(cut.cents, (points) =>
         say(`Spending ${less} less would add ${points}.`, `Dépenser ${less} de moins ajouterait ${points}.`),
       ),

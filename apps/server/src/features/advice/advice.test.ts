@@ -7,7 +7,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { startTestServer } from '../../testing/testServer';
 import { reword } from './model';
 
-const RULE_BODY = 'You spent $700 at Best Buy on November 12. In a usual month, that is 14.0\u00a0points.';
+const RULE_BODY = 'You paid Best Buy $700 on November 12. In a usual month, that is 14.0\u00a0points.';
 
 async function household(env: Record<string, string> = {}) {
   const server = await startTestServer({ env });
