@@ -20,7 +20,7 @@ test.each(THEMES)(
     await press(page, 'Refresh');
     await see(page, 'To review');
     expect(await page.getByTestId('subscription').innerText()).toMatch(
-      /Netflix\s+Monthly\s+\$15\.99\s+Next on Dec 14, 2026/,
+      /Netflix\s+Monthly\s+\$15\.99\s+Next on Dec\s14,\s2026/,
     );
     expect(await axeViolations(page)).toEqual([]);
 

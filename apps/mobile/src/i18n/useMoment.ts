@@ -1,6 +1,7 @@
 import { dayAt } from '@savings-rate/domain/calendar';
 import { useProfile, useToday } from '../sync/hooks';
 import { useLocale } from './texts';
+import { unbroken } from './unbroken';
 import { useFormatter } from './useFormatter';
 
 /** Writes an instant as its time when it is today, and as its day otherwise. */
@@ -17,6 +18,6 @@ export function useMoment(): (instant: number) => string {
       hour: 'numeric',
       minute: '2-digit',
     });
-    return time.replace(/\s/g, '\u00a0');
+    return unbroken(time);
   };
 }

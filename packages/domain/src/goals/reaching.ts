@@ -9,7 +9,8 @@ export function congratulateReachedGoals(draft: Draft): void {
   const progressOf = progressIn(draft);
   for (const goal of draft.all('goal')) {
     if (goal.congratulated || progressOf(goal).status !== 'reached') continue;
-    draft.put('goal', { ...goal, congratulated: true });
+    const reachedWith = draft.changesOf('contribution').find(({ record }) => record?.goalId === goal.id)?.id;
+    draft.put('goal', { ...goal, congratulated: true, reachedWith });
   }
 }
 

@@ -19,6 +19,7 @@ export const goalSchema = z.object({
   priority: z.literal([1, 2, 3]).describe('1 is high'),
   archived: z.boolean(),
   congratulated: z.boolean().describe('It has been reached at some time'),
+  reachedWith: idField.optional().describe('The contribution that first reached it, if one did'),
   createdAt: instantField,
 });
 export type Goal = z.infer<typeof goalSchema>;

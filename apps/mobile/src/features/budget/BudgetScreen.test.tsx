@@ -64,6 +64,6 @@ test('a plan is compared with the spending that it covers', async () => {
   expect(await screen.findByText('of $200.00 planned')).toBeTruthy();
   server.change([put('transaction', aTransaction({ categoryId: 'housing', amountCents: 150_000 }))]);
   await settle();
-  expect(screen.getByText('$50.00 of $200.00 in the categories with a plan')).toBeTruthy();
+  expect(screen.getByText('$50.00 of $200.00 in planned categories')).toBeTruthy();
   expect(screen.queryByText('of $200.00 planned')).toBeNull();
 });

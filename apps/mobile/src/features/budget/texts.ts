@@ -5,7 +5,7 @@ export const budgetTexts = defineTexts('budget', {
   spent: ['Spent', 'Dépensé'],
   ofPlanned: ['of {{planned}} planned', 'sur {{planned}} prévus'],
   inPlanned: [
-    '{{spent}} of {{planned}} in the categories with a plan',
+    '{{spent}} of {{planned}} in planned categories',
     '{{spent}} sur {{planned}} dans les catégories prévues',
   ],
   nothingSpent: ['No spending this month.', 'Aucune dépense ce mois-ci.'],

@@ -1,18 +1,16 @@
-import { goalsReachedBy } from '@savings-rate/domain/goals/reaching';
 import type { Goal } from '@savings-rate/domain/records/planning';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { Rise } from '../../components/Rise';
 import { Text } from '../../components/Text';
 import { useTexts } from '../../i18n/texts';
-import { observeOwnEdits } from '../../sync/actions';
-import { useSynced } from '../../sync/hooks';
 import { useReducedMotion } from '../../theme/motion';
 import { SHADOWS } from '../../theme/theme';
 import { Confetti } from './parts/Confetti';
+import { useReachedGoals } from './parts/useReachedGoals';
 import { goalTexts } from './texts';
 
 const SHOWN_MS = 4000;
@@ -50,19 +48,7 @@ function Celebration({ goal, onEnd }: { goal: Goal; onEnd: () => void }): ReactN
 
 /** Congratulates on the device whose edit reached a goal. The others only see that it is reached. */
 export function CelebrationHost(): ReactNode {
-  const goals = useSynced(({ ledger }) => ledger.all('goal'));
-  const [waiting, setWaiting] = useState<readonly Goal[]>([]);
-  const [current] = waiting;
-  const showNext = useCallback(() => setWaiting(([, ...later]) => later), []);
-
-  useEffect(
-    () =>
-      observeOwnEdits(({ changes }) => {
-        const reached = goalsReachedBy(changes, goals);
-        if (reached.length > 0) setWaiting((earlier) => [...earlier, ...reached]);
-      }),
-    [goals],
-  );
+  const [current, showNext] = useReachedGoals();
 
   return current ? <Celebration key={current.id} goal={current} onEnd={showNext} /> : null;
 }

@@ -1,4 +1,5 @@
 import { put } from '@savings-rate/domain/change';
+import { changesOfEdit } from '@savings-rate/domain/edits/edits';
 import type { Goal } from '@savings-rate/domain/records/planning';
 import { aTransaction, TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { act, render, screen } from '@testing-library/react-native';
@@ -69,6 +70,22 @@ test('a goal reached on another device is not celebrated here', async () => {
   await contribute('5');
   expect(screen.getByText('Reached')).toBeTruthy();
   expect(notificationAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['last congratulates', true],
+  ['first does not congratulate', false],
+])('of two devices that each add a part, the one that syncs %s', async (_, isLast) => {
+  const server = await renderApp({ path: 'goals/trip', more: [goal()] });
+  const theirs = { name: 'addContribution', input: { id: 'theirs', goalId: 'trip', amountCents: 6000 } };
+  const addTheirs = () => server.change(changesOfEdit(server.ledger, theirs, TEST_NOW));
+  if (isLast) addTheirs();
+  await contribute('60');
+  if (!isLast) addTheirs();
+  await settle();
+  await settle();
+  expect(screen.getByText('Reached')).toBeTruthy();
+  expect(notificationAsync).toHaveBeenCalledTimes(Number(isLast));
 });
 
 test('a goal whose date has passed can be renamed', async () => {

@@ -13,7 +13,7 @@ const SHADES: readonly (readonly [tone: Tone, opacity: number])[] = [
   ['accent', 0.5],
   ['ink', 0.85],
   ['muted', 0.65],
-  ['muted', 0.25],
+  ['muted', 0.35],
 ];
 export const MOST_SLICES = SHADES.length;
 

@@ -6,6 +6,7 @@ import { Icon, IconTile } from '../../../components/Icon';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useTexts } from '../../../i18n/texts';
+import { unbroken } from '../../../i18n/unbroken';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useToday } from '../../../sync/hooks';
 import { goalTexts } from '../texts';
@@ -28,7 +29,7 @@ function Terms({ progress: { goal, status } }: { progress: GoalProgress }): Reac
   const deadline =
     targetDate &&
     t(targetDate < today ? 'wasDue' : 'byDate', {
-      date: format.day(targetDate, 'dayYear').replaceAll(' ', '\u00a0'),
+      date: unbroken(format.day(targetDate, 'dayYear')),
     });
   const terms = status === 'active' ? [t(`priorityIs${priority}`), deadline] : [t(status)];
   return (

@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useTexts } from '../../../i18n/texts';
+import { unbroken } from '../../../i18n/unbroken';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { submit } from '../../../sync/actions';
 import { useToday } from '../../../sync/hooks';
@@ -25,7 +26,7 @@ export function ChargeCard({ charge }: { charge: RecurringCharge }): ReactNode {
       <ListRow bare icon="repeat" title={payee} detail={t(cadence)} value={amount} />
       <View className="flex-row flex-wrap items-center justify-end gap-x-4">
         <Text variant="caption" className="min-w-28 flex-1">
-          {t(nextExpected < today ? 'late' : 'next', { date: format.day(nextExpected, 'dayYear') })}
+          {t(nextExpected < today ? 'late' : 'next', { date: unbroken(format.day(nextExpected, 'dayYear')) })}
         </Text>
         <View className="flex-row gap-4">
           {ACTIONS[status].map((action) => (
