@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { startTestServer, type BriefRow } from '../apps/server/src/testing/testServer';
-import { axeViolations } from './support/axe';
+import { axeViolations, checkState } from './support/axe';
 import { openSignedIn, see, THEMES } from './support/browser';
 import { press } from './support/press';
 
@@ -25,7 +25,7 @@ test.each(THEMES)(
     expect(await axeViolations(page)).toEqual([]);
 
     await press(page, /^Confirm Netflix/);
-    await see(page, 'Confirmed');
+    await checkState(page, 'Confirmed');
     await expect
       .poll(async () => (await user.sync()).all('recurringCharge'))
       .toMatchObject([{ status: 'confirmed' }]);

@@ -86,4 +86,15 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
     await press(page, /^Alerts/);
     await checkState(page, /^Your alerts are paused/);
   });
+
+  test('with a payment past due', async () => {
+    const server = await startTestServer();
+    const user = await server.signUp();
+    const periodEnd = server.clock.now + 20 * DAY_MS;
+    await server.services.ledgers.write(user.id, ({ draft }) =>
+      draft.put('subscription', { id: 'own', status: 'past_due', plan: 'pro', periodEnd }),
+    );
+    const page = await openSignedIn(server, user, { colorScheme, path: '/app/settings/subscription' });
+    await checkState(page, 'Pro, payment due');
+  });
 });

@@ -1,6 +1,9 @@
+import { DAY_MS } from '@savings-rate/domain/calendar';
 import { describe, test } from 'vitest';
+import { startTestServer } from '../../apps/server/src/testing/testServer';
 import { checkOverlay, checkState } from '../support/axe';
-import { THEMES } from '../support/browser';
+import { openSignedIn, THEMES } from '../support/browser';
+import { halfYearRows, halfYearUser } from '../support/halfYear';
 import { choose, press } from '../support/press';
 import { openHousehold, rowOf } from '../support/transactions';
 
@@ -41,5 +44,19 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
     await checkState(page, /Dining · \$80\.00/);
     await press(page, /^Split/);
     await checkOverlay(page, 'Remove the split', 'Remove the split?');
+    await press(page, 'Back');
+    await press(page, 'Back');
+    await rowOf(page, '$120.00').click({ modifiers: ['Control'] });
+    await choose(page, 'Category', 'Bills');
+    await checkState(page, 'Replace 1 split?');
+  });
+
+  test('on a split that is read-only after the trial', async () => {
+    const server = await startTestServer();
+    const rows = halfYearRows();
+    const user = await halfYearUser(server, {}, rows);
+    server.clock.now += 15 * DAY_MS;
+    const path = `/app/transactions/${rows.find(({ splits }) => splits)!.id}/split`;
+    await checkState(await openSignedIn(server, user, { colorScheme, path }), 'Costco');
   });
 });
