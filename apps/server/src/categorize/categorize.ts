@@ -12,6 +12,7 @@ import { findPairs } from './pairing/pairs';
 import { payeeKeyOf, payeeOf } from './payees';
 import { firstGuess } from './place/firstGuess';
 import { guessReturn, isReturn, matchReturns } from './returns';
+import { lexicon } from './text/lexicon';
 
 export type { AccountRow };
 
@@ -30,6 +31,11 @@ function readingOf({ guess, payeeKey, twin, counterAccount }: Entry, payee: stri
   if (twin) reading.twinId = twin.row.id;
   if (counterAccount) reading.counterAccountId = counterAccount.id;
   return reading;
+}
+
+/** Builds the phrase index now, for a caller that would otherwise wait idle before it has rows. */
+export function prepareCategorizer(): void {
+  lexicon();
 }
 
 /** A reading for each row, in the rows' order. */

@@ -4,7 +4,7 @@ import { isAtShop, says, sizeOf, type Entry } from '../entry';
 import { moneyBack } from '../place/spending';
 import { isChosenSum } from '../place/sums';
 
-const LARGEST_SHARE_OF_PAY = 0.5;
+const LARGEST_SHARE_OF_PAY = 0.75;
 
 /** Every run of a name's words, since a bank adds its own before or after: "Acme Labs AP". */
 function runsOf(words: readonly string[]): string[] {

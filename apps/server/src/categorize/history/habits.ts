@@ -60,7 +60,10 @@ function doubtOfDebit(entry: Entry, repeats: boolean): Verdict['doubt'] {
     return repeats && !isOddSum(entry) && !says(entry, 'payment', 'company', 'insurance')
       ? 'always'
       : undefined;
-  return repeats || !says(entry, 'company', 'insurance') ? 'always' : 'if_large';
+  const { trade } = entry.text;
+  const readsAsBill =
+    says(entry, 'company', 'insurance') || (trade !== undefined && BILLED.has(trade.categoryId));
+  return repeats || !readsAsBill ? 'always' : 'if_large';
 }
 
 /** Card bills differ each month and come to the cent; money put aside does neither. */

@@ -44,6 +44,7 @@ describe('a sender’s history', () => {
     const thrice = (row: string) => inChecking(`10-02 ${row}`, `10-16 ${row}`, `10-30 ${row}`);
     expect(await thrice('+900.00 ZORBEX')).toEqual(Array(3).fill('pay regular_deposit?'));
     expect(await thrice('+912.40 VANGUARD QUUX')).toEqual(Array(3).fill('pay regular_deposit?'));
+    expect(await thrice('+912.40 ZORBEX TRANSFER')).toEqual(Array(3).fill('pay regular_deposit?'));
     expect(await thrice('+912.40 VANGUARD SELL INVESTMENT')).toEqual(Array(3).fill('transfer own_savings'));
   });
 
@@ -112,6 +113,7 @@ describe('a debit to an unknown name', () => {
     ['-200.00 ZQX PAYMENT', 'other default?', 'other default?'],
     ['-200.00 ZQX ACH PURCHASE', 'other default?', 'other default?'],
     ['-200.00 ZQX INC', 'other default??', 'other default?'],
+    ['-200.00 CITY OF ZQX WATER', 'bills wording??', 'bills wording?'],
     ['-200.00 MANULIFE', 'bills merchant??', 'bills merchant?'],
     ['-200.00 CANOE ZQX', 'leisure wording', 'leisure wording?'],
     ['-200.00 ZQX DENTAL', 'health wording', 'health wording'],

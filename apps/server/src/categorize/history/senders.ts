@@ -2,6 +2,7 @@ import { kindOf } from '@savings-rate/domain/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { addToGroup } from '@savings-rate/domain/grouping';
 import { inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from '../entry';
+import { namesAccount } from '../place/signs';
 import { moneyBack } from '../place/spending';
 import { isChosenSum, isOddSum } from '../place/sums';
 
@@ -76,11 +77,14 @@ function guessUnknownSender(entry: Entry, purchases: Purchases | undefined, isPa
   return ((isShop && !isDeposit) || isHealth) && !isPaid ? moneyBack(entry, 'refund', 'always') : entry.guess;
 }
 
-/** An employer may be called like a broker or a lender. */
+/** An employer may be called like a broker or a lender, and a platform may call its payouts transfers. */
 function couldBeWages(entry: Entry): boolean {
   const { reason, doubt } = entry.guess;
-  const isNamesake = doubt !== undefined && (reason === 'own_savings' || reason === 'borrowing');
-  return reason === 'unknown_sender' || (isNamesake && isOddSum(entry));
+  if (reason === 'unknown_sender') return true;
+  const isOwnMoney = reason === 'own_savings' || reason === 'borrowing' || reason === 'bank_transfer';
+  return (
+    isOwnMoney && doubt !== undefined && entry.text.hasOwnWords && isOddSum(entry) && !namesAccount(entry)
+  );
 }
 
 /** Money that an employer takes out again lowers pay, unless it went over the employer's till. */

@@ -43,7 +43,7 @@ export const INSTITUTIONS = {
     Bank of Nova Scotia=The Bank of No, Canadian Imperial, Conexus, Affinity CU, Assiniboine, FirstOntario, Libro,
     DUCA, UNI Cooperation, motusbank, PC Money`,
   /** Holds the user's savings or investments. */
-  broker: `Vanguard=VGI=Vanguard Buy=Vanguard Sell, Fidelity=Fid Bkg Svc=Fidelity Investments=FMTC=Natl Fin Svc,
+  broker: `Vanguard=VGI=Vanguard Buy=Vanguard Sell, Fidelity=Fid Bkg Svc=Fidelity Investments=FMTC=Natl Fin Svc=NFS LLC,
     Schwab=Charles Schwab=Schwab Brokerage, E*Trade, TD Ameritrade=Ameritrade,
     Merrill=Merrill Lynch=Merrill Edge=MLPF&S, Morgan Stanley=MSPBNA, Edward Jones, Raymond James, Ameriprise,
     LPL Financial=LPL, Pershing, Stifel, UBS, Robinhood, Webull, Betterment, Wealthfront, Acorns,

@@ -28,7 +28,7 @@ export const MONEY_WORDS = {
   /** More often savings than not, away from a till. */
   likelySavings: `investor, asset management, placement, placements, capital management, capital mgmt, wealth,
     portfolio, crypto, 529, stocks, certificate, inv, asset mgmt, asset mgt, investors, fds, gestion privee,
-    gestion d'actifs, fiducie, equities, scholarship trust, scholarship plan, advisors, funds, wlth, assets`,
+    gestion d'actifs, fiducie, equities, scholarship trust, scholarship plan, advisors, funds, fonds, wlth, assets`,
   /** Short for earnings, and for much else. */
   maybeInterest: `int, div`,
   investments: `investment, investments, invest, investing, invstmnt, invst, inv ppd, brokerage, brkg, securities,
