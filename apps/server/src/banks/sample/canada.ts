@@ -33,7 +33,7 @@ export const CANADIAN_HOUSEHOLD: Household = {
     { day: 11, text: 'SPOTIFY P% STOCKHOLM', dollars: 14.59 },
     { day: 17, text: 'ECONOFITNESS MONTREAL QC', dollars: 28.73 },
   ],
-  cafe: 'TIM HORTONS #2741 MONTREAL QC',
+  cafe: 'TIM HORTONS #5307 MONTREAL QC',
   habits: [
     {
       merchants: ['IGA #8523 MONTREAL QC', 'MAXI #8661 MONTREAL QC', 'PROVIGO #8472 MONTREAL QC'],

@@ -38,17 +38,17 @@ export const US_HOUSEHOLD: Household = {
     {
       merchants: [
         "TRADER JOE'S #146 PORTLAND OR",
-        'SAFEWAY #1612 PORTLAND OR',
-        'FRED MEYER #0600 PORTLAND OR',
+        'SAFEWAY #1973 PORTLAND OR',
+        'FRED MEYER #0635 PORTLAND OR',
       ],
       timesAMonth: [8, 9],
       dollars: [58, 142],
     },
     {
       merchants: [
-        'TST* LANTERN THAI KITCHEN PORTLAND OR',
+        'TST* SILVER KETTLE THAI KITCHEN PORTLAND OR',
         'SQ *OVEN DOOR PIZZERIA PORTLAND OR',
-        'CHIPOTLE 2281 PORTLAND OR',
+        'CHIPOTLE 3958 PORTLAND OR',
       ],
       timesAMonth: [5, 8],
       dollars: [24, 78],
@@ -82,9 +82,9 @@ export const US_HOUSEHOLD: Household = {
   refundingShop: 'TARGET T-1419 PORTLAND OR',
   fromFriends: [
     'ZELLE PAYMENT FROM MIRA OKAFOR %',
-    'ZELLE PAYMENT FROM TOBIAS WREN %',
+    'ZELLE PAYMENT FROM CASPAR QUILL %',
     'ZELLE PAYMENT FROM INES CALLOWAY %',
-    'ZELLE PAYMENT FROM HUGO LINDQVIST %',
+    'ZELLE PAYMENT FROM HUGO BRANNOCK %',
   ],
   interestText: 'INTEREST PAYMENT',
   cardPayment: { fromText: 'ONLINE PAYMENT TO CREDIT CARD ENDING IN 5516', toText: 'PAYMENT - THANK YOU' },

@@ -21,7 +21,7 @@ const SAMPLE_LINES = 60;
 const MOST_COLUMNS = 100;
 /** Room for titles, headers and totals. The transactions themselves are counted later. */
 const MOST_LINES = MAX_FILE_ROWS + 1000;
-/** Spreadsheets keep a cell as text by writing `="0694"` or `'0694`. */
+/** Spreadsheets keep a cell as text by writing `="0123"` or `'0123`. */
 const KEPT_AS_TEXT = /^="(.*)"$|^'([^']*)'?$/s;
 
 function cleanCell(cell: string): string {

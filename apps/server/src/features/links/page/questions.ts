@@ -26,7 +26,7 @@ function partsOf(question: PreviewQuestion, answer: (choice: Choice) => void): C
     figure(description, format.number(writtenCents / 100, 2)),
   );
   const options = (['positive', 'negative'] as const).map((purchaseSign) =>
-    rowButton('', () => answer({ purchaseSign }), el('span', { className: 'lines' }, t(purchaseSign))),
+    rowButton('', () => answer({ purchaseSign }), lines(t(purchaseSign), t(`${purchaseSign}Detail`))),
   );
   return [title(t('signQuestion')), why, el('ul', {}, ...amounts), ...options];
 }

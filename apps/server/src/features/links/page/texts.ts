@@ -54,6 +54,8 @@ const TEXTS = {
   dayFirst: ['The day comes first', 'Le jour vient en premier'],
   signQuestion: ['Which amounts are purchases?', 'Quels montants sont des achats?'],
   positive: ['The positive ones', 'Les montants positifs'],
+  positiveDetail: ['As on many credit cards', 'Comme sur bien des cartes de crédit'],
+  negativeDetail: ['Positive amounts are money in', 'Les montants positifs sont des entrées'],
   negative: ['The negative ones', 'Les montants négatifs'],
   askedOnce: [
     '{0} does not say. We will remember your answer for this account.',

@@ -23,7 +23,10 @@ function suggestedName({ statement }: Clues, type: AccountType, { locale }: Prof
 /** The account that a statement would make: from the file, else the user's word, else the layout. */
 export function newAccountFor(clues: Clues, profile: Profile, others: readonly Account[]): AccountSummary {
   const { statement, marks, choice } = clues;
-  const type = statement.type ?? choice.accountType ?? statement.hints.type ?? 'checking';
+  // Hardly any account but a card writes its purchases positive.
+  const isCardLike = choice.purchaseSign === 'positive' && Boolean(statement.signDoubt?.positiveCount);
+  const type =
+    statement.type ?? choice.accountType ?? statement.hints.type ?? (isCardLike ? 'credit' : 'checking');
   const currency = statement.currency ?? choice.currency ?? statement.hints.currency ?? profile.homeCurrency;
   const mask = marks[0]?.mask;
   const wanted = choice.accountName ?? suggestedName(clues, type, profile);
