@@ -1,6 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import multipart from '@fastify/multipart';
 import { idField } from '@savings-rate/domain/records/fields';
 import { z } from 'zod';
+import { prepareCategorizer } from '../../categorize/categorize';
 import type { Feature } from '../../feature';
 import { localeOf } from '../../http/errors';
 import type { StatementsProblem } from './contract';
@@ -35,7 +37,9 @@ export const statementsFeature: Feature = {
       async (request, reply) => {
         const form = await readForm(request);
         const { preview: isPreview, removeSamples, choices, ...common } = form.fields;
-        const files = await readings.of(request.userId, form.files.splice(0), isPreview);
+        const reading = readings.of(request.userId, form.files.splice(0), isPreview);
+        // This thread is idle while another reads a long file.
+        const [files] = await Promise.all([reading, nextTurn().then(prepareCategorizer)]);
         const openedFromId = request.ticket?.accountId;
         try {
           return await importFiles(services, request.userId, {

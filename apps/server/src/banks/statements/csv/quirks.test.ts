@@ -193,6 +193,11 @@ test('PayPal’s holds are no transactions, and the bank’s money that it spent
   ]);
 });
 
+test('a wallet’s failed payment is no transaction', () => {
+  const lines = ['2026-11-02,ALDI,-5.00,CARD CHARGED', '2026-11-03,SAM,-6.00,PAYMENT FAILED'];
+  expect(rowsOf('Date,Name,Amount,Status', ...lines)).toEqual(['-5 ALDI']);
+});
+
 test('a reference that starts with a date is not a second date', () => {
   const lines = [
     '11/13/2026,ALDI,-5.00,20261113000123',
