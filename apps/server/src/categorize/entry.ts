@@ -84,6 +84,11 @@ export function isAtShop(entry: Entry): boolean {
   );
 }
 
+/** Money out of a bank account that did not go over a till. */
+export function isDirectDebit(entry: Entry): boolean {
+  return entry.isOut && entry.account.type !== 'credit' && !isAtShop(entry);
+}
+
 /** Any four digits in the row, since a bank may print an account's last ones with no word around them. */
 export function anyDigitsOf({ row }: Entry): string[] {
   return row.description.match(/(?<!\d)\d{4}(?!\d)/g) ?? [];

@@ -31,7 +31,7 @@ function truthOf({ rows, homeCurrency, rates }: LabelledHousehold, month: string
 }
 
 /** Loads a household into a server, answers each month's questions truthfully, and reports each month. */
-async function live(household: LabelledHousehold) {
+async function live(household: LabelledHousehold, mostAnswers = MOST_ANSWERS) {
   const server = await startTestServer({ now: Date.UTC(2026, 11, 10) });
   const user = await server.signUp({ homeCurrency: household.homeCurrency as 'USD' | 'CAD' });
   for (const account of household.accounts) {
@@ -48,7 +48,7 @@ async function live(household: LabelledHousehold) {
   for (const month of [...new Set(household.rows.map(({ date }) => monthOf(date)))].sort()) {
     let shown = await explained(month);
     let asked = 0;
-    for (; shown.checks[0] && asked < MOST_ANSWERS; asked += 1) {
+    for (; shown.checks[0] && asked < mostAnswers; asked += 1) {
       const { transactionId, date, amountCents } = shown.checks[0];
       const row = household.rows.find((own) => own.date === date && own.amountCents === amountCents)!;
       await user.edit('editTransaction', { id: transactionId, categoryId: ANSWERS[row.place] });
@@ -60,7 +60,14 @@ async function live(household: LabelledHousehold) {
 }
 
 it.each(fixturesIn('rules'))('%s is exact to the cent', async (_, household) => {
-  for (const { shown, truth } of await live(household)) expect(shown).toMatchObject(truth);
+  const needsAnswers = household.rows.some(({ isUnknowable }) => isUnknowable);
+  for (const { shown, truth } of await live(household, needsAnswers ? MOST_ANSWERS : 0))
+    expect(shown).toMatchObject(truth);
+});
+
+it('asks nothing about a month of ordinary rows, round though their sums are', async () => {
+  const [, household] = fixturesIn('rules').find(([name]) => name === 'ordinary-month.txt')!;
+  expect((await live(household)).map(({ asked }) => asked)).toEqual([0]);
 });
 
 describe.each(fixturesIn('households'))('%s', (_, household) => {

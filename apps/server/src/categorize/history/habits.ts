@@ -1,14 +1,11 @@
 import { monthOf, type Month } from '@savings-rate/domain/calendar';
-import type { CategoryId } from '@savings-rate/domain/categories';
 import { addToGroup } from '@savings-rate/domain/grouping';
-import type { Verdict } from '@savings-rate/domain/records/transaction';
-import { isAtShop, isUnrecognised, namesTrade, says, sizeOf, verdict, type Entry } from '../entry';
+import { isDirectDebit, isUnrecognised, says, sizeOf, verdict, type Entry } from '../entry';
 import { couldBeRent, isChosenSum, isOddSum } from '../place/sums';
+import { couldBeSaving, doubtOfDebit } from './unknownDebits';
 
 /** Amounts to one person within this ratio of each other are the same habit. */
 const HABIT_RATIO = 1.25;
-/** Other trades seldom take a fixed sum each month, so their word may be just part of a firm's name. */
-const BILLED = new Set<CategoryId>(['housing', 'bills', 'health', 'other']);
 
 /** A payment to a person is no longer one-off once that person has had another like it. */
 function clearHabits(payments: readonly Entry[], ratio: number): void {
@@ -37,33 +34,9 @@ function isRent(series: readonly Entry[], housed: ReadonlySet<Month>): boolean {
   return months.length > 1 && !months.every((month) => housed.has(month));
 }
 
-/** No list holds every fund company or every bank's short word for saving, and insurers sell funds too. */
-function couldBeSaving(entry: Entry): boolean {
-  const isInsurer = entry.guess.reason === 'merchant' && says(entry, 'insurance') && !says(entry, 'premium');
-  const isOddTrade = entry.guess.reason === 'wording' && !BILLED.has(entry.guess.categoryId);
-  return (isUnrecognised(entry) || isInsurer || isOddTrade) && !says(entry, 'benefit');
-}
-
 function isUnexplained(entry: Entry): boolean {
-  const { guess, account, isOut } = entry;
-  if (!isOut || account.type === 'credit') return false;
-  return (
-    (guess.reason === 'to_person' || guess.reason === 'cheque' || couldBeSaving(entry)) && !isAtShop(entry)
-  );
-}
-
-/** Bills come to the cent, so the rounder and the more often a sum is paid, the likelier it is saved. */
-function doubtOfDebit(entry: Entry, repeats: boolean): Verdict['doubt'] {
-  if (namesTrade(entry.text) && !says(entry, 'insurance'))
-    return repeats && isChosenSum(entry) ? 'always' : undefined;
-  if (!isChosenSum(entry))
-    return repeats && !isOddSum(entry) && !says(entry, 'payment', 'company', 'insurance')
-      ? 'always'
-      : undefined;
-  const { trade } = entry.text;
-  const readsAsBill =
-    says(entry, 'company', 'insurance') || (trade !== undefined && BILLED.has(trade.categoryId));
-  return repeats || !readsAsBill ? 'always' : 'if_large';
+  const { reason } = entry.guess;
+  return isDirectDebit(entry) && (reason === 'to_person' || reason === 'cheque' || couldBeSaving(entry));
 }
 
 /** Card bills differ each month and come to the cent; money put aside does neither. */
@@ -107,20 +80,5 @@ export function settleMoneyOut(rows: readonly Entry[], isNamed: boolean, housed:
         entry.guess = verdict(guess.categoryId, guess.reason, doubt);
       }
     }
-  }
-}
-
-/** What goes back to an unknown name that sent a round sum may repay an advance. */
-export function doubtRepayments(entries: readonly Entry[]): void {
-  const couldBeLent = (entry: Entry): boolean =>
-    (entry.guess.reason === 'unknown_sender' || entry.guess.reason === 'borrowing') &&
-    entry.guess.doubt !== undefined &&
-    entry.text.hasOwnWords &&
-    !entry.isOut &&
-    isChosenSum(entry);
-  const lenders = new Set(entries.filter(couldBeLent).map(({ text }) => text.nameKeys[0]));
-  for (const entry of lenders.size > 0 ? entries : []) {
-    if (lenders.has(entry.text.nameKeys[0]) && isUnrecognised(entry) && isUnexplained(entry))
-      entry.guess = { ...entry.guess, doubt: 'always' };
   }
 }

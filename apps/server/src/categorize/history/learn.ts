@@ -2,9 +2,10 @@ import { addToGroup } from '@savings-rate/domain/grouping';
 import { eachInTurns } from '../../turns';
 import { type Entry } from '../entry';
 import { findExpenseClaims } from './employers';
-import { doubtRepayments, findHousedMonths, settleMoneyOut } from './habits';
+import { findHousedMonths, settleMoneyOut } from './habits';
 import { settleMirrors } from './mirrors';
 import { findCardRefunds, settleMoneyIn } from './senders';
+import { doubtRepayments } from './unknownDebits';
 
 /** Improves guesses by each payee's other rows. */
 export async function learnFromHistory(entries: readonly Entry[]): Promise<void> {

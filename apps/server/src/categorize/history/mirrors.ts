@@ -20,7 +20,6 @@ const MOST_DAYS_APART = 3;
 /** Keeps the work linear when thousands of rows share an amount. */
 const MOST_CANDIDATES = 12;
 const FEWEST_FOR_HABIT = 2;
-const FEWEST_FOR_CERTAINTY = 4;
 
 function couldBeOneMove(sent: Entry, arrived: Entry): boolean {
   if (sent.account === arrived.account) return false;
@@ -65,7 +64,7 @@ function findMirrors(entries: readonly Entry[]): [sent: Entry, arrived: Entry][]
     });
 }
 
-/** Doubts spending that may have stayed in the household. The same two names again and again have. */
+/** Doubts spending that may have stayed in the household, and assumes that it did when two names recur. */
 export function settleMirrors(entries: readonly Entry[]): void {
   const byNames = new Map<string, [Entry, Entry][]>();
   for (const mirror of findMirrors(entries)) {
@@ -78,7 +77,6 @@ export function settleMirrors(entries: readonly Entry[]): void {
   for (const mirrors of byNames.values()) {
     const days = new Set(mirrors.map(([, arrived]) => arrived.day)).size;
     if (days < FEWEST_FOR_HABIT) continue;
-    const guess = verdict('transfer', 'pair', days < FEWEST_FOR_CERTAINTY ? 'always' : undefined);
-    for (const entry of mirrors.flat()) entry.guess = guess;
+    for (const entry of mirrors.flat()) entry.guess = verdict('transfer', 'pair', 'always');
   }
 }

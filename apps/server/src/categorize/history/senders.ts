@@ -1,7 +1,16 @@
 import { kindOf } from '@savings-rate/domain/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { addToGroup } from '@savings-rate/domain/grouping';
-import { inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from '../entry';
+import {
+  inFixedOrder,
+  isAtShop,
+  isDirectDebit,
+  namesTrade,
+  says,
+  sizeOf,
+  verdict,
+  type Entry,
+} from '../entry';
 import { namesAccount } from '../place/signs';
 import { moneyBack } from '../place/spending';
 import { isChosenSum, isOddSum } from '../place/sums';
@@ -90,7 +99,7 @@ function couldBeWages(entry: Entry): boolean {
 /** Money that an employer takes out again lowers pay, unless it went over the employer's till. */
 function takePayBack(rows: readonly Entry[]): void {
   for (const entry of rows) {
-    const isTaken = entry.isOut && entry.account.type !== 'credit' && !isAtShop(entry) && !says(entry, 'fee');
+    const isTaken = isDirectDebit(entry) && !says(entry, 'fee');
     if (isTaken && says(entry, 'payroll', 'directDeposit', 'undone', 'claim'))
       entry.guess = verdict('pay', 'returned_payment');
   }

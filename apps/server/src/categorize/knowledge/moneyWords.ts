@@ -14,7 +14,7 @@ export const MONEY_WORDS = {
   share: `share, shares`,
   savings: `savings, saving, sav, svgs, svg, savgs, esavings, way2save, keep the change, keepthechange,
     save as you go, round up, round ups, roundup, autosave, auto save, bank the rest, simply save, money market,
-    mmkt, hysa, hisa, high interest savings, high interest, emergency fund, rainy day, certificate of deposit,
+    money mkt, hisav, mmkt, hysa, hisa, high interest savings, high interest, emergency fund, rainy day, certificate of deposit,
     share certificate, term deposit, gic, christmas club, holiday club, regular share, prime share, primary share,
     nomi find save, epargne, epargnes, compte epargne, et1, et2, et3, es1, es2, depot a terme, cpg, fonds d'urgence,
     time deposit, time account, savings bond, savings bonds, i bond, tax free savings, esav, sav acct, savings acct,

@@ -49,7 +49,7 @@ export const WORDING = {
     requested transfer, agent assisted transfer, paycheck percentage transfer, paycheck transfer, split paycheck,
     direct deposit transfer, payday transfer, payroll allocation, www trf, www trf dda, deposit account,
     deposit acct, transfer withdrawal, transfer deposit, fx purchase, fx sale, fx deposit, fx withdrawal, fx transfer, forex,
-    closing withdrawal, closing transfer, transfert de fonds, televirement`,
+    closing withdrawal, closing transfer, transfert de fonds, televirement, retrait par internet, depot par internet`,
   /** Money sent between people: the row may name a person, a business or nobody. */
   peer: `zelle, zel, quickpay, quickpay with zelle, e transfer, e transfers, etrnsfr, e tfr, e trf, etransf,
     email trf, email trfs, email transfer, email money transfer, email money trf, emt, interac transfer,
@@ -84,7 +84,7 @@ export const WORDING = {
   directDeposit: `direct deposit, direct deposits, direct depos, direct deposi, depot direct, early pay,
     early pay day`,
   deposit: `deposit, deposits, dep, ach deposit, ach credit, ach cr, eft deposit, eft credit, electronic deposit,
-    external deposit, checking deposit, preauthorized credit, preauth credit, credit memo, real time payment credit, rtp credit,
+    external deposit, checking deposit, dda deposit, dda regular deposit, preauthorized credit, preauth credit, credit memo, real time payment credit, rtp credit,
     real time transfer recd, depot, depot electronique, note de credit`,
   withdrawal: `withdrawal, withdrawals, withdraw, withdrwl, withdrl, wthdrl, wdrl, wd, wdl, retrait`,
   cash: `atm, abm, atm withdrawal, cash withdrawal, cash deposit, cash dep, automated banking machine, cash advance,
@@ -156,7 +156,7 @@ export const WORDING = {
   ending: `ending in, ending, ending with, se terminant par`,
   /** Says nothing. */
   noise: `ach, ach debit, ach withdrawal, ach db, ach dr, ach web, ach transaction, eft, eft withdrawal, eft debit,
-    aft, electronic funds transfer, electronic withdrawal, external withdrawal, auto withdrawal, direct debit,
+    aft, tef, electronic funds transfer, electronic withdrawal, external withdrawal, auto withdrawal, direct debit,
     debit, debits, credits, debit memo, preauthorized, preauthorized debit, preauth, pre auth debit, preauthorised, pad, pap,
     misc payment, miscellaneous payment, msp, ppd, ccd, ctx, iat, ppd id, web id, tel id, ccd id, co id, orig id,
     ind id, id, desc, descr, desc date, entry descr, co entry descr, orig co name, co name, sec, trace, trn, ref,

@@ -100,7 +100,7 @@ export function isCardPayment(entry: Entry): boolean {
 /** Names an account or a bank as the other end: "Withdrawal to XXXX1234", "Transfer from Checking". */
 export function namesAccount(entry: Entry): boolean {
   const { accountDigits, hasDirection, isGenericName } = entry.text;
-  if (says(entry, 'bank') || (hasDirection && accountDigits.length > 0 && !says(entry, 'payment')))
+  if (says(entry, 'bank') || (hasDirection && accountDigits.length > 0 && !says(entry, 'payment', 'company')))
     return true;
   // A biller's row may have the word "account" too.
   return (

@@ -32,7 +32,9 @@ export function piecesOf(description: string): Piece[] {
   let previousEnd = 0;
   for (let index = 0, word = words[0]; word; word = words[index]) {
     const isField = description[word.end] === ':' && fieldNames().has(word.key);
-    const match = isField ? undefined : lexicon().matchAt(words, index);
+    // Spaces do not matter to a phrase, so French "à" would make a name of "Virement à MC 2".
+    const isLink = word.key === 'A' && pieces.some(({ meaning }) => meaning?.cues.includes('transfer'));
+    const match = isField ? undefined : lexicon().matchAt(isLink ? words.slice(0, index + 1) : words, index);
     const next = index + (match?.wordCount ?? 1);
     let { key, end } = word;
     for (index += 1; index < next; index += 1) {

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { POT_NAMES } from '../knowledge/moneyWords';
 import { GIVEN_NAMES } from '../knowledge/peopleAndPlaces';
+import { DIRECTION, findAccounts, hasCardNumber } from './accounts';
 import { wordsIn, type Cue } from './lexicon';
 import { findNameStart, labelOf, nameAt, spell } from './payee';
 import { findLocation, isRegion, piecesOf, setOf, type Piece } from './pieces';
@@ -52,23 +53,9 @@ const DIGIT = /\d/;
 const DATE = /\d\d\/\d\d/g;
 const REFERENCE = /\b[a-z]*\d+[a-z]+\d\w*|\d{4,}/gi;
 const BLANK = '0000';
-const MASK_LENGTH = 4;
-/** Only a card's number has sixteen digits. */
-const CARD_MASK = /^X{12}\d{4}$/;
 
-const DIRECTION = /\b(TO|FROM|FR|FRM|TF|A|DE|VERS)$/;
 const BARE_PURCHASE = /^PURCH(ASE)?$/;
 const SENT_OR_RECEIVED = /^(SENT|RECEIVED|ENVOYE|RECU)$/;
-const ACCOUNT_CUES = new Set<Cue | undefined>([
-  'ending',
-  'account',
-  'savings',
-  'card',
-  'creditCard',
-  'loan',
-  'lineOfCredit',
-]);
-
 const MONEY_CUES = new Set<Cue>([
   'broker',
   'savings',
@@ -86,26 +73,6 @@ const couldBeInName = ({ key, meaning, fit }: Piece): boolean =>
   (!meaning || fit !== 'whole' || meaning.role === 'city') && !potNames().has(key);
 const isAddressing = ({ key }: Piece): boolean => DIRECTION.test(key) || SENT_OR_RECEIVED.test(key);
 const hasCue = (piece: Piece | undefined, cue: Cue): boolean => piece?.meaning?.cues.includes(cue) ?? false;
-
-/** The pieces that give an account's last digits, with those digits. */
-function findAccounts(pieces: readonly Piece[]): Map<Piece, string> {
-  const accounts = new Map<Piece, string>();
-  for (const [index, piece] of pieces.entries()) {
-    const { key, isCode, gap } = piece;
-    const before = pieces[index - 1]?.meaning;
-    if (!isCode || before?.cues[0] === 'noise' || !/^X*\d\d+$/.test(key)) continue;
-    // Long references are masked like accounts, and stand right after the kind of row.
-    const isReference =
-      before?.cues[0] === 'payment' || before?.cues[0] === 'transfer' || before?.cues[0] === 'peer';
-    const isMasked =
-      !isReference && key.length >= MASK_LENGTH && (key.startsWith('X') || /\.\.|\*\*|…/.test(gap));
-    const followsLink = DIRECTION.test(before?.spelling ?? '') && key.length >= MASK_LENGTH;
-    if (isMasked || followsLink || ACCOUNT_CUES.has(before?.cues[0])) {
-      accounts.set(piece, key.replace(/^X+/, '').slice(-MASK_LENGTH));
-    }
-  }
-  return accounts;
-}
 
 /** "Vanguard Cleaning" and "Dave Doe" are not the institutions whose names they hold. */
 function isNamesake(piece: Piece, name: readonly Piece[], isAtShop: boolean): boolean {
@@ -191,8 +158,7 @@ function parse(description: string): Text {
       hasCue(piece, 'purchase') && !(after.includes(piece) && BARE_PURCHASE.test(piece.key));
     if (!pieces.some(isTills)) cues.delete('purchase');
   }
-  const isCardNumber = [...accounts.keys()].some(({ key }) => CARD_MASK.test(key));
-  if (isCardNumber && !cues.has('savings') && !cues.has('account')) cues.add('card');
+  if (hasCardNumber(accounts) && !cues.has('savings') && !cues.has('account')) cues.add('card');
   // Some banks call a move between one's own accounts an "eTransfer".
   if (isGenericName && accounts.size > 0 && name.length > 0 && cues.has('transfer')) cues.delete('peer');
   const nameKeys = isKnownName ? [fold(knownName)] : name.map(({ key }) => key);
