@@ -29,6 +29,13 @@ export function read(content: Buffer | string, type?: AccountType, answers: Answ
   return readStatements(Buffer.from(content)).map((own) => withAnswers(own, answers, own.type ?? type));
 }
 
+/** Each row of a checking account's lines as its amount, positive for money in, and its description. */
+export function rowsOf(...lines: string[]): string[] {
+  return read(lines.join('\n'), 'checking').flatMap(({ rows }) =>
+    rows.map(({ amountCents, description }) => `${-amountCents / 100 || 0} ${description}`),
+  );
+}
+
 export function totalsOf(statements: readonly Statement[]): Totals {
   const rows = statements.flatMap((own) => own.rows).filter(({ pending }) => !pending);
   return {

@@ -35,6 +35,10 @@ export function textDirection(description: string): Direction | undefined {
   return TEXT_IN.test(text) ? 1 : TEXT_OUT.test(text) ? -1 : undefined;
 }
 
+export function isPay(description: string): boolean {
+  return /\b(?:payroll|paie|salary|salaire|dir(?:ect)? dep(?:osit)?)\b/i.test(description);
+}
+
 export function isCardPayment(description: string): boolean {
   return CARD_PAYMENT.test(description);
 }
@@ -56,7 +60,7 @@ export function isBalanceLine(text: string): boolean {
   return BALANCE_LINE.test(text);
 }
 
-/** Only for a row with no date, since merchants are called Total too. */
+/** Not enough for a row that has a date, since merchants are called Total too. */
 export function isTotalsLine(text: string): boolean {
   return TOTALS_LINE.test(text) || isBalanceLine(text);
 }

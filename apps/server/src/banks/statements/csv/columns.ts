@@ -102,6 +102,9 @@ function namedColumns(header: readonly string[], cellsAt: readonly string[][]): 
     (names[a] ?? '').localeCompare(names[b] ?? '');
   columns.date?.sort(preferring(/trans|operation|purchase|achat/));
   columns.amount?.sort(preferring(/^net|^(?:transaction )?(?:amount|montant)$|total/));
+  // Beside what was billed, a transaction amount is in the shop's currency.
+  const billed = columns.amount?.find((at) => /^bill(?:ing|ed)\b/.test(names[at] ?? ''));
+  if (billed !== undefined) columns.amount = [billed];
   // Beside a fee, a net amount or a total already has it.
   const net = columns.amount?.find((at) => /\b(?:net|total)\b/.test(names[at] ?? ''));
   if (columns.fee && net !== undefined)

@@ -1,4 +1,4 @@
-import type { Cents } from '@savings-rate/domain/money';
+import { sumOf, type Cents } from '@savings-rate/domain/money';
 import { decimalMarkOf, isAmount, readAmount, type DecimalMark } from '../amounts';
 import { readDateCell, type DateReadings } from '../dates';
 import { badAmount, badDate, tooManyRows } from '../refusals';
@@ -11,6 +11,7 @@ import {
   isBalanceLine,
   isPaidElsewhere,
   isPending,
+  isTotalsLine,
   isVoid,
   isWalletHold,
   isWalletTopUp,
@@ -72,6 +73,13 @@ function fillsBothSides(cells: readonly string[], columns: Columns): boolean {
   return isAmount(cellAt(cells, columns.out)) && isAmount(cellAt(cells, columns.in));
 }
 
+/** A last row that has a date is a total only if it says so and adds up, since merchants are called Total too. */
+function endsWithTotal(entries: readonly Entry[], columns: Columns): boolean {
+  const last = entries.at(-1);
+  if (!last || entries.length <= 2 || !isTotalsLine(cellAt(last.cells, columns.description))) return false;
+  return sumOf(entries, ({ cents }) => cents) === 2 * last.cents;
+}
+
 /** The transactions of a table. Titles, totals and balances are passed over; any other odd line is refused. */
 export function entriesOf(shape: Shape, separator: string): Entry[] {
   const { body, columns, header } = shape;
@@ -87,6 +95,7 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
   const writesZeros =
     sample.filter(({ cells }) => fillsBothSides(cells, columns)).length * 2 >= sample.length;
   const headerLine = header?.map(headerWords).join();
+  const pendingFlagAt = header?.findIndex((name) => /^(?:is\W?)?pending$/i.test(name)) ?? -1;
   const dates = new Map<string, DateReadings | undefined>();
   const dateOf = (written: string): DateReadings | undefined => {
     if (!dates.has(written)) dates.set(written, readDateCell(written));
@@ -150,6 +159,7 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
     const pending =
       isUnderPending ||
       (statuses.some(isPending) && !isWalletTopUp(type)) ||
+      /^(?:true|yes|y|1)$/i.test(cells[pendingFlagAt] ?? '') ||
       PENDING_PREFIX.test(description) ||
       (!postedDate && isPending(writtenPosted)) ||
       (!date && (isPending(writtenDate) || isPending(description)));
@@ -185,5 +195,5 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
     }
     lastBalance = balance;
   }
-  return entries;
+  return endsWithTotal(entries, columns) ? entries.slice(0, -1) : entries;
 }

@@ -62,8 +62,8 @@ const WORDS: readonly [Role, RegExp][] = [
   ],
   ['merchantCode', /\b(?:mcc|sic|sicmcc)\b|merchant (?:category )?code/],
   ['category', /categor|classification/],
-  ['status', /status|statut|^etat\b|^pending$/],
-  ['currency', /^(?:currency|devise|monnaie|ccy)(?: code)?$/],
+  ['status', /status|statut|^etat\b|^(?:is )?pending$/],
+  ['currency', /^(?:(?:billing )?currency|devise|monnaie|ccy)(?: code)?$/],
   ['unused', /\b(?:id|ref|reference|number|no|numero)\b|merchant (?:city|state|country|postal|zip)/],
   ['type', /\btype\b|indicator|^(?:sens|direction|action|code|transaction code)$/],
   // "Debit/Credit" heads a signed amount or a column of those two words. The cells tell which.

@@ -1,11 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { read } from '../testing';
-
-/** Each row as its amount, positive for money in, and its description. */
-const rowsOf = (...lines) =>
-  read(lines.join('\n'), 'checking').flatMap(({ rows }) =>
-    rows.map(({ amountCents, description }) => `${-amountCents / 100 || 0} ${description}`),
-  );
+import { read, rowsOf } from '../testing';
 
 describe('money that has not moved is no transaction', () => {
   test.each([
@@ -92,82 +86,6 @@ test('an account that starts each row of a file with no header keeps its rows ap
   expect(rowsOf(...lines)).toEqual(['-5 ALDI', '10 ACME', '-5 ALDI', '10 ACME']);
 });
 
-describe('a fee column', () => {
-  const withBalances = (last) => [
-    'Date,Description,Amount,Fee,Balance',
-    '2026-11-02,ACME PAYROLL,900.00,0.00,900.00',
-    `2026-11-03,ATM,-100.00,2.00,${last}`,
-  ];
-
-  test('is taken off the amount only where the balance shows that it is apart', () => {
-    expect(rowsOf(...withBalances('798.00'))).toEqual(['900 ACME PAYROLL', '-102 ATM']);
-    expect(rowsOf(...withBalances('800.00'))).toEqual(['900 ACME PAYROLL', '-100 ATM']);
-  });
-
-  test.each([
-    ['Date,Name,Amount,Fees,Total', '2026-11-02,SAM,100.00,-3.20,96.80', '96.8 SAM'],
-    ['Date,Name,Gross,Fee,Net', '2026-11-02,SAM,100.00,-3.20,96.80', '96.8 SAM'],
-    [
-      'Product,Started Date,Completed Date,Description,Amount,Fee',
-      'Current,2026-11-02,2026-11-02,SAM,100.00,3.20',
-      '96.8 SAM',
-    ],
-    ['TransferWise ID,Date,Amount,Description,Total fees', 'CARD-1,22-11-2026,-10.00,ALDI,0.40', '-10 ALDI'],
-    ['Date,Description,Debit,Credit,Fees', '2026-11-02,OVERDRAFT,,,-25.00', '-25 OVERDRAFT'],
-  ])('is counted once under %s', (header, line, row) => {
-    expect(rowsOf(header, line)).toEqual([row]);
-  });
-
-  test('is refused where nothing says whether the amount includes it', () => {
-    expect(() => rowsOf('Date,Description,Amount,Fee', '2026-11-03,ATM,-100.00,2.00')).toThrow(
-      'Line 2: nothing says whether this amount includes its fee',
-    );
-  });
-});
-
-describe('a file of a row or two', () => {
-  test('with no header does not take its balance for the amount', () => {
-    expect(rowsOf('11/16/2026,CITY WATER,70,,2930.55')).toEqual(['-70 CITY WATER']);
-  });
-
-  test('with no header does not take a reference for the amount', () => {
-    expect(() => rowsOf('2026-11-16,2226,ALDI,30')).toThrow('No column holds');
-  });
-
-  test('asks before it takes a card’s credits for purchases', () => {
-    const [{ signDoubt }] = read(
-      '2026-11-16,ALDI,,5.00,4500********4412\n2026-11-17,LIDL,,6.00,4500********4412',
-      'credit',
-    );
-    expect(signDoubt).toBeDefined();
-  });
-
-  test('knows a card’s payment by that word alone', () => {
-    const file = 'Date,Description,Amount\n2026-11-16,ONLINE PAYMENT,600.00\n2026-11-17,ALDI,6.00';
-    expect(read(file, 'credit')[0].rows.map(({ amountCents }) => amountCents)).toEqual([-60_000, -600]);
-  });
-
-  test('keeps a known bank’s sign for a refund that is typed as a purchase', () => {
-    const header = 'REF,TRANSACTION DATE,POSTED DATE,TYPE,DESCRIPTION,AMOUNT';
-    expect(rowsOf(header, '#1,2026-11-16,2026-11-17,PURCHASE,ALDI,-5.00')).toEqual(['5 ALDI']);
-  });
-
-  test('does not read a checkout as a cheque', () => {
-    expect(rowsOf('Date,Name,Type,Amount', '2026-11-16,SAM,Checkout Payment,5.00')).toEqual(['5 SAM']);
-  });
-
-  test('of unsigned amounts starts with a deposit where it is worded so', () => {
-    const lines = ['2026-11-02,ACME PAYROLL,900.00,1400.00', '2026-11-05,ALDI,80.00,1320.00'];
-    expect(rowsOf('Date,Description,Amount,Balance', ...lines)).toEqual(['900 ACME PAYROLL', '-80 ALDI']);
-  });
-
-  test('is refused when a stray comma moves its amount to the other side', () => {
-    expect(() =>
-      rowsOf('Date,Description,Debit,Credit,Balance', '2026-11-16,WATER, SEWER,70.00,,30.00'),
-    ).toThrow('Line 2');
-  });
-});
-
 test('a hold that is marked in its description is pending, and does not turn its column around', () => {
   const holds = ['ALDI', 'LIDL'].map((name) => `11/15/2026,Pending - 11/13 - ${name},8.00,`);
   const [{ rows }] = read(['Date,Description,Debit,Credit', ...holds, '11/14/2026,CVS,-6.00,'].join('\n'));
@@ -216,4 +134,33 @@ test('an American Express card from Canada is in Canadian dollars', () => {
   const file =
     'Date,Date Processed,Description,Card Member,Account #,Amount\n13 Nov 2026,14 Nov 2026,IGA,PAT DOE,-11005,5.00';
   expect(read(file)[0].hints).toEqual({ bank: 'American Express', type: 'credit', currency: 'CAD' });
+});
+
+test('money in comes first where the balance and the wording both say so', () => {
+  const lines = ['2026-11-02,ACME PAYROLL,900.00,,900.00', '2026-11-03,ALDI,,5.00,895.00'];
+  expect(rowsOf(...lines)).toEqual(['900 ACME PAYROLL', '-5 ALDI']);
+});
+
+test('a purchase abroad counts for what was billed', () => {
+  const header = 'Date,Description,Transaction Amount,Transaction Currency,Billing Amount,Billing Currency';
+  const [{ rows }] = read(`${header}\n2026-11-02,OXXO,-200.00,MXN,-14.00,CAD`, 'checking');
+  expect(rows).toMatchObject([{ amountCents: 1400, currency: 'CAD' }]);
+});
+
+test('a dated last row is a total only if it adds up', () => {
+  const lines = ['Date,Description,Amount', '2026-11-02,ALDI,-5.00', '2026-11-03,LIDL,-6.00'];
+  expect(rowsOf(...lines, '2026-11-30,Total,-11.00')).toEqual(['-5 ALDI', '-6 LIDL']);
+  expect(rowsOf(...lines, '2026-11-30,TOTAL WINE,-12.00')).toContain('-12 TOTAL WINE');
+});
+
+test('a column of true and false can say what is pending', () => {
+  const [{ rows }] = read(
+    'Date,Name,Amount,Pending\n2026-11-02,ALDI,-5.00,false\n2026-11-03,LIDL,-6.00,true',
+  );
+  expect(rows.map(({ pending }) => pending)).toEqual([undefined, true]);
+});
+
+test('an account that receives pay is not suggested as a card', () => {
+  const [{ hints }] = read('Status,Date,Description,Debit,Credit\nCleared,11-13-2026,ACME PAYROLL,,900.00');
+  expect(hints.type).toBe('checking');
 });

@@ -13,7 +13,7 @@ import { withFees } from './fees';
 import { currencyInHeader, headerWords } from './headers';
 import { signsOf } from './signs';
 import { readTable } from './table';
-import { PENDING_PREFIX } from '../wording';
+import { isPay, PENDING_PREFIX } from '../wording';
 
 const EXAMPLE_COUNT = 3;
 const MOST_CARDS = 10;
@@ -155,6 +155,10 @@ function statementOf(
 
   const cardMasks = cardMasksOf(entries, shape);
   const looksLikeCard = isCard || (cardMasks && !columns.balance);
+  const likelyType = layout.type ?? (looksLikeCard ? 'credit' : undefined);
+  // A bank may use its card's columns for checking too, and nobody is paid onto a card.
+  const isPaidInto =
+    likelyType === 'credit' && rows.some((row) => row.amountCents < 0 && isPay(row.description));
   const examples = dates.isInDoubt ? dateExamples(entries, rows) : [];
   return {
     number,
@@ -164,7 +168,7 @@ function statementOf(
     currency: rows[0]?.currency,
     hints: {
       bank: layout.bank,
-      type: accountTypeFrom(label) ?? layout.type ?? (looksLikeCard ? 'credit' : undefined),
+      type: accountTypeFrom(label) ?? (isPaidInto ? 'checking' : likelyType),
       currency: layout.currency,
     },
     layout: Object.entries(columns)

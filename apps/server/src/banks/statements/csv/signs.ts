@@ -131,7 +131,9 @@ export function signsOf(entries: readonly Entry[], descriptions: readonly string
     const said = isCard ? clues.byCardPayment : clues.byWording;
     const isAllIn =
       said !== 'negative' && !shape.body.some(({ cells }) => /[1-9]/.test(cellAt(cells, columns.out)));
-    const isContradicted = isOrderAssumed && (said === 'positive' || isAllIn);
+    // A balance that rises with the first column is a card's, unless a row's wording turns it around too.
+    const isInFirst = !isCard && clues.byBalance === 'positive' && vote(entries, worded) === 'positive';
+    const isContradicted = isOrderAssumed && (said === 'positive' || isAllIn || isInFirst);
     // Here the columns gave the signs, so their count says nothing.
     const doubt = { ...clues, positiveCount: 0, negativeCount: 0 };
     return isContradicted ? { inflows: written, doubt } : signed('negative');
