@@ -4,11 +4,17 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-/** Code that the app never runs, and that would nearly double the web bundle. */
+/** Parts of libraries that the app never runs, and that would double the web bundle. Metro keeps all it sees. */
+const UNUSED = {
+  zod: /\/(locales\/index|compile|(de)?serialize|from-json-schema|json-schema-(generator|processors))\.c?js$/,
+  'react-native-gesture-handler':
+    /\/(web_hammer\/\w+|components\/(DrawerLayout|Pressable|Swipeable|touchables))$/,
+};
+
 function isUnused({ originModulePath }, name, platform) {
-  const isZodLocales =
-    originModulePath.includes(`${path.sep}zod${path.sep}`) && /locales\/index\./.test(name);
-  return isZodLocales || (platform === 'web' && name === 'react-native-reanimated');
+  const folders = originModulePath.split(path.sep);
+  const library = folders[folders.lastIndexOf('node_modules') + 1];
+  return (platform === 'web' && name === 'react-native-reanimated') || UNUSED[library]?.test(name);
 }
 
 config.resolver.resolveRequest = (context, name, platform) =>
