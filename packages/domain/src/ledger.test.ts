@@ -23,3 +23,16 @@ test('a month’s list keeps its identity until one of its own rows changes', ()
   expect(ledger.month('2026-10')).toBe(october);
   expect(ledger.month('2026-11')).not.toBe(november);
 });
+
+test('a month stays newest first through edits, and the list of months keeps its identity', () => {
+  const rows = ['10', '03', '21'].map((day) => aTransaction({ id: day, date: `2026-11-${day}` }));
+  const ledger = aLedger({ transactions: rows });
+  const order = () => ledger.month('2026-11').map(({ id }) => id);
+  const months = ledger.months();
+  expect(order()).toEqual(['21', '10', '03']);
+  ledger.apply([put('transaction', { ...rows[0], notes: 'changed' })]);
+  expect(order()).toEqual(['21', '10', '03']);
+  ledger.apply([put('transaction', { ...rows[1], date: '2026-11-30' })]);
+  expect(order()).toEqual(['03', '21', '10']);
+  expect(ledger.months()).toBe(months);
+});

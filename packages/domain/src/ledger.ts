@@ -9,7 +9,7 @@ import { notFound } from './refusal';
 
 /** Records by id, with a list that keeps its identity until one of them changes. */
 class Shelf<Item> {
-  readonly byId = new Map<string, Item>();
+  byId = new Map<string, Item>();
   private listed: readonly Item[] | undefined;
 
   constructor(private readonly order?: (a: Item, b: Item) => number) {}
@@ -21,8 +21,15 @@ class Shelf<Item> {
   }
 
   list(): readonly Item[] {
-    this.listed ??= this.order ? [...this.byId.values()].sort(this.order) : [...this.byId.values()];
+    this.listed ??= this.order ? this.sorted(this.order) : [...this.byId.values()];
     return this.listed;
+  }
+
+  /** Leaves the shelf in that order, so that sorting it after an edit takes one pass. */
+  private sorted(order: (a: Item, b: Item) => number): Item[] {
+    const entries = [...this.byId].sort((a, b) => order(a[1], b[1]));
+    this.byId = new Map(entries);
+    return [...this.byId.values()];
   }
 }
 
@@ -30,7 +37,8 @@ const NO_TRANSACTIONS: readonly Transaction[] = [];
 
 /** Transactions shelved by a key of theirs. No shelf is empty. */
 class Filing {
-  readonly shelves = new Map<string, Shelf<Transaction>>();
+  private readonly shelves = new Map<string, Shelf<Transaction>>();
+  private listedKeys: readonly string[] | undefined;
 
   constructor(
     private readonly keyOf: (transaction: Transaction) => string | undefined,
@@ -39,6 +47,11 @@ class Filing {
 
   under(key: string): readonly Transaction[] {
     return this.shelves.get(key)?.list() ?? NO_TRANSACTIONS;
+  }
+
+  /** Highest first. The list keeps its identity until a shelf comes or goes. */
+  keys(): readonly string[] {
+    return (this.listedKeys ??= [...this.shelves.keys()].sort().reverse());
   }
 
   replace(before: Transaction | undefined, after: Transaction | null): void {
@@ -50,9 +63,11 @@ class Filing {
     const key = this.keyOf(transaction);
     if (key === undefined) return;
     let shelf = this.shelves.get(key);
+    const count = this.shelves.size;
     if (!shelf) this.shelves.set(key, (shelf = new Shelf(this.order)));
     shelf.set(transaction.id, item);
     if (shelf.byId.size === 0) this.shelves.delete(key);
+    if (this.shelves.size !== count) this.listedKeys = undefined;
   }
 }
 
@@ -114,8 +129,8 @@ export class Ledger {
   }
 
   /** The months that have transactions, newest first. */
-  months(): Month[] {
-    return [...this.byMonth.shelves.keys()].sort().reverse();
+  months(): readonly Month[] {
+    return this.byMonth.keys();
   }
 
   /** Applies changes in order, and returns the changes that undo them. */

@@ -4,6 +4,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 const VARIANTS = {
   /** The savings rate. */
   hero: 'font-heavy text-[64px] leading-[72px] tracking-[-2px]',
+  /** The dash in its place, which in the heavy face would look like a bar. */
+  noHero: 'font-regular text-[64px] leading-[72px]',
   display: 'font-heavy text-[28px] leading-[34px] tracking-[-0.5px]',
   title: 'font-heavy text-[20px] leading-[26px] tracking-[-0.2px]',
   heading: 'font-heavy text-[17px] leading-[22px]',

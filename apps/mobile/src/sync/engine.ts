@@ -92,7 +92,8 @@ export class SyncEngine {
     const changes = this.copy.add(entry);
     if (!this.keep(entry)) this.options.onUnsaved();
     this.notify();
-    void this.sync();
+    // The screen is drawn first.
+    setTimeout(() => void this.sync());
     return changes;
   }
 

@@ -41,8 +41,12 @@ export function missingDaysIn(account: Account, month: Month, today: Day): DayRa
   return missingDays(account, elapsedPart(month, today), today);
 }
 
+export function isRunning(month: Month, today: Day): boolean {
+  return month >= monthOf(today);
+}
+
 export function stateOf(ledger: Ledger, month: Month, today: Day): MonthState {
-  if (month >= monthOf(today)) return 'running';
+  if (isRunning(month, today)) return 'running';
   const lacksDays = ledger.all('account').some((account) => missingDaysIn(account, month, today).length > 0);
   return lacksDays ? 'partial' : 'whole';
 }

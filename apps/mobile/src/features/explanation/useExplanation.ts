@@ -1,7 +1,7 @@
 import type { Month } from '@savings-rate/domain/calendar';
 import { capitalize } from '@savings-rate/domain/format';
 import { explain } from '@savings-rate/domain/rate/explain';
-import type { Viewpoint } from '@savings-rate/domain/rate/months';
+import { isRunning, type Viewpoint } from '@savings-rate/domain/rate/months';
 import type { Explanation } from '@savings-rate/domain/rate/schema';
 import type { ContextId } from '@savings-rate/domain/records/fields';
 import { useMemo } from 'react';
@@ -24,8 +24,8 @@ export function useExplanation(month: Month, view: Viewpoint): Explanation {
 }
 
 /** "November so far", or "October". */
-export function useMonthTitle({ month, state }: Explanation): string {
+export function useMonthTitle(month: Month): string {
   const t = useTexts(explanationTexts);
   const name = capitalize(useFormatter().month(month));
-  return state === 'running' ? t('soFar', { month: name }) : name;
+  return isRunning(month, useToday()) ? t('soFar', { month: name }) : name;
 }

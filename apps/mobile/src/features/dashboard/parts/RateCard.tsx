@@ -48,7 +48,7 @@ export function RateCard(): ReactNode {
     <Card tight className="pb-0 pt-4">
       <View className="z-10 flex-row items-center gap-2">
         <Text variant="label" tone="muted" level={2} className="flex-1">
-          {useMonthTitle(current)}
+          {useMonthTitle(current.month)}
         </Text>
         {useTier() === 'pro' && (
           <View className="-my-2.5 -mr-1.5">
@@ -57,7 +57,7 @@ export function RateCard(): ReactNode {
         )}
       </View>
       <View accessible={rate === null} {...(rate === null && { role: 'img', 'aria-label': t('noRate') })}>
-        <Text testID="rate" variant="hero" tone={toneOf(rate)}>
+        <Text testID="rate" variant={rate === null ? 'noHero' : 'hero'} tone={toneOf(rate)}>
           {format.percent(rate, Math.abs(rate ?? 0) < TOO_WIDE_FOR_A_DECIMAL ? 1 : 0)}
         </Text>
       </View>
