@@ -15,7 +15,7 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
     await choose(page, /^Context/, 'Personal');
     await press(page, /^How we got this number/);
     await checkOverlay(page, /^Month/, 'October 2026');
-    await press(page, 'A transfer');
+    await press(page, 'Transfer to myself');
     await checkState(page, 'Nothing left to check');
     await press(page, /^Groceries, .* less/);
     await checkState(page, 'Difference');

@@ -1,9 +1,10 @@
 import { EXPENSE_CATEGORY_IDS } from '../categories';
 import { sumOf } from '../money';
-import type { Cause } from './schema';
+import type { Cause, Explanation } from './schema';
 import { pointsBetween, pointsOf, type Totals } from './totals';
 
 const CAUSES_NAMED = 3;
+const MOST_CANCELLING_POINTS = 60;
 
 /** Why the rate changed, in points that add up to the change shown. */
 export function causesOf(before: Totals, after: Totals, hadExtraPayday: boolean): Cause[] {
@@ -42,4 +43,11 @@ export function causesOf(before: Totals, after: Totals, hadExtraPayday: boolean)
   if (!largest || named.length < differences.length) return [...named, { of: 'rest', points: rest }];
   // Nothing else differs, so what is left is rounding.
   return [{ ...largest, points: pointsBetween(-rest, largest.points) }, ...others];
+}
+
+/** Against a fraction of a month's income, each difference is worth dozens of points that say nothing yet. */
+export function isTooEarlyToCompare({ state, awaitsPay, causes, change }: Explanation): boolean {
+  const incomeLags = causes.some(({ of, differenceCents = 0 }) => of === 'income' && differenceCents < 0);
+  const cancelling = sumOf(causes, ({ points }) => Math.abs(points)) - Math.abs(change ?? 0);
+  return state === 'running' && incomeLags && (awaitsPay || cancelling > MOST_CANCELLING_POINTS);
 }

@@ -25,7 +25,7 @@ import { useExplanation, useViewpoint } from './useExplanation';
 function useTitle(subject: Subject | undefined): string {
   const t = useTexts(explanationTexts);
   const locale = useLocale();
-  if (!subject) return t('notCounted');
+  if (!subject) return t('anyFigure');
   if (subject.kind === 'category') return CATEGORIES[subject.categoryId].name[locale];
   return t(subject.kind === 'not_counted' ? notCountedKey(subject) : subject.kind);
 }

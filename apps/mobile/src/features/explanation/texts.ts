@@ -24,7 +24,7 @@ export const explanationTexts = defineTexts('explanation', {
   overMonths: ['Over {{count}} months: {{rate}}', 'Sur {{count}} mois\u00a0: {{rate}}'],
   takeHome: [
     'This is take-home money. Payroll deductions, such as a 401(k) or group RRSP, are not seen.',
-    'Calculé sur le revenu net. Les retenues sur la paie, comme un REER collectif, ne sont pas vues.',
+    'Calculé sur le revenu net. Les retenues sur la paie, comme un REER collectif, ne sont pas comptées.',
   ],
 
   rose: ['Why it rose {{points}}', 'Pourquoi cette hausse de {{points}}'],
@@ -82,6 +82,7 @@ export const explanationTexts = defineTexts('explanation', {
   difference: ['Difference', 'Écart'],
   transactions_one: ['{{count}} transaction', '{{count}} transaction'],
   transactions_other: ['{{count}} transactions', '{{count}} transactions'],
+  anyFigure: ['Transactions', 'Transactions'],
   nothingHere: ['No transactions here', 'Aucune transaction ici'],
   nothingHereHint: [
     'Go back to see the month’s other figures.',

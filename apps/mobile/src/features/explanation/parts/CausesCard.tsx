@@ -1,6 +1,7 @@
 import { CATEGORIES } from '@savings-rate/domain/categories';
 import { capitalize } from '@savings-rate/domain/format';
-import type { Cause, Explanation } from '@savings-rate/domain/rate/schema';
+import { isTooEarlyToCompare } from '@savings-rate/domain/rate/causes';
+import type { Cause } from '@savings-rate/domain/rate/schema';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -11,15 +12,6 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { explanationTexts } from '../texts';
 import { usePoints } from '../usePoints';
 import type { PartProps } from './part';
-
-const MOST_CANCELLING_POINTS = 60;
-
-/** Against a fraction of a month's income, each difference is worth dozens of points that say nothing yet. */
-function isTooEarly({ state, awaitsPay, causes, change }: Explanation): boolean {
-  const incomeLags = causes.some(({ of, differenceCents = 0 }) => of === 'income' && differenceCents < 0);
-  const cancelling = causes.reduce((sum, { points }) => sum + Math.abs(points), 0) - Math.abs(change ?? 0);
-  return state === 'running' && incomeLags && (awaitsPay || cancelling > MOST_CANCELLING_POINTS);
-}
 
 export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
   const t = useTexts(explanationTexts);
@@ -32,7 +24,7 @@ export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
   if (causes.length === 0 || change === null || !lastMonth) return null;
 
   const before = format.month(lastMonth.month);
-  const isEarly = isTooEarly(explanation);
+  const isEarly = isTooEarlyToCompare(explanation);
   if (isEarly && !isAskedFor) {
     return (
       <Card tight title={t('tooEarly', { before })}>

@@ -6,7 +6,7 @@ export const checkTexts = defineTexts('checks', {
   title_other: ['{{count}} things to check', '{{count}} choses à vérifier'],
   allChecked: ['Nothing left to check', 'Plus rien à vérifier'],
   rateNow: ['Your rate is now <b>{{rate}}</b>.', 'Votre taux est maintenant de <b>{{rate}}</b>.'],
-  question: ['What was {{payee}}?', '{{payee}}\u00a0: de quoi s’agit-il?'],
+  question: ['{{payee}}: what was this?', '{{payee}}\u00a0: de quoi s’agit-il?'],
   undoAnswer: ['Undo your answer about {{payee}}', 'Annuler votre réponse pour {{payee}}'],
 
   assumed_in_income: ['We counted this as income.', 'Nous l’avons compté comme un revenu.'],
@@ -35,8 +35,9 @@ export const checkTexts = defineTexts('checks', {
 
   answer_in_income: ['It’s income', 'Revenu'],
   answer_in_spending: ['Paid back', 'Remboursé'],
-  answer_in_not_counted: ['A transfer', 'Virement'],
+  // Not just "a transfer": the row asked about is often a Zelle or Interac transfer with someone else.
+  answer_in_not_counted: ['Transfer to myself', 'Virement à moi-même'],
   answer_out_income: ['Income taken back', 'Revenu repris'],
   answer_out_spending: ['It’s spending', 'Dépense'],
-  answer_out_not_counted: ['A transfer', 'Virement'],
+  answer_out_not_counted: ['Transfer to myself', 'Virement à moi-même'],
 });

@@ -8,11 +8,11 @@ export const noteTexts = defineTexts('notes', {
   fromTo: ['from {{from}} to {{to}}', 'du {{from}} au {{to}}'],
   missing_one: [
     '<b>{{accounts}}</b> has no data {{days}}, so the rate may be off.',
-    'Le compte <b>{{accounts}}</b> n’a pas de données {{days}}. Le taux peut donc être inexact.',
+    '<b>{{accounts}}</b>\u00a0: aucune donnée {{days}}. Le taux peut donc être inexact.',
   ],
   missing_other: [
     '<b>{{accounts}}</b> have no data {{days}}, so the rate may be off.',
-    'Les comptes <b>{{accounts}}</b> n’ont pas de données {{days}}. Le taux peut donc être inexact.',
+    '<b>{{accounts}}</b>\u00a0: aucune donnée {{days}}. Le taux peut donc être inexact.',
   ],
   running: [
     'The month is not over, so the rate will still move.',
