@@ -20,6 +20,7 @@ test('Back asks before it takes away a sheet with typed text', async () => {
   await press(page, 'Keep editing');
   await press(page, 'Add');
   await see(page, '$6,225');
+  expect(new URL(page.url()).pathname).toBe('/app/goals/goal2');
 });
 
 test('Back to another tab leaves the sheet on its own tab, with what was typed', async () => {

@@ -1,13 +1,13 @@
 import { describe, test } from 'vitest';
 import { startTestServer } from '../../apps/server/src/testing/testServer';
 import { checkState } from '../support/axe';
-import { openApp, openSignedIn, openTab, signIn, THEMES } from '../support/browser';
+import { openApp, openSignedIn, openTab, signIn } from '../support/browser';
 import { halfYearUser } from '../support/halfYear';
 import { press } from '../support/press';
 
-describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
+describe('axe finds nothing in either theme', () => {
   test('before signing in', async () => {
-    const page = await openApp(await startTestServer({ demo: true }), { colorScheme });
+    const page = await openApp(await startTestServer({ demo: true }));
     await checkState(page, 'Try the sample household');
     await press(page, 'New here? Sign up');
     await press(page, 'Create account');
@@ -22,7 +22,7 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
 
   test('while the first sync is slow, then fails, and after a session has ended', async () => {
     const server = await startTestServer();
-    const page = await openApp(server, { colorScheme });
+    const page = await openApp(server);
     let fail!: () => void;
     const failing = new Promise<void>((resolve) => (fail = resolve));
     await page.route('**/sync*', (route) => failing.then(() => route.abort()));
@@ -37,7 +37,7 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
 
   test('on a newcomer’s empty screens', async () => {
     const server = await startTestServer();
-    const page = await openApp(server, { colorScheme });
+    const page = await openApp(server);
     await signIn(page, await server.signUp());
     await press(page, 'Continue');
     await press(page, 'Not now');
@@ -63,7 +63,7 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
 
   test('in onboarding, once an account is linked', async () => {
     const server = await startTestServer();
-    const page = await openApp(server, { colorScheme });
+    const page = await openApp(server);
     await signIn(page, await halfYearUser(server));
     await press(page, 'Continue');
     await checkState(page, 'You kept 20.2% of your income');
@@ -77,7 +77,7 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
     ['goals/gone', 'Go to Home'],
   ])('at /app/%s with nothing to show', async (path, landmark) => {
     const server = await startTestServer();
-    const page = await openSignedIn(server, await server.signUp(), { colorScheme, path: `/app/${path}` });
+    const page = await openSignedIn(server, await server.signUp(), { path: `/app/${path}` });
     await checkState(page, landmark);
   });
 });

@@ -3,14 +3,14 @@ import { linkSample } from '../../apps/server/src/testing/sampleBank';
 import { startTestServer } from '../../apps/server/src/testing/testServer';
 import { succeeded } from '../../apps/server/src/testing/testUser';
 import { checkOverlay, checkState } from '../support/axe';
-import { openSignedIn, openTab, THEMES } from '../support/browser';
+import { openSignedIn, openTab } from '../support/browser';
 import { halfYearUser } from '../support/halfYear';
 import { choose, press } from '../support/press';
 
-describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
+describe('axe finds nothing in either theme', () => {
   test('behind the rate', async () => {
     const server = await startTestServer();
-    const page = await openSignedIn(server, await halfYearUser(server), { colorScheme });
+    const page = await openSignedIn(server, await halfYearUser(server));
     await checkOverlay(page, /^Context/, 'Business');
     await choose(page, /^Context/, 'Personal');
     await press(page, /^How we got this number/);
@@ -23,7 +23,7 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
 
   test('in Goals', async () => {
     const server = await startTestServer();
-    const page = await openSignedIn(server, await halfYearUser(server), { colorScheme, path: '/app/goals' });
+    const page = await openSignedIn(server, await halfYearUser(server), { path: '/app/goals' });
     await press(page, 'New goal');
     await page.getByLabel('Starting amount').fill('lots');
     await press(page, 'Save');
@@ -51,7 +51,7 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
     for (const [month, plannedCents] of Object.entries({ '2026-10': 60_000, '2026-11': 50_000 })) {
       succeeded(await user.edit('planCategory', { month, categoryId: 'groceries', plannedCents }));
     }
-    const page = await openSignedIn(server, user, { colorScheme, path: '/app/budget' });
+    const page = await openSignedIn(server, user, { path: '/app/budget' });
     await checkOverlay(page, /^Month/, 'October 2026');
     await checkOverlay(page, 'Copy last month’s plan', 'Replace planned amounts?');
   });
@@ -61,7 +61,7 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
     const user = await server.signUp();
     await linkSample(server, user);
     await server.addRows(user, [['2026-11-05', -10, 'BEST BUY 00123']], { name: 'Travel card' });
-    const page = await openSignedIn(server, user, { colorScheme });
+    const page = await openSignedIn(server, user);
     await openTab(page, 'Accounts');
     await checkState(page, 'Statement files');
     await checkOverlay(page, 'Unlink Sample US Bank', 'Unlink Sample US Bank?');

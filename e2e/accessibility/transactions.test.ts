@@ -2,14 +2,14 @@ import { DAY_MS } from '@savings-rate/domain/calendar';
 import { describe, test } from 'vitest';
 import { startTestServer } from '../../apps/server/src/testing/testServer';
 import { checkOverlay, checkState } from '../support/axe';
-import { openSignedIn, THEMES } from '../support/browser';
+import { openSignedIn } from '../support/browser';
 import { halfYearRows, halfYearUser } from '../support/halfYear';
 import { choose, press } from '../support/press';
 import { openHousehold, rowOf } from '../support/transactions';
 
-describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
+describe('axe finds nothing in either theme', () => {
   test('in the list, its filters and a selection', async () => {
-    const { page } = await openHousehold({ colorScheme });
+    const { page } = await openHousehold();
     await checkState(page, 'Target');
     await checkOverlay(page, 'More', 'Select several');
     await checkOverlay(page, 'Account', 'All accounts');
@@ -25,7 +25,7 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
   });
 
   test('on a transaction, its split and its allocations', async () => {
-    const { page } = await openHousehold({ colorScheme });
+    const { page } = await openHousehold();
     await rowOf(page, '$120.00').click();
     await checkState(page, 'Notes');
     await checkOverlay(page, /^Counts in/, 'The month of its date');
@@ -57,6 +57,6 @@ describe.each(THEMES)('axe finds nothing in the %s theme', (colorScheme) => {
     const user = await halfYearUser(server, {}, rows);
     server.clock.now += 15 * DAY_MS;
     const path = `/app/transactions/${rows.find(({ splits }) => splits)!.id}/split`;
-    await checkState(await openSignedIn(server, user, { colorScheme, path }), 'Costco');
+    await checkState(await openSignedIn(server, user, { path }), 'Costco');
   });
 });
