@@ -31,7 +31,7 @@ describe('axe finds nothing in either theme', () => {
     await checkState(page);
     fail();
     await checkState(page, 'We can’t reach the server');
-    await press(page, 'Sign out');
+    await Promise.all([page.waitForResponse('**/auth/sign-out'), press(page, 'Sign out')]);
     await checkState(page, /^Your session has ended/);
   });
 

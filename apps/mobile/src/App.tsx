@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Loading } from './components/EmptyState';
+import { LoadingPage } from './components/EmptyState';
 import { device } from './core/device';
 import { useSession } from './core/session';
 import { useLocale } from './i18n/texts';
@@ -16,7 +16,7 @@ function Content(): ReactNode {
   const SignedInApp = useSignedInApp();
   if (!useFontsReady()) return null;
   if (!userId) return <SignedOutApp />;
-  return SignedInApp ? <SignedInApp key={userId} /> : <Loading />;
+  return SignedInApp ? <SignedInApp key={userId} /> : <LoadingPage />;
 }
 
 export function App(): ReactNode {

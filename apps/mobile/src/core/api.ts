@@ -3,7 +3,7 @@ import axios, { isAxiosError } from 'axios';
 import { commonTexts } from '../i18n/common';
 import { currentLocale, translator } from '../i18n/texts';
 import { device } from './device';
-import { endSession, useSession } from './session';
+import { endSession, useSession, type Ending } from './session';
 
 const TIMEOUT_MS = 20_000;
 
@@ -51,8 +51,8 @@ export function problemOf(error: unknown): Problem {
   return { code: data?.code ?? 'unknown', message: data?.message ?? t('failed'), status };
 }
 
-/** Ends the session here at once, and on the server if it can be reached. The device's copy and queue go. */
-export function signOut(): void {
+/** Ends the session here at once, and on the server if it can be reached. */
+export function signOut(ending: Ending = 'left'): void {
   api.post('/auth/sign-out', {}).catch(() => undefined);
-  endSession('left');
+  endSession(ending);
 }

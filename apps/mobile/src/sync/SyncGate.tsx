@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../components/Button';
-import { EmptyState, Loading } from '../components/EmptyState';
-import { endSession } from '../core/session';
+import { EmptyState, LoadingPage } from '../components/EmptyState';
+import { signOut } from '../core/api';
 import { commonTexts } from '../i18n/common';
 import { useTexts } from '../i18n/texts';
 import { syncNow } from './actions';
@@ -13,12 +13,12 @@ import { syncTexts } from './texts';
 function FirstSync(): ReactNode {
   const t = useTexts(syncTexts);
   const common = useTexts(commonTexts);
-  if (!useIsOffline()) return <Loading />;
+  if (!useIsOffline()) return <LoadingPage />;
   return (
     <View role="main" className="flex-1 p-4">
-      <EmptyState icon="cloud-offline" title={t('unreachableTitle')} message={t('unreachable')}>
+      <EmptyState level={1} icon="cloud-offline" title={t('unreachableTitle')} message={t('unreachable')}>
         <Button label={common('retry')} onPress={() => void syncNow()} />
-        <Button kind="quiet" label={t('signOut')} onPress={() => endSession('expired')} />
+        <Button kind="quiet" label={t('signOut')} onPress={() => signOut('expired')} />
       </EmptyState>
     </View>
   );

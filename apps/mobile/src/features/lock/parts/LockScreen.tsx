@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { api } from '../../../core/api';
-import { endSession } from '../../../core/session';
+import { signOut } from '../../../core/api';
 import { useTexts } from '../../../i18n/texts';
 import { biometrics } from '../biometrics';
 import { lockTexts } from '../texts';
@@ -13,12 +12,6 @@ const MOST_FAILURES = 3;
 interface LockScreenProps {
   hasBiometrics: boolean;
   onUnlock: () => void;
-}
-
-/** Unlike signing out, this keeps waiting edits for the next sign-in. */
-function returnToSignIn(): void {
-  api.post('/auth/sign-out', {}).catch(() => undefined);
-  endSession('expired');
 }
 
 export function LockScreen({ hasBiometrics, onUnlock }: LockScreenProps): ReactNode {
@@ -53,7 +46,7 @@ export function LockScreen({ hasBiometrics, onUnlock }: LockScreenProps): ReactN
       message={t(needsPasscode ? 'byPasscode' : 'byBiometrics')}
     >
       <Button label={t(needsPasscode ? 'usePasscode' : 'unlock')} onPress={() => void ask(needsPasscode)} />
-      <Button kind="quiet" label={t('usePassword')} onPress={returnToSignIn} />
+      <Button kind="quiet" label={t('usePassword')} onPress={() => signOut('expired')} />
     </EmptyState>
   );
 }
