@@ -9,7 +9,7 @@ import { TRIAL_MS } from '../tiers';
 
 const MONTH = '2026-11';
 const id = 'row';
-const pay = aTransaction({ amountCents: -500_000, categoryId: 'pay', reason: 'pay', payee: 'Northwind' });
+const pay = aTransaction({ amountCents: -500_000, categoryId: 'pay', reason: 'pay', payee: 'Fernhill' });
 const ledgerWith = (fields: Partial<Transaction> = {}) =>
   aLedger({
     transactions: [pay, aTransaction({ id, amountCents: 12_000, ...fields })],

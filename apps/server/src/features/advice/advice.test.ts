@@ -15,7 +15,7 @@ async function household(env: Record<string, string> = {}) {
   const rows = await server.addRows(
     user,
     [
-      ['2026-11-02', 5000, 'NORTHWIND LLC PAYROLL'],
+      ['2026-11-02', 5000, 'FERNHILL LLC PAYROLL'],
       ['2026-11-12', -700, 'Best Buy'],
     ],
     { mask: '4821', coverage: [{ from: '2026-10-20', to: '2026-11-27' }] },
@@ -75,7 +75,7 @@ describe('a self-hosted model', () => {
     await cards();
     expect(await cards()).toMatchObject([{ body: `Heads up! ${RULE_BODY}` }]);
     expect(model.requests).toMatchObject([{ url: '/v1/chat/completions' }]);
-    expect(model.requests[0]?.body).not.toMatch(/best buy|northwind|4821|checking|example\.com/i);
+    expect(model.requests[0]?.body).not.toMatch(/best buy|fernhill|4821|checking|example\.com/i);
   });
 
   it.each([

@@ -77,7 +77,7 @@ test('monthly pay, savings transfers and card payments are not subscriptions', a
   const server = await startTestServer();
   const user = await server.signUp();
   const rows = ['2026-08-01', '2026-09-01', '2026-10-01'].flatMap((date): BriefRow[] => [
-    [date, 3000, 'NORTHWIND PAYROLL DIRECT DEP'],
+    [date, 3000, 'FERNHILL PAYROLL DIRECT DEP'],
     [date, -200, 'ONLINE TRANSFER TO SAVINGS'],
     [date, -450, 'CHASE CREDIT CRD AUTOPAY'],
     netflix(date),
