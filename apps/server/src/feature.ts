@@ -3,9 +3,12 @@ import type { TaskKind } from './jobs/tasks';
 import type { Arrival } from './ledger/ingest';
 import type { LedgerWrite } from './ledger/ledgers';
 import type { Services } from './services';
+import type { Settings } from './settings';
 
 /** What one feature adds to the server. */
 export interface Feature {
+  /** Throws a SetupError for a bad setting, which stops the start. */
+  checkSettings?(settings: Settings): void;
   /** Registered in a scope of its own. A route needs a bearer token unless its `config.access` says not. */
   routes?(app: App, services: Services): void | Promise<void>;
   tasks?: readonly TaskKind[];

@@ -29,6 +29,7 @@ export interface Server {
 /** The server, ready to listen. Its tasks run once `services.runner` is started. */
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { settings, clock = systemClock, onNewKey = () => undefined } = options;
+  for (const feature of FEATURES) feature.checkSettings?.(settings);
   const app = createApp(settings, options.logStream);
   const services = await openServices({ settings, clock, log: app.log, features: FEATURES }, onNewKey);
   app.addHook('onClose', async () => {

@@ -3,8 +3,7 @@ import { backUpToday } from './backup';
 import { offsiteShelf } from './parts/shelves';
 
 export const backupsFeature: Feature = {
-  // A bad offsite setting stops the start, instead of failing each night.
-  routes: (_app, { settings }) => void offsiteShelf(settings),
+  checkSettings: offsiteShelf,
   // The attempts span most of a day, until the next backup takes over.
   tasks: [{ name: 'backup', daily: true, attempts: 28, run: backUpToday }],
 };
