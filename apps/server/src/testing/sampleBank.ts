@@ -1,5 +1,5 @@
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
 import type { SampleBankId } from '../banks/sample/banks';
-import { SAMPLE_PROVIDER } from '../banks/sample/names';
 import { connectBank } from '../features/links/connect';
 import type { Server } from '../server';
 

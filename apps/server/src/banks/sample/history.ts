@@ -2,7 +2,7 @@ import { addDays, addMonths, monthOf, type Day, type Month } from '@savings-rate
 import { sumOf, type Cents } from '@savings-rate/domain/money';
 import type { ProviderRow } from '../provider';
 import { SAMPLE_BANKS, type SampleBankId } from './banks';
-import type { Simulation } from './names';
+import type { Simulation } from './simulations';
 import { Dice } from './dice';
 import type { SampleAccountType } from './household';
 import { cardBillDueIn, COFFEE_DOLLARS, entriesOf, type Entry } from './month';

@@ -1,6 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
 import { addMonths, monthOf, type Day } from '@savings-rate/domain/calendar';
 import type { Locale } from '@savings-rate/domain/locale';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
 import { notFound } from '@savings-rate/domain/refusal';
 import { Documents, type OwnedDocument } from '../../db/documents';
 import { newId } from '../../ids';
@@ -15,7 +16,7 @@ import {
   type Webhook,
 } from '../provider';
 import { SAMPLE_BANK_IDS, SAMPLE_BANKS } from './banks';
-import { SAMPLE_PROVIDER, type Simulation } from './names';
+import type { Simulation } from './simulations';
 import { accountIdOf, balanceOf, rowsAt, type Moment, type SampleItem } from './history';
 
 const MONTHS_OF_HISTORY = 13;

@@ -1,6 +1,6 @@
 import type { Draft } from '@savings-rate/domain/draft';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
-import { SAMPLE_PROVIDER } from '../../banks/sample/names';
 import type { Feature } from '../../feature';
 
 /** Made-up money leaves no lesson for real rows, and uses up no goal's one congratulation. */

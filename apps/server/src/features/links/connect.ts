@@ -1,8 +1,8 @@
 import type { Draft } from '@savings-rate/domain/draft';
 import type { Ledger } from '@savings-rate/domain/ledger';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
 import { Refusal, refusal } from '@savings-rate/domain/refusal';
 import type { Connection, ProviderAccount } from '../../banks/provider';
-import { SAMPLE_PROVIDER } from '../../banks/sample/names';
 import { newId } from '../../ids';
 import type { LedgerWrite } from '../../ledger/ledgers';
 import type { Services } from '../../services';

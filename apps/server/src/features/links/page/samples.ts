@@ -1,4 +1,5 @@
-import { SAMPLE_PROVIDER, SIMULATIONS, type Simulation } from '../../../banks/sample/names';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
+import { SIMULATIONS, type Simulation } from '../../../banks/sample/simulations';
 import type { LinkReply, OpenPage, SampleOffer } from '../contract';
 import { button, card, el, lines, muted, rowButton, tile, title, type Child } from './elements';
 import { finish, leave, noteChange, say, show, whileBusy } from './screen';

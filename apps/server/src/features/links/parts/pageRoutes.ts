@@ -1,11 +1,12 @@
 import { localeFor } from '@savings-rate/domain/locale';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
 import { linkSchema } from '@savings-rate/domain/records/banking';
 import { idField } from '@savings-rate/domain/records/fields';
 import { notFound, Refusal } from '@savings-rate/domain/refusal';
 import { z } from 'zod';
 import { providersOf } from '../../../banks/providers';
 import { SAMPLE_BANK_IDS, SAMPLE_BANKS } from '../../../banks/sample/banks';
-import { SAMPLE_PROVIDER, SIMULATIONS } from '../../../banks/sample/names';
+import { SIMULATIONS } from '../../../banks/sample/simulations';
 import { SampleProvider } from '../../../banks/sample/provider';
 import type { App } from '../../../http/app';
 import type { Services } from '../../../services';

@@ -1,23 +1,16 @@
 import { isSameValue } from '@savings-rate/domain/change';
 import type { Draft } from '@savings-rate/domain/draft';
+import { SAMPLE_PROVIDER, STATEMENTS_PROVIDER } from '@savings-rate/domain/providers';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 import { bankRowOf } from '@savings-rate/domain/revision';
-import { SAMPLE_PROVIDER } from '../../../banks/sample/names';
 import { ingest, unlink } from '../../../ledger/ingest';
 import type { LedgerWrite } from '../../../ledger/ledgers';
 import type { Services } from '../../../services';
 import { eachInTurns } from '../../../turns';
 import type { StatementsReply } from '../contract';
 import { Book } from './book';
-import {
-  accountDocuments,
-  documentName,
-  lastImports,
-  NO_MEMORY,
-  STATEMENTS_PROVIDER,
-  type LastImport,
-} from './memory';
+import { accountDocuments, documentName, lastImports, NO_MEMORY, type LastImport } from './memory';
 import { plan, type Upload } from './plan';
 
 function accountsFrom(draft: Draft, provider: string): Account[] {

@@ -47,7 +47,6 @@ export interface LastImport {
   removed: Transaction[];
 }
 
-export const STATEMENTS_PROVIDER = 'statements';
 export const NO_MEMORY: Memory = { marks: [], names: [], answers: {}, spans: [] };
 
 export function accountDocuments(services: Services): Documents<AccountDocument> {

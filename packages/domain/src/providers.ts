@@ -1,0 +1,3 @@
+// The values of a link's `provider` that the product itself gives a meaning to.
+export const SAMPLE_PROVIDER = 'sample';
+export const STATEMENTS_PROVIDER = 'statements';
