@@ -7,7 +7,7 @@ export type AccountKind =
   'checking' | 'savings' | 'card' | 'lineOfCredit' | 'mortgage' | 'loan' | 'investments';
 
 function kindOfCredit(account: Account, entries: readonly Entry[]): AccountKind {
-  if (readDescription(account.name).cues.has('lineOfCredit')) return 'lineOfCredit';
+  if (readDescription(account.name).cues.includes('lineOfCredit')) return 'lineOfCredit';
   const isCardRow = (entry: Entry): boolean =>
     isAtShop(entry) || namesTrade(entry.text) || says(entry, 'thanks');
   const isDrawn = (entry: Entry): boolean => entry.isOut && says(entry, 'transfer', 'interest', 'proceeds');
@@ -16,16 +16,17 @@ function kindOfCredit(account: Account, entries: readonly Entry[]): AccountKind 
 
 function kindOfOther(account: Account, entries: readonly Entry[]): AccountKind {
   const { cues } = readDescription(account.name);
-  if (cues.has('lineOfCredit')) return 'lineOfCredit';
-  if (cues.has('mortgage')) return 'mortgage';
-  if (cues.has('loan')) return 'loan';
+  if (cues.includes('lineOfCredit')) return 'lineOfCredit';
+  if (cues.includes('mortgage')) return 'mortgage';
+  if (cues.includes('loan')) return 'loan';
   const isInvestedRow = (entry: Entry): boolean =>
     says(entry, 'investments', 'retirement', 'broker', 'maybeSavings', 'likelySavings') ||
     (!entry.isOut && says(entry, 'interest') && !says(entry, 'payment'));
   const isLoanRow = (entry: Entry): boolean =>
     says(entry, 'loan', 'mortgage', 'principal') ||
     (entry.isOut ? says(entry, 'interest') : says(entry, 'payment', 'thanks'));
-  if (cues.has('investments') || cues.has('retirement') || cues.has('broker')) return 'investments';
+  if (cues.includes('investments') || cues.includes('retirement') || cues.includes('broker'))
+    return 'investments';
   const isOwed = (account.balanceCents ?? 0) < 0;
   if (!isOwed && entries.filter(isLoanRow).length <= entries.filter(isInvestedRow).length)
     return 'investments';

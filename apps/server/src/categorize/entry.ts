@@ -19,6 +19,8 @@ export interface Entry {
   text: Text;
   /** What the bank's own word for the kind of row adds to the text. */
   typeCue: Cue | undefined;
+  /** The text's cues and the type's. */
+  cues: readonly Cue[];
   day: number;
   isOut: boolean;
   guess: Verdict;
@@ -41,13 +43,15 @@ export function entryOf(row: AccountRow, account: Account): Entry {
   const prefix = TYPE_PREFIX.exec(row.description);
   const text = readDescription(row.description.slice(prefix?.[0].length));
   const bankType = prefix?.[1] ?? row.bankType;
-  const typeCue = bankType === undefined ? undefined : cueOfBankType(bankType);
+  const givenCue = bankType === undefined ? undefined : cueOfBankType(bankType);
+  const isOutranked = LOOSE_TYPES.has(givenCue) && (namesTrade(text) || text.cues.includes('purchase'));
+  const typeCue = isOutranked ? undefined : givenCue;
   return {
     row,
     account,
     text,
-    typeCue:
-      LOOSE_TYPES.has(typeCue) && (namesTrade(text) || text.cues.has('purchase')) ? undefined : typeCue,
+    typeCue,
+    cues: typeCue ? [...text.cues, typeCue] : text.cues,
     day: dayNumber(row.date),
     isOut: row.amountCents > 0,
     guess: UNREAD,
@@ -58,9 +62,9 @@ export function entryOf(row: AccountRow, account: Account): Entry {
 }
 
 /** Whether the row gives any of these cues. */
-export function says({ text, typeCue }: Entry, ...cues: Cue[]): boolean {
-  if (text.cues.size === 0 && typeCue === undefined) return false;
-  for (const cue of cues) if (cue === typeCue || text.cues.has(cue)) return true;
+export function says(entry: Entry, ...cues: Cue[]): boolean {
+  // A row has only a few cues, and comparing them one by one is faster than a set's look-up.
+  for (const own of entry.cues) for (const cue of cues) if (cue === own) return true;
   return false;
 }
 
@@ -72,7 +76,9 @@ export function namesTrade({ trade }: Text): boolean {
 /** Whether nothing tells what a payment is, beyond a hint at its category. */
 export function isUnrecognised({ guess, text }: Pick<Entry, 'guess' | 'text'>): boolean {
   const isHinted = guess.reason === 'wording' && text.trade !== undefined && !namesTrade(text);
-  return guess.reason === 'default' || (isHinted && !text.cues.has('insurance') && !text.cues.has('tax'));
+  return (
+    guess.reason === 'default' || (isHinted && !text.cues.includes('insurance') && !text.cues.includes('tax'))
+  );
 }
 
 /** Whether the row went over a card network or a shop's till. */

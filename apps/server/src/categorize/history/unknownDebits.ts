@@ -34,7 +34,7 @@ export function doubtRepayments(entries: readonly Entry[]): void {
     isChosenSum(entry);
   const lenders = new Set(entries.filter(couldBeLent).map(({ text }) => text.nameKeys[0]));
   for (const entry of lenders.size > 0 ? entries : []) {
-    if (lenders.has(entry.text.nameKeys[0]) && isUnrecognised(entry) && isDirectDebit(entry))
+    if (entry.isOut && lenders.has(entry.text.nameKeys[0]) && isUnrecognised(entry) && isDirectDebit(entry))
       entry.guess = { ...entry.guess, doubt: 'always' };
   }
 }

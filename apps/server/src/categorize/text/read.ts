@@ -10,7 +10,7 @@ import { fold, lazily } from './words';
 
 /** All that a description tells by itself. */
 export interface Text {
-  cues: ReadonlySet<Cue>;
+  cues: readonly Cue[];
   /** The counterparty, for people to read; empty when there is none. */
   name: string;
   /** The counterparty's words in the form in which they are compared. */
@@ -164,7 +164,7 @@ function parse(description: string): Text {
   const nameKeys = isKnownName ? [fold(knownName)] : name.map(({ key }) => key);
   const transferAt = pieces.findIndex((piece) => hasCue(piece, 'transfer'));
   return {
-    cues,
+    cues: [...cues],
     name: shown,
     nameKeys,
     nameKey: nameKeys.join('').toLowerCase(),
