@@ -35,6 +35,25 @@ test('shows the rate, its change and a spoken trend whose points open their mont
   expect(await screen.findByText('You kept 20.2% of your income')).toBeOnTheScreen();
 });
 
+test('before payday, leads to the questions about the month that it quotes', async () => {
+  const gift = {
+    amountCents: -90_000,
+    categoryId: 'other_income',
+    reason: 'from_person',
+    doubt: 'always',
+  } as const;
+  const transactions = [
+    ...['08', '09', '10'].flatMap((number) => month(`2026-${number}-29`, 5000, 4000)),
+    aTransaction({ date: '2026-10-12', ...gift }),
+    aTransaction({ date: '2026-11-02', amountCents: 150_000 }),
+  ];
+  await renderApp({ transactions });
+  expect(await screen.findByText(/Your pay is still to come/)).toBeOnTheScreen();
+  expect(screen.getByText('1 to check')).toBeOnTheScreen();
+  press('October, explained');
+  expect(await screen.findByText('One thing to check')).toBeOnTheScreen();
+});
+
 test('says how much more went out, in French', async () => {
   await renderApp({ profile: { locale: 'fr-CA' }, transactions: month('2026-11-02', 5000, 5400) });
   expect(

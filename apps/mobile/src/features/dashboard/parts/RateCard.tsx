@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { monthOf, type Month } from '@savings-rate/domain/calendar';
+import { addMonths, monthOf, type Month } from '@savings-rate/domain/calendar';
 import { capitalize } from '@savings-rate/domain/format';
+import { checksOf } from '@savings-rate/domain/rate/checks';
 import { latestRatedMonth } from '@savings-rate/domain/rate/months';
 import type { ContextId } from '@savings-rate/domain/records/fields';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Card, Divider } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { Card } from '../../../components/Card';
 import { Text, type TextTone } from '../../../components/Text';
-import { Touch } from '../../../components/Touch';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useLedger, useTier } from '../../../sync/hooks';
 import { useExplanation, useMonthTitle, useViewpoint } from '../../explanation/useExplanation';
 import { dashboardTexts } from '../texts';
 import { ContextChip } from './ContextChip';
+import { ExplanationLink } from './ExplanationLink';
 import { ChangeLine, RateSentence } from './RateWords';
 import { Trend } from './Trend';
 
@@ -42,6 +42,11 @@ export function RateCard(): ReactNode {
   const isRecent = current.trend.some(({ month }) => month === explained.month);
   const { trend } = isRecent ? current : explained;
   const usesStatements = ledger.all('link').some(({ provider }) => provider === 'statements');
+  // Before payday the card quotes last month's rate, so it says when that one is still in doubt.
+  const lastMonth = addMonths(current.month, -1);
+  const quotesLastMonth = hasData && current.awaitsPay && current.lastMonthRate !== null;
+  const lastMonthChecks = quotesLastMonth ? checksOf(ledger, lastMonth, view.context).length : 0;
+  const labelFor = (month: Month): string => t('howMonth', { month: capitalize(format.month(month)) });
   const open = (month: Month): void => navigation.navigate('Explanation', { month, context: view.context });
 
   return (
@@ -88,16 +93,18 @@ export function RateCard(): ReactNode {
       ) : (
         <View className="h-3" />
       )}
-      <Divider />
-      <Touch className="min-h-11 flex-row items-center gap-2" onPress={() => open(explained.month)}>
-        <Text variant="label" tone="link" className="flex-1">
-          {latestMonth ? t('howMonth', { month: capitalize(format.month(latestMonth)) }) : t('how')}
-        </Text>
-        {explained.checks.length > 0 && (
-          <Text variant="caption">{t('toCheck', { count: explained.checks.length })}</Text>
-        )}
-        <Icon name="chevron-forward" size={16} />
-      </Touch>
+      <ExplanationLink
+        label={latestMonth ? labelFor(latestMonth) : t('how')}
+        checkCount={explained.checks.length}
+        onPress={() => open(explained.month)}
+      />
+      {lastMonthChecks > 0 && (
+        <ExplanationLink
+          label={labelFor(lastMonth)}
+          checkCount={lastMonthChecks}
+          onPress={() => open(lastMonth)}
+        />
+      )}
     </Card>
   );
 }
