@@ -4,7 +4,7 @@ import { startMailServer } from '../apps/server/src/testing/mailServer';
 import { linkSample } from '../apps/server/src/testing/sampleBank';
 import { startTestServer } from '../apps/server/src/testing/testServer';
 import { call } from '../apps/server/src/testing/testUser';
-import { openApp, openSignedIn, openTab, see, signIn } from './support/browser';
+import { openApp, openSignedIn, openTab, see, signIn, switchTheme, THEMES } from './support/browser';
 import { press } from './support/press';
 
 test('switching to French changes labels, categories, the advice card and numbers', async () => {
@@ -100,4 +100,14 @@ test('deleting the account asks for the password', async () => {
   await see(page, 'Your account and its data are deleted.');
   await see(page, 'Sign in');
   expect((await call(`${server.url}/auth/sign-in`, 'POST', user.login)).status).toBe(401);
+});
+
+test('the theme follows the system’s, even while the screen is being redrawn', async () => {
+  const page = await openApp(await startTestServer());
+  await see(page, 'Sign in');
+  await page.evaluate(`setInterval(() => document.querySelector('[aria-label$="what I type"]').click())`);
+  for (const theme of [...THEMES, ...THEMES, ...THEMES]) {
+    await switchTheme(page, theme);
+    expect(await page.evaluate('getComputedStyle(document.documentElement).colorScheme')).toBe(theme);
+  }
 });

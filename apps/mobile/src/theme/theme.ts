@@ -1,6 +1,7 @@
 import { colorScheme } from 'nativewind';
 import { useLayoutEffect } from 'react';
-import { Platform, useColorScheme, type ViewStyle } from 'react-native';
+import { Appearance, Platform, type ViewStyle } from 'react-native';
+import { create } from 'zustand';
 import { usePreferences } from '../core/preferences';
 import palettes from './palettes.json';
 
@@ -21,9 +22,13 @@ export const SHADOWS = {
   glow: { boxShadow: `0 6px 14px ${palettes.light.accent}33` },
 } as const satisfies Record<string, ViewStyle>;
 
+// `useColorScheme` asks the browser at every render, and Chromium does not report a change that it was asked about.
+const useSystem = create(() => ({ isDark: Appearance.getColorScheme() === 'dark' }));
+Appearance.addChangeListener((system) => useSystem.setState({ isDark: system.colorScheme === 'dark' }));
+
 export function useScheme(): Scheme {
   const choice = usePreferences((preferences) => preferences.theme);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const system = useSystem(({ isDark }) => (isDark ? 'dark' : 'light'));
   return choice === 'system' ? system : choice;
 }
 
