@@ -37,10 +37,13 @@ function firstOfAtLeast(list: readonly Entry[], size: number): number {
   return low;
 }
 
+type Match = 'equal' | 'exchanged';
+
 interface Round {
   sent: readonly Entry[];
   received: readonly Entry[];
-  acrossCurrencies: boolean;
+  /** In order of preference between equally near rows. */
+  matches: readonly Match[];
 }
 
 /** A row that left, and the lists that hold an arrival of about its size. */
@@ -49,7 +52,8 @@ interface Search {
   places: { list: Entry[]; daysAfter: number; least: number; most: number }[];
 }
 
-function searchFor(sent: Entry, arrivals: Arrivals, acrossCurrencies: boolean, rates: RateTable): Search {
+function searchFor(sent: Entry, arrivals: Arrivals, match: Match, rates: RateTable): Search {
+  const acrossCurrencies = match === 'exchanged';
   const { amountCents, currency, date } = sent.row;
   const places: Search['places'] = [];
   for (const [account, byDay] of arrivals) {
@@ -90,9 +94,10 @@ async function pairRound(round: Round, rates: RateTable, context: PairContext): 
   const arrivals = indexArrivals(round.received);
   if (arrivals.size === 0) return;
   const waiting = round.sent.filter(({ isOut, twin }) => isOut && !twin);
-  let searches = await mapInTurns(waiting, (sent) =>
-    searchFor(sent, arrivals, round.acrossCurrencies, rates),
-  );
+  let searches: Search[] = [];
+  for (const match of round.matches) {
+    searches = searches.concat(await mapInTurns(waiting, (sent) => searchFor(sent, arrivals, match, rates)));
+  }
   const isPossible = (sent: Entry, received: Entry): boolean => canPair(sent, received, context);
   const isLikely = (sent: Entry, received: Entry): boolean =>
     isEvident(sent, received) && isPossible(sent, received);
@@ -120,13 +125,12 @@ export async function findPairs(
   const exchanges = hasCurrencies ? moving.filter(({ guess }) => guess.reason === 'bank_transfer') : [];
   const bare = hasCurrencies ? vague.filter(({ text }) => text.isGenericName) : [];
   const rounds: Round[] = [
-    { sent: moving, received: moving, acrossCurrencies: false },
-    { sent: moving, received: vague, acrossCurrencies: false },
-    { sent: vague, received: moving, acrossCurrencies: false },
-    { sent: vague, received: vague, acrossCurrencies: false },
-    { sent: hasCurrencies ? moving : [], received: moving, acrossCurrencies: true },
-    { sent: exchanges, received: bare, acrossCurrencies: true },
-    { sent: bare, received: exchanges, acrossCurrencies: true },
+    { sent: moving, received: moving, matches: hasCurrencies ? ['equal', 'exchanged'] : ['equal'] },
+    { sent: moving, received: vague, matches: ['equal'] },
+    { sent: vague, received: moving, matches: ['equal'] },
+    { sent: vague, received: vague, matches: ['equal'] },
+    { sent: exchanges, received: bare, matches: ['exchanged'] },
+    { sent: bare, received: exchanges, matches: ['exchanged'] },
   ];
   for (const round of rounds) await pairRound(round, rates, context);
 }

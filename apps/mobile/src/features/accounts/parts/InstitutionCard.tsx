@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
 import type { Account, BankLink } from '@savings-rate/domain/records/banking';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -50,7 +51,7 @@ export function BankCard({ link, accounts }: { link: BankLink; accounts: Account
         <Text variant="caption" className="flex-1">
           {useLastSync(link.lastSyncAt)}
         </Text>
-        {isWorking && link.provider === 'sample' && (
+        {isWorking && link.provider === SAMPLE_PROVIDER && (
           <Button kind="quiet" label={t('simulate')} onPress={openLinkPage} />
         )}
         <Button

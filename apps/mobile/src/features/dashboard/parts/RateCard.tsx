@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addMonths, monthOf, type Month } from '@savings-rate/domain/calendar';
 import { capitalize } from '@savings-rate/domain/format';
+import { STATEMENTS_PROVIDER } from '@savings-rate/domain/providers';
 import { checksOf } from '@savings-rate/domain/rate/checks';
 import { latestRatedMonth } from '@savings-rate/domain/rate/months';
 import type { ContextId } from '@savings-rate/domain/records/fields';
@@ -41,7 +42,7 @@ export function RateCard(): ReactNode {
   const explained = useExplanation(latestMonth ?? current.month, view);
   const isRecent = current.trend.some(({ month }) => month === explained.month);
   const { trend } = isRecent ? current : explained;
-  const usesStatements = ledger.all('link').some(({ provider }) => provider === 'statements');
+  const usesStatements = ledger.all('link').some(({ provider }) => provider === STATEMENTS_PROVIDER);
   // Before payday the card quotes last month's rate, so it says when that one is still in doubt.
   const lastMonth = addMonths(current.month, -1);
   const quotesLastMonth = hasData && current.awaitsPay && current.lastMonthRate !== null;
