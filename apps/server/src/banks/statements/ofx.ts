@@ -100,6 +100,21 @@ function sectionsIn(text: string): { bank?: string; sections: Section[] } {
   return { bank, sections };
 }
 
+/** A correction replaces or deletes the entry that it names. Ids repeat, so it must name just one. */
+function corrected(entries: readonly Entry[]): Entry[] {
+  const named = new Map<string | undefined, Entry[]>();
+  for (const { values } of entries) if (values.get('CORRECTFITID')) named.set(values.get('CORRECTFITID'), []);
+  for (const entry of entries) {
+    const id = entry.values.get('FITID');
+    if (id !== entry.values.get('CORRECTFITID')) named.get(id)?.push(entry);
+  }
+  return entries.filter((entry) => {
+    const namesakes = named.get(entry.values.get('FITID'));
+    const isCorrected = namesakes?.length === 1 && namesakes[0] === entry;
+    return !isCorrected && entry.values.get('CORRECTACTION')?.toUpperCase() !== 'DELETE';
+  });
+}
+
 /** Tells `1,450` as a thousand from `1,450` as a dollar and a half. */
 function decimalMarkIn(entries: readonly Entry[]): DecimalMark {
   for (const { values } of entries) {
@@ -145,7 +160,7 @@ export function readOfx(original: string): Statement[] {
 
   const { bank, sections } = sectionsIn(text);
   return sections.flatMap(({ type, values, entries: all }): Statement[] => {
-    const entries = all.filter(({ values: own }) => !isBalanceLine(own.get('NAME') ?? ''));
+    const entries = corrected(all).filter(({ values: own }) => !isBalanceLine(own.get('NAME') ?? ''));
     const number = accountNumberFrom(values.get('ACCTID'));
     const [from, to] = [dayOf(values.get('DTSTART')), dayOf(values.get('DTEND'))];
     const period = from && to && from <= to ? { from, to } : undefined;

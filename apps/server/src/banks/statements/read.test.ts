@@ -145,6 +145,19 @@ describe('OFX', () => {
     expect(withEntry(entry)[0].rows).toEqual([expect.objectContaining(row)]);
   });
 
+  test('a correction replaces or deletes the one entry that it names', () => {
+    const amountsWith = (...tags) =>
+      amountsOf(
+        withEntry(
+          tags.map((tag, at) => paid.replace('5.00', `${at + 1}.00`) + tag).join('</STMTTRN><STMTTRN>'),
+        ),
+      );
+    const fix = (action) => `<FITID>c<CORRECTFITID>a<CORRECTACTION>${action}`;
+    expect(amountsWith('<FITID>a', '<FITID>b', fix('REPLACE'))).toEqual([200, 300]);
+    expect(amountsWith('<FITID>a', '<FITID>b', fix('DELETE'))).toEqual([200]);
+    expect(amountsWith('<FITID>a', '<FITID>a', fix('REPLACE'))).toEqual([100, 200, 300]);
+  });
+
   test('a balance is no transaction, but a shoe shop is', () => {
     const rows = [
       ['2026-11-01', 900, 'Beginning balance as of 11/01/2026'],
