@@ -1,5 +1,4 @@
 import { STATEMENTS_PROVIDER } from '@savings-rate/domain/providers';
-import { STATEMENTS_PROVIDER } from '@savings-rate/domain/providers';
 import type { Account, BankLink } from '@savings-rate/domain/records/banking';
 import { useTexts } from '../../../i18n/texts';
 import { useMoment } from '../../../i18n/useMoment';
