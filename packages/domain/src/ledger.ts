@@ -6,74 +6,11 @@ import type { Kind, RecordOf } from './records/kinds';
 import { countedMonth, type Transaction } from './records/transaction';
 import type { Profile } from './records/user';
 import { notFound } from './refusal';
-
-/** Records by id, with a list that keeps its identity until one of them changes. */
-class Shelf<Item> {
-  byId = new Map<string, Item>();
-  private listed: readonly Item[] | undefined;
-
-  constructor(private readonly order?: (a: Item, b: Item) => number) {}
-
-  set(id: string, item: Item | null): void {
-    if (item === null) this.byId.delete(id);
-    else this.byId.set(id, item);
-    this.listed = undefined;
-  }
-
-  list(): readonly Item[] {
-    this.listed ??= this.order ? this.sorted(this.order) : [...this.byId.values()];
-    return this.listed;
-  }
-
-  /** Leaves the shelf in that order, so that sorting it after an edit takes one pass. */
-  private sorted(order: (a: Item, b: Item) => number): Item[] {
-    const entries = [...this.byId].sort((a, b) => order(a[1], b[1]));
-    this.byId = new Map(entries);
-    return [...this.byId.values()];
-  }
-}
-
-const NO_TRANSACTIONS: readonly Transaction[] = [];
-
-/** Transactions shelved by a key of theirs. No shelf is empty. */
-class Filing {
-  private readonly shelves = new Map<string, Shelf<Transaction>>();
-  private listedKeys: readonly string[] | undefined;
-
-  constructor(
-    private readonly keyOf: (transaction: Transaction) => string | undefined,
-    private readonly order?: (a: Transaction, b: Transaction) => number,
-  ) {}
-
-  under(key: string): readonly Transaction[] {
-    return this.shelves.get(key)?.list() ?? NO_TRANSACTIONS;
-  }
-
-  /** Highest first. The list keeps its identity until a shelf comes or goes. */
-  keys(): readonly string[] {
-    return (this.listedKeys ??= [...this.shelves.keys()].sort().reverse());
-  }
-
-  replace(before: Transaction | undefined, after: Transaction | null): void {
-    if (before) this.set(before, null);
-    if (after) this.set(after, after);
-  }
-
-  private set(transaction: Transaction, item: Transaction | null): void {
-    const key = this.keyOf(transaction);
-    if (key === undefined) return;
-    let shelf = this.shelves.get(key);
-    const count = this.shelves.size;
-    if (!shelf) this.shelves.set(key, (shelf = new Shelf(this.order)));
-    shelf.set(transaction.id, item);
-    if (shelf.byId.size === 0) this.shelves.delete(key);
-    if (this.shelves.size !== count) this.listedKeys = undefined;
-  }
-}
+import { Filing, Shelf } from './shelves';
 
 export function newestFirst(a: Transaction, b: Transaction): number {
   if (a.date !== b.date) return a.date < b.date ? 1 : -1;
-  return a.id < b.id ? 1 : -1;
+  return Number(a.id < b.id) - Number(a.id > b.id);
 }
 
 /**
