@@ -54,7 +54,7 @@ test('an answer moves the number to the promised rate at once, offline too, and 
   const { page, user } = await openNovember();
   await page.getByText('If it was your own money moving, your rate would be 20.5%.').waitFor();
   await page.context().setOffline(true);
-  await button(page, 'Transfer to myself').click();
+  await button(page, 'From myself').click();
   await see(page, 'You kept 20.5% of your income');
   await page.context().setOffline(false);
   await expect

@@ -15,7 +15,7 @@ describe('axe finds nothing in either theme', () => {
     await choose(page, /^Context/, 'Personal');
     await press(page, /^How we got this number/);
     await checkOverlay(page, /^Month/, 'October 2026');
-    await press(page, 'Transfer to myself');
+    await press(page, 'From myself');
     await checkState(page, 'Nothing left to check');
     await press(page, /^Groceries, .* less/);
     await checkState(page, 'Difference');

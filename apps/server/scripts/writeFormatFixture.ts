@@ -14,7 +14,7 @@ import { succeeded, TestUser } from '../src/testing/testUser';
 const STATEMENT = [
   'Date,Description,Withdrawals,Deposits',
   ...['09', '10', '11'].flatMap((month) => [
-    `2026-${month}-02,BOREAL FOODS PAYROLL,,4000.00`,
+    `2026-${month}-02,FERNHILL PAYROLL,,4000.00`,
     `2026-${month}-03,LOYER GESTION BÉLAIR,1500.00,`,
     `2026-${month}-12,NETFLIX.COM,15.99,`,
     `2026-${month}-20,ÉPICERIE DU COIN,1${month}.00,`,

@@ -33,11 +33,11 @@ export const checkTexts = defineTexts('checks', {
     '{{condition}}, ce mois n’aurait aucun revenu.',
   ],
 
-  answer_in_income: ['It’s income', 'Revenu'],
+  answer_in_income: ['Income', 'Revenu'],
   answer_in_spending: ['Paid back', 'Remboursé'],
-  // Not just "a transfer": the row asked about is often a Zelle or Interac transfer with someone else.
-  answer_in_not_counted: ['Transfer to myself', 'Virement à moi-même'],
+  // Not "a transfer": the row asked about is often a Zelle or Interac transfer with someone else.
+  answer_in_not_counted: ['From myself', 'De moi-même'],
   answer_out_income: ['Income taken back', 'Revenu repris'],
-  answer_out_spending: ['It’s spending', 'Dépense'],
-  answer_out_not_counted: ['Transfer to myself', 'Virement à moi-même'],
+  answer_out_spending: ['Spending', 'Dépense'],
+  answer_out_not_counted: ['To myself', 'À moi-même'],
 });
