@@ -81,7 +81,7 @@ test('another month leaves out the parts that have nothing to say', async () => 
 test.each(THEMES)('the explanation and a figure pass axe in the %s theme', async (colorScheme) => {
   const { page } = await openNovember({ colorScheme });
   expect(await axeViolations(page)).toEqual([]);
-  await button(page, /^Income/).click();
+  await button(page, /^Income \$/).click();
   await button(page, 'Pay $4,820.00').waitFor();
   expect(await axeViolations(page)).toEqual([]);
 });

@@ -36,7 +36,7 @@ export const checkTexts = defineTexts('checks', {
   answer_in_income: ['Income', 'Revenu'],
   answer_in_spending: ['Paid back', 'Remboursé'],
   // Not "a transfer": the row asked about is often a Zelle or Interac transfer with someone else.
-  answer_in_not_counted: ['From myself', 'De moi-même'],
+  answer_in_not_counted: ['From myself', 'De moi'],
   answer_out_income: ['Income taken back', 'Revenu repris'],
   answer_out_spending: ['Spending', 'Dépense'],
   answer_out_not_counted: ['To myself', 'À moi-même'],
