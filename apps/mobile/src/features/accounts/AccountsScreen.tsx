@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isFromFiles } from '@savings-rate/domain/providers';
 import { ACCOUNT_TYPES, type Account, type BankLink } from '@savings-rate/domain/records/banking';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -6,7 +7,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { TabScreen } from '../../components/Screen';
 import { useTexts } from '../../i18n/texts';
 import { useLedger } from '../../sync/hooks';
-import { isFromFiles } from './parts/describe';
 import { BankCard, FilesCard } from './parts/InstitutionCard';
 import { accountTexts } from './texts';
 

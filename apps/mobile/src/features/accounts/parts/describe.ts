@@ -1,13 +1,8 @@
-import { STATEMENTS_PROVIDER } from '@savings-rate/domain/providers';
-import type { Account, BankLink } from '@savings-rate/domain/records/banking';
+import type { Account } from '@savings-rate/domain/records/banking';
 import { useTexts } from '../../../i18n/texts';
 import { useMoment } from '../../../i18n/useMoment';
 import { useProfile } from '../../../sync/hooks';
 import { accountTexts } from '../texts';
-
-export function isFromFiles(link: BankLink): boolean {
-  return link.provider === STATEMENTS_PROVIDER;
-}
 
 /** "Checking ••1111", less a type that the name already says, and a foreign currency when no balance names it. */
 export function useAccountKind({ name, type, mask, currency, balanceCents }: Account): string {

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { addMonths, monthOf, type Month } from '@savings-rate/domain/calendar';
 import { capitalize } from '@savings-rate/domain/format';
-import { STATEMENTS_PROVIDER } from '@savings-rate/domain/providers';
+import { isFromFiles } from '@savings-rate/domain/providers';
 import { checksOf } from '@savings-rate/domain/rate/checks';
+import { explain } from '@savings-rate/domain/rate/explain';
 import { latestRatedMonth } from '@savings-rate/domain/rate/months';
 import type { ContextId } from '@savings-rate/domain/records/fields';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -39,10 +40,13 @@ export function RateCard(): ReactNode {
 
   // Statements arrive after their month, so without data the card leads to the latest month with a rate.
   const latestMonth = hasData ? undefined : latestRatedMonth(ledger, view);
-  const explained = useExplanation(latestMonth ?? current.month, view);
+  const explained = useMemo(
+    () => (latestMonth ? explain(ledger, latestMonth, view) : current),
+    [ledger, latestMonth, view, current],
+  );
   const isRecent = current.trend.some(({ month }) => month === explained.month);
   const { trend } = isRecent ? current : explained;
-  const usesStatements = ledger.all('link').some(({ provider }) => provider === STATEMENTS_PROVIDER);
+  const usesStatements = ledger.all('link').some(isFromFiles);
   // Before payday the card quotes last month's rate, so it says when that one is still in doubt.
   const lastMonth = addMonths(current.month, -1);
   const quotesLastMonth = hasData && current.awaitsPay && current.lastMonthRate !== null;

@@ -1,3 +1,4 @@
+import { accountLabel } from '@savings-rate/domain/accountLabel';
 import { firstDayOf, lastDayOf, monthOf } from '@savings-rate/domain/calendar';
 import type { Note } from '@savings-rate/domain/rate/schema';
 import type { DayRange } from '@savings-rate/domain/records/banking';
@@ -11,7 +12,6 @@ import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useSynced } from '../../../sync/hooks';
 import type { IconName } from '../../../theme/icons';
-import { accountLabel } from '../../accounts/accountLabel';
 import { noteTexts } from './noteTexts';
 import type { PartProps } from './part';
 

@@ -7,16 +7,15 @@ import { Text } from '../../../components/Text';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { explanationTexts } from '../texts';
+import { useShare } from '../useShare';
 import type { PartProps } from './part';
 
 export function SumCard({ explanation, onOpen }: PartProps): ReactNode {
   const t = useTexts(explanationTexts);
   const format = useFormatter();
+  const share = useShare();
   const { rate, incomeCents, spendingCents, keptCents, sixMonths } = explanation;
-  const title =
-    rate === null
-      ? t('noIncome')
-      : t(rate < 0 ? 'overspentShare' : 'keptShare', { rate: format.percent(Math.abs(rate)) });
+  const title = rate === null ? t('noIncome') : share(rate);
   // Refunds can outweigh purchases, and then spending adds to what was kept.
   const operator = spendingCents < 0 ? '+' : '−';
   return (

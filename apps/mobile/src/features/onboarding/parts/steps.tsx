@@ -12,6 +12,7 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { useLedger, useSynced } from '../../../sync/hooks';
 import { explanationTexts } from '../../explanation/texts';
 import { useExplanation, useViewpoint } from '../../explanation/useExplanation';
+import { useShare } from '../../explanation/useShare';
 import { goalTexts } from '../../goals/texts';
 import { useBiometricLock } from '../../lock/useBiometricLock';
 import { onboardingTexts } from '../texts';
@@ -61,7 +62,7 @@ export function LockStep(props: StepProps): ReactNode {
 
 /** An import ends on a number, here as anywhere. */
 function FirstRate({ month }: { month: Month }): ReactNode {
-  const terms = useTexts(explanationTexts);
+  const share = useShare();
   const format = useFormatter();
   const { rate } = useExplanation(month, useViewpoint(undefined));
   if (rate === null) return null;
@@ -71,7 +72,7 @@ function FirstRate({ month }: { month: Month }): ReactNode {
         {capitalize(format.month(month, 'monthYear'))}
       </Text>
       <Text variant="heading" className="text-center">
-        {terms(rate < 0 ? 'overspentShare' : 'keptShare', { rate: format.percent(Math.abs(rate)) })}
+        {share(rate)}
       </Text>
     </Card>
   );

@@ -1,3 +1,4 @@
+import { accountLabel } from '@savings-rate/domain/accountLabel';
 import { capitalize } from '@savings-rate/domain/format';
 import type { Filters } from '@savings-rate/domain/search';
 import { useState, type ReactNode } from 'react';
@@ -11,7 +12,6 @@ import { commonTexts } from '../../../i18n/common';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useLedger, useWholeFrom } from '../../../sync/hooks';
-import { accountLabel } from '../../accounts/accountLabel';
 import { listTexts } from '../texts';
 import { categoryChoices, contextChoices } from './choices';
 

@@ -1,3 +1,4 @@
+import { accountLabel } from '@savings-rate/domain/accountLabel';
 import { convert, rateOn } from '@savings-rate/domain/exchange';
 import { capitalize } from '@savings-rate/domain/format';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
@@ -9,7 +10,6 @@ import { Text } from '../../../components/Text';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useLedger } from '../../../sync/hooks';
-import { accountLabel } from '../../accounts/accountLabel';
 import { detailTexts, listTexts } from '../texts';
 import { countingOf } from './countingSentence';
 import { countingTexts } from './countingTexts';

@@ -1,10 +1,11 @@
+import { accountLabel } from '@savings-rate/domain/accountLabel';
 import './main.css';
 import type { OpenPage } from '../contract';
 import { button, card, el, muted, tile, title } from './elements';
 import { samplesCard, showLinkedSample } from './samples';
 import { show, showExpired } from './screen';
 import { state } from './state';
-import { accountLabel, t } from './texts';
+import { t } from './texts';
 import { Upload } from './upload';
 
 function showStart(page: OpenPage): void {

@@ -1,7 +1,8 @@
+import { accountLabel } from '@savings-rate/domain/accountLabel';
 import type { AccountType } from '@savings-rate/domain/records/banking';
 import type { AccountSummary, Choice, SampleRow, StatementSummary } from '../../statements/contract';
 import { caption, card, el, field, figure, lines, select, type Child } from './elements';
-import { accountLabel, format, t } from './texts';
+import { format, t } from './texts';
 
 const NEW_ACCOUNT = 'new';
 const TYPES: readonly AccountType[] = ['checking', 'savings', 'credit', 'other'];

@@ -113,7 +113,3 @@ export function t(key: keyof typeof TEXTS, ...blanks: string[]): string {
 }
 
 export const format = formatterFor(state.locale, 'homeCurrency' in state ? state.homeCurrency : '');
-
-export function accountLabel({ name, mask }: { name: string; mask?: string }): string {
-  return mask && !name.includes(mask) ? `${name} ••${mask}` : name;
-}

@@ -1,4 +1,4 @@
-import type { Account } from '@savings-rate/domain/records/banking';
+import type { Account } from './records/banking';
 
 /** "Visa ••4242" */
 export function accountLabel({ name, mask }: Pick<Account, 'name' | 'mask'>): string {
