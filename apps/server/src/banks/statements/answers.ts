@@ -5,6 +5,8 @@ import type { DateOrder, PurchaseSign, SignClues, Statement } from './statement'
 export interface Answers {
   dateOrder?: DateOrder;
   purchaseSign?: PurchaseSign;
+  /** No one's answer, but what a payment row showed in one of the account's earlier files. */
+  byEarlierPayment?: PurchaseSign;
 }
 
 export function opposite(sign: PurchaseSign): PurchaseSign {
@@ -18,14 +20,24 @@ export function usualSign({ positiveCount, negativeCount }: SignClues): Purchase
   return positiveCount > negativeCount ? 'positive' : 'negative';
 }
 
-function signFor(clues: SignClues, type?: AccountType, answer?: PurchaseSign): PurchaseSign | undefined {
-  const { byBalance, byCardPayment, byBarePayment, byWording, negativeCount } = clues;
+function cardSignFor(
+  clues: SignClues,
+  { purchaseSign, byEarlierPayment }: Answers,
+): PurchaseSign | undefined {
+  const { byBalance, byCardPayment, byBarePayment, byWording } = clues;
+  const stated = byCardPayment ?? purchaseSign ?? byBarePayment;
+  if (stated) return stated;
   const usual = usualSign(clues);
-  if (type === 'credit') {
-    return (
-      byCardPayment ?? answer ?? byBarePayment ?? usual ?? (byBalance && opposite(byBalance)) ?? byWording
-    );
-  }
+  // In a month of refunds, most rows are no purchases.
+  if (usual && (byEarlierPayment ?? byWording) === opposite(usual)) return undefined;
+  return byEarlierPayment ?? usual ?? (byBalance && opposite(byBalance)) ?? byWording;
+}
+
+function signFor(clues: SignClues, answers: Answers, type?: AccountType): PurchaseSign | undefined {
+  if (type === 'credit') return cardSignFor(clues, answers);
+  const { byBalance, byWording, negativeCount } = clues;
+  const { purchaseSign: answer } = answers;
+  const usual = usualSign(clues);
   if ((type === 'checking' || type === 'savings') && byBalance) return byBalance;
   // Banks write withdrawals negative, so only a file that looks otherwise is asked about.
   if (answer || byWording === 'negative') return answer ?? byWording;
@@ -60,6 +72,6 @@ export function withAnswers(statement: Statement, answers: Answers, type?: Accou
   if (settled.dateDoubt && answers.dateOrder) {
     settled = { ...(answers.dateOrder === 'dmy' ? dayFirst(settled) : settled), dateDoubt: undefined };
   }
-  const sign = settled.signDoubt && signFor(settled.signDoubt, type, answers.purchaseSign);
+  const sign = settled.signDoubt && signFor(settled.signDoubt, answers, type);
   return sign ? { ...(sign === 'positive' ? reversed(settled) : settled), signDoubt: undefined } : settled;
 }

@@ -76,6 +76,8 @@ export interface Statement {
   dateDoubt?: DateExample[];
   /** The file does not settle the sign. Until it is answered, negative amounts are money out. */
   signDoubt?: SignClues;
+  /** The sign that a payment row shows for the purchases in a card's one column of amounts. */
+  byCardPayment?: PurchaseSign;
 }
 
 /** From the first row to the last. */

@@ -99,5 +99,9 @@ export function isStatus(cell: string): boolean {
 
 /** A wallet also lists what it charged straight to a card or a bank, whose own statement has that row. */
 export function isPaidElsewhere(fundingSource: string): boolean {
-  return fundingSource !== '' && !/balance/i.test(fundingSource);
+  return fundingSource !== '' && !/balance|^your cash$/i.test(fundingSource);
+}
+
+export function isBetweenPeople(type: string): boolean {
+  return /\bp2p\b/i.test(type);
 }

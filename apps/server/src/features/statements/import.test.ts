@@ -45,6 +45,29 @@ describe('a preview', () => {
   });
 });
 
+describe('after a card’s file whose payment showed the sign', () => {
+  const card = { accountName: 'Visa', accountType: 'credit' };
+  async function afterFirstFile() {
+    const importer = await start();
+    const purchases = ['13', '14', '15'].map((day) => `2026-10-${day},ALDI,${day}.00`);
+    await importer.add(csv(...purchases, '2026-10-20,PAYMENT - THANK YOU,-30.00'), card);
+    return importer;
+  }
+
+  test('a month of refunds alone is asked about, not taken for purchases', async () => {
+    const { send, add } = await afterFirstFile();
+    const refunds = csv('2026-11-16,ALDI,-13.00', '2026-11-17,ALDI,-14.00');
+    expect((await send(refunds, card)).body.question?.field).toBe('purchaseSign');
+    expect(await add(refunds, { ...card, purchaseSign: 'positive' })).toMatchObject([{ moneyInCents: 2700 }]);
+  });
+
+  test('a month of one row needs no question', async () => {
+    const { add } = await afterFirstFile();
+    expect(await add(csv('2026-11-16,ALDI,-13.00'), card)).toMatchObject([{ moneyInCents: 1300 }]);
+    expect(await add(csv('2026-12-16,LIDL,7.00'), card)).toMatchObject([{ moneyOutCents: 700 }]);
+  });
+});
+
 test('a question is asked once for an account, until its import is undone', async () => {
   const { send, add, rows, undo } = await start();
   const [{ account }] = await add(csv('2026-01-15,ALDI,-1.00'), NAMED);

@@ -34,6 +34,12 @@ const LEADING_ACCOUNT = /^\D*\d{6,}[^.,]*$/;
 const TYPE_WORD = /^(?:debit|credit|check|dslip|pos|atm|other|xfer|dep|int|fee|payment|[A-Z]+_[A-Z_]+)$/i;
 const UNNAMED_TYPE = /^(?:debit|credit|dr|cr|d|c|purchase|payment)$/i;
 
+/** The first of these columns that the row fills. */
+export function cellAt(cells: readonly string[], columns: readonly number[] | undefined): string {
+  if (columns) for (const at of columns) if (cells[at]) return cells[at];
+  return '';
+}
+
 function headerIndex(lines: readonly Line[]): number {
   const top = lines.slice(0, HEADER_SEARCH_LINES);
   const roles = top.map(({ cells }) => (cells.some((cell) => readDate(cell)) ? [] : rolesOf(cells)));
@@ -200,5 +206,9 @@ export function shapeOf(lines: Line[]): Shape {
     columns.out = columns.in = undefined;
   } else if (columns.out ?? columns.in) columns.amount = undefined;
   if (layout.holders) Object.assign(columns, { card: columns.accountNumber, accountNumber: undefined });
+  if (layout.wallet) {
+    const otherEnd = columns.accountNumber ?? columns.accountName;
+    Object.assign(columns, { otherEnd, accountNumber: undefined, accountName: undefined });
+  }
   return { header, layout, columns, isOrderAssumed, body, width };
 }

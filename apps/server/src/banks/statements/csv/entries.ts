@@ -1,14 +1,10 @@
 import { sumOf, type Cents } from '@savings-rate/domain/money';
-import { decimalMarkOf, isAmount, readAmount, type DecimalMark } from '../amounts';
 import { readDateCell, type DateReadings } from '../dates';
 import { badAmount, badDate, tooManyRows } from '../refusals';
 import { MAX_FILE_ROWS } from '../statement';
-import type { Columns, Shape } from './columns';
-import { headerWords } from './headers';
-import { isAside, mended } from './oddLines';
-import type { Line } from './table';
 import {
   isBalanceLine,
+  isBetweenPeople,
   isPaidElsewhere,
   isPending,
   isTotalsLine,
@@ -17,9 +13,14 @@ import {
   isWalletTopUp,
   PENDING_PREFIX,
 } from '../wording';
+import { cellAt, type Columns, type Shape } from './columns';
+import { headerWords } from './headers';
+import { moneyReader, type Amount } from './money';
+import { isAside, mended } from './oddLines';
+import type { Line } from './table';
 
 /** A transaction's line, before the date order and the sign of a purchase are known. */
-export interface Entry {
+export interface Entry extends Amount {
   line: number;
   cells: string[];
   /** How many times the header has come again above it. */
@@ -28,49 +29,10 @@ export interface Entry {
   date?: DateReadings;
   writtenDate: string;
   postedDate?: DateReadings;
-  /** As the file wrote it; from two columns, money in less money out. */
-  cents: Cents;
-  /** The column that the amount is from. */
-  amountAt: number;
   /** From a column of its own, and positive unless it was given back. */
   fee: Cents;
   balance?: Cents;
   pending: boolean;
-}
-
-const SAMPLE_ROWS = 2000;
-const NO_AMOUNT = /^(?:[-–—$ ]*|n\/a|null)$/i;
-
-/** The first of these columns that the row fills. */
-export function cellAt(cells: readonly string[], columns: readonly number[] | undefined): string {
-  if (columns) for (const at of columns) if (cells[at]) return cells[at];
-  return '';
-}
-
-function fileDecimalMark({ body, columns }: Shape): DecimalMark | undefined {
-  const money = [columns.amount, columns.out, columns.in, columns.balance].flatMap((own) => own ?? []);
-  for (const { cells } of body) {
-    for (const at of money) {
-      const mark = decimalMarkOf(cells[at] ?? '');
-      if (mark && isAmount(cells[at] ?? '')) return mark;
-    }
-  }
-  return undefined;
-}
-
-/** Banks write a column of money out, or of money in, with either sign. The rarer sign is a reversal. */
-function usualSignOf({ body, columns: all }: Shape, columns: readonly number[] | undefined): number {
-  let lead = 0;
-  for (const { cells } of body.slice(0, SAMPLE_ROWS)) {
-    // Some credit unions write a hold with the other sign.
-    if (PENDING_PREFIX.test(cellAt(cells, all.description))) continue;
-    lead += Math.sign(readAmount(cellAt(cells, columns), '.') ?? 0);
-  }
-  return Math.sign(lead);
-}
-
-function fillsBothSides(cells: readonly string[], columns: Columns): boolean {
-  return isAmount(cellAt(cells, columns.out)) && isAmount(cellAt(cells, columns.in));
 }
 
 /** A last row that has a date is a total only if it says so and adds up, since merchants are called Total too. */
@@ -80,20 +42,28 @@ function endsWithTotal(entries: readonly Entry[], columns: Columns): boolean {
   return sumOf(entries, ({ cents }) => cents) === 2 * last.cents;
 }
 
+function hasStatus(
+  cells: readonly string[],
+  { status }: Columns,
+  fits: (status: string) => boolean,
+): boolean {
+  return status?.some((at) => fits(cells[at] ?? '')) ?? false;
+}
+
+function movedNoMoney(cells: readonly string[], columns: Columns): boolean {
+  return hasStatus(cells, columns, isVoid) || isWalletHold(cellAt(cells, columns.type));
+}
+
+/** What paid for a wallet's row. Only a payment sent to a person has its source for its other end. */
+function fundingOf(cells: readonly string[], columns: Columns, cents: Cents): string {
+  const isSent = columns.otherEnd && cents < 0 && isBetweenPeople(cellAt(cells, columns.type));
+  return cellAt(cells, isSent ? columns.otherEnd : columns.funding);
+}
+
 /** The transactions of a table. Titles, totals and balances are passed over; any other odd line is refused. */
 export function entriesOf(shape: Shape, separator: string): Entry[] {
   const { body, columns, header } = shape;
-  const mark = fileDecimalMark(shape);
-  const sides = columns.amount
-    ? [{ columns: columns.amount, direction: 0, usual: 0 }]
-    : [
-        { columns: columns.out ?? [], direction: -1, usual: usualSignOf(shape, columns.out) },
-        { columns: columns.in ?? [], direction: 1, usual: usualSignOf(shape, columns.in) },
-      ];
-  // Where the unused side is always 0, a row with a 0 and a blank has lost its amount.
-  const sample = body.slice(0, SAMPLE_ROWS);
-  const writesZeros =
-    sample.filter(({ cells }) => fillsBothSides(cells, columns)).length * 2 >= sample.length;
+  const money = moneyReader(shape);
   const headerLine = header?.map(headerWords).join();
   const pendingFlagAt = header?.findIndex((name) => /^(?:is\W?)?pending$/i.test(name)) ?? -1;
   const dates = new Map<string, DateReadings | undefined>();
@@ -102,37 +72,7 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
     return dates.get(written);
   };
 
-  function amountOf(
-    line: number,
-    cells: readonly string[],
-    pending: boolean,
-  ): { cents: Cents; amountAt: number } | undefined {
-    let found: { cents: Cents; amountAt: number } | undefined;
-    for (const side of sides) {
-      for (const at of side.columns) {
-        const text = cells[at] ?? '';
-        if (NO_AMOUNT.test(text)) continue;
-        const written = readAmount(text, mark);
-        if (written === undefined) throw badAmount(line, text);
-        const usual = (!pending && side.usual) || Math.sign(written);
-        const cents = side.direction ? side.direction * written * usual : written;
-        found = { cents: (found?.cents ?? 0) + cents, amountAt: found?.cents ? found.amountAt : at };
-        if (cents !== 0) break;
-      }
-    }
-    return found?.cents === 0 && writesZeros && !fillsBothSides(cells, columns) ? undefined : found;
-  }
-
-  const feeSign = usualSignOf(shape, columns.fee) || 1;
-  function feeOf(line: number, cells: readonly string[]): Cents {
-    const text = cellAt(cells, columns.fee);
-    const written = NO_AMOUNT.test(text) ? 0 : readAmount(text, mark);
-    if (written === undefined) throw badAmount(line, text);
-    return feeSign * written;
-  }
-
   const entries: Entry[] = [];
-  const moneyColumns = sides.flatMap((side) => side.columns);
   const isDated = ({ cells }: Line): boolean =>
     dateOf(cellAt(cells, columns.date) || cellAt(cells, columns.postedDate)) !== undefined;
   const lastDated = body.findLast(isDated)?.number ?? 0;
@@ -147,29 +87,27 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
       if (words === headerLine && entries.at(-1)?.section === section) section += 1;
       if (/^(?:pending|posted) transactions,*$/.test(words)) isUnderPending = isPending(words);
       const place = { isAtTop: entries.length === 0, isAtEnd: number > lastDated };
-      if (words === headerLine || isAside(line.cells, moneyColumns, place)) continue;
+      if (words === headerLine || isAside(line.cells, money.amountColumns, place)) continue;
     }
     const cells = mended(line, shape, separator);
     const writtenPosted = cellAt(cells, columns.postedDate);
     const writtenDate = cellAt(cells, columns.date) || writtenPosted;
     const [date, postedDate] = [dateOf(writtenDate), dateOf(writtenPosted)];
     const description = cellAt(cells, columns.description);
-    const type = cellAt(cells, columns.type);
-    const statuses = columns.status?.map((at) => cells[at] ?? '') ?? [];
     const pending =
       isUnderPending ||
-      (statuses.some(isPending) && !isWalletTopUp(type)) ||
+      (hasStatus(cells, columns, isPending) && !isWalletTopUp(cellAt(cells, columns.type))) ||
       /^(?:true|yes|y|1)$/i.test(cells[pendingFlagAt] ?? '') ||
       PENDING_PREFIX.test(description) ||
       (!postedDate && isPending(writtenPosted)) ||
       (!date && (isPending(writtenDate) || isPending(description)));
     if (!date && !pending) throw badDate(number, writtenDate);
-    if (statuses.some(isVoid) || isWalletHold(type) || isPaidElsewhere(cellAt(cells, columns.funding)))
-      continue;
-    const balance = readAmount(cellAt(cells, columns.balance), mark);
+    if (movedNoMoney(cells, columns)) continue;
+    const balance = money.balanceOf(cells);
     const isBalance = isBalanceLine(description);
-    const amount = isBalance ? undefined : amountOf(number, cells, pending);
-    const fee = isBalance ? 0 : feeOf(number, cells);
+    const amount = isBalance ? undefined : money.amountOf(number, cells, pending);
+    if (isPaidElsewhere(fundingOf(cells, columns, amount?.cents ?? 0))) continue;
+    const fee = isBalance ? 0 : money.feeOf(number, cells);
     // Beside two columns of money, a fee may have its row to itself.
     if (amount ?? (fee !== 0 && !columns.amount)) {
       const { cents = 0, amountAt = 0 } = amount ?? {};

@@ -14,6 +14,7 @@ export type Role =
   | 'note'
   | 'party'
   | 'funding'
+  | 'otherEnd'
   | 'type'
   | 'status'
   | 'category'

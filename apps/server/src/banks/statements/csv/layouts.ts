@@ -23,6 +23,8 @@ export interface Layout {
   fees?: 'included' | 'apart';
   /** The account number column holds the card that a row was paid with. */
   holders?: true;
+  /** The account column holds the other end of a row: the wallet's balance, its own card, or a linked one. */
+  wallet?: true;
   /** Each repeat of the header starts another account. */
   headerPerAccount?: true;
 }
@@ -61,7 +63,7 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'SoFi', ...US, monthFirst: undefined, header: 'Date,Description,Type,Amount,Current balance,Status', only: '' },
   { bank: 'Truist', ...US, purchases: undefined, header: 'Posted Date,Transaction Date,Transaction Type,Check/Serial #' },
   { bank: 'Venmo', ...US, header: 'Datetime,From,To,Amount (total),Funding Source' },
-  { bank: 'Cash App', ...US, ...CHECKING, holders: true, header: 'Transaction Type,Net Amount,Asset Type,Asset Price' },
+  { bank: 'Cash App', ...US, ...CHECKING, wallet: true, header: 'Transaction Type,Net Amount,Asset Type,Asset Price' },
   { bank: 'PayPal', purchases: 'negative', header: 'Date,Time,TimeZone,Name,Type,Status' },
   { bank: 'PayPal', purchases: 'negative', header: 'Date,Time,Time Zone,Name,Type,Status' },
   { bank: 'Revolut', purchases: 'negative', fees: 'apart', header: 'Product,Started Date,Completed Date,Amount,Fee' },

@@ -71,6 +71,38 @@ test('a wallet’s rows name the other person, and leave out what a card paid', 
   ).toEqual(['40 Sam Roe tickets', '-25 Lee Poe dinner', '-15 Standard Transfer']);
 });
 
+describe('Cash App’s Account column', () => {
+  const header =
+    'Date,Transaction Type,Amount,Fee,Net Amount,Asset Type,Asset Price,Notes,Name of sender/receiver,Account';
+  const line = (type, amount, name, account) =>
+    `2026-11-16 12:01:00 EST,${type},${amount},$0,${amount},,,,${name},${account}`;
+
+  test('leaves out a payment that a linked card funded, and nothing that moved the balance', () => {
+    expect(
+      rowsOf(
+        header,
+        line('Sent P2P', '-$900', 'Lee Poe', 'Visa Debit 1230'),
+        line('P2P', '-$800', 'Lee Poe', 'Chase Bank 4411'),
+        line('Sent P2P', '-$25', 'Sam Roe', 'Your Cash'),
+        line('P2P', '-$20', 'Sam Roe', 'Cash Balance'),
+        line('P2P', '$40', 'Sam Roe', 'Visa Debit 1230'),
+        line('Cash out', '-$15', '', 'Visa Debit 1230'),
+        line('Cash Card Debit', '-$5', 'ALDI', 'Visa Debit 0987'),
+      ),
+    ).toEqual(['-25 Sam Roe', '-20 Sam Roe', '40 Sam Roe', '-15 Cash out', '-5 ALDI']);
+  });
+
+  test('neither splits the file nor gives it a linked card’s number', () => {
+    const cashOut = line('Cash out', '-$15', '', 'Visa Debit 1230');
+    const received = line('Received P2P', '$40', 'Sam Roe', 'Your Cash');
+    for (const lines of [[received, received, cashOut], [cashOut]]) {
+      const statements = read([header, ...lines].join('\n'));
+      expect(statements.map(({ rows }) => rows.length)).toEqual([lines.length]);
+      expect(statements[0].label ?? statements[0].number ?? statements[0].cardMasks).toBeUndefined();
+    }
+  });
+});
+
 test('the closing balance includes the newest rows, which have none yet', () => {
   const lines = ['2026-11-04,C,-1.00,', '2026-11-03,B,-5.00,90.00', '2026-11-02,A,-7.00,95.00'];
   const [{ balance }] = read(['Date,Description,Amount,Balance', ...lines].join('\n'), 'checking');

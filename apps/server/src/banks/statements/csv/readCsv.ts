@@ -6,9 +6,9 @@ import { accountNumberFrom, accountTypeFrom, currencyFrom } from '../identity';
 import { badDate, tooManyAccounts } from '../refusals';
 import { MAX_FILE_ACCOUNTS, spanOf, type DateExample, type FileRow, type Statement } from '../statement';
 import { chainOf } from './balances';
-import { shapeOf, type Shape } from './columns';
+import { cellAt, shapeOf, type Shape } from './columns';
 import { dateOrderOf } from './dateOrder';
-import { cellAt, entriesOf, type Entry } from './entries';
+import { entriesOf, type Entry } from './entries';
 import { withFees } from './fees';
 import { currencyInHeader, headerWords } from './headers';
 import { signsOf } from './signs';
@@ -150,7 +150,8 @@ function statementOf(
     };
   });
   const descriptions = rows.map(({ description }) => description);
-  const { inflows, doubt, isCard } = withFees(signsOf(entries, descriptions, shape), entries, layout);
+  const signs = signsOf(entries, descriptions, shape);
+  const { inflows, doubt, isCard, byCardPayment } = withFees(signs, entries, layout);
   rows.forEach((row, at) => (row.amountCents = -(inflows[at] ?? 0) || 0));
 
   const cardMasks = cardMasksOf(entries, shape);
@@ -179,6 +180,7 @@ function statementOf(
     balance: closingBalance(entries, rows),
     dateDoubt: examples.length > 0 ? examples : undefined,
     signDoubt: doubt,
+    byCardPayment,
   };
 }
 

@@ -18,6 +18,11 @@ describe('a file of a row or two', () => {
     expect(signDoubt).toBeDefined();
   });
 
+  test.each(['', '-'])('asks before it takes a card’s refunds of %s5.00 for its usual purchases', (sign) => {
+    const file = `Date,Description,Amount\n2026-11-16,ALDI REFUND,${sign}5.00\n2026-11-17,REFUND LIDL,${sign}6.00`;
+    expect(read(file, 'credit')[0].signDoubt).toBeDefined();
+  });
+
   test('knows a card’s payment by that word alone', () => {
     const file = 'Date,Description,Amount\n2026-11-16,ONLINE PAYMENT,600.00\n2026-11-17,ALDI,6.00';
     expect(read(file, 'credit')[0].rows.map(({ amountCents }) => amountCents)).toEqual([-60_000, -600]);

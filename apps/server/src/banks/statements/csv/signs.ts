@@ -3,8 +3,8 @@ import { opposite, usualSign } from '../answers';
 import { noDirection } from '../refusals';
 import { SIGN_EXAMPLE_COUNT, type PurchaseSign, type SignClues } from '../statement';
 import { chainOf } from './balances';
-import type { Shape } from './columns';
-import { cellAt, type Entry } from './entries';
+import { cellAt, type Shape } from './columns';
+import type { Entry } from './entries';
 import {
   isBarePayment,
   isCardPayment,
@@ -20,6 +20,7 @@ export interface Signs {
   doubt?: SignClues;
   /** The rows read as a card's. */
   isCard?: boolean;
+  byCardPayment?: PurchaseSign;
 }
 
 type Directions = (Direction | undefined)[];
@@ -171,5 +172,8 @@ export function signsOf(entries: readonly Entry[], descriptions: readonly string
   const isLayoutContradicted = byLayout && isCard && clues.byCardPayment === opposite(byLayout);
   const sign =
     byType ?? (isLayoutContradicted ? undefined : byLayout) ?? (isCard ? clues.byCardPayment : undefined);
-  return sign ? signed(sign) : { inflows: written, doubt: clues };
+  return {
+    byCardPayment: clues.byCardPayment,
+    ...(sign ? signed(sign) : { inflows: written, doubt: clues }),
+  };
 }

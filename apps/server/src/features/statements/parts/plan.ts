@@ -77,6 +77,7 @@ function settled(book: Book, { statement, choice }: Clues, place: Place): Statem
   const answers = {
     dateOrder: (statement.dateDoubt && choice.dateOrder) ?? remembered?.dateOrder,
     purchaseSign: (statement.signDoubt && choice.purchaseSign) ?? remembered?.purchaseSign,
+    byEarlierPayment: statement.byCardPayment ?? remembered?.byEarlierPayment,
   };
   const result = withAnswers(statement, answers, book.account.type);
   if (result.dateDoubt) throw new Unanswered({ ...place, field: 'dateOrder', examples: result.dateDoubt });

@@ -1,0 +1,96 @@
+import type { Cents } from '@savings-rate/domain/money';
+import { decimalMarkOf, isAmount, readAmount, type DecimalMark } from '../amounts';
+import { badAmount } from '../refusals';
+import { PENDING_PREFIX } from '../wording';
+import { cellAt, type Columns, type Shape } from './columns';
+
+export interface Amount {
+  /** As the file wrote it; from two columns, money in less money out. */
+  cents: Cents;
+  /** The column that the amount is from. */
+  amountAt: number;
+}
+
+interface MoneyReader {
+  amountColumns: number[];
+  amountOf(line: number, cells: readonly string[], pending: boolean): Amount | undefined;
+  feeOf(line: number, cells: readonly string[]): Cents;
+  balanceOf(cells: readonly string[]): Cents | undefined;
+}
+
+const SAMPLE_ROWS = 2000;
+const NO_AMOUNT = /^(?:[-–—$ ]*|n\/a|null)$/i;
+
+function fileDecimalMark({ body, columns }: Shape): DecimalMark | undefined {
+  const money = [columns.amount, columns.out, columns.in, columns.balance].flatMap((own) => own ?? []);
+  for (const { cells } of body) {
+    for (const at of money) {
+      const mark = decimalMarkOf(cells[at] ?? '');
+      if (mark && isAmount(cells[at] ?? '')) return mark;
+    }
+  }
+  return undefined;
+}
+
+/** Banks write a column of money out, or of money in, with either sign. The rarer sign is a reversal. */
+function usualSignOf({ body, columns: all }: Shape, columns: readonly number[] | undefined): number {
+  let lead = 0;
+  for (const { cells } of body.slice(0, SAMPLE_ROWS)) {
+    // Some credit unions write a hold with the other sign.
+    if (PENDING_PREFIX.test(cellAt(cells, all.description))) continue;
+    lead += Math.sign(readAmount(cellAt(cells, columns), '.') ?? 0);
+  }
+  return Math.sign(lead);
+}
+
+function fillsBothSides(cells: readonly string[], columns: Columns): boolean {
+  return isAmount(cellAt(cells, columns.out)) && isAmount(cellAt(cells, columns.in));
+}
+
+/** Reads a row's sums by the habits of the whole table. */
+export function moneyReader(shape: Shape): MoneyReader {
+  const { body, columns } = shape;
+  const mark = fileDecimalMark(shape);
+  const sides = columns.amount
+    ? [{ columns: columns.amount, direction: 0, usual: 0 }]
+    : [
+        { columns: columns.out ?? [], direction: -1, usual: usualSignOf(shape, columns.out) },
+        { columns: columns.in ?? [], direction: 1, usual: usualSignOf(shape, columns.in) },
+      ];
+  // Where the unused side is always 0, a row with a 0 and a blank has lost its amount.
+  const sample = body.slice(0, SAMPLE_ROWS);
+  const writesZeros =
+    sample.filter(({ cells }) => fillsBothSides(cells, columns)).length * 2 >= sample.length;
+
+  function amountOf(line: number, cells: readonly string[], pending: boolean): Amount | undefined {
+    let found: Amount | undefined;
+    for (const side of sides) {
+      for (const at of side.columns) {
+        const text = cells[at] ?? '';
+        if (NO_AMOUNT.test(text)) continue;
+        const written = readAmount(text, mark);
+        if (written === undefined) throw badAmount(line, text);
+        const usual = (!pending && side.usual) || Math.sign(written);
+        const cents = side.direction ? side.direction * written * usual : written;
+        found = { cents: (found?.cents ?? 0) + cents, amountAt: found?.cents ? found.amountAt : at };
+        if (cents !== 0) break;
+      }
+    }
+    return found?.cents === 0 && writesZeros && !fillsBothSides(cells, columns) ? undefined : found;
+  }
+
+  const feeSign = usualSignOf(shape, columns.fee) || 1;
+  function feeOf(line: number, cells: readonly string[]): Cents {
+    const text = cellAt(cells, columns.fee);
+    const written = NO_AMOUNT.test(text) ? 0 : readAmount(text, mark);
+    if (written === undefined) throw badAmount(line, text);
+    return feeSign * written;
+  }
+
+  return {
+    amountColumns: sides.flatMap((side) => side.columns),
+    amountOf,
+    feeOf,
+    balanceOf: (cells) => readAmount(cellAt(cells, columns.balance), mark),
+  };
+}
