@@ -1,5 +1,6 @@
 import { describe, test } from 'vitest';
 import { startTestServer } from '../../apps/server/src/testing/testServer';
+import { succeeded } from '../../apps/server/src/testing/testUser';
 import { checkState } from '../support/axe';
 import { openApp, openSignedIn, openTab, signIn } from '../support/browser';
 import { halfYearUser } from '../support/halfYear';
@@ -33,6 +34,32 @@ describe('axe finds nothing in either theme', () => {
     await checkState(page, 'We can’t reach the server');
     await Promise.all([page.waitForResponse('**/auth/sign-out'), press(page, 'Sign out')]);
     await checkState(page, /^Your session has ended/);
+  });
+
+  test('while older months are still arriving', async () => {
+    const server = await startTestServer();
+    const user = await server.signUp();
+    const october = Array.from({ length: 1600 }, () => ['2026-10-14', -1, 'KROGER'] as const);
+    await server.addRows(user, [['2026-08-03', -5, 'ALDI'], ...october]);
+    succeeded(await user.edit('editProfile', { onboarded: true }));
+    const page = await openApp(server, { path: '/app/rate/2026-08' });
+    await page.route('**/sync?cursor=*', () => undefined);
+    await signIn(page, user);
+    await checkState(page, 'August');
+    await page.getByRole('progressbar').waitFor();
+    await press(page, 'Back');
+    await openTab(page, 'Transactions');
+    await page.getByRole('textbox', { name: 'Search' }).fill('aldi');
+    await checkState(page, 'Older months are still loading…');
+  });
+
+  test('on a screen that has failed', async () => {
+    const server = await startTestServer();
+    const user = await halfYearUser(server);
+    await server.services.ledgers.write(user.id, ({ draft }) =>
+      draft.put('goal', { ...draft.require('goal', 'goal0'), targetDate: 'no day' }),
+    );
+    await checkState(await openSignedIn(server, user, { path: '/app/goals/goal0' }), 'Try again');
   });
 
   test('on a newcomer’s empty screens', async () => {

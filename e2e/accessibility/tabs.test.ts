@@ -1,4 +1,4 @@
-import { describe, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { linkSample } from '../../apps/server/src/testing/sampleBank';
 import { startTestServer } from '../../apps/server/src/testing/testServer';
 import { succeeded } from '../../apps/server/src/testing/testUser';
@@ -19,6 +19,20 @@ describe('axe finds nothing in either theme', () => {
     await checkState(page, 'Nothing left to check');
     await press(page, /^Groceries, .* less/);
     await checkState(page, 'Difference');
+  });
+
+  test('on the explanation and every tab in French', async () => {
+    const server = await startTestServer();
+    const user = await halfYearUser(server, { locale: 'fr-CA' });
+    const page = await openSignedIn(server, user, { path: '/app/rate/2026-11', locale: 'fr-CA' });
+    await checkState(page, 'De moi');
+    await press(page, 'Retour');
+    const tabs = await page.getByRole('tab').all();
+    expect(tabs).toHaveLength(5);
+    for (const tab of tabs) {
+      await tab.click();
+      await checkState(page);
+    }
   });
 
   test('in Goals', async () => {
