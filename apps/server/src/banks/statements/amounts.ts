@@ -56,3 +56,17 @@ export function readAmount(text: string, fileMark?: DecimalMark): Cents | undefi
 export function isAmount(text: string): boolean {
   return readAmount(text, '.') !== undefined;
 }
+
+/** The mark of a file's first amount that shows one. It tells `1,450` as a thousand from a dollar and a half. */
+export function decimalMarkIn<Row>(
+  rows: readonly Row[],
+  amountsOf: (row: Row) => string[],
+): DecimalMark | undefined {
+  for (const row of rows) {
+    for (const text of amountsOf(row)) {
+      const mark = decimalMarkOf(text);
+      if (mark && isAmount(text)) return mark;
+    }
+  }
+  return undefined;
+}

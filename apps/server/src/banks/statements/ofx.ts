@@ -1,6 +1,6 @@
 import { daysBetween, type Day } from '@savings-rate/domain/calendar';
 import type { AccountType } from '@savings-rate/domain/records/banking';
-import { decimalMarkOf, readAmount, type DecimalMark } from './amounts';
+import { decimalMarkIn, readAmount, type DecimalMark } from './amounts';
 import { readDate } from './dates';
 import { describe, labelFrom, merchantCodeFrom } from './descriptions';
 import { accountNumberFrom, accountTypeFrom, currencyFrom } from './identity';
@@ -115,15 +115,6 @@ function corrected(entries: readonly Entry[]): Entry[] {
   });
 }
 
-/** Tells `1,450` as a thousand from `1,450` as a dollar and a half. */
-function decimalMarkIn(entries: readonly Entry[]): DecimalMark {
-  for (const { values } of entries) {
-    const mark = decimalMarkOf(values.get('TRNAMT') ?? '');
-    if (mark) return mark;
-  }
-  return '.';
-}
-
 export function readOfx(original: string): Statement[] {
   const text = original.replace(BARE_BRACKET, '&lt;');
   const days = new Map<string, Day | undefined>();
@@ -166,7 +157,7 @@ export function readOfx(original: string): Statement[] {
     const period = from && to && from <= to ? { from, to } : undefined;
     // A period with no rows still says that nothing happened in it.
     if (entries.length === 0 && !(number && period && type !== 'other')) return [];
-    const mark = decimalMarkIn(entries);
+    const mark = decimalMarkIn(entries, (entry) => [entry.values.get('TRNAMT') ?? '']) ?? '.';
     const rows = entries.map((entry) => rowOf(entry, mark, number?.digits));
     const accountType = type ?? accountTypeFrom(values.get('ACCTTYPE'));
     const signDoubt = mendSigns(rows, accountType, (row) => lineAt(text, entries[row]?.at ?? 0));

@@ -1,5 +1,5 @@
 import type { Cents } from '@savings-rate/domain/money';
-import { decimalMarkOf, isAmount, readAmount, type DecimalMark } from '../amounts';
+import { decimalMarkIn, isAmount, readAmount } from '../amounts';
 import { badAmount } from '../refusals';
 import { PENDING_PREFIX } from '../wording';
 import { cellAt, type Columns, type Shape } from './columns';
@@ -21,17 +21,6 @@ interface MoneyReader {
 const SAMPLE_ROWS = 2000;
 const NO_AMOUNT = /^(?:[-–—$ ]*|n\/a|null)$/i;
 
-function fileDecimalMark({ body, columns }: Shape): DecimalMark | undefined {
-  const money = [columns.amount, columns.out, columns.in, columns.balance].flatMap((own) => own ?? []);
-  for (const { cells } of body) {
-    for (const at of money) {
-      const mark = decimalMarkOf(cells[at] ?? '');
-      if (mark && isAmount(cells[at] ?? '')) return mark;
-    }
-  }
-  return undefined;
-}
-
 /** Banks write a column of money out, or of money in, with either sign. The rarer sign is a reversal. */
 function usualSignOf({ body, columns: all }: Shape, columns: readonly number[] | undefined): number {
   let lead = 0;
@@ -50,7 +39,8 @@ function fillsBothSides(cells: readonly string[], columns: Columns): boolean {
 /** Reads a row's sums by the habits of the whole table. */
 export function moneyReader(shape: Shape): MoneyReader {
   const { body, columns } = shape;
-  const mark = fileDecimalMark(shape);
+  const sums = [columns.amount, columns.out, columns.in, columns.balance].flatMap((own) => own ?? []);
+  const mark = decimalMarkIn(body, ({ cells }) => sums.map((at) => cells[at] ?? ''));
   const sides = columns.amount
     ? [{ columns: columns.amount, direction: 0, usual: 0 }]
     : [
