@@ -50,7 +50,10 @@ export function RateCard(): ReactNode {
   // Before payday the card quotes last month's rate, so it says when that one is still in doubt.
   const lastMonth = addMonths(current.month, -1);
   const quotesLastMonth = hasData && current.awaitsPay && current.lastMonthRate !== null;
-  const lastMonthChecks = quotesLastMonth ? checksOf(ledger, lastMonth, view.context).length : 0;
+  const lastMonthChecks = useMemo(
+    () => (quotesLastMonth ? checksOf(ledger, lastMonth, view.context).length : 0),
+    [quotesLastMonth, ledger, lastMonth, view.context],
+  );
   const labelFor = (month: Month): string => t('howMonth', { month: capitalize(format.month(month)) });
   const open = (month: Month): void => navigation.navigate('Explanation', { month, context: view.context });
 
