@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/src/testing/testServer';

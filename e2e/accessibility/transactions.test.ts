@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { describe, test } from 'vitest';
 import { startTestServer } from '../../apps/server/src/testing/testServer';
 import { checkOverlay, checkState } from '../support/axe';

@@ -1,8 +1,8 @@
 // The fault run. `npm run faults` is its long form.
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { addDays } from '@savings-rate/domain/calendar';
-import type { Ledger } from '@savings-rate/domain/ledger';
+import { addDays } from '@savings-rate/domain/common/calendar';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder, scratchPostgres } from '../../apps/server/src/testing/scratch';
 import { succeeded, TestUser } from '../../apps/server/src/testing/testUser';

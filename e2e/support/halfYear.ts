@@ -1,5 +1,5 @@
-import type { CategoryId } from '@savings-rate/domain/categories';
-import type { SignUpInput } from '@savings-rate/domain/credentials';
+import type { CategoryId } from '@savings-rate/domain/transactions/categories';
+import type { SignUpInput } from '@savings-rate/domain/account/credentials';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { anAccount, aTransaction } from '@savings-rate/domain/testing/builders';
 import type { TestServer } from '../../apps/server/src/testing/testServer';

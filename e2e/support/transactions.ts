@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import type { Locator, Page } from 'playwright-core';
 import { startTestServer } from '../../apps/server/src/testing/testServer';
 import { succeeded } from '../../apps/server/src/testing/testUser';

@@ -1,7 +1,7 @@
 // Each folder in fixtures/ was written by a release, under a key made for it alone. Every later one must open it.
 import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { RECORD_SCHEMAS } from '@savings-rate/domain/records/kinds';
 import { TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { describe, expect, test } from 'vitest';

@@ -1,6 +1,6 @@
-import type { Cents } from '@savings-rate/domain/money';
-import { Refusal } from '@savings-rate/domain/refusal';
-import { amountAsTyped, parseAmount } from '@savings-rate/domain/typedAmount';
+import type { Cents } from '@savings-rate/domain/common/money';
+import { Refusal } from '@savings-rate/domain/common/refusal';
+import { amountAsTyped, parseAmount } from '@savings-rate/domain/common/typedAmount';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useLocale } from '../i18n/texts';

@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { makeDay, type Day } from '@savings-rate/domain/calendar';
+import { makeDay, type Day } from '@savings-rate/domain/common/calendar';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { commonTexts } from '../i18n/common';

@@ -1,4 +1,4 @@
-import type { Day } from '@savings-rate/domain/calendar';
+import type { Day } from '@savings-rate/domain/common/calendar';
 import { useId, useState, type ReactNode } from 'react';
 import { FONTS, usePalette } from '../theme/theme';
 import { FieldFrame, type FieldProps } from './Field';

@@ -1,5 +1,5 @@
-import type { Month } from '@savings-rate/domain/calendar';
-import { capitalize } from '@savings-rate/domain/format';
+import type { Month } from '@savings-rate/domain/common/calendar';
+import { capitalize } from '@savings-rate/domain/common/format';
 import { useState, type ReactNode } from 'react';
 import { commonTexts } from '../i18n/common';
 import { useTexts } from '../i18n/texts';

@@ -1,4 +1,4 @@
-import { refusalsByField } from '@savings-rate/domain/refusal';
+import { refusalsByField } from '@savings-rate/domain/common/refusal';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { useRequest } from '../core/useRequest';

@@ -1,4 +1,4 @@
-import { isDay, type Day } from '@savings-rate/domain/calendar';
+import { isDay, type Day } from '@savings-rate/domain/common/calendar';
 import { useState } from 'react';
 import { commonTexts } from '../i18n/common';
 import { useTexts } from '../i18n/texts';

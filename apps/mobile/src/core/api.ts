@@ -1,4 +1,4 @@
-import { Refusal } from '@savings-rate/domain/refusal';
+import { Refusal } from '@savings-rate/domain/common/refusal';
 import axios, { isAxiosError } from 'axios';
 import { commonTexts } from '../i18n/common';
 import { currentLocale, translator } from '../i18n/texts';

@@ -1,4 +1,4 @@
-import { localeFor, type Locale } from '@savings-rate/domain/locale';
+import { localeFor, type Locale } from '@savings-rate/domain/common/locale';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';

@@ -1,4 +1,4 @@
-import type { SignedIn } from '@savings-rate/domain/credentials';
+import type { SignedIn } from '@savings-rate/domain/account/credentials';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { device } from './device';

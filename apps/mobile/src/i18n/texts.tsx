@@ -1,4 +1,4 @@
-import { LOCALES, type Locale } from '@savings-rate/domain/locale';
+import { LOCALES, type Locale } from '@savings-rate/domain/common/locale';
 import { createInstance } from 'i18next';
 import { useMemo, type ReactNode } from 'react';
 import { Strong } from '../components/Text';

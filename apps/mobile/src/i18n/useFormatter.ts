@@ -1,4 +1,4 @@
-import { formatterFor, type Formatter } from '@savings-rate/domain/format';
+import { formatterFor, type Formatter } from '@savings-rate/domain/common/format';
 import { useSynced } from '../sync/hooks';
 import { useLocale } from './texts';
 

@@ -1,4 +1,4 @@
-import { dayAt } from '@savings-rate/domain/calendar';
+import { dayAt } from '@savings-rate/domain/common/calendar';
 import { useProfile, useToday } from '../sync/hooks';
 import { useLocale } from './texts';
 import { unbroken } from './unbroken';

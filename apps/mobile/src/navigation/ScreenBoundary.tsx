@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Refusal } from '@savings-rate/domain/refusal';
+import { Refusal } from '@savings-rate/domain/common/refusal';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../components/Button';
 import { EmptyState, Loading } from '../components/EmptyState';

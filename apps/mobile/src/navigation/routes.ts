@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Month } from '@savings-rate/domain/calendar';
+import type { Month } from '@savings-rate/domain/common/calendar';
 import type { ContextId } from '@savings-rate/domain/records/fields';
 
 /* eslint-disable @typescript-eslint/consistent-type-definitions -- React Navigation needs type aliases */

@@ -1,7 +1,7 @@
-import type { Change } from '@savings-rate/domain/change';
+import type { Change } from '@savings-rate/domain/ledger/change';
 import type { Edit, EditInput, EditName } from '@savings-rate/domain/edits/edits';
-import type { Ledger } from '@savings-rate/domain/ledger';
-import { Refusal } from '@savings-rate/domain/refusal';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
+import { Refusal } from '@savings-rate/domain/common/refusal';
 import { showError } from '../components/toast';
 import { api, problemOf } from '../core/api';
 import { useActiveEngine } from './active';

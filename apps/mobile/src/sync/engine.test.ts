@@ -1,5 +1,5 @@
-import { put, remove } from '@savings-rate/domain/change';
-import { Refusal } from '@savings-rate/domain/refusal';
+import { put, remove } from '@savings-rate/domain/ledger/change';
+import { Refusal } from '@savings-rate/domain/common/refusal';
 import { aTransaction, changesFor, TEST_NOW } from '@savings-rate/domain/testing/builders';
 import fc from 'fast-check';
 import { FakeServer } from '../testing/FakeServer';

@@ -1,8 +1,8 @@
-import type { Month } from '@savings-rate/domain/calendar';
-import type { Change } from '@savings-rate/domain/change';
+import type { Month } from '@savings-rate/domain/common/calendar';
+import type { Change } from '@savings-rate/domain/ledger/change';
 import { requestFor, type Edit, type EditRequest } from '@savings-rate/domain/edits/edits';
-import type { Ledger } from '@savings-rate/domain/ledger';
-import type { SyncPage } from '@savings-rate/domain/sync';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
+import type { SyncPage } from '@savings-rate/domain/ledger/sync';
 import type { DeviceStore, Progress, QueuedEdit } from './store';
 import { WorkingCopy } from './workingCopy';
 

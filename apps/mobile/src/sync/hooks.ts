@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
-import type { Day, Month } from '@savings-rate/domain/calendar';
-import type { Ledger } from '@savings-rate/domain/ledger';
+import type { Day, Month } from '@savings-rate/domain/common/calendar';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import type { Profile, Tier } from '@savings-rate/domain/records/user';
-import { tierAt } from '@savings-rate/domain/tiers';
+import { tierAt } from '@savings-rate/domain/account/tiers';
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import type { SyncEngine } from './engine';
 

@@ -1,5 +1,5 @@
-import { put } from '@savings-rate/domain/change';
-import { refusal } from '@savings-rate/domain/refusal';
+import { put } from '@savings-rate/domain/ledger/change';
+import { refusal } from '@savings-rate/domain/common/refusal';
 import { aProfile } from '@savings-rate/domain/testing/builders';
 import { act, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';

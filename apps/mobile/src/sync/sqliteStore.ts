@@ -1,5 +1,5 @@
-import type { Change } from '@savings-rate/domain/change';
-import type { RateTable } from '@savings-rate/domain/exchange';
+import type { Change } from '@savings-rate/domain/ledger/change';
+import type { RateTable } from '@savings-rate/domain/common/exchange';
 import type { DeviceStore, Progress, QueuedEdit } from './store';
 
 /** The part of expo-sqlite that we use. */

@@ -1,8 +1,8 @@
-import type { Month } from '@savings-rate/domain/calendar';
-import type { Change } from '@savings-rate/domain/change';
+import type { Month } from '@savings-rate/domain/common/calendar';
+import type { Change } from '@savings-rate/domain/ledger/change';
 import type { Edit } from '@savings-rate/domain/edits/edits';
-import type { RateTable } from '@savings-rate/domain/exchange';
-import type { SyncPage } from '@savings-rate/domain/sync';
+import type { RateTable } from '@savings-rate/domain/common/exchange';
+import type { SyncPage } from '@savings-rate/domain/ledger/sync';
 
 export interface QueuedEdit {
   /** Its Idempotency-Key. */

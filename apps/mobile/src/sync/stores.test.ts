@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { put, remove } from '@savings-rate/domain/change';
+import { put, remove } from '@savings-rate/domain/ledger/change';
 import { aTransaction, changesFor } from '@savings-rate/domain/testing/builders';
 import { openTestDatabase } from '../testing/sqlite';
 import { browserStore } from './browserStore';

@@ -1,4 +1,4 @@
-import type { SyncPage } from '@savings-rate/domain/sync';
+import type { SyncPage } from '@savings-rate/domain/ledger/sync';
 import { api, problemOf } from '../core/api';
 import type { Transport } from './engine';
 

@@ -1,7 +1,7 @@
-import type { Change } from '@savings-rate/domain/change';
+import type { Change } from '@savings-rate/domain/ledger/change';
 import { changesOfEdit } from '@savings-rate/domain/edits/edits';
-import { Ledger } from '@savings-rate/domain/ledger';
-import type { SyncPage } from '@savings-rate/domain/sync';
+import { Ledger } from '@savings-rate/domain/ledger/ledger';
+import type { SyncPage } from '@savings-rate/domain/ledger/sync';
 import type { QueuedEdit } from './store';
 
 export type ServerNews = Pick<SyncPage, 'reset' | 'changes' | 'rates'>;

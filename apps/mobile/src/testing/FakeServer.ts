@@ -1,9 +1,9 @@
-import type { Change } from '@savings-rate/domain/change';
+import type { Change } from '@savings-rate/domain/ledger/change';
 import type { EditDefinition } from '@savings-rate/domain/edits/define';
 import { changesOfEdit, EDITS, pathFieldsOf, type Edit } from '@savings-rate/domain/edits/edits';
-import { Ledger } from '@savings-rate/domain/ledger';
-import { notFound, Refusal } from '@savings-rate/domain/refusal';
-import type { SyncPage } from '@savings-rate/domain/sync';
+import { Ledger } from '@savings-rate/domain/ledger/ledger';
+import { notFound, Refusal } from '@savings-rate/domain/common/refusal';
+import type { SyncPage } from '@savings-rate/domain/ledger/sync';
 import { TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 

@@ -1,4 +1,4 @@
-import type { CategoryId } from '@savings-rate/domain/categories';
+import type { CategoryId } from '@savings-rate/domain/transactions/categories';
 import type glyphs from './glyphs.generated.json';
 
 /** To add one of Ionicons' names: `npm run fonts -w apps/mobile -- NAME`. */

@@ -1,4 +1,4 @@
-import { fold } from '@savings-rate/domain/locale';
+import { fold } from '@savings-rate/domain/common/locale';
 
 const STEM_LENGTH = 4;
 /** What banks write around a payee's name. */

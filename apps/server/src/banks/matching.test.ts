@@ -1,4 +1,4 @@
-import { addDays } from '@savings-rate/domain/calendar';
+import { addDays } from '@savings-rate/domain/common/calendar';
 import { expect, test } from 'vitest';
 import { matchRows } from './matching';
 import { spanOf } from './statements/statement';

@@ -1,6 +1,6 @@
-import { addDays, dayNumber } from '@savings-rate/domain/calendar';
-import { covers } from '@savings-rate/domain/coverage';
-import { addToGroup } from '@savings-rate/domain/grouping';
+import { addDays, dayNumber } from '@savings-rate/domain/common/calendar';
+import { covers } from '@savings-rate/domain/common/coverage';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 import { spanOf } from './statements/statement';

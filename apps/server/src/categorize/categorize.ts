@@ -1,5 +1,5 @@
-import type { RateTable } from '@savings-rate/domain/exchange';
-import { addToGroup } from '@savings-rate/domain/grouping';
+import type { RateTable } from '@savings-rate/domain/common/exchange';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Reading } from '@savings-rate/domain/records/transaction';
 import { mapInTurns } from '../turns';

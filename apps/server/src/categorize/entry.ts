@@ -1,5 +1,5 @@
-import { dayNumber } from '@savings-rate/domain/calendar';
-import type { CategoryId } from '@savings-rate/domain/categories';
+import { dayNumber } from '@savings-rate/domain/common/calendar';
+import type { CategoryId } from '@savings-rate/domain/transactions/categories';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow, Reason, Verdict } from '@savings-rate/domain/records/transaction';
 import { cueOfBankType } from './text/bankFields';

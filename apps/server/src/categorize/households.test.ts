@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { monthOf } from '@savings-rate/domain/calendar';
-import type { CategoryId } from '@savings-rate/domain/categories';
-import { convert } from '@savings-rate/domain/exchange';
-import { sumOf } from '@savings-rate/domain/money';
+import { monthOf } from '@savings-rate/domain/common/calendar';
+import type { CategoryId } from '@savings-rate/domain/transactions/categories';
+import { convert } from '@savings-rate/domain/common/exchange';
+import { sumOf } from '@savings-rate/domain/common/money';
 import type { Explanation } from '@savings-rate/domain/rate/schema';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';

@@ -1,5 +1,5 @@
-import { kindOf } from '@savings-rate/domain/categories';
-import { addToGroup } from '@savings-rate/domain/grouping';
+import { kindOf } from '@savings-rate/domain/transactions/categories';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { eachInTurns } from '../turns';
 import { inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from './entry';

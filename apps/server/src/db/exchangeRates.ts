@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { STARTING_RATES, type RateTable } from '@savings-rate/domain/exchange';
+import { STARTING_RATES, type RateTable } from '@savings-rate/domain/common/exchange';
 import type { Db } from './schema';
 import { readState, writeState } from './state';
 

@@ -1,4 +1,4 @@
-import { refusalForIssue } from '@savings-rate/domain/refusal';
+import { refusalForIssue } from '@savings-rate/domain/common/refusal';
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,

@@ -1,5 +1,5 @@
-import { localeFor, type Locale } from '@savings-rate/domain/locale';
-import { Refusal, refusal } from '@savings-rate/domain/refusal';
+import { localeFor, type Locale } from '@savings-rate/domain/common/locale';
+import { Refusal, refusal } from '@savings-rate/domain/common/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
 import type { App } from './app';

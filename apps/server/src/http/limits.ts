@@ -1,4 +1,4 @@
-import { refusal } from '@savings-rate/domain/refusal';
+import { refusal } from '@savings-rate/domain/common/refusal';
 import type { FastifyHttpOptions, RawServerDefault } from 'fastify';
 import { sql } from 'kysely';
 import type { Services } from '../services';

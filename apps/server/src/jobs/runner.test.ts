@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { expect, test, vi } from 'vitest';
 import { startTestServer } from '../testing/testServer';
 import { addTask, type TaskKind } from './tasks';

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import type { Db } from '../db/schema';
 import { newId } from '../ids';
 import type { Services } from '../services';

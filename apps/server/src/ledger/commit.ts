@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Change } from '@savings-rate/domain/change';
+import type { Change } from '@savings-rate/domain/ledger/change';
 import { batchesOf } from '../db/database';
 import type { Db, Tables } from '../db/schema';
 import type { Vault } from '../db/vault';

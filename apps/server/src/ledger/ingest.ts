@@ -1,8 +1,8 @@
-import { isSameValue } from '@savings-rate/domain/change';
-import type { Draft } from '@savings-rate/domain/draft';
-import { lessonKeyOf } from '@savings-rate/domain/lessons';
+import { isSameValue } from '@savings-rate/domain/ledger/change';
+import type { Draft } from '@savings-rate/domain/ledger/draft';
+import { lessonKeyOf } from '@savings-rate/domain/transactions/lessons';
 import type { BankRow, Reading, Transaction } from '@savings-rate/domain/records/transaction';
-import { reviseRow } from '@savings-rate/domain/revision';
+import { reviseRow } from '@savings-rate/domain/transactions/revision';
 import { categorize, type AccountRow } from '../categorize/categorize';
 import { deleteDocumentsAbout } from '../db/documents';
 import { newId } from '../ids';

@@ -1,7 +1,7 @@
-import { isSameValue, type Change } from '@savings-rate/domain/change';
-import { applyConsequences } from '@savings-rate/domain/consequences';
-import { Draft } from '@savings-rate/domain/draft';
-import { Ledger } from '@savings-rate/domain/ledger';
+import { isSameValue, type Change } from '@savings-rate/domain/ledger/change';
+import { applyConsequences } from '@savings-rate/domain/ledger/afterChange';
+import { Draft } from '@savings-rate/domain/ledger/draft';
+import { Ledger } from '@savings-rate/domain/ledger/ledger';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';

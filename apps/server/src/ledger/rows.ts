@@ -1,6 +1,6 @@
-import type { Month } from '@savings-rate/domain/calendar';
-import type { Change } from '@savings-rate/domain/change';
-import { refusal, type Refusal } from '@savings-rate/domain/refusal';
+import type { Month } from '@savings-rate/domain/common/calendar';
+import type { Change } from '@savings-rate/domain/ledger/change';
+import { refusal, type Refusal } from '@savings-rate/domain/common/refusal';
 import { countedMonth } from '@savings-rate/domain/records/transaction';
 import type { Db, Tables } from '../db/schema';
 import type { Vault } from '../db/vault';

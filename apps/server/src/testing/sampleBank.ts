@@ -1,4 +1,4 @@
-import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
 import type { SampleBankId } from '../banks/sample/banks';
 import { connectBank } from '../features/links/connect';
 import type { Server } from '../server';

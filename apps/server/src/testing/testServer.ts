@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import type { SignUpInput } from '@savings-rate/domain/credentials';
+import type { SignUpInput } from '@savings-rate/domain/account/credentials';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
 import { anAccount, TEST_NOW } from '@savings-rate/domain/testing/builders';

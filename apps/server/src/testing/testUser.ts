@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { SignedIn, SignUpInput } from '@savings-rate/domain/credentials';
+import type { SignedIn, SignUpInput } from '@savings-rate/domain/account/credentials';
 import { requestFor, type Edit, type EditInput, type EditName } from '@savings-rate/domain/edits/edits';
-import { Ledger } from '@savings-rate/domain/ledger';
-import type { SyncPage } from '@savings-rate/domain/sync';
+import { Ledger } from '@savings-rate/domain/ledger/ledger';
+import type { SyncPage } from '@savings-rate/domain/ledger/sync';
 
 export interface Reply {
   status: number;

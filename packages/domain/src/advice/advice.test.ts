@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { addDays } from '../calendar';
-import type { CategoryId } from '../categories';
-import { put, type Change } from '../change';
-import type { Ledger } from '../ledger';
+import { addDays } from '../common/calendar';
+import type { CategoryId } from '../transactions/categories';
+import { put, type Change } from '../ledger/change';
+import type { Ledger } from '../ledger/ledger';
 import { ADVICE_KINDS, type AdviceCard, type AdviceKind } from '../records/advice';
 import type { Transaction } from '../records/transaction';
 import { aLedger, anAccount, applyEdit, aTransaction } from '../testing/builders';

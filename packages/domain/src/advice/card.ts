@@ -1,5 +1,5 @@
-import { addMonths, daysBetween, monthOf, monthsEndingWith, type Day } from '../calendar';
-import type { Ledger } from '../ledger';
+import { addMonths, daysBetween, monthOf, monthsEndingWith, type Day } from '../common/calendar';
+import type { Ledger } from '../ledger/ledger';
 import { ADVICE_KINDS, type AdviceCard, type AdviceKind } from '../records/advice';
 import { bestMonth, categoryDown, categoryUp, largePurchase, MONTHS_COMPARED, recentRate } from './changes';
 import { largest, NAME_SLOT, sceneOf, type AdviceRule, type Finding } from './finding';

@@ -1,6 +1,6 @@
-import { addMonths, monthOf, monthsEndingWith, type Month } from '../calendar';
-import type { CategoryId } from '../categories';
-import type { Cents } from '../money';
+import { addMonths, monthOf, monthsEndingWith, type Month } from '../common/calendar';
+import type { CategoryId } from '../transactions/categories';
+import type { Cents } from '../common/money';
 import { stateOf } from '../rate/months';
 import { monthTotals, pointsBetween, pointsOf } from '../rate/totals';
 import { countedMonth } from '../records/transaction';

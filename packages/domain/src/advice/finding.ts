@@ -1,8 +1,8 @@
-import { firstDayOf, lastDayOf, monthOf, type Day } from '../calendar';
-import { CATEGORIES, type CategoryId } from '../categories';
-import { formatterFor, type Formatter } from '../format';
-import type { Ledger } from '../ledger';
-import type { Cents } from '../money';
+import { firstDayOf, lastDayOf, monthOf, type Day } from '../common/calendar';
+import { CATEGORIES, type CategoryId } from '../transactions/categories';
+import { formatterFor, type Formatter } from '../common/format';
+import type { Ledger } from '../ledger/ledger';
+import type { Cents } from '../common/money';
 import { pointsOf } from '../rate/totals';
 import { periodsOf, type Periods } from './periods';
 

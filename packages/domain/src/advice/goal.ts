@@ -1,4 +1,4 @@
-import { convert } from '../exchange';
+import { convert } from '../common/exchange';
 import { openGoals } from '../goals/progress';
 import { NAME_SLOT, type AdviceRule } from './finding';
 import { easiestCut } from './levers';

@@ -1,5 +1,5 @@
-import type { CategoryId } from '../categories';
-import { sumOf, type Cents } from '../money';
+import type { CategoryId } from '../transactions/categories';
+import { sumOf, type Cents } from '../common/money';
 import type { CountedLine } from '../rate/lines';
 import type { Period, Periods } from './periods';
 

@@ -1,5 +1,5 @@
-import type { CategoryId } from '../categories';
-import { roundedRatio, sumOf, type Cents } from '../money';
+import type { CategoryId } from '../transactions/categories';
+import { roundedRatio, sumOf, type Cents } from '../common/money';
 import { largest, type AdviceRule, type Scene } from './finding';
 import { centsOf, habitsOf } from './habits';
 

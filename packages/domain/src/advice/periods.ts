@@ -1,7 +1,7 @@
-import { addDays, addMonths, daysBetween, monthOf, monthsEndingWith, type Day } from '../calendar';
-import type { Ledger } from '../ledger';
-import { medianOf } from '../median';
-import { roundedRatio, sumOf, type Cents } from '../money';
+import { addDays, addMonths, daysBetween, monthOf, monthsEndingWith, type Day } from '../common/calendar';
+import type { Ledger } from '../ledger/ledger';
+import { medianOf } from '../common/median';
+import { roundedRatio, sumOf, type Cents } from '../common/money';
 import { basisOf, linesOf, type CountedLine } from '../rate/lines';
 import { missingDays, stateOf, USUAL_DELAY_DAYS } from '../rate/months';
 import { monthTotals, totalsOf, type Totals } from '../rate/totals';

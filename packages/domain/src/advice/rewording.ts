@@ -1,4 +1,4 @@
-import { fold } from '../locale';
+import { fold } from '../common/locale';
 import { NAME_SLOT } from './finding';
 
 /** What fits the dashboard's card. */

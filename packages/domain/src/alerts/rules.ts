@@ -1,13 +1,13 @@
-import { addDays, daysBetween, type Day } from '../calendar';
-import type { Draft } from '../draft';
-import { convert } from '../exchange';
-import type { Ledger } from '../ledger';
-import type { Cents } from '../money';
+import { addDays, daysBetween, type Day } from '../common/calendar';
+import type { Draft } from '../ledger/draft';
+import { convert } from '../common/exchange';
+import type { Ledger } from '../ledger/ledger';
+import type { Cents } from '../common/money';
 import type { AlertKind, AlertRule, RecurringCharge } from '../records/alerts';
 import { OWN_ID } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { isOngoing } from '../recurring/schedule';
-import { tierAt } from '../tiers';
+import { tierAt } from '../account/tiers';
 
 const REMINDER_DAYS = 3;
 /** Older rows are history, as when a bank is reconnected after a month. */

@@ -1,6 +1,6 @@
-import { formatterFor, type Formatter } from '../format';
-import { localized, type Localized } from '../locale';
-import type { Cents } from '../money';
+import { formatterFor, type Formatter } from '../common/format';
+import { localized, type Localized } from '../common/locale';
+import type { Cents } from '../common/money';
 import type { Cadence, RecurringCharge } from '../records/alerts';
 import type { Transaction } from '../records/transaction';
 import type { Notice, Profile } from '../records/user';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { positiveCentsField } from '../goals/rules';
 import { alertRuleSchema, CHANNELS } from '../records/alerts';
 import { OWN_ID } from '../records/fields';
-import { orRefuse, refusal } from '../refusal';
+import { orRefuse, refusal } from '../common/refusal';
 import { defineEdit, given } from './define';
 
 const { id: kindField, channels: channelsField } = alertRuleSchema.shape;

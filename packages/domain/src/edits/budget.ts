@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { budgetLineId, planOf } from '../budget';
-import { addMonths } from '../calendar';
-import { EXPENSE_CATEGORY_IDS } from '../categories';
+import { budgetLineId, planOf } from '../budget/budget';
+import { addMonths } from '../common/calendar';
+import { EXPENSE_CATEGORY_IDS } from '../transactions/categories';
 import { plannedCentsField } from '../goals/rules';
 import { homeCurrencyField, monthField } from '../records/fields';
-import { refusal } from '../refusal';
+import { refusal } from '../common/refusal';
 import { defineEdit } from './define';
 
 const planCategory = defineEdit({

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Draft } from '../draft';
+import type { Draft } from '../ledger/draft';
 
 /** An edit, defined once: the app applies it at once and queues it, and the server runs the same code. */
 export interface EditDefinition<Schema extends z.ZodObject = z.ZodObject> {

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
-import type { Change } from '../change';
-import { applyConsequences } from '../consequences';
-import { Draft } from '../draft';
-import type { Ledger } from '../ledger';
-import { parseOrRefuse } from '../refusal';
-import { requirePro } from '../tiers';
+import type { Change } from '../ledger/change';
+import { applyConsequences } from '../ledger/afterChange';
+import { Draft } from '../ledger/draft';
+import type { Ledger } from '../ledger/ledger';
+import { parseOrRefuse } from '../common/refusal';
+import { requirePro } from '../account/tiers';
 import { accountEdits } from './accounts';
 import { adviceEdits } from './advice';
 import { alertEdits } from './alerts';

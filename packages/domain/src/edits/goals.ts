@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Draft } from '../draft';
+import type { Draft } from '../ledger/draft';
 import { unallocate } from '../goals/allocations';
 import {
   contributionFieldsSchema,
@@ -8,8 +8,8 @@ import {
   targetDateRule,
 } from '../goals/rules';
 import { dayField, homeCurrencyField, idField } from '../records/fields';
-import { parseOrRefuse, refusal } from '../refusal';
-import { requirePro } from '../tiers';
+import { parseOrRefuse, refusal } from '../common/refusal';
+import { requirePro } from '../account/tiers';
 import { defineEdit, given } from './define';
 
 // Short and without a colon, because an allocation's contribution has the id `transaction:goal`.

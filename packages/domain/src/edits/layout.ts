@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { OWN_ID } from '../records/fields';
 import { layoutSchema, WIDGET_KEYS } from '../records/layout';
-import { orRefuse } from '../refusal';
+import { orRefuse } from '../common/refusal';
 import { defineEdit } from './define';
 
 const setLayout = defineEdit({

@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { put } from '../change';
-import { MAX_SPLIT_LINES } from '../parts';
+import { put } from '../ledger/change';
+import { MAX_SPLIT_LINES } from '../transactions/parts';
 import { checksOf } from '../rate/checks';
 import { monthTotals } from '../rate/totals';
 import type { Allocation, SplitLine, Transaction } from '../records/transaction';
 import { aGoal, aLedger, applyEdit, aTransaction, TEST_NOW } from '../testing/builders';
-import { TRIAL_MS } from '../tiers';
+import { TRIAL_MS } from '../account/tiers';
 
 const MONTH = '2026-11';
 const id = 'row';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { allocate, MAX_ALLOCATIONS, MAX_SPLIT_LINES, MIN_SPLIT_LINES, split } from '../parts';
+import { allocate, MAX_ALLOCATIONS, MAX_SPLIT_LINES, MIN_SPLIT_LINES, split } from '../transactions/parts';
 import { idField } from '../records/fields';
 import { allocationSchema, splitLineSchema } from '../records/transaction';
-import { orRefuse } from '../refusal';
+import { orRefuse } from '../common/refusal';
 import { defineEdit } from './define';
 
 const setSplit = defineEdit({

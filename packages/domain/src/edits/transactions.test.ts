@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { CATEGORY_IDS } from '../categories';
-import { put } from '../change';
-import type { Ledger } from '../ledger';
+import { CATEGORY_IDS } from '../transactions/categories';
+import { put } from '../ledger/change';
+import type { Ledger } from '../ledger/ledger';
 import { monthTotals } from '../rate/totals';
 import type { Transaction } from '../records/transaction';
 import { aGoal, aLedger, applyEdit, aTransaction } from '../testing/builders';

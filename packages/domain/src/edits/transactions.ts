@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { chooseCategory, chooseCategoryOfEach, forgetCategory } from '../lessons';
-import { allocateRest, refuseIfSplit } from '../parts';
+import { chooseCategory, chooseCategoryOfEach, forgetCategory } from '../transactions/lessons';
+import { allocateRest, refuseIfSplit } from '../transactions/parts';
 import { categoryField, contextField, idField, type ContextId } from '../records/fields';
 import type { Transaction } from '../records/transaction';
-import { orRefuse } from '../refusal';
+import { orRefuse } from '../common/refusal';
 import { defineEdit } from './define';
 
 export const MAX_NOTES_LENGTH = 1000;

@@ -1,6 +1,6 @@
-import type { Draft } from '../draft';
-import { convert } from '../exchange';
-import type { Cents } from '../money';
+import type { Draft } from '../ledger/draft';
+import { convert } from '../common/exchange';
+import type { Cents } from '../common/money';
 import type { Transaction } from '../records/transaction';
 
 function centsByGoal(transaction: Transaction | null | undefined): Map<string, Cents> {

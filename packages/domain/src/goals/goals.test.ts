@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { DAY_MS } from '../calendar';
-import { applyConsequences } from '../consequences';
-import { Draft } from '../draft';
+import { DAY_MS } from '../common/calendar';
+import { applyConsequences } from '../ledger/afterChange';
+import { Draft } from '../ledger/draft';
 import { changesOfEdit, type Edit } from '../edits/edits';
-import type { Ledger } from '../ledger';
+import type { Ledger } from '../ledger/ledger';
 import type { Transaction } from '../records/transaction';
-import { reviseRow } from '../revision';
+import { reviseRow } from '../transactions/revision';
 import { aLedger, applyEdit, aTransaction, TEST_NOW } from '../testing/builders';
 import { contributionsTo, goalsByPriority, openGoals } from './progress';
 import { goalsReachedBy } from './reaching';

@@ -1,5 +1,5 @@
-import type { Ledger } from '../ledger';
-import type { Cents } from '../money';
+import type { Ledger } from '../ledger/ledger';
+import type { Cents } from '../common/money';
 import type { Contribution, Goal } from '../records/planning';
 
 export type GoalStatus = 'active' | 'reached' | 'archived';

@@ -1,5 +1,5 @@
-import type { Change } from '../change';
-import type { Draft } from '../draft';
+import type { Change } from '../ledger/change';
+import type { Draft } from '../ledger/draft';
 import type { Goal } from '../records/planning';
 import { progressIn } from './progress';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import type { Day } from '../calendar';
-import type { Cents } from '../money';
+import type { Day } from '../common/calendar';
+import type { Cents } from '../common/money';
 import { dayField } from '../records/fields';
 import { goalSchema } from '../records/planning';
-import { orRefuse, refusalsByField, type Refusal } from '../refusal';
+import { orRefuse, refusalsByField, type Refusal } from '../common/refusal';
 
 const LONGEST_GOAL_NAME = 60;
 const LARGEST_CENTS = 1_000_000_000;

@@ -1,5 +1,5 @@
-import { EXPENSE_CATEGORY_IDS } from '../categories';
-import { sumOf } from '../money';
+import { EXPENSE_CATEGORY_IDS } from '../transactions/categories';
+import { sumOf } from '../common/money';
 import type { Cause, Explanation } from './schema';
 import { pointsBetween, pointsOf, type Totals } from './totals';
 

@@ -1,9 +1,9 @@
-import type { Month } from '../calendar';
-import type { CategoryId } from '../categories';
-import { Draft } from '../draft';
-import type { Ledger } from '../ledger';
-import { chooseCategory, lessonKeyOf } from '../lessons';
-import { sumOf, type Cents } from '../money';
+import type { Month } from '../common/calendar';
+import type { CategoryId } from '../transactions/categories';
+import { Draft } from '../ledger/draft';
+import type { Ledger } from '../ledger/ledger';
+import { chooseCategory, lessonKeyOf } from '../transactions/lessons';
+import { sumOf, type Cents } from '../common/money';
 import type { ContextId } from '../records/fields';
 import { countedMonth, type Transaction } from '../records/transaction';
 import { basisOf, linesOf, netIn, placeOfCategory, type Basis, type CountedLine, type Place } from './lines';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { put } from '../change';
+import { put } from '../ledger/change';
 import type { Transaction } from '../records/transaction';
 import { aLedger, anAccount, applyEdit, aTransaction } from '../testing/builders';
 import { explain } from './explain';

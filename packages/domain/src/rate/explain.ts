@@ -1,7 +1,7 @@
-import { addMonths, monthsEndingWith, type Month } from '../calendar';
-import type { CategoryId } from '../categories';
-import type { Ledger } from '../ledger';
-import { sumOf } from '../money';
+import { addMonths, monthsEndingWith, type Month } from '../common/calendar';
+import type { CategoryId } from '../transactions/categories';
+import type { Ledger } from '../ledger/ledger';
+import { sumOf } from '../common/money';
 import { causesOf } from './causes';
 import { checksOf } from './checks';
 import { basisOf, type CountedLine, type Place } from './lines';

@@ -1,7 +1,7 @@
-import { addMonths, type Month } from '../calendar';
-import { CATEGORY_IDS, type CategoryId } from '../categories';
-import type { Ledger } from '../ledger';
-import { sumOf, type Cents } from '../money';
+import { addMonths, type Month } from '../common/calendar';
+import { CATEGORY_IDS, type CategoryId } from '../transactions/categories';
+import type { Ledger } from '../ledger/ledger';
+import { sumOf, type Cents } from '../common/money';
 import type { ContextId } from '../records/fields';
 import { linesOfCheck } from './checks';
 import { placeOfCategory, type CountedLine } from './lines';

@@ -1,7 +1,7 @@
-import { kindOf, type CategoryId } from '../categories';
-import { convert, type RateTable } from '../exchange';
-import type { Ledger } from '../ledger';
-import { roundedRatio, sumOf, type Cents } from '../money';
+import { kindOf, type CategoryId } from '../transactions/categories';
+import { convert, type RateTable } from '../common/exchange';
+import type { Ledger } from '../ledger/ledger';
+import { roundedRatio, sumOf, type Cents } from '../common/money';
 import { CONTEXT_IDS, type ContextId } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 

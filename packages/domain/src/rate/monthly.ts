@@ -1,5 +1,5 @@
-import type { Month } from '../calendar';
-import type { Ledger } from '../ledger';
+import type { Month } from '../common/calendar';
+import type { Ledger } from '../ledger/ledger';
 import type { ContextId } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { basisOf, linesOf, type Basis, type CountedLine } from './lines';

@@ -1,6 +1,6 @@
-import { daysBetween, firstDayOf, lastDayOf, monthOf, type Day, type Month } from '../calendar';
-import { gapsIn } from '../coverage';
-import type { Ledger } from '../ledger';
+import { daysBetween, firstDayOf, lastDayOf, monthOf, type Day, type Month } from '../common/calendar';
+import { gapsIn } from '../common/coverage';
+import type { Ledger } from '../ledger/ledger';
 import type { Account, DayRange } from '../records/banking';
 import type { ContextId } from '../records/fields';
 import { monthTotals } from './totals';

@@ -1,4 +1,4 @@
-import { sumOf } from '../money';
+import { sumOf } from '../common/money';
 import { NOT_COUNTED_REASONS, type CountedLine } from './lines';
 import type { NotCountedTotal } from './schema';
 

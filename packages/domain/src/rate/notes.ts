@@ -7,10 +7,10 @@ import {
   monthOf,
   type Day,
   type Month,
-} from '../calendar';
-import { gapsIn } from '../coverage';
-import { RATE_SCALE, rateOn } from '../exchange';
-import type { Ledger } from '../ledger';
+} from '../common/calendar';
+import { gapsIn } from '../common/coverage';
+import { RATE_SCALE, rateOn } from '../common/exchange';
+import type { Ledger } from '../ledger/ledger';
 import { countedMonth } from '../records/transaction';
 import { figureOf } from './figures';
 import { basisOf } from './lines';

@@ -8,11 +8,11 @@ import {
   monthsEndingWith,
   type Day,
   type Month,
-} from '../calendar';
-import { addToGroup } from '../grouping';
-import type { Ledger } from '../ledger';
-import { medianOf } from '../median';
-import { sumOf, type Cents } from '../money';
+} from '../common/calendar';
+import { addToGroup } from '../common/grouping';
+import type { Ledger } from '../ledger/ledger';
+import { medianOf } from '../common/median';
+import { sumOf, type Cents } from '../common/money';
 import { countedMonth, type Transaction } from '../records/transaction';
 import { linesOf, netIn } from './lines';
 import { monthly } from './monthly';

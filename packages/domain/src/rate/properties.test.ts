@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { CATEGORY_IDS, kindOf } from '../categories';
-import { put } from '../change';
-import { convert } from '../exchange';
-import { sumOf } from '../money';
+import { CATEGORY_IDS, kindOf } from '../transactions/categories';
+import { put } from '../ledger/change';
+import { convert } from '../common/exchange';
+import { sumOf } from '../common/money';
 import { CONTEXT_IDS } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { aLedger, anAccount, applyEdit, aTransaction } from '../testing/builders';

@@ -1,5 +1,5 @@
-import { CATEGORY_IDS, type CategoryId } from '../categories';
-import { roundedRatio, type Cents } from '../money';
+import { CATEGORY_IDS, type CategoryId } from '../transactions/categories';
+import { roundedRatio, type Cents } from '../common/money';
 import type { Transaction } from '../records/transaction';
 import { placeOfCategory, visitLines, type Basis, type LineVisitor } from './lines';
 import { monthly, type Monthly } from './monthly';

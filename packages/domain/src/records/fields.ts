@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { isDay, isMonth, isTimeZone } from '../calendar';
-import { CATEGORY_IDS } from '../categories';
-import { LOCALES } from '../locale';
-import { HOME_CURRENCIES, MAX_CENTS } from '../money';
+import { isDay, isMonth, isTimeZone } from '../common/calendar';
+import { CATEGORY_IDS } from '../transactions/categories';
+import { LOCALES } from '../common/locale';
+import { HOME_CURRENCIES, MAX_CENTS } from '../common/money';
 
 export const idField = z.string().regex(/^[\w.:-]{1,100}$/);
 export const dayField = z.string().refine(isDay).describe('YYYY-MM-DD');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addMonths, monthOf, type Month } from '../calendar';
+import { addMonths, monthOf, type Month } from '../common/calendar';
 import { categoryField, centsField, contextField, currencyField, dayField, idField } from './fields';
 
 /** Why a transaction has its category. The app has a sentence for each. */

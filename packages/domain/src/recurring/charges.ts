@@ -1,6 +1,6 @@
-import { dayNumber, type Day } from '../calendar';
-import { kindOf } from '../categories';
-import type { Cents } from '../money';
+import { dayNumber, type Day } from '../common/calendar';
+import { kindOf } from '../transactions/categories';
+import type { Cents } from '../common/money';
 import type { Reason, Transaction } from '../records/transaction';
 
 export interface Charge {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { addDays, addMonths, dayInMonth } from '../calendar';
-import { Draft } from '../draft';
+import { addDays, addMonths, dayInMonth } from '../common/calendar';
+import { Draft } from '../ledger/draft';
 import type { Transaction } from '../records/transaction';
 import { aLedger, aTransaction } from '../testing/builders';
 import { chargeGroupOf } from './charges';

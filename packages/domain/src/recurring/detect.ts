@@ -1,6 +1,6 @@
-import type { CategoryId } from '../categories';
-import { addToGroup } from '../grouping';
-import type { Cents } from '../money';
+import type { CategoryId } from '../transactions/categories';
+import { addToGroup } from '../common/grouping';
+import type { Cents } from '../common/money';
 import type { Cadence } from '../records/alerts';
 import type { Transaction } from '../records/transaction';
 import { areSteady, chargesBetween, chargesOf, type Charge } from './charges';

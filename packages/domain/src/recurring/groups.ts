@@ -1,5 +1,5 @@
-import type { Day } from '../calendar';
-import type { Ledger } from '../ledger';
+import type { Day } from '../common/calendar';
+import type { Ledger } from '../ledger/ledger';
 import type { RecurringCharge } from '../records/alerts';
 import { chargeGroupOf } from './charges';
 import { isOngoing } from './schedule';

@@ -1,5 +1,5 @@
-import type { Draft } from '../draft';
-import { roundedRatio, sumOf } from '../money';
+import type { Draft } from '../ledger/draft';
+import { roundedRatio, sumOf } from '../common/money';
 import type { RecurringCharge } from '../records/alerts';
 import { areSteady, chargeGroupOf } from './charges';
 import type { Series } from './detect';

@@ -1,4 +1,4 @@
-import { dayNumber, dayOfMonth } from '../calendar';
+import { dayNumber, dayOfMonth } from '../common/calendar';
 import type { Cadence } from '../records/alerts';
 import { areSteady, chargesBetween, type Charge } from './charges';
 import { dayAfter } from './schedule';

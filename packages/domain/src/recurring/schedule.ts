@@ -7,7 +7,7 @@ import {
   lastDayOf,
   monthOf,
   type Day,
-} from '../calendar';
+} from '../common/calendar';
 import type { Cadence, RecurringCharge } from '../records/alerts';
 
 /** How long after its expected day a charge can still be on its way: statements come monthly. */

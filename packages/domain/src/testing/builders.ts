@@ -1,12 +1,12 @@
-import { put, type Change } from '../change';
+import { put, type Change } from '../ledger/change';
 import { changesOfEdit, type EditInput, type EditName, type Edit } from '../edits/edits';
-import { Ledger } from '../ledger';
+import { Ledger } from '../ledger/ledger';
 import type { Account } from '../records/banking';
 import { OWN_ID } from '../records/fields';
 import type { Goal } from '../records/planning';
 import type { Transaction } from '../records/transaction';
 import type { Profile } from '../records/user';
-import { TRIAL_MS } from '../tiers';
+import { TRIAL_MS } from '../account/tiers';
 
 /** Noon in Toronto on 2026-11-27. */
 export const TEST_NOW = Date.UTC(2026, 10, 27, 17);

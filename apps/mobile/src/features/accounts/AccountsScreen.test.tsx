@@ -1,4 +1,4 @@
-import { put, remove } from '@savings-rate/domain/change';
+import { put, remove } from '@savings-rate/domain/ledger/change';
 import { anAccount, TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press } from '../../testing/acts';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isFromFiles } from '@savings-rate/domain/providers';
+import { isFromFiles } from '@savings-rate/domain/records/providers';
 import { ACCOUNT_TYPES, type Account, type BankLink } from '@savings-rate/domain/records/banking';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';

@@ -1,4 +1,4 @@
-import { refusal } from '@savings-rate/domain/refusal';
+import { refusal } from '@savings-rate/domain/common/refusal';
 import { screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { press, type } from '../../testing/acts';

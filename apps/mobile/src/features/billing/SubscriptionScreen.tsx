@@ -1,4 +1,4 @@
-import type { BillingState, ManageAction } from '@savings-rate/domain/billing';
+import type { BillingState, ManageAction } from '@savings-rate/domain/account/billing';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/confirm';

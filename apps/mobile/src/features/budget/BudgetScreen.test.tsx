@@ -1,5 +1,5 @@
-import { put } from '@savings-rate/domain/change';
-import { EXPENSE_CATEGORY_IDS } from '@savings-rate/domain/categories';
+import { put } from '@savings-rate/domain/ledger/change';
+import { EXPENSE_CATEGORY_IDS } from '@savings-rate/domain/transactions/categories';
 import { aTransaction } from '@savings-rate/domain/testing/builders';
 import { screen } from '@testing-library/react-native';
 import { press, type } from '../../testing/acts';

@@ -1,5 +1,5 @@
-import { budgetMonths, budgetOf, effectOfCopying, type BudgetRow } from '@savings-rate/domain/budget';
-import { monthOf, type Month } from '@savings-rate/domain/calendar';
+import { budgetMonths, budgetOf, effectOfCopying, type BudgetRow } from '@savings-rate/domain/budget/budget';
+import { monthOf, type Month } from '@savings-rate/domain/common/calendar';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';

@@ -1,4 +1,4 @@
-import { put } from '@savings-rate/domain/change';
+import { put } from '@savings-rate/domain/ledger/change';
 import { anAccount, aTransaction, TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';

@@ -1,4 +1,4 @@
-import { monthOf, type Month } from '@savings-rate/domain/calendar';
+import { monthOf, type Month } from '@savings-rate/domain/common/calendar';
 import { isHeld, type Viewpoint } from '@savings-rate/domain/rate/months';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';

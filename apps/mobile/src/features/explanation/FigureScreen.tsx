@@ -1,5 +1,5 @@
-import { CATEGORIES } from '@savings-rate/domain/categories';
-import { capitalize } from '@savings-rate/domain/format';
+import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
+import { capitalize } from '@savings-rate/domain/common/format';
 import { figureOf, type Figure, type Subject } from '@savings-rate/domain/rate/figures';
 import type { CountedLine } from '@savings-rate/domain/rate/lines';
 import { isHeld } from '@savings-rate/domain/rate/months';

@@ -1,5 +1,5 @@
-import type { Month } from '@savings-rate/domain/calendar';
-import { capitalize } from '@savings-rate/domain/format';
+import type { Month } from '@savings-rate/domain/common/calendar';
+import { capitalize } from '@savings-rate/domain/common/format';
 import { explain } from '@savings-rate/domain/rate/explain';
 import { isRunning, type Viewpoint } from '@savings-rate/domain/rate/months';
 import type { Explanation } from '@savings-rate/domain/rate/schema';

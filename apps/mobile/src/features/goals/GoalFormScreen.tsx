@@ -1,4 +1,4 @@
-import { addDays } from '@savings-rate/domain/calendar';
+import { addDays } from '@savings-rate/domain/common/calendar';
 import { goalRefusals, type GoalFields } from '@savings-rate/domain/goals/rules';
 import { useState, type ReactNode } from 'react';
 import { AmountField, useTypedAmount } from '../../components/AmountField';

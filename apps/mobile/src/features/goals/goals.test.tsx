@@ -1,4 +1,4 @@
-import { put } from '@savings-rate/domain/change';
+import { put } from '@savings-rate/domain/ledger/change';
 import { changesOfEdit } from '@savings-rate/domain/edits/edits';
 import type { Goal } from '@savings-rate/domain/records/planning';
 import { aTransaction, TEST_NOW } from '@savings-rate/domain/testing/builders';

@@ -1,4 +1,4 @@
-import { put } from '@savings-rate/domain/change';
+import { put } from '@savings-rate/domain/ledger/change';
 import { anAccount, aTransaction } from '@savings-rate/domain/testing/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, settle } from '../../testing/render';

@@ -1,4 +1,4 @@
-import { put } from '@savings-rate/domain/change';
+import { put } from '@savings-rate/domain/ledger/change';
 import { aTransaction } from '@savings-rate/domain/testing/builders';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as LocalAuthentication from 'expo-local-authentication';

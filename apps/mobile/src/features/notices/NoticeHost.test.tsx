@@ -1,4 +1,4 @@
-import { put } from '@savings-rate/domain/change';
+import { put } from '@savings-rate/domain/ledger/change';
 import { aTransaction } from '@savings-rate/domain/testing/builders';
 import { screen } from '@testing-library/react-native';
 import { press } from '../../testing/acts';

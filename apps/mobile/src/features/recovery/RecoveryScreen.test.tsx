@@ -1,4 +1,4 @@
-import { wrongCode } from '@savings-rate/domain/recovery';
+import { wrongCode } from '@savings-rate/domain/account/recovery';
 import { screen } from '@testing-library/react-native';
 import { press, type } from '../../testing/acts';
 import { renderApp, TEST_USER } from '../../testing/render';

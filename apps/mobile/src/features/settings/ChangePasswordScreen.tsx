@@ -1,4 +1,4 @@
-import { passwordChangeSchema } from '@savings-rate/domain/recovery';
+import { passwordChangeSchema } from '@savings-rate/domain/account/recovery';
 import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';

@@ -1,4 +1,4 @@
-import { closingSchema } from '@savings-rate/domain/recovery';
+import { closingSchema } from '@savings-rate/domain/account/recovery';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';

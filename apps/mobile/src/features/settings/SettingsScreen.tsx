@@ -1,4 +1,4 @@
-import { HOME_CURRENCIES } from '@savings-rate/domain/money';
+import { HOME_CURRENCIES } from '@savings-rate/domain/common/money';
 import { useState, type ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';

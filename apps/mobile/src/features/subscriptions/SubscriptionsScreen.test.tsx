@@ -1,4 +1,4 @@
-import { put } from '@savings-rate/domain/change';
+import { put } from '@savings-rate/domain/ledger/change';
 import type { RecurringCharge } from '@savings-rate/domain/records/alerts';
 import { TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { fireEvent, screen } from '@testing-library/react-native';

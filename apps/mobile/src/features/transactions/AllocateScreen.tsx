@@ -1,5 +1,5 @@
 import { goalsByPriority } from '@savings-rate/domain/goals/progress';
-import { MAX_ALLOCATIONS } from '@savings-rate/domain/parts';
+import { MAX_ALLOCATIONS } from '@savings-rate/domain/transactions/parts';
 import { CONTEXT_IDS } from '@savings-rate/domain/records/fields';
 import type { Allocation } from '@savings-rate/domain/records/transaction';
 import type { ReactNode } from 'react';

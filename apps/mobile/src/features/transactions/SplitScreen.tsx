@@ -1,5 +1,10 @@
-import { CATEGORIES, EXPENSE_CATEGORY_IDS, kindOf, type CategoryId } from '@savings-rate/domain/categories';
-import { MAX_SPLIT_LINES, MIN_SPLIT_LINES } from '@savings-rate/domain/parts';
+import {
+  CATEGORIES,
+  EXPENSE_CATEGORY_IDS,
+  kindOf,
+  type CategoryId,
+} from '@savings-rate/domain/transactions/categories';
+import { MAX_SPLIT_LINES, MIN_SPLIT_LINES } from '@savings-rate/domain/transactions/parts';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/confirm';

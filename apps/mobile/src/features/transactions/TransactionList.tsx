@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Day } from '@savings-rate/domain/calendar';
-import { capitalize } from '@savings-rate/domain/format';
+import type { Day } from '@savings-rate/domain/common/calendar';
+import { capitalize } from '@savings-rate/domain/common/format';
 import type { CountedLine } from '@savings-rate/domain/rate/lines';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';

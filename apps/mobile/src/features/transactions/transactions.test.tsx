@@ -1,5 +1,5 @@
-import { put } from '@savings-rate/domain/change';
-import type { Locale } from '@savings-rate/domain/locale';
+import { put } from '@savings-rate/domain/ledger/change';
+import type { Locale } from '@savings-rate/domain/common/locale';
 import { REASONS, type Transaction } from '@savings-rate/domain/records/transaction';
 import { aGoal, aLedger, anAccount, aTransaction, TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { fireEvent, render, screen } from '@testing-library/react-native';

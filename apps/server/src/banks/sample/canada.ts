@@ -1,4 +1,4 @@
-import { localized } from '@savings-rate/domain/locale';
+import { localized } from '@savings-rate/domain/common/locale';
 import type { Household } from './household';
 
 const WORKSHOP_PAY = 'Dépôt de paie /ATELIERS BELLERIVE INC';

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Cents } from '@savings-rate/domain/money';
+import type { Cents } from '@savings-rate/domain/common/money';
 import type { Spread } from './household';
 
 /** Random choices that are always the same for the same seed. */

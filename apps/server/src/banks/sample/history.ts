@@ -1,5 +1,5 @@
-import { addDays, addMonths, monthOf, type Day, type Month } from '@savings-rate/domain/calendar';
-import { sumOf, type Cents } from '@savings-rate/domain/money';
+import { addDays, addMonths, monthOf, type Day, type Month } from '@savings-rate/domain/common/calendar';
+import { sumOf, type Cents } from '@savings-rate/domain/common/money';
 import type { ProviderRow } from '../provider';
 import { SAMPLE_BANKS, type SampleBankId } from './banks';
 import type { Simulation } from './simulations';

@@ -1,5 +1,5 @@
-import type { Localized } from '@savings-rate/domain/locale';
-import type { HomeCurrency } from '@savings-rate/domain/money';
+import type { Localized } from '@savings-rate/domain/common/locale';
+import type { HomeCurrency } from '@savings-rate/domain/common/money';
 
 export type SampleAccountType = 'checking' | 'savings' | 'credit';
 

@@ -1,5 +1,11 @@
-import { addMonths, dayInMonth, daysInMonth, type Day, type Month } from '@savings-rate/domain/calendar';
-import { sumOf, type Cents } from '@savings-rate/domain/money';
+import {
+  addMonths,
+  dayInMonth,
+  daysInMonth,
+  type Day,
+  type Month,
+} from '@savings-rate/domain/common/calendar';
+import { sumOf, type Cents } from '@savings-rate/domain/common/money';
 import { Dice } from './dice';
 import type { Household, SampleAccountType, Spread } from './household';
 

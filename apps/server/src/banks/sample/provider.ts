@@ -1,8 +1,8 @@
 import { timingSafeEqual } from 'node:crypto';
-import { addMonths, monthOf, type Day } from '@savings-rate/domain/calendar';
-import type { Locale } from '@savings-rate/domain/locale';
-import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
-import { notFound } from '@savings-rate/domain/refusal';
+import { addMonths, monthOf, type Day } from '@savings-rate/domain/common/calendar';
+import type { Locale } from '@savings-rate/domain/common/locale';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
+import { notFound } from '@savings-rate/domain/common/refusal';
 import { Documents, type OwnedDocument } from '../../db/documents';
 import { newId } from '../../ids';
 import type { Services } from '../../services';

@@ -1,5 +1,5 @@
-import { addDays, DAY_MS, monthsEndingWith } from '@savings-rate/domain/calendar';
-import { sumOf } from '@savings-rate/domain/money';
+import { addDays, DAY_MS, monthsEndingWith } from '@savings-rate/domain/common/calendar';
+import { sumOf } from '@savings-rate/domain/common/money';
 import { explain } from '@savings-rate/domain/rate/explain';
 import { monthTotals } from '@savings-rate/domain/rate/totals';
 import type { Transaction } from '@savings-rate/domain/records/transaction';

@@ -1,4 +1,4 @@
-import { localized } from '@savings-rate/domain/locale';
+import { localized } from '@savings-rate/domain/common/locale';
 import type { Household } from './household';
 
 const LAB_PAY = 'LARKSPUR LABS PAYROLL PPD ID: 9004417';

@@ -1,4 +1,4 @@
-import { MAX_CENTS, type Cents } from '@savings-rate/domain/money';
+import { MAX_CENTS, type Cents } from '@savings-rate/domain/common/money';
 
 export type DecimalMark = '.' | ',';
 

@@ -1,5 +1,5 @@
-import { addDays, isDay, makeDay, type Day } from '@savings-rate/domain/calendar';
-import { fold } from '@savings-rate/domain/locale';
+import { addDays, isDay, makeDay, type Day } from '@savings-rate/domain/common/calendar';
+import { fold } from '@savings-rate/domain/common/locale';
 
 /** What a written date would be in each order. A date that is clear by itself is the same in all. */
 export interface DateReadings {

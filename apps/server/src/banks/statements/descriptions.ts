@@ -1,4 +1,4 @@
-import { fold } from '@savings-rate/domain/locale';
+import { fold } from '@savings-rate/domain/common/locale';
 import { maskAccountNumbers } from '../accountNumbers';
 
 const LONGEST_DESCRIPTION = 300;

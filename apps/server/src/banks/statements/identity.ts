@@ -1,4 +1,4 @@
-import { fold } from '@savings-rate/domain/locale';
+import { fold } from '@savings-rate/domain/common/locale';
 import type { AccountType } from '@savings-rate/domain/records/banking';
 import type { AccountNumber } from './statement';
 

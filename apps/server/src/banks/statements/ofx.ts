@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from '@savings-rate/domain/calendar';
+import { daysBetween, type Day } from '@savings-rate/domain/common/calendar';
 import type { AccountType } from '@savings-rate/domain/records/banking';
 import { decimalMarkIn, readAmount, type DecimalMark } from './amounts';
 import { readDate } from './dates';

@@ -1,6 +1,6 @@
-import type { Localized } from '@savings-rate/domain/locale';
-import { sumOf } from '@savings-rate/domain/money';
-import { Refusal } from '@savings-rate/domain/refusal';
+import type { Localized } from '@savings-rate/domain/common/locale';
+import { sumOf } from '@savings-rate/domain/common/money';
+import { Refusal } from '@savings-rate/domain/common/refusal';
 import { readStatements } from './read';
 import { aboutFile, tooMuchAtOnce } from './refusals';
 import { MAX_UPLOAD_ROWS, type Statement } from './statement';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { sumOf } from '@savings-rate/domain/money';
-import { Refusal } from '@savings-rate/domain/refusal';
+import { sumOf } from '@savings-rate/domain/common/money';
+import { Refusal } from '@savings-rate/domain/common/refusal';
 import { Semaphore } from 'async-mutex';
 import { eachInTurns } from '../../turns';
 import { labelFrom } from './descriptions';

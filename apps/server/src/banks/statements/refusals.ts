@@ -1,4 +1,4 @@
-import { Refusal, refusal } from '@savings-rate/domain/refusal';
+import { Refusal, refusal } from '@savings-rate/domain/common/refusal';
 import { maskAccountNumbers } from '../accountNumbers';
 import { cleanText, labelFrom } from './descriptions';
 

@@ -1,5 +1,5 @@
-import { isDay } from '@savings-rate/domain/calendar';
-import { Refusal } from '@savings-rate/domain/refusal';
+import { isDay } from '@savings-rate/domain/common/calendar';
+import { Refusal } from '@savings-rate/domain/common/refusal';
 import chardet from 'chardet';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';

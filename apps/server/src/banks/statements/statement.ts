@@ -1,5 +1,5 @@
-import type { Day } from '@savings-rate/domain/calendar';
-import type { Cents } from '@savings-rate/domain/money';
+import type { Day } from '@savings-rate/domain/common/calendar';
+import type { Cents } from '@savings-rate/domain/common/money';
 import type { AccountType, DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { sumOf } from '@savings-rate/domain/money';
+import { sumOf } from '@savings-rate/domain/common/money';
 import type { AccountType } from '@savings-rate/domain/records/banking';
 import { withAnswers, type Answers } from './answers';
 import { readStatements } from './read';

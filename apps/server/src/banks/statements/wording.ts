@@ -1,4 +1,4 @@
-import { fold } from '@savings-rate/domain/locale';
+import { fold } from '@savings-rate/domain/common/locale';
 
 /** 1 is money in, −1 is money out. */
 export type Direction = 1 | -1;

@@ -1,5 +1,5 @@
-import { addToGroup } from '@savings-rate/domain/grouping';
-import { medianOf } from '@savings-rate/domain/median';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
+import { medianOf } from '@savings-rate/domain/common/median';
 import { isAtShop, says, sizeOf, type Entry } from '../entry';
 import { moneyBack } from '../place/spending';
 import { isChosenSum } from '../place/sums';

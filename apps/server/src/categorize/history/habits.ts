@@ -1,5 +1,5 @@
-import { monthOf, type Month } from '@savings-rate/domain/calendar';
-import { addToGroup } from '@savings-rate/domain/grouping';
+import { monthOf, type Month } from '@savings-rate/domain/common/calendar';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
 import { isDirectDebit, isUnrecognised, says, sizeOf, verdict, type Entry } from '../entry';
 import { couldBeRent, isChosenSum, isOddSum } from '../place/sums';
 import { couldBeSaving, doubtOfDebit } from './unknownDebits';

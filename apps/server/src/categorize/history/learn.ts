@@ -1,4 +1,4 @@
-import { addToGroup } from '@savings-rate/domain/grouping';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
 import { eachInTurns } from '../../turns';
 import { type Entry } from '../entry';
 import { findExpenseClaims } from './employers';

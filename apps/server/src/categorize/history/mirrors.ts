@@ -1,5 +1,5 @@
-import { kindOf } from '@savings-rate/domain/categories';
-import { addToGroup } from '@savings-rate/domain/grouping';
+import { kindOf } from '@savings-rate/domain/transactions/categories';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Reason } from '@savings-rate/domain/records/transaction';
 import { inFixedOrder, isAtShop, isUnrecognised, sizeOf, verdict, type Entry } from '../entry';
 import { isOddSum } from '../place/sums';

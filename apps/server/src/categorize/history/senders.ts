@@ -1,6 +1,6 @@
-import { kindOf } from '@savings-rate/domain/categories';
+import { kindOf } from '@savings-rate/domain/transactions/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
-import { addToGroup } from '@savings-rate/domain/grouping';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
 import {
   inFixedOrder,
   isAtShop,

@@ -1,4 +1,4 @@
-import type { CategoryId } from '@savings-rate/domain/categories';
+import type { CategoryId } from '@savings-rate/domain/transactions/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { isDirectDebit, isUnrecognised, namesTrade, says, type Entry } from '../entry';
 import { isChosenSum, isOddSum } from '../place/sums';

@@ -1,4 +1,4 @@
-import type { CategoryId } from '@savings-rate/domain/categories';
+import type { CategoryId } from '@savings-rate/domain/transactions/categories';
 
 export type ByCategory = Partial<Record<CategoryId, string>>;
 

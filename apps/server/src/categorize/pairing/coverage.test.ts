@@ -1,4 +1,4 @@
-import { mergeCoverage } from '@savings-rate/domain/coverage';
+import { mergeCoverage } from '@savings-rate/domain/common/coverage';
 import type { Account } from '@savings-rate/domain/records/banking';
 import { describe, expect, it } from 'vitest';
 import { startTestServer, type BriefRow } from '../../testing/testServer';

@@ -1,5 +1,5 @@
-import { dayNumber, monthOf } from '@savings-rate/domain/calendar';
-import { covers } from '@savings-rate/domain/coverage';
+import { dayNumber, monthOf } from '@savings-rate/domain/common/calendar';
+import { covers } from '@savings-rate/domain/common/coverage';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { eachInTurns } from '../../turns';

@@ -1,5 +1,5 @@
-import { convert, type RateTable } from '@savings-rate/domain/exchange';
-import { addToGroup } from '@savings-rate/domain/grouping';
+import { convert, type RateTable } from '@savings-rate/domain/common/exchange';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Account } from '@savings-rate/domain/records/banking';
 import { eachInTurns, mapInTurns } from '../../turns';
 import { inFixedOrder, sizeOf, type Entry } from '../entry';

@@ -1,4 +1,4 @@
-import { kindOf } from '@savings-rate/domain/categories';
+import { kindOf } from '@savings-rate/domain/transactions/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { isAtShop, namesTrade, says, verdict, type Entry } from '../entry';
 import { BANK_TRANSFER } from './moneyOut';

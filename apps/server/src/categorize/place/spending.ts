@@ -1,4 +1,4 @@
-import { kindOf, type CategoryId } from '@savings-rate/domain/categories';
+import { kindOf, type CategoryId } from '@savings-rate/domain/transactions/categories';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
 import { says, verdict, type Entry } from '../entry';
 import { categoryOfMerchantCode, categoryOfProvider } from '../text/bankFields';

@@ -1,4 +1,4 @@
-import { dayOfMonth } from '@savings-rate/domain/calendar';
+import { dayOfMonth } from '@savings-rate/domain/common/calendar';
 import { sizeOf, type Entry } from '../entry';
 
 /* What an amount tells in any bank's wording: people choose round sums, and bills and pay come to the cent. */

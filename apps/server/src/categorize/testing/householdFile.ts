@@ -1,6 +1,6 @@
-import { lastDayOf, firstDayOf, monthOf } from '@savings-rate/domain/calendar';
-import { mergeCoverage } from '@savings-rate/domain/coverage';
-import { STARTING_RATES } from '@savings-rate/domain/exchange';
+import { lastDayOf, firstDayOf, monthOf } from '@savings-rate/domain/common/calendar';
+import { mergeCoverage } from '@savings-rate/domain/common/coverage';
+import { STARTING_RATES } from '@savings-rate/domain/common/exchange';
 import { ACCOUNT_TYPES, startsIncluded, type Account } from '@savings-rate/domain/records/banking';
 import { anAccount } from '@savings-rate/domain/testing/builders';
 import { maskAccountNumbers } from '../../banks/accountNumbers';

@@ -1,4 +1,4 @@
-import type { CategoryId } from '@savings-rate/domain/categories';
+import type { CategoryId } from '@savings-rate/domain/transactions/categories';
 import { MERCHANT_CODES, PROVIDER_CATEGORIES } from '../knowledge/codes';
 import { BANK_TYPES } from '../knowledge/wording';
 import { listsOf, type Cue } from './lexicon';

@@ -1,4 +1,4 @@
-import type { CategoryId } from '@savings-rate/domain/categories';
+import type { CategoryId } from '@savings-rate/domain/transactions/categories';
 import brands from '../knowledge/brands.generated.json';
 import type { ByCategory } from '../knowledge/codes';
 import { COMMON_NAMES } from '../knowledge/commonNames';

@@ -1,4 +1,4 @@
-import type { CategoryId } from '@savings-rate/domain/categories';
+import type { CategoryId } from '@savings-rate/domain/transactions/categories';
 import { endsAtWord, lexicon, type Meaning } from './lexicon';
 import type { Piece } from './pieces';
 

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startTestServer } from '../../testing/testServer';
 import { reword } from './model';

@@ -1,7 +1,7 @@
 import { adviceFor, cardOf, inputsOfAdvice, tells, type Advice } from '@savings-rate/domain/advice/card';
-import type { Day } from '@savings-rate/domain/calendar';
-import type { Ledger } from '@savings-rate/domain/ledger';
-import type { Locale } from '@savings-rate/domain/locale';
+import type { Day } from '@savings-rate/domain/common/calendar';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
+import type { Locale } from '@savings-rate/domain/common/locale';
 import type { Feature } from '../../feature';
 import type { LedgerWrite } from '../../ledger/ledgers';
 import type { Services } from '../../services';

@@ -1,6 +1,6 @@
 import { NAME_SLOT, type Finding } from '@savings-rate/domain/advice/finding';
 import { isFaithful, LONGEST_BODY } from '@savings-rate/domain/advice/rewording';
-import type { Locale } from '@savings-rate/domain/locale';
+import type { Locale } from '@savings-rate/domain/common/locale';
 import { z } from 'zod';
 
 export interface Model {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../../http/limits';
 import { ingest } from '../../ledger/ingest';

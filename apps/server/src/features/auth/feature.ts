@@ -1,5 +1,5 @@
-import { signedInSchema, signInSchema, signUpSchema } from '@savings-rate/domain/credentials';
-import { refusal } from '@savings-rate/domain/refusal';
+import { signedInSchema, signInSchema, signUpSchema } from '@savings-rate/domain/account/credentials';
+import { refusal } from '@savings-rate/domain/common/refusal';
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../http/openApi';
 import { countAuthAttempt } from './attempts';

@@ -1,5 +1,5 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
-import type { SignedIn } from '@savings-rate/domain/credentials';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
+import type { SignedIn } from '@savings-rate/domain/account/credentials';
 import type { Db } from '../../db/schema';
 import { newToken } from '../../ids';
 import type { Services } from '../../services';

@@ -1,4 +1,4 @@
-import { refusal } from '@savings-rate/domain/refusal';
+import { refusal } from '@savings-rate/domain/common/refusal';
 import type { Db } from '../../db/schema';
 import { deleteDocumentsAbout, Documents, type OwnedDocument } from '../../db/documents';
 import { MINUTE_MS } from '../../http/limits';

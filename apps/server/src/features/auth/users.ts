@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
-import { put } from '@savings-rate/domain/change';
-import type { SignUpInput } from '@savings-rate/domain/credentials';
+import { put } from '@savings-rate/domain/ledger/change';
+import type { SignUpInput } from '@savings-rate/domain/account/credentials';
 import { OWN_ID } from '@savings-rate/domain/records/fields';
-import { refusal } from '@savings-rate/domain/refusal';
-import { TRIAL_MS } from '@savings-rate/domain/tiers';
+import { refusal } from '@savings-rate/domain/common/refusal';
+import { TRIAL_MS } from '@savings-rate/domain/account/tiers';
 import { newId } from '../../ids';
 import { sealChange } from '../../ledger/rows';
 import type { Services } from '../../services';

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { dayAt } from '@savings-rate/domain/calendar';
+import { dayAt } from '@savings-rate/domain/common/calendar';
 import type { Db } from '../../db/schema';
 import type { Services } from '../../services';
 import { sealArchive } from './parts/archive';

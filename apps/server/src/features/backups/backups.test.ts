@@ -1,6 +1,6 @@
 import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { describe, expect, test } from 'vitest';
 import { readSettings } from '../../settings';
 import { scratchFolder, scratchPostgres } from '../../testing/scratch';

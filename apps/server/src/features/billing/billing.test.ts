@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { OWN_ID } from '@savings-rate/domain/records/fields';
 import { TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { expect, test } from 'vitest';

@@ -1,4 +1,4 @@
-import type { BillingState, Checkout, ManageAction } from '@savings-rate/domain/billing';
+import type { BillingState, Checkout, ManageAction } from '@savings-rate/domain/account/billing';
 import type { Tier } from '@savings-rate/domain/records/user';
 
 /** Keeps a user's subscription record true. The tier is read from that record and from nothing else. */

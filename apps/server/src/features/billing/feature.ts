@@ -3,7 +3,7 @@ import {
   checkoutOutcomeField,
   checkoutSchema,
   manageActionField,
-} from '@savings-rate/domain/billing';
+} from '@savings-rate/domain/account/billing';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
 import { LocalBilling } from './parts/local';

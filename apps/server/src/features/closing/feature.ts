@@ -1,4 +1,4 @@
-import { closingSchema } from '@savings-rate/domain/recovery';
+import { closingSchema } from '@savings-rate/domain/account/recovery';
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../http/openApi';
 import { deleteUser } from '../auth/users';

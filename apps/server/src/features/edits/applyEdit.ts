@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { draftEdit, type EditName } from '@savings-rate/domain/edits/edits';
 import type { Services } from '../../services';
 

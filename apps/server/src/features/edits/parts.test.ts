@@ -1,6 +1,6 @@
 import type { Edit } from '@savings-rate/domain/edits/edits';
 import { monthTotals } from '@savings-rate/domain/rate/totals';
-import { TRIAL_MS } from '@savings-rate/domain/tiers';
+import { TRIAL_MS } from '@savings-rate/domain/account/tiers';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../../testing/testServer';
 import { succeeded } from '../../testing/testUser';

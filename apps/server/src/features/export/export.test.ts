@@ -1,5 +1,5 @@
-import { addDays } from '@savings-rate/domain/calendar';
-import type { Draft } from '@savings-rate/domain/draft';
+import { addDays } from '@savings-rate/domain/common/calendar';
+import type { Draft } from '@savings-rate/domain/ledger/draft';
 import { anAccount, aTransaction } from '@savings-rate/domain/testing/builders';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';

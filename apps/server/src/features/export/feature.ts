@@ -1,5 +1,10 @@
-import { EXPORT_NAMES, EXPORT_PATHS, exportFileName, type ExportName } from '@savings-rate/domain/exports';
-import type { Ledger } from '@savings-rate/domain/ledger';
+import {
+  EXPORT_NAMES,
+  EXPORT_PATHS,
+  exportFileName,
+  type ExportName,
+} from '@savings-rate/domain/transactions/exports';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
 import { csvStream, type Table } from './parts/csv';

@@ -1,5 +1,5 @@
-import type { Draft } from '@savings-rate/domain/draft';
-import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
+import type { Draft } from '@savings-rate/domain/ledger/draft';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import type { Feature } from '../../feature';
 

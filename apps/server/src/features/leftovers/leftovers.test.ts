@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { expect, test } from 'vitest';
 import { linkSample } from '../../testing/sampleBank';
 import { startTestServer, type BriefRow } from '../../testing/testServer';

@@ -1,7 +1,7 @@
-import type { Draft } from '@savings-rate/domain/draft';
-import type { Ledger } from '@savings-rate/domain/ledger';
-import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
-import { Refusal, refusal } from '@savings-rate/domain/refusal';
+import type { Draft } from '@savings-rate/domain/ledger/draft';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
+import { Refusal, refusal } from '@savings-rate/domain/common/refusal';
 import type { Connection, ProviderAccount } from '../../banks/provider';
 import { newId } from '../../ids';
 import type { LedgerWrite } from '../../ledger/ledgers';

@@ -1,5 +1,5 @@
 // What the link page is told and what it sends. Types only, so the page may import it.
-import type { Locale } from '@savings-rate/domain/locale';
+import type { Locale } from '@savings-rate/domain/common/locale';
 import type { Account, BankLink } from '@savings-rate/domain/records/banking';
 
 export interface SampleOffer {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { aRow, CARD, CHECKING, ScriptedBank, transactionsOf } from '../../testing/scriptedBank';
 import { startTestServer } from '../../testing/testServer';

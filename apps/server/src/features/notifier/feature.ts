@@ -1,4 +1,4 @@
-import { lapsedNotices } from '@savings-rate/domain/notices';
+import { lapsedNotices } from '@savings-rate/domain/alerts/notices';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../http/openApi';

@@ -1,4 +1,4 @@
-import type { Localized } from '@savings-rate/domain/locale';
+import type { Localized } from '@savings-rate/domain/common/locale';
 import type { Channel } from '@savings-rate/domain/records/alerts';
 import { OWN_ID } from '@savings-rate/domain/records/fields';
 import type { Notice } from '@savings-rate/domain/records/user';

@@ -1,8 +1,8 @@
-import { monthOf } from '@savings-rate/domain/calendar';
+import { monthOf } from '@savings-rate/domain/common/calendar';
 import { explain } from '@savings-rate/domain/rate/explain';
 import { explanationSchema } from '@savings-rate/domain/rate/schema';
 import { contextField, monthField } from '@savings-rate/domain/records/fields';
-import { requirePro } from '@savings-rate/domain/tiers';
+import { requirePro } from '@savings-rate/domain/account/tiers';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
 

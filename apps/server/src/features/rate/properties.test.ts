@@ -1,4 +1,4 @@
-import { CATEGORY_IDS } from '@savings-rate/domain/categories';
+import { CATEGORY_IDS } from '@savings-rate/domain/transactions/categories';
 import { changesOfEdit, type Edit } from '@savings-rate/domain/edits/edits';
 import { explain } from '@savings-rate/domain/rate/explain';
 import fc from 'fast-check';

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { explain } from '@savings-rate/domain/rate/explain';
 import { describe, expect, it } from 'vitest';
 import { startTestServer, type BriefRow } from '../../testing/testServer';

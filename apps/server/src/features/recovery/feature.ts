@@ -1,11 +1,11 @@
-import { signedInSchema } from '@savings-rate/domain/credentials';
+import { signedInSchema } from '@savings-rate/domain/account/credentials';
 import {
   passwordChangeSchema,
   resetRequestedSchema,
   resetRequestSchema,
   resetSchema,
   type ResetRequested,
-} from '@savings-rate/domain/recovery';
+} from '@savings-rate/domain/account/recovery';
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../http/openApi';
 import { countAuthAttempt } from '../auth/attempts';

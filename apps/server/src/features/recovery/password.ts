@@ -1,4 +1,4 @@
-import { refusal } from '@savings-rate/domain/refusal';
+import { refusal } from '@savings-rate/domain/common/refusal';
 import type { FastifyRequest } from 'fastify';
 import type { Services } from '../../services';
 import { countAuthAttempt } from '../auth/attempts';

@@ -1,6 +1,6 @@
 // What `POST /link/:ticket/statements` takes and answers. Types only, so the link page may import it.
-import type { Day } from '@savings-rate/domain/calendar';
-import type { Cents } from '@savings-rate/domain/money';
+import type { Day } from '@savings-rate/domain/common/calendar';
+import type { Cents } from '@savings-rate/domain/common/money';
 import type { AccountType, DayRange } from '@savings-rate/domain/records/banking';
 import type { DateExample, DateOrder, PurchaseSign, SignExample } from '../../banks/statements/statement';
 

@@ -1,4 +1,4 @@
-import { addToGroup } from '@savings-rate/domain/grouping';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { chargeGroupOf } from '@savings-rate/domain/recurring/charges';
 import { detectSeries } from '@savings-rate/domain/recurring/detect';

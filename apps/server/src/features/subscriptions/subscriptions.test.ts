@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/calendar';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { recurringGroups } from '@savings-rate/domain/recurring/groups';
 import { expect, test } from 'vitest';
 import { ingest, unlink } from '../../ledger/ingest';

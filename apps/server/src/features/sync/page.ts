@@ -1,5 +1,5 @@
-import { addMonths, dayAt, monthOf } from '@savings-rate/domain/calendar';
-import type { SyncPage } from '@savings-rate/domain/sync';
+import { addMonths, dayAt, monthOf } from '@savings-rate/domain/common/calendar';
+import type { SyncPage } from '@savings-rate/domain/ledger/sync';
 import { readTogether } from '../../db/database';
 import type { Db } from '../../db/schema';
 import {

@@ -1,4 +1,4 @@
-import { addDays } from '@savings-rate/domain/calendar';
+import { addDays } from '@savings-rate/domain/common/calendar';
 import { expect, test } from 'vitest';
 import { unlink } from '../../ledger/ingest';
 import { startTestServer, type BriefRow } from '../../testing/testServer';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
 import type { Account, BankLink } from '@savings-rate/domain/records/banking';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';

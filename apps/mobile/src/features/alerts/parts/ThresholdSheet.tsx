@@ -1,4 +1,4 @@
-import type { Cents } from '@savings-rate/domain/money';
+import type { Cents } from '@savings-rate/domain/common/money';
 import type { ReactNode } from 'react';
 import { AmountField, useTypedAmount } from '../../../components/AmountField';
 import { Button } from '../../../components/Button';

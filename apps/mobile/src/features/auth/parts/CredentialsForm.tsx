@@ -1,6 +1,6 @@
-import { signInSchema, signUpSchema, type SignedIn } from '@savings-rate/domain/credentials';
-import type { Locale } from '@savings-rate/domain/locale';
-import { HOME_CURRENCIES, type HomeCurrency } from '@savings-rate/domain/money';
+import { signInSchema, signUpSchema, type SignedIn } from '@savings-rate/domain/account/credentials';
+import type { Locale } from '@savings-rate/domain/common/locale';
+import { HOME_CURRENCIES, type HomeCurrency } from '@savings-rate/domain/common/money';
 import { getLocales } from 'expo-localization';
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';

@@ -1,4 +1,4 @@
-import { isTimeZone } from '@savings-rate/domain/calendar';
+import { isTimeZone } from '@savings-rate/domain/common/calendar';
 import { getCalendars } from 'expo-localization';
 
 /** Undefined when we cannot read it, which is no reason to turn someone away. */

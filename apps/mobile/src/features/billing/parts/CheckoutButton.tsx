@@ -1,4 +1,4 @@
-import type { Checkout, CheckoutOutcome } from '@savings-rate/domain/billing';
+import type { Checkout, CheckoutOutcome } from '@savings-rate/domain/account/billing';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/Field';

@@ -1,4 +1,4 @@
-import { subscriptionAt } from '@savings-rate/domain/billing';
+import { subscriptionAt } from '@savings-rate/domain/account/billing';
 import type { Subscription } from '@savings-rate/domain/records/user';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useSynced } from '../../../sync/hooks';

@@ -1,5 +1,5 @@
-import { effectOfCopying } from '@savings-rate/domain/budget';
-import { addMonths, type Month } from '@savings-rate/domain/calendar';
+import { effectOfCopying } from '@savings-rate/domain/budget/budget';
+import { addMonths, type Month } from '@savings-rate/domain/common/calendar';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { confirm } from '../../../components/confirm';

@@ -1,4 +1,4 @@
-import { sumOf } from '@savings-rate/domain/money';
+import { sumOf } from '@savings-rate/domain/common/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';

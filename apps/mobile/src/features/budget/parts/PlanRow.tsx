@@ -1,6 +1,6 @@
-import type { BudgetRow } from '@savings-rate/domain/budget';
-import { CATEGORIES } from '@savings-rate/domain/categories';
-import type { Cents } from '@savings-rate/domain/money';
+import type { BudgetRow } from '@savings-rate/domain/budget/budget';
+import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
+import type { Cents } from '@savings-rate/domain/common/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconTile } from '../../../components/Icon';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { BudgetRow } from '@savings-rate/domain/budget';
-import type { Month } from '@savings-rate/domain/calendar';
-import { CATEGORIES } from '@savings-rate/domain/categories';
+import type { BudgetRow } from '@savings-rate/domain/budget/budget';
+import type { Month } from '@savings-rate/domain/common/calendar';
+import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
 import type { ReactNode } from 'react';
 import { AmountField, useTypedAmount } from '../../../components/AmountField';
 import { Button } from '../../../components/Button';

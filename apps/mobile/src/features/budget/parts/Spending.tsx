@@ -1,6 +1,6 @@
-import type { Budget, BudgetRow } from '@savings-rate/domain/budget';
-import { CATEGORIES } from '@savings-rate/domain/categories';
-import { sumOf } from '@savings-rate/domain/money';
+import type { Budget, BudgetRow } from '@savings-rate/domain/budget/budget';
+import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
+import { sumOf } from '@savings-rate/domain/common/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';

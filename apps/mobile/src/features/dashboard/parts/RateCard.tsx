@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { addMonths, monthOf, type Month } from '@savings-rate/domain/calendar';
-import { capitalize } from '@savings-rate/domain/format';
-import { isFromFiles } from '@savings-rate/domain/providers';
+import { addMonths, monthOf, type Month } from '@savings-rate/domain/common/calendar';
+import { capitalize } from '@savings-rate/domain/common/format';
+import { isFromFiles } from '@savings-rate/domain/records/providers';
 import { checksOf } from '@savings-rate/domain/rate/checks';
 import { explain } from '@savings-rate/domain/rate/explain';
 import { latestRatedMonth } from '@savings-rate/domain/rate/months';

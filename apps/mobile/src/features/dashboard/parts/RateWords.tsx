@@ -1,6 +1,6 @@
-import { addMonths } from '@savings-rate/domain/calendar';
-import { capitalize } from '@savings-rate/domain/format';
-import type { Cents } from '@savings-rate/domain/money';
+import { addMonths } from '@savings-rate/domain/common/calendar';
+import { capitalize } from '@savings-rate/domain/common/format';
+import type { Cents } from '@savings-rate/domain/common/money';
 import type { Explanation } from '@savings-rate/domain/rate/schema';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

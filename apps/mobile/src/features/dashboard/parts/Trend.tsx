@@ -1,4 +1,4 @@
-import type { Month } from '@savings-rate/domain/calendar';
+import type { Month } from '@savings-rate/domain/common/calendar';
 import type { TrendPoint } from '@savings-rate/domain/rate/schema';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { medianOf } from '@savings-rate/domain/median';
+import { medianOf } from '@savings-rate/domain/common/median';
 
 /** A month is extreme when it is this many points, and this many times the usual spread, from the median. */
 const EXTREME_POINTS = 30;

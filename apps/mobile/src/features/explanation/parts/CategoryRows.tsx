@@ -1,5 +1,5 @@
-import { CATEGORIES, kindOf } from '@savings-rate/domain/categories';
-import { sumOf } from '@savings-rate/domain/money';
+import { CATEGORIES, kindOf } from '@savings-rate/domain/transactions/categories';
+import { sumOf } from '@savings-rate/domain/common/money';
 import type { CategoryTotal } from '@savings-rate/domain/rate/schema';
 import { useState, type ReactNode } from 'react';
 import { FigureRow } from '../../../components/Row';

@@ -1,5 +1,5 @@
-import { CATEGORIES } from '@savings-rate/domain/categories';
-import { capitalize } from '@savings-rate/domain/format';
+import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
+import { capitalize } from '@savings-rate/domain/common/format';
 import { isTooEarlyToCompare } from '@savings-rate/domain/rate/causes';
 import type { Cause } from '@savings-rate/domain/rate/schema';
 import { useState, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
-import { accountLabel } from '@savings-rate/domain/accountLabel';
-import { firstDayOf, lastDayOf, monthOf } from '@savings-rate/domain/calendar';
+import { accountLabel } from '@savings-rate/domain/records/accountLabel';
+import { firstDayOf, lastDayOf, monthOf } from '@savings-rate/domain/common/calendar';
 import type { Note } from '@savings-rate/domain/rate/schema';
 import type { DayRange } from '@savings-rate/domain/records/banking';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import { contributionFieldsSchema } from '@savings-rate/domain/goals/rules';
 import type { Goal } from '@savings-rate/domain/records/planning';
-import { refusalsByField } from '@savings-rate/domain/refusal';
+import { refusalsByField } from '@savings-rate/domain/common/refusal';
 import { useState, type ReactNode } from 'react';
 import { AmountField, useTypedAmount } from '../../../components/AmountField';
 import { Button } from '../../../components/Button';

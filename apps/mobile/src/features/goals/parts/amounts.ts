@@ -1,6 +1,6 @@
-import type { Formatter } from '@savings-rate/domain/format';
+import type { Formatter } from '@savings-rate/domain/common/format';
 import type { GoalProgress } from '@savings-rate/domain/goals/progress';
-import type { Cents } from '@savings-rate/domain/money';
+import type { Cents } from '@savings-rate/domain/common/money';
 
 /** Without cents when there are none. Rounding could show $999.60 as the $1,000 target. */
 export function goalAmounts(

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Month } from '@savings-rate/domain/calendar';
-import { capitalize } from '@savings-rate/domain/format';
+import type { Month } from '@savings-rate/domain/common/calendar';
+import { capitalize } from '@savings-rate/domain/common/format';
 import { latestFullMonth } from '@savings-rate/domain/rate/months';
 import { rateOf } from '@savings-rate/domain/rate/totals';
 import { useEffect, type ReactNode } from 'react';

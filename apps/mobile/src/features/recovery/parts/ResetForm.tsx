@@ -1,5 +1,5 @@
-import type { SignedIn } from '@savings-rate/domain/credentials';
-import { RESET_CODE_MINUTES, resetSchema, type ResetRequested } from '@savings-rate/domain/recovery';
+import type { SignedIn } from '@savings-rate/domain/account/credentials';
+import { RESET_CODE_MINUTES, resetSchema, type ResetRequested } from '@savings-rate/domain/account/recovery';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';

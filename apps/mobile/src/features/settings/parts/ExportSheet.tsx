@@ -1,4 +1,9 @@
-import { EXPORT_NAMES, EXPORT_PATHS, exportFileName, type ExportName } from '@savings-rate/domain/exports';
+import {
+  EXPORT_NAMES,
+  EXPORT_PATHS,
+  exportFileName,
+  type ExportName,
+} from '@savings-rate/domain/transactions/exports';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/Field';

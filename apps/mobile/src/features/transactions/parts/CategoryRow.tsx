@@ -1,10 +1,10 @@
-import { CATEGORIES, type CategoryId } from '@savings-rate/domain/categories';
+import { CATEGORIES, type CategoryId } from '@savings-rate/domain/transactions/categories';
 import {
   choicesToRestore,
   countFollowers,
   lessonFor,
   type CategoryChoice,
-} from '@savings-rate/domain/recategorizing';
+} from '@savings-rate/domain/transactions/recategorizing';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';

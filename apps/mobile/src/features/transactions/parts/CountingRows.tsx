@@ -1,4 +1,4 @@
-import { capitalize } from '@savings-rate/domain/format';
+import { capitalize } from '@savings-rate/domain/common/format';
 import { countedMonth, type Transaction } from '@savings-rate/domain/records/transaction';
 import { memo, type ReactNode } from 'react';
 import { ChoiceRow } from '../../../components/ChoiceRow';

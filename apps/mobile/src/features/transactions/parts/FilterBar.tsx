@@ -1,6 +1,6 @@
-import { accountLabel } from '@savings-rate/domain/accountLabel';
-import { capitalize } from '@savings-rate/domain/format';
-import type { Filters } from '@savings-rate/domain/search';
+import { accountLabel } from '@savings-rate/domain/records/accountLabel';
+import { capitalize } from '@savings-rate/domain/common/format';
+import type { Filters } from '@savings-rate/domain/transactions/search';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { IconButton } from '../../../components/Button';

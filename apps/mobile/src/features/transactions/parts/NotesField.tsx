@@ -1,6 +1,6 @@
 import { transactionEdits } from '@savings-rate/domain/edits/transactions';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
-import { refusalsByField } from '@savings-rate/domain/refusal';
+import { refusalsByField } from '@savings-rate/domain/common/refusal';
 import { memo, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { TextField } from '../../../components/Field';

@@ -1,9 +1,9 @@
-import { Draft } from '@savings-rate/domain/draft';
+import { Draft } from '@savings-rate/domain/ledger/draft';
 import { draftEdit, type Edit } from '@savings-rate/domain/edits/edits';
-import type { Ledger } from '@savings-rate/domain/ledger';
-import { sumOf, type Cents } from '@savings-rate/domain/money';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
+import { sumOf, type Cents } from '@savings-rate/domain/common/money';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
-import { Refusal } from '@savings-rate/domain/refusal';
+import { Refusal } from '@savings-rate/domain/common/refusal';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { CATEGORIES } from '@savings-rate/domain/categories';
+import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { memo, type ReactNode } from 'react';
 import { Card } from '../../../components/Card';

@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { CATEGORIES, type CategoryId } from '@savings-rate/domain/categories';
+import { CATEGORIES, type CategoryId } from '@savings-rate/domain/transactions/categories';
 import type { EditInput } from '@savings-rate/domain/edits/edits';
 import { openGoals } from '@savings-rate/domain/goals/progress';
 import { useCallback, useState, type ReactNode } from 'react';

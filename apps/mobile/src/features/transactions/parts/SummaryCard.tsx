@@ -1,6 +1,6 @@
-import { accountLabel } from '@savings-rate/domain/accountLabel';
-import { convert, rateOn } from '@savings-rate/domain/exchange';
-import { capitalize } from '@savings-rate/domain/format';
+import { accountLabel } from '@savings-rate/domain/records/accountLabel';
+import { convert, rateOn } from '@savings-rate/domain/common/exchange';
+import { capitalize } from '@savings-rate/domain/common/format';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';

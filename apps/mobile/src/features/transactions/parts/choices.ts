@@ -1,5 +1,10 @@
-import { CATEGORIES, CATEGORY_IDS, kindOf, type CategoryId } from '@savings-rate/domain/categories';
-import type { Locale } from '@savings-rate/domain/locale';
+import {
+  CATEGORIES,
+  CATEGORY_IDS,
+  kindOf,
+  type CategoryId,
+} from '@savings-rate/domain/transactions/categories';
+import type { Locale } from '@savings-rate/domain/common/locale';
 import { CONTEXT_IDS, type ContextId } from '@savings-rate/domain/records/fields';
 import type { Choice } from '../../../components/Pill';
 import { commonTexts } from '../../../i18n/common';

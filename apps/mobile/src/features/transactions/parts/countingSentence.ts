@@ -1,8 +1,8 @@
-import { CATEGORIES } from '@savings-rate/domain/categories';
-import { formatterFor } from '@savings-rate/domain/format';
-import type { Ledger } from '@savings-rate/domain/ledger';
-import type { Locale } from '@savings-rate/domain/locale';
-import { sumOf } from '@savings-rate/domain/money';
+import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
+import { formatterFor } from '@savings-rate/domain/common/format';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
+import type { Locale } from '@savings-rate/domain/common/locale';
+import { sumOf } from '@savings-rate/domain/common/money';
 import { basisOf, linesOf, type CountedLine } from '@savings-rate/domain/rate/lines';
 import { countedMonth, type Transaction } from '@savings-rate/domain/records/transaction';
 import type { ReactNode } from 'react';

@@ -1,7 +1,7 @@
-import { CATEGORIES } from '@savings-rate/domain/categories';
-import type { Formatter } from '@savings-rate/domain/format';
-import type { Locale } from '@savings-rate/domain/locale';
-import type { Cents } from '@savings-rate/domain/money';
+import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
+import type { Formatter } from '@savings-rate/domain/common/format';
+import type { Locale } from '@savings-rate/domain/common/locale';
+import type { Cents } from '@savings-rate/domain/common/money';
 import { linesOf, type Basis, type CountedLine } from '@savings-rate/domain/rate/lines';
 import { countedMonth, type Transaction } from '@savings-rate/domain/records/transaction';
 import type { TextTone } from '../../../components/Text';

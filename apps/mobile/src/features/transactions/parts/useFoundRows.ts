@@ -1,5 +1,5 @@
 import type { Transaction } from '@savings-rate/domain/records/transaction';
-import { findTransactions, type Filters } from '@savings-rate/domain/search';
+import { findTransactions, type Filters } from '@savings-rate/domain/transactions/search';
 import { useMemo, useState } from 'react';
 import { useLedger, useTier, useWholeFrom } from '../../../sync/hooks';
 

@@ -1,4 +1,4 @@
-import type { Cents } from '@savings-rate/domain/money';
+import type { Cents } from '@savings-rate/domain/common/money';
 
 export interface Step {
   cents: Cents;

@@ -1,4 +1,4 @@
-import { dayOfMonth, daysBetween, type Day } from '@savings-rate/domain/calendar';
+import { dayOfMonth, daysBetween, type Day } from '@savings-rate/domain/common/calendar';
 import type { DateReadings } from '../dates';
 import { badDate, mixedDates } from '../refusals';
 import { spanOf } from '../statement';

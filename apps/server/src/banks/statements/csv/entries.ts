@@ -1,4 +1,4 @@
-import { sumOf, type Cents } from '@savings-rate/domain/money';
+import { sumOf, type Cents } from '@savings-rate/domain/common/money';
 import { readDateCell, type DateReadings } from '../dates';
 import { badAmount, badDate, tooManyRows } from '../refusals';
 import { MAX_FILE_ROWS } from '../statement';

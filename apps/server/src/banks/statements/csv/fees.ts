@@ -1,4 +1,4 @@
-import type { Cents } from '@savings-rate/domain/money';
+import type { Cents } from '@savings-rate/domain/common/money';
 import { unclearFee } from '../refusals';
 import { chainOf } from './balances';
 import type { Entry } from './entries';

@@ -1,4 +1,4 @@
-import { fold } from '@savings-rate/domain/locale';
+import { fold } from '@savings-rate/domain/common/locale';
 
 /** What a column holds. */
 export type Role =

@@ -1,4 +1,4 @@
-import type { Cents } from '@savings-rate/domain/money';
+import type { Cents } from '@savings-rate/domain/common/money';
 import { decimalMarkIn, isAmount, readAmount } from '../amounts';
 import { badAmount } from '../refusals';
 import { PENDING_PREFIX } from '../wording';

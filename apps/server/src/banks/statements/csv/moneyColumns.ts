@@ -1,4 +1,4 @@
-import type { Cents } from '@savings-rate/domain/money';
+import type { Cents } from '@savings-rate/domain/common/money';
 import { decimalMarkOf, readAmount } from '../amounts';
 import { chainOf } from './balances';
 import type { Columns } from './columns';

@@ -1,4 +1,4 @@
-import type { Day } from '@savings-rate/domain/calendar';
+import type { Day } from '@savings-rate/domain/common/calendar';
 import { lastFourOf } from '../../accountNumbers';
 import type { DateReadings } from '../dates';
 import { describe, labelFrom, merchantCodeFrom } from '../descriptions';

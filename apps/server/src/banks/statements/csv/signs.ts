@@ -1,4 +1,4 @@
-import type { Cents } from '@savings-rate/domain/money';
+import type { Cents } from '@savings-rate/domain/common/money';
 import { opposite, usualSign } from '../answers';
 import { noDirection } from '../refusals';
 import { SIGN_EXAMPLE_COUNT, type PurchaseSign, type SignClues } from '../statement';

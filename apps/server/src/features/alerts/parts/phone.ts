@@ -1,8 +1,13 @@
 import { dropPhone } from '@savings-rate/domain/alerts/rules';
-import { DAY_MS } from '@savings-rate/domain/calendar';
-import { codeSentSchema, phoneCheckSchema, phoneSchema, type CodeSent } from '@savings-rate/domain/phone';
-import { wrongCode } from '@savings-rate/domain/recovery';
-import { requirePro } from '@savings-rate/domain/tiers';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
+import {
+  codeSentSchema,
+  phoneCheckSchema,
+  phoneSchema,
+  type CodeSent,
+} from '@savings-rate/domain/account/phone';
+import { wrongCode } from '@savings-rate/domain/account/recovery';
+import { requirePro } from '@savings-rate/domain/account/tiers';
 import { Documents } from '../../../db/documents';
 import type { App } from '../../../http/app';
 import { countAttempt, MINUTE_MS } from '../../../http/limits';

@@ -1,7 +1,7 @@
 import { deservesReminder, reminderDay, ruleInForce } from '@savings-rate/domain/alerts/rules';
 import { reminderAlert } from '@savings-rate/domain/alerts/wording';
-import { dayAt, dayNumber, DAY_MS, type Day } from '@savings-rate/domain/calendar';
-import type { Ledger } from '@savings-rate/domain/ledger';
+import { dayAt, dayNumber, DAY_MS, type Day } from '@savings-rate/domain/common/calendar';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import type { RecurringCharge } from '@savings-rate/domain/records/alerts';
 import { isDisowned } from '@savings-rate/domain/recurring/groups';
 import { Documents } from '../../../db/documents';

@@ -7,11 +7,11 @@ import {
   type Checkout,
   type CheckoutOutcome,
   type ManageAction,
-} from '@savings-rate/domain/billing';
-import { isSameValue } from '@savings-rate/domain/change';
+} from '@savings-rate/domain/account/billing';
+import { isSameValue } from '@savings-rate/domain/ledger/change';
 import { OWN_ID } from '@savings-rate/domain/records/fields';
 import type { Subscription, Tier } from '@savings-rate/domain/records/user';
-import { refusal } from '@savings-rate/domain/refusal';
+import { refusal } from '@savings-rate/domain/common/refusal';
 import { Documents } from '../../../db/documents';
 import { MINUTE_MS } from '../../../http/limits';
 import { newId } from '../../../ids';

@@ -1,5 +1,5 @@
-import { isDay } from '@savings-rate/domain/calendar';
-import { RATE_SCALE, type RateTable, type ReferenceRate } from '@savings-rate/domain/exchange';
+import { isDay } from '@savings-rate/domain/common/calendar';
+import { RATE_SCALE, type RateTable, type ReferenceRate } from '@savings-rate/domain/common/exchange';
 import { z } from 'zod';
 
 const NOT_A_RATE = 'is not a number from 0.5 to 3';

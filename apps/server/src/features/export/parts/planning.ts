@@ -1,6 +1,6 @@
 import { goalsByPriority, type GoalProgress } from '@savings-rate/domain/goals/progress';
-import type { Ledger } from '@savings-rate/domain/ledger';
-import { toDecimal } from '@savings-rate/domain/money';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
+import { toDecimal } from '@savings-rate/domain/common/money';
 import type { BudgetLine, Contribution } from '@savings-rate/domain/records/planning';
 import type { Table } from './csv';
 

@@ -1,5 +1,5 @@
-import { newestFirst, type Ledger } from '@savings-rate/domain/ledger';
-import { toDecimal } from '@savings-rate/domain/money';
+import { newestFirst, type Ledger } from '@savings-rate/domain/ledger/ledger';
+import { toDecimal } from '@savings-rate/domain/common/money';
 import { basisOf, linesOf, type Place } from '@savings-rate/domain/rate/lines';
 import type { Account } from '@savings-rate/domain/records/banking';
 import { countedMonth, type Transaction } from '@savings-rate/domain/records/transaction';

@@ -1,4 +1,4 @@
-import { accountLabel } from '@savings-rate/domain/accountLabel';
+import { accountLabel } from '@savings-rate/domain/records/accountLabel';
 import './main.css';
 import type { OpenPage } from '../contract';
 import { button, card, el, muted, tile, title } from './elements';

@@ -1,4 +1,4 @@
-import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
 import { SIMULATIONS, type Simulation } from '../../../banks/sample/simulations';
 import type { LinkReply, OpenPage, SampleOffer } from '../contract';
 import { button, card, el, lines, muted, rowButton, tile, title, type Child } from './elements';

@@ -1,4 +1,4 @@
-import { accountLabel } from '@savings-rate/domain/accountLabel';
+import { accountLabel } from '@savings-rate/domain/records/accountLabel';
 import type { AccountType } from '@savings-rate/domain/records/banking';
 import type { AccountSummary, Choice, SampleRow, StatementSummary } from '../../statements/contract';
 import { caption, card, el, field, figure, lines, select, type Child } from './elements';

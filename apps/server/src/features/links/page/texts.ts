@@ -1,4 +1,4 @@
-import { formatterFor } from '@savings-rate/domain/format';
+import { formatterFor } from '@savings-rate/domain/common/format';
 import { state } from './state';
 
 const TEXTS = {

@@ -1,4 +1,4 @@
-import { sumOf } from '@savings-rate/domain/money';
+import { sumOf } from '@savings-rate/domain/common/money';
 import { aboutFile, tooLarge, tooMuchAtOnce } from '../../../banks/statements/refusals';
 import { MAX_FILE_BYTES, MAX_UPLOAD_BYTES } from '../../../banks/statements/statement';
 import type { Choice, StatementFields, StatementsReply } from '../../statements/contract';

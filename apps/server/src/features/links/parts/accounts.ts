@@ -1,4 +1,4 @@
-import type { Draft } from '@savings-rate/domain/draft';
+import type { Draft } from '@savings-rate/domain/ledger/draft';
 import { startsIncluded } from '@savings-rate/domain/records/banking';
 import { lastFourOf, maskAccountNumbers } from '../../../banks/accountNumbers';
 import type { ProviderAccount } from '../../../banks/provider';

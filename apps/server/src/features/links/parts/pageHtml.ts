@@ -1,4 +1,4 @@
-import { localized } from '@savings-rate/domain/locale';
+import { localized } from '@savings-rate/domain/common/locale';
 import type { LinkTicket } from '../../auth/tickets';
 import type { PageState } from '../contract';
 

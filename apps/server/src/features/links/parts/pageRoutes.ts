@@ -1,8 +1,8 @@
-import { localeFor } from '@savings-rate/domain/locale';
-import { SAMPLE_PROVIDER } from '@savings-rate/domain/providers';
+import { localeFor } from '@savings-rate/domain/common/locale';
+import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
 import { linkSchema } from '@savings-rate/domain/records/banking';
 import { idField } from '@savings-rate/domain/records/fields';
-import { notFound, Refusal } from '@savings-rate/domain/refusal';
+import { notFound, Refusal } from '@savings-rate/domain/common/refusal';
 import { z } from 'zod';
 import { providersOf } from '../../../banks/providers';
 import { SAMPLE_BANK_IDS, SAMPLE_BANKS } from '../../../banks/sample/banks';

@@ -1,6 +1,6 @@
-import type { Day } from '@savings-rate/domain/calendar';
-import { isSameValue } from '@savings-rate/domain/change';
-import { mergeCoverage } from '@savings-rate/domain/coverage';
+import type { Day } from '@savings-rate/domain/common/calendar';
+import { isSameValue } from '@savings-rate/domain/ledger/change';
+import { mergeCoverage } from '@savings-rate/domain/common/coverage';
 import type { DayRange } from '@savings-rate/domain/records/banking';
 import type { ProviderRow } from '../../../banks/provider';
 import { ingest } from '../../../ledger/ingest';

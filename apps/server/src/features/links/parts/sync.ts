@@ -1,5 +1,5 @@
-import { isSameValue } from '@savings-rate/domain/change';
-import { localized } from '@savings-rate/domain/locale';
+import { isSameValue } from '@savings-rate/domain/ledger/change';
+import { localized } from '@savings-rate/domain/common/locale';
 import { LoginExpired } from '../../../banks/provider';
 import { addTask, type TaskKind } from '../../../jobs/tasks';
 import type { LedgerWrite } from '../../../ledger/ledgers';

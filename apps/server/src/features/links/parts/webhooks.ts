@@ -1,4 +1,4 @@
-import { notFound, refusal } from '@savings-rate/domain/refusal';
+import { notFound, refusal } from '@savings-rate/domain/common/refusal';
 import { z } from 'zod';
 import type { Webhook } from '../../../banks/provider';
 import { providersOf } from '../../../banks/providers';

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
-import { DAY_MS } from '@savings-rate/domain/calendar';
-import { localized } from '@savings-rate/domain/locale';
-import { RESET_CODE_DIGITS, RESET_CODE_MINUTES, wrongCode } from '@savings-rate/domain/recovery';
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
+import { localized } from '@savings-rate/domain/common/locale';
+import { RESET_CODE_DIGITS, RESET_CODE_MINUTES, wrongCode } from '@savings-rate/domain/account/recovery';
 import { deleteDocumentsAbout, Documents } from '../../../db/documents';
 import type { Db } from '../../../db/schema';
 import { countAttempt, MINUTE_MS } from '../../../http/limits';

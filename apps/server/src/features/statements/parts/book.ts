@@ -5,11 +5,11 @@ import {
   lastDayOf,
   monthOf,
   type Day,
-} from '@savings-rate/domain/calendar';
-import { mergeCoverage } from '@savings-rate/domain/coverage';
+} from '@savings-rate/domain/common/calendar';
+import { mergeCoverage } from '@savings-rate/domain/common/coverage';
 import type { Account, DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
-import { bankRowOf } from '@savings-rate/domain/revision';
+import { bankRowOf } from '@savings-rate/domain/transactions/revision';
 import { matchRows } from '../../../banks/matching';
 import { completes } from '../../../banks/statements/descriptions';
 import { spanOf, type Statement } from '../../../banks/statements/statement';

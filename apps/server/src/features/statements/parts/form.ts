@@ -1,6 +1,6 @@
 import { ACCOUNT_TYPES } from '@savings-rate/domain/records/banking';
 import { currencyField, idField } from '@savings-rate/domain/records/fields';
-import { parseOrRefuse, Refusal, refusal } from '@savings-rate/domain/refusal';
+import { parseOrRefuse, Refusal, refusal } from '@savings-rate/domain/common/refusal';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { cleanText } from '../../../banks/statements/descriptions';

@@ -1,9 +1,9 @@
-import { isSameValue } from '@savings-rate/domain/change';
-import type { Draft } from '@savings-rate/domain/draft';
-import { SAMPLE_PROVIDER, STATEMENTS_PROVIDER } from '@savings-rate/domain/providers';
+import { isSameValue } from '@savings-rate/domain/ledger/change';
+import type { Draft } from '@savings-rate/domain/ledger/draft';
+import { SAMPLE_PROVIDER, STATEMENTS_PROVIDER } from '@savings-rate/domain/records/providers';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
-import { bankRowOf } from '@savings-rate/domain/revision';
+import { bankRowOf } from '@savings-rate/domain/transactions/revision';
 import { ingest, unlink } from '../../../ledger/ingest';
 import type { LedgerWrite } from '../../../ledger/ledgers';
 import type { Services } from '../../../services';

@@ -1,4 +1,4 @@
-import { fold } from '@savings-rate/domain/locale';
+import { fold } from '@savings-rate/domain/common/locale';
 import type { Account } from '@savings-rate/domain/records/banking';
 import { lastFourOf } from '../../../banks/accountNumbers';
 import type { Statement } from '../../../banks/statements/statement';

@@ -1,4 +1,4 @@
-import type { Day } from '@savings-rate/domain/calendar';
+import type { Day } from '@savings-rate/domain/common/calendar';
 import type { Account, AccountType, DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
 import type { Answers } from '../../../banks/statements/answers';

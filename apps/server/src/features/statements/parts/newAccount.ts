@@ -1,5 +1,5 @@
-import { capitalize } from '@savings-rate/domain/format';
-import { fold, localized, type Localized } from '@savings-rate/domain/locale';
+import { capitalize } from '@savings-rate/domain/common/format';
+import { fold, localized, type Localized } from '@savings-rate/domain/common/locale';
 import type { Account, AccountType } from '@savings-rate/domain/records/banking';
 import type { Profile } from '@savings-rate/domain/records/user';
 import type { AccountSummary } from '../contract';

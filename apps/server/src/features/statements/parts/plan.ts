@@ -1,6 +1,6 @@
-import type { Day } from '@savings-rate/domain/calendar';
-import type { Ledger } from '@savings-rate/domain/ledger';
-import { sumOf } from '@savings-rate/domain/money';
+import type { Day } from '@savings-rate/domain/common/calendar';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
+import { sumOf } from '@savings-rate/domain/common/money';
 import { startsIncluded } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 import { withAnswers } from '../../../banks/statements/answers';

@@ -1,5 +1,5 @@
-import { localized, type Localized } from '@savings-rate/domain/locale';
-import { Refusal } from '@savings-rate/domain/refusal';
+import { localized, type Localized } from '@savings-rate/domain/common/locale';
+import { Refusal } from '@savings-rate/domain/common/refusal';
 import { aboutFile } from '../../../banks/statements/refusals';
 import type { Question } from '../contract';
 

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { sumOf } from '@savings-rate/domain/money';
+import { sumOf } from '@savings-rate/domain/common/money';
 import { LRUCache } from 'lru-cache';
 import type { UploadedFile } from '../../../banks/statements/packed';
 import { readFiles, type ReadFile } from '../../../banks/statements/readFiles';

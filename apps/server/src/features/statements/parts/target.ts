@@ -1,8 +1,8 @@
-import { dayNumber } from '@savings-rate/domain/calendar';
-import { covers } from '@savings-rate/domain/coverage';
-import { fold } from '@savings-rate/domain/locale';
+import { dayNumber } from '@savings-rate/domain/common/calendar';
+import { covers } from '@savings-rate/domain/common/coverage';
+import { fold } from '@savings-rate/domain/common/locale';
 import type { AccountType } from '@savings-rate/domain/records/banking';
-import { notFound, refusal } from '@savings-rate/domain/refusal';
+import { notFound, refusal } from '@savings-rate/domain/common/refusal';
 import { POSTING_DAYS } from '../../../banks/matching';
 import { withAnswers } from '../../../banks/statements/answers';
 import type { Statement } from '../../../banks/statements/statement';

@@ -1,7 +1,7 @@
-import type { Draft } from '@savings-rate/domain/draft';
+import type { Draft } from '@savings-rate/domain/ledger/draft';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
-import { refusal } from '@savings-rate/domain/refusal';
+import { refusal } from '@savings-rate/domain/common/refusal';
 import { ingest, unlink } from '../../../ledger/ingest';
 import type { Services } from '../../../services';
 import type { UndoReply } from '../contract';

@@ -1,6 +1,0 @@
-import type { Account } from './records/banking';
-
-/** "Visa ••4242" */
-export function accountLabel({ name, mask }: Pick<Account, 'name' | 'mask'>): string {
-  return mask && !name.includes(mask) ? `${name}\u00a0••${mask}` : name;
-}

@@ -1,0 +1,70 @@
+import type { Transaction } from '../records/transaction';
+
+type Order<Item> = (a: Item, b: Item) => number;
+
+/** Records by id, with a list that keeps its identity until one of them changes. */
+export class Shelf<Item> {
+  byId = new Map<string, Item>();
+  private listed: readonly Item[] | undefined;
+  /** An edit that leaves a record in its place costs no sort. */
+  private isInOrder = true;
+
+  constructor(private readonly order?: Order<Item>) {}
+
+  set(id: string, item: Item | null): void {
+    this.listed = undefined;
+    if (item === null) return void this.byId.delete(id);
+    if (this.order && this.isInOrder) {
+      const before = this.byId.get(id);
+      this.isInOrder = before !== undefined && this.order(before, item) === 0;
+    }
+    this.byId.set(id, item);
+  }
+
+  list(): readonly Item[] {
+    const { order } = this;
+    if (order && !this.isInOrder) {
+      this.byId = new Map([...this.byId].sort((a, b) => order(a[1], b[1])));
+      this.isInOrder = true;
+    }
+    return (this.listed ??= [...this.byId.values()]);
+  }
+}
+
+const NO_TRANSACTIONS: readonly Transaction[] = [];
+
+/** Transactions shelved by a key of theirs. No shelf is empty. */
+export class Filing {
+  private readonly shelves = new Map<string, Shelf<Transaction>>();
+  private listedKeys: readonly string[] | undefined;
+
+  constructor(
+    private readonly keyOf: (transaction: Transaction) => string | undefined,
+    private readonly order?: Order<Transaction>,
+  ) {}
+
+  under(key: string): readonly Transaction[] {
+    return this.shelves.get(key)?.list() ?? NO_TRANSACTIONS;
+  }
+
+  /** Highest first. The list keeps its identity until a shelf comes or goes. */
+  keys(): readonly string[] {
+    return (this.listedKeys ??= [...this.shelves.keys()].sort().reverse());
+  }
+
+  replace(before: Transaction | undefined, after: Transaction | null): void {
+    const from = before && this.keyOf(before);
+    const to = after ? this.keyOf(after) : undefined;
+    if (before && from !== undefined && from !== to) this.set(from, before.id, null);
+    if (after && to !== undefined) this.set(to, after.id, after);
+  }
+
+  private set(key: string, id: string, transaction: Transaction | null): void {
+    const count = this.shelves.size;
+    let shelf = this.shelves.get(key);
+    if (!shelf) this.shelves.set(key, (shelf = new Shelf(this.order)));
+    shelf.set(id, transaction);
+    if (shelf.byId.size === 0) this.shelves.delete(key);
+    if (this.shelves.size !== count) this.listedKeys = undefined;
+  }
+}

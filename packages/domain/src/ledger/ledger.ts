@@ -1,0 +1,95 @@
+import { dayAt, type Day, type Month } from '../common/calendar';
+import type { Change } from './change';
+import { STARTING_RATES, type RateTable } from '../common/exchange';
+import { OWN_ID } from '../records/fields';
+import type { Kind, RecordOf } from '../records/kinds';
+import { countedMonth, type Transaction } from '../records/transaction';
+import type { Profile } from '../records/user';
+import { notFound } from '../common/refusal';
+import { Filing, Shelf } from './indexes';
+
+export function newestFirst(a: Transaction, b: Transaction): number {
+  if (a.date !== b.date) return a.date < b.date ? 1 : -1;
+  return Number(a.id < b.id) - Number(a.id > b.id);
+}
+
+/**
+ * One user's records in memory, on the server and on a device alike. The ledger changes in place, so an
+ * edit costs the same at any size. Its records and lists never do, so results can be cached by identity.
+ */
+export class Ledger {
+  rates: RateTable = STARTING_RATES;
+  private readonly kinds = new Map<Kind, Shelf<unknown>>();
+  private readonly byMonth = new Filing(countedMonth, newestFirst);
+  private readonly byPayee = new Filing(({ payeeKey }) => payeeKey);
+
+  constructor(changes: Iterable<Change> = []) {
+    this.apply(changes);
+  }
+
+  get profile(): Profile {
+    return this.require('profile', OWN_ID);
+  }
+
+  /** The user's day at an instant. */
+  today(now: number): Day {
+    return dayAt(now, this.profile.timeZone);
+  }
+
+  get<K extends Kind>(kind: K, id: string): RecordOf<K> | undefined {
+    return this.shelf(kind).byId.get(id);
+  }
+
+  require<K extends Kind>(kind: K, id: string): RecordOf<K> {
+    const record = this.get(kind, id);
+    if (!record) throw notFound();
+    return record;
+  }
+
+  /** In no stated order: sort what you show. */
+  all<K extends Kind>(kind: K): readonly RecordOf<K>[] {
+    return this.shelf(kind).list();
+  }
+
+  count(kind: Kind): number {
+    return this.shelf(kind).byId.size;
+  }
+
+  /** The transactions that count in a month, newest first. */
+  month(month: Month): readonly Transaction[] {
+    return this.byMonth.under(month);
+  }
+
+  /** One payee's transactions, in no stated order. */
+  ofPayee(payeeKey: string): readonly Transaction[] {
+    return this.byPayee.under(payeeKey);
+  }
+
+  /** The months that have transactions, newest first. */
+  months(): readonly Month[] {
+    return this.byMonth.keys();
+  }
+
+  /** Applies changes in order, and returns the changes that undo them. */
+  apply(changes: Iterable<Change>): Change[] {
+    const undo: Change[] = [];
+    for (const change of changes) {
+      const { kind, id } = change;
+      undo.push({ kind, id, record: this.get(kind, id) ?? null } as Change);
+      if (change.kind === 'transaction') this.refile(this.get('transaction', id), change.record);
+      this.shelf(kind).set(id, change.record);
+    }
+    return undo.reverse();
+  }
+
+  private refile(before: Transaction | undefined, after: Transaction | null): void {
+    this.byMonth.replace(before, after);
+    this.byPayee.replace(before, after);
+  }
+
+  private shelf<K extends Kind>(kind: K): Shelf<RecordOf<K>> {
+    let shelf = this.kinds.get(kind);
+    if (!shelf) this.kinds.set(kind, (shelf = new Shelf()));
+    return shelf as Shelf<RecordOf<K>>;
+  }
+}
