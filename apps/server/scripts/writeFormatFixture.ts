@@ -7,7 +7,7 @@ import { TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { sql } from 'kysely';
 import { writeBackup } from '../src/features/backups/backup';
 import { createServer } from '../src/server';
-import { readSettings } from '../src/settings';
+import { readSettings } from '../src/platform/settings';
 import { linkSample } from '../src/testing/sampleBank';
 import { succeeded, TestUser } from '../src/testing/testUser';
 

@@ -2,8 +2,8 @@
 import { parseArgs } from 'node:util';
 import { backup, restore } from './commands/backup';
 import { serve } from './commands/serve';
-import { readSettings, SETTING_HELP, SetupError } from './settings';
-import { VERSION } from './version';
+import { readSettings, SETTING_HELP, SetupError } from './platform/settings';
+import { VERSION } from './platform/version';
 
 const HELP = `Usage: savings-rate [command]
 

@@ -1,9 +1,9 @@
-import type { App } from './http/app';
-import type { TaskKind } from './jobs/tasks';
+import type { App } from './platform/http/app';
+import type { TaskKind } from './platform/jobs/tasks';
 import type { Arrival } from './ledger/ingest';
 import type { LedgerWrite } from './ledger/ledgers';
 import type { Services } from './services';
-import type { Settings } from './settings';
+import type { Settings } from './platform/settings';
 
 /** What one feature adds to the server. */
 export interface Feature {

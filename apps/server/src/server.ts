@@ -1,16 +1,16 @@
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { systemClock, type Clock } from './clock';
+import { systemClock, type Clock } from './platform/clock';
 import { FEATURES } from './features/features';
-import { guardRoutes } from './http/access';
-import { createApp, type App, type LogStream } from './http/app';
-import { answerErrors } from './http/errors';
-import { setHeaders } from './http/headers';
-import { dropSlowRequests } from './http/limits';
-import { documentRoutes, doneSchema } from './http/openApi';
-import { serveWebApp } from './http/webApp';
+import { guardRoutes } from './platform/http/access';
+import { createApp, type App, type LogStream } from './platform/http/app';
+import { answerErrors } from './platform/http/errors';
+import { setHeaders } from './platform/http/headers';
+import { dropSlowRequests } from './platform/http/limits';
+import { documentRoutes, doneSchema } from './platform/http/openApi';
+import { serveWebApp } from './platform/http/webApp';
 import { openServices, type Services } from './services';
-import type { Settings } from './settings';
+import type { Settings } from './platform/settings';
 
 export interface ServerOptions {
   settings: Settings;

@@ -1,16 +1,16 @@
 import { randomBytes } from 'node:crypto';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Clock } from './clock';
-import type { Database } from './db/database';
-import { ExchangeRates } from './db/exchangeRates';
-import { unlock } from './db/key';
-import { openDatabase } from './db/open';
-import type { Db } from './db/schema';
-import { KEY_BYTES, Vault } from './db/vault';
+import type { Clock } from './platform/clock';
+import type { Database } from './platform/db/database';
+import { ExchangeRates } from './platform/db/exchangeRates';
+import { unlock } from './platform/db/key';
+import { openDatabase } from './platform/db/open';
+import type { Db } from './platform/db/schema';
+import { KEY_BYTES, Vault } from './platform/db/vault';
 import type { Feature } from './feature';
-import { Runner } from './jobs/runner';
+import { Runner } from './platform/jobs/runner';
 import { Ledgers } from './ledger/ledgers';
-import type { Settings } from './settings';
+import type { Settings } from './platform/settings';
 
 /** What features are built from. */
 export interface Services {

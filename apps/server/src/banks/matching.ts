@@ -4,7 +4,7 @@ import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 import { spanOf } from './statements/statement';
-import { eachInTurns, mapInTurns } from '../turns';
+import { eachInTurns, mapInTurns } from '../platform/turns';
 import { areAlike, haveSamePayee, stemsOf } from './likeness';
 
 /** What we already hold of an account. */

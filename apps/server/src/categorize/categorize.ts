@@ -2,7 +2,7 @@ import type { RateTable } from '@savings-rate/domain/common/exchange';
 import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Reading } from '@savings-rate/domain/records/transaction';
-import { mapInTurns } from '../turns';
+import { mapInTurns } from '../platform/turns';
 import { isLoanKind, kindOfAccount } from './accountKinds';
 import { placeByDestination } from './pairing/destinations';
 import { entryOf, type AccountRow, type Entry } from './entry';

@@ -1,7 +1,7 @@
 import { kindOf } from '@savings-rate/domain/transactions/categories';
 import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
-import { eachInTurns } from '../turns';
+import { eachInTurns } from '../platform/turns';
 import { inFixedOrder, isAtShop, namesTrade, says, sizeOf, verdict, type Entry } from './entry';
 import { firstGuess } from './place/firstGuess';
 

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
-import { systemClock } from '../clock';
-import { unlock } from '../db/key';
-import { openDatabase } from '../db/open';
+import { systemClock } from '../platform/clock';
+import { unlock } from '../platform/db/key';
+import { openDatabase } from '../platform/db/open';
 import { copyOffsite, writeBackup } from '../features/backups/backup';
 import { restoreBackup } from '../features/backups/restore';
-import { SetupError, type Settings } from '../settings';
+import { SetupError, type Settings } from '../platform/settings';
 
 export async function backup(settings: Settings): Promise<void> {
   if (!existsSync(settings.KEY_FILE)) {

@@ -1,5 +1,5 @@
 import { createServer } from '../server';
-import { SetupError, type Settings } from '../settings';
+import { SetupError, type Settings } from '../platform/settings';
 
 const LONGEST_SHUTDOWN_MS = 30_000;
 

@@ -1,5 +1,5 @@
 import type { Feature } from '../feature';
-import { cleanupFeature } from '../jobs/cleanup';
+import { cleanupFeature } from '../platform/jobs/cleanup';
 import { adviceFeature } from './advice/feature';
 import { alertsFeature } from './alerts/feature';
 import { authFeature } from './auth/feature';

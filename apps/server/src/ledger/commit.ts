@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Change } from '@savings-rate/domain/ledger/change';
-import { batchesOf } from '../db/database';
-import type { Db, Tables } from '../db/schema';
-import type { Vault } from '../db/vault';
-import { newId } from '../ids';
-import { mapInTurns } from '../turns';
+import { batchesOf } from '../platform/db/database';
+import type { Db, Tables } from '../platform/db/schema';
+import type { Vault } from '../platform/db/vault';
+import { newId } from '../platform/ids';
+import { mapInTurns } from '../platform/turns';
 import { LONGEST_CATCH_UP, sealChange, TOMBSTONE, type Position, type RecordRow } from './rows';
 
 export type Step = (db: Db) => Promise<unknown>;

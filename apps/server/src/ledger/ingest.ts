@@ -4,10 +4,10 @@ import { lessonKeyOf } from '@savings-rate/domain/transactions/lessons';
 import type { BankRow, Reading, Transaction } from '@savings-rate/domain/records/transaction';
 import { reviseRow } from '@savings-rate/domain/transactions/revision';
 import { categorize, type AccountRow } from '../categorize/categorize';
-import { deleteDocumentsAbout } from '../db/documents';
-import { newId } from '../ids';
+import { deleteDocumentsAbout } from '../platform/db/documents';
+import { newId } from '../platform/ids';
 import type { Services } from '../services';
-import { eachInTurns, mapInTurns } from '../turns';
+import { eachInTurns, mapInTurns } from '../platform/turns';
 import type { LedgerWrite } from './ledgers';
 
 /** What a bank or a file has to say, already de-duplicated. Put its accounts in the draft first. */

@@ -3,12 +3,12 @@ import { applyConsequences } from '@savings-rate/domain/ledger/afterChange';
 import { Draft } from '@savings-rate/domain/ledger/draft';
 import { Ledger } from '@savings-rate/domain/ledger/ledger';
 import { LRUCache } from 'lru-cache';
-import type { Clock } from '../clock';
-import type { Database } from '../db/database';
-import type { ExchangeRates } from '../db/exchangeRates';
-import type { Vault } from '../db/vault';
-import { KeyedLock } from '../keyedLock';
-import { eachInTurns } from '../turns';
+import type { Clock } from '../platform/clock';
+import type { Database } from '../platform/db/database';
+import type { ExchangeRates } from '../platform/db/exchangeRates';
+import type { Vault } from '../platform/db/vault';
+import { KeyedLock } from '../platform/keyedLock';
+import { eachInTurns } from '../platform/turns';
 import { commit, type Step } from './commit';
 import { canCatchUp, changesBetween, openChange, positionOf, type Position } from './rows';
 

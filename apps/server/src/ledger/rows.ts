@@ -2,8 +2,8 @@ import type { Month } from '@savings-rate/domain/common/calendar';
 import type { Change } from '@savings-rate/domain/ledger/change';
 import { refusal, type Refusal } from '@savings-rate/domain/common/refusal';
 import { countedMonth } from '@savings-rate/domain/records/transaction';
-import type { Db, Tables } from '../db/schema';
-import type { Vault } from '../db/vault';
+import type { Db, Tables } from '../platform/db/schema';
+import type { Vault } from '../platform/db/vault';
 
 // The `records` table holds each record's latest change, numbered by its user's counter. Rows past the
 // user's head are staged and not yet visible.

@@ -6,7 +6,7 @@ import { anAccount, TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { onTestFinished } from 'vitest';
 import { ingest } from '../ledger/ingest';
 import { createServer, type Server } from '../server';
-import { readSettings } from '../settings';
+import { readSettings } from '../platform/settings';
 import { scratchFolder, scratchPostgres } from './scratch';
 import { TestUser } from './testUser';
 

@@ -3,8 +3,8 @@ import { addMonths, monthOf, type Day } from '@savings-rate/domain/common/calend
 import type { Locale } from '@savings-rate/domain/common/locale';
 import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
 import { notFound } from '@savings-rate/domain/common/refusal';
-import { Documents, type OwnedDocument } from '../../db/documents';
-import { newId } from '../../ids';
+import { Documents, type OwnedDocument } from '../../platform/db/documents';
+import { newId } from '../../platform/ids';
 import type { Services } from '../../services';
 import {
   LoginExpired,

@@ -3,7 +3,7 @@ import { Worker } from 'node:worker_threads';
 import { sumOf } from '@savings-rate/domain/common/money';
 import { Refusal } from '@savings-rate/domain/common/refusal';
 import { Semaphore } from 'async-mutex';
-import { eachInTurns } from '../../turns';
+import { eachInTurns } from '../../platform/turns';
 import { labelFrom } from './descriptions';
 import { readPacked, type Packed, type UploadedFile } from './packed';
 import { tooMuchAtOnce } from './refusals';

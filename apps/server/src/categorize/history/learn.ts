@@ -1,5 +1,5 @@
 import { addToGroup } from '@savings-rate/domain/common/grouping';
-import { eachInTurns } from '../../turns';
+import { eachInTurns } from '../../platform/turns';
 import { type Entry } from '../entry';
 import { findExpenseClaims } from './employers';
 import { findHousedMonths, settleMoneyOut } from './habits';

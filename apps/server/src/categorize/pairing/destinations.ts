@@ -2,7 +2,7 @@ import { dayNumber, monthOf } from '@savings-rate/domain/common/calendar';
 import { covers } from '@savings-rate/domain/common/coverage';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Verdict } from '@savings-rate/domain/records/transaction';
-import { eachInTurns } from '../../turns';
+import { eachInTurns } from '../../platform/turns';
 import { hasDigits, isLoanKind, type AccountKinds } from '../accountKinds';
 import { anyDigitsOf, says, verdict, type Entry } from '../entry';
 import { namesHolder, type Holders } from './holders';

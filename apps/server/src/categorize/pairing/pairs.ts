@@ -1,7 +1,7 @@
 import { convert, type RateTable } from '@savings-rate/domain/common/exchange';
 import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Account } from '@savings-rate/domain/records/banking';
-import { eachInTurns, mapInTurns } from '../../turns';
+import { eachInTurns, mapInTurns } from '../../platform/turns';
 import { inFixedOrder, sizeOf, type Entry } from '../entry';
 import { canPair, isEvident, isMoving, isVague, type PairContext } from './pairRules';
 

@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { countAttempt, MINUTE_MS } from '../../http/limits';
+import { countAttempt, MINUTE_MS } from '../../platform/http/limits';
 import type { Services } from '../../services';
 
 /** Limits guessing: from one address, and at one account from many addresses. */

@@ -2,7 +2,7 @@ import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../../testing/testServer';
 import { call } from '../../testing/testUser';
-import { issueTicket, redeemTicket, TICKET_MS } from './tickets';
+import { issueTicket, redeemTicket, TICKET_MS } from '../../platform/sessions/tickets';
 
 const account = { email: 'saver@example.com', password: 'mot de passé', locale: 'en', homeCurrency: 'USD' };
 

@@ -1,9 +1,9 @@
 import { signedInSchema, signInSchema, signUpSchema } from '@savings-rate/domain/account/credentials';
 import { refusal } from '@savings-rate/domain/common/refusal';
 import type { Feature } from '../../feature';
-import { doneSchema } from '../../http/openApi';
+import { doneSchema } from '../../platform/http/openApi';
 import { countAuthAttempt } from './attempts';
-import { endSession, startSession } from './sessions';
+import { endSession, startSession } from '../../platform/sessions/sessions';
 import { createUser, isPasswordOf, userWithEmail } from './users';
 
 export const authFeature: Feature = {

@@ -5,11 +5,11 @@ import type { SignUpInput } from '@savings-rate/domain/account/credentials';
 import { OWN_ID } from '@savings-rate/domain/records/fields';
 import { refusal } from '@savings-rate/domain/common/refusal';
 import { TRIAL_MS } from '@savings-rate/domain/account/tiers';
-import { newId } from '../../ids';
+import { newId } from '../../platform/ids';
 import { sealChange } from '../../ledger/rows';
 import type { Services } from '../../services';
-import { endOtherSessions } from './sessions';
-import { revokeTickets } from './tickets';
+import { endOtherSessions } from '../../platform/sessions/sessions';
+import { revokeTickets } from '../../platform/sessions/tickets';
 
 /** Where most users in both countries live. The app sends the device's own zone. */
 const DEFAULT_TIME_ZONE = 'America/New_York';

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { dayAt } from '@savings-rate/domain/common/calendar';
-import type { Db } from '../../db/schema';
+import type { Db } from '../../platform/db/schema';
 import type { Services } from '../../services';
 import { sealArchive } from './parts/archive';
 import { FolderShelf, offsiteShelf, PARTIAL, type Shelf } from './parts/shelves';

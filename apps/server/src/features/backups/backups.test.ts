@@ -2,7 +2,7 @@ import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSy
 import { join } from 'node:path';
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { describe, expect, test } from 'vitest';
-import { readSettings } from '../../settings';
+import { readSettings } from '../../platform/settings';
 import { scratchFolder, scratchPostgres } from '../../testing/scratch';
 import { emptyStorage, startTestServer, type BriefRow, type TestServer } from '../../testing/testServer';
 import type { TestUser } from '../../testing/testUser';

@@ -1,7 +1,7 @@
-import { readKeyFile } from '../../db/key';
-import { openDatabase } from '../../db/open';
-import { newId } from '../../ids';
-import { SetupError, type Settings } from '../../settings';
+import { readKeyFile } from '../../platform/db/key';
+import { openDatabase } from '../../platform/db/open';
+import { newId } from '../../platform/ids';
+import { SetupError, type Settings } from '../../platform/settings';
 import { hasUsers } from './backup';
 import { openArchive } from './parts/archive';
 import { replaceTables, type TableBatch } from './parts/tables';

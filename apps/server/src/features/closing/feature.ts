@@ -1,6 +1,6 @@
 import { closingSchema } from '@savings-rate/domain/account/recovery';
 import type { Feature } from '../../feature';
-import { doneSchema } from '../../http/openApi';
+import { doneSchema } from '../../platform/http/openApi';
 import { deleteUser } from '../auth/users';
 import { revokeLinks } from '../links/revoke';
 import { requirePassword } from '../recovery/password';

@@ -2,7 +2,7 @@ import type { EditDefinition } from '@savings-rate/domain/edits/define';
 import { EDITS, pathFieldsOf, type EditName } from '@savings-rate/domain/edits/edits';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
-import { doneSchema } from '../../http/openApi';
+import { doneSchema } from '../../platform/http/openApi';
 import { applyEdit } from './applyEdit';
 
 function shapeWhere(edit: EditDefinition, inPath: boolean): z.ZodRawShape {

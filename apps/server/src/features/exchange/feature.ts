@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Feature } from '../../feature';
-import type { TaskKind } from '../../jobs/tasks';
+import type { TaskKind } from '../../platform/jobs/tasks';
 import { mergeRates, ratesIn } from './parts/observations';
 
 const TIMEOUT_MS = 30_000;

@@ -3,7 +3,7 @@ import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
 import { Refusal, refusal } from '@savings-rate/domain/common/refusal';
 import type { Connection, ProviderAccount } from '../../banks/provider';
-import { newId } from '../../ids';
+import { newId } from '../../platform/ids';
 import type { LedgerWrite } from '../../ledger/ledgers';
 import type { Services } from '../../services';
 import { adoptAccounts, isSameAccount } from './parts/accounts';

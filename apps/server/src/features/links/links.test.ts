@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { describe, expect, test, vi } from 'vitest';
 import { LoginExpired } from '../../banks/provider';
-import { MINUTE_MS } from '../../http/limits';
+import { MINUTE_MS } from '../../platform/http/limits';
 import { aRow, CARD, ScriptedBank, transactionsOf } from '../../testing/scriptedBank';
 import { startTestServer } from '../../testing/testServer';
 import { call } from '../../testing/testUser';

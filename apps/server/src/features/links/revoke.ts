@@ -1,6 +1,6 @@
 import type { Connection } from '../../banks/provider';
-import type { Db } from '../../db/schema';
-import { addTask, type TaskKind } from '../../jobs/tasks';
+import type { Db } from '../../platform/db/schema';
+import { addTask, type TaskKind } from '../../platform/jobs/tasks';
 import type { LedgerWrite } from '../../ledger/ledgers';
 import type { Services } from '../../services';
 import { ask } from './parts/ask';

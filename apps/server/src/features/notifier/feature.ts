@@ -1,7 +1,7 @@
 import { lapsedNotices } from '@savings-rate/domain/alerts/notices';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
-import { doneSchema } from '../../http/openApi';
+import { doneSchema } from '../../platform/http/openApi';
 import { notifierOf } from './notifier';
 import { delivery } from './notify';
 

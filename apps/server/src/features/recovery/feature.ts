@@ -7,9 +7,9 @@ import {
   type ResetRequested,
 } from '@savings-rate/domain/account/recovery';
 import type { Feature } from '../../feature';
-import { doneSchema } from '../../http/openApi';
+import { doneSchema } from '../../platform/http/openApi';
 import { countAuthAttempt } from '../auth/attempts';
-import { startSession } from '../auth/sessions';
+import { startSession } from '../../platform/sessions/sessions';
 import { setPassword } from '../auth/users';
 import { notifierOf } from '../notifier/notifier';
 import { codeSending, redeemCode, requestCode, revokeCodes } from './parts/codes';

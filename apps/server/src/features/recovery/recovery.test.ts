@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { MINUTE_MS } from '../../http/limits';
+import { MINUTE_MS } from '../../platform/http/limits';
 import { startMailServer } from '../../testing/mailServer';
 import { startTestServer } from '../../testing/testServer';
 import { call } from '../../testing/testUser';

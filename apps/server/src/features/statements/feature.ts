@@ -4,7 +4,7 @@ import { idField } from '@savings-rate/domain/records/fields';
 import { z } from 'zod';
 import { prepareCategorizer } from '../../categorize/categorize';
 import type { Feature } from '../../feature';
-import { localeOf } from '../../http/errors';
+import { localeOf } from '../../platform/http/errors';
 import type { StatementsProblem } from './contract';
 import { FORM_LIMITS, readForm } from './parts/form';
 import { importFiles } from './parts/importFiles';

@@ -4,8 +4,8 @@ import { chargeGroupOf } from '@savings-rate/domain/recurring/charges';
 import { detectSeries } from '@savings-rate/domain/recurring/detect';
 import { reconcileRecurring } from '@savings-rate/domain/recurring/reconcile';
 import type { Feature } from '../../feature';
-import { newId } from '../../ids';
-import { eachInTurns, mapInTurns } from '../../turns';
+import { newId } from '../../platform/ids';
+import { eachInTurns, mapInTurns } from '../../platform/turns';
 
 /** Detection runs for every tier, so that the list is ready on the day that a user takes Pro. */
 export const subscriptionsFeature: Feature = {

@@ -1,7 +1,7 @@
 import { addMonths, dayAt, monthOf } from '@savings-rate/domain/common/calendar';
 import type { SyncPage } from '@savings-rate/domain/ledger/sync';
-import { readTogether } from '../../db/database';
-import type { Db } from '../../db/schema';
+import { readTogether } from '../../platform/db/database';
+import type { Db } from '../../platform/db/schema';
 import {
   canCatchUp,
   changesBetween,
@@ -14,7 +14,7 @@ import {
   type SealedChange,
 } from '../../ledger/rows';
 import type { Services } from '../../services';
-import { mapInTurns } from '../../turns';
+import { mapInTurns } from '../../platform/turns';
 import { readCursor, writeCursor } from './cursor';
 
 // A page ends on the month that holds this row. The first is small, so that the number shows at once.

@@ -8,10 +8,10 @@ import {
 } from '@savings-rate/domain/account/phone';
 import { wrongCode } from '@savings-rate/domain/account/recovery';
 import { requirePro } from '@savings-rate/domain/account/tiers';
-import { Documents } from '../../../db/documents';
-import type { App } from '../../../http/app';
-import { countAttempt, MINUTE_MS } from '../../../http/limits';
-import { doneSchema } from '../../../http/openApi';
+import { Documents } from '../../../platform/db/documents';
+import type { App } from '../../../platform/http/app';
+import { countAttempt, MINUTE_MS } from '../../../platform/http/limits';
+import { doneSchema } from '../../../platform/http/openApi';
 import type { Services } from '../../../services';
 import { notifierOf } from '../../notifier/notifier';
 

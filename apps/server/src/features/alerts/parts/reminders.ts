@@ -4,9 +4,9 @@ import { dayAt, dayNumber, DAY_MS, type Day } from '@savings-rate/domain/common/
 import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import type { RecurringCharge } from '@savings-rate/domain/records/alerts';
 import { isDisowned } from '@savings-rate/domain/recurring/groups';
-import { Documents } from '../../../db/documents';
-import type { Db } from '../../../db/schema';
-import { addTask, type TaskKind } from '../../../jobs/tasks';
+import { Documents } from '../../../platform/db/documents';
+import type { Db } from '../../../platform/db/schema';
+import { addTask, type TaskKind } from '../../../platform/jobs/tasks';
 import type { Services } from '../../../services';
 import { notify } from '../../notifier/notify';
 

@@ -1,7 +1,7 @@
 import { open, type FileHandle } from 'node:fs/promises';
-import type { Vault } from '../../../db/vault';
-import { newId } from '../../../ids';
-import { SetupError } from '../../../settings';
+import type { Vault } from '../../../platform/db/vault';
+import { newId } from '../../../platform/ids';
+import { SetupError } from '../../../platform/settings';
 
 // A backup file is a series of frames, each a 32-bit length and its bytes. The first is a plain header.
 // The others are sealed with that header and their position, and the last is null, so a file that was

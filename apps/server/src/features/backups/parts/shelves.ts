@@ -3,7 +3,7 @@ import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { AwsClient } from 'aws4fetch';
-import { SetupError, type Settings } from '../../../settings';
+import { SetupError, type Settings } from '../../../platform/settings';
 
 /** A place that keeps backup files. */
 export interface Shelf {

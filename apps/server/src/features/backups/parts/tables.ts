@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db, Tables } from '../../../db/schema';
+import type { Db, Tables } from '../../../platform/db/schema';
 
 /** Each table's key, owners first. Rate limits last a minute, and are not kept. */
 const KEYS = {

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Papa from 'papaparse';
-import { batchesOf } from '../../../db/database';
+import { batchesOf } from '../../../platform/db/database';
 
 export type Cell = string | undefined;
 

@@ -2,7 +2,7 @@ import type { Draft } from '@savings-rate/domain/ledger/draft';
 import { startsIncluded } from '@savings-rate/domain/records/banking';
 import { lastFourOf, maskAccountNumbers } from '../../../banks/accountNumbers';
 import type { ProviderAccount } from '../../../banks/provider';
-import { newId } from '../../../ids';
+import { newId } from '../../../platform/ids';
 import type { KnownAccount } from './linkState';
 
 /** Ids change on relinking, so an account is recognised by its number or, without one, by its name. */

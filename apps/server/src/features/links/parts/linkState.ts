@@ -1,5 +1,5 @@
 import type { Connection, ProviderAccount } from '../../../banks/provider';
-import { Documents } from '../../../db/documents';
+import { Documents } from '../../../platform/db/documents';
 import type { LedgerWrite } from '../../../ledger/ledgers';
 import type { Services } from '../../../services';
 

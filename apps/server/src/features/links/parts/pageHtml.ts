@@ -1,5 +1,5 @@
 import { localized } from '@savings-rate/domain/common/locale';
-import type { LinkTicket } from '../../auth/tickets';
+import type { LinkTicket } from '../../../platform/sessions/tickets';
 import type { PageState } from '../contract';
 
 const TITLE = localized('Link an account', 'Lier un compte');

@@ -1,7 +1,7 @@
 import { isSameValue } from '@savings-rate/domain/ledger/change';
 import { localized } from '@savings-rate/domain/common/locale';
 import { LoginExpired } from '../../../banks/provider';
-import { addTask, type TaskKind } from '../../../jobs/tasks';
+import { addTask, type TaskKind } from '../../../platform/jobs/tasks';
 import type { LedgerWrite } from '../../../ledger/ledgers';
 import type { Services } from '../../../services';
 import { notify } from '../../notifier/notify';

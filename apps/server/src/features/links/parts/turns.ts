@@ -1,5 +1,5 @@
 import { Semaphore } from 'async-mutex';
-import { KeyedLock } from '../../../keyedLock';
+import { KeyedLock } from '../../../platform/keyedLock';
 import type { Services } from '../../../services';
 
 /**

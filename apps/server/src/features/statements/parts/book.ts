@@ -13,7 +13,7 @@ import { bankRowOf } from '@savings-rate/domain/transactions/revision';
 import { matchRows } from '../../../banks/matching';
 import { completes } from '../../../banks/statements/descriptions';
 import { spanOf, type Statement } from '../../../banks/statements/statement';
-import { eachInTurns, mapInTurns } from '../../../turns';
+import { eachInTurns, mapInTurns } from '../../../platform/turns';
 import type { Before, Memory } from './memory';
 
 const MONTH_EDGE_DAYS = 7;

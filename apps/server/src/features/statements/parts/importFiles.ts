@@ -7,7 +7,7 @@ import { bankRowOf } from '@savings-rate/domain/transactions/revision';
 import { ingest, unlink } from '../../../ledger/ingest';
 import type { LedgerWrite } from '../../../ledger/ledgers';
 import type { Services } from '../../../services';
-import { eachInTurns } from '../../../turns';
+import { eachInTurns } from '../../../platform/turns';
 import type { StatementsReply } from '../contract';
 import { Book } from './book';
 import { accountDocuments, documentName, lastImports, NO_MEMORY, type LastImport } from './memory';

@@ -2,7 +2,7 @@ import type { Day } from '@savings-rate/domain/common/calendar';
 import type { Account, AccountType, DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
 import type { Answers } from '../../../banks/statements/answers';
-import { Documents } from '../../../db/documents';
+import { Documents } from '../../../platform/db/documents';
 import type { Services } from '../../../services';
 
 /** How a file identified an account. Of its number only a keyed hash and the last four digits are kept. */

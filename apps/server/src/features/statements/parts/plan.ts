@@ -6,7 +6,7 @@ import type { BankRow } from '@savings-rate/domain/records/transaction';
 import { withAnswers } from '../../../banks/statements/answers';
 import type { ReadFile } from '../../../banks/statements/readFiles';
 import { spanOf, type Statement } from '../../../banks/statements/statement';
-import { newId } from '../../../ids';
+import { newId } from '../../../platform/ids';
 import type { AccountSummary, Choice, SampleRow, StatementSummary } from '../contract';
 import { Book } from './book';
 import { marksOf, noteMarks, noteName } from './marks';

@@ -6,7 +6,7 @@ import { notFound, refusal } from '@savings-rate/domain/common/refusal';
 import { POSTING_DAYS } from '../../../banks/matching';
 import { withAnswers } from '../../../banks/statements/answers';
 import type { Statement } from '../../../banks/statements/statement';
-import { eachInTurns } from '../../../turns';
+import { eachInTurns } from '../../../platform/turns';
 import type { Choice } from '../contract';
 import type { Book } from './book';
 import { isSameMark, mayBeSameNumber } from './marks';

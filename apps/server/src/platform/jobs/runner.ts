@@ -1,6 +1,6 @@
 import { dayAt, type Day } from '@savings-rate/domain/common/calendar';
 import type { Tables } from '../db/schema';
-import type { Services } from '../services';
+import type { Services } from '../../services';
 import { addTask, KEY_MEMORY_MS, taskPlace, type TaskKind } from './tasks';
 
 type TaskRow = Tables['tasks'];

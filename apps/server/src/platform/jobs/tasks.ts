@@ -1,7 +1,7 @@
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import type { Db } from '../db/schema';
 import { newId } from '../ids';
-import type { Services } from '../services';
+import type { Services } from '../../services';
 
 export interface TaskRun<Payload> {
   payload: Payload;

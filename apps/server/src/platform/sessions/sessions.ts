@@ -1,7 +1,7 @@
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import type { SignedIn } from '@savings-rate/domain/account/credentials';
-import type { Db } from '../../db/schema';
-import { newToken } from '../../ids';
+import type { Db } from '../db/schema';
+import { newToken } from '../ids';
 import type { Services } from '../../services';
 
 /** A token ends this long after its last use. */

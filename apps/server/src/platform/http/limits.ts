@@ -1,7 +1,7 @@
 import { refusal } from '@savings-rate/domain/common/refusal';
 import type { FastifyHttpOptions, RawServerDefault } from 'fastify';
 import { sql } from 'kysely';
-import type { Services } from '../services';
+import type { Services } from '../../services';
 import type { App } from './app';
 
 export const MAX_BODY_BYTES = 256 * 1024;

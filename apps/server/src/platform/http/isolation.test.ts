@@ -1,8 +1,8 @@
 import { RECORD_SCHEMAS, type Kind } from '@savings-rate/domain/records/kinds';
 import { expect, test } from 'vitest';
-import { linkSample } from '../testing/sampleBank';
-import { startTestServer } from '../testing/testServer';
-import { call, succeeded, type TestUser } from '../testing/testUser';
+import { linkSample } from '../../testing/sampleBank';
+import { startTestServer } from '../../testing/testServer';
+import { call, succeeded, type TestUser } from '../../testing/testUser';
 
 // Every route is found through the OpenAPI document, so a new one is tried without being listed here.
 

@@ -2,8 +2,8 @@ import { readdirSync, readFileSync, renameSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { scratchFolder } from '../testing/scratch';
-import { startTestServer } from '../testing/testServer';
+import { scratchFolder } from '../../testing/scratch';
+import { startTestServer } from '../../testing/testServer';
 
 const STATEMENT = 'Date,Description,Withdrawals,Deposits\n2026-11-16,ZANZIBAR HARDWARE,7654.32,\n';
 

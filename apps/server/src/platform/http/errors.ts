@@ -1,7 +1,7 @@
 import { localeFor, type Locale } from '@savings-rate/domain/common/locale';
 import { Refusal, refusal } from '@savings-rate/domain/common/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import type { Services } from '../services';
+import type { Services } from '../../services';
 import type { App } from './app';
 
 /** The user's own language, or the request's when nobody is signed in. */

@@ -1,8 +1,8 @@
 import { refusal } from '@savings-rate/domain/common/refusal';
-import type { Db } from '../../db/schema';
-import { deleteDocumentsAbout, Documents, type OwnedDocument } from '../../db/documents';
-import { MINUTE_MS } from '../../http/limits';
-import { newToken } from '../../ids';
+import type { Db } from '../db/schema';
+import { deleteDocumentsAbout, Documents, type OwnedDocument } from '../db/documents';
+import { MINUTE_MS } from '../http/limits';
+import { newToken } from '../ids';
 import type { Services } from '../../services';
 
 export const TICKET_MS = 30 * MINUTE_MS;

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { startTestServer } from '../testing/testServer';
-import { call } from '../testing/testUser';
+import { startTestServer } from '../../testing/testServer';
+import { call } from '../../testing/testUser';
 import { MAX_BODY_BYTES, SLOWEST_BODY_MS } from './limits';
 
 test('bad bodies get a coded error', async () => {

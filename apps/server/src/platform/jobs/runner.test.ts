@@ -1,6 +1,6 @@
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { expect, test, vi } from 'vitest';
-import { startTestServer } from '../testing/testServer';
+import { startTestServer } from '../../testing/testServer';
 import { addTask, type TaskKind } from './tasks';
 
 async function serverRunning(kind: TaskKind, env?: Record<string, string>) {

@@ -1,4 +1,4 @@
-import type { Feature } from '../feature';
+import type { Feature } from '../../feature';
 import type { TaskKind } from './tasks';
 
 const TABLES_THAT_EXPIRE = ['sessions', 'documents', 'applied_edits', 'tasks', 'rate_limits'] as const;

@@ -1,7 +1,7 @@
-import { signedOut } from '../ledger/rows';
-import { userOfToken } from '../features/auth/sessions';
-import { redeemTicket, type LinkTicket } from '../features/auth/tickets';
-import type { Services } from '../services';
+import { signedOut } from '../../ledger/rows';
+import { userOfToken } from '../sessions/sessions';
+import { redeemTicket, type LinkTicket } from '../sessions/tickets';
+import type { Services } from '../../services';
 import type { App } from './app';
 
 declare module 'fastify' {
