@@ -13,7 +13,7 @@ const onPostgres = {
   ...server,
   name: 'server-postgres',
   // These never touch a database.
-  exclude: ['apps/server/src/{banks,categorize}/**'],
+  exclude: ['apps/server/src/import/{formats,providers,duplicates,categorize}/**'],
   env: { TEST_ON_POSTGRES: TEST_POSTGRES_URL },
 };
 

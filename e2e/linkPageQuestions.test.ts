@@ -1,8 +1,8 @@
 import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { MAX_FILE_BYTES } from '../apps/server/src/banks/statements/statement';
-import { ofxOf } from '../apps/server/src/banks/statements/testing';
+import { MAX_FILE_BYTES } from '../apps/server/src/import/formats/statement';
+import { ofxOf } from '../apps/server/src/import/formats/testing';
 import { scratchFolder } from '../apps/server/src/testing/scratch';
 import { startTestServer } from '../apps/server/src/testing/testServer';
 import { axeViolations } from './support/axe';

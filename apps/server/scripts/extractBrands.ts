@@ -7,7 +7,7 @@ interface Item {
   tags: Record<string, string | undefined>;
 }
 
-const OUTPUT = new URL('../src/categorize/knowledge/brands.generated.json', import.meta.url);
+const OUTPUT = new URL('../src/import/categorize/knowledge/brands.generated.json', import.meta.url);
 const SHORTEST_NAME = 4;
 /** The world, the Americas, and the two countries with their regions. */
 const OUR_PLACES = /^(001|019|021|003|northern america|conus|us|ca)($|[-.])/i;

@@ -1,6 +1,6 @@
 import type { App } from './platform/http/app';
 import type { TaskKind } from './platform/jobs/tasks';
-import type { Arrival } from './ledger/ingest';
+import type { Arrival } from './import/ingest';
 import type { LedgerWrite } from './ledger/ledgers';
 import type { Services } from './services';
 import type { Settings } from './platform/settings';

@@ -1,5 +1,5 @@
 import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
-import type { SampleBankId } from '../banks/sample/banks';
+import type { SampleBankId } from '../import/providers/sample/banks';
 import { connectBank } from '../features/links/connect';
 import type { Server } from '../server';
 

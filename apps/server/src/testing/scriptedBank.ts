@@ -6,8 +6,8 @@ import type {
   ProviderAccount,
   ProviderRow,
   Webhook,
-} from '../banks/provider';
-import { providersOf } from '../banks/providers';
+} from '../import/providers/provider';
+import { providersOf } from '../import/providers/providers';
 import { connectBank } from '../features/links/connect';
 import type { TestServer } from './testServer';
 import { call, type Reply, type TestUser } from './testUser';

@@ -4,7 +4,7 @@ import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
 import { anAccount, TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { onTestFinished } from 'vitest';
-import { ingest } from '../ledger/ingest';
+import { ingest } from '../import/ingest';
 import { createServer, type Server } from '../server';
 import { readSettings } from '../platform/settings';
 import { scratchFolder, scratchPostgres } from './scratch';

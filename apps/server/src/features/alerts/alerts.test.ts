@@ -1,7 +1,7 @@
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../../platform/http/limits';
-import { ingest } from '../../ledger/ingest';
+import { ingest } from '../../import/ingest';
 import { startMailServer } from '../../testing/mailServer';
 import { startTestServer, type BriefRow, type TestServerOptions } from '../../testing/testServer';
 import { linkSample } from '../../testing/sampleBank';

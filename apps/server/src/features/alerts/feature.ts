@@ -2,7 +2,7 @@ import { newlyDetected, newlyOver, ruleInForce } from '@savings-rate/domain/aler
 import { amountAlerts, subscriptionAlerts, type AlertText } from '@savings-rate/domain/alerts/wording';
 import type { AlertRule, RecurringCharge } from '@savings-rate/domain/records/alerts';
 import type { Feature } from '../../feature';
-import type { Arrival } from '../../ledger/ingest';
+import type { Arrival } from '../../import/ingest';
 import type { LedgerWrite } from '../../ledger/ledgers';
 import type { Services } from '../../services';
 import { notify } from '../notifier/notify';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { SampleProvider } from '../../banks/sample/provider';
+import { SampleProvider } from '../../import/providers/sample/provider';
 import { linkSample } from '../../testing/sampleBank';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import { call, succeeded } from '../../testing/testUser';

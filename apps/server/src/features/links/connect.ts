@@ -2,7 +2,7 @@ import type { Draft } from '@savings-rate/domain/ledger/draft';
 import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
 import { Refusal, refusal } from '@savings-rate/domain/common/refusal';
-import type { Connection, ProviderAccount } from '../../banks/provider';
+import type { Connection, ProviderAccount } from '../../import/providers/provider';
 import { newId } from '../../platform/ids';
 import type { LedgerWrite } from '../../ledger/ledgers';
 import type { Services } from '../../services';

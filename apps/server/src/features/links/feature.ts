@@ -1,12 +1,12 @@
 import { idField } from '@savings-rate/domain/records/fields';
 import type { BankLink } from '@savings-rate/domain/records/banking';
 import { z } from 'zod';
-import { providersOf } from '../../banks/providers';
+import { providersOf } from '../../import/providers/providers';
 import type { Feature } from '../../feature';
 import type { App } from '../../platform/http/app';
 import { MINUTE_MS } from '../../platform/http/limits';
 import { doneSchema } from '../../platform/http/openApi';
-import { unlink } from '../../ledger/ingest';
+import { unlink } from '../../import/ingest';
 import type { Services } from '../../services';
 import { issueTicket } from '../../platform/sessions/tickets';
 import { pageRoutes } from './parts/pageRoutes';

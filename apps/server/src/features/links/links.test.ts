@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { describe, expect, test, vi } from 'vitest';
-import { LoginExpired } from '../../banks/provider';
+import { LoginExpired } from '../../import/providers/provider';
 import { MINUTE_MS } from '../../platform/http/limits';
 import { aRow, CARD, ScriptedBank, transactionsOf } from '../../testing/scriptedBank';
 import { startTestServer } from '../../testing/testServer';

@@ -1,4 +1,4 @@
-import type { Connection } from '../../banks/provider';
+import type { Connection } from '../../import/providers/provider';
 import type { Db } from '../../platform/db/schema';
 import { addTask, type TaskKind } from '../../platform/jobs/tasks';
 import type { LedgerWrite } from '../../ledger/ledgers';

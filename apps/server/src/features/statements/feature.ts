@@ -2,15 +2,15 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import multipart from '@fastify/multipart';
 import { idField } from '@savings-rate/domain/records/fields';
 import { z } from 'zod';
-import { prepareCategorizer } from '../../categorize/categorize';
+import { prepareCategorizer } from '../../import/categorize/categorize';
 import type { Feature } from '../../feature';
 import { localeOf } from '../../platform/http/errors';
-import type { StatementsProblem } from './contract';
+import type { StatementsProblem } from '../../import/contract';
 import { FORM_LIMITS, readForm } from './parts/form';
-import { importFiles } from './parts/importFiles';
-import { Unanswered } from './parts/questions';
+import { importFiles } from '../../import/importFiles';
+import { Unanswered } from '../../import/accounts/questions';
 import { Readings } from './parts/readings';
-import { undoLastImport } from './parts/undo';
+import { undoLastImport } from '../../import/undo';
 
 const uploadSchema = {
   summary: 'Add statement files, or preview them',

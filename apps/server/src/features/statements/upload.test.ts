@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { MAX_FILE_BYTES } from '../../banks/statements/statement';
-import { ofxOf } from '../../banks/statements/testing';
+import { MAX_FILE_BYTES } from '../../import/formats/statement';
+import { ofxOf } from '../../import/formats/testing';
 import { csv, NAMED, start, UNCLEAR } from './testing';
 
 test('an upload is stored whole or not at all, samples included', async () => {

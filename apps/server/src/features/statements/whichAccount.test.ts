@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { fixture, ofxOf } from '../../banks/statements/testing';
+import { fixture, ofxOf } from '../../import/formats/testing';
 import { confirming, csv, NAMED, start } from './testing';
 
 describe('which account', () => {

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { recurringGroups } from '@savings-rate/domain/recurring/groups';
 import { expect, test } from 'vitest';
-import { ingest, unlink } from '../../ledger/ingest';
+import { ingest, unlink } from '../../import/ingest';
 import { startTestServer, type BriefRow } from '../../testing/testServer';
 
 const netflix = (date: string, dollars = 15.99): BriefRow => [date, -dollars, 'NETFLIX.COM'];

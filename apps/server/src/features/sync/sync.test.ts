@@ -1,6 +1,6 @@
 import { addDays } from '@savings-rate/domain/common/calendar';
 import { expect, test } from 'vitest';
-import { unlink } from '../../ledger/ingest';
+import { unlink } from '../../import/ingest';
 import { startTestServer, type BriefRow } from '../../testing/testServer';
 import { TestUser } from '../../testing/testUser';
 

@@ -1,5 +1,5 @@
 import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
-import { SIMULATIONS, type Simulation } from '../../../banks/sample/simulations';
+import { SIMULATIONS, type Simulation } from '../../../import/providers/sample/simulations';
 import type { LinkReply, OpenPage, SampleOffer } from '../contract';
 import { button, card, el, lines, muted, rowButton, tile, title, type Child } from './elements';
 import { finish, leave, noteChange, say, show, whileBusy } from './screen';

@@ -1,7 +1,7 @@
 import type { Draft } from '@savings-rate/domain/ledger/draft';
 import { startsIncluded } from '@savings-rate/domain/records/banking';
-import { lastFourOf, maskAccountNumbers } from '../../../banks/accountNumbers';
-import type { ProviderAccount } from '../../../banks/provider';
+import { lastFourOf, maskAccountNumbers } from '../../../import/formats/accountNumbers';
+import type { ProviderAccount } from '../../../import/providers/provider';
 import { newId } from '../../../platform/ids';
 import type { KnownAccount } from './linkState';
 

@@ -1,5 +1,5 @@
-import type { BankProvider, ProviderAccount, ProviderRow } from '../../../banks/provider';
-import { providersOf } from '../../../banks/providers';
+import type { BankProvider, ProviderAccount, ProviderRow } from '../../../import/providers/provider';
+import { providersOf } from '../../../import/providers/providers';
 import type { Services } from '../../../services';
 import type { LinkState } from './linkState';
 

@@ -1,4 +1,4 @@
-import type { Connection, ProviderAccount } from '../../../banks/provider';
+import type { Connection, ProviderAccount } from '../../../import/providers/provider';
 import { Documents } from '../../../platform/db/documents';
 import type { LedgerWrite } from '../../../ledger/ledgers';
 import type { Services } from '../../../services';

@@ -1,8 +1,8 @@
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
-import { maskAccountNumbers } from '../../../banks/accountNumbers';
-import type { ProviderRow } from '../../../banks/provider';
-import { matchRows } from '../../../banks/matching';
+import { maskAccountNumbers } from '../../../import/formats/accountNumbers';
+import type { ProviderRow } from '../../../import/providers/provider';
+import { matchRows } from '../../../import/duplicates/matching';
 import type { News } from './ask';
 
 /** What one sync does to one account's rows. */

@@ -1,6 +1,6 @@
 import { isSameValue } from '@savings-rate/domain/ledger/change';
 import { localized } from '@savings-rate/domain/common/locale';
-import { LoginExpired } from '../../../banks/provider';
+import { LoginExpired } from '../../../import/providers/provider';
 import { addTask, type TaskKind } from '../../../platform/jobs/tasks';
 import type { LedgerWrite } from '../../../ledger/ledgers';
 import type { Services } from '../../../services';

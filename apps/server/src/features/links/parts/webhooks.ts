@@ -1,7 +1,7 @@
 import { notFound, refusal } from '@savings-rate/domain/common/refusal';
 import { z } from 'zod';
-import type { Webhook } from '../../../banks/provider';
-import { providersOf } from '../../../banks/providers';
+import type { Webhook } from '../../../import/providers/provider';
+import { providersOf } from '../../../import/providers/providers';
 import type { App } from '../../../platform/http/app';
 import { doneSchema } from '../../../platform/http/openApi';
 import type { Services } from '../../../services';

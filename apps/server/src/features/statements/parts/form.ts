@@ -3,10 +3,10 @@ import { currencyField, idField } from '@savings-rate/domain/records/fields';
 import { parseOrRefuse, Refusal, refusal } from '@savings-rate/domain/common/refusal';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { cleanText } from '../../../banks/statements/descriptions';
-import type { UploadedFile } from '../../../banks/statements/packed';
-import { aboutFile, tooLarge, tooMuchAtOnce } from '../../../banks/statements/refusals';
-import { MAX_FILE_BYTES, MAX_UPLOAD_BYTES } from '../../../banks/statements/statement';
+import { cleanText } from '../../../import/formats/descriptions';
+import type { UploadedFile } from '../../../import/formats/packed';
+import { aboutFile, tooLarge, tooMuchAtOnce } from '../../../import/formats/refusals';
+import { MAX_FILE_BYTES, MAX_UPLOAD_BYTES } from '../../../import/formats/statement';
 
 const MOST_FILES = 60;
 /** Room in the body for the fields and the parts' headers. */

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { sumOf } from '@savings-rate/domain/common/money';
 import { LRUCache } from 'lru-cache';
-import type { UploadedFile } from '../../../banks/statements/packed';
-import { readFiles, type ReadFile } from '../../../banks/statements/readFiles';
-import { MAX_FILE_ROWS } from '../../../banks/statements/statement';
+import type { UploadedFile } from '../../../import/formats/packed';
+import { readFiles, type ReadFile } from '../../../import/formats/readFiles';
+import { MAX_FILE_ROWS } from '../../../import/formats/statement';
 
 const LIFE_MS = 5 * 60_000;
 const MOST_UPLOADS = 100;

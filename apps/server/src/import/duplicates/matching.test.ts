@@ -1,0 +1,82 @@
+import { addDays } from '@savings-rate/domain/common/calendar';
+import { expect, test } from 'vitest';
+import { matchRows } from './matching';
+import { spanOf } from '../formats/statement';
+
+const NOVEMBER = [{ from: '2026-11-01', to: '2026-11-30' }];
+const day = (number) => addDays('2026-10-31', number);
+const row = (made, fields = {}) => ({
+  date: day(made),
+  amountCents: 450,
+  currency: 'USD',
+  description: 'PEETS',
+  ...fields,
+});
+const postedOn = (number, fields = {}) => row(number, { postedDate: day(number), ...fields });
+const days = (first, last) => Array.from({ length: last - first + 1 }, (_, at) => first + at);
+
+async function newRows(rows, fresh) {
+  const matches = await matchRows({ rows, coverage: NOVEMBER, spans: [spanOf(rows)] }, fresh);
+  expect(new Set(matches.values()).size).toBe(matches.size);
+  return fresh.filter((own) => !matches.has(own));
+}
+
+test('a reworded row is the same row', async () => {
+  expect(await newRows([row(5)], [row(5, { description: 'COFFEE SHOP 12' })])).toEqual([]);
+});
+
+test('the description breaks a tie', async () => {
+  const other = row(5, { description: 'STARBUCKS' });
+  expect(await newRows([row(5)], [other, row(5, { description: 'PEETS #0218' })])).toEqual([other]);
+});
+
+test('a daily coffee is new on days that the files do not share', async () => {
+  expect(
+    await newRows(
+      days(1, 20).map((at) => row(at)),
+      days(15, 30).map((at) => postedOn(at)),
+    ),
+  ).toHaveLength(10);
+  expect(await newRows([row(10), row(16)], [row(12), row(13)])).toHaveLength(2);
+});
+
+test('fares of one day that posted on different days are different fares', async () => {
+  const fare = (made, posted) => row(made, { postedDate: day(posted) });
+  expect(await newRows([fare(14, 15)], [fare(14, 16), fare(15, 16)])).toHaveLength(2);
+});
+
+test('a daily coffee is not doubled by a file whose dates all come a day later', async () => {
+  const others = days(1, 10).map((at) => [at * 2, { amountCents: 1000 + at, description: 'ALDI' }]);
+  const made = [...days(2, 20).map((at) => row(at)), ...others.map(([at, fields]) => row(at, fields))];
+  const posted = made.map(({ date, ...rest }) => ({
+    ...rest,
+    date: addDays(date, 1),
+    postedDate: addDays(date, 1),
+  }));
+  expect(await newRows(made, posted)).toEqual([]);
+  expect(await newRows(posted, made)).toEqual([]);
+});
+
+test('a pending row is not taken for an earlier purchase, another payee’s, or one a week later', async () => {
+  const fresh = [row(8, { amountCents: 500 }), row(11, { amountCents: 500, description: 'ALDI' }), row(17)];
+  expect(await newRows([row(10, { pending: true })], fresh)).toEqual(fresh);
+});
+
+test('an older file’s pending row is already there as a posted one', async () => {
+  expect(await newRows([row(12, { amountCents: 550 })], [row(10, { pending: true })])).toEqual([]);
+});
+
+test('thousands of equal amounts on one day match one to one', async () => {
+  const many = (name) => days(1, 5000).map((at) => row(5, { description: `${name} ${at}` }));
+  expect(await newRows(many('ALDI'), [...many('LIDL'), row(5)])).toHaveLength(1);
+});
+
+test('a date with no label is known for the posting date when its rows come later', async () => {
+  const made = days(1, 20).flatMap((at) => [
+    row(at),
+    row(at, { amountCents: 1000 + at, description: 'ALDI' }),
+  ]);
+  const later = made.map((own) => ({ ...own, date: addDays(own.date, 2) }));
+  expect(await newRows(made, later)).toEqual([]);
+  expect(await newRows(later, made)).toEqual([]);
+});
