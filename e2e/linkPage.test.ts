@@ -142,7 +142,7 @@ test.each(THEMES)('every view has the app’s %s colours and large targets, and 
 
 test('its icons are among those that the app’s font keeps', () => {
   const read = (path: string) => readFileSync(new URL(`../apps/${path}`, import.meta.url), 'utf8');
-  const used = read('server/src/features/links/page/main.css').match(/(?<=content: '\\)\w+/g) ?? [];
+  const used = read('link-page/src/main.css').match(/(?<=content: '\\)\w+/g) ?? [];
   const kept = Object.values(JSON.parse(read('mobile/src/theme/glyphs.generated.json')));
   expect(used).not.toEqual([]);
   expect(used.filter((code) => !kept.includes(parseInt(code, 16)))).toEqual([]);

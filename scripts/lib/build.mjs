@@ -49,7 +49,7 @@ async function buildServer() {
   });
   await build({
     ...shared,
-    entryPoints: ['apps/server/src/features/links/page/main.ts'],
+    entryPoints: ['apps/link-page/src/main.ts'],
     outdir: join(WEB, LINK_PAGE),
     minify: true,
     target: ['es2020', 'safari15'],
@@ -75,7 +75,11 @@ async function buildWeb() {
 }
 
 const PARTS = {
-  server: { title: 'the server', sources: ['apps/server/src', 'apps/mobile/src/theme'], build: buildServer },
+  server: {
+    title: 'the server',
+    sources: ['apps/server/src', 'apps/link-page', 'apps/mobile/src/theme'],
+    build: buildServer,
+  },
   web: { title: 'the web app, which takes about a minute', sources: ['apps/mobile'], build: buildWeb },
 };
 

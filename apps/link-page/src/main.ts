@@ -1,6 +1,6 @@
 import { accountLabel } from '@savings-rate/domain/records/accountLabel';
 import './main.css';
-import type { OpenPage } from '../contract';
+import type { OpenPage } from '../../server/src/features/links/contract';
 import { button, card, el, muted, tile, title } from './elements';
 import { samplesCard, showLinkedSample } from './samples';
 import { show, showExpired } from './screen';

@@ -1,7 +1,7 @@
 import { sumOf } from '@savings-rate/domain/common/money';
-import { aboutFile, tooLarge, tooMuchAtOnce } from '../../../import/formats/refusals';
-import { MAX_FILE_BYTES, MAX_UPLOAD_BYTES } from '../../../import/formats/statement';
-import type { Choice, StatementFields, StatementsReply } from '../../../import/contract';
+import { aboutFile, tooLarge, tooMuchAtOnce } from '../../server/src/import/formats/refusals';
+import { MAX_FILE_BYTES, MAX_UPLOAD_BYTES } from '../../server/src/import/formats/statement';
+import type { Choice, StatementFields, StatementsReply } from '../../server/src/import/contract';
 import { button, card, el, lines, title } from './elements';
 import { showQuestion, type PreviewQuestion } from './questions';
 import { finish, say, show, showProgress, whileBusy } from './screen';
