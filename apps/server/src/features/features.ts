@@ -5,12 +5,12 @@ import { alertsFeature } from './alerts/feature';
 import { authFeature } from './auth/feature';
 import { backupsFeature } from './backups/feature';
 import { billingFeature } from './billing/feature';
-import { closingFeature } from './closing/feature';
+import { deleteAccountFeature } from './deleteAccount/feature';
 import { demoFeature } from './demo/feature';
 import { editsFeature } from './edits/feature';
 import { exchangeFeature } from './exchange/feature';
 import { exportFeature } from './export/feature';
-import { leftoversFeature } from './leftovers/feature';
+import { afterUnlinkFeature } from './afterUnlink/feature';
 import { linksFeature } from './links/feature';
 import { notifierFeature } from './notifier/feature';
 import { rateFeature } from './rate/feature';
@@ -23,12 +23,12 @@ import { syncFeature } from './sync/feature';
 export const FEATURES: readonly Feature[] = [
   authFeature,
   recoveryFeature,
-  closingFeature,
+  deleteAccountFeature,
   syncFeature,
   editsFeature,
   linksFeature,
   statementsFeature,
-  leftoversFeature,
+  afterUnlinkFeature,
   exchangeFeature,
   demoFeature,
   rateFeature,

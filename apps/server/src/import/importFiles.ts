@@ -9,33 +9,39 @@ import type { LedgerWrite } from '../ledger/ledgers';
 import type { Services } from '../services';
 import { eachInTurns } from '../platform/turns';
 import type { StatementsReply } from './contract';
-import { Book } from './accounts/book';
-import { accountDocuments, documentName, lastImports, NO_MEMORY, type LastImport } from './accounts/memory';
+import { AccountImport } from './accounts/accountImport';
+import {
+  accountDocuments,
+  documentName,
+  lastImports,
+  NO_MEMORY,
+  type LastImport,
+} from './accounts/importHistory';
 import { plan, type Upload } from './accounts/plan';
 
 function accountsFrom(draft: Draft, provider: string): Account[] {
   return draft.all('account').filter(({ linkId }) => draft.get('link', linkId)?.provider === provider);
 }
 
-async function openBooks(services: Services, { draft, userId }: LedgerWrite): Promise<Book[]> {
-  const books = new Map<string, Book>();
+async function openBooks(services: Services, { draft, userId }: LedgerWrite): Promise<AccountImport[]> {
+  const books = new Map<string, AccountImport>();
   for (const account of accountsFrom(draft, STATEMENTS_PROVIDER)) {
     const document = await accountDocuments(services).find(documentName(userId, account.id));
     const memory = document?.value.memory ?? NO_MEMORY;
-    books.set(account.id, new Book(account, memory, { account, memory }));
+    books.set(account.id, new AccountImport(account, memory, { account, memory }));
   }
   await eachInTurns(draft.all('transaction'), (row) => books.get(row.accountId)?.rows.set(row, row));
   return [...books.values()].sort((a, b) => a.account.name.localeCompare(b.account.name));
 }
 
 /** Files are news when they carry known accounts forward. A first file, or an older one, is history. */
-function isNews(books: readonly Book[]): boolean {
-  const reachesFurther = ({ before, memory }: Book): boolean =>
+function isNews(books: readonly AccountImport[]): boolean {
+  const reachesFurther = ({ before, memory }: AccountImport): boolean =>
     memory.spans.some((span) => before?.memory.spans.every(({ to }) => to < span.to));
   return books.every(({ before }) => before) && books.some(reachesFurther);
 }
 
-async function store(services: Services, write: LedgerWrite, books: readonly Book[]): Promise<void> {
+async function store(services: Services, write: LedgerWrite, books: readonly AccountImport[]): Promise<void> {
   const { draft, userId, now } = write;
   const added: (BankRow & { accountId: string })[] = [];
   const revised: LastImport['revised'] = [];
@@ -61,7 +67,7 @@ async function store(services: Services, write: LedgerWrite, books: readonly Boo
   }
 
   const removedIds = books.flatMap(({ removed }) => removed.map(({ id }) => id));
-  const isSame = ({ account, before }: Book): boolean =>
+  const isSame = ({ account, before }: AccountImport): boolean =>
     isSameValue({ ...account, balanceCents: 0 }, { ...before?.account, balanceCents: 0 });
   // With the same rows and accounts, categorising again would find nothing new.
   if (added.length + revised.length + removedIds.length > 0 || !books.every(isSame)) {

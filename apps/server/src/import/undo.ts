@@ -5,7 +5,7 @@ import { refusal } from '@savings-rate/domain/common/refusal';
 import { ingest, unlink } from './ingest';
 import type { Services } from '../services';
 import type { UndoReply } from './contract';
-import { accountDocuments, documentName, lastImports, type LastImport } from './accounts/memory';
+import { accountDocuments, documentName, lastImports, type LastImport } from './accounts/importHistory';
 
 /** What the import set goes back. What the user has set since stays. */
 function restoreAccount(draft: Draft, before: Account): void {

@@ -1,5 +1,5 @@
 import { isSameValue, type Change } from '@savings-rate/domain/ledger/change';
-import { applyConsequences } from '@savings-rate/domain/ledger/afterChange';
+import { applyAfterChange } from '@savings-rate/domain/ledger/afterChange';
 import { Draft } from '@savings-rate/domain/ledger/draft';
 import { Ledger } from '@savings-rate/domain/ledger/ledger';
 import { LRUCache } from 'lru-cache';
@@ -74,7 +74,7 @@ export class Ledgers {
         const draft = new Draft(open.ledger);
         const steps: Step[] = [];
         const result = await work({ userId, draft, now: clock(), alongside: (step) => steps.push(step) });
-        applyConsequences(draft);
+        applyAfterChange(draft);
         await this.store(userId, open, draft, steps);
         return result;
       }),

@@ -36,4 +36,4 @@ export const resetSchema = z.object({
 
 export const passwordChangeSchema = z.object({ password: passwordField, newPassword: newPasswordField });
 
-export const closingSchema = z.object({ password: passwordField });
+export const deleteAccountSchema = z.object({ password: passwordField });

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { Change } from '../ledger/change';
-import { applyConsequences } from '../ledger/afterChange';
+import { applyAfterChange } from '../ledger/afterChange';
 import { Draft } from '../ledger/draft';
 import type { Ledger } from '../ledger/ledger';
 import { parseOrRefuse } from '../common/refusal';
@@ -49,7 +49,7 @@ export function draftEdit(draft: Draft, name: EditName, rawInput: unknown, now: 
 export function changesOfEdit(ledger: Ledger, { name, input }: Edit, now: number): Change[] {
   const draft = new Draft(ledger);
   draftEdit(draft, name, input, now);
-  applyConsequences(draft);
+  applyAfterChange(draft);
   return draft.changes();
 }
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../common/calendar';
-import { applyConsequences } from '../ledger/afterChange';
+import { applyAfterChange } from '../ledger/afterChange';
 import { Draft } from '../ledger/draft';
 import { changesOfEdit, type Edit } from '../edits/edits';
 import type { Ledger } from '../ledger/ledger';
@@ -127,7 +127,7 @@ describe('an allocation', () => {
     const row = edit(ledger.require('transaction', 't'));
     if (row) draft.put('transaction', row);
     else draft.remove('transaction', 't');
-    applyConsequences(draft);
+    applyAfterChange(draft);
     ledger.apply(draft.changes());
   }
 

@@ -10,6 +10,6 @@ const RULES: readonly ((draft: Draft) => void)[] = [
   dropOutdatedNotices,
 ];
 
-export function applyConsequences(draft: Draft): void {
+export function applyAfterChange(draft: Draft): void {
   for (const rule of RULES) rule(draft);
 }

@@ -3,7 +3,7 @@ import type { Transaction } from '../records/transaction';
 type Order<Item> = (a: Item, b: Item) => number;
 
 /** Records by id, with a list that keeps its identity until one of them changes. */
-export class Shelf<Item> {
+export class RecordIndex<Item> {
   byId = new Map<string, Item>();
   private listed: readonly Item[] | undefined;
   /** An edit that leaves a record in its place costs no sort. */
@@ -33,9 +33,9 @@ export class Shelf<Item> {
 
 const NO_TRANSACTIONS: readonly Transaction[] = [];
 
-/** Transactions shelved by a key of theirs. No shelf is empty. */
-export class Filing {
-  private readonly shelves = new Map<string, Shelf<Transaction>>();
+/** Transactions indexed by a key of theirs. No index is empty. */
+export class TransactionIndex {
+  private readonly indexes = new Map<string, RecordIndex<Transaction>>();
   private listedKeys: readonly string[] | undefined;
 
   constructor(
@@ -44,12 +44,12 @@ export class Filing {
   ) {}
 
   under(key: string): readonly Transaction[] {
-    return this.shelves.get(key)?.list() ?? NO_TRANSACTIONS;
+    return this.indexes.get(key)?.list() ?? NO_TRANSACTIONS;
   }
 
-  /** Highest first. The list keeps its identity until a shelf comes or goes. */
+  /** Highest first. The list keeps its identity until a index comes or goes. */
   keys(): readonly string[] {
-    return (this.listedKeys ??= [...this.shelves.keys()].sort().reverse());
+    return (this.listedKeys ??= [...this.indexes.keys()].sort().reverse());
   }
 
   replace(before: Transaction | undefined, after: Transaction | null): void {
@@ -60,11 +60,11 @@ export class Filing {
   }
 
   private set(key: string, id: string, transaction: Transaction | null): void {
-    const count = this.shelves.size;
-    let shelf = this.shelves.get(key);
-    if (!shelf) this.shelves.set(key, (shelf = new Shelf(this.order)));
-    shelf.set(id, transaction);
-    if (shelf.byId.size === 0) this.shelves.delete(key);
-    if (this.shelves.size !== count) this.listedKeys = undefined;
+    const count = this.indexes.size;
+    let index = this.indexes.get(key);
+    if (!index) this.indexes.set(key, (index = new RecordIndex(this.order)));
+    index.set(id, transaction);
+    if (index.byId.size === 0) this.indexes.delete(key);
+    if (this.indexes.size !== count) this.listedKeys = undefined;
   }
 }

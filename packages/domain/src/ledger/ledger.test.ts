@@ -5,14 +5,14 @@ import { aLedger, aTransaction } from '../testing/builders';
 test('a row moves with its month and payee, and an undo moves it back', () => {
   const row = aTransaction({ id: 'a', date: '2026-12-31', payee: 'Old' });
   const ledger = aLedger({ transactions: [row] });
-  const shelves = () => [ledger.months(), ledger.ofPayee('old').length, ledger.ofPayee('new').length];
+  const indexes = () => [ledger.months(), ledger.ofPayee('old').length, ledger.ofPayee('new').length];
 
   const undo = ledger.apply([put('transaction', { ...row, monthShift: 1, payeeKey: 'new' })]);
-  expect(shelves()).toEqual([['2027-01'], 0, 1]);
+  expect(indexes()).toEqual([['2027-01'], 0, 1]);
   ledger.apply(undo);
-  expect(shelves()).toEqual([['2026-12'], 1, 0]);
+  expect(indexes()).toEqual([['2026-12'], 1, 0]);
   ledger.apply([remove('transaction', 'a')]);
-  expect(shelves()).toEqual([[], 0, 0]);
+  expect(indexes()).toEqual([[], 0, 0]);
 });
 
 test('a month’s list keeps its identity until one of its own rows changes', () => {

@@ -6,7 +6,7 @@ import type { Kind, RecordOf } from '../records/kinds';
 import { countedMonth, type Transaction } from '../records/transaction';
 import type { Profile } from '../records/user';
 import { notFound } from '../common/refusal';
-import { Filing, Shelf } from './indexes';
+import { TransactionIndex, RecordIndex } from './indexes';
 
 export function newestFirst(a: Transaction, b: Transaction): number {
   if (a.date !== b.date) return a.date < b.date ? 1 : -1;
@@ -19,9 +19,9 @@ export function newestFirst(a: Transaction, b: Transaction): number {
  */
 export class Ledger {
   rates: RateTable = STARTING_RATES;
-  private readonly kinds = new Map<Kind, Shelf<unknown>>();
-  private readonly byMonth = new Filing(countedMonth, newestFirst);
-  private readonly byPayee = new Filing(({ payeeKey }) => payeeKey);
+  private readonly kinds = new Map<Kind, RecordIndex<unknown>>();
+  private readonly byMonth = new TransactionIndex(countedMonth, newestFirst);
+  private readonly byPayee = new TransactionIndex(({ payeeKey }) => payeeKey);
 
   constructor(changes: Iterable<Change> = []) {
     this.apply(changes);
@@ -37,7 +37,7 @@ export class Ledger {
   }
 
   get<K extends Kind>(kind: K, id: string): RecordOf<K> | undefined {
-    return this.shelf(kind).byId.get(id);
+    return this.index(kind).byId.get(id);
   }
 
   require<K extends Kind>(kind: K, id: string): RecordOf<K> {
@@ -48,11 +48,11 @@ export class Ledger {
 
   /** In no stated order: sort what you show. */
   all<K extends Kind>(kind: K): readonly RecordOf<K>[] {
-    return this.shelf(kind).list();
+    return this.index(kind).list();
   }
 
   count(kind: Kind): number {
-    return this.shelf(kind).byId.size;
+    return this.index(kind).byId.size;
   }
 
   /** The transactions that count in a month, newest first. */
@@ -77,7 +77,7 @@ export class Ledger {
       const { kind, id } = change;
       undo.push({ kind, id, record: this.get(kind, id) ?? null } as Change);
       if (change.kind === 'transaction') this.refile(this.get('transaction', id), change.record);
-      this.shelf(kind).set(id, change.record);
+      this.index(kind).set(id, change.record);
     }
     return undo.reverse();
   }
@@ -87,9 +87,9 @@ export class Ledger {
     this.byPayee.replace(before, after);
   }
 
-  private shelf<K extends Kind>(kind: K): Shelf<RecordOf<K>> {
-    let shelf = this.kinds.get(kind);
-    if (!shelf) this.kinds.set(kind, (shelf = new Shelf()));
-    return shelf as Shelf<RecordOf<K>>;
+  private index<K extends Kind>(kind: K): RecordIndex<RecordOf<K>> {
+    let index = this.kinds.get(kind);
+    if (!index) this.kinds.set(kind, (index = new RecordIndex()));
+    return index as RecordIndex<RecordOf<K>>;
   }
 }

@@ -1,4 +1,4 @@
-import { closingSchema } from '@savings-rate/domain/account/recovery';
+import { deleteAccountSchema } from '@savings-rate/domain/account/recovery';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -23,7 +23,7 @@ export function CloseAccountScreen(): ReactNode {
     endSession('left');
     showToast(t('deleted'));
   }
-  const form = useCheckedForm(closingSchema, { password }, close, { wrong_password: 'password' });
+  const form = useCheckedForm(deleteAccountSchema, { password }, close, { wrong_password: 'password' });
 
   return (
     <StackScreen title={t('deleteAccount')}>

@@ -1,9 +1,9 @@
 import type { Feature } from '../../feature';
 import { backUpToday } from './backup';
-import { offsiteShelf } from './parts/shelves';
+import { offsiteStore } from './parts/backupStores';
 
 export const backupsFeature: Feature = {
-  checkSettings: offsiteShelf,
+  checkSettings: offsiteStore,
   // The attempts span most of a day, until the next backup takes over.
   tasks: [{ name: 'backup', daily: true, attempts: 28, run: backUpToday }],
 };

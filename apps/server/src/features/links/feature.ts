@@ -10,7 +10,7 @@ import { unlink } from '../../import/ingest';
 import type { Services } from '../../services';
 import { issueTicket } from '../../platform/sessions/tickets';
 import { pageRoutes } from './parts/pageRoutes';
-import { syncingSchema, waitBriefly } from './parts/patience';
+import { syncingSchema, waitBriefly } from './parts/waitBriefly';
 import { syncLink, syncTask } from './parts/sync';
 import { webhookRoutes } from './parts/webhooks';
 import { revokeEndedLinks, revokeTask } from './revoke';

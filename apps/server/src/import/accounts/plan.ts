@@ -8,9 +8,9 @@ import type { ReadFile } from '../formats/readFiles';
 import { spanOf, type Statement } from '../formats/statement';
 import { newId } from '../../platform/ids';
 import type { AccountSummary, Choice, SampleRow, StatementSummary } from '../contract';
-import { Book } from './book';
-import { marksOf, noteMarks, noteName } from './marks';
-import { NO_MEMORY } from './memory';
+import { AccountImport } from './accountImport';
+import { marksOf, noteMarks, noteName } from './identifiers';
+import { NO_MEMORY } from './importHistory';
 import { newAccountFor } from './newAccount';
 import { Unanswered } from './questions';
 import { choiceIdOf, NEW_ACCOUNT, targetOf, type Clues } from './target';
@@ -28,7 +28,7 @@ export interface Setting {
   ledger: Ledger;
   today: Day;
   /** The user's statement accounts. New ones are added to it. */
-  books: Book[];
+  books: AccountImport[];
   hash(text: string): string;
 }
 
@@ -51,12 +51,12 @@ function commonChoiceFor(statement: Statement, { statements }: ReadFile, common:
   };
 }
 
-function summaryOf(book: Book, id = choiceIdOf(book)): AccountSummary {
+function summaryOf(book: AccountImport, id = choiceIdOf(book)): AccountSummary {
   const { name, mask, type, currency } = book.account;
   return { id, name, mask, type, currency };
 }
 
-function newBook({ name, type, currency }: AccountSummary, key: string): Book {
+function newBook({ name, type, currency }: AccountSummary, key: string): AccountImport {
   const ids = { id: newId(), linkId: newId() };
   const account = {
     ...ids,
@@ -67,11 +67,11 @@ function newBook({ name, type, currency }: AccountSummary, key: string): Book {
     closed: false,
     coverage: [],
   };
-  return Object.assign(new Book(account, NO_MEMORY), { madeBy: key });
+  return Object.assign(new AccountImport(account, NO_MEMORY), { madeBy: key });
 }
 
 /** The statement with no doubt left, by the user's answers now or earlier. The new ones are remembered. */
-function settled(book: Book, { statement, choice }: Clues, place: Place): Statement {
+function settled(book: AccountImport, { statement, choice }: Clues, place: Place): Statement {
   const { memory } = book;
   const remembered = memory.answers[statement.layout];
   const answers = {
@@ -109,7 +109,7 @@ async function planStatement(
   setting: Setting,
   clues: Clues,
   place: Place,
-): Promise<[Book, StatementSummary]> {
+): Promise<[AccountImport, StatementSummary]> {
   const { ledger, books, today } = setting;
   const { statement, marks, choice, maySuggest } = clues;
   const target = await targetOf(books, clues);
@@ -164,7 +164,7 @@ async function planStatement(
 export async function plan(setting: Setting, upload: Upload): Promise<StatementSummary[]> {
   const summaries: StatementSummary[] = [];
   for (const [fileAt, file] of upload.files.entries()) {
-    const taken = new Set<Book>();
+    const taken = new Set<AccountImport>();
     for (const [at, statement] of file.statements.entries()) {
       const key = `${fileAt}.${at}`;
       const clues: Clues = {

@@ -8,50 +8,54 @@ import { withAnswers } from '../formats/answers';
 import type { Statement } from '../formats/statement';
 import { eachInTurns } from '../../platform/turns';
 import type { Choice } from '../contract';
-import type { Book } from './book';
-import { isSameMark, mayBeSameNumber } from './marks';
-import type { Mark } from './memory';
+import type { AccountImport } from './accountImport';
+import { isSameMark, mayBeSameNumber } from './identifiers';
+import type { AccountIdentifier } from './importHistory';
 
 export const NEW_ACCOUNT = 'new';
 
 /** A statement, with all that says which account it is of. */
 export interface Clues {
   statement: Statement;
-  marks: Mark[];
+  marks: AccountIdentifier[];
   choice: Choice;
   /** The account that the link page was opened from. */
   openedFromId?: string;
   /** The upload has no other file. */
   isAlone: boolean;
   /** The accounts that other parts of the same file went to. */
-  taken: ReadonlySet<Book>;
+  taken: ReadonlySet<AccountImport>;
   /** A preview may suggest what an import must not assume. */
   maySuggest: boolean;
 }
 
 export interface Target {
   /** Absent for a new account. */
-  book?: Book;
+  book?: AccountImport;
   /** The file's own number or name settled it. */
   isKnown: boolean;
-  candidates: Book[];
+  candidates: AccountImport[];
 }
 
 const LEAST_SHARED_ROWS = 3;
 const LEAST_SHARED_PART = 0.7;
 
 /** The id by which a choice names an account, also one that an earlier file of the upload makes. */
-export function choiceIdOf(book: Book): string {
+export function choiceIdOf(book: AccountImport): string {
   return book.madeBy ?? book.account.id;
 }
 
-function suits({ account }: Book, type: AccountType | undefined, currency: string | undefined): boolean {
+function suits(
+  { account }: AccountImport,
+  type: AccountType | undefined,
+  currency: string | undefined,
+): boolean {
   const isSameKind = type === undefined || (type === 'credit') === (account.type === 'credit');
   return isSameKind && (currency ?? account.currency) === account.currency;
 }
 
 /** Whether, on the days that both have, the statement's rows are the account's. Undefined with too few to tell. */
-async function sharesRows(book: Book, { statement, choice }: Clues): Promise<boolean | undefined> {
+async function sharesRows(book: AccountImport, { statement, choice }: Clues): Promise<boolean | undefined> {
   const answers = { ...book.memory.answers[statement.layout], ...choice };
   const { rows } = withAnswers(statement, answers, book.account.type);
   const held = new Set<string>();
@@ -70,12 +74,18 @@ async function sharesRows(book: Book, { statement, choice }: Clues): Promise<boo
   return shared >= LEAST_SHARED_ROWS ? true : undefined;
 }
 
-async function firstSharing(books: readonly Book[], clues: Clues): Promise<Book | undefined> {
+async function firstSharing(
+  books: readonly AccountImport[],
+  clues: Clues,
+): Promise<AccountImport | undefined> {
   for (const book of books) if (await sharesRows(book, clues)) return book;
   return undefined;
 }
 
-function knownBook(books: readonly Book[], { statement, marks, taken }: Clues): Book | undefined {
+function knownBook(
+  books: readonly AccountImport[],
+  { statement, marks, taken }: Clues,
+): AccountImport | undefined {
   const type = statement.type ?? (statement.cardMasks && statement.hints.type);
   return (
     books.find(({ memory }) => memory.marks.some((own) => marks.some((mark) => isSameMark(own, mark)))) ??
@@ -88,7 +98,7 @@ function knownBook(books: readonly Book[], { statement, marks, taken }: Clues): 
   );
 }
 
-function chosenBook(books: readonly Book[], id: string, statement: Statement): Book {
+function chosenBook(books: readonly AccountImport[], id: string, statement: Statement): AccountImport {
   const book = books.find((own) => choiceIdOf(own) === id);
   if (!book) throw notFound();
   if (suits(book, statement.type, statement.currency)) return book;
@@ -100,7 +110,10 @@ function chosenBook(books: readonly Book[], id: string, statement: Statement): B
 }
 
 /** The next file of an account usually has its columns and does not contradict its rows. */
-async function likelyBook(candidates: readonly Book[], clues: Clues): Promise<Book | undefined> {
+async function likelyBook(
+  candidates: readonly AccountImport[],
+  clues: Clues,
+): Promise<AccountImport | undefined> {
   const { layout, hints } = clues.statement;
   const alike = candidates.filter(
     (book) => layout in book.memory.answers && suits(book, hints.type, undefined),
@@ -111,12 +124,15 @@ async function likelyBook(candidates: readonly Book[], clues: Clues): Promise<Bo
 }
 
 /** The account that the page was opened from, unless the statement shows that it is another's. */
-async function openedBook(candidates: readonly Book[], clues: Clues): Promise<Book | undefined> {
+async function openedBook(
+  candidates: readonly AccountImport[],
+  clues: Clues,
+): Promise<AccountImport | undefined> {
   const { statement, openedFromId, isAlone } = clues;
   const opened = candidates.find(({ account }) => account.id === openedFromId);
   if (!opened) return undefined;
   const others = candidates.filter((book) => book !== opened);
-  const knowsLayout = ({ memory }: Book): boolean => statement.layout in memory.answers;
+  const knowsLayout = ({ memory }: AccountImport): boolean => statement.layout in memory.answers;
   const looksOtherwise =
     !suits(opened, statement.hints.type, undefined) || (!isAlone && others.some(knowsLayout));
   if (looksOtherwise && !knowsLayout(opened) && (await sharesRows(opened, clues)) !== true) return undefined;
@@ -124,7 +140,10 @@ async function openedBook(candidates: readonly Book[], clues: Clues): Promise<Bo
   return (await firstSharing([opened, ...others], clues)) ?? opened;
 }
 
-async function unknownBook(candidates: readonly Book[], clues: Clues): Promise<Book | undefined> {
+async function unknownBook(
+  candidates: readonly AccountImport[],
+  clues: Clues,
+): Promise<AccountImport | undefined> {
   const { statement, marks, choice, maySuggest } = clues;
   const name = choice.accountName && fold(choice.accountName);
   const fitting = candidates.filter((book) =>
@@ -153,7 +172,7 @@ async function unknownBook(candidates: readonly Book[], clues: Clues): Promise<B
 }
 
 /** The account that a statement belongs to. What the file says wins over what the user says. */
-export async function targetOf(books: readonly Book[], clues: Clues): Promise<Target> {
+export async function targetOf(books: readonly AccountImport[], clues: Clues): Promise<Target> {
   const { statement, choice, taken } = clues;
   const known = knownBook(books, clues);
   if (known) return { book: known, isKnown: true, candidates: [] };

@@ -12,7 +12,7 @@ import { isBalanceLine, PENDING_PREFIX } from './wording';
 
 type Values = Map<string, string>;
 
-interface Entry {
+interface OfxRow {
   at: number;
   pending: boolean;
   values: Values;
@@ -21,7 +21,7 @@ interface Entry {
 interface Section {
   type?: AccountType;
   values: Values;
-  entries: Entry[];
+  entries: OfxRow[];
 }
 
 const SECTION_TYPES = new Map<string, AccountType | undefined>([
@@ -51,7 +51,7 @@ function lineAt(text: string, at: number): number {
 function sectionsIn(text: string): { bank?: string; sections: Section[] } {
   const sections: Section[] = [];
   let bank: string | undefined;
-  let entry: Entry | undefined;
+  let entry: OfxRow | undefined;
   let parent = '';
   let isListOpen = false;
   let entryCount = 0;
@@ -101,8 +101,8 @@ function sectionsIn(text: string): { bank?: string; sections: Section[] } {
 }
 
 /** A correction replaces or deletes the entry that it names. Ids repeat, so it must name just one. */
-function corrected(entries: readonly Entry[]): Entry[] {
-  const named = new Map<string | undefined, Entry[]>();
+function corrected(entries: readonly OfxRow[]): OfxRow[] {
+  const named = new Map<string | undefined, OfxRow[]>();
   for (const { values } of entries) if (values.get('CORRECTFITID')) named.set(values.get('CORRECTFITID'), []);
   for (const entry of entries) {
     const id = entry.values.get('FITID');
@@ -124,7 +124,7 @@ export function readOfx(original: string): Statement[] {
     return days.get(digits);
   };
 
-  function rowOf({ at, pending, values }: Entry, mark: DecimalMark, ownDigits?: string): FileRow {
+  function rowOf({ at, pending, values }: OfxRow, mark: DecimalMark, ownDigits?: string): FileRow {
     const postedDate = dayOf(values.get('DTPOSTED'));
     const madeOn = dayOf(values.get('DTUSER') ?? values.get('DTTRAN'));
     const isFiller = madeOn && postedDate && Math.abs(daysBetween(madeOn, postedDate)) > MOST_DAYS_TO_POST;

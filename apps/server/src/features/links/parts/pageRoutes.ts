@@ -15,7 +15,7 @@ import { connectBank, hasRealAccounts } from '../connect';
 import type { LinkReply, OpenPage, SampleOffer } from '../contract';
 import { stateOf, type LinkAddress } from './linkState';
 import { pageHtml } from './pageHtml';
-import { syncingSchema, waitBriefly } from './patience';
+import { syncingSchema, waitBriefly } from './waitBriefly';
 import { receiveWebhook } from './webhooks';
 
 const params = z.object({ ticket: z.string() });

@@ -2,7 +2,7 @@ import { dayOfMonth, daysBetween, type Day } from '@savings-rate/domain/common/c
 import type { DateReadings } from '../dates';
 import { badDate, mixedDates } from '../refusals';
 import { spanOf } from '../statement';
-import type { Entry } from './entries';
+import type { CsvRow } from './entries';
 
 type Order = keyof DateReadings;
 
@@ -20,7 +20,7 @@ function lengthOf(days: readonly Day[]): number {
 }
 
 /** A day-first spreadsheet rewrites 11/02/2026 as 2026-02-11 and leaves 11/13/2026 alone. */
-function refuseHalfConverted(entries: readonly Entry[]): void {
+function refuseHalfConverted(entries: readonly CsvRow[]): void {
   const dated = entries.filter(({ date }) => date);
   const rewritten = dated.filter(({ date }) => date?.ymd && date.ymd === date.mdy && date.ymd === date.dmy);
   const [first] = rewritten.filter(({ writtenDate }) => !/^\d\d?\D\d\d?\D/.test(writtenDate));
@@ -31,7 +31,7 @@ function refuseHalfConverted(entries: readonly Entry[]): void {
 
 /** The order of a file's dates. When it is in doubt, they read either month first or day first. */
 export function dateOrderOf(
-  entries: readonly Entry[],
+  entries: readonly CsvRow[],
   isBankMonthFirst: boolean,
 ): { order: Order; isInDoubt: boolean } {
   const dates = new Set<DateReadings>();

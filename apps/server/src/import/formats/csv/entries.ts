@@ -20,7 +20,7 @@ import { isAside, mended } from './oddLines';
 import type { Line } from './table';
 
 /** A transaction's line, before the date order and the sign of a purchase are known. */
-export interface Entry extends Amount {
+export interface CsvRow extends Amount {
   line: number;
   cells: string[];
   /** How many times the header has come again above it. */
@@ -36,7 +36,7 @@ export interface Entry extends Amount {
 }
 
 /** A last row that has a date is a total only if it says so and adds up, since merchants are called Total too. */
-function endsWithTotal(entries: readonly Entry[], columns: Columns): boolean {
+function endsWithTotal(entries: readonly CsvRow[], columns: Columns): boolean {
   const last = entries.at(-1);
   if (!last || entries.length <= 2 || !isTotalsLine(cellAt(last.cells, columns.description))) return false;
   return sumOf(entries, ({ cents }) => cents) === 2 * last.cents;
@@ -61,7 +61,7 @@ function fundingOf(cells: readonly string[], columns: Columns, cents: Cents): st
 }
 
 /** The transactions of a table. Titles, totals and balances are passed over; any other odd line is refused. */
-export function entriesOf(shape: Shape, separator: string): Entry[] {
+export function entriesOf(shape: Shape, separator: string): CsvRow[] {
   const { body, columns, header } = shape;
   const money = moneyReader(shape);
   const headerLine = header?.map(headerWords).join();
@@ -72,7 +72,7 @@ export function entriesOf(shape: Shape, separator: string): Entry[] {
     return dates.get(written);
   };
 
-  const entries: Entry[] = [];
+  const entries: CsvRow[] = [];
   const isDated = ({ cells }: Line): boolean =>
     dateOf(cellAt(cells, columns.date) || cellAt(cells, columns.postedDate)) !== undefined;
   const lastDated = body.findLast(isDated)?.number ?? 0;

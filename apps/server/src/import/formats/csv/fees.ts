@@ -1,12 +1,12 @@
 import type { Cents } from '@savings-rate/domain/common/money';
 import { unclearFee } from '../refusals';
 import { chainOf } from './balances';
-import type { Entry } from './entries';
+import type { CsvRow } from './entries';
 import type { Layout } from './layouts';
 import type { Signs } from './signs';
 
 /** Where a fee column is not part of the amount beside it, takes each fee off its row. */
-export function withFees(signs: Signs, entries: readonly Entry[], layout: Layout): Signs {
+export function withFees(signs: Signs, entries: readonly CsvRow[], layout: Layout): Signs {
   const charged = entries.filter(({ fee }) => fee !== 0);
   if (!charged[0]) return signs;
   const lessFees = entries.map(({ fee }, at) => (signs.inflows[at] ?? 0) - fee);

@@ -8,7 +8,7 @@ import { MAX_FILE_ACCOUNTS, spanOf, type DateExample, type FileRow, type Stateme
 import { chainOf } from './balances';
 import { cellAt, shapeOf, type Shape } from './columns';
 import { dateOrderOf } from './dateOrder';
-import { entriesOf, type Entry } from './entries';
+import { entriesOf, type CsvRow } from './entries';
 import { withFees } from './fees';
 import { currencyInHeader, headerWords } from './headers';
 import { signsOf } from './signs';
@@ -23,13 +23,13 @@ const KIND_PREFIX = /^\[([A-Z]{2})\]/;
 const CATEGORY_IN_MEMO = /~ Category: (.+)$/;
 const MERCHANT_CODE_IN_MEMO = /^\w*; ?(\d{5});/;
 
-function byAccount(entries: readonly Entry[], { columns, layout }: Shape): Entry[][] {
-  const groups = new Map<string, Entry[]>();
+function byAccount(entries: readonly CsvRow[], { columns, layout }: Shape): CsvRow[][] {
+  const groups = new Map<string, CsvRow[]>();
   const naming = [columns.accountNumber, columns.accountType, columns.accountName].flatMap(
     (own) => own ?? [],
   );
   const keys = new Map<string, string>();
-  const keyOf = ({ cells }: Entry): string => {
+  const keyOf = ({ cells }: CsvRow): string => {
     const written = naming.map((at) => cells[at]).join();
     const key = keys.get(written) ?? headerWords(written);
     keys.set(written, key);
@@ -47,7 +47,7 @@ function byAccount(entries: readonly Entry[], { columns, layout }: Shape): Entry
   return [...groups.values()];
 }
 
-function cardMasksOf(entries: readonly Entry[], { columns }: Shape): string[] | undefined {
+function cardMasksOf(entries: readonly CsvRow[], { columns }: Shape): string[] | undefined {
   // A debit card serves several accounts, and is named on some rows only.
   const namedCount = entries.filter(({ cells }) => cellAt(cells, columns.card)).length;
   if (namedCount < LEAST_CARD_SHARE * entries.length) return undefined;
@@ -64,7 +64,7 @@ function cardMasksOf(entries: readonly Entry[], { columns }: Shape): string[] | 
 }
 
 /** The balance after the newest posted row, turned so that money owed is negative. */
-function closingBalance(entries: readonly Entry[], rows: readonly FileRow[]): Statement['balance'] {
+function closingBalance(entries: readonly CsvRow[], rows: readonly FileRow[]): Statement['balance'] {
   const steps = entries.flatMap(({ balance, pending }, at) =>
     pending ? [] : [{ balance, cents: -(rows[at]?.amountCents ?? 0) }],
   );
@@ -79,19 +79,19 @@ function closingBalance(entries: readonly Entry[], rows: readonly FileRow[]): St
   return undefined;
 }
 
-function partiesOf({ cells }: Entry, { columns }: Shape): string[] {
+function partiesOf({ cells }: CsvRow, { columns }: Shape): string[] {
   return columns.party?.flatMap((at) => cells[at] || []) ?? [];
 }
 
 /** A wallet names both sides of a payment. The one name that is in them all is the account holder's. */
-function holderIn(entries: readonly Entry[], shape: Shape): string | undefined {
+function holderIn(entries: readonly CsvRow[], shape: Shape): string | undefined {
   if (!shape.columns.party) return undefined;
   const pairs = entries.map((entry) => partiesOf(entry, shape)).filter((names) => names.length > 1);
   const [name, other] = pairs[0]?.filter((own) => pairs.every((names) => names.includes(own))) ?? [];
   return other === undefined ? name : undefined;
 }
 
-function dateExamples(entries: readonly Entry[], rows: readonly FileRow[]): DateExample[] {
+function dateExamples(entries: readonly CsvRow[], rows: readonly FileRow[]): DateExample[] {
   const examples = new Map<string, DateExample>();
   for (const [at, { date: { mdy, dmy } = {}, writtenDate: written }] of entries.entries()) {
     if (mdy && dmy && mdy !== dmy)
@@ -102,7 +102,7 @@ function dateExamples(entries: readonly Entry[], rows: readonly FileRow[]): Date
 }
 
 function statementOf(
-  entries: Entry[],
+  entries: CsvRow[],
   shape: Shape,
   dates: { order: keyof DateReadings; isInDoubt: boolean },
 ): Statement {

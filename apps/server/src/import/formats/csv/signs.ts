@@ -4,7 +4,7 @@ import { noDirection } from '../refusals';
 import { SIGN_EXAMPLE_COUNT, type PurchaseSign, type SignClues } from '../statement';
 import { chainOf } from './balances';
 import { cellAt, type Shape } from './columns';
-import type { Entry } from './entries';
+import type { CsvRow } from './entries';
 import {
   isBarePayment,
   isCardPayment,
@@ -30,7 +30,7 @@ const ROWS_TO_DOUBT_A_LAYOUT = 3;
 const LEAST_AGREEMENT = 0.8;
 
 /** The sign of a purchase, where the rows whose direction is known nearly all agree on it. */
-function vote(entries: readonly Entry[], directions: Directions): PurchaseSign | undefined {
+function vote(entries: readonly CsvRow[], directions: Directions): PurchaseSign | undefined {
   const votes = directions.map(
     (direction = 0 as Direction, at) => direction * Math.sign(entries[at]?.cents ?? 0),
   );
@@ -42,7 +42,7 @@ function vote(entries: readonly Entry[], directions: Directions): PurchaseSign |
 }
 
 /** What the type columns say of each row, or the CR and DR after its amount. */
-function statedDirections(entries: readonly Entry[], { columns }: Shape): Directions {
+function statedDirections(entries: readonly CsvRow[], { columns }: Shape): Directions {
   const marks = entries.map(({ cells, amountAt }) => /(?:CR|D[RB])$/i.exec(cells[amountAt] ?? '')?.[0]);
   const someMark = marks.find(Boolean);
   if (someMark) {
@@ -66,7 +66,7 @@ function statedDirections(entries: readonly Entry[], { columns }: Shape): Direct
 }
 
 /** For unsigned amounts: whether the running balance rose or fell by each. */
-function balanceDirections(entries: readonly Entry[]): Directions {
+function balanceDirections(entries: readonly CsvRow[]): Directions {
   const [down = [], up = []] = [-1, 1].map((step) =>
     entries.map(({ cents, balance = NaN }, at): Direction | undefined => {
       const change = balance - (entries[at + step]?.balance ?? NaN);
@@ -76,7 +76,7 @@ function balanceDirections(entries: readonly Entry[]): Directions {
   return down.filter(Boolean).length >= up.filter(Boolean).length ? down : up;
 }
 
-function cluesIn(entries: readonly Entry[], descriptions: readonly string[], worded: Directions): SignClues {
+function cluesIn(entries: readonly CsvRow[], descriptions: readonly string[], worded: Directions): SignClues {
   const chain = chainOf(entries);
   const isHeld = entries.filter(({ balance = 0 }) => balance < 0).length * 2 <= entries.length;
   const examples = entries.slice(0, SAMPLE_ROWS).map(({ cents }, at) => ({
@@ -107,7 +107,7 @@ function cluesIn(entries: readonly Entry[], descriptions: readonly string[], wor
 const hasBoth = (directions: Directions): boolean => directions.includes(1) && directions.includes(-1);
 
 /** Which way each of one account's amounts goes. */
-export function signsOf(entries: readonly Entry[], descriptions: readonly string[], shape: Shape): Signs {
+export function signsOf(entries: readonly CsvRow[], descriptions: readonly string[], shape: Shape): Signs {
   const { columns, layout, isOrderAssumed } = shape;
   const written = entries.map(({ cents }) => cents);
   const worded = descriptions.slice(0, SAMPLE_ROWS).map(textDirection);

@@ -1,10 +1,10 @@
 import { localized } from '@savings-rate/domain/common/locale';
-import type { Household } from './household';
+import type { SampleHousehold } from './household';
 
 const WORKSHOP_PAY = 'Dépôt de paie /ATELIERS BELLERIVE INC';
 const LIBRARY_PAY = 'Dépôt de paie /BIBLIOTHEQUE DES TILLEULS';
 
-export const CANADIAN_HOUSEHOLD: Household = {
+export const CANADIAN_HOUSEHOLD: SampleHousehold = {
   bankName: localized('Sample Canadian Bank', 'Banque fictive canadienne'),
   currency: 'CAD',
   accounts: {

@@ -5,7 +5,7 @@ import { SAMPLE_BANKS, type SampleBankId } from './banks';
 import type { Simulation } from './simulations';
 import { Dice } from './dice';
 import type { SampleAccountType } from './household';
-import { cardBillDueIn, COFFEE_DOLLARS, entriesOf, type Entry } from './month';
+import { cardBillDueIn, COFFEE_DOLLARS, sampleRowsOf, type SampleRow } from './month';
 
 const DAYS_PENDING = 2;
 
@@ -25,7 +25,7 @@ export interface Moment {
 }
 
 /** A coffee that has posted, and a larger purchase that is pending. */
-function newActivity({ bankId }: SampleItem, index: number, date: Day): Entry[] {
+function newActivity({ bankId }: SampleItem, index: number, date: Day): SampleRow[] {
   const { cafe, refundingShop } = SAMPLE_BANKS[bankId];
   const dice = new Dice(`activity ${index}`);
   const cents = dice.cents([120, 190]);
@@ -45,7 +45,7 @@ export function rowsAt(item: SampleItem, moment: Moment): ProviderRow[] {
   const household = SAMPLE_BANKS[item.bankId];
   const simulated = item.simulated.slice(0, moment.simulations);
 
-  function rowOf({ key, account, holdCents, ...entry }: Entry, later: typeof simulated): ProviderRow {
+  function rowOf({ key, account, holdCents, ...entry }: SampleRow, later: typeof simulated): ProviderRow {
     const id = `${item.itemId}-${key}`;
     const row = { ...entry, id, accountId: accountIdOf(item, account), currency: household.currency };
     if (holdCents === undefined) return { ...row, pendingId: null };
@@ -59,7 +59,7 @@ export function rowsAt(item: SampleItem, moment: Moment): ProviderRow[] {
 
   const rows: ProviderRow[] = [];
   for (let month = item.firstMonth; month <= monthOf(moment.day); month = addMonths(month, 1)) {
-    for (const entry of entriesOf(household, month)) {
+    for (const entry of sampleRowsOf(household, month)) {
       if (entry.date <= moment.day) rows.push(rowOf(entry, simulated));
     }
   }

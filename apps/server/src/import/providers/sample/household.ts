@@ -28,7 +28,7 @@ interface Transfer {
 }
 
 /** An invented family's money, in the wording of its bank. */
-export interface Household {
+export interface SampleHousehold {
   bankName: Localized;
   currency: HomeCurrency;
   accounts: Record<SampleAccountType, { name: Localized; mask: string }>;

@@ -7,10 +7,10 @@ import {
 } from '@savings-rate/domain/common/calendar';
 import { sumOf, type Cents } from '@savings-rate/domain/common/money';
 import { Dice } from './dice';
-import type { Household, SampleAccountType, Spread } from './household';
+import type { SampleHousehold, SampleAccountType, Spread } from './household';
 
 /** Something that happens to an account. Its amount is positive for money out. */
-export interface Entry {
+export interface SampleRow {
   key: string;
   account: SampleAccountType;
   date: Day;
@@ -28,7 +28,7 @@ const TIP = 1.18;
 export const COFFEE_DOLLARS: Spread = [4, 9];
 
 class MonthOfEntries {
-  readonly entries: Entry[] = [];
+  readonly entries: SampleRow[] = [];
   readonly dice: Dice;
 
   constructor(
@@ -56,7 +56,7 @@ class MonthOfEntries {
   }
 }
 
-function earningAndSpending(household: Household, month: Month): MonthOfEntries {
+function earningAndSpending(household: SampleHousehold, month: Month): MonthOfEntries {
   const book = new MonthOfEntries(household.currency, month);
   const { dice } = book;
   const days = daysInMonth(month);
@@ -95,13 +95,13 @@ function earningAndSpending(household: Household, month: Month): MonthOfEntries 
 }
 
 /** What went on the card in the month before, and is paid off in this one. */
-export function cardBillDueIn(household: Household, month: Month): Cents {
+export function cardBillDueIn(household: SampleHousehold, month: Month): Cents {
   const { entries } = earningAndSpending(household, addMonths(month, -1));
   return sumOf(entries, (entry) => (entry.account === 'credit' ? entry.amountCents : 0));
 }
 
 /** A whole month of a household's money. It depends on the month alone, so the past never changes. */
-export function entriesOf(household: Household, month: Month): Entry[] {
+export function sampleRowsOf(household: SampleHousehold, month: Month): SampleRow[] {
   const book = earningAndSpending(household, month);
   const { saving, cardPayment } = household;
   const savedCents = book.dice.cents(saving.dollars);

@@ -1,10 +1,10 @@
 import { localized } from '@savings-rate/domain/common/locale';
-import type { Household } from './household';
+import type { SampleHousehold } from './household';
 
 const LAB_PAY = 'LARKSPUR LABS PAYROLL PPD ID: 9004417';
 const LIBRARY_PAY = 'CEDAR HILL LIBRARY DIR DEP PAYROLL PPD ID: 3310528';
 
-export const US_HOUSEHOLD: Household = {
+export const US_HOUSEHOLD: SampleHousehold = {
   bankName: localized('Sample US Bank', 'Banque fictive américaine'),
   currency: 'USD',
   accounts: {

@@ -2,14 +2,14 @@ import { fold } from '@savings-rate/domain/common/locale';
 import type { Account } from '@savings-rate/domain/records/banking';
 import { lastFourOf } from '../formats/accountNumbers';
 import type { Statement } from '../formats/statement';
-import type { Book } from './book';
-import type { Mark } from './memory';
+import type { AccountImport } from './accountImport';
+import type { AccountIdentifier } from './importHistory';
 
 const MOST_FORMER_MASKS = 20;
 const MOST_NAMES = 5;
 
 /** How a statement identifies its account, if it does. */
-export function marksOf(statement: Statement, hash: (text: string) => string): Mark[] {
+export function marksOf(statement: Statement, hash: (text: string) => string): AccountIdentifier[] {
   const { number, cardMasks = [], label, type } = statement;
   if (number) {
     const { digits, code } = number;
@@ -26,12 +26,12 @@ function agree<Value>(a: Value | undefined, b: Value | undefined): boolean {
   return a === undefined || b === undefined || a === b;
 }
 
-export function isSameMark(a: Mark, b: Mark): boolean {
+export function isSameMark(a: AccountIdentifier, b: AccountIdentifier): boolean {
   return a.hash === b.hash && agree(a.type, b.type);
 }
 
 /** A bank may write one number whole in its OFX and only its end in its CSV. */
-export function mayBeSameNumber(known: readonly Mark[], mark: Mark): boolean {
+export function mayBeSameNumber(known: readonly AccountIdentifier[], mark: AccountIdentifier): boolean {
   const sameEnd = known.filter(({ mask }) => mask !== undefined && mask === mark.mask);
   return (
     sameEnd.length > 0 &&
@@ -45,7 +45,11 @@ export function mayBeSameNumber(known: readonly Mark[], mark: Mark): boolean {
 }
 
 /** A number that is new to the account is that of a card that replaced the last one. */
-export function noteMarks(book: Book, marks: readonly Mark[], isReplacement: boolean): void {
+export function noteMarks(
+  book: AccountImport,
+  marks: readonly AccountIdentifier[],
+  isReplacement: boolean,
+): void {
   const { account, memory } = book;
   const unknown = marks.filter((mark) => !memory.marks.some((own) => isSameMark(own, mark)));
   if (unknown.length === 0) return;
@@ -62,7 +66,7 @@ export function noteMarks(book: Book, marks: readonly Mark[], isReplacement: boo
 }
 
 /** A name that led to this account once leads to it again. */
-export function noteName(book: Book, name: string): void {
+export function noteName(book: AccountImport, name: string): void {
   const names = new Set([fold(name), ...book.memory.names]);
   book.memory = { ...book.memory, names: [...names].slice(0, MOST_NAMES) };
 }

@@ -14,7 +14,7 @@ import { matchRows } from '../duplicates/matching';
 import { completes } from '../formats/descriptions';
 import { spanOf, type Statement } from '../formats/statement';
 import { eachInTurns, mapInTurns } from '../../platform/turns';
-import type { Before, Memory } from './memory';
+import type { Before, ImportHistory } from './importHistory';
 
 const MONTH_EDGE_DAYS = 7;
 const PENDING_LIFE_DAYS = 10;
@@ -60,7 +60,7 @@ function bestOf(held: BankRow, fresh: BankRow): BankRow {
 }
 
 /** One account while an upload's statements are added to it. Nothing is stored until all have been. */
-export class Book {
+export class AccountImport {
   /** The key of the statement that made the account, while it is not stored yet. */
   madeBy?: string;
   /** The bank that a file named or resembled. */
@@ -72,7 +72,7 @@ export class Book {
 
   constructor(
     public account: Account,
-    public memory: Memory,
+    public memory: ImportHistory,
     readonly before?: Before,
   ) {}
 

@@ -6,7 +6,7 @@ import { Documents } from '../../platform/db/documents';
 import type { Services } from '../../services';
 
 /** How a file identified an account. Of its number only a keyed hash and the last four digits are kept. */
-export interface Mark {
+export interface AccountIdentifier {
   hash: string;
   mask?: string;
   digitCount?: number;
@@ -15,8 +15,8 @@ export interface Mark {
 }
 
 /** What earlier files have told us of an account. */
-export interface Memory {
-  marks: Mark[];
+export interface ImportHistory {
+  marks: AccountIdentifier[];
   /** The other names that the user has given with the account's files. */
   names: string[];
   /** The user's answers, for each layout that the account's files have had. */
@@ -29,11 +29,11 @@ export interface Memory {
 /** An account as it was before an import. */
 export interface Before {
   account: Account;
-  memory: Memory;
+  memory: ImportHistory;
 }
 
 export interface AccountDocument {
-  memory: Memory;
+  memory: ImportHistory;
   /** Set while the last import is one that changed no row. The import before it stays undoable. */
   beforeIdleImport?: Before;
 }
@@ -47,7 +47,7 @@ export interface LastImport {
   removed: Transaction[];
 }
 
-export const NO_MEMORY: Memory = { marks: [], names: [], answers: {}, spans: [] };
+export const NO_MEMORY: ImportHistory = { marks: [], names: [], answers: {}, spans: [] };
 
 export function accountDocuments(services: Services): Documents<AccountDocument> {
   return new Documents(services, 'statement account');

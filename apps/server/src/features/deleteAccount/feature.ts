@@ -1,15 +1,15 @@
-import { closingSchema } from '@savings-rate/domain/account/recovery';
+import { deleteAccountSchema } from '@savings-rate/domain/account/recovery';
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../platform/http/openApi';
 import { deleteUser } from '../auth/users';
 import { revokeLinks } from '../links/revoke';
 import { requirePassword } from '../recovery/password';
 
-export const closingFeature: Feature = {
+export const deleteAccountFeature: Feature = {
   routes(app, services) {
     const schema = {
       summary: 'Revoke the user’s bank links and delete all of their data',
-      body: closingSchema,
+      body: deleteAccountSchema,
       response: { 200: doneSchema },
     };
     app.delete('/account', { schema }, async (request) => {

@@ -9,7 +9,7 @@ import type { Services } from '../../../services';
 const MOST_AT_ONCE = 5;
 
 /** Lets a link have one sync at a time, on this server and across servers. */
-class LinkTurns {
+class SyncLock {
   private readonly here = new KeyedLock();
   private readonly slots = new Semaphore(MOST_AT_ONCE);
   private readonly waiting = new Map<string, Promise<void>>();
@@ -36,10 +36,10 @@ class LinkTurns {
   }
 }
 
-const turnsByServer = new WeakMap<Services, LinkTurns>();
+const locksByServer = new WeakMap<Services, SyncLock>();
 
-export function turnsOf(services: Services): LinkTurns {
-  const turns = turnsByServer.get(services) ?? new LinkTurns(services);
-  turnsByServer.set(services, turns);
+export function syncLockOf(services: Services): SyncLock {
+  const turns = locksByServer.get(services) ?? new SyncLock(services);
+  locksByServer.set(services, turns);
   return turns;
 }

@@ -6,7 +6,7 @@ import { AwsClient } from 'aws4fetch';
 import { SetupError, type Settings } from '../../../platform/settings';
 
 /** A place that keeps backup files. */
-export interface Shelf {
+export interface BackupStore {
   names(): Promise<string[]>;
   copyFrom(path: string): Promise<void>;
   delete(name: string): Promise<void>;
@@ -15,7 +15,7 @@ export interface Shelf {
 export const PARTIAL = '.partial';
 const LONGEST_REQUEST_MS = 3_600_000;
 
-export class FolderShelf implements Shelf {
+export class FolderStore implements BackupStore {
   constructor(readonly folder: string) {}
 
   async names(): Promise<string[]> {
@@ -49,7 +49,7 @@ export class FolderShelf implements Shelf {
   }
 }
 
-class BucketShelf implements Shelf {
+class BucketStore implements BackupStore {
   private readonly bucketUrl: string;
   private readonly prefix: string;
 
@@ -86,14 +86,14 @@ class BucketShelf implements Shelf {
   }
 }
 
-export function offsiteShelf(settings: Settings): Shelf | undefined {
+export function offsiteStore(settings: Settings): BackupStore | undefined {
   const {
     BACKUP_OFFSITE: place,
     S3_ACCESS_KEY_ID: accessKeyId,
     S3_SECRET_ACCESS_KEY: secretAccessKey,
   } = settings;
   if (place === undefined) return undefined;
-  if (!place.includes('://')) return new FolderShelf(place);
+  if (!place.includes('://')) return new FolderStore(place);
   if (!/^https?:/.test(place) || !URL.canParse(place)) {
     throw new SetupError(
       'BACKUP_OFFSITE must be a folder, or a bucket’s address such as https://host/bucket.',
@@ -110,5 +110,5 @@ export function offsiteShelf(settings: Settings): Shelf | undefined {
     region: settings.S3_REGION,
     retries: 0,
   });
-  return new BucketShelf(new URL(place), client);
+  return new BucketStore(new URL(place), client);
 }

@@ -27,7 +27,7 @@ function dropQuotes(draft: Draft, rows: readonly Transaction[]): void {
 }
 
 /** Clears what unlinked accounts would leave behind. Lessons taught on real rows stay, for a relinking. */
-export const leftoversFeature: Feature = {
+export const afterUnlinkFeature: Feature = {
   onBankData(_services, { draft }, { removedIds }) {
     const { ledger } = draft;
     const unlinked = ledger.all('account').filter(({ id }) => !draft.get('account', id));
