@@ -6,6 +6,7 @@ import { RECORD_SCHEMAS } from '@savings-rate/domain/records/kinds';
 import { TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { describe, expect, test } from 'vitest';
 import { DATABASE_FILE } from './platform/db/open';
+import { STORED_FORMAT } from './platform/db/schema';
 import { restoreBackup } from './features/backups/restore';
 import { readSettings } from './platform/settings';
 import { scratchFolder } from './testing/scratch';
@@ -22,6 +23,8 @@ describe.each(readdirSync(FIXTURES))('%s', (name) => {
   async function expectWhole(env: Record<string, string>) {
     // A day later, since today's advice card is rewritten whenever it would read differently.
     const server = await startTestServer({ env, now: TEST_NOW + DAY_MS });
+    const formats = await server.services.db.selectFrom('users').select('format').distinct().execute();
+    expect(formats).toEqual([{ format: STORED_FORMAT }]);
     const [saver, linked] = expected.users.map(
       ({ id, token, login }) => new TestUser(server.url, id, token, login),
     );

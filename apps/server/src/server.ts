@@ -11,6 +11,7 @@ import { documentRoutes, doneSchema } from './platform/http/openApi';
 import { serveWebApp } from './platform/http/webApp';
 import { openServices, type Services } from './services';
 import type { Settings } from './platform/settings';
+import { upgradeUsers } from './upgrades/upgrades';
 
 export interface ServerOptions {
   settings: Settings;
@@ -36,6 +37,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     await services.runner.stop();
     await services.database.close();
   });
+
+  await upgradeUsers(services);
 
   answerErrors(app, services);
   dropSlowRequests(app);

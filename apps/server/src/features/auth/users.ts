@@ -5,6 +5,7 @@ import type { SignUpInput } from '@savings-rate/domain/account/credentials';
 import { OWN_ID } from '@savings-rate/domain/records/fields';
 import { refusal } from '@savings-rate/domain/common/refusal';
 import { TRIAL_MS } from '@savings-rate/domain/account/tiers';
+import { STORED_FORMAT } from '../../platform/db/schema';
 import { newId } from '../../platform/ids';
 import { sealChange } from '../../ledger/rows';
 import type { Services } from '../../services';
@@ -50,6 +51,7 @@ export async function createUser(services: Services, input: SignUpInput): Promis
       .values({
         id: userId,
         email_hash: vault.hash('email', email),
+        format: STORED_FORMAT,
         epoch: newId(),
         head: rows.length,
         sealed,

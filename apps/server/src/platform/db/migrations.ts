@@ -83,9 +83,20 @@ async function createTables(db: Kysely<unknown>, bytes: BytesType): Promise<void
   await addIndex(db, 'tasks', 'user_id');
 }
 
+/** The default also reaches the users of a backup that was made before the column. */
+async function addUserFormat(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .alterTable('users')
+    .addColumn('format', 'integer', (column) => column.notNull().defaultTo(1))
+    .execute();
+}
+
 /** A released migration never changes: add another. */
 function migrationsFor(bytes: BytesType): Record<string, Migration> {
-  return { '001-tables': { up: (db) => createTables(db, bytes) } };
+  return {
+    '001-tables': { up: (db) => createTables(db, bytes) },
+    '002-user-format': { up: addUserFormat },
+  };
 }
 
 export async function migrate(db: Db, bytes: BytesType): Promise<void> {

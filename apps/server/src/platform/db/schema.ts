@@ -1,11 +1,16 @@
 import type { Kysely } from 'kysely';
 
+/** The version of what is sealed in a user's rows. */
+export const STORED_FORMAT = 2;
+
 /** Instants are milliseconds since 1970. A `sealed` value holds all that is private in its row. */
 export interface Tables {
   server_state: { name: string; value: string };
   users: {
     id: string;
     email_hash: string;
+    /** Below `STORED_FORMAT` until the user's data has been upgraded. */
+    format: number;
     /** Renewed by a restore, which makes every cursor start over. */
     epoch: string;
     /** The last change number that is visible. */
