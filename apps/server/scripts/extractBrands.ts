@@ -44,7 +44,7 @@ const isUsable = (name: string | undefined): name is string =>
   name.replace(/\P{L}/gu, '').length >= SHORTEST_NAME;
 
 const taken = new Set<string>();
-const index: Record<string, string> = {};
+const index: Record<string, string[]> = {};
 for (const [group, kinds] of Object.entries(GROUPS)) {
   const names = Object.entries(nsi)
     .filter(([kind]) => Object.values(GROUPS).find((pattern) => pattern.test(kind)) === kinds)
@@ -57,7 +57,7 @@ for (const [group, kinds] of Object.entries(GROUPS)) {
     ])
     .filter(isUsable)
     .filter((name) => !taken.has(name) && taken.add(name));
-  index[group] = names.sort().join(',');
+  index[group] = names.sort();
 }
 writeFileSync(OUTPUT, `${JSON.stringify(index, null, 2)}\n`);
 console.log(`${taken.size} names`);

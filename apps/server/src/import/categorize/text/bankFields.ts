@@ -1,19 +1,16 @@
 import type { CategoryId } from '@savings-rate/domain/transactions/categories';
-import { MERCHANT_CODES, PROVIDER_CATEGORIES } from '../knowledge/codes';
-import { BANK_TYPES } from '../knowledge/wording';
+import BANK_TYPES from '../knowledge/bankTypes.json';
+import MERCHANT_CODES from '../knowledge/merchantCodes.json';
+import PROVIDER_CATEGORIES from '../knowledge/providerCategories.json';
 import { listsOf, type Cue } from './lexicon';
-import { fold, lazily, phrasesOf, wordsOf } from './words';
+import { fold, lazily, wordsOf } from './words';
 
 function indexOf<Key extends string>(
-  lists: Partial<Record<Key, string>>,
+  lists: Partial<Record<Key, string[]>>,
   keysOf: (phrase: string) => string[],
 ): Map<string, Key> {
   return new Map(
-    listsOf(lists).flatMap(([value, list]) =>
-      phrasesOf(list)
-        .flatMap(keysOf)
-        .map((key) => [key, value] as const),
-    ),
+    listsOf(lists).flatMap(([value, list]) => list.flatMap(keysOf).map((key) => [key, value] as const)),
   );
 }
 

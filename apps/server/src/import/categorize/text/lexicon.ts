@@ -1,16 +1,18 @@
 import type { CategoryId } from '@savings-rate/domain/transactions/categories';
 import brands from '../knowledge/brands.generated.json';
-import type { ByCategory } from '../knowledge/codes';
-import { COMMON_NAMES } from '../knowledge/commonNames';
-import { AMBIGUOUS_INSTITUTIONS, INSTITUTIONS } from '../knowledge/institutions';
-import { LEANINGS } from '../knowledge/leanings';
-import { MERCHANTS } from '../knowledge/merchants';
-import { FALSE_FRIENDS, MONEY_WORDS } from '../knowledge/moneyWords';
-import { CITIES } from '../knowledge/peopleAndPlaces';
-import { BROAD_TRADES, DEPARTMENTS, TRADES } from '../knowledge/trades';
-import { LEAD_INS, LINKS, PROCESSORS, WORDING } from '../knowledge/wording';
+import COMMON_NAMES from '../knowledge/commonNames.json';
+import exceptions from '../knowledge/exceptions.json';
+import grammar from '../knowledge/grammar.json';
+import INSTITUTIONS from '../knowledge/institutions.json';
+import LEANINGS from '../knowledge/leanings.json';
+import MERCHANTS from '../knowledge/merchants.json';
+import MONEY_WORDS from '../knowledge/moneyWords.json';
+import places from '../knowledge/places.json';
+import PROCESSORS from '../knowledge/processors.json';
+import TRADES from '../knowledge/trades.json';
+import WORDING from '../knowledge/wording.json';
 import { PhraseTree, type Fit } from './phraseTree';
-import { foldWords, lazily, phrasesOf } from './words';
+import { foldWords, lazily } from './words';
 
 /** Something that a description tells about where its money went. */
 export type Cue = keyof typeof WORDING | keyof typeof MONEY_WORDS | keyof typeof INSTITUTIONS;
@@ -84,8 +86,8 @@ function agree(a: Meaning, b: Meaning): boolean {
   return a.category === b.category && a.cues[0] === b.cues[0] && a.name === b.name;
 }
 
-export function listsOf<Key extends string>(lists: Partial<Record<Key, string>>): [Key, string][] {
-  return Object.entries(lists) as [Key, string][];
+export function listsOf<Key extends string>(lists: Partial<Record<Key, string[]>>): [Key, string[]][] {
+  return Object.entries(lists) as [Key, string[]][];
 }
 
 /** Every field is set, so that all meanings share one shape and reading them stays fast. */
@@ -108,12 +110,12 @@ const NO_CUES: readonly Cue[] = [];
 const UNSPOKEN = /(?<=^|[,=])\s*the | and(?= )/gi;
 
 /** Visits each spelling in a list, with its phrase's name. Folding a list whole is far faster than by word. */
-function eachSpelling(list: string, visit: (key: string, spelling: string, name: string) => void): void {
-  const folded = foldWords(list.replace(UNSPOKEN, '').replaceAll('-', ' '));
+function eachSpelling(list: string[], visit: (key: string, spelling: string, name: string) => void): void {
+  const folded = foldWords(list.join(',').replace(UNSPOKEN, '').replaceAll('-', ' '));
   const spellings = folded.split(/ ?[,=] ?/);
   const keys = folded.replaceAll(' ', '').split(/[,=]/);
   let index = 0;
-  for (const phrase of phrasesOf(list)) {
+  for (const phrase of list) {
     const names = phrase.includes('=') ? phrase.split('=') : undefined;
     for (const end = index + (names?.length ?? 1); index < end; index += 1)
       visit(keys[index] ?? '', spellings[index] ?? '', names?.[0] ?? phrase);
@@ -126,7 +128,7 @@ function addCue(meaning: Meaning, cue: Cue): void {
 
 function gatherMeanings(): Map<string, Meaning> {
   const meanings = new Map<string, Meaning>();
-  const define = (list: string, describe: (meaning: Meaning, name: string) => void): void => {
+  const define = (list: string[], describe: (meaning: Meaning, name: string) => void): void => {
     eachSpelling(list, (key, spelling, name) => {
       let meaning = meanings.get(key);
       if (!meaning) meanings.set(key, (meaning = meaningOf(spelling)));
@@ -134,7 +136,10 @@ function gatherMeanings(): Map<string, Meaning> {
     });
   };
   // A phrase keeps the first category that it is given.
-  const defineCategories = (lists: ByCategory, source: Meaning['source']): void => {
+  const defineCategories = (
+    lists: Partial<Record<CategoryId, string[]>>,
+    source: Meaning['source'],
+  ): void => {
     for (const [category, list] of listsOf(lists)) {
       define(list, (meaning, name) => {
         if (meaning.category) return;
@@ -149,9 +154,9 @@ function gatherMeanings(): Map<string, Meaning> {
   defineCategories(MERCHANTS, 'brand');
   defineCategories(TRADES, 'trade');
   defineCategories(LEANINGS, 'leaning');
-  define(LEAD_INS, (meaning) => (meaning.role = 'leadIn'));
-  define(LINKS, (meaning) => (meaning.role = 'link'));
-  define(CITIES, (meaning) => (meaning.role = 'city'));
+  define(grammar.leadIns, (meaning) => (meaning.role = 'leadIn'));
+  define(grammar.links, (meaning) => (meaning.role = 'link'));
+  define(places.cities, (meaning) => (meaning.role = 'city'));
   for (const [cue, list] of listsOf(WORDING)) {
     define(list, (meaning) => {
       meaning.role = 'wording';
@@ -166,10 +171,10 @@ function gatherMeanings(): Map<string, Meaning> {
     });
   }
   for (const [kind, list] of listsOf(PROCESSORS)) define(list, (meaning) => (meaning.processor = kind));
-  define(AMBIGUOUS_INSTITUTIONS, (meaning) => (meaning.isAmbiguous = true));
-  define(DEPARTMENTS, (meaning) => (meaning.isDepartment = true));
-  define(BROAD_TRADES, (meaning) => (meaning.isBroad = true));
-  define(FALSE_FRIENDS, () => undefined);
+  define(exceptions.ambiguousInstitutions, (meaning) => (meaning.isAmbiguous = true));
+  define(exceptions.departments, (meaning) => (meaning.isDepartment = true));
+  define(exceptions.broadTrades, (meaning) => (meaning.isBroad = true));
+  define(exceptions.falseFriends, () => undefined);
   addBrandIndex(meanings);
   return meanings;
 }

@@ -1,8 +1,8 @@
-import { REGIONS, TOWN_PREFIXES, TRAILERS, WORDLIKE_REGIONS } from '../knowledge/peopleAndPlaces';
-import { FIELD_NAMES } from '../knowledge/wording';
+import grammar from '../knowledge/grammar.json';
+import places from '../knowledge/places.json';
 import { lexicon, type Meaning } from './lexicon';
 import type { Fit } from './phraseTree';
-import { fold, lazily, phrasesOf, wordsOf, type Word } from './words';
+import { fold, lazily, wordsOf, type Word } from './words';
 
 /** A known phrase of a description, or one unknown word or code. */
 export interface Piece extends Word {
@@ -12,13 +12,13 @@ export interface Piece extends Word {
   gap: string;
 }
 
-export const setOf = (list: string): (() => Set<string>) => lazily(() => new Set(phrasesOf(list).map(fold)));
-const regions = setOf(REGIONS);
-const wordlikeRegions = setOf(WORDLIKE_REGIONS);
-const trailers = setOf(TRAILERS);
-const townPrefixes = setOf(TOWN_PREFIXES);
+export const setOf = (list: string[]): (() => Set<string>) => lazily(() => new Set(list.map(fold)));
+const regions = setOf(places.regions);
+const wordlikeRegions = setOf(places.wordlikeRegions);
+const trailers = setOf(places.trailers);
+const townPrefixes = setOf(places.townPrefixes);
 
-const fieldNames = setOf(FIELD_NAMES);
+const fieldNames = setOf(grammar.fieldNames);
 const FIELD_NAME: Meaning = { spelling: '', cues: ['noise'], role: 'wording' };
 const HOLDER_FIELD: Meaning = { spelling: '', cues: ['holder'], role: 'wording' };
 

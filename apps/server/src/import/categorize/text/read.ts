@@ -1,6 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { POT_NAMES } from '../knowledge/moneyWords';
-import { GIVEN_NAMES } from '../knowledge/peopleAndPlaces';
+import people from '../knowledge/people.json';
 import { DIRECTION, findAccounts, hasCardNumber } from './accounts';
 import { wordsIn, type Cue } from './lexicon';
 import { findNameStart, labelOf, nameAt, spell } from './payee';
@@ -67,8 +66,8 @@ const MONEY_CUES = new Set<Cue>([
 ]);
 const SENDING_CUES = new Set<Cue>(['transfer', 'wallet', 'payment']);
 
-const givenNames = lazily(() => new Set(GIVEN_NAMES.split(/\s+/).map(fold)));
-const potNames = setOf(POT_NAMES);
+const givenNames = setOf(people.givenNames);
+const potNames = setOf(people.potNames);
 const couldBeInName = ({ key, meaning, fit }: Piece): boolean =>
   (!meaning || fit !== 'whole' || meaning.role === 'city') && !potNames().has(key);
 const isAddressing = ({ key }: Piece): boolean => DIRECTION.test(key) || SENT_OR_RECEIVED.test(key);

@@ -58,11 +58,6 @@ export function wordsOf(text: string): Word[] {
   return words;
 }
 
-/** The phrases of a knowledge list. */
-export function phrasesOf(list: string): string[] {
-  return list.split(',').map((phrase) => phrase.trim());
-}
-
 /** Builds a value on first use, so that the server starts without indexing anything. */
 export function lazily<Value>(build: () => Value): () => Value {
   let value: Value | undefined;
