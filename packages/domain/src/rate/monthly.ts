@@ -3,6 +3,7 @@ import type { Ledger } from '../ledger/ledger';
 import type { ContextId } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { basisOf, linesOf, type Basis, type CountedLine } from './lines';
+import { monthsOf, type Period } from './periods';
 
 interface Remembered<Result> {
   inputs: readonly unknown[];
@@ -36,3 +37,9 @@ export const monthLines: Monthly<readonly CountedLine[]> = monthly((rows, basis)
   for (const row of rows) lines.push(...linesOf(row, basis));
   return lines;
 });
+
+/** Every line of a period, its latest month first. */
+export function periodLines(ledger: Ledger, period: Period, context?: ContextId): readonly CountedLine[] {
+  const months = monthsOf(period).reverse();
+  return ([] as CountedLine[]).concat(...months.map((month) => monthLines(ledger, month, context)));
+}

@@ -3,6 +3,7 @@ import { gapsIn } from '../common/coverage';
 import type { Ledger } from '../ledger/ledger';
 import type { Account, DayRange } from '../records/banking';
 import type { ContextId } from '../records/fields';
+import { MONTHS_IN_YEAR } from './periods';
 import { monthTotals } from './totals';
 
 /** From where the ledger is looked at. */
@@ -57,6 +58,19 @@ export function hasData(ledger: Ledger, month: Month): boolean {
   return (
     ledger.month(month).length > 0 || ledger.all('account').some(({ coverage }) => coverage.some(touches))
   );
+}
+
+/** The months with transactions, up to the running one, newest first. */
+export function monthsSoFar(ledger: Ledger, view: Viewpoint): Month[] {
+  return ledger.months().filter((month) => month <= monthOf(view.today) && isHeld(month, view));
+}
+
+/** The latest months, up to twelve, that are over and for which no account lacks a day. Oldest first. */
+export function wholeMonths(ledger: Ledger, view: Viewpoint): Month[] {
+  return monthsSoFar(ledger, view)
+    .filter((month) => stateOf(ledger, month, view.today) === 'whole')
+    .slice(0, MONTHS_IN_YEAR)
+    .reverse();
 }
 
 function findRatedMonth(ledger: Ledger, view: Viewpoint, fits: (month: Month) => boolean): Month | undefined {
