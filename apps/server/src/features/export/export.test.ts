@@ -73,6 +73,7 @@ test.each([
   ['@SUM(A1)', "'@SUM(A1)"],
   ['\t=1+1\nmore', "'\t=1+1\nmore"],
   ['shop;=1+1', "shop;'=1+1"],
+  ['shop\n=1+1', "shop\n'=1+1"],
   ['A-1 TAXI = FAST', 'A-1 TAXI = FAST'],
 ])('no cell runs %j as a formula', async (text, shown) => {
   const { rows } = await userWith((draft) =>

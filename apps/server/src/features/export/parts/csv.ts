@@ -15,8 +15,8 @@ export interface Table<Item> {
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
 const AMOUNT = /^-\d+\.\d\d$/;
-// A spreadsheet set to French starts a new cell at a semicolon, even one that we quoted.
-const FORMULA_START = /(^|;)(?=[\s"]*[=+\-@＝＋－＠])/g;
+// A spreadsheet set to another separator ignores our quotes, and starts a cell at each of these.
+const FORMULA_START = /(^|[;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g;
 
 /** An apostrophe makes a spreadsheet show as text what it would otherwise run. */
 function defuse(cell: Cell): string {
