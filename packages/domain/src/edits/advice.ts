@@ -7,8 +7,8 @@ const rateAdvice = defineEdit({
   method: 'PATCH',
   path: '/advice/:id',
   input: z.strictObject(adviceCardSchema.pick({ id: true, feedback: true }).shape),
-  effect(draft, { id, feedback }) {
-    draft.put('advice', { ...draft.require('advice', id), feedback });
+  effect(draft, input) {
+    draft.put('advice', { ...draft.require('advice', input.id), ...input });
   },
 });
 

@@ -35,6 +35,7 @@ const copyLastPlan = defineEdit({
       throw refusal('no_plan', 'The month before has no plan.', 'Le mois précédent n’a pas de budget.');
     }
     for (const line of lines) {
+      if (!draft.claim(`/budget/${month}/${line.categoryId}`)) continue;
       draft.put('budgetLine', { ...line, id: budgetLineId(month, line.categoryId), month });
     }
   },

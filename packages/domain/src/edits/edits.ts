@@ -9,7 +9,7 @@ import { accountEdits } from './accounts';
 import { adviceEdits } from './advice';
 import { alertEdits } from './alerts';
 import { budgetEdits } from './budget';
-import type { EditDefinition } from './define';
+import { claimed, type EditDefinition } from './define';
 import { goalEdits } from './goals';
 import { layoutEdits } from './layout';
 import { noticeEdits } from './notices';
@@ -37,12 +37,18 @@ export type EditName = keyof typeof EDITS;
 export type EditInput<Name extends EditName> = z.input<(typeof EDITS)[Name]['input']>;
 export type Edit = { [Name in EditName]: { name: Name; input: EditInput<Name> } }[EditName];
 
-/** Checks an edit, the tier included, and writes its effect to a draft. Throws a Refusal. */
+/** Checks an edit as of `now`, when it was made, and writes its effect to a draft. Throws a Refusal. */
 export function draftEdit(draft: Draft, name: EditName, rawInput: unknown, now: number): void {
   const definition: EditDefinition = EDITS[name];
   const input = parseOrRefuse(definition.input, rawInput);
   if (definition.needsPro?.(input)) requirePro(draft.ledger, now);
-  definition.effect(draft, input, now);
+  if (definition.claimsOwnFields || definition.method === 'POST') return definition.effect(draft, input, now);
+
+  const { method, url, body } = requestFor({ name, input } as Edit);
+  if (method === 'PATCH') {
+    const inPath = Object.entries(input).filter(([field]) => !(field in body));
+    definition.effect(draft, { ...Object.fromEntries(inPath), ...claimed(draft, url, body) }, now);
+  } else if (draft.claim(url)) definition.effect(draft, input, now);
 }
 
 /** All that an edit changes. The ledger stays as it is. */
@@ -52,6 +58,9 @@ export function changesOfEdit(ledger: Ledger, { name, input }: Edit, now: number
   applyAfterChange(draft);
   return draft.changes();
 }
+
+/** The header in which a queued edit says when it was made, by the server's clock. */
+export const MADE_AT_HEADER = 'edit-made-at';
 
 export interface EditRequest {
   method: EditDefinition['method'];

@@ -2,6 +2,17 @@ import { z } from 'zod';
 import { idField } from '../records/fields';
 import { defineEdit } from './define';
 
+const MAX_NOTICE_LENGTH = 500;
+const noticeText = z.string().max(MAX_NOTICE_LENGTH);
+
+const addNotice = defineEdit({
+  summary: 'Keep a message for the user, as the app does when it has to drop a queued edit',
+  method: 'POST',
+  path: '/notices',
+  input: z.strictObject({ id: idField, title: noticeText, body: noticeText }),
+  effect: (draft, input, now) => draft.put('notice', { ...input, createdAt: now }),
+});
+
 const dismissNotice = defineEdit({
   summary: 'Remove a notice that was read',
   method: 'DELETE',
@@ -13,4 +24,4 @@ const dismissNotice = defineEdit({
   },
 });
 
-export const noticeEdits = { dismissNotice };
+export const noticeEdits = { addNotice, dismissNotice };

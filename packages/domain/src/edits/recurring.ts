@@ -8,8 +8,8 @@ const reviewRecurringCharge = defineEdit({
   path: '/recurring-charges/:id',
   input: z.strictObject(recurringChargeSchema.pick({ id: true, status: true }).shape),
   needsPro: () => true,
-  effect(draft, { id, status }) {
-    draft.put('recurringCharge', { ...draft.require('recurringCharge', id), status });
+  effect(draft, input) {
+    draft.put('recurringCharge', { ...draft.require('recurringCharge', input.id), ...input });
   },
 });
 

@@ -80,7 +80,10 @@ describe('a batch', () => {
       { categoryId: 'coffee', amountCents: 2000 },
     ] as const;
     const ledger = twoRows({ splits: [...splits] });
-    expect(() => applyEdit(ledger, 'editTransactions', { ids, categoryId: 'dining' })).toThrow('is split');
+    expect(() => applyEdit(ledger, 'editTransactions', { ids: ['b'], categoryId: 'dining' })).toThrow(
+      'is split',
+    );
+    applyEdit(ledger, 'editTransactions', { ids, categoryId: 'dining' });
     applyEdit(ledger, 'editTransactions', { ids, contextId: 'joint', replaceSplits: true });
     expect(fieldOf(ledger, 'splits')).toEqual([undefined, splits]);
     applyEdit(ledger, 'editTransactions', { ids, categoryId: 'dining', replaceSplits: true });
@@ -105,9 +108,14 @@ describe('a batch', () => {
 
   it('names a row that has nothing left for the goal', () => {
     const ledger = twoRows({ payee: 'Hydro', allocations: [{ contextId: 'joint', amountCents: 5000 }] });
-    expect(() => applyEdit(ledger, 'editTransactions', { ids, goalId: 'trip' })).toThrow(
-      '“Hydro” has nothing left to allocate.',
-    );
+    applyEdit(ledger, 'editTransactions', { ids, goalId: 'trip' });
+    expect(ledger.count('contribution')).toBe(1);
+    expect(ledger.all('notice')).toMatchObject([
+      {
+        title: 'Your change did not reach 1 of 2 transactions',
+        body: '“Hydro” has nothing left to allocate.',
+      },
+    ]);
   });
 
   it('takes 500 rows and no more', () => {

@@ -4,7 +4,8 @@ import { allocateRest, refuseIfSplit } from '../transactions/parts';
 import { categoryField, contextField, idField, type ContextId } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { orRefuse } from '../common/refusal';
-import { defineEdit } from './define';
+import { forEachThatCan } from './batch';
+import { claimed, defineEdit } from './define';
 
 export const MAX_NOTES_LENGTH = 1000;
 export const MAX_BATCH_SIZE = 500;
@@ -65,7 +66,7 @@ const editTransaction = defineEdit({
 });
 
 const editTransactions = defineEdit({
-  summary: 'Change several transactions, all or none (Pro)',
+  summary: 'Change several transactions. A notice names those that cannot take the change (Pro)',
   method: 'PATCH',
   path: '/transactions',
   input: z.strictObject({
@@ -90,17 +91,22 @@ const editTransactions = defineEdit({
     goalId: idField.optional().describe('Gets what each has not allocated yet; a transfer pair gives once'),
   }),
   needsPro: () => true,
-  effect(draft, { ids, categoryId, replaceSplits, goalId, ...fields }) {
+  claimsOwnFields: true,
+  effect(draft, { ids, replaceSplits, ...change }, now) {
     const chosen = new Set(ids);
-    for (const id of chosen) {
+    const recategorized: string[] = [];
+    if (change.goalId !== undefined) draft.require('goal', change.goalId);
+    forEachThatCan(draft, [...chosen], now, (id) => {
+      const { categoryId, goalId, ...fields } = claimed(draft, `/transactions/${id}`, change);
       const edited = withFields(draft.require('transaction', id), fields);
-      if (categoryId && replaceSplits) edited.splits = undefined;
+      if (categoryId && replaceSplits && draft.claim(`/transactions/${id}/split`)) edited.splits = undefined;
       if (categoryId) refuseIfSplit(edited);
-      draft.put('transaction', edited);
       const isSecondSide = edited.amountCents < 0 && edited.twinId !== undefined && chosen.has(edited.twinId);
       if (goalId !== undefined && !isSecondSide) allocateRest(draft, edited, goalId);
-    }
-    if (categoryId) chooseCategoryOfEach(draft, chosen, categoryId);
+      else draft.put('transaction', edited);
+      if (categoryId) recategorized.push(id);
+    });
+    if (change.categoryId) chooseCategoryOfEach(draft, recategorized, change.categoryId);
   },
 });
 

@@ -9,6 +9,12 @@ import { settle } from '../transactions/verdict';
 export class Draft {
   private readonly pending = new Map<Kind, Map<string, Change>>();
 
+  /**
+   * An edit calls this before it sets a field, and leaves the field alone on false: an edit that was made
+   * later, on another device, has set it. Only the server can know, so it gives its own.
+   */
+  claim: (field: string) => boolean = () => true;
+
   constructor(readonly ledger: Ledger) {}
 
   get<K extends Kind>(kind: K, id: string): RecordOf<K> | undefined {

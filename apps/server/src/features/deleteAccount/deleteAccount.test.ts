@@ -27,7 +27,7 @@ async function tablesMentioning({ services: { db } }: TestServer, userId: string
 test('deleting an account leaves no row of that user in any table, and all of another’s', async () => {
   const server = await startTestServer();
   const [user, other] = [await busyUser(server), await busyUser(server)];
-  const used = ['applied_edits', 'documents', 'records', 'sessions', 'tasks', 'users'];
+  const used = ['applied_edits', 'documents', 'edited_fields', 'records', 'sessions', 'tasks', 'users'];
   expect(await tablesMentioning(server, user.id)).toEqual(used);
 
   succeeded(await user.call('DELETE', '/account', { password: user.login.password }));

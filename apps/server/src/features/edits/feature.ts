@@ -1,9 +1,15 @@
 import type { EditDefinition } from '@savings-rate/domain/edits/define';
-import { EDITS, pathFieldsOf, type EditName } from '@savings-rate/domain/edits/edits';
+import { parseOrRefuse } from '@savings-rate/domain/common/refusal';
+import { EDITS, MADE_AT_HEADER, pathFieldsOf, type EditName } from '@savings-rate/domain/edits/edits';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../platform/http/openApi';
 import { applyEdit } from './applyEdit';
+
+const headersSchema = z.looseObject({
+  'idempotency-key': z.string().optional(),
+  [MADE_AT_HEADER]: z.coerce.number().int().min(0).optional().describe('When a queued edit was made'),
+});
 
 function shapeWhere(edit: EditDefinition, inPath: boolean): z.ZodRawShape {
   const pathFields = pathFieldsOf(edit);
@@ -23,7 +29,7 @@ export const editsFeature: Feature = {
         schema: {
           summary: edit.summary,
           operationId: name,
-          headers: z.looseObject({ 'idempotency-key': z.string().optional() }),
+          headers: headersSchema,
           params: z.object(shapeWhere(edit, true)),
           ...(Object.keys(bodyShape).length > 0 && { body: z.strictObject(bodyShape) }),
           response: { 200: doneSchema },
@@ -32,7 +38,11 @@ export const editsFeature: Feature = {
         validatorCompiler: () => () => true,
         async handler({ userId, body, params, headers }) {
           const input = { ...(body as object), ...params };
-          await applyEdit(services, userId, { name, input, idempotencyKey: headers['idempotency-key'] });
+          const { 'idempotency-key': idempotencyKey, [MADE_AT_HEADER]: madeAt } = parseOrRefuse(
+            headersSchema,
+            headers,
+          );
+          await applyEdit(services, userId, { name, input, idempotencyKey, madeAt });
           return {};
         },
       });

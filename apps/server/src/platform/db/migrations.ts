@@ -91,11 +91,22 @@ async function addUserFormat(db: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+async function addEditedFields(db: Kysely<unknown>): Promise<void> {
+  await ownedTable(db, 'edited_fields')
+    .addColumn('field_hash', 'text', (column) => column.notNull())
+    .addColumn('made_at', 'bigint', (column) => column.notNull())
+    .addColumn('expires_at', 'bigint', (column) => column.notNull())
+    .addPrimaryKeyConstraint('edited_fields_key', ['user_id', 'field_hash'])
+    .execute();
+  await addIndex(db, 'edited_fields', 'user_id', 'made_at');
+}
+
 /** A released migration never changes: add another. */
 function migrationsFor(bytes: BytesType): Record<string, Migration> {
   return {
     '001-tables': { up: (db) => createTables(db, bytes) },
     '002-user-format': { up: addUserFormat },
+    '003-edited-fields': { up: addEditedFields },
   };
 }
 

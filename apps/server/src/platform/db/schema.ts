@@ -29,6 +29,8 @@ export interface Tables {
     sealed: Buffer;
   };
   applied_edits: { user_id: string; key_hash: string; expires_at: number };
+  /** When the edit that last set a field was made. */
+  edited_fields: { user_id: string; field_hash: string; made_at: number; expires_at: number };
   tasks: {
     key_hash: string;
     kind: string;

@@ -1,7 +1,14 @@
 import type { Feature } from '../../feature';
 import type { TaskKind } from './tasks';
 
-const TABLES_THAT_EXPIRE = ['sessions', 'documents', 'applied_edits', 'tasks', 'rate_limits'] as const;
+const TABLES_THAT_EXPIRE = [
+  'sessions',
+  'documents',
+  'applied_edits',
+  'edited_fields',
+  'tasks',
+  'rate_limits',
+] as const;
 
 const deleteExpired: TaskKind = {
   name: 'cleanup',

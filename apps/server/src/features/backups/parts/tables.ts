@@ -9,6 +9,7 @@ const KEYS = {
   records: ['user_id', 'change'],
   documents: ['name_hash'],
   applied_edits: ['user_id', 'key_hash'],
+  edited_fields: ['user_id', 'field_hash'],
   tasks: ['key_hash'],
 } satisfies Record<Exclude<keyof Tables, 'rate_limits'>, string[]>;
 
