@@ -1,6 +1,6 @@
 import { accountLabel } from '@savings-rate/domain/records/accountLabel';
 import './main.css';
-import type { OpenPage } from '../../server/src/features/links/contract';
+import type { OpenPage } from '@savings-rate/domain/linking/page';
 import { button, card, el, muted, tile, title } from './elements';
 import { samplesCard, showLinkedSample } from './samples';
 import { show, showExpired } from './screen';
@@ -16,7 +16,7 @@ function showStart(page: OpenPage): void {
     const files = [...(picker.files ?? [])];
     // So that choosing the same file again, once it is mended, is a change too.
     picker.value = '';
-    if (files.length > 0) void new Upload(files, () => showStart(page)).start();
+    if (files.length > 0) void new Upload(files, () => showStart(page)).start(page.limits);
   };
   const heading = title(account ? t('addTo', accountLabel(account)) : t('addStatement'));
   show([

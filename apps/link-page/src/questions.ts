@@ -1,4 +1,4 @@
-import type { Choice, Question } from '../../server/src/import/contract';
+import type { Choice, Question } from '@savings-rate/domain/linking/statements';
 import { button, card, el, figure, lines, muted, rowButton, title, type Child } from './elements';
 import { show } from './screen';
 import { format, t } from './texts';

@@ -1,6 +1,11 @@
 import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
-import { SIMULATIONS, type Simulation } from '../../server/src/import/providers/sample/simulations';
-import type { LinkReply, OpenPage, SampleOffer } from '../../server/src/features/links/contract';
+import {
+  SIMULATIONS,
+  type LinkReply,
+  type OpenPage,
+  type SampleOffer,
+  type Simulation,
+} from '@savings-rate/domain/linking/page';
 import { button, card, el, lines, muted, rowButton, tile, title, type Child } from './elements';
 import { finish, leave, noteChange, say, show, whileBusy } from './screen';
 import { post } from './server';

@@ -1,4 +1,4 @@
-import type { StatementsProblem } from '../../server/src/import/contract';
+import type { StatementsProblem } from '@savings-rate/domain/linking/statements';
 import { t } from './texts';
 
 /** A refusal, a question or a failure, with its message in the user's language. */

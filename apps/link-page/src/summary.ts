@@ -1,6 +1,11 @@
 import { accountLabel } from '@savings-rate/domain/records/accountLabel';
 import type { AccountType } from '@savings-rate/domain/records/banking';
-import type { AccountSummary, Choice, SampleRow, StatementSummary } from '../../server/src/import/contract';
+import type {
+  AccountSummary,
+  Choice,
+  SampleRow,
+  StatementSummary,
+} from '@savings-rate/domain/linking/statements';
 import { caption, card, el, field, figure, lines, select, type Child } from './elements';
 import { format, t } from './texts';
 

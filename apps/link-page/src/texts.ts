@@ -45,6 +45,14 @@ const TEXTS = {
   expiryDone: ['The bank is about to ask you to reconnect.', 'La banque demandera bientôt une reconnexion.'],
   askingBank: ['Asking the bank…', 'Échange avec la banque…'],
 
+  tooLarge: [
+    '{0}: A file can be at most {1} MB. Download a shorter period.',
+    '{0} : Un fichier ne peut pas dépasser {1}\u00a0Mo. Téléchargez une période plus courte.',
+  ],
+  tooMuch: [
+    'Files added together can be at most {0} MB. Add fewer at a time.',
+    'Des fichiers ajoutés ensemble ne peuvent pas dépasser {0}\u00a0Mo. Ajoutez-en moins à la fois.',
+  ],
   sending: ['Sending… {0}', 'Envoi… {0}'],
   reading: ['Reading…', 'Lecture…'],
   adding: ['Adding and sorting your transactions…', 'Ajout et classement de vos transactions…'],

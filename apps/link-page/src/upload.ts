@@ -1,12 +1,10 @@
 import { sumOf } from '@savings-rate/domain/common/money';
-import { aboutFile, tooLarge, tooMuchAtOnce } from '../../server/src/import/formats/refusals';
-import { MAX_FILE_BYTES, MAX_UPLOAD_BYTES } from '../../server/src/import/formats/statement';
-import type { Choice, StatementFields, StatementsReply } from '../../server/src/import/contract';
+import type { Choice, StatementFields, StatementsReply } from '@savings-rate/domain/linking/statements';
+import type { OpenPage } from '@savings-rate/domain/linking/page';
 import { button, card, el, lines, title } from './elements';
 import { showQuestion, type PreviewQuestion } from './questions';
 import { finish, say, show, showProgress, whileBusy } from './screen';
 import { post, Problem } from './server';
-import { state } from './state';
 import { summaryCard } from './summary';
 import { format, t } from './texts';
 
@@ -24,11 +22,12 @@ export class Upload {
     private readonly cancel: () => void,
   ) {}
 
-  async start(): Promise<void> {
-    const large = this.files.find(({ size }) => size > MAX_FILE_BYTES);
-    const isTooMuch = sumOf(this.files, ({ size }) => size) > MAX_UPLOAD_BYTES;
-    const refusal = large ? aboutFile(large.name, tooLarge()) : isTooMuch && tooMuchAtOnce();
-    if (refusal) say(refusal.text[state.locale], 'bad');
+  async start({ fileBytes, uploadBytes }: OpenPage['limits']): Promise<void> {
+    const megabytes = (bytes: number): string => format.number(bytes / 2 ** 20);
+    const large = this.files.find(({ size }) => size > fileBytes);
+    if (large) say(t('tooLarge', large.name, megabytes(fileBytes)), 'bad');
+    else if (sumOf(this.files, ({ size }) => size) > uploadBytes)
+      say(t('tooMuch', megabytes(uploadBytes)), 'bad');
     else await this.preview({});
   }
 

@@ -8,7 +8,7 @@ import { ingest, unlink } from './ingest';
 import type { LedgerWrite } from '../ledger/ledgers';
 import type { Services } from '../services';
 import { eachInTurns } from '../platform/turns';
-import type { StatementsReply } from './contract';
+import type { StatementsReply } from '@savings-rate/domain/linking/statements';
 import { AccountImport } from './accounts/accountImport';
 import {
   accountDocuments,
@@ -91,7 +91,7 @@ async function store(services: Services, write: LedgerWrite, books: readonly Acc
 export function importFiles(
   services: Services,
   userId: string,
-  upload: Upload & { removeSamples: boolean },
+  upload: Upload & { removeSamples: boolean; skipRefused: boolean },
 ): Promise<StatementsReply> {
   return services.ledgers.write(userId, async (write) => {
     const { draft, now } = write;

@@ -4,7 +4,7 @@ import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { refusal } from '@savings-rate/domain/common/refusal';
 import { ingest, unlink } from './ingest';
 import type { Services } from '../services';
-import type { UndoReply } from './contract';
+import type { UndoReply } from '@savings-rate/domain/linking/statements';
 import { accountDocuments, documentName, lastImports, type LastImport } from './accounts/importHistory';
 
 /** What the import set goes back. What the user has set since stays. */

@@ -2,7 +2,7 @@ import type { Account } from '@savings-rate/domain/records/banking';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import { call, succeeded, type Reply, type TestUser } from '../../testing/testUser';
-import type { StatementsReply, StatementSummary } from '../../import/contract';
+import type { StatementsReply, StatementSummary } from '@savings-rate/domain/linking/statements';
 
 type Content = string | Buffer;
 type Sending = [files: Content | Content[], fields?: object, ticket?: object];

@@ -2,7 +2,7 @@ import { capitalize } from '@savings-rate/domain/common/format';
 import { fold, localized, type Localized } from '@savings-rate/domain/common/locale';
 import type { Account, AccountType } from '@savings-rate/domain/records/banking';
 import type { Profile } from '@savings-rate/domain/records/user';
-import type { AccountSummary } from '../contract';
+import type { AccountSummary } from '@savings-rate/domain/linking/statements';
 import { NEW_ACCOUNT, type Clues } from './target';
 
 const TYPE_NAMES: Readonly<Record<AccountType, Localized>> = {

@@ -7,7 +7,12 @@ import { withAnswers } from '../formats/answers';
 import type { ReadFile } from '../formats/readFiles';
 import { spanOf, type Statement } from '../formats/statement';
 import { newId } from '../../platform/ids';
-import type { AccountSummary, Choice, SampleRow, StatementSummary } from '../contract';
+import type {
+  AccountSummary,
+  Choice,
+  SampleRow,
+  StatementSummary,
+} from '@savings-rate/domain/linking/statements';
 import { AccountImport } from './accountImport';
 import { marksOf, noteMarks, noteName } from './identifiers';
 import { NO_MEMORY } from './importHistory';

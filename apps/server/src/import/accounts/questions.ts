@@ -1,7 +1,7 @@
 import { localized, type Localized } from '@savings-rate/domain/common/locale';
 import { Refusal } from '@savings-rate/domain/common/refusal';
 import { aboutFile } from '../formats/refusals';
-import type { Question } from '../contract';
+import type { Question } from '@savings-rate/domain/linking/statements';
 
 const CODES = { dateOrder: 'date_order', purchaseSign: 'purchase_sign', accountName: 'which_account' };
 

@@ -7,7 +7,7 @@ import { POSTING_DAYS } from '../duplicates/matching';
 import { withAnswers } from '../formats/answers';
 import type { Statement } from '../formats/statement';
 import { eachInTurns } from '../../platform/turns';
-import type { Choice } from '../contract';
+import type { Choice } from '@savings-rate/domain/linking/statements';
 import type { AccountImport } from './accountImport';
 import { isSameMark, mayBeSameNumber } from './identifiers';
 import type { AccountIdentifier } from './importHistory';

@@ -1,6 +1,6 @@
 import { localized } from '@savings-rate/domain/common/locale';
 import type { LinkTicket } from '../../../platform/sessions/tickets';
-import type { PageState } from '../contract';
+import type { PageState } from '@savings-rate/domain/linking/page';
 
 const TITLE = localized('Link an account', 'Lier un compte');
 

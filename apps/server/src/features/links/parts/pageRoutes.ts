@@ -6,13 +6,18 @@ import { notFound, Refusal } from '@savings-rate/domain/common/refusal';
 import { z } from 'zod';
 import { providersOf } from '../../../import/providers/providers';
 import { SAMPLE_BANK_IDS, SAMPLE_BANKS } from '../../../import/providers/sample/banks';
-import { SIMULATIONS } from '../../../import/providers/sample/simulations';
+import { MAX_FILE_BYTES, MAX_UPLOAD_BYTES } from '../../../import/formats/statement';
 import { SampleProvider } from '../../../import/providers/sample/provider';
 import type { App } from '../../../platform/http/app';
 import type { Services } from '../../../services';
 import { redeemTicket, type LinkTicket } from '../../../platform/sessions/tickets';
 import { connectBank, hasRealAccounts } from '../connect';
-import type { LinkReply, OpenPage, SampleOffer } from '../contract';
+import {
+  SIMULATIONS,
+  type LinkReply,
+  type OpenPage,
+  type SampleOffer,
+} from '@savings-rate/domain/linking/page';
 import { stateOf, type LinkAddress } from './linkState';
 import { pageHtml } from './pageHtml';
 import { syncingSchema, waitBriefly } from './waitBriefly';
@@ -60,6 +65,7 @@ async function openPage(services: Services, userId: string, ticket: LinkTicket):
     linkId: ticket.linkId,
     samples,
     hasRealAccounts: hasRealAccounts(ledger),
+    limits: { fileBytes: MAX_FILE_BYTES, uploadBytes: MAX_UPLOAD_BYTES },
   };
 }
 

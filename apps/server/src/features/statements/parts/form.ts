@@ -25,6 +25,7 @@ const choiceSchema = z.object({
   currency: z.string().toUpperCase().pipe(currencyField).optional(),
   dateOrder: z.enum(['mdy', 'dmy']).optional(),
   purchaseSign: z.enum(['positive', 'negative']).optional(),
+  signOverride: z.enum(['positive', 'negative']).optional(),
 });
 
 function fromJson(text: unknown): unknown {
@@ -39,6 +40,7 @@ const fieldsSchema = z.strictObject({
   ...choiceSchema.shape,
   preview: z.stringbool().default(false),
   removeSamples: z.stringbool().default(false),
+  skipRefused: z.stringbool().default(false),
   choices: z.preprocess(fromJson, z.record(z.string(), choiceSchema)).default({}),
 });
 

@@ -2,7 +2,7 @@ import { addDays, addMonths, monthOf, type Day, type Month } from '@savings-rate
 import { sumOf, type Cents } from '@savings-rate/domain/common/money';
 import type { ProviderRow } from '../provider';
 import { SAMPLE_BANKS, type SampleBankId } from './banks';
-import type { Simulation } from './simulations';
+import type { Simulation } from '@savings-rate/domain/linking/page';
 import { Dice } from './dice';
 import type { SampleAccountType } from './household';
 import { cardBillDueIn, COFFEE_DOLLARS, sampleRowsOf, type SampleRow } from './month';

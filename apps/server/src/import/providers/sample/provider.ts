@@ -16,7 +16,7 @@ import {
   type Webhook,
 } from '../provider';
 import { SAMPLE_BANK_IDS, SAMPLE_BANKS } from './banks';
-import type { Simulation } from './simulations';
+import type { Simulation } from '@savings-rate/domain/linking/page';
 import { accountIdOf, balanceOf, rowsAt, type Moment, type SampleItem } from './history';
 
 const MONTHS_OF_HISTORY = 13;

@@ -1,6 +1,10 @@
-// What the link page is told and what it sends. Types only, so the page may import it.
-import type { Locale } from '@savings-rate/domain/common/locale';
-import type { Account, BankLink } from '@savings-rate/domain/records/banking';
+// What the link page is told and what it sends.
+import type { Locale } from '../common/locale';
+import type { Account, BankLink } from '../records/banking';
+
+/** What the link page can make happen at a sample bank. */
+export const SIMULATIONS = ['activity', 'posting', 'expiry'] as const;
+export type Simulation = (typeof SIMULATIONS)[number];
 
 export interface SampleOffer {
   /** The handoff that links it. */
@@ -19,6 +23,8 @@ export interface OpenPage {
   linkId?: string;
   samples: SampleOffer[];
   hasRealAccounts: boolean;
+  /** So that the page can refuse a file without sending it. */
+  limits: { fileBytes: number; uploadBytes: number };
 }
 
 export type PageState = OpenPage | { locale: Locale; expired: true };

@@ -1,10 +1,22 @@
-// What `POST /link/:ticket/statements` takes and answers. Types only, so the link page may import it.
-import type { Day } from '@savings-rate/domain/common/calendar';
-import type { Cents } from '@savings-rate/domain/common/money';
-import type { AccountType, DayRange } from '@savings-rate/domain/records/banking';
-import type { DateExample, DateOrder, PurchaseSign, SignExample } from './formats/statement';
+// What `POST /link/:ticket/statements` takes and answers.
+import type { Day } from '../common/calendar';
+import type { Cents } from '../common/money';
+import type { AccountType, DayRange } from '../records/banking';
 
-export type { DateOrder, PurchaseSign };
+export type DateOrder = 'mdy' | 'dmy';
+export type PurchaseSign = 'positive' | 'negative';
+
+export interface DateExample {
+  written: string;
+  description: string;
+  mdy: Day;
+  dmy: Day;
+}
+
+export interface SignExample {
+  description: string;
+  writtenCents: Cents;
+}
 
 /** What the user says about one account of one file. What the file itself says wins. */
 export interface Choice {
@@ -16,6 +28,8 @@ export interface Choice {
   currency?: string;
   dateOrder?: DateOrder;
   purchaseSign?: PurchaseSign;
+  /** The sign of a purchase, whatever the file seems to say. */
+  signOverride?: PurchaseSign;
 }
 
 /** The text parts beside the `file` parts. A `Choice` field given here holds for every file. */
@@ -23,6 +37,8 @@ export interface StatementFields extends Choice {
   preview?: 'true' | 'false';
   /** Unlinks the sample banks in the same write. */
   removeSamples?: 'true' | 'false';
+  /** Goes on without the files that cannot be read, if any other can. */
+  skipRefused?: 'true' | 'false';
   /** JSON of `Record<key, Choice>`, by the `key` of a `StatementSummary` or a `Question`. */
   choices?: string;
 }
