@@ -28,7 +28,8 @@ api.interceptors.request.use(
 api.interceptors.response.use(null, (error: unknown) => {
   if (isAxiosError(error) && error.response?.status === 401) {
     const sentAs = error.config?.headers.Authorization;
-    if (sentAs && sentAs === bearer()) endSession('expired');
+    const isDeleted = problemOf(error).code === 'account_deleted';
+    if (sentAs && sentAs === bearer()) endSession(isDeleted ? 'deleted' : 'expired');
   }
   throw error;
 });

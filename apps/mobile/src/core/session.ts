@@ -3,8 +3,8 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { device } from './device';
 
-/** After `expired`, waiting edits are kept for the same user's next sign-in. After `left`, nothing is. */
-export type Ending = 'expired' | 'left';
+/** After `expired`, waiting edits are kept for the same user's next sign-in. Otherwise nothing is. */
+export type Ending = 'expired' | 'left' | 'deleted';
 
 interface Session {
   user: SignedIn | null;
@@ -27,5 +27,5 @@ export function startSession({ token, userId }: SignedIn): void {
 /** Returns to sign-in without telling the server. */
 export function endSession(ending: Ending): void {
   useSession.setState({ user: null, ending });
-  if (ending === 'left') device.forgetLocation();
+  if (ending !== 'expired') device.forgetLocation();
 }

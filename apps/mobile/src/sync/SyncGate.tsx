@@ -7,13 +7,13 @@ import { commonTexts } from '../i18n/common';
 import { useTexts } from '../i18n/texts';
 import { syncNow } from './actions';
 import { useActiveEngine } from './active';
-import { EngineContext, useIsOffline, useSynced } from './hooks';
+import { EngineContext, useTrouble, useSynced } from './hooks';
 import { syncTexts } from './texts';
 
 function FirstSync(): ReactNode {
   const t = useTexts(syncTexts);
   const common = useTexts(commonTexts);
-  if (!useIsOffline()) return <LoadingPage />;
+  if (!useTrouble()) return <LoadingPage />;
   return (
     <View role="main" className="flex-1 p-4">
       <EmptyState level={1} icon="cloud-offline" title={t('unreachableTitle')} message={t('unreachable')}>

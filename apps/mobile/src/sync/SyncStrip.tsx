@@ -5,10 +5,11 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useTexts } from '../i18n/texts';
 import { useMoment } from '../i18n/useMoment';
-import { useIsOffline, useSynced, useWaitingCount } from './hooks';
+import type { Trouble } from './engine';
+import { useTrouble, useSynced, useWaitingCount } from './hooks';
 import { syncTexts } from './texts';
 
-function Strip({ top }: { top: number }): ReactNode {
+function Strip({ top, trouble }: { top: number; trouble: Trouble }): ReactNode {
   const t = useTexts(syncTexts);
   const moment = useMoment();
   const syncedAt = useSynced((engine) => engine.syncedAt ?? 0);
@@ -16,9 +17,9 @@ function Strip({ top }: { top: number }): ReactNode {
   return (
     <View role="status" aria-live="polite" className="bg-tint" style={{ paddingTop: top }}>
       <View className="flex-row items-center justify-center gap-2 px-4 py-1.5">
-        <Icon name="cloud-offline" size={15} tone="link" />
+        <Icon name={trouble === 'offline' ? 'cloud-offline' : 'warning'} size={15} tone="link" />
         <Text variant="caption" tone="ink" className="shrink">
-          {t('lastUpdated', { when: moment(syncedAt) })}
+          {`${t(trouble)} · ${t('lastUpdated', { when: moment(syncedAt) })}`}
           {count > 0 && ` · ${t('waiting', { count })}`}
         </Text>
       </View>
@@ -26,14 +27,14 @@ function Strip({ top }: { top: number }): ReactNode {
   );
 }
 
-/** Puts the "Last updated" strip above the app while the server is out of reach. */
+/** Puts the "Last updated" strip above the app while syncing fails. */
 export function SyncStrip({ children }: { children: ReactNode }): ReactNode {
-  const offline = useIsOffline();
+  const trouble = useTrouble();
   const insets = useSafeAreaInsets();
   return (
     <>
-      {offline && <Strip top={insets.top} />}
-      <SafeAreaInsetsContext value={offline ? { ...insets, top: 0 } : insets}>
+      {trouble && <Strip top={insets.top} trouble={trouble} />}
+      <SafeAreaInsetsContext value={trouble ? { ...insets, top: 0 } : insets}>
         {children}
       </SafeAreaInsetsContext>
     </>

@@ -7,18 +7,22 @@ import { useSession, type Ending } from '../core/session';
 import { translator } from '../i18n/texts';
 import { refreshStaleBanks } from './actions';
 import { useActiveEngine } from './active';
+import { noticeOfDropped } from './droppedEdit';
 import { SyncEngine } from './engine';
 import { openStore } from './openStore';
 import { syncTexts } from './texts';
 import { httpTransport } from './transport';
 
 function connect(userId: string): (ending: Ending | null) => void {
-  const engine = new SyncEngine({
+  const engine: SyncEngine = new SyncEngine({
     transport: httpTransport,
     store: openStore(userId),
     deviceTime: Date.now,
     newKey: newId,
-    onRefused: (reason) => showError(translator(syncTexts)('refused', { reason })),
+    onDropped({ edit, key }, reason) {
+      const notice = noticeOfDropped(engine.ledger, edit, key, reason);
+      if (notice) engine.submit(notice);
+    },
     onUnsaved: () => showError(translator(syncTexts)('unsaved')),
   });
 
@@ -46,7 +50,7 @@ function connect(userId: string): (ending: Ending | null) => void {
     stopFollowing();
     stopWatching();
     appState.remove();
-    engine.close({ keepQueue: ending !== 'left' });
+    engine.close({ keepQueue: ending === null || ending === 'expired' });
     useActiveEngine.setState({ engine: null });
   };
 }

@@ -1,3 +1,4 @@
+import { requestFor } from '@savings-rate/domain/edits/edits';
 import { put, remove } from '@savings-rate/domain/ledger/change';
 import { Refusal } from '@savings-rate/domain/common/refusal';
 import { aTransaction, changesFor, TEST_NOW } from '@savings-rate/domain/testing/builders';
@@ -17,12 +18,24 @@ let keyCount = 0;
 function setUp() {
   const server = new FakeServer(changesFor({ transactions: IDS.map((id) => aTransaction({ id })) }));
   const store = sqliteStore({ copy: openTestDatabase(), queue: openTestDatabase() }, 'user');
-  const world = { server, store, faults: [], refusals: [], unsaved: 0, fetches: 0, start };
+  const world = {
+    server,
+    store,
+    faults: [],
+    refusals: [],
+    unsaved: 0,
+    fetches: 0,
+    failsOn: () => false,
+    start,
+  };
   const transport = {
-    async send({ method, url, body }, key) {
+    troubleOf: () => 'offline',
+    async send({ edit, key }) {
+      const { method, url, body } = requestFor(edit);
       const fault = world.faults.shift();
       if (!server.reachable || fault === 'request lost') throw new Error('No answer');
       if (fault === 'busy') return { outcome: 'postponed' };
+      if (world.failsOn(edit)) return { outcome: 'failed', message: 'Something went wrong.' };
       try {
         server.applyOnce({ route: `${method} ${url}`, body }, key);
       } catch (error) {
@@ -45,7 +58,7 @@ function setUp() {
       store,
       deviceTime: () => 1000,
       newKey: () => `key${(keyCount += 1)}`,
-      onRefused: (message) => world.refusals.push(message),
+      onDropped: (_entry, message) => world.refusals.push(message),
       onUnsaved: () => (world.unsaved += 1),
     });
   }
@@ -132,7 +145,7 @@ test('retries after 1, 2, 4… seconds, at most 30, and polls again once it gets
     await jest.advanceTimersByTimeAsync(1);
     expect(world.fetches).toBe(before + 1);
   }
-  expect(world.engine.offline).toBe(false);
+  expect(world.engine.trouble).toBeUndefined();
 });
 
 test('polls only while in sight, and a poll with no news changes nothing', async () => {
@@ -153,7 +166,35 @@ test('a server too busy for an edit still brings its news', async () => {
   engine.submit(note('a', 'later'));
   expect(await engine.sync()).toBe(false);
   expect(engine.ledger.get('transaction', 'c')).toBeUndefined();
-  expect(engine).toMatchObject({ waitingCount: 1, offline: true });
+  expect(engine).toMatchObject({ waitingCount: 1, trouble: 'server' });
+});
+
+test('an edit that always fails lets later ones pass, and is then dropped', async () => {
+  const world = await synced();
+  const { engine, server } = world;
+  world.failsOn = ({ input }) => input.id === 'a';
+  engine.submit(note('a', 'poison'));
+  engine.submit(note('b', 'fine'));
+  await engine.sync();
+  expect(server.appliedEdits).toEqual([]);
+  await jest.advanceTimersByTimeAsync(POLL_MS);
+  expect([notesOn(server, 'b'), notesOn(engine, 'a')]).toEqual(['fine', undefined]);
+  expect(world.refusals).toEqual(['Something went wrong.']);
+  expect(engine).toMatchObject({ waitingCount: 0, trouble: undefined });
+});
+
+test('a server that fails on everything costs no edit', async () => {
+  const world = await synced();
+  const { engine, server } = world;
+  world.failsOn = ({ name }) => name !== 'addContribution';
+  engine.submit({ name: 'createGoal', input: { id: 'trip', name: 'Trip', targetCents: 9000 } });
+  engine.submit({ name: 'addContribution', input: { id: 'first', goalId: 'trip', amountCents: 100 } });
+  engine.submit(note('a', 'kept'));
+  await jest.advanceTimersByTimeAsync(10 * 60_000);
+  expect(engine.waitingCount).toBe(3);
+  world.failsOn = () => false;
+  await engine.sync();
+  expect([server.appliedEdits.length, world.refusals]).toEqual([3, []]);
 });
 
 test('a first sync shows its first page, and goes on until the copy is whole', async () => {

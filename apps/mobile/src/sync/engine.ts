@@ -1,6 +1,6 @@
 import type { Month } from '@savings-rate/domain/common/calendar';
 import type { Change } from '@savings-rate/domain/ledger/change';
-import { requestFor, type Edit, type EditRequest } from '@savings-rate/domain/edits/edits';
+import type { Edit } from '@savings-rate/domain/edits/edits';
 import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import type { SyncPage } from '@savings-rate/domain/ledger/sync';
 import type { DeviceStore, Progress, QueuedEdit } from './store';
@@ -9,17 +9,23 @@ import { WorkingCopy } from './workingCopy';
 export const POLL_MS = 20_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
+/** Tries at one edit that the server fails on, before later ones go ahead of it. */
+const TRIES_IN_ORDER = 3;
 
 export type Delivery =
   | { outcome: 'applied' }
-  | { outcome: 'refused'; message: string }
-  /** The server answered that it cannot take the edit now. */
+  | { outcome: 'refused' | 'failed'; message: string }
+  /** The server answered that it cannot take any edit now. */
   | { outcome: 'postponed' };
 
-/** Both calls reject when no answer came. */
+/** Why the copy is not up to date. */
+export type Trouble = 'offline' | 'server';
+
 export interface Transport {
-  send(request: EditRequest, key: string): Promise<Delivery>;
+  /** Rejects when no answer came. */
+  send(entry: QueuedEdit): Promise<Delivery>;
   fetchPage(cursor: string | undefined): Promise<SyncPage>;
+  troubleOf(error: unknown): Trouble;
 }
 
 export interface EngineOptions {
@@ -27,17 +33,20 @@ export interface EngineOptions {
   store: DeviceStore;
   deviceTime(): number;
   newKey(): string;
-  onRefused(message: string): void;
+  /** An edit has left the queue unapplied. The ledger no longer shows it. */
+  onDropped(entry: QueuedEdit, reason: string): void;
   /** An edit could not be kept on the device, so it is lost if the app closes before it is sent. */
   onUnsaved(): void;
 }
 
 /** Keeps one user's copy in step with the server: sends the queue in order, then fetches what changed. */
 export class SyncEngine {
-  /** The last attempt to reach the server failed. */
-  offline = false;
+  /** Set while the last round has failed. */
+  trouble: Trouble | undefined;
   private readonly copy = new WorkingCopy();
   private readonly listeners = new Set<() => void>();
+  /** The edits that the server has failed on: how often, and whether it has since taken a later one. */
+  private readonly failing = new Map<QueuedEdit, { tries: number; isOvertaken: boolean }>();
   private progress: Progress | undefined;
   private failures = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -87,7 +96,7 @@ export class SyncEngine {
 
   /** Applies an edit, queues it and returns its changes. Throws a Refusal, and then nothing is queued. */
   submit(edit: Edit): Change[] {
-    const madeAt = Math.max(this.now(), (this.copy.queue.at(-1)?.madeAt ?? 0) + 1);
+    const madeAt = Math.max(this.now(), this.syncedAt ?? 0, (this.copy.queue.at(-1)?.madeAt ?? 0) + 1);
     const entry: QueuedEdit = { key: this.options.newKey(), madeAt, edit, acknowledged: false };
     const changes = this.copy.add(entry);
     if (!this.keep(entry)) this.options.onUnsaved();
@@ -123,7 +132,7 @@ export class SyncEngine {
 
   private async round(): Promise<boolean> {
     clearTimeout(this.timer);
-    let succeeded = false;
+    let trouble: Trouble | undefined;
     try {
       this.adoptStoredEdits();
       let allSent = true;
@@ -132,23 +141,23 @@ export class SyncEngine {
         allSent &&= await this.sendQueue();
         this.takePage(await this.whileOpen((transport) => transport.fetchPage(this.progress?.cursor)));
       } while (this.wholeFrom !== null);
-      succeeded = allSent;
-    } catch {
-      // No answer: the retry below is all there is to do.
+      if (!allSent) trouble = 'server';
+    } catch (error) {
+      trouble = this.options.transport.troubleOf(error);
     }
     if (this.stopped) return false;
-    this.offline = !succeeded;
-    this.failures = succeeded ? 0 : this.failures + 1;
+    this.trouble = trouble;
+    this.failures = trouble ? this.failures + 1 : 0;
     this.scheduleRound();
     this.notify();
-    return succeeded;
+    return !trouble;
   }
 
   private scheduleRound(): void {
     const backoff = Math.min(FIRST_RETRY_MS * 2 ** (this.failures - 1), LONGEST_RETRY_MS);
     this.timer = setTimeout(
       () => void ((!this.paused || this.waitingCount > 0) && this.sync()),
-      this.offline ? backoff : POLL_MS,
+      this.trouble ? backoff : POLL_MS,
     );
   }
 
@@ -160,22 +169,39 @@ export class SyncEngine {
     if (found.length > 0) this.copy.rebase([...this.copy.queue, ...found]);
   }
 
+  /**
+   * An edit that keeps failing lets later ones pass. It is dropped only if it fails again once one of them
+   * has been taken, since a server that fails on everything (a full disk) must cost no edit.
+   */
   private async sendQueue(): Promise<boolean> {
+    const passed = new Set<QueuedEdit>();
     for (;;) {
-      const entry = this.copy.queue.find(({ acknowledged }) => !acknowledged);
-      if (!entry) return true;
-      const delivery = await this.whileOpen((transport) => transport.send(requestFor(entry.edit), entry.key));
+      const entry = this.copy.queue.find((own) => !own.acknowledged && !passed.has(own));
+      if (!entry) return passed.size === 0;
+      const delivery = await this.whileOpen((transport) => transport.send(entry));
       if (delivery.outcome === 'postponed') return false;
+      const { tries = 0, isOvertaken = false } = this.failing.get(entry) ?? {};
+      this.failing.delete(entry);
       if (delivery.outcome === 'applied') {
         entry.acknowledged = true;
         this.keep(entry);
-      } else {
-        this.copy.rebase(this.copy.queue.filter((other) => other !== entry));
-        this.withStore((store) => store.removeEdits([entry.key]));
-        this.options.onRefused(delivery.message);
-      }
+        for (const failure of this.failing.values()) failure.isOvertaken = true;
+      } else if (delivery.outcome === 'failed' && !isOvertaken) {
+        this.failing.set(entry, { tries: tries + 1, isOvertaken });
+        if (tries + 1 < TRIES_IN_ORDER) return false;
+        passed.add(entry);
+      } else if (delivery.outcome === 'refused' && passed.size > 0) {
+        // It may need the record that a waiting edit makes.
+        passed.add(entry);
+      } else this.drop(entry, delivery.message);
       this.notify();
     }
+  }
+
+  private drop(entry: QueuedEdit, reason: string): void {
+    this.copy.rebase(this.copy.queue.filter((other) => other !== entry));
+    this.withStore((store) => store.removeEdits([entry.key]));
+    this.options.onDropped(entry, reason);
   }
 
   /** A page brings the result of every edit acknowledged before it was asked for. */

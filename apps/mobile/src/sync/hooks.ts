@@ -4,7 +4,7 @@ import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import type { Profile, Tier } from '@savings-rate/domain/records/user';
 import { tierAt } from '@savings-rate/domain/account/tiers';
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
-import type { SyncEngine } from './engine';
+import type { SyncEngine, Trouble } from './engine';
 
 export const EngineContext = createContext<SyncEngine | null>(null);
 
@@ -62,8 +62,8 @@ export function useWholeFrom(): Month | null {
   return useSynced((engine) => engine.wholeFrom);
 }
 
-export function useIsOffline(): boolean {
-  return useSynced((engine) => engine.offline);
+export function useTrouble(): Trouble | undefined {
+  return useSynced((engine) => engine.trouble);
 }
 
 /** How many edits the server has yet to receive. */

@@ -20,7 +20,7 @@ test.each([408, 429, 500, 503])('a %i leaves the edit waiting', async (status) =
   refuseWith(await renderApp(), status);
   closeAccount();
   await settle();
-  expect(screen.getByText(/1 edit waiting/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Server problem.*1 edit waiting/)).toBeOnTheScreen();
 });
 
 test('a Wi-Fi sign-in page does not pass for the server', async () => {
@@ -39,10 +39,13 @@ test.each([403, 404, 405])('a proxy’s own %i page leaves the edit waiting', as
   expect(screen.getByText(/1 edit waiting/)).toBeOnTheScreen();
 });
 
-test.each([400, 403, 404, 409, 422])('a %i drops the edit and shows its message', async (status) => {
-  refuseWith(await renderApp(), status);
+test.each([400, 403, 404, 409, 422])('a %i drops the edit, and a notice names it', async (status) => {
+  const server = await renderApp();
+  refuseWith(server, status);
   closeAccount();
-  expect(await screen.findByText('A change was not saved. Not today.')).toBeOnTheScreen();
+  expect(await screen.findByText('Your change to “Checking” was not saved')).toBeOnTheScreen();
+  await settle();
+  expect(server.ledger.all('notice')).toMatchObject([{ body: 'Not today.' }]);
   expect(openStore(TEST_USER.userId).readQueue()).toEqual([]);
 });
 
@@ -91,4 +94,14 @@ test('a first sync that fails says so, and recovers', async () => {
   server.reachable = true;
   await settle();
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('an account deleted on another device is erased from this one, its queue too', async () => {
+  (await renderApp()).on('PATCH /accounts/checking', () => {
+    throw refusal('account_deleted', 'Gone.', 'Supprimé.', 401);
+  });
+  closeAccount();
+  expect(await screen.findByText(/This account was deleted/)).toBeOnTheScreen();
+  const store = openStore(TEST_USER.userId);
+  expect([store.readCopy(), store.readQueue()]).toEqual([undefined, []]);
 });

@@ -1,3 +1,4 @@
+import { MADE_AT_HEADER, requestFor } from '@savings-rate/domain/edits/edits';
 import type { SyncPage } from '@savings-rate/domain/ledger/sync';
 import { api, problemOf } from '../core/api';
 import type { Transport } from './engine';
@@ -13,18 +14,22 @@ function fromOurServer<Reply>({ data }: { data: Reply }): Reply {
 }
 
 export const httpTransport: Transport = {
-  async send({ method, url, body }, key) {
+  async send({ edit, key, madeAt }) {
+    const { method, url, body } = requestFor(edit);
+    const headers = { 'Idempotency-Key': key, [MADE_AT_HEADER]: madeAt };
     try {
-      fromOurServer(await api.request({ method, url, data: body, headers: { 'Idempotency-Key': key } }));
+      fromOurServer(await api.request({ method, url, data: body, headers }));
       return { outcome: 'applied' };
     } catch (error) {
       const { status, code, message } = problemOf(error);
       if (status === undefined) throw error;
       // A proxy's own 404 page, shown while the server restarts, has no code and refuses nothing.
-      const isRefusal = code !== 'unknown' && status >= 400 && status < 500 && !WORTH_RETRYING.has(status);
-      return isRefusal ? { outcome: 'refused', message } : { outcome: 'postponed' };
+      if (code === 'unknown' || status > 500 || WORTH_RETRYING.has(status)) return { outcome: 'postponed' };
+      return { outcome: status === 500 ? 'failed' : 'refused', message };
     }
   },
+
+  troubleOf: (error) => (problemOf(error).status === undefined ? 'offline' : 'server'),
 
   async fetchPage(cursor) {
     return fromOurServer(await api.get<SyncPage>('/sync', { params: { cursor }, timeout: PAGE_TIMEOUT_MS }));

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { idField } from '../records/fields';
 import { defineEdit } from './define';
 
-const MAX_NOTICE_LENGTH = 500;
-const noticeText = z.string().max(MAX_NOTICE_LENGTH);
+const MAX_NOTICE_LENGTH = 1000;
+const noticeText = z.string().transform((text) => text.slice(0, MAX_NOTICE_LENGTH));
 
 const addNotice = defineEdit({
   summary: 'Keep a message for the user, as the app does when it has to drop a queued edit',

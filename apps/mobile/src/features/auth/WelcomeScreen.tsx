@@ -17,7 +17,7 @@ import { authTexts } from './texts';
 export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode {
   const t = useTexts(authTexts);
   const common = useTexts(commonTexts);
-  const expired = useSession((session) => session.ending === 'expired');
+  const ending = useSession((session) => session.ending);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
@@ -41,7 +41,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode 
               {common('appName')}
             </Text>
             <Text tone="muted" className="text-center">
-              {t(expired ? 'expired' : 'promise')}
+              {t(ending === null || ending === 'left' ? 'promise' : ending)}
             </Text>
           </View>
           <DemoButton />

@@ -17,6 +17,10 @@ export const authTexts = defineTexts('auth', {
   demo: ['Try the sample household', 'Essayer le ménage fictif'],
   forgot: ['Forgot your password?', 'Mot de passe oublié?'],
   trial: ['14 days of Pro, free. No card needed.', '14 jours de Pro gratuits, sans carte.'],
+  deleted: [
+    'This account was deleted. Its data has been erased from this device.',
+    'Ce compte a été supprimé. Ses données ont été effacées de cet appareil.',
+  ],
   expired: [
     'Your session has ended. Sign in again: your changes are kept.',
     'Votre session a pris fin. Reconnectez-vous\u00a0: vos modifications sont conservées.',

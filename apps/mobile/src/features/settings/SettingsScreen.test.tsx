@@ -58,6 +58,15 @@ test('an export reaches the share sheet byte for byte, and its file goes at sign
   expect(new File(uri).exists).toBe(false);
 });
 
+test('the export says when edits are waiting', async () => {
+  const server = await renderApp({ path: 'settings' });
+  server.reachable = false;
+  await press(/Home currency/);
+  await press(/CAD/, 'radio');
+  await press(/Export your data/);
+  expect(screen.getByText(/One edit has not reached the server/)).toBeOnTheScreen();
+});
+
 test('signing out warns of waiting edits, then takes the token out of the keychain', async () => {
   const server = await renderApp({ path: 'settings' });
   server.reachable = false;

@@ -17,6 +17,14 @@ export const settingsTexts = defineTexts('settings', {
   lockNote: ['On opening, and after 2 minutes away', 'À l’ouverture et après 2 minutes d’absence'],
 
   export: ['Export your data', 'Exporter vos données'],
+  exportLacks_one: [
+    'One edit has not reached the server yet, so an export leaves it out.',
+    'Une modification n’a pas encore atteint le serveur\u00a0: l’exportation n’en tient pas compte.',
+  ],
+  exportLacks_other: [
+    '{{count}} edits have not reached the server yet, so an export leaves them out.',
+    '{{count}}\u00a0modifications n’ont pas encore atteint le serveur\u00a0: l’exportation n’en tient pas compte.',
+  ],
   exportNote: [
     'Each is a CSV file that opens in a spreadsheet.',
     'Chaque fichier CSV s’ouvre dans un tableur.',

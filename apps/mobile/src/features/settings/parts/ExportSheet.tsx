@@ -13,6 +13,7 @@ import { api } from '../../../core/api';
 import { useRequest } from '../../../core/useRequest';
 import { useTexts } from '../../../i18n/texts';
 import { syncNow } from '../../../sync/actions';
+import { useWaitingCount } from '../../../sync/hooks';
 import { settingsTexts } from '../texts';
 import { saveCsv } from './saveCsv';
 
@@ -46,9 +47,11 @@ function ExportButton({ name }: { name: ExportName }): ReactNode {
 
 export function ExportSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactNode {
   const t = useTexts(settingsTexts);
+  const count = useWaitingCount();
   return (
     <Sheet title={t('export')} visible={visible} onClose={onClose}>
       <Text tone="muted">{t('exportNote')}</Text>
+      {count > 0 && <Text role="status">{t('exportLacks', { count })}</Text>}
       {EXPORT_NAMES.map((name) => (
         <ExportButton key={name} name={name} />
       ))}
