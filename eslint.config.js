@@ -25,6 +25,11 @@ const zones = [
     from: 'apps/mobile/src/features',
     message: 'Shared parts do not depend on a feature.',
   })),
+  {
+    target: 'apps/server/src/platform/**/!(*.test).ts',
+    from: ['apps/server/src/*.ts', 'apps/server/src/!(platform)/**'],
+    message: 'The platform knows no ledger and no feature.',
+  },
   ...featureZones('apps/mobile/src/features'),
   ...featureZones('apps/server/src/features'),
 ];
@@ -69,7 +74,7 @@ export default typescript.config(
   { files: TESTS, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   {
     files: ['packages/domain/src/**', 'apps/server/src/**'],
-    ignores: [...TESTS, 'apps/server/src/clock.ts'],
+    ignores: [...TESTS, 'apps/server/src/platform/clock.ts'],
     rules: { 'no-restricted-syntax': ['error', ...noClock] },
   },
   {

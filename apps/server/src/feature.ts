@@ -1,9 +1,11 @@
 import type { App } from './platform/http/app';
-import type { TaskKind } from './platform/jobs/tasks';
+import type { TaskDefinition } from './platform/jobs/tasks';
 import type { Arrival } from './import/ingest';
 import type { LedgerWrite } from './ledger/ledgers';
 import type { Services } from './services';
 import type { Settings } from './platform/settings';
+
+export type TaskKind<Payload = unknown> = TaskDefinition<Services, Payload>;
 
 /** What one feature adds to the server. */
 export interface Feature {

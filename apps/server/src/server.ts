@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { systemClock, type Clock } from './platform/clock';
 import { FEATURES } from './features/features';
+import { localeOf } from './ledger/locale';
 import { guardRoutes } from './platform/http/access';
 import { createApp, type App, type LogStream } from './platform/http/app';
 import { answerErrors } from './platform/http/errors';
@@ -40,7 +41,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
   await upgradeUsers(services);
 
-  answerErrors(app, services);
+  answerErrors(app, (request) => localeOf(services, request));
   dropSlowRequests(app);
   await setHeaders(app, settings);
   await documentRoutes(app);

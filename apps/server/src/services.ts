@@ -1,29 +1,18 @@
 import { randomBytes } from 'node:crypto';
-import type { FastifyBaseLogger } from 'fastify';
-import type { Clock } from './platform/clock';
-import type { Database } from './platform/db/database';
 import { ExchangeRates } from './platform/db/exchangeRates';
 import { unlock } from './platform/db/key';
 import { openDatabase } from './platform/db/open';
-import type { Db } from './platform/db/schema';
 import { KEY_BYTES, Vault } from './platform/db/vault';
 import type { Feature } from './feature';
 import { Runner } from './platform/jobs/runner';
 import { Ledgers } from './ledger/ledgers';
-import type { Settings } from './platform/settings';
+import type { Platform } from './platform/platform';
 
 /** What features are built from. */
-export interface Services {
-  settings: Settings;
-  clock: Clock;
-  log: FastifyBaseLogger;
-  database: Database;
-  /** Inside a transaction use that transaction instead: on SQLite this one would wait for it forever. */
-  db: Db;
-  vault: Vault;
+export interface Services extends Platform {
   exchangeRates: ExchangeRates;
   ledgers: Ledgers;
-  runner: Runner;
+  runner: Runner<Services>;
   features: readonly Feature[];
 }
 
@@ -39,7 +28,10 @@ export async function openServices(given: Given, onNewKey: () => void): Promise<
       : await unlock(db, settings.KEY_FILE, onNewKey);
     const exchangeRates = new ExchangeRates(db);
     const ledgers = new Ledgers({ database, vault, clock, exchangeRates });
-    const runner = new Runner(() => services);
+    const runner = new Runner(
+      () => services,
+      () => services.features.flatMap((feature) => feature.tasks ?? []),
+    );
     const services: Services = { ...given, database, db, vault, exchangeRates, ledgers, runner };
     return services;
   } catch (error) {

@@ -1,10 +1,10 @@
 import type { Feature } from '../feature';
-import { cleanupFeature } from '../platform/jobs/cleanup';
 import { adviceFeature } from './advice/feature';
 import { alertsFeature } from './alerts/feature';
 import { authFeature } from './auth/feature';
 import { backupsFeature } from './backups/feature';
 import { billingFeature } from './billing/feature';
+import { cleanupFeature } from './cleanup/feature';
 import { deleteAccountFeature } from './deleteAccount/feature';
 import { demoFeature } from './demo/feature';
 import { editsFeature } from './edits/feature';

@@ -65,6 +65,11 @@ export class Ledgers {
     return this.locks.run(userId, async () => (await this.open(userId)).ledger);
   }
 
+  /** Like `read`, but it may be out of date, as it does not wait for a write that is under way. */
+  async readAtOnce(userId: string): Promise<Ledger> {
+    return this.cache.peek(userId)?.ledger ?? this.read(userId);
+  }
+
   /** Runs the work under the user's lock, then stores its draft. If it throws, nothing is stored. */
   write<Result>(userId: string, work: (write: LedgerWrite) => Result | Promise<Result>): Promise<Result> {
     const { database, clock } = this.parts;

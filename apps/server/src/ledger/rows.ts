@@ -1,9 +1,9 @@
 import type { Month } from '@savings-rate/domain/common/calendar';
 import type { Change } from '@savings-rate/domain/ledger/change';
-import { refusal, type Refusal } from '@savings-rate/domain/common/refusal';
 import { countedMonth } from '@savings-rate/domain/records/transaction';
 import type { Db, Tables } from '../platform/db/schema';
 import type { Vault } from '../platform/db/vault';
+import { accountDeleted } from '../platform/sessions/sessions';
 
 // The `records` table holds each record's latest change, numbered by its user's counter. Rows past the
 // user's head are staged and not yet visible.
@@ -44,17 +44,13 @@ export function openChange(vault: Vault, userId: string, row: SealedChange): Buf
 
 export type Position = Pick<Tables['users'], 'epoch' | 'head'>;
 
-export function signedOut(): Refusal {
-  return refusal('signed_out', 'Please sign in again.', 'Veuillez vous reconnecter.', 401);
-}
-
 export async function positionOf(db: Db, userId: string): Promise<Position> {
   const user = await db
     .selectFrom('users')
     .select(['epoch', 'head'])
     .where('id', '=', userId)
     .executeTakeFirst();
-  if (!user) throw signedOut();
+  if (!user) throw accountDeleted();
   return user;
 }
 

@@ -49,7 +49,14 @@ export async function emptyStorage(): Promise<Record<string, string>> {
  */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const storage = options.env?.DATA_DIR === undefined ? await emptyStorage() : {};
-  const env = { PORT: '0', AUTH_RATE_LIMIT: '10000', LOG_LEVEL: 'debug', ...storage, ...options.env };
+  const env = {
+    PORT: '0',
+    AUTH_RATE_LIMIT: '10000',
+    LOG_LEVEL: 'debug',
+    MAIL_FROM: 'rate@example.com',
+    ...storage,
+    ...options.env,
+  };
   const clock = { now: options.now ?? TEST_NOW };
   const logLines: string[] = [];
   const { app, services } = await createServer({

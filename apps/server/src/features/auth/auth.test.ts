@@ -86,11 +86,43 @@ test('attempts are limited for a minute, and a forwarded address counts only beh
 test('a link ticket serves its own user until it expires, and is no bearer token', async () => {
   const server = await startTestServer();
   const user = await server.signUp();
-  const ticket = await issueTicket(server.services, user.id, { theme: 'dark' });
+  const ticket = await issueTicket(
+    server.services,
+    { userId: user.id, bearerToken: user.token },
+    { theme: 'dark' },
+  );
   expect(await redeemTicket(server.services, ticket)).toEqual({ userId: user.id, value: { theme: 'dark' } });
   expect((await user.call('GET', '/sync', undefined, { authorization: `Bearer ${ticket}` })).status).toBe(
     401,
   );
   server.clock.now += TICKET_MS;
   await expect(redeemTicket(server.services, ticket)).rejects.toMatchObject({ code: 'ticket_expired' });
+});
+
+test('a link ticket ends with its own sign-in, and with no other', async () => {
+  const server = await startTestServer();
+  const user = await server.signUp();
+  const { token } = (await call(`${server.url}/auth/sign-in`, 'POST', user.login)).body;
+  const pageOf = async (headers = {}) => (await user.call('POST', '/links/start', {}, headers)).body.url;
+  const [own, other] = [await pageOf(), await pageOf({ authorization: `Bearer ${token}` })];
+  await user.call('POST', '/auth/sign-out');
+  expect((await call(own, 'GET')).status).toBe(410);
+  expect((await call(`${own}/statements`, 'POST', new FormData())).body.code).toBe('ticket_expired');
+  expect((await call(other, 'GET')).status).toBe(200);
+});
+
+test('a wait says how long it is, and correcting a clock that ran ahead does not lengthen it', async () => {
+  const server = await startTestServer({ env: { AUTH_RATE_LIMIT: '1' } });
+  const signIn = (headers = {}) => call(`${server.url}/auth/sign-in`, 'POST', account, headers);
+  server.clock.now += DAY_MS;
+  await signIn();
+  server.clock.now += 15_000;
+  const { body, headers } = await signIn();
+  expect(body.message).toBe('Too many attempts. Try again in 45 seconds.');
+  expect(headers.get('retry-after')).toBe('45');
+
+  server.clock.now -= DAY_MS;
+  expect((await signIn({ 'accept-language': 'fr' })).body.message).toContain('dans 1\u00a0minute.');
+  server.clock.now += 60_000;
+  expect((await signIn()).body.code).toBe('wrong_credentials');
 });

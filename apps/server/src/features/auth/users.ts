@@ -9,7 +9,7 @@ import { STORED_FORMAT } from '../../platform/db/schema';
 import { newId } from '../../platform/ids';
 import { sealChange } from '../../ledger/rows';
 import type { Services } from '../../services';
-import { endOtherSessions } from '../../platform/sessions/sessions';
+import { endOtherSessions, recordUserDeletion } from '../../platform/sessions/sessions';
 import { revokeTickets } from '../../platform/sessions/tickets';
 
 /** Where most users in both countries live. The app sends the device's own zone. */
@@ -111,8 +111,10 @@ export async function setPassword(
 }
 
 /** Deletes a user and, through the tables' foreign keys, every row of theirs. */
-export async function deleteUser({ ledgers }: Services, userId: string): Promise<void> {
+export async function deleteUser(services: Services, userId: string): Promise<void> {
+  const { ledgers } = services;
   await ledgers.write(userId, (write) => {
+    write.alongside((db) => recordUserDeletion(services, db, userId));
     write.alongside((db) => db.deleteFrom('users').where('id', '=', userId).execute());
   });
   ledgers.forget(userId);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { SampleProvider } from '../../import/providers/sample/provider';
+import { sessionHash } from '../../platform/sessions/sessions';
 import { linkSample } from '../../testing/sampleBank';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 import { call, succeeded } from '../../testing/testUser';
@@ -61,4 +62,22 @@ test('a wrong or missing password deletes nothing and keeps the user signed in',
   expect((await user.call('DELETE', '/account', { password: 'not it' })).status).toBe(403);
   expect((await user.call('DELETE', '/account')).status).toBe(400);
   expect((await user.sync()).count('transaction')).toBe(1);
+});
+
+test('every token that the account ever had says that it was deleted, and one that only ended does not', async () => {
+  const server = await startTestServer();
+  const user = await server.signUp();
+  const codeFor = async (token: string) =>
+    (await user.call('GET', '/sync', undefined, { authorization: `Bearer ${token}` })).body.code;
+  const { token: ended } = (await call(`${server.url}/auth/sign-in`, 'POST', user.login)).body;
+  const password = 'another password';
+  succeeded(await user.call('POST', '/auth/password', { ...user.login, newPassword: password }));
+  expect(await codeFor(ended)).toBe('signed_out');
+
+  // As release 0.1 made them, without the user's id.
+  const session = { token_hash: sessionHash(server.services, 'older'), user_id: user.id, expires_at: 9e12 };
+  await server.services.db.insertInto('sessions').values(session).execute();
+  succeeded(await user.call('DELETE', '/account', { password }));
+  for (const token of [user.token, ended, 'older']) expect(await codeFor(token)).toBe('account_deleted');
+  expect(await codeFor('unknown.token')).toBe('signed_out');
 });

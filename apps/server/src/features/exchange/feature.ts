@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import type { Feature } from '../../feature';
-import type { TaskKind } from '../../platform/jobs/tasks';
+import type { Feature, TaskKind } from '../../feature';
 import { mergeRates, ratesIn } from './parts/observations';
 
 const TIMEOUT_MS = 30_000;

@@ -38,11 +38,12 @@ const byId = { params: z.object({ id: idField }), response: { 200: doneSchema } 
 function linkRoutes(app: App, services: Services): void {
   const { ledgers, clock } = services;
 
-  app.post('/links/start', { schema: startSchema }, async ({ userId, body, protocol, host }) => {
+  app.post('/links/start', { schema: startSchema }, async (request) => {
+    const { userId, body, protocol, host } = request;
     const ledger = await ledgers.read(userId);
     if (body.linkId !== undefined) ledger.require('link', body.linkId);
     if (body.accountId !== undefined) ledger.require('account', body.accountId);
-    return { url: `${protocol}://${host}/link/${await issueTicket(services, userId, body)}` };
+    return { url: `${protocol}://${host}/link/${await issueTicket(services, request, body)}` };
   });
 
   app.post('/links/refresh', { schema: refreshSchema }, async ({ userId, body }) => {

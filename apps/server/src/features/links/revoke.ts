@@ -1,6 +1,7 @@
 import type { Connection } from '../../import/providers/provider';
 import type { Db } from '../../platform/db/schema';
-import { addTask, type TaskKind } from '../../platform/jobs/tasks';
+import type { TaskKind } from '../../feature';
+import { addTask } from '../../platform/jobs/tasks';
 import type { LedgerWrite } from '../../ledger/ledgers';
 import type { Services } from '../../services';
 import { ask } from './parts/ask';

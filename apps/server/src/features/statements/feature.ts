@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { prepareCategorizer } from '../../import/categorize/categorize';
 import type { Feature } from '../../feature';
-import { localeOf } from '../../platform/http/errors';
+import { localeOf } from '../../ledger/locale';
 import type { StatementsProblem } from '@savings-rate/domain/linking/statements';
 import { FORM_LIMITS, readForm } from './parts/form';
 import { importFiles } from '../../import/importFiles';

@@ -101,12 +101,20 @@ async function addEditedFields(db: Kysely<unknown>): Promise<void> {
   await addIndex(db, 'edited_fields', 'user_id', 'made_at');
 }
 
+async function addDeletions(db: Kysely<unknown>): Promise<void> {
+  await db.schema
+    .createTable('deletions')
+    .addColumn('key_hash', 'text', (column) => column.primaryKey())
+    .execute();
+}
+
 /** A released migration never changes: add another. */
 function migrationsFor(bytes: BytesType): Record<string, Migration> {
   return {
     '001-tables': { up: (db) => createTables(db, bytes) },
     '002-user-format': { up: addUserFormat },
     '003-edited-fields': { up: addEditedFields },
+    '004-deletions': { up: addDeletions },
   };
 }
 

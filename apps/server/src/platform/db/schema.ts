@@ -20,6 +20,8 @@ export interface Tables {
     sealed: Buffer;
   };
   sessions: { token_hash: string; user_id: string; expires_at: number };
+  /** Keyed hashes of deleted users' ids and tokens. */
+  deletions: { key_hash: string };
   records: { user_id: string; change: number; month: number; sealed: Buffer };
   documents: {
     user_id: string;

@@ -1,7 +1,6 @@
-import { signedOut } from '../../ledger/rows';
+import type { Platform } from '../platform';
 import { userOfToken } from '../sessions/sessions';
 import { redeemTicket, type LinkTicket } from '../sessions/tickets';
-import type { Services } from '../../services';
 import type { App } from './app';
 
 declare module 'fastify' {
@@ -19,7 +18,7 @@ declare module 'fastify' {
 }
 
 /** Checks who is asking before any body is read. Every route is closed unless it says otherwise. */
-export function guardRoutes(app: App, services: Services): void {
+export function guardRoutes(app: App, platform: Platform): void {
   app.decorateRequest('userId', '');
   app.decorateRequest('bearerToken', '');
   app.decorateRequest('ticket', null);
@@ -28,14 +27,12 @@ export function guardRoutes(app: App, services: Services): void {
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
     if (access === 'ticket') {
-      const { userId, value } = await redeemTicket(services, (request.params as { ticket: string }).ticket);
+      const { userId, value } = await redeemTicket(platform, (request.params as { ticket: string }).ticket);
       request.userId = userId;
       request.ticket = value;
       return;
     }
     request.bearerToken = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-    const userId = await userOfToken(services, request.bearerToken);
-    if (userId === undefined) throw signedOut();
-    request.userId = userId;
+    request.userId = await userOfToken(platform, request.bearerToken);
   });
 }

@@ -1,18 +1,7 @@
 import { localeFor, type Locale } from '@savings-rate/domain/common/locale';
 import { Refusal, refusal } from '@savings-rate/domain/common/refusal';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import type { Services } from '../../services';
-import type { App } from './app';
-
-/** The user's own language, or the request's when nobody is signed in. */
-export async function localeOf({ ledgers }: Services, request: FastifyRequest): Promise<Locale> {
-  const asked = localeFor(request.headers['accept-language']);
-  if (!request.userId) return asked;
-  return ledgers.read(request.userId).then(
-    ({ profile }) => profile.locale,
-    () => asked,
-  );
-}
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { TryLater } from './limits';
 
 function refusalFor({ statusCode = 500 }: FastifyError): Refusal {
   if (statusCode === 413) {
@@ -40,11 +29,15 @@ export function answerBadAddress(error: FastifyError, request: FastifyRequest, r
 }
 
 /** Every error is answered as `{code, message}`, in the user's language. */
-export function answerErrors(app: App, services: Services): void {
+export function answerErrors(
+  app: FastifyInstance,
+  localeOf: (request: FastifyRequest) => Promise<Locale>,
+): void {
   app.setErrorHandler<FastifyError | Refusal>(async (error, request, reply) => {
     const { code, text, status } = error instanceof Refusal ? error : refusalFor(error);
     if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
-    const message = text[await localeOf(services, request)];
+    const message = text[await localeOf(request)];
+    if (error instanceof TryLater) void reply.header('retry-after', error.seconds);
     return reply.status(status).type('application/json').send({ code, message });
   });
   app.setNotFoundHandler(() => {

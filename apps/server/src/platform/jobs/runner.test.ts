@@ -1,7 +1,8 @@
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { expect, test, vi } from 'vitest';
 import { startTestServer } from '../../testing/testServer';
-import { addTask, type TaskKind } from './tasks';
+import type { TaskKind } from '../../feature';
+import { addTask } from './tasks';
 
 async function serverRunning(kind: TaskKind, env?: Record<string, string>) {
   const server = await startTestServer({ env });

@@ -1,7 +1,7 @@
 import { dayAt, type Day } from '@savings-rate/domain/common/calendar';
 import type { Tables } from '../db/schema';
-import type { Services } from '../../services';
-import { addTask, KEY_MEMORY_MS, taskPlace, type TaskKind } from './tasks';
+import type { Platform } from '../platform';
+import { addTask, KEY_MEMORY_MS, PermanentFailure, taskPlace, type TaskDefinition } from './tasks';
 
 type TaskRow = Tables['tasks'];
 
@@ -14,14 +14,17 @@ const LONGEST_RETRY_MS = 3_600_000;
 const MOST_AT_ONCE = 8;
 
 /** Runs the tasks that are due, and work that a request leaves behind. */
-export class Runner {
+export class Runner<Context extends Platform> {
   private readonly running = new Map<string, Promise<void>>();
   private readonly background = new Set<Promise<void>>();
   private timer: NodeJS.Timeout | undefined;
   private isStarted = false;
   private scheduledDay: Day | undefined;
 
-  constructor(private readonly services: () => Services) {}
+  constructor(
+    private readonly context: () => Context,
+    private readonly kinds: () => readonly TaskDefinition<Context>[],
+  ) {}
 
   start(): void {
     this.isStarted = true;
@@ -35,7 +38,7 @@ export class Runner {
   /** Lets work go on after its request is answered. A failure is logged, and shutdown waits for it. */
   inBackground(work: Promise<unknown>): Promise<void> {
     const tracked: Promise<void> = work
-      .catch((error: unknown) => this.services().log.error({ err: error }, 'Background work failed'))
+      .catch((error: unknown) => this.context().log.error({ err: error }, 'Background work failed'))
       .then(() => void this.background.delete(tracked));
     this.background.add(tracked);
     return tracked;
@@ -63,13 +66,13 @@ export class Runner {
   }
 
   private async startDue(): Promise<number> {
-    const services = this.services();
-    const { db, clock, features } = services;
-    const kinds = features.flatMap((feature) => feature.tasks ?? []);
+    const context = this.context();
+    const { db, clock } = context;
+    const kinds = this.kinds();
     const today = dayAt(clock(), 'UTC');
     if (this.scheduledDay !== today) {
       for (const kind of kinds)
-        if (kind.daily) await addTask(services, db, kind, { key: today, payload: null });
+        if (kind.daily) await addTask({ ...context, runner: this }, db, kind, { key: today, payload: null });
       this.scheduledDay = today;
     }
     const due = await db
@@ -90,9 +93,9 @@ export class Runner {
     return started;
   }
 
-  private async attempt(kind: TaskKind, row: TaskRow): Promise<void> {
-    const services = this.services();
-    const { db, vault, clock, log } = services;
+  private async attempt(kind: TaskDefinition<Context>, row: TaskRow): Promise<void> {
+    const context = this.context();
+    const { db, vault, clock, log } = context;
     const attempts = row.attempts + 1;
     // Counting the attempt claims it: of several servers, only one finds the old count.
     const update = async (expected: number, values: Partial<TaskRow>): Promise<boolean> => {
@@ -112,11 +115,12 @@ export class Runner {
       const { payload } = vault.open(row.sealed, taskPlace(row.key_hash, row.user_id)) as {
         payload: unknown;
       };
-      await kind.run(services, { payload, userId: row.user_id, isLastAttempt });
+      await kind.run(context, { payload, userId: row.user_id, isLastAttempt });
     } catch (error) {
       const pause = Math.min(FIRST_RETRY_MS * 2 ** row.attempts, LONGEST_RETRY_MS);
-      retryAt = isLastAttempt ? undefined : clock() + pause;
-      log.warn({ err: error, task: kind.name }, isLastAttempt ? 'Task given up' : 'Task failed; will retry');
+      const isGivenUp = isLastAttempt || error instanceof PermanentFailure;
+      retryAt = isGivenUp ? undefined : clock() + pause;
+      log.warn({ err: error, task: kind.name }, isGivenUp ? 'Task given up' : 'Task failed; will retry');
     }
     clearInterval(renewal);
     const finished = { run_at: null, expires_at: clock() + KEY_MEMORY_MS, sealed: Buffer.alloc(0) };

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import type { Db } from '../db/schema';
 import { newId } from '../ids';
-import type { Services } from '../../services';
+import type { Platform } from '../platform';
 
 export interface TaskRun<Payload> {
   payload: Payload;
@@ -11,13 +11,16 @@ export interface TaskRun<Payload> {
 }
 
 /** Work that waits in the database, runs on one server, and is retried with growing pauses if it throws. */
-export interface TaskKind<Payload = unknown> {
+export interface TaskDefinition<Context, Payload = unknown> {
   name: string;
   attempts: number;
   /** Is added by itself once a day (UTC); a day's run that was missed happens at the next start. */
   daily?: boolean;
-  run(services: Services, task: TaskRun<Payload>): Promise<void>;
+  run(context: Context, task: TaskRun<Payload>): Promise<void>;
 }
+
+/** Thrown by a task that no retry could help. */
+export class PermanentFailure extends Error {}
 
 export interface NewTask<Payload> {
   payload: Payload;
@@ -36,9 +39,9 @@ export function taskPlace(keyHash: string, userId: string | null): string {
 
 /** Pass the transaction of `LedgerWrite.alongside` as `db` to add the task together with records. */
 export async function addTask<Payload>(
-  { vault, clock, runner }: Services,
+  { vault, clock, runner }: Platform & { runner: { wake(): void } },
   db: Db,
-  kind: TaskKind<Payload>,
+  kind: TaskDefinition<never, Payload>,
   { payload, userId, key = newId(), runAt = clock() }: NewTask<Payload>,
 ): Promise<void> {
   const keyHash = vault.hash(`task ${kind.name}`, `${userId ?? ''} ${key}`);

@@ -1,57 +1,69 @@
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import type { SignedIn } from '@savings-rate/domain/account/credentials';
-import type { Db } from '../db/schema';
+import { refusal, type Refusal } from '@savings-rate/domain/common/refusal';
+import type { Db, Tables } from '../db/schema';
 import { newToken } from '../ids';
-import type { Services } from '../../services';
+import type { Platform } from '../platform';
+import { deletionHash, isAnyDeleted, recordDeletions } from './deletions';
 
 /** A token ends this long after its last use. */
 const SESSION_MS = 30 * DAY_MS;
 
-function hashOf({ vault }: Services, token: string): string {
+function signedOut(): Refusal {
+  return refusal('signed_out', 'Please sign in again.', 'Veuillez vous reconnecter.', 401);
+}
+
+export function accountDeleted(): Refusal {
+  return refusal('account_deleted', 'This account has been deleted.', 'Ce compte a été supprimé.', 401);
+}
+
+export function sessionHash({ vault }: Platform, token: string): string {
   return vault.hash('session', token);
 }
 
-export async function startSession(services: Services, userId: string): Promise<SignedIn> {
-  const token = newToken();
-  await services.db
+/** The token starts with its user's id, so that it can be traced to a deleted account after it has ended. */
+export async function startSession(platform: Platform, userId: string, db = platform.db): Promise<SignedIn> {
+  const token = `${userId}.${newToken()}`;
+  await db
     .insertInto('sessions')
     .values({
-      token_hash: hashOf(services, token),
+      token_hash: sessionHash(platform, token),
       user_id: userId,
-      expires_at: services.clock() + SESSION_MS,
+      expires_at: platform.clock() + SESSION_MS,
     })
     .execute();
   return { token, userId };
 }
 
-export async function userOfToken(services: Services, token: string): Promise<string | undefined> {
-  const { db, clock } = services;
-  const tokenHash = hashOf(services, token);
-  const session = await db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
-  if (!session || session.expires_at <= clock()) return undefined;
+export function findSession({ db, clock }: Platform, hash: string): Promise<Tables['sessions'] | undefined> {
+  const session = db.selectFrom('sessions').selectAll().where('token_hash', '=', hash);
+  return session.where('expires_at', '>', clock()).executeTakeFirst();
+}
+
+/** Refuses a token that has ended, and tells a device whose account is gone to erase what it holds. */
+export async function userOfToken(platform: Platform, token: string): Promise<string> {
+  const { db, vault, clock } = platform;
+  const hash = sessionHash(platform, token);
+  const session = await findSession(platform, hash);
+  if (!session) {
+    const [userId = ''] = token.split('.');
+    throw (await isAnyDeleted(db, [hash, deletionHash(vault, userId)])) ? accountDeleted() : signedOut();
+  }
   const renewed = clock() + SESSION_MS;
   // Once a day, so that reading seldom writes.
   if (renewed - session.expires_at > DAY_MS) {
-    await db
-      .updateTable('sessions')
-      .set({ expires_at: renewed })
-      .where('token_hash', '=', tokenHash)
-      .execute();
+    await db.updateTable('sessions').set({ expires_at: renewed }).where('token_hash', '=', hash).execute();
   }
   return session.user_id;
 }
 
-export async function endSession(services: Services, token: string): Promise<void> {
-  await services.db.deleteFrom('sessions').where('token_hash', '=', hashOf(services, token)).execute();
+export async function endSession(platform: Platform, token: string): Promise<void> {
+  await platform.db.deleteFrom('sessions').where('token_hash', '=', sessionHash(platform, token)).execute();
 }
 
 /** Signs a user out everywhere, except where the given token is used. */
 export async function endOtherSessions(
-  services: Services,
+  platform: Platform,
   db: Db,
   userId: string,
   keptToken = '',
@@ -59,6 +71,16 @@ export async function endOtherSessions(
   await db
     .deleteFrom('sessions')
     .where('user_id', '=', userId)
-    .where('token_hash', '!=', hashOf(services, keptToken))
+    .where('token_hash', '!=', sessionHash(platform, keptToken))
     .execute();
+}
+
+/** Notes that a user is being deleted. Their tokens are noted too, as those of release 0.1 name no user. */
+export async function recordUserDeletion({ vault }: Platform, db: Db, userId: string): Promise<void> {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select('token_hash')
+    .where('user_id', '=', userId)
+    .execute();
+  await recordDeletions(db, [deletionHash(vault, userId), ...sessions.map((row) => row.token_hash)]);
 }

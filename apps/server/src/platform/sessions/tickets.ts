@@ -3,7 +3,8 @@ import type { Db } from '../db/schema';
 import { deleteDocumentsAbout, Documents, type OwnedDocument } from '../db/documents';
 import { MINUTE_MS } from '../http/limits';
 import { newToken } from '../ids';
-import type { Services } from '../../services';
+import type { Platform } from '../platform';
+import { findSession, sessionHash } from './sessions';
 
 export const TICKET_MS = 30 * MINUTE_MS;
 const ABOUT_TICKETS = 'tickets';
@@ -17,21 +18,28 @@ export interface LinkTicket {
   theme?: 'light' | 'dark';
 }
 
-function tickets(services: Services): Documents<LinkTicket> {
-  return new Documents(services, 'link ticket');
+function tickets(platform: Platform): Documents<{ session: string; purpose: LinkTicket }> {
+  return new Documents(platform, 'session ticket');
 }
 
-/** A short-lived secret that lets the link page act for one user, on its own routes only. */
-export async function issueTicket(services: Services, userId: string, purpose: LinkTicket): Promise<string> {
+/** A short-lived secret that lets the link page act for one sign-in, on its own routes only. */
+export async function issueTicket(
+  platform: Platform,
+  { userId, bearerToken }: { userId: string; bearerToken: string },
+  purpose: LinkTicket,
+): Promise<string> {
   const ticket = newToken();
-  const options = { aboutId: ABOUT_TICKETS, expiresAt: services.clock() + TICKET_MS };
-  await tickets(services).save(services.db, userId, ticket, purpose, options);
+  const value = { session: sessionHash(platform, bearerToken), purpose };
+  const options = { aboutId: ABOUT_TICKETS, expiresAt: platform.clock() + TICKET_MS };
+  await tickets(platform).save(platform.db, userId, ticket, value, options);
   return ticket;
 }
 
-export async function redeemTicket(services: Services, ticket: string): Promise<OwnedDocument<LinkTicket>> {
-  const found = await tickets(services).find(ticket);
-  if (found) return found;
+export async function redeemTicket(platform: Platform, ticket: string): Promise<OwnedDocument<LinkTicket>> {
+  const found = await tickets(platform).find(ticket);
+  if (found && (await findSession(platform, found.value.session))) {
+    return { userId: found.userId, value: found.value.purpose };
+  }
   throw refusal(
     'ticket_expired',
     'This page has expired. Close it and choose Link again.',

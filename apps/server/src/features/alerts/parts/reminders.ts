@@ -6,7 +6,8 @@ import type { RecurringCharge } from '@savings-rate/domain/records/alerts';
 import { isDisowned } from '@savings-rate/domain/recurring/groups';
 import { Documents } from '../../../platform/db/documents';
 import type { Db } from '../../../platform/db/schema';
-import { addTask, type TaskKind } from '../../../platform/jobs/tasks';
+import type { TaskKind } from '../../../feature';
+import { addTask } from '../../../platform/jobs/tasks';
 import type { Services } from '../../../services';
 import { notify } from '../../notifier/notify';
 

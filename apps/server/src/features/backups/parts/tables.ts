@@ -6,6 +6,7 @@ const KEYS = {
   server_state: ['name'],
   users: ['id'],
   sessions: ['token_hash'],
+  deletions: ['key_hash'],
   records: ['user_id', 'change'],
   documents: ['name_hash'],
   applied_edits: ['user_id', 'key_hash'],

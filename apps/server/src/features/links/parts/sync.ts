@@ -1,7 +1,8 @@
 import { isSameValue } from '@savings-rate/domain/ledger/change';
 import { localized } from '@savings-rate/domain/common/locale';
 import { LoginExpired } from '../../../import/providers/provider';
-import { addTask, type TaskKind } from '../../../platform/jobs/tasks';
+import type { TaskKind } from '../../../feature';
+import { addTask } from '../../../platform/jobs/tasks';
 import type { LedgerWrite } from '../../../ledger/ledgers';
 import type { Services } from '../../../services';
 import { notify } from '../../notifier/notify';

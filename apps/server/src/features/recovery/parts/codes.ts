@@ -6,7 +6,8 @@ import { deleteDocumentsAbout, Documents } from '../../../platform/db/documents'
 import type { Db } from '../../../platform/db/schema';
 import { countAttempt, MINUTE_MS } from '../../../platform/http/limits';
 import { newId } from '../../../platform/ids';
-import { addTask, type TaskKind } from '../../../platform/jobs/tasks';
+import type { TaskKind } from '../../../feature';
+import { addTask } from '../../../platform/jobs/tasks';
 import type { Services } from '../../../services';
 import { userWithEmail } from '../../auth/users';
 import { notifierOf } from '../../notifier/notifier';

@@ -1,5 +1,4 @@
-import type { Feature } from '../../feature';
-import type { TaskKind } from './tasks';
+import type { Feature, TaskKind } from '../../feature';
 
 const TABLES_THAT_EXPIRE = [
   'sessions',
