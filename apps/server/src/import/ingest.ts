@@ -1,6 +1,6 @@
 import { isSameValue } from '@savings-rate/domain/ledger/change';
 import type { Draft } from '@savings-rate/domain/ledger/draft';
-import { lessonKeyOf } from '@savings-rate/domain/transactions/lessons';
+import { lessonFor } from '@savings-rate/domain/transactions/lessons';
 import type { BankRow, Reading, Transaction } from '@savings-rate/domain/records/transaction';
 import { reviseRow } from '@savings-rate/domain/transactions/revision';
 import { categorize, type AccountRow } from './categorize/categorize';
@@ -38,10 +38,8 @@ function isTransaction(row: AccountRow): row is Transaction {
 
 /** A lesson reaches its payee's new rows and doubtful ones, and leaves a row that turns out not to fit. */
 function withLesson(draft: Draft, after: Transaction, before: Transaction | undefined): Transaction {
-  const key = lessonKeyOf(after);
-  const isTaught = before?.taughtCategoryId !== undefined;
-  if (before && (isTaught ? lessonKeyOf(before) === key : !after.guess.doubt)) return after;
-  const taughtCategoryId = key === undefined ? undefined : draft.get('lesson', key)?.categoryId;
+  if (before && (before.taughtCategoryId || !after.guess.doubt)) return after;
+  const taughtCategoryId = lessonFor(draft, after)?.categoryId;
   return taughtCategoryId === after.taughtCategoryId ? after : { ...after, taughtCategoryId };
 }
 

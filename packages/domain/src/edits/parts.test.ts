@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { put } from '../ledger/change';
 import { MAX_SPLIT_LINES } from '../transactions/parts';
-import { checksOf } from '../rate/checks';
+import { questionsOf } from '../questions/questions';
 import { monthTotals } from '../rate/totals';
 import type { Allocation, SplitLine, Transaction } from '../records/transaction';
 import { aGoal, aLedger, applyEdit, aTransaction, TEST_NOW } from '../testing/builders';
@@ -75,10 +75,10 @@ describe('a split', () => {
     });
     const before = ledger.get('transaction', id);
     applyEdit(ledger, 'setSplit', { id, lines: lines(50_000, 40_000) });
-    expect(checksOf(ledger, MONTH)).toEqual([]);
+    expect(questionsOf(ledger, [MONTH])).toEqual([]);
     applyEdit(ledger, 'removeSplit', { id });
     expect(ledger.get('transaction', id)).toEqual(before);
-    expect(checksOf(ledger, MONTH)).toHaveLength(1);
+    expect(questionsOf(ledger, [MONTH])).toHaveLength(1);
   });
 
   it('is not erased by choosing one category', () => {

@@ -61,7 +61,7 @@ const editTransaction = defineEdit({
     draft.put('transaction', edited);
 
     if (categoryId === null) forgetCategory(draft, id);
-    else if (categoryId !== undefined) chooseCategory(draft, id, categoryId, { wholePayee });
+    else if (categoryId !== undefined) chooseCategory(draft, id, categoryId, wholePayee);
   },
 });
 

@@ -5,7 +5,11 @@ import { aLedger, aTransaction } from '../testing/builders';
 test('a row moves with its month and payee, and an undo moves it back', () => {
   const row = aTransaction({ id: 'a', date: '2026-12-31', payee: 'Old' });
   const ledger = aLedger({ transactions: [row] });
-  const indexes = () => [ledger.months(), ledger.ofPayee('old').length, ledger.ofPayee('new').length];
+  const indexes = () => [
+    ledger.months(),
+    ledger.ofCounterparty('old').length,
+    ledger.ofCounterparty('new').length,
+  ];
 
   const undo = ledger.apply([put('transaction', { ...row, monthShift: 1, payeeKey: 'new' })]);
   expect(indexes()).toEqual([['2027-01'], 0, 1]);

@@ -6,6 +6,7 @@ import type { Kind, RecordOf } from '../records/kinds';
 import { countedMonth, type Transaction } from '../records/transaction';
 import type { Profile } from '../records/user';
 import { notFound } from '../common/refusal';
+import { counterpartyOf } from '../transactions/counterparty';
 import { TransactionIndex, RecordIndex } from './indexes';
 
 export function newestFirst(a: Transaction, b: Transaction): number {
@@ -21,7 +22,7 @@ export class Ledger {
   rates: RateTable = STARTING_RATES;
   private readonly kinds = new Map<Kind, RecordIndex<unknown>>();
   private readonly byMonth = new TransactionIndex(countedMonth, newestFirst);
-  private readonly byPayee = new TransactionIndex(({ payeeKey }) => payeeKey);
+  private readonly byCounterparty = new TransactionIndex(counterpartyOf);
 
   constructor(changes: Iterable<Change> = []) {
     this.apply(changes);
@@ -60,9 +61,9 @@ export class Ledger {
     return this.byMonth.under(month);
   }
 
-  /** One payee's transactions, in no stated order. */
-  ofPayee(payeeKey: string): readonly Transaction[] {
-    return this.byPayee.under(payeeKey);
+  /** The transactions under a payee's key, or another of `counterpartyOf`, in no stated order. */
+  ofCounterparty(key: string): readonly Transaction[] {
+    return this.byCounterparty.under(key);
   }
 
   /** The months that have transactions, newest first. */
@@ -84,7 +85,7 @@ export class Ledger {
 
   private refile(before: Transaction | undefined, after: Transaction | null): void {
     this.byMonth.replace(before, after);
-    this.byPayee.replace(before, after);
+    this.byCounterparty.replace(before, after);
   }
 
   private index<K extends Kind>(kind: K): RecordIndex<RecordOf<K>> {

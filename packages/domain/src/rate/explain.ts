@@ -3,7 +3,7 @@ import type { CategoryId } from '../transactions/categories';
 import type { Ledger } from '../ledger/ledger';
 import { sumOf } from '../common/money';
 import { causesOf } from './causes';
-import { checksOf } from './checks';
+import { questionsOf } from '../questions/questions';
 import { basisOf, type CountedLine, type Place } from './lines';
 import { monthLines } from './monthly';
 import { hasData, isHeld, stateOf, type Viewpoint } from './months';
@@ -86,7 +86,7 @@ export function explain(ledger: Ledger, month: Month, view: Viewpoint): Explanat
       months: active.length,
     },
     notes,
-    checks: isShown ? checksOf(ledger, month, context) : [],
+    checks: isShown ? questionsOf(ledger, [month], context) : [],
     causes: causesOf(lastMonth, totals, hadExtraPayday),
     spending: categoryTotals(lines, totals, 'spending'),
     income: categoryTotals(lines, totals, 'income'),

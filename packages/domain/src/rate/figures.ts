@@ -3,12 +3,11 @@ import { CATEGORY_IDS, type CategoryId } from '../transactions/categories';
 import type { Ledger } from '../ledger/ledger';
 import { sumOf, type Cents } from '../common/money';
 import type { ContextId } from '../records/fields';
-import { linesOfCheck } from './checks';
+import { linesOfQuestion } from '../questions/questions';
 import { placeOfCategory, type CountedLine } from './lines';
 import { monthLines } from './monthly';
 import { notCountedGroups } from './notCounted';
 import type { NotCountedTotal } from './schema';
-import { monthTotals } from './totals';
 
 export type Subject =
   | { kind: 'income' | 'spending' | 'unlinked_card' | 'card_not_covered' | 'converted' | 'check' }
@@ -66,7 +65,7 @@ export function figureOf(ledger: Ledger, month: Month, key: string, context?: Co
       return of({ kind }, directionOf(lines), lines);
     }
     case 'check': {
-      const lines = linesOfCheck(all, monthTotals(ledger, month, context), detail);
+      const lines = linesOfQuestion(ledger, [month], detail, context);
       return of({ kind }, directionOf(lines), lines);
     }
     case 'not_counted': {

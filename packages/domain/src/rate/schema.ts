@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { categoryField, contextField, dayField, homeCurrencyField, monthField } from '../records/fields';
-import { REASONS } from '../records/transaction';
-import { NOT_COUNTED_REASONS, PLACES } from './lines';
+import { questionSchema } from '../questions/schema';
+import { NOT_COUNTED_REASONS } from './lines';
 import { MONTH_STATES } from './months';
 
 const cents = z.int();
 const rate = z.number().nullable().describe('In percent, with one decimal; null without income');
 const figure = z.string().describe('Names the transactions behind this figure');
-const place = z.enum(PLACES);
 const state = z.enum(MONTH_STATES).describe('`partial`: an account has no data for some of its days');
 
 const trendPointSchema = z.object({ month: monthField, rate, state });
@@ -42,26 +41,6 @@ const noteSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 export type Note = z.infer<typeof noteSchema>;
-
-const answerSchema = z.object({
-  place,
-  categoryId: categoryField.describe('Send it to `PATCH /transactions/:id` to give this answer'),
-  rate: rate.describe('The month’s rate after this answer'),
-});
-export type Answer = z.infer<typeof answerSchema>;
-
-const checkSchema = z.object({
-  transactionId: z.string(),
-  date: dayField,
-  amountCents: cents.describe('In the transaction’s own currency, positive for money out'),
-  payee: z.string(),
-  reason: z.enum(REASONS),
-  count: z.int().describe('How many of the month’s transactions one answer settles'),
-  totalCents: cents.describe('Their size together, in the home currency'),
-  answers: z.array(answerSchema).describe('What was assumed, then the others, largest effect first'),
-  figure,
-});
-export type Check = z.infer<typeof checkSchema>;
 
 const causeSchema = z.object({
   of: z.enum(['income', 'rest', ...categoryField.options]),
@@ -107,7 +86,7 @@ export const explanationSchema = z.object({
   trend: z.array(trendPointSchema).describe('The six months that end with this one'),
   sixMonths: z.object({ rate, months: z.int().describe('How many of them have data') }),
   notes: z.array(noteSchema).describe('What to know about this month'),
-  checks: z.array(checkSchema).describe('Things to check, largest effect first'),
+  checks: z.array(questionSchema).describe('Up to three questions, largest first'),
   causes: z.array(causeSchema).describe('Why it changed; the points add up to `change`'),
   spending: z.array(categoryTotalSchema).describe('Where it went, largest first'),
   income: z.array(categoryTotalSchema),

@@ -17,6 +17,7 @@ export const REASONS = [
   'bank_transfer',
   'borrowing',
   'loan_side',
+  'wallet',
   'twin_recategorized',
   // Money that leaves our sight, and so stands for spending.
   'unlinked_card',
@@ -32,6 +33,7 @@ export const REASONS = [
   'from_person',
   'deposit',
   'unknown_sender',
+  'income_tax',
   // Money coming back.
   'refund',
   'reimbursement',
@@ -55,7 +57,7 @@ const verdictSchema = z.object({
   doubt: z
     .enum(['always', 'if_large'])
     .optional()
-    .describe('The place is unsure; `if_large` only from 5% of the month’s income'),
+    .describe('The place is a guess. `if_large` is asked about only from 5% of a usual month’s income'),
 });
 export type Verdict = z.infer<typeof verdictSchema>;
 
@@ -80,7 +82,7 @@ const readingSchema = z.object({
   payee: z.string(),
   payeeKey: z.string().optional().describe('Absent when the text names no counterparty'),
   guess: verdictSchema,
-  twinId: idField.optional().describe('The other side of a transfer pair'),
+  twinId: idField.optional().describe('The other side of a transfer pair; with a doubt, of a possible one'),
   counterAccountId: idField.optional().describe('The linked account at the other end'),
 });
 export type Reading = z.infer<typeof readingSchema>;

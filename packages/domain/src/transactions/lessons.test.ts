@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import type { CategoryId } from './categories';
-import { lessonKeyOf } from './lessons';
 import type { Transaction } from '../records/transaction';
 import { aLedger, applyEdit, aTransaction } from '../testing/builders';
 
@@ -58,12 +57,8 @@ describe('a lesson', () => {
     expect(ledger.all('lesson')).toEqual([]);
   });
 
-  it('never captures recognised pay, its reversal or a regular deposit, unless it was taught on pay', () => {
-    const paydays = () => [
-      pay(),
-      pay({ reason: 'regular_deposit' }),
-      pay({ amountCents: 900, reason: 'returned_payment' }),
-    ];
+  it('never captures recognised pay or its reversal, unless it was taught on pay', () => {
+    const paydays = () => [pay(), pay(), pay({ amountCents: 900, reason: 'returned_payment' })];
     expect(teach([aTransaction(), ...paydays()], 'groceries', true).categories()).toEqual([
       'groceries',
       'pay',
@@ -79,12 +74,45 @@ describe('a lesson', () => {
     expect(new Set(teach(paydays(), 'other_income', true).categories())).toEqual(new Set(['other_income']));
   });
 
-  it('is not taught by a row that names no counterparty', () => {
-    const cheque = () => aTransaction({ payeeKey: undefined, categoryId: 'other', reason: 'cheque' });
-    const { ledger, categories } = teach([cheque(), cheque()], 'housing', true);
-    expect(lessonKeyOf(cheque())).toBeUndefined();
-    expect(categories()).toEqual(['housing', 'other']);
+  it('covers like sums only, under wording that names no one', () => {
+    const bare = (dollars: number, payee = 'Funds Transfer') => ({
+      ...sentTo(payee),
+      payeeKey: undefined,
+      amountCents: dollars * 100,
+    });
+    const rows = [bare(2000), bare(2050), bare(50), bare(1500), bare(2000, 'Cheque 104')];
+    expect(teach(rows, 'housing').categories()).toEqual(['housing', 'housing', 'other', 'other', 'other']);
+  });
+
+  it('is not taught by a sure row that names no one', () => {
+    const cash = () => aTransaction({ payeeKey: undefined, categoryId: 'other', reason: 'cash' });
+    const { ledger, categories } = teach([cash(), cash()], 'groceries', true);
+    expect(categories()).toEqual(['groceries', 'other']);
     expect(ledger.all('lesson')).toEqual([]);
+  });
+
+  it('that a name is myself covers both directions, until it is taken back', () => {
+    const rows = [sentTo('Jo Doe'), sentBy('Jo Doe'), sentBy('Sam Roe')];
+    const { ledger, categories } = teach(rows, 'transfer');
+    expect(categories()).toEqual(['transfer', 'transfer', 'other_income']);
+    applyEdit(ledger, 'editTransaction', { id: rows[0]!.id, categoryId: null });
+    expect(categories()).toEqual(['other', 'other_income', 'other_income']);
+  });
+
+  it('that a name is myself leaves what the user said of the other direction', () => {
+    const rows = [sentBy('Jo Doe'), sentBy('Jo Doe'), sentTo('Jo Doe')];
+    const { ledger, categories } = teach(rows, 'pay');
+    applyEdit(ledger, 'editTransaction', { id: rows[2]!.id, categoryId: 'transfer', wholePayee: true });
+    expect(categories()).toEqual(['pay', 'pay', 'transfer']);
+  });
+
+  it('settles both sides of a possible move, and only when it was one', () => {
+    const sides = () => [
+      { ...sentTo('Jo Doe'), id: 'out', twinId: 'in' },
+      { ...sentBy('Sam Roe'), id: 'in', twinId: 'out' },
+    ];
+    expect(teach(sides(), 'transfer').categories()).toEqual(['transfer', 'transfer']);
+    expect(teach(sides(), 'dining').ledger.require('transaction', 'in').doubt).toBe('always');
   });
 
   it('never overwrites the user’s own choice', () => {

@@ -1,39 +1,71 @@
 import { kindOf, type CategoryId } from './categories';
+import { counterpartyOf } from './counterparty';
 import type { Draft } from '../ledger/draft';
-import type { Transaction } from '../records/transaction';
+import type { Ledger } from '../ledger/ledger';
+import type { Lesson, Transaction } from '../records/transaction';
 import { chosenCategory } from './verdict';
+
+type Records = Pick<Ledger, 'get'>;
+type Side = 'pay' | 'in' | 'out';
+
+const OPPOSITE = { in: 'out', out: 'in', pay: undefined } as const;
+
+/** Pay that is only a guess is plain money in, so a lesson holds when such a guess comes or goes. */
+function sideOf({ guess, amountCents }: Transaction): Side {
+  if (guess.categoryId === 'pay' && !guess.doubt) return 'pay';
+  return amountCents < 0 ? 'in' : 'out';
+}
 
 function isMoneyBack({ guess }: Transaction): boolean {
   return guess.reason === 'refund' || guess.reason === 'returned_payment';
 }
 
-/**
- * Which rows share a lesson: one payee's pay, its money in, or its money out with the refunds of it.
- * A row that names no counterparty has no key, and teaches nothing.
- */
-export function lessonKeyOf(transaction: Transaction): string | undefined {
-  const { payeeKey, guess, amountCents } = transaction;
-  if (payeeKey === undefined) return undefined;
-  if (guess.categoryId === 'pay') return `pay ${payeeKey}`;
-  const isOutgoing = isMoneyBack(transaction) ? amountCents < 0 : amountCents > 0;
-  return `${isOutgoing ? 'out' : 'in'} ${payeeKey}`;
+/** Which rows share a lesson: one counterparty's recognised pay, its other money in, or its money out. */
+export function lessonKeyOf(transaction: Transaction): string {
+  return `${sideOf(transaction)} ${counterpartyOf(transaction)}`;
 }
 
-interface Teaching {
-  /** Also changes the payee's earlier rows that are not doubtful. */
-  wholePayee?: boolean;
-  /** The rows that the lesson may reach; all of them unless given. */
-  among?: readonly Transaction[];
+/** Wording that names no one has lessons only where its place is a guess. */
+function canLearn({ payeeKey, guess, counterAccountId }: Transaction): boolean {
+  return payeeKey !== undefined || guess.doubt !== undefined || counterAccountId !== undefined;
 }
 
-/** The rows that share this one's lesson, as the draft has them, less those that the user categorised. */
-function siblingsOf(draft: Draft, transaction: Transaction, among?: Teaching['among']): Transaction[] {
-  const { payeeKey = '' } = transaction;
-  const key = lessonKeyOf(transaction);
-  return (among ?? draft.ledger.ofPayee(payeeKey))
-    .filter((other) => other.payeeKey === payeeKey && lessonKeyOf(other) === key)
-    .flatMap(({ id }) => draft.get('transaction', id) ?? [])
-    .filter((sibling) => !chosenCategory(sibling));
+/** Refunds follow their purchases, and a name that is "myself" is so in both directions. */
+function followsOpposite(row: Transaction, categoryId: CategoryId): boolean {
+  if (isMoneyBack(row)) return true;
+  return categoryId === 'transfer' && row.payeeKey !== undefined && row.guess.doubt !== undefined;
+}
+
+/** The lesson that fits a row, whichever row taught it. */
+export function lessonFor(records: Records, row: Transaction): Lesson | undefined {
+  if (!canLearn(row)) return undefined;
+  const own = records.get('lesson', lessonKeyOf(row));
+  const side = OPPOSITE[sideOf(row)];
+  if (own || !side) return own;
+  const opposite = records.get('lesson', `${side} ${counterpartyOf(row)}`);
+  return opposite && followsOpposite(row, opposite.categoryId) ? opposite : undefined;
+}
+
+/** Calling one sure refund income says nothing of the merchant's other refunds. */
+function teaches(row: Transaction, categoryId: CategoryId): boolean {
+  return canLearn(row) && !(isMoneyBack(row) && !row.guess.doubt && kindOf(categoryId) !== 'expense');
+}
+
+/** Tells which of a counterparty's rows would be fitted by the lesson that one of them teaches. */
+export function reachOf(
+  records: Records,
+  teacher: Transaction,
+  categoryId: CategoryId,
+): (row: Transaction) => boolean {
+  if (!teaches(teacher, categoryId)) return () => false;
+  const side = sideOf(teacher);
+  const opposite = OPPOSITE[side];
+  const isOppositeOpen = opposite && !records.get('lesson', `${opposite} ${counterpartyOf(teacher)}`);
+  return (row) => {
+    if (chosenCategory(row) || !canLearn(row)) return false;
+    if (sideOf(row) === side) return true;
+    return isOppositeOpen === true && sideOf(row) === opposite && followsOpposite(row, categoryId);
+  };
 }
 
 function putWithTwin(draft: Draft, transaction: Transaction): void {
@@ -42,56 +74,67 @@ function putWithTwin(draft: Draft, transaction: Transaction): void {
   if (twin) draft.putSettled(twin);
 }
 
-/** Sets the row's own category and its payee's lesson. Returns the lesson's key, if the row teaches one. */
-function chooseForRow(draft: Draft, transaction: Transaction, categoryId: CategoryId): string | undefined {
+/** Visits, as the draft has them, the rows that a teacher's lesson fits. */
+function eachReached(
+  draft: Draft,
+  teacher: Transaction,
+  categoryId: CategoryId,
+  visit: (row: Transaction) => void,
+): void {
+  const isReached = reachOf(draft, teacher, categoryId);
+  for (const { id } of draft.ledger.ofCounterparty(counterpartyOf(teacher))) {
+    const row = draft.get('transaction', id);
+    if (row && isReached(row)) visit(row);
+  }
+}
+
+/** Sets the row's own category and its counterparty's lesson. */
+function chooseForRow(draft: Draft, transaction: Transaction, categoryId: CategoryId): void {
   putWithTwin(draft, { ...transaction, categoryId, reason: 'user' });
-
-  const key = lessonKeyOf(transaction);
-  // Calling one refund income must not turn the merchant's purchases into income.
-  if (key === undefined || (isMoneyBack(transaction) && kindOf(categoryId) !== 'expense')) return undefined;
+  const id = lessonKeyOf(transaction);
   // A row that repeats a lesson does not take it over, or undoing that row would undo the whole lesson.
-  if (draft.get('lesson', key)?.categoryId !== categoryId) {
-    draft.put('lesson', { id: key, categoryId, transactionId: transaction.id });
-  }
-  return key;
-}
-
-function teachSiblings(draft: Draft, teacher: Transaction, categoryId: CategoryId, how: Teaching = {}): void {
-  for (const sibling of siblingsOf(draft, teacher, how.among)) {
-    if (how.wholePayee || sibling.doubt) draft.putSettled({ ...sibling, taughtCategoryId: categoryId });
+  if (teaches(transaction, categoryId) && draft.get('lesson', id)?.categoryId !== categoryId) {
+    draft.put('lesson', { id, categoryId, transactionId: transaction.id });
   }
 }
 
-/** Sets a row's category for good, and teaches it to the payee's future and doubtful rows. */
-export function chooseCategory(draft: Draft, id: string, categoryId: CategoryId, how?: Teaching): void {
+function teachOthers(draft: Draft, teacher: Transaction, categoryId: CategoryId, wholePayee: boolean): void {
+  eachReached(draft, teacher, categoryId, (row) => {
+    if (wholePayee || row.doubt) putWithTwin(draft, { ...row, taughtCategoryId: categoryId });
+  });
+}
+
+/**
+ * Sets a row's category for good, and teaches it to the counterparty's future and doubtful rows. With
+ * `wholePayee` it changes the earlier sure ones too.
+ */
+export function chooseCategory(draft: Draft, id: string, categoryId: CategoryId, wholePayee = false): void {
   const transaction = draft.require('transaction', id);
-  if (chooseForRow(draft, transaction, categoryId)) teachSiblings(draft, transaction, categoryId, how);
+  chooseForRow(draft, transaction, categoryId);
+  teachOthers(draft, transaction, categoryId, wholePayee);
 }
 
-/** Like choosing the category of each row in turn, but going through each payee's rows once. */
+/** Like choosing the category of each row in turn, but going through each counterparty's rows once. */
 export function chooseCategoryOfEach(draft: Draft, ids: Iterable<string>, categoryId: CategoryId): void {
   const teachers = new Map<string, Transaction>();
   for (const id of ids) {
     const transaction = draft.require('transaction', id);
-    const key = chooseForRow(draft, transaction, categoryId);
-    if (key) teachers.set(key, transaction);
+    chooseForRow(draft, transaction, categoryId);
+    if (teaches(transaction, categoryId)) teachers.set(lessonKeyOf(transaction), transaction);
   }
-  for (const teacher of teachers.values()) teachSiblings(draft, teacher, categoryId);
+  for (const teacher of teachers.values()) teachOthers(draft, teacher, categoryId, false);
 }
 
 /** Takes back the user's category for a row, with the lesson that it taught. */
 export function forgetCategory(draft: Draft, id: string): void {
   const transaction = draft.require('transaction', id);
-  const key = lessonKeyOf(transaction);
-  const lesson = key === undefined ? undefined : draft.get('lesson', key);
-  const ownLesson = lesson?.transactionId === id ? lesson : undefined;
-  const untaught = (row: Transaction): Transaction =>
-    ownLesson && row.taughtCategoryId === ownLesson.categoryId
-      ? { ...row, taughtCategoryId: undefined }
-      : row;
+  putWithTwin(draft, { ...transaction, reason: transaction.guess.reason });
 
-  putWithTwin(draft, { ...untaught(transaction), reason: transaction.guess.reason });
-  if (!ownLesson) return;
-  draft.remove('lesson', ownLesson.id);
-  for (const sibling of siblingsOf(draft, transaction)) draft.putSettled(untaught(sibling));
+  const lesson = draft.get('lesson', lessonKeyOf(transaction));
+  if (lesson?.transactionId !== id) return;
+  draft.remove('lesson', lesson.id);
+  eachReached(draft, transaction, lesson.categoryId, (row) => {
+    if (row.taughtCategoryId === lesson.categoryId)
+      putWithTwin(draft, { ...row, taughtCategoryId: undefined });
+  });
 }

@@ -2,19 +2,13 @@ import type { CategoryId } from './categories';
 import { Draft } from '../ledger/draft';
 import type { Ledger } from '../ledger/ledger';
 import { chooseCategory, lessonKeyOf } from './lessons';
-import type { Lesson, Transaction } from '../records/transaction';
+import type { Transaction } from '../records/transaction';
 import { chosenCategory } from './verdict';
-
-/** The lesson that this row's payee has, whichever row taught it. */
-export function lessonFor(ledger: Ledger, transaction: Transaction): Lesson | undefined {
-  const key = lessonKeyOf(transaction);
-  return key === undefined ? undefined : ledger.get('lesson', key);
-}
 
 /** How many of the payee's other rows would show another category if they all followed this one. */
 export function countFollowers(ledger: Ledger, { id, categoryId }: Transaction): number {
   const draft = new Draft(ledger);
-  chooseCategory(draft, id, categoryId, { wholePayee: true });
+  chooseCategory(draft, id, categoryId, true);
   return draft
     .changesOf('transaction')
     .filter(
@@ -34,7 +28,7 @@ export function choicesToRestore(ledger: Ledger, transaction: Transaction): Cate
   const choices: CategoryChoice[] = [{ id, categoryId: null }];
   const chosen = chosenCategory(transaction);
   if (chosen) choices.push({ id, categoryId: chosen });
-  const lesson = lessonFor(ledger, transaction);
+  const lesson = ledger.get('lesson', lessonKeyOf(transaction));
   const teacher = lesson && lesson.transactionId !== id && ledger.get('transaction', lesson.transactionId);
   if (teacher && !teacher.splits && chosenCategory(teacher) === lesson.categoryId) {
     choices.push({ id: teacher.id, categoryId: lesson.categoryId });

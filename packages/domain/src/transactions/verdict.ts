@@ -19,6 +19,11 @@ function lessonVerdict({ taughtCategoryId }: Transaction): Verdict | undefined {
 
 function automaticVerdict(transaction: Transaction, { twin, counterAccount }: Surroundings): Verdict {
   const { guess, amountCents } = transaction;
+  if (guess.doubt) {
+    // One answer settles both sides of a move.
+    const isMove = twin && (chosenCategory(twin) ?? twin.taughtCategoryId) === 'transfer';
+    return lessonVerdict(transaction) ?? (isMove ? { categoryId: 'transfer', reason: 'pair' } : guess);
+  }
   if (!counterAccount || guess.categoryId !== 'transfer') return lessonVerdict(transaction) ?? guess;
 
   const { type, includeInRate } = counterAccount;

@@ -21,9 +21,10 @@ test('an answer moves the rate and can be undone', async () => {
   const server = await renderApp({ path: 'rate/2026-11', transactions });
   expect(await screen.findByText(/If you were paid back, your rate would be 24.3%/)).toBeOnTheScreen();
   press('Paid back');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Dining' }));
   expect(screen.getByText('You kept 24.3% of your income')).toBeOnTheScreen();
   await settle();
-  expect(server.ledger.get('transaction', 'asked')?.categoryId).toBe('other');
+  expect(server.ledger.get('transaction', 'asked')?.categoryId).toBe('dining');
   press('Undo your answer about J. Rivera');
   await settle();
   expect(screen.getByText('You kept 23.4% of your income')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { addMonths, monthOf, type Month } from '@savings-rate/domain/common/calendar';
 import { capitalize } from '@savings-rate/domain/common/format';
 import { isFromFiles } from '@savings-rate/domain/records/providers';
-import { checksOf } from '@savings-rate/domain/rate/checks';
+import { questionsOf } from '@savings-rate/domain/questions/questions';
 import { explain } from '@savings-rate/domain/rate/explain';
 import { latestRatedMonth } from '@savings-rate/domain/rate/months';
 import type { ContextId } from '@savings-rate/domain/records/fields';
@@ -51,7 +51,7 @@ export function RateCard(): ReactNode {
   const lastMonth = addMonths(current.month, -1);
   const quotesLastMonth = hasData && current.awaitsPay && current.lastMonthRate !== null;
   const lastMonthChecks = useMemo(
-    () => (quotesLastMonth ? checksOf(ledger, lastMonth, view.context).length : 0),
+    () => (quotesLastMonth ? questionsOf(ledger, [lastMonth], view.context).length : 0),
     [quotesLastMonth, ledger, lastMonth, view.context],
   );
   const labelFor = (month: Month): string => t('howMonth', { month: capitalize(format.month(month)) });

@@ -4,7 +4,7 @@ import { useTexts } from '../../../i18n/texts';
 import { explanationTexts } from '../texts';
 import { CategoryRows } from './CategoryRows';
 import { CausesCard } from './CausesCard';
-import { ChecksCard } from './ChecksCard';
+import { QuestionsCard } from './QuestionsCard';
 import { ContextLine } from './ContextLine';
 import { NotCountedCard } from './NotCountedCard';
 import { NotesCard } from './NotesCard';
@@ -37,7 +37,7 @@ export function MonthCards({ explanation, onOpen }: PartProps): ReactNode {
       <ContextLine context={explanation.context} />
       <SumCard explanation={explanation} onOpen={onOpen} />
       <Notes explanation={justAfter} onOpen={onOpen} />
-      <ChecksCard explanation={explanation} onOpen={onOpen} />
+      <QuestionsCard explanation={explanation} onOpen={onOpen} />
       <Breakdown explanation={justAfter} onOpen={onOpen} />
     </>
   );

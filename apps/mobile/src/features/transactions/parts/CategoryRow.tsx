@@ -2,9 +2,9 @@ import { CATEGORIES, type CategoryId } from '@savings-rate/domain/transactions/c
 import {
   choicesToRestore,
   countFollowers,
-  lessonFor,
   type CategoryChoice,
 } from '@savings-rate/domain/transactions/recategorizing';
+import { lessonFor } from '@savings-rate/domain/transactions/lessons';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';

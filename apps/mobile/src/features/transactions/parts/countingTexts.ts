@@ -84,6 +84,10 @@ const REASON_ENTRIES = {
     'it is the loan’s side of a payment, which counts where it left your account',
     'c’est l’arrivée d’un versement sur le prêt, et il compte dans le compte d’où il est parti',
   ],
+  wallet: [
+    'it moves your own money into or out of a wallet, and what counts is what the wallet pays and receives',
+    'c’est votre argent qui entre dans un portefeuille ou en sort, et ce sont les paiements du portefeuille qui comptent',
+  ],
   twin_recategorized: [
     'it is one side of a transfer, though you gave the other side another category',
     'c’est un côté d’un virement, même si vous avez classé l’autre côté autrement',
@@ -123,6 +127,10 @@ const REASON_ENTRIES = {
   unknown_sender: [
     'it came from a sender that we do not recognize',
     'elle vient d’un expéditeur que nous ne reconnaissons pas',
+  ],
+  income_tax: [
+    'like tax withheld from pay, tax that you pay directly was never take-home money',
+    'comme l’impôt retenu sur la paie, celui que vous versez vous-même n’a jamais fait partie de votre revenu net',
   ],
   refund: [
     'a refund is spending that came back, not income',

@@ -1,10 +1,10 @@
 import { defineTexts } from '../../../i18n/texts';
 
 /** Keys end in the money's direction and the place that it counts in. */
-export const checkTexts = defineTexts('checks', {
+export const questionTexts = defineTexts('questions', {
   title_one: ['One thing to check', 'Une chose à vérifier'],
   title_other: ['{{count}} things to check', '{{count}} choses à vérifier'],
-  allChecked: ['Nothing left to check', 'Plus rien à vérifier'],
+  allAnswered: ['Nothing left to check', 'Plus rien à vérifier'],
   rateNow: ['Your rate is now <b>{{rate}}</b>.', 'Votre taux est maintenant de <b>{{rate}}</b>.'],
   question: ['{{payee}}: what was this?', '{{payee}}\u00a0: de quoi s’agit-il?'],
   undoAnswer: ['Undo your answer about {{payee}}', 'Annuler votre réponse pour {{payee}}'],
@@ -21,23 +21,35 @@ export const checkTexts = defineTexts('checks', {
   if_in_income: ['If it was income', 'Si c’était un revenu'],
   if_in_spending: ['If you were paid back', 'Si c’était un remboursement'],
   if_in_not_counted: ['If it was your own money moving', 'Si c’était votre propre argent'],
-  if_out_income: ['If income was taken back', 'Si c’était un revenu repris'],
+  if_out_income: ['If it was a tax or a work cost', 'Si c’était un impôt ou des frais de travail'],
   if_out_spending: ['If it was spent', 'Si c’était une dépense'],
   if_out_not_counted: ['If the money is still yours', 'Si cet argent était encore à vous'],
   wouldBe: [
     '{{condition}}, your rate would be <b>{{rate}}</b>.',
     '{{condition}}, votre taux serait de <b>{{rate}}</b>.',
   ],
-  wouldHaveNoIncome: [
-    '{{condition}}, this month would have no income.',
-    '{{condition}}, ce mois n’aurait aucun revenu.',
+  wouldKeep: [
+    '{{condition}}, you would have kept <b>{{amount}}</b>.',
+    '{{condition}}, vous auriez gardé <b>{{amount}}</b>.',
   ],
+  wouldOverspend: [
+    '{{condition}}, <b>{{amount}}</b> more would have gone out than came in.',
+    '{{condition}}, il serait sorti <b>{{amount}}</b> de plus qu’il n’en est entré.',
+  ],
+
+  rows_in: ['{{count}} deposits', '{{count}} dépôts'],
+  rows_out: ['{{count}} payments', '{{count}} paiements'],
+  covers: [
+    'Your answer covers {{rows}}, {{amount}} in all.',
+    'Votre réponse vaut pour {{rows}}, soit {{amount}} en tout.',
+  ],
+  forWhat: ['For what?', 'Pour quoi?'],
 
   answer_in_income: ['Income', 'Revenu'],
   answer_in_spending: ['Paid back', 'Remboursé'],
   // Not "a transfer": the row asked about is often a Zelle or Interac transfer with someone else.
   answer_in_not_counted: ['From myself', 'De moi'],
-  answer_out_income: ['Income taken back', 'Revenu repris'],
+  answer_out_income: ['Tax or work cost', 'Impôt ou frais de travail'],
   answer_out_spending: ['Spending', 'Dépense'],
   answer_out_not_counted: ['To myself', 'À moi-même'],
 });

@@ -1,0 +1,86 @@
+import type { Month } from '../common/calendar';
+import { medianOf } from '../common/median';
+import type { Cents } from '../common/money';
+import type { Ledger } from '../ledger/ledger';
+import { linesOf, type Basis, type CountedLine } from '../rate/lines';
+import { monthly } from '../rate/monthly';
+import { monthTotals } from '../rate/totals';
+import type { ContextId } from '../records/fields';
+import type { Transaction } from '../records/transaction';
+import { lessonKeyOf } from '../transactions/lessons';
+
+/** The share of a month's income from which a guess is worth a question. */
+const WORTH_ASKING = { always: 0.01, if_large: 0.05 };
+
+/** Guessed lines that one answer settles. */
+export interface Group {
+  /** The question is asked about this one. */
+  largest: CountedLine;
+  /** By month. */
+  lines: (readonly CountedLine[])[];
+  totalCents: Cents;
+  isWorthAsking: boolean;
+}
+
+export const sizeOf = ({ homeCents }: CountedLine): Cents => Math.abs(homeCents ?? 0);
+
+/** A split is the user's own word, and no answer could make a pending or excluded row count. */
+export function openLineOf(transaction: Transaction, basis: Basis): CountedLine | undefined {
+  if (!transaction.doubt || transaction.splits) return undefined;
+  const [line] = linesOf(transaction, basis);
+  return line && line.homeCents !== null && (line.notCounted ?? 'transfer') === 'transfer' ? line : undefined;
+}
+
+/** No lesson reaches a row that stays a transfer because of its pair, so it is asked about alone. */
+export function groupKeyOf(transaction: Transaction): string {
+  return transaction.reason === 'twin_recategorized' ? transaction.id : lessonKeyOf(transaction);
+}
+
+interface MonthGroup {
+  largest: CountedLine;
+  lines: CountedLine[];
+  totalCents: Cents;
+  /** The month's income up to which it is worth a question. */
+  incomeLimit: Cents;
+}
+
+const monthGroups = monthly((rows, basis) => {
+  const groups = new Map<string, MonthGroup>();
+  for (const row of rows) {
+    const line = openLineOf(row, basis);
+    if (!line) continue;
+    const key = groupKeyOf(row);
+    let group = groups.get(key);
+    if (!group) groups.set(key, (group = { largest: line, lines: [], totalCents: 0, incomeLimit: 0 }));
+    if (sizeOf(line) > sizeOf(group.largest)) group.largest = line;
+    group.lines.push(line);
+    group.totalCents += sizeOf(line);
+    group.incomeLimit += sizeOf(line) / WORTH_ASKING[row.doubt ?? 'always'];
+  }
+  return groups;
+});
+
+function usualIncomeOf(ledger: Ledger, context: ContextId | undefined): Cents {
+  const incomes = ledger.months().map((month) => monthTotals(ledger, month, context).incomeCents);
+  return medianOf(incomes.filter((cents) => cents > 0));
+}
+
+/** A period's guessed lines, by `groupKeyOf`. */
+export function groupsIn(ledger: Ledger, months: readonly Month[], context?: ContextId): Map<string, Group> {
+  const usualIncome = usualIncomeOf(ledger, context);
+  const groups = new Map<string, Group>();
+  for (const month of months) {
+    // A lean month's rate moves more easily, but one whose pay is still to come must not ask about cents.
+    const { incomeCents } = monthTotals(ledger, month, context);
+    const income = Math.min(Math.max(incomeCents, usualIncome / 2), usualIncome);
+    for (const [key, { largest, lines, totalCents, incomeLimit }] of monthGroups(ledger, month, context)) {
+      let group = groups.get(key);
+      if (!group) groups.set(key, (group = { largest, lines: [], totalCents: 0, isWorthAsking: false }));
+      if (sizeOf(largest) > sizeOf(group.largest)) group.largest = largest;
+      group.lines.push(lines);
+      group.totalCents += totalCents;
+      group.isWorthAsking ||= totalCents > 0 && incomeLimit >= income;
+    }
+  }
+  return groups;
+}
