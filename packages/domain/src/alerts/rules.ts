@@ -1,6 +1,6 @@
 import { addDays, daysBetween, type Day } from '../common/calendar';
 import type { Draft } from '../ledger/draft';
-import { convert } from '../common/exchange';
+import { convertRow } from '../common/exchange';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../common/money';
 import type { AlertKind, AlertRule, RecurringCharge } from '../records/alerts';
@@ -26,8 +26,8 @@ export function ruleInForce(ledger: Ledger, kind: AlertKind, now: number): Alert
 }
 
 /** Where there is no exchange rate, the row's own amount is the best measure that we have. */
-function sizeAtHome({ profile, rates }: Ledger, { amountCents, currency, date }: Transaction): Cents {
-  return Math.abs(convert(amountCents, currency, profile.homeCurrency, date, rates) ?? amountCents);
+function sizeAtHome({ profile, rates }: Ledger, row: Transaction): Cents {
+  return Math.abs(convertRow(row.amountCents, row, profile.homeCurrency, rates) ?? row.amountCents);
 }
 
 /** Some banks withdraw a pending row and send the posted one under an id of its own. */

@@ -40,3 +40,23 @@ export function convert(cents: Cents, from: string, to: string, day: Day, rates:
   if (from === 'CAD' && to === 'USD') return roundedRatio(cents * RATE_SCALE, cadPerUsd);
   return null;
 }
+
+interface Priced {
+  date: Day;
+  currency: string;
+  exchange?: { currency: string; rate: number };
+}
+
+/** Converts a row's amount, or a part of it. A rate that the bank gave for the row wins over the day's. */
+export function convertRow(cents: Cents, row: Priced, to: string, rates: RateTable): Cents | null {
+  const { date, currency, exchange } = row;
+  if (!exchange || currency === to) return convert(cents, currency, to, date, rates);
+  const billed = Math.sign(cents) * Math.round(Math.abs(cents) * exchange.rate) || 0;
+  return convert(billed, exchange.currency, to, date, rates);
+}
+
+/** The currency that the day's rate converts a row from, if it takes that rate to reach `to`. */
+export function convertedFrom({ currency, exchange }: Priced, to: string): string | undefined {
+  const from = exchange?.currency ?? currency;
+  return currency === to || from === to ? undefined : from;
+}

@@ -1,5 +1,5 @@
 import type { Draft } from '../ledger/draft';
-import { convert } from '../common/exchange';
+import { convertRow } from '../common/exchange';
 import type { Cents } from '../common/money';
 import type { Transaction } from '../records/transaction';
 
@@ -12,9 +12,9 @@ function centsByGoal(transaction: Transaction | null | undefined): Map<string, C
 }
 
 function contribute(draft: Draft, id: string, transaction: Transaction, goalId: string, cents: Cents): void {
-  const { currency, date } = transaction;
+  const { date } = transaction;
   const goal = draft.get('goal', goalId);
-  const amountCents = goal && convert(cents, currency, goal.currency, date, draft.ledger.rates);
+  const amountCents = goal && convertRow(cents, transaction, goal.currency, draft.ledger.rates);
   if (amountCents)
     draft.put('contribution', { id, goalId, amountCents, date, transactionId: transaction.id });
   else draft.remove('contribution', id);

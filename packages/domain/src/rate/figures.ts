@@ -1,4 +1,5 @@
 import { addMonths, type Month } from '../common/calendar';
+import { convertedFrom } from '../common/exchange';
 import { CATEGORY_IDS, type CategoryId } from '../transactions/categories';
 import type { Ledger } from '../ledger/ledger';
 import { sumOf, type Cents } from '../common/money';
@@ -61,7 +62,7 @@ export function figureOf(ledger: Ledger, month: Month, key: string, context?: Co
       return of({ kind }, 'out', lines);
     }
     case 'converted': {
-      const lines = counted(({ transaction }) => transaction.currency !== homeCurrency);
+      const lines = counted(({ transaction }) => convertedFrom(transaction, homeCurrency) !== undefined);
       return of({ kind }, directionOf(lines), lines);
     }
     case 'check': {

@@ -1,5 +1,5 @@
 import { kindOf, type CategoryId } from '../transactions/categories';
-import { convert, type RateTable } from '../common/exchange';
+import { convertRow, type RateTable } from '../common/exchange';
 import type { Ledger } from '../ledger/ledger';
 import { roundedRatio, sumOf, type Cents } from '../common/money';
 import { CONTEXT_IDS, type ContextId } from '../records/fields';
@@ -112,7 +112,7 @@ export type LineVisitor = (
 export function visitLines(transaction: Transaction, basis: Basis, visit: LineVisitor): void {
   const share = shareFor(transaction, basis.context);
   if (!share) return;
-  const { splits, currency, date } = transaction;
+  const { splits } = transaction;
   // Lines are differences of running totals, so that they sum to the converted total.
   let running = 0;
   let amountBefore = 0;
@@ -120,7 +120,7 @@ export function visitLines(transaction: Transaction, basis: Basis, visit: LineVi
   for (let index = 0; index < (splits?.length ?? 1); index += 1) {
     const { categoryId, amountCents } = splits?.[index] ?? transaction;
     running += amountCents;
-    const converted = convert(running, currency, basis.homeCurrency, date, basis.rates);
+    const converted = convertRow(running, transaction, basis.homeCurrency, basis.rates);
     const amountSoFar = share(running);
     const homeSoFar = share(converted ?? 0);
     const homeCents = converted === null ? null : homeSoFar - homeBefore;

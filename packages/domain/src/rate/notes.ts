@@ -97,7 +97,7 @@ function conversionNotes(ledger: Ledger, month: Month, { context }: Viewpoint): 
   return [
     {
       kind: 'converted',
-      currency: latest.currency,
+      currency: latest.exchange?.currency ?? latest.currency,
       count: new Set(lines.map(({ transaction }) => transaction)).size,
       cadPerUsd: scaledRate / RATE_SCALE,
       rateDay,

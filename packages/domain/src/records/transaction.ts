@@ -67,6 +67,10 @@ export const bankRowSchema = z.object({
   postedDate: dayField.optional(),
   amountCents: centsField.describe('Positive for money out'),
   currency: currencyField,
+  exchange: z
+    .object({ currency: currencyField, rate: z.number().positive() })
+    .optional()
+    .describe('The bank’s own rate: what one unit of the row’s currency was worth in the account’s'),
   description: z.string().describe('The bank’s text'),
   pending: z.literal(true).optional(),
   providerTxnId: z.string().optional(),

@@ -1,5 +1,5 @@
 import type { Draft } from '../ledger/draft';
-import { convert } from '../common/exchange';
+import { convertRow } from '../common/exchange';
 import { formatterFor } from '../common/format';
 import type { Locale } from '../common/locale';
 import { sumOf, type Cents } from '../common/money';
@@ -38,7 +38,7 @@ export function split(draft: Draft, transaction: Transaction, lines: SplitLine[]
 
 /** Stores a transaction's allocations once they are seen to fit it and their goals. */
 export function allocate(draft: Draft, transaction: Transaction, allocations: Allocation[]): void {
-  const { payee, currency, date } = transaction;
+  const { payee, currency } = transaction;
   const { profile, rates } = draft.ledger;
   if (unallocatedCents(transaction, allocations) < 0) {
     throw refusal(
@@ -49,7 +49,7 @@ export function allocate(draft: Draft, transaction: Transaction, allocations: Al
   }
   for (const { goalId, amountCents } of allocations) {
     if (goalId === undefined) continue;
-    if (convert(amountCents, currency, draft.require('goal', goalId).currency, date, rates) !== null)
+    if (convertRow(amountCents, transaction, draft.require('goal', goalId).currency, rates) !== null)
       continue;
     throw refusal(
       'no_exchange_rate',

@@ -95,6 +95,7 @@ export const selectionTexts = defineTexts('transactionSelection', {
 export const detailTexts = defineTexts('transactionDetail', {
   title: ['Transaction', 'Transaction'],
   converted: ['{{amount}} at the rate of {{day}}', '{{amount}} au taux du {{day}}'],
+  convertedByBank: ['{{amount}} at your bank’s rate', '{{amount}} au taux de votre banque'],
   date: ['Date', 'Date'],
   bankText: ['Bank’s text', 'Libellé'],
   exclude: ['Exclude from savings rate', 'Exclure du taux d’épargne'],

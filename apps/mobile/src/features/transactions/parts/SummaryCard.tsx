@@ -1,5 +1,5 @@
 import { accountLabel } from '@savings-rate/domain/records/accountLabel';
-import { convert, rateOn } from '@savings-rate/domain/common/exchange';
+import { convertedFrom, convertRow, rateOn } from '@savings-rate/domain/common/exchange';
 import { capitalize } from '@savings-rate/domain/common/format';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { memo, type ReactNode } from 'react';
@@ -34,8 +34,8 @@ export function SummaryCard({ transaction }: { transaction: Transaction }): Reac
   const { payee, amountCents, currency, date, accountId, description } = transaction;
   const { icon, amount, tone } = summaryOf(transaction, undefined, { basis, format, locale });
   const { sentence, isUnsure } = countingOf(ledger, transaction, locale);
-  const homeCents = convert(Math.abs(amountCents), currency, basis.homeCurrency, date, basis.rates);
-  const rateDay = currency === basis.homeCurrency ? undefined : rateOn(basis.rates, date)?.[0];
+  const homeCents = convertRow(Math.abs(amountCents), transaction, basis.homeCurrency, basis.rates);
+  const rateDay = convertedFrom(transaction, basis.homeCurrency) && rateOn(basis.rates, date)?.[0];
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -47,9 +47,11 @@ export function SummaryCard({ transaction }: { transaction: Transaction }): Reac
           <Text variant="display" tone={tone}>
             {amount}
           </Text>
-          {rateDay && homeCents !== null && (
+          {currency !== basis.homeCurrency && homeCents !== null && (
             <Text variant="caption">
-              {t('converted', { amount: format.money(homeCents), day: format.day(rateDay, 'dayYear') })}
+              {rateDay
+                ? t('converted', { amount: format.money(homeCents), day: format.day(rateDay, 'dayYear') })
+                : t('convertedByBank', { amount: format.money(homeCents) })}
             </Text>
           )}
         </View>
