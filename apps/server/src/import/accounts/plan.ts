@@ -79,17 +79,12 @@ function newBook({ name, type, currency }: AccountSummary, key: string): Account
 function settled(book: AccountImport, { statement, choice }: Clues, place: Place): Statement {
   const { memory } = book;
   const remembered = memory.answers[statement.layout];
-  const answers = {
-    dateOrder: (statement.dateDoubt && choice.dateOrder) ?? remembered?.dateOrder,
-    purchaseSign: (statement.signDoubt && choice.purchaseSign) ?? remembered?.purchaseSign,
-    byEarlierPayment: statement.byCardPayment ?? remembered?.byEarlierPayment,
-  };
-  const result = withAnswers(statement, answers, book.account.type);
+  const result = withAnswers(statement, choice, { type: book.account.type, remembered });
   if (result.dateDoubt) throw new Unanswered({ ...place, field: 'dateOrder', examples: result.dateDoubt });
   if (result.signDoubt) {
     throw new Unanswered({ ...place, field: 'purchaseSign', examples: result.signDoubt.examples });
   }
-  book.memory = { ...memory, answers: { ...memory.answers, [statement.layout]: answers } };
+  book.memory = { ...memory, answers: { ...memory.answers, [statement.layout]: result.answers } };
   return result;
 }
 
@@ -169,6 +164,7 @@ async function planStatement(
 export async function plan(setting: Setting, upload: Upload): Promise<StatementSummary[]> {
   const summaries: StatementSummary[] = [];
   for (const [fileAt, file] of upload.files.entries()) {
+    if (file.refusal) throw file.refusal;
     const taken = new Set<AccountImport>();
     for (const [at, statement] of file.statements.entries()) {
       const key = `${fileAt}.${at}`;

@@ -57,7 +57,7 @@ function suits(
 /** Whether, on the days that both have, the statement's rows are the account's. Undefined with too few to tell. */
 async function sharesRows(book: AccountImport, { statement, choice }: Clues): Promise<boolean | undefined> {
   const answers = { ...book.memory.answers[statement.layout], ...choice };
-  const { rows } = withAnswers(statement, answers, book.account.type);
+  const { rows } = withAnswers(statement, answers, { type: book.account.type });
   const held = new Set<string>();
   await eachInTurns(book.rows.keys(), (row) => held.add(`${row.amountCents} ${dayNumber(row.date)}`));
   let compared = 0;

@@ -1,77 +1,77 @@
+import type { Day } from '@savings-rate/domain/common/calendar';
 import type { AccountType } from '@savings-rate/domain/records/banking';
 import { swapDayAndMonth } from './dates';
-import type { DateOrder, PurchaseSign, SignClues, Statement } from './statement';
+import { purchaseSignOf } from './signs';
+import { spanOf, type Answers, type DateOrder, type Statement } from './statement';
 
-export interface Answers {
-  dateOrder?: DateOrder;
-  purchaseSign?: PurchaseSign;
-  /** No one's answer, but what a payment row showed in one of the account's earlier files. */
-  byEarlierPayment?: PurchaseSign;
+export type { Answers };
+
+export interface Circumstances {
+  type?: AccountType;
+  today?: Day;
+  /** The `answers` of the account's last file with this layout. */
+  remembered?: Answers;
+  /** A preview asks where an upload without one takes the best guess. */
+  isPreview?: boolean;
 }
 
-export function opposite(sign: PurchaseSign): PurchaseSign {
-  return sign === 'positive' ? 'negative' : 'positive';
-}
+/** With `answers` to remember for the account's next file. */
+export type Answered = Statement & { answers: Answers };
 
-/** The sign that clearly most rows have. Most rows of a card or a checking account are purchases. */
-export function usualSign({ positiveCount, negativeCount }: SignClues): PurchaseSign | undefined {
-  const [fewer, more] = [Math.min(positiveCount, negativeCount), Math.max(positiveCount, negativeCount)];
-  if (more < 2 * fewer || more < fewer + 2) return undefined;
-  return positiveCount > negativeCount ? 'positive' : 'negative';
-}
-
-function cardSignFor(
-  clues: SignClues,
-  { purchaseSign, byEarlierPayment }: Answers,
-): PurchaseSign | undefined {
-  const { byBalance, byCardPayment, byBarePayment, byWording } = clues;
-  const stated = byCardPayment ?? purchaseSign ?? byBarePayment;
-  if (stated) return stated;
-  const usual = usualSign(clues);
-  // In a month of refunds, most rows are no purchases.
-  if (usual && (byEarlierPayment ?? byWording) === opposite(usual)) return undefined;
-  return byEarlierPayment ?? usual ?? (byBalance && opposite(byBalance)) ?? byWording;
-}
-
-function signFor(clues: SignClues, answers: Answers, type?: AccountType): PurchaseSign | undefined {
-  if (type === 'credit') return cardSignFor(clues, answers);
-  const { byBalance, byWording, negativeCount } = clues;
-  const { purchaseSign: answer } = answers;
-  const usual = usualSign(clues);
-  if ((type === 'checking' || type === 'savings') && byBalance) return byBalance;
-  // Banks write withdrawals negative, so only a file that looks otherwise is asked about.
-  if (answer || byWording === 'negative') return answer ?? byWording;
-  if (byWording === 'positive') return usual === 'negative' ? undefined : byWording;
-  const isMostlyDeposits = usual === 'positive' && type !== 'savings';
-  return negativeCount === 0 || isMostlyDeposits || (!usual && !type) ? undefined : 'negative';
+/** Where one order would put a row in the future, the order that ends sooner. */
+function orderByToday({ rows }: Statement, today: Day | undefined): DateOrder | undefined {
+  const mdy = spanOf(rows)?.to ?? '';
+  const dmy = spanOf(rows.map(({ date }) => ({ date: swapDayAndMonth(date) })))?.to ?? '';
+  if (!today || (mdy <= today && dmy <= today)) return undefined;
+  return dmy < mdy ? 'dmy' : 'mdy';
 }
 
 function dayFirst(statement: Statement): Statement {
-  const rows = statement.rows.map(({ date, postedDate, ...rest }) => ({
-    date: swapDayAndMonth(date),
-    postedDate: postedDate && swapDayAndMonth(postedDate),
-    ...rest,
+  const rows = statement.rows.map((row) => ({
+    ...row,
+    date: swapDayAndMonth(row.date),
+    postedDate: row.postedDate && swapDayAndMonth(row.postedDate),
   }));
-  return { ...statement, rows };
+  // Jumps were found with the rows in month-first order.
+  return { ...statement, rows, ...(statement.jumps && { jumps: undefined, openingCents: undefined }) };
 }
 
-function reversed(statement: Statement): Statement {
-  const { rows, balance, signDoubt } = statement;
+/** The statement with its money in and money out changed over. */
+export function reversed(statement: Statement): Statement {
+  const { rows, balance, openingCents, jumps, balanceShows, signDoubt } = statement;
   const settled = new Set(signDoubt?.settledRows);
   return {
     ...statement,
     rows: rows.map((row, at) => (settled.has(at) ? row : { ...row, amountCents: -row.amountCents || 0 })),
     // A balance with a date of its own was stated, not worked out from the rows.
     balance: balance && !balance.date ? { cents: -balance.cents || 0 } : balance,
+    openingCents: openingCents && -openingCents,
+    jumps: jumps?.map((jump) => ({ ...jump, cents: -jump.cents })),
+    balanceShows: balanceShows && (balanceShows === 'held' ? 'owed' : 'held'),
   };
 }
 
-/** Settles what doubts the account's type and the answers can. Those that remain are questions. */
-export function withAnswers(statement: Statement, answers: Answers, type?: AccountType): Statement {
-  let settled = statement;
-  if (settled.dateDoubt && answers.dateOrder) {
-    settled = { ...(answers.dateOrder === 'dmy' ? dayFirst(settled) : settled), dateDoubt: undefined };
-  }
-  const sign = settled.signDoubt && signFor(settled.signDoubt, answers, type);
-  return sign ? { ...(sign === 'positive' ? reversed(settled) : settled), signDoubt: undefined } : settled;
+/** Settles what doubts the answers and the circumstances can. Those that remain are questions. */
+export function withAnswers(statement: Statement, given: Answers, circumstances: Circumstances): Answered {
+  const { type, today, isPreview, remembered = {} } = circumstances;
+  const { dateDoubt, signDoubt } = statement;
+  const foundOrder = dateDoubt ? (given.dateOrder ?? orderByToday(statement, today)) : statement.dateOrder;
+  const answers = {
+    dateOrder: foundOrder ?? remembered.dateOrder,
+    purchaseSign: (signDoubt && given.purchaseSign) ?? remembered.purchaseSign,
+    signOverride: given.signOverride ?? remembered.signOverride,
+    byEarlierPayment: remembered.byEarlierPayment,
+  };
+  const purchaseSign =
+    answers.signOverride ??
+    (signDoubt ? purchaseSignOf(signDoubt, { ...answers, type, isPreview }) : statement.purchaseSign);
+  const dated = dateDoubt && answers.dateOrder === 'dmy' ? dayFirst(statement) : statement;
+  const isTurned = purchaseSign !== undefined && purchaseSign !== (statement.purchaseSign ?? 'negative');
+  return {
+    ...(isTurned ? reversed(dated) : dated),
+    dateDoubt: answers.dateOrder ? undefined : dateDoubt,
+    signDoubt: purchaseSign ? undefined : signDoubt,
+    purchaseSign,
+    answers: { ...answers, byEarlierPayment: purchaseSign ?? answers.byEarlierPayment },
+  };
 }

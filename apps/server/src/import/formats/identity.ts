@@ -24,6 +24,16 @@ export function accountNumberFrom(written: string | undefined, ownCode?: string)
   return digits ? { digits, code } : undefined;
 }
 
+/** Has a word, which `XXXX-1234` and `1234-CHQ` have not. */
+export function isAccountName(text: string): boolean {
+  return /\p{L}{4}/u.test(text.replace(/x{2,}/gi, ''));
+}
+
+/** The last digits in a name such as `Checking (...4417)` or `Visa x0932`, but not the year in `Trip 2027`. */
+export function maskIn(name: string | undefined): string | undefined {
+  return /(?:[-.…x*•#(] ?|ending(?: in)? |\s(?!20\d\d))(\d{4})\)?$/i.exec(name ?? '')?.[1];
+}
+
 export function currencyFrom(text: string | undefined): string | undefined {
   return text && /^[a-z]{3}$/i.test(text) ? text.toUpperCase() : undefined;
 }

@@ -1,12 +1,16 @@
+import { hash } from 'node:crypto';
 import { daysBetween, type Day } from '@savings-rate/domain/common/calendar';
+import type { Cents } from '@savings-rate/domain/common/money';
 import type { AccountType } from '@savings-rate/domain/records/banking';
-import { decimalMarkIn, readAmount, type DecimalMark } from './amounts';
+import { readAmount } from './amounts';
+import { reversed } from './answers';
 import { readDate } from './dates';
 import { describe, labelFrom, merchantCodeFrom } from './descriptions';
 import { accountNumberFrom, accountTypeFrom, currencyFrom } from './identity';
 import { walkElements } from './ofxElements';
-import { mendSigns } from './ofxSigns';
+import { ofxSignClues } from './ofxSigns';
 import { badAmount, badDate, cutShort, tooManyRows } from './refusals';
+import { purchaseSignOf } from './signs';
 import { MAX_FILE_ROWS, type FileRow, type Statement } from './statement';
 import { isBalanceLine, PENDING_PREFIX } from './wording';
 
@@ -34,9 +38,11 @@ const ENTRIES = new Set(['STMTTRN', 'STMTTRNP', 'LOANSTMTTRN']);
 const LIST_ENDS = /TRANLISTP?$|STMTRS$|^OFX$|^LEDGERBAL$/;
 /** Their values are kept under `PARENT.NAME`, since other parents use the same names. */
 const PARENTS = new Set(['LEDGERBAL', 'AVAILBAL', 'CURRENCY', 'ORIGCURRENCY']);
-const NESTED = new Set(['BALAMT', 'DTASOF', 'CURSYM']);
+const NESTED = new Set(['BALAMT', 'DTASOF', 'CURSYM', 'CURRATE']);
 /** A purchase date further than this from its posting is a filler, such as 1970-01-01. */
 const MOST_DAYS_TO_POST = 366;
+const ID_LENGTH = 10;
+const HIGHEST_RATE = 1000;
 /** Banks escape neither `&` nor `<` in a name. */
 const BARE_BRACKET = /<(?![!?]|\/?[a-z][\w.:-]*(?:\s[^<>]*)?\/?>)/gi;
 
@@ -115,6 +121,28 @@ function corrected(entries: readonly OfxRow[]): OfxRow[] {
   });
 }
 
+/** OFX has no thousands separator, so `-10,500` is ten and a half. */
+function centsFrom(text: string): Cents | undefined {
+  return readAmount(text, text.includes(',') ? ',' : '.');
+}
+
+/** Only a digest, since some banks put the account's number in their ids. */
+function idFrom(fitId: string | undefined): string | undefined {
+  return fitId && hash('sha256', fitId, 'base64url').slice(0, ID_LENGTH);
+}
+
+/** A row in another currency than its statement's, with the rate that the bank gives for it. */
+function foreignPartOf(values: Values, own: string | undefined): Pick<FileRow, 'currency' | 'exchange'> {
+  const currency = currencyFrom(values.get('CURRENCY.CURSYM'));
+  const rate = Number(values.get('CURRENCY.CURRATE')?.replace(',', '.'));
+  // A rate of 1 is a filler.
+  const isRate = rate > 0 && rate < HIGHEST_RATE && rate !== 1;
+  return {
+    currency,
+    exchange: own && currency && currency !== own && isRate ? { currency: own, rate } : undefined,
+  };
+}
+
 export function readOfx(original: string): Statement[] {
   const text = original.replace(BARE_BRACKET, '&lt;');
   const days = new Map<string, Day | undefined>();
@@ -124,14 +152,14 @@ export function readOfx(original: string): Statement[] {
     return days.get(digits);
   };
 
-  function rowOf({ at, pending, values }: OfxRow, mark: DecimalMark, ownDigits?: string): FileRow {
+  function rowOf({ at, pending, values }: OfxRow, currency?: string, ownDigits?: string): FileRow {
     const postedDate = dayOf(values.get('DTPOSTED'));
     const madeOn = dayOf(values.get('DTUSER') ?? values.get('DTTRAN'));
     const isFiller = madeOn && postedDate && Math.abs(daysBetween(madeOn, postedDate)) > MOST_DAYS_TO_POST;
     const date = !madeOn || isFiller ? postedDate : madeOn;
     if (!date) throw badDate(lineAt(text, at), values.get('DTPOSTED') ?? '');
     const amount = values.get('TRNAMT') ?? '';
-    const cents = readAmount(amount, mark);
+    const cents = centsFrom(amount);
     if (cents === undefined) throw badAmount(lineAt(text, at), amount);
     const bankType = labelFrom(values.get('TRNTYPE'))?.toUpperCase();
     const cheque = Number(values.get('CHECKNUM'));
@@ -141,9 +169,10 @@ export function readOfx(original: string): Statement[] {
       date,
       postedDate,
       amountCents: -cents || 0,
-      currency: currencyFrom(values.get('CURRENCY.CURSYM')),
+      ...foreignPartOf(values, currency),
       description: describe(texts, cheque > 0 ? `CHECK ${cheque}` : bankType, ownDigits),
       pending: pending || bankType === 'HOLD' || PENDING_PREFIX.test(name) || undefined,
+      providerTxnId: idFrom(values.get('FITID')),
       bankType,
       merchantCode: merchantCodeFrom(values.get('SIC')),
     };
@@ -155,26 +184,28 @@ export function readOfx(original: string): Statement[] {
     const number = accountNumberFrom(values.get('ACCTID'));
     const [from, to] = [dayOf(values.get('DTSTART')), dayOf(values.get('DTEND'))];
     const period = from && to && from <= to ? { from, to } : undefined;
+    const correctedIds = all.flatMap(({ values: own }) => idFrom(own.get('CORRECTFITID')) ?? []);
     // A period with no rows still says that nothing happened in it.
-    if (entries.length === 0 && !(number && period && type !== 'other')) return [];
-    const mark = decimalMarkIn(entries, (entry) => [entry.values.get('TRNAMT') ?? '']) ?? '.';
-    const rows = entries.map((entry) => rowOf(entry, mark, number?.digits));
+    if (entries.length + correctedIds.length === 0 && !(number && period && type !== 'other')) return [];
+    const currency = currencyFrom(values.get('CURDEF'));
+    const rows = entries.map((entry) => rowOf(entry, currency, number?.digits));
     const accountType = type ?? accountTypeFrom(values.get('ACCTTYPE'));
-    const signDoubt = mendSigns(rows, accountType, (row) => lineAt(text, entries[row]?.at ?? 0));
-    const cents = readAmount(values.get('LEDGERBAL.BALAMT') ?? '', '.');
-    return [
-      {
-        number,
-        label: number ? undefined : labelFrom(values.get('ACCTID')),
-        type: accountType,
-        currency: currencyFrom(values.get('CURDEF')),
-        hints: { bank },
-        layout: 'ofx',
-        rows,
-        period,
-        balance: cents === undefined ? undefined : { cents, date: dayOf(values.get('LEDGERBAL.DTASOF')) },
-        signDoubt,
-      },
-    ];
+    const cents = centsFrom(values.get('LEDGERBAL.BALAMT') ?? '');
+    const statement: Statement = {
+      number,
+      label: number ? undefined : labelFrom(values.get('ACCTID')),
+      type: accountType,
+      currency,
+      hints: { bank },
+      layout: 'ofx',
+      rows,
+      period,
+      balance: cents === undefined ? undefined : { cents, date: dayOf(values.get('LEDGERBAL.DTASOF')) },
+      correctedIds: correctedIds.length > 0 ? correctedIds : undefined,
+    };
+    const signDoubt = ofxSignClues(rows, accountType, (row) => lineAt(text, entries[row]?.at ?? 0));
+    const purchaseSign = purchaseSignOf(signDoubt);
+    const signed = purchaseSign === 'positive' ? reversed({ ...statement, signDoubt }) : statement;
+    return [{ ...signed, purchaseSign, signDoubt: purchaseSign ? undefined : signDoubt }];
   });
 }

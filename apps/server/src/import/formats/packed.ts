@@ -13,10 +13,15 @@ export interface UploadedFile {
 }
 
 /** Its rows are pieces of JSON, which can be opened in turns. */
-type PackedStatement = Omit<Statement, 'rows'> & { pieces: string[] };
+export type PackedStatement = Omit<Statement, 'rows'> & { pieces: string[] };
 
-/** An upload's reading as it crosses threads: each file's statements, or the first refusal. */
-export type Packed = { files: PackedStatement[][] } | { refusal: { code: string; text: Localized } };
+interface PackedRefusal {
+  code: string;
+  text: Localized;
+}
+
+/** An upload's reading as it crosses threads: each file's statements or refusal, or one refusal for all. */
+export type Packed = { files: (PackedStatement[] | PackedRefusal)[] } | PackedRefusal;
 
 function pack({ rows, ...rest }: Statement): PackedStatement {
   const pieces = Array.from({ length: Math.ceil(rows.length / ROWS_A_PIECE) }, (_, at) =>
@@ -25,12 +30,12 @@ function pack({ rows, ...rest }: Statement): PackedStatement {
   return { ...rest, pieces };
 }
 
-function refused({ code, text }: Refusal): Packed {
-  return { refusal: { code, text } };
+function refused({ code, text }: Refusal): PackedRefusal {
+  return { code, text };
 }
 
 export function readPacked(uploaded: readonly UploadedFile[]): Packed {
-  const files: PackedStatement[][] = [];
+  const files: (PackedStatement[] | PackedRefusal)[] = [];
   let rowCount = 0;
   for (const { name, bytes } of uploaded) {
     try {
@@ -39,8 +44,8 @@ export function readPacked(uploaded: readonly UploadedFile[]): Packed {
       if (rowCount > MAX_UPLOAD_ROWS) return refused(tooMuchAtOnce());
       files.push(statements.map(pack));
     } catch (error) {
-      if (error instanceof Refusal) return refused(aboutFile(name, error));
-      throw error;
+      if (!(error instanceof Refusal)) throw error;
+      files.push(refused(aboutFile(name, error)));
     }
   }
   return { files };

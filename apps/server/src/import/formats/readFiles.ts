@@ -5,13 +5,15 @@ import { Refusal } from '@savings-rate/domain/common/refusal';
 import { Semaphore } from 'async-mutex';
 import { eachInTurns } from '../../platform/turns';
 import { labelFrom } from './descriptions';
-import { readPacked, type Packed, type UploadedFile } from './packed';
+import { readPacked, type Packed, type PackedStatement, type UploadedFile } from './packed';
 import { tooMuchAtOnce } from './refusals';
 import type { FileRow, Statement } from './statement';
 
 export interface ReadFile {
   name: string;
   statements: Statement[];
+  /** Why the file has no statements. It names the file. */
+  refusal?: Refusal;
 }
 
 /** Reading this much takes less time than starting a thread. */
@@ -39,19 +41,25 @@ function readAll(files: readonly UploadedFile[]): Packed | Promise<Packed> {
   });
 }
 
-/** Reads files without stalling other requests. One that cannot be read refuses them all. */
+async function unpacked(packed: readonly PackedStatement[]): Promise<Statement[]> {
+  const statements: Statement[] = [];
+  for (const { pieces, ...rest } of packed) {
+    const rows: FileRow[] = [];
+    await eachInTurns(pieces, (piece) => rows.push(...(JSON.parse(piece) as FileRow[])));
+    statements.push({ ...rest, rows });
+  }
+  return statements;
+}
+
+/** Reads files without stalling other requests. Throws only when they are too much together. */
 export async function readFiles(files: readonly UploadedFile[]): Promise<ReadFile[]> {
   const packed = await readAll(files);
-  if ('refusal' in packed) throw new Refusal(packed.refusal.code, packed.refusal.text);
+  if ('code' in packed) throw new Refusal(packed.code, packed.text);
   const read: ReadFile[] = [];
   for (const [at, own] of packed.files.entries()) {
-    const statements: Statement[] = [];
-    for (const { pieces, ...rest } of own) {
-      const rows: FileRow[] = [];
-      await eachInTurns(pieces, (piece) => rows.push(...(JSON.parse(piece) as FileRow[])));
-      statements.push({ ...rest, rows });
-    }
-    read.push({ name: labelFrom(files[at]?.name) ?? '', statements });
+    const name = labelFrom(files[at]?.name) ?? '';
+    if ('code' in own) read.push({ name, statements: [], refusal: new Refusal(own.code, own.text) });
+    else read.push({ name, statements: await unpacked(own) });
   }
   return read;
 }

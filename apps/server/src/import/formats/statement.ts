@@ -35,21 +35,38 @@ export interface SignExample {
   writtenCents: Cents;
 }
 
-/** Clues to the sign of a purchase. What they mean depends on the type of account. */
+/** What each kind of evidence takes for the sign of a purchase. `signs.ts` weighs them. */
 export interface SignClues {
-  positiveCount: number;
-  negativeCount: number;
-  /** From rows that are worded as pay, interest, purchases or fees. */
-  byWording?: PurchaseSign;
+  /** From a column that says debit or credit on every row. */
+  byIndicator?: PurchaseSign;
+  /** From the bank's layout, or the file's format. */
+  byLayout?: PurchaseSign;
+  /** From the bank's words for the kinds of row. */
+  byType?: PurchaseSign;
   /** From a row that thanks for a payment, if the account is a card. */
   byCardPayment?: PurchaseSign;
   /** From a row that says no more than "Payment", if the account is a card. */
   byBarePayment?: PurchaseSign;
   /** From the running balance, if it is money held. On a card it is money owed. */
   byBalance?: PurchaseSign;
+  /** From rows that are worded as pay, interest, purchases or fees. */
+  byWording?: PurchaseSign;
+  positiveCount: number;
+  negativeCount: number;
   /** The places of the rows that are money in whatever the answer, in an OFX file with no minus signs. */
   settledRows?: number[];
   examples: SignExample[];
+}
+
+/** What is known of how an account's files with one layout are written. It is stored with the account. */
+export interface Answers {
+  dateOrder?: DateOrder;
+  /** Yields to what a file says. */
+  purchaseSign?: PurchaseSign;
+  /** The user flipped a preview's signs. Nothing outranks it. */
+  signOverride?: PurchaseSign;
+  /** No one's answer, but the sign that the account's last file turned out to have. */
+  byEarlierPayment?: PurchaseSign;
 }
 
 /** One account's part of a file. */
@@ -59,12 +76,22 @@ export interface Statement {
   cardMasks?: string[];
   /** The account's name in the file. */
   label?: string;
+  /** The last four digits in that name: `Checking (...4417)`. */
+  labelMask?: string;
   /** Counts from 1, where a file holds several accounts and identifies none. */
   part?: number;
   type?: AccountType;
   currency?: string;
   /** What the layout suggests, for the user to confirm. */
-  hints: { bank?: string; type?: AccountType; currency?: string };
+  hints: {
+    bank?: string;
+    /** The budgeting app that wrote the file, whose layout says nothing of the account. */
+    app?: string;
+    /** The only type of account that the layout is known for. */
+    layoutType?: AccountType;
+    type?: AccountType;
+    currency?: string;
+  };
   /** The same for files with the same columns. Answers are remembered by it. */
   layout: string;
   rows: FileRow[];
@@ -72,12 +99,22 @@ export interface Statement {
   period?: DayRange;
   /** What the account holds; negative when it is owed. Without a date, it follows the last row. */
   balance?: { cents: Cents; date?: Day };
+  /** What it held before the oldest row, by the file's running balance. */
+  openingCents?: Cents;
+  /** Where the running balance jumps between two rows, with the money out that the file lacks there. */
+  jumps?: (DayRange & { cents: Cents })[];
+  /** A running balance that rises with purchases is money owed. */
+  balanceShows?: 'held' | 'owed';
+  /** The `providerTxnId` of each row, in any file, that the bank has since replaced or deleted. */
+  correctedIds?: string[];
+  /** The order that the file's dates show, where they are written in a way that needs one. */
+  dateOrder?: DateOrder;
   /** The file does not settle the date order. Until it is answered, the rows are month first. */
   dateDoubt?: DateExample[];
   /** The file does not settle the sign. Until it is answered, negative amounts are money out. */
   signDoubt?: SignClues;
-  /** The sign that a payment row shows for the purchases in a card's one column of amounts. */
-  byCardPayment?: PurchaseSign;
+  /** The sign that was taken for a purchase, once there is no doubt. */
+  purchaseSign?: PurchaseSign;
 }
 
 /** From the first row to the last. */

@@ -26,7 +26,9 @@ export const FIXTURES = Object.entries(
 );
 
 export function read(content: Buffer | string, type?: AccountType, answers: Answers = {}): Statement[] {
-  return readStatements(Buffer.from(content)).map((own) => withAnswers(own, answers, own.type ?? type));
+  return readStatements(Buffer.from(content)).map((own) =>
+    withAnswers(own, answers, { type: own.type ?? type }),
+  );
 }
 
 /** Each row of a checking account's lines as its amount, positive for money in, and its description. */

@@ -13,6 +13,10 @@ const TEXT_IN =
   /payroll|\bpaie\b|salary|salaire|paycheck|\bdir(?:ect)? dep|^(?:mobile |atm |e?check )?deposit|^depot|interest (?:paid|earned|received|credit)|refund|remboursement d.achat|transfer (?:received|from)/;
 const TEXT_OUT =
   /purchase|\bachat|withdrawal|\bretrait|\bfee\b|\bfrais\b|service charge|interest charge|bill pay|^che(?:ck|que) ?#? ?\d|transfer (?:sent|to)\b/;
+const CATEGORY_IN =
+  /(?:income|revenus?|paychecks?|salary|salaire|wages|refunds?|remboursements?)$|^(?:pay|paie|payroll|bonus|deposits?|depots?|credits?|returns?)$/;
+const CATEGORY_EITHER_WAY =
+  /^(?:|payments?|paiements?|other|autres?|uncategori[sz]ed)$|transfer|virement|interest|interet|adjust|credit|reimburs|invest|saving|epargne/;
 const UNDONE = /return|revers|rebate|waive|cancel|annul/;
 const CARD_PAYMENT =
   /(?:pay?ment|pymt|paiemen ?t).{0,20}(?:thank|merci)|^(?:payment received|paiement recu)/i;
@@ -27,6 +31,13 @@ export function plainDirection(cell: string): Direction | undefined {
 export function typeDirection(cell: string): Direction | undefined {
   const words = fold(cell).replaceAll('_', ' ');
   return plainDirection(words) ?? (TYPE_IN.test(words) ? 1 : TYPE_OUT.test(words) ? -1 : undefined);
+}
+
+/** From a category. One that could go either way says nothing, and any other is a kind of spending. */
+export function categoryDirection(cell: string): Direction | undefined {
+  const words = fold(cell);
+  if (CATEGORY_IN.test(words)) return 1;
+  return CATEGORY_EITHER_WAY.test(words) ? undefined : -1;
 }
 
 export function textDirection(description: string): Direction | undefined {

@@ -1,10 +1,18 @@
 import { dayOfMonth, daysBetween, type Day } from '@savings-rate/domain/common/calendar';
 import type { DateReadings } from '../dates';
 import { badDate, mixedDates } from '../refusals';
-import { spanOf } from '../statement';
+import { spanOf, type DateOrder } from '../statement';
 import type { CsvRow } from './entries';
 
 type Order = keyof DateReadings;
+
+export interface FileDates {
+  order: Order;
+  /** The dates read either month first or day first. */
+  isInDoubt: boolean;
+  /** The order that a day above 12 proves. */
+  shown?: DateOrder;
+}
 
 const ORDERS: readonly Order[] = ['mdy', 'dmy', 'ymd'];
 const YEAR_DAYS = 366;
@@ -29,11 +37,8 @@ function refuseHalfConverted(entries: readonly CsvRow[]): void {
     throw mixedDates(first.line, first.writtenDate);
 }
 
-/** The order of a file's dates. When it is in doubt, they read either month first or day first. */
-export function dateOrderOf(
-  entries: readonly CsvRow[],
-  isBankMonthFirst: boolean,
-): { order: Order; isInDoubt: boolean } {
+/** The order of a file's dates. */
+export function dateOrderOf(entries: readonly CsvRow[], isBankMonthFirst: boolean): FileDates {
   const dates = new Set<DateReadings>();
   let possible = ORDERS;
   for (const entry of entries) {
@@ -56,7 +61,9 @@ export function dateOrderOf(
     if (odd && length > YEAR_DAYS) throw badDate(odd.line, odd.writtenDate);
   }
   const differs = [...dates].some(({ mdy, dmy }) => mdy !== dmy);
-  if (order !== 'mdy' || !possible.includes('dmy') || !differs) return { order, isInDoubt: false };
+  if (order === 'ymd' || !differs) return { order, isInDoubt: false };
+  if (!(possible.includes('mdy') && possible.includes('dmy')))
+    return { order, isInDoubt: false, shown: order };
 
   // A spreadsheet may have turned the bank's dates around: then every row falls on one day of the month.
   const isOneDay =

@@ -50,7 +50,7 @@ function hasStatus(
   return status?.some((at) => fits(cells[at] ?? '')) ?? false;
 }
 
-function movedNoMoney(cells: readonly string[], columns: Columns): boolean {
+export function movedNoMoney(cells: readonly string[], columns: Columns): boolean {
   return hasStatus(cells, columns, isVoid) || isWalletHold(cellAt(cells, columns.type));
 }
 

@@ -8,11 +8,13 @@ export interface Layout {
   header?: string;
   /** For names that other banks use too: the only other columns that there may be. */
   only?: string;
-  /** For a file with no header: fits its first transaction, with `|` between the cells. */
+  /** Fits the first transaction, with `|` between the cells. Alone, it is for a file with no header. */
   row?: RegExp;
   /** For a file with no header: the roles of its columns. Of several `in` or `out`, the first filled counts. */
   columns?: Partial<Record<Role, number[]>>;
   bank?: string;
+  /** A budgeting app, whose export holds any bank's accounts. */
+  app?: string;
   type?: AccountType;
   currency?: string;
   /** The bank writes 11/02/2026 for November 2. */
@@ -73,7 +75,9 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'MBNA', ...CANADA, ...CARD, monthFirst: true, header: 'Posted Date,Payee,Address,Amount', only: '' },
   { bank: 'PC Financial', ...CANADA, monthFirst: true, header: 'Description,Type,Card Holder Name,Date,Time,Amount' },
   { bank: 'Rogers Bank', ...CANADA, ...CARD, purchases: 'positive', header: 'Activity Type,Merchant Category Description,Merchant Name,Name on Card' },
-  // US Bank and Tangerine.
+  { bank: 'US Bank', ...US, header: 'Date,Transaction,Name,Memo,Amount', row: /^\d{4}-\d\d-\d\d\|.*\.\d\d$|usbank|; ?\d{5};|\.\d{4}$/i },
+  { bank: 'Tangerine', ...CANADA, monthFirst: true, header: 'Date,Transaction,Name,Memo,Amount', row: /^[^|]+\|(?:other|pos|atm)\||\|(?:interac|eft|internet|interest paid)\b/i },
+  // One of those two.
   { monthFirst: true, purchases: 'negative', header: 'Date,Transaction,Name,Memo,Amount' },
   { bank: 'Tangerine', ...CANADA, ...CARD, monthFirst: true, header: 'Transaction date,Transaction,Name,Memo,Amount' },
   { bank: 'RBC', ...CANADA, monthFirst: true, header: 'Account Type,Account Number,Transaction Date,Description 1,Description 2' },
@@ -92,8 +96,18 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'Wealthsimple', ...CANADA, ...CHECKING, header: 'date,transaction,description,amount,balance', only: 'currency' },
   { bank: 'Wealthsimple', ...CANADA, ...CARD, purchases: 'positive', header: 'transaction_date,post_date,type,details,amount,currency' },
   { bank: 'Wealthsimple', ...CANADA, ...CARD, header: 'transaction_date,transaction_type,status,merchant,amount,currency', only: 'category' },
-  // TD Canada Trust: date, description, out, in, balance.
-  { monthFirst: true, row: /^[^|]+\|[^|]*[a-z][^|]*\|(?:[\d.]+\||\|[\d.]+)\|-?[\d.]+$/i },
+  { bank: 'Tangerine', ...CANADA, ...CARD, monthFirst: true, header: 'Date de l’opération,Transaction,Nom,Description,Montant', only: '' },
+  { bank: 'Tangerine', ...CANADA, monthFirst: true, header: 'Date,Transaction,Nom,Description,Montant', only: '' },
+  // Date, description, out, in, and then a card's number or a balance.
+  { bank: 'CIBC', currency: 'CAD', ...CARD, row: /^[^|]+\|[^|]+\|(?:[\d.]+\||\|[\d.]+)\|\d{4}\*{8}\d{4}\|*$/ },
+  { bank: 'CIBC', currency: 'CAD', row: /^\d{4}-\d\d-\d\d\|[^|]*[a-z][^|]*\|(?:[\d.]+\||\|[\d.]+)$/i },
+  { bank: 'TD', currency: 'CAD', monthFirst: true, row: /^[^|]+\|[^|]*[a-z][^|]*\|(?:[\d.]+\||\|[\d.]+)\|-?[\d.]+$/i },
+  { app: 'Mint', monthFirst: true, header: 'Date,Original Description,Amount,Transaction Type,Account Name' },
+  { app: 'Monarch', purchases: 'negative', header: 'Date,Merchant,Account,Original Statement,Amount' },
+  { app: 'YNAB', header: 'Account,Flag,Date,Payee,Outflow,Inflow' },
+  // Outside Canada, few of our users' banks write in French.
+  { currency: 'CAD', header: 'Montant' },
+  { currency: 'CAD', header: 'Solde' },
 ];
 
 function fitsHeader({ header, only }: Layout, names: readonly string[]): boolean {
@@ -106,5 +120,7 @@ function fitsHeader({ header, only }: Layout, names: readonly string[]): boolean
 export function layoutFor(header: readonly string[] | undefined, firstRow: readonly string[]): Layout {
   const names = header?.map(headerWords);
   const row = firstRow.map((cell) => cell.slice(0, 100)).join('|');
-  return LAYOUTS.find((layout) => (names ? fitsHeader(layout, names) : layout.row?.test(row))) ?? {};
+  const fits = (layout: Layout): boolean =>
+    (names ? fitsHeader(layout, names) : !layout.header) && (layout.row?.test(row) ?? true);
+  return LAYOUTS.find(fits) ?? {};
 }

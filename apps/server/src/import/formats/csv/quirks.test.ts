@@ -103,10 +103,61 @@ describe('Cash App’s Account column', () => {
   });
 });
 
-test('the closing balance includes the newest rows, which have none yet', () => {
+describe('a running balance', () => {
+  const withBalances = (...lines) =>
+    read(['Date,Description,Amount,Balance', ...lines].join('\n'), 'checking')[0];
+  const pendingIn = ({ rows }) => rows.filter(({ pending }) => pending).map(({ description }) => description);
   const lines = ['2026-11-04,C,-1.00,', '2026-11-03,B,-5.00,90.00', '2026-11-02,A,-7.00,95.00'];
-  const [{ balance }] = read(['Date,Description,Amount,Balance', ...lines].join('\n'), 'checking');
-  expect(balance?.cents).toBe(8900);
+
+  test.each([[lines], [lines.toReversed()]])(
+    'that the newest rows lack shows that they are pending',
+    (own) => {
+      const statement = withBalances(...own);
+      expect(pendingIn(statement)).toEqual(['C']);
+      expect(statement).toMatchObject({
+        openingCents: 10_200,
+        balance: { cents: 9000 },
+        balanceShows: 'held',
+      });
+    },
+  );
+
+  test('that only some days’ rows have leaves nothing pending', () => {
+    expect(pendingIn(withBalances(...lines.toSpliced(2, 0, '2026-11-03,D,-2.00,')))).toEqual([]);
+  });
+
+  test('that the oldest row lacks leaves it posted', () => {
+    const statement = withBalances(...lines.slice(1), '2026-11-01,D,-2.00,');
+    expect([pendingIn(statement), statement.openingCents]).toEqual([[], 10_400]);
+  });
+
+  const week = [
+    '02,A,-1.00,99.00',
+    '03,B,-2.00,97.00',
+    '04,C,-3.00,94.00',
+    '04,D,-4.00,90.00',
+    '05,E,-5.00,85.00',
+    '06,F,-6.00,79.00',
+    '07,G,-7.00,72.00',
+    '08,H,-2.00,70.00',
+    '09,I,-1.00,69.00',
+  ].map((line) => `2026-11-${line}`);
+
+  test('that jumps shows between which days money is missing, and how much', () => {
+    expect(withBalances(...week.toSpliced(4, 1)).jumps).toEqual([
+      { from: '2026-11-04', to: '2026-11-06', cents: 500 },
+    ]);
+  });
+
+  test('does not jump where one day’s rows are in another order', () => {
+    const { jumps, openingCents } = withBalances(...week.toSpliced(2, 2, week[3], week[2]));
+    expect([jumps, openingCents]).toEqual([undefined, 10_000]);
+  });
+
+  test('that rises with purchases is money owed', () => {
+    const [card] = read('11/16/2026,ALDI,5.00,,25.00\n11/17/2026,LIDL,6.00,,31.00');
+    expect(card).toMatchObject({ openingCents: -2000, balance: { cents: -3100 }, balanceShows: 'owed' });
+  });
 });
 
 test('an account that starts each row of a file with no header keeps its rows apart', () => {
@@ -165,7 +216,11 @@ test('a spreadsheet’s sums below the last row are passed over', () => {
 test('an American Express card from Canada is in Canadian dollars', () => {
   const file =
     'Date,Date Processed,Description,Card Member,Account #,Amount\n13 Nov 2026,14 Nov 2026,IGA,PAT DOE,-11005,5.00';
-  expect(read(file)[0].hints).toEqual({ bank: 'American Express', type: 'credit', currency: 'CAD' });
+  expect(read(file)[0].hints).toMatchObject({
+    bank: 'American Express',
+    layoutType: 'credit',
+    currency: 'CAD',
+  });
 });
 
 test('money in comes first where the balance and the wording both say so', () => {

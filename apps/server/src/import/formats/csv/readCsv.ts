@@ -1,18 +1,21 @@
 import type { Day } from '@savings-rate/domain/common/calendar';
+import type { Cents } from '@savings-rate/domain/common/money';
 import { lastFourOf } from '../accountNumbers';
-import type { DateReadings } from '../dates';
 import { describe, labelFrom, merchantCodeFrom } from '../descriptions';
-import { accountNumberFrom, accountTypeFrom, currencyFrom } from '../identity';
+import { accountNumberFrom, accountTypeFrom, currencyFrom, isAccountName, maskIn } from '../identity';
 import { badDate, tooManyAccounts } from '../refusals';
+import { purchaseSignOf, readsAsCard } from '../signs';
 import { MAX_FILE_ACCOUNTS, spanOf, type DateExample, type FileRow, type Statement } from '../statement';
-import { chainOf } from './balances';
+import { balancesOf } from './balances';
 import { cellAt, shapeOf, type Shape } from './columns';
-import { dateOrderOf } from './dateOrder';
-import { entriesOf, type CsvRow } from './entries';
-import { withFees } from './fees';
+import { dateOrderOf, type FileDates } from './dateOrder';
+import { directed } from './directions';
+import { entriesOf, movedNoMoney, type CsvRow } from './entries';
+import { lessFees } from './fees';
 import { currencyInHeader, headerWords } from './headers';
-import { signsOf } from './signs';
+import { signCluesOf } from './signClues';
 import { readTable } from './table';
+import { withUnpostedRows } from './unposted';
 import { isPay, PENDING_PREFIX } from '../wording';
 
 const EXAMPLE_COUNT = 3;
@@ -63,20 +66,24 @@ function cardMasksOf(entries: readonly CsvRow[], { columns }: Shape): string[] |
   return masks.length > 0 ? [...new Set(masks)].slice(0, MOST_CARDS) : undefined;
 }
 
-/** The balance after the newest posted row, turned so that money owed is negative. */
-function closingBalance(entries: readonly CsvRow[], rows: readonly FileRow[]): Statement['balance'] {
-  const steps = entries.flatMap(({ balance, pending }, at) =>
-    pending ? [] : [{ balance, cents: -(rows[at]?.amountCents ?? 0) }],
-  );
-  const chain = chainOf(steps);
-  if (!chain) return undefined;
-  // The newest rows may have no balance yet.
-  let since = 0;
-  for (const { balance, cents } of chain.newestFirst ? steps : steps.toReversed()) {
-    if (balance !== undefined) return { cents: chain.effect * balance + since || 0 };
-    since += cents;
-  }
-  return undefined;
+type Signs = Pick<Statement, 'purchaseSign' | 'signDoubt'> & { inflows: Cents[]; isCard: boolean };
+
+/** Each entry's amount, positive for money in. In doubt, as the file wrote it. */
+function signsOf(written: readonly CsvRow[], descriptions: readonly string[], shape: Shape): Signs {
+  const ownWay = directed(written, descriptions, shape);
+  const entries = ownWay ?? written;
+  const clues = signCluesOf(entries, descriptions, shape);
+  const sign = ownWay ? 'negative' : purchaseSignOf(clues);
+  const gross = entries.map(({ cents }) => (sign === 'positive' ? -cents : cents));
+  const net = lessFees(gross, entries, shape.layout, sign !== undefined);
+  // Fees that add up only when taken off the amounts show which sign is money out.
+  const purchaseSign = sign ?? (net && 'negative');
+  return {
+    inflows: net ?? gross,
+    purchaseSign,
+    signDoubt: purchaseSign ? undefined : clues,
+    isCard: readsAsCard(clues),
+  };
 }
 
 function partiesOf({ cells }: CsvRow, { columns }: Shape): string[] {
@@ -101,17 +108,15 @@ function dateExamples(entries: readonly CsvRow[], rows: readonly FileRow[]): Dat
   return [...examples.values()];
 }
 
-function statementOf(
-  entries: CsvRow[],
-  shape: Shape,
-  dates: { order: keyof DateReadings; isInDoubt: boolean },
-): Statement {
+function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Statement {
   const { columns, header, layout } = shape;
   const firstCells = entries[0]?.cells ?? [];
   const typeWord = labelFrom(cellAt(firstCells, columns.accountType));
   const isCode = !header && typeWord !== undefined;
-  const number = accountNumberFrom(cellAt(firstCells, columns.accountNumber), isCode ? typeWord : undefined);
-  const label = labelFrom(cellAt(firstCells, columns.accountName));
+  const account = cellAt(firstCells, columns.accountNumber);
+  const number = accountNumberFrom(account, isCode ? typeWord : undefined);
+  // A column called Account holds numbers, names, or names that end in a number.
+  const label = labelFrom(cellAt(firstCells, columns.accountName) || (isAccountName(account) ? account : ''));
   const texts = [...(columns.description ?? []), ...(columns.memo ?? [])];
   const headerCurrencies = header?.map(currencyInHeader);
   // A pending row with no date is as new as the newest row.
@@ -150,8 +155,7 @@ function statementOf(
     };
   });
   const descriptions = rows.map(({ description }) => description);
-  const signs = signsOf(entries, descriptions, shape);
-  const { inflows, doubt, isCard, byCardPayment } = withFees(signs, entries, layout);
+  const { inflows, isCard, ...signs } = signsOf(entries, descriptions, shape);
   rows.forEach((row, at) => (row.amountCents = -(inflows[at] ?? 0) || 0));
 
   const cardMasks = cardMasksOf(entries, shape);
@@ -160,15 +164,25 @@ function statementOf(
   // A bank may use its card's columns for checking too, and nobody is paid onto a card.
   const isPaidInto =
     likelyType === 'credit' && rows.some((row) => row.amountCents < 0 && isPay(row.description));
+  const steps = rows.flatMap(({ date, postedDate = date, amountCents, pending }, at) =>
+    pending ? [] : [{ day: postedDate, cents: -amountCents, balance: entries[at]?.balance }],
+  );
+  const isWhole =
+    rows.every(({ currency }) => currency === rows[0]?.currency) &&
+    !entries.some(({ pending, balance }) => pending && balance !== undefined) &&
+    !shape.body.some(({ cells }) => movedNoMoney(cells, columns));
   const examples = dates.isInDoubt ? dateExamples(entries, rows) : [];
   return {
     number,
     cardMasks,
     label: label ?? (number ? undefined : typeWord),
+    labelMask: maskIn(label),
     type: accountTypeFrom(typeWord),
     currency: rows[0]?.currency,
     hints: {
       bank: layout.bank,
+      app: layout.app,
+      layoutType: layout.type,
       type: accountTypeFrom(label) ?? (isPaidInto ? 'checking' : likelyType),
       currency: layout.currency,
     },
@@ -177,10 +191,10 @@ function statementOf(
       .sort()
       .join(),
     rows,
-    balance: closingBalance(entries, rows),
+    ...balancesOf(steps, layout.type === 'credit', isWhole),
+    dateOrder: dates.shown,
     dateDoubt: examples.length > 0 ? examples : undefined,
-    signDoubt: doubt,
-    byCardPayment,
+    ...signs,
   };
 }
 
@@ -189,7 +203,9 @@ export function readCsv(text: string): Statement[] {
   const shape = shapeOf(lines);
   const entries = entriesOf(shape, separator);
   const dates = dateOrderOf(entries, shape.layout.monthFirst === true);
-  const statements = byAccount(entries, shape).map((own) => statementOf(own, shape, dates));
+  const statements = byAccount(entries, shape).map((own) =>
+    statementOf(withUnpostedRows(own, shape.columns, dates.order), shape, dates),
+  );
   if (statements.length > 1) statements.forEach((statement, at) => (statement.part = at + 1));
   return statements;
 }
