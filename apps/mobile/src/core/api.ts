@@ -3,12 +3,13 @@ import axios, { isAxiosError } from 'axios';
 import { commonTexts } from '../i18n/common';
 import { currentLocale, translator } from '../i18n/texts';
 import { device } from './device';
+import { serverUrl } from './preferences';
 import { endSession, useSession, type Ending } from './session';
 
 const TIMEOUT_MS = 20_000;
 
 /** Calls our server as the signed-in user, in their language. Edits go through `submit` instead. */
-export const api = axios.create({ baseURL: device.serverUrl, timeout: TIMEOUT_MS });
+export const api = axios.create({ timeout: TIMEOUT_MS });
 
 function bearer(): string | undefined {
   const { user } = useSession.getState();
@@ -17,6 +18,7 @@ function bearer(): string | undefined {
 
 api.interceptors.request.use(
   (request) => {
+    request.baseURL = serverUrl();
     request.headers.set('Authorization', bearer()).set('Accept-Language', currentLocale());
     return request;
   },
@@ -42,12 +44,17 @@ export interface Problem {
   status?: number;
 }
 
+export function unreachableText(): string {
+  const t = translator(commonTexts);
+  return device.choosesServer ? t('cannotReach', { address: serverUrl() }) : t('needsConnection');
+}
+
 /** What to tell the user about a failed call or a Refusal. */
 export function problemOf(error: unknown): Problem {
   const t = translator(commonTexts);
   if (error instanceof Refusal) return { code: error.code, message: error.text[currentLocale()] };
   if (!isAxiosError<Partial<Problem> | undefined>(error)) return { code: 'unknown', message: t('failed') };
-  if (!error.response) return { code: 'offline', message: t('needsConnection') };
+  if (!error.response) return { code: 'offline', message: unreachableText() };
   const { status, data } = error.response;
   return { code: data?.code ?? 'unknown', message: data?.message ?? t('failed'), status };
 }

@@ -4,10 +4,8 @@ import * as SecureStore from 'expo-secure-store';
 import type { StateStorage } from 'zustand/middleware';
 import type { Device } from './device';
 
-const serverUrl = (process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://127.0.0.1:3000').replace(/\/$/, '');
-
 // Left to itself, NetInfo would ping a third party. Syncing already tells whether our server answers.
-NetInfo.configure({ reachabilityUrl: `${serverUrl}/health`, reachabilityShouldRun: () => false });
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
 const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -20,7 +18,8 @@ const keychain = (): StateStorage => ({
 const nothing = (): void => undefined;
 
 export const device: Device = {
-  serverUrl,
+  serverUrl: process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/$/, '') ?? '',
+  choosesServer: true,
   settings: keychain,
   secrets: keychain,
   newId: randomUUID,

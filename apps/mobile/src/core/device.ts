@@ -2,7 +2,10 @@ import type { StateStorage } from 'zustand/middleware';
 
 /** What differs between a browser and a phone, apart from components. */
 export interface Device {
+  /** The server until the user names another. Empty on a phone whose build names none. */
   serverUrl: string;
+  /** A browser's server is the one that served the page. */
+  choosesServer: boolean;
   /** Outlives the app. */
   settings(): StateStorage;
   /** Holds the session token: the keychain on phones, nothing in a browser. */
@@ -24,6 +27,7 @@ function listen(events: string[], listener: (event: Event) => void): () => void 
 
 export const device: Device = {
   serverUrl: (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL) || window.location.origin,
+  choosesServer: false,
   settings: () => localStorage,
   secrets: () => ({ getItem: () => null, setItem: () => undefined, removeItem: () => undefined }),
   // `randomUUID` is missing on plain HTTP, as on a home network.

@@ -11,6 +11,9 @@ interface Preferences {
   theme: ThemeChoice;
   /** Follows the profile while someone is signed in. */
   locale: Locale;
+  /** The language was chosen before signing in, so the profile follows it this once. */
+  isLocaleChosen?: boolean;
+  serverUrl?: string;
 }
 
 /** This device's own choices. Change one with `usePreferences.setState`. */
@@ -20,3 +23,7 @@ export const usePreferences = create<Preferences>()(
     storage: createJSONStorage(device.settings),
   }),
 );
+
+export function serverUrl(preferences = usePreferences.getState()): string {
+  return preferences.serverUrl ?? device.serverUrl;
+}

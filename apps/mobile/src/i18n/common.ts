@@ -33,6 +33,10 @@ export const commonTexts = defineTexts('common', {
   discard: ['Discard', 'Abandonner'],
   keepEditing: ['Keep editing', 'Continuer la saisie'],
   failed: ['Something went wrong. Please try again.', 'Un problème est survenu. Veuillez réessayer.'],
+  cannotReach: [
+    'This needs a connection to {{address}}, which does not answer. Check yours and try again.',
+    'Une connexion à {{address}} est nécessaire, mais rien ne répond. Vérifiez la vôtre et réessayez.',
+  ],
   needsConnection: [
     'This needs a connection. Check yours and try again.',
     'Une connexion est nécessaire. Vérifiez la vôtre et réessayez.',

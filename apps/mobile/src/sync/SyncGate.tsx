@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../components/Button';
 import { EmptyState, LoadingPage } from '../components/EmptyState';
-import { signOut } from '../core/api';
+import { signOut, unreachableText } from '../core/api';
 import { commonTexts } from '../i18n/common';
 import { useTexts } from '../i18n/texts';
 import { syncNow } from './actions';
@@ -13,10 +13,12 @@ import { syncTexts } from './texts';
 function FirstSync(): ReactNode {
   const t = useTexts(syncTexts);
   const common = useTexts(commonTexts);
-  if (!useTrouble()) return <LoadingPage />;
+  const trouble = useTrouble();
+  if (!trouble) return <LoadingPage />;
+  const message = trouble === 'offline' ? unreachableText() : common('failed');
   return (
     <View role="main" className="flex-1 p-4">
-      <EmptyState level={1} icon="cloud-offline" title={t('unreachableTitle')} message={t('unreachable')}>
+      <EmptyState level={1} icon="cloud-offline" title={t('unreachableTitle')} message={message}>
         <Button label={common('retry')} onPress={() => void syncNow()} />
         <Button kind="quiet" label={t('signOut')} onPress={() => signOut('expired')} />
       </EmptyState>

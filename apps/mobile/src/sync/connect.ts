@@ -27,8 +27,12 @@ function connect(userId: string): (ending: Ending | null) => void {
   });
 
   function followLanguage(): void {
-    const locale = engine.ready ? engine.ledger.profile.locale : undefined;
-    if (locale && locale !== usePreferences.getState().locale) usePreferences.setState({ locale });
+    if (!engine.ready) return;
+    const { locale, isLocaleChosen } = usePreferences.getState();
+    const stored = engine.ledger.profile.locale;
+    if (!isLocaleChosen && stored === locale) return;
+    usePreferences.setState({ locale: isLocaleChosen ? locale : stored, isLocaleChosen: false });
+    if (isLocaleChosen && stored !== locale) engine.submit({ name: 'editProfile', input: { locale } });
   }
 
   function open(): void {

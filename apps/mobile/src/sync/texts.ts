@@ -21,9 +21,5 @@ export const syncTexts = defineTexts('sync', {
     'Cet appareil n’a pas pu stocker votre modification. Gardez l’application ouverte jusqu’à sa synchronisation.',
   ],
   unreachableTitle: ['We can’t reach the server', 'Le serveur est injoignable'],
-  unreachable: [
-    'Your numbers will appear as soon as the connection is back.',
-    'Vos chiffres s’afficheront dès le retour de la connexion.',
-  ],
   signOut: ['Sign out', 'Se déconnecter'],
 });

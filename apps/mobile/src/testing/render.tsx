@@ -16,6 +16,7 @@ interface AppOptions extends LedgerContents {
   /** The screen's address after `/app/`, such as `goals` or `transactions/t1`. */
   path?: string;
   signedOut?: boolean;
+  serverUrl?: string;
   /** Runs before the app starts, to add routes or move the clock. */
   prepare?: (server: FakeServer) => void;
 }
@@ -29,6 +30,7 @@ export async function settle(): Promise<void> {
 export async function renderApp({
   path,
   signedOut,
+  serverUrl = 'http://127.0.0.1:3000',
   prepare,
   ...contents
 }: AppOptions = {}): Promise<FakeServer> {
@@ -36,7 +38,7 @@ export async function renderApp({
   prepare?.(server);
   api.defaults.adapter = (config) => server.answer(config);
   Linking.getInitialURL = () => Promise.resolve(path === undefined ? null : `savingsrate://app/${path}`);
-  usePreferences.setState({ locale: 'en', theme: 'system' });
+  usePreferences.setState({ locale: 'en', theme: 'system', isLocaleChosen: false, serverUrl });
   if (!signedOut) {
     startSession(TEST_USER);
     await syncNow();

@@ -2,7 +2,7 @@ import { refusal } from '@savings-rate/domain/common/refusal';
 import { screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { press, type } from '../../testing/acts';
-import { renderApp, TEST_USER } from '../../testing/render';
+import { renderApp, settle, TEST_USER } from '../../testing/render';
 
 test('signs in, and keeps the token in the keychain of this device only', async () => {
   const server = await renderApp({ signedOut: true });
@@ -64,4 +64,34 @@ test('shows a refusal or a missing connection, and keeps what was typed', async 
   await press('Sign in');
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('wrong horse');
+});
+
+test('French chosen at sign-in holds, and becomes the account’s language', async () => {
+  const server = await renderApp({ signedOut: true });
+  server.on('POST /auth/sign-in', () => TEST_USER);
+  await press('Français', 'radio');
+  await type('Courriel', 'epargne@example.ca');
+  await type('Mot de passe', 'cheval correct');
+  await press('Se connecter');
+  expect(await screen.findByRole('tab', { name: 'Accueil' })).toBeOnTheScreen();
+  await settle();
+  expect(server.ledger.profile.locale).toBe('fr-CA');
+});
+
+test('a build that names no server asks for one, and names it when it cannot be reached', async () => {
+  const server = await renderApp({ signedOut: true, serverUrl: '' });
+  server.on('GET https://savings.example.org/health', () => ({}));
+  await type('Server address', 'typo.example.org');
+  await press('Connect');
+  expect(await screen.findByText(/answers at https:..typo.example.org/)).toBeOnTheScreen();
+  await type('Server address', ' savings.example.org/');
+  await press('Connect');
+  await screen.findByText('Server: https://savings.example.org');
+
+  server.reachable = false;
+  await type('E-mail', 'saver@example.com');
+  await type('Password', 'correct horse');
+  await press('Sign in');
+  expect(await screen.findByText(/connection to https:..savings.example.org/)).toBeOnTheScreen();
+  expect(SecureStore.getItem('savings-rate.preferences')).toContain('https://savings.example.org');
 });

@@ -17,6 +17,17 @@ export const authTexts = defineTexts('auth', {
   demo: ['Try the sample household', 'Essayer le ménage fictif'],
   forgot: ['Forgot your password?', 'Mot de passe oublié?'],
   trial: ['14 days of Pro, free. No card needed.', '14 jours de Pro gratuits, sans carte.'],
+  server: ['Server address', 'Adresse du serveur'],
+  serverHint: [
+    'Where you open the app in a browser, such as savings.example.org.',
+    'Celle qui ouvre l’application dans un navigateur, comme epargne.example.org.',
+  ],
+  connect: ['Connect', 'Continuer'],
+  noServerAt: [
+    'No Savings Rate server answers at {{address}}.',
+    'Aucun serveur Taux d’épargne ne répond à {{address}}.',
+  ],
+  changeServer: ['Server: {{address}}', 'Serveur\u00a0: {{address}}'],
   deleted: [
     'This account was deleted. Its data has been erased from this device.',
     'Ce compte a été supprimé. Ses données ont été effacées de cet appareil.',

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { api, problemOf, type Problem } from '../../../core/api';
-import { device } from '../../../core/device';
+import { serverUrl } from '../../../core/preferences';
 import type { StackParams } from '../../../navigation/routes';
 import { useScheme } from '../../../theme/theme';
 
@@ -11,7 +11,7 @@ interface LinkPage {
 
 /** Behind a proxy the server may not know its public address, but the app does. */
 function onOurServer(url: string): string {
-  return url.replace(/^\w+:\/\/[^/]+/, () => device.serverUrl);
+  return url.replace(/^\w+:\/\/[^/]+/, () => serverUrl());
 }
 
 /** Asks for the link page's address once, as a new address would restart the page. */
