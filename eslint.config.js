@@ -88,6 +88,21 @@ export default typescript.config(
     },
   },
   {
+    files: ['packages/domain/src/**', 'apps/mobile/src/**'],
+    ignores: TESTS,
+    rules: {
+      // TypeScript's libraries cannot be loaded without these.
+      'no-restricted-properties': [
+        'error',
+        ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes lacks it.',
+        })),
+      ],
+    },
+  },
+  {
     files: ['apps/mobile/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': pluginNamed('react-hooks') },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },

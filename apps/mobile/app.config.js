@@ -6,6 +6,12 @@ const FACE_ID = {
   en: 'Face ID unlocks the app, so that only you see your finances.',
   fr: 'Face ID déverrouille l’application pour que vos finances restent privées.',
 };
+// The link page's file chooser offers the camera, and iOS ends an app that lacks these texts.
+const captureTexts = (text) => ({ NSCameraUsageDescription: text, NSMicrophoneUsageDescription: text });
+const CAPTURE = {
+  en: 'The file chooser offers this, but the app only reads statement files. You can decline.',
+  fr: 'Le sélecteur de fichiers le propose, mais l’application ne lit que des relevés. Vous pouvez refuser.',
+};
 
 module.exports = {
   name: 'Savings Rate',
@@ -16,14 +22,18 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   locales: {
     fr: {
-      ios: { CFBundleDisplayName: 'Taux d’épargne', NSFaceIDUsageDescription: FACE_ID.fr },
+      ios: {
+        CFBundleDisplayName: 'Taux d’épargne',
+        NSFaceIDUsageDescription: FACE_ID.fr,
+        ...captureTexts(CAPTURE.fr),
+      },
       android: { app_name: 'Taux d’épargne' },
     },
   },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, ...captureTexts(CAPTURE.en) },
   },
   android: {
     package: APP_ID,
@@ -42,6 +52,8 @@ module.exports = {
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
+    // Built with Xcode 27, an app without a scene manifest cannot start.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID.en }],
     ['expo-secure-store', { faceIDPermission: FACE_ID.en }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
