@@ -40,12 +40,59 @@ test('acceptance 5: a contribution reaches the goal, with one congratulation acr
   await contribute(page, '100');
   await see(page, 'Reached');
   await expect.poll(async () => (await user.sync()).get('goal', 'trip')?.congratulated).toBe(true);
+  await see(page, 'Congratulations!');
   await press(other, 'Refresh');
   await see(other, 'Reached');
   await press(other, /^Trip/);
   await contribute(other, '5');
   await see(other, '$1,005');
   expect(await Promise.all(counts.map((count) => count()))).toEqual([1, 0]);
+});
+
+test('two browsers that each reach the goal offline congratulate once between them', async () => {
+  const { server, user } = await withTrip();
+  const pages = [
+    await openSignedIn(server, user, { path: '/app/goals/trip' }),
+    await openSignedIn(server, user, { path: '/app/goals/trip' }),
+  ];
+  const counts = [];
+  for (const page of pages) {
+    await see(page, '$900');
+    counts.push(await countCongratulations(page));
+    await page.context().setOffline(true);
+    await contribute(page, '100');
+    await see(page, 'Reached');
+  }
+  await pages[0].context().setOffline(false);
+  await see(pages[0], 'Congratulations!');
+  await pages[1].context().setOffline(false);
+  await see(pages[1], '$1,100');
+  expect(await Promise.all(counts.map((count) => count()))).toEqual([1, 0]);
+});
+
+test('a typo that is removed does not use up the congratulation', async () => {
+  const { server, user } = await withTrip();
+  const page = await openSignedIn(server, user, { path: '/app/goals/trip' });
+  await contribute(page, '1000');
+  await page.getByText('Congratulations!').click();
+  await press(page, /^Remove \$1,000/);
+  await press(page, 'Remove');
+  await see(page, '$100 to go');
+  await contribute(page, '100');
+  await see(page, 'Congratulations!');
+  expect((await user.sync()).all('contribution')).toMatchObject([{ amountCents: 10_000 }]);
+});
+
+test('reached goals leave Home to the active ones', async () => {
+  const { server, user } = await withTrip();
+  await server.addRows(user, [['2026-11-13', 5000, 'NORTHWIND PAYROLL']]);
+  for (const id of ['Car', 'Desk', 'Sofa']) {
+    await user.edit('createGoal', { id, name: id, priority: 1, targetCents: 100, startingCents: 100 });
+    await user.edit('claimCongratulation', { id, claim: 'elsewhere' });
+  }
+  const page = await openSignedIn(server, user);
+  await see(page, '$900 of $1,000');
+  expect(await page.getByText('$1 of $1').count()).toBe(2);
 });
 
 test('acceptance 9: a goal renamed offline shows at once, and syncs when back online', async () => {

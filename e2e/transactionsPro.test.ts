@@ -39,7 +39,8 @@ test('allocations stay within the amount, and reach the goal and the context', a
   await amount(page, 1).fill('70');
   await press(page, 'Add a line');
   await choose(page, /^Goal or context, line 2/, 'Business');
-  await amount(page, 2).fill('50.01');
+  expect(await amount(page, 2).inputValue()).toBe('120');
+  await amount(page, 2).fill('120.01');
   await see(page, 'Allocations cannot exceed $120.00.');
   expect(await save(page).isDisabled()).toBe(true);
   await amount(page, 2).fill('20');

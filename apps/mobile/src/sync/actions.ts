@@ -1,27 +1,11 @@
-import type { Change } from '@savings-rate/domain/ledger/change';
 import type { Edit, EditInput, EditName } from '@savings-rate/domain/edits/edits';
-import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import { Refusal } from '@savings-rate/domain/common/refusal';
 import { showError } from '../components/toast';
 import { api, problemOf } from '../core/api';
 import { useActiveEngine } from './active';
 
-export interface OwnEdit {
-  edit: Edit;
-  changes: readonly Change[];
-  /** With the edit applied. */
-  ledger: Ledger;
-}
-
 const BANK_TIMEOUT_MS = 60_000;
 const SLOW_BANK_WAIT_MS = 4000;
-const observers = new Set<(own: OwnEdit) => void>();
-
-/** Calls back after each edit made on this device, until the returned function is called. */
-export function observeOwnEdits(observer: (own: OwnEdit) => void): () => void {
-  observers.add(observer);
-  return () => observers.delete(observer);
-}
 
 /** Applies an edit at once and queues it; or returns why not, for a form to show. */
 export function trySubmit<Name extends EditName>(name: Name, input: EditInput<Name>): Refusal | undefined {
@@ -29,8 +13,7 @@ export function trySubmit<Name extends EditName>(name: Name, input: EditInput<Na
   if (!engine) return undefined;
   const edit = { name, input } as Edit;
   try {
-    const changes = engine.submit(edit);
-    for (const observer of observers) observer({ edit, changes, ledger: engine.ledger });
+    engine.submit(edit);
     return undefined;
   } catch (error) {
     if (error instanceof Refusal) return error;

@@ -84,6 +84,11 @@ export class SyncEngine {
     return this.copy.queue.filter((entry) => !entry.acknowledged).length;
   }
 
+  /** The ledger is the server's own, with no edit of this device on top. */
+  get isSettled(): boolean {
+    return this.copy.queue.length === 0;
+  }
+
   /** The server's time, as well as the device can tell. */
   now(): number {
     return this.options.deviceTime() + (this.progress?.clockOffset ?? 0);

@@ -70,6 +70,17 @@ const editGoal = defineEdit({
   },
 });
 
+const claimCongratulation = defineEdit({
+  summary: 'Ask to be the one device that congratulates on a reached goal. The first to ask gets it',
+  method: 'POST',
+  path: '/goals/:id/congratulation',
+  input: z.strictObject({ id: idField, claim: newIdField }),
+  effect(draft, { id, claim }) {
+    const goal = draft.require('goal', id);
+    if (goal.celebratedBy === null) draft.put('goal', { ...goal, celebratedBy: claim });
+  },
+});
+
 const deleteGoal = defineEdit({
   summary: 'Delete a goal, with its contributions and the allocations to it',
   method: 'DELETE',
@@ -119,4 +130,11 @@ const removeContribution = defineEdit({
   },
 });
 
-export const goalEdits = { createGoal, editGoal, deleteGoal, addContribution, removeContribution };
+export const goalEdits = {
+  createGoal,
+  editGoal,
+  claimCongratulation,
+  deleteGoal,
+  addContribution,
+  removeContribution,
+};

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { put } from '../ledger/change';
+import { Draft } from '../ledger/draft';
+import { draftEdit } from './edits';
 import { MAX_SPLIT_LINES } from '../transactions/parts';
 import { questionsOf } from '../questions/questions';
 import { monthTotals } from '../rate/totals';
@@ -103,11 +105,21 @@ describe('allocations', () => {
 
   it.each([12_000, -12_000])('may take all of %i cents, and no more', (amountCents) => {
     const ledger = ledgerWith({ amountCents });
-    expect(() => applyEdit(ledger, 'setAllocations', { id, allocations: [trip(7000), joint(5001)] })).toThrow(
-      'Allocations cannot exceed $120.00.',
-    );
-    applyEdit(ledger, 'setAllocations', { id, allocations: [trip(7000), joint(5000)] });
+    expect(() =>
+      applyEdit(ledger, 'setAllocations', { id, allocations: [trip(12_001), joint(5000)] }),
+    ).toThrow('Allocations cannot exceed $120.00.');
+    applyEdit(ledger, 'setAllocations', { id, allocations: [trip(12_000), joint(5000)] });
     expect(monthTotals(ledger, MONTH, 'joint').spendingCents).toBe(Math.sign(amountCents) * 5000);
+  });
+
+  it('change one by one, leaving those that the edit does not name', () => {
+    const ledger = ledgerWith({ allocations: [trip(7000), joint(5000)] });
+    const business: Allocation = { contextId: 'business', amountCents: 7001 };
+    expect(() => applyEdit(ledger, 'changeAllocations', { id, allocations: [business] })).toThrow(
+      'cannot exceed',
+    );
+    applyEdit(ledger, 'changeAllocations', { id, allocations: [joint(0), business] });
+    expect(ledger.require('transaction', id).allocations).toEqual([trip(7000), business]);
   });
 
   it('are contributions for as long as they last', () => {
@@ -136,4 +148,13 @@ describe('allocations', () => {
       applyEdit(ledgerWith({ currency: 'EUR' }), 'setAllocations', { id, allocations: [trip(100)] }),
     ).toThrow('There is no exchange rate for EUR');
   });
+});
+
+it('a whole list of allocations leaves the one that a later edit has set', () => {
+  const trip = { goalId: 'trip', amountCents: 7000 };
+  const joint = { contextId: 'joint', amountCents: 5000 };
+  const draft = new Draft(ledgerWith({ allocations: [trip] }));
+  draft.claim = (field) => !field.includes('trip');
+  draftEdit(draft, 'setAllocations', { id, allocations: [joint] }, TEST_NOW);
+  expect(draft.require('transaction', id).allocations).toEqual([trip, joint]);
 });

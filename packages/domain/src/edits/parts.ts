@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { allocate, MAX_ALLOCATIONS, MAX_SPLIT_LINES, MIN_SPLIT_LINES, split } from '../transactions/parts';
+import type { Cents } from '../common/money';
+import {
+  allocate,
+  MAX_SPLIT_LINES,
+  MIN_SPLIT_LINES,
+  changedAllocations,
+  split,
+  targetOf,
+} from '../transactions/parts';
 import { idField } from '../records/fields';
 import { allocationSchema, splitLineSchema } from '../records/transaction';
 import { orRefuse } from '../common/refusal';
@@ -44,52 +52,64 @@ const removeSplit = defineEdit({
   },
 });
 
+const allocationsField = z
+  .array(allocationSchema)
+  .refine(
+    (all) => all.every(({ goalId, contextId }) => (goalId === undefined) !== (contextId === undefined)),
+    orRefuse(
+      'allocation_target',
+      'Each allocation goes to one goal or one context.',
+      'Chaque affectation vise un seul objectif ou un seul contexte.',
+    ),
+  )
+  .refine(
+    (all) => new Set(all.map(targetOf)).size === all.length,
+    orRefuse(
+      'allocation_repeated',
+      'Name each goal or context only once.',
+      'Indiquez chaque objectif ou contexte une seule fois.',
+    ),
+  );
+
+const allocationsFrom = (leastCents: Cents): typeof allocationsField =>
+  allocationsField.refine(
+    (all) => all.every(({ amountCents }) => amountCents >= leastCents),
+    orRefuse(
+      'allocation_amount',
+      'Each allocation needs an amount above zero.',
+      'Chaque affectation doit avoir un montant supérieur à zéro.',
+    ),
+  );
+
 const setAllocations = defineEdit({
   summary: 'Replace a transaction’s allocations to goals and contexts (Pro)',
   method: 'PUT',
   path: '/transactions/:id/allocations',
   input: z.strictObject({
     id: idField,
-    allocations: z
-      .array(allocationSchema)
-      .refine(
-        ({ length }) => length <= MAX_ALLOCATIONS,
-        orRefuse(
-          'too_many_allocations',
-          `A transaction can have up to ${MAX_ALLOCATIONS} allocations.`,
-          `Une transaction peut compter jusqu’à ${MAX_ALLOCATIONS} affectations.`,
-        ),
-      )
-      .refine(
-        (all) => all.every(({ goalId, contextId }) => (goalId === undefined) !== (contextId === undefined)),
-        orRefuse(
-          'allocation_target',
-          'Each allocation goes to one goal or one context.',
-          'Chaque affectation vise un seul objectif ou un seul contexte.',
-        ),
-      )
-      .refine(
-        (all) => new Set(all.map(({ goalId, contextId }) => `${goalId} ${contextId}`)).size === all.length,
-        orRefuse(
-          'allocation_repeated',
-          'Name each goal or context only once.',
-          'Indiquez chaque objectif ou contexte une seule fois.',
-        ),
-      )
-      .refine(
-        (all) => all.every(({ amountCents }) => amountCents > 0),
-        orRefuse(
-          'allocation_amount',
-          'Each allocation needs an amount above zero.',
-          'Chaque affectation doit avoir un montant supérieur à zéro.',
-        ),
-      )
-      .describe('An empty list removes them'),
+    allocations: allocationsFrom(1).describe('An empty list removes them'),
   }),
   needsPro: () => true,
+  claimsOwnFields: true,
+  effect(draft, { id, allocations }) {
+    const transaction = draft.require('transaction', id);
+    allocate(draft, transaction, [...changedAllocations(transaction.allocations ?? [], []), ...allocations]);
+  },
+});
+
+const changeAllocations = defineEdit({
+  summary: 'Change some of a transaction’s allocations, and leave the others (Pro)',
+  method: 'PATCH',
+  path: '/transactions/:id/allocations',
+  input: z.strictObject({
+    id: idField,
+    allocations: allocationsFrom(0).describe('An amount of 0 removes one'),
+  }),
+  needsPro: () => true,
+  claimsOwnFields: true,
   effect(draft, { id, allocations }) {
     allocate(draft, draft.require('transaction', id), allocations);
   },
 });
 
-export const partEdits = { setSplit, removeSplit, setAllocations };
+export const partEdits = { setSplit, removeSplit, setAllocations, changeAllocations };

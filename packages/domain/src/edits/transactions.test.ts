@@ -9,7 +9,7 @@ import { aGoal, aLedger, applyEdit, aTransaction } from '../testing/builders';
 import { MAX_BATCH_SIZE, MAX_NOTES_LENGTH } from './transactions';
 
 const ledgerOf = (...transactions: Transaction[]) =>
-  aLedger({ transactions, more: [put('goal', aGoal({ id: 'trip' }))] });
+  aLedger({ transactions, more: [put('goal', aGoal({ id: 'trip' })), put('goal', aGoal({ id: 'home' }))] });
 const ids = ['a', 'b'];
 const twoRows = (second: Partial<Transaction> = {}) =>
   ledgerOf(aTransaction({ id: 'a' }), aTransaction({ id: 'b', amountCents: 5000, ...second }));
@@ -91,7 +91,12 @@ describe('a batch', () => {
   });
 
   it('gives a goal what each row has left, once however often it is asked', () => {
-    const ledger = twoRows({ allocations: [{ contextId: 'joint', amountCents: 1500 }] });
+    const ledger = twoRows({
+      allocations: [
+        { goalId: 'home', amountCents: 1500 },
+        { contextId: 'joint', amountCents: 5000 },
+      ],
+    });
     applyEdit(ledger, 'editTransactions', { ids, goalId: 'trip' });
     applyEdit(ledger, 'editTransactions', { ids: [...ids, 'a'], goalId: 'trip' });
     expect(ledger.all('contribution').map(({ amountCents }) => amountCents)).toEqual([1000, 3500]);
@@ -103,11 +108,11 @@ describe('a batch', () => {
       aTransaction({ id: 'b', amountCents: 20_000, twinId: 'a', categoryId: 'transfer' }),
     );
     applyEdit(ledger, 'editTransactions', { ids, goalId: 'trip' });
-    expect(fieldOf(ledger, 'allocations')).toEqual([undefined, [{ goalId: 'trip', amountCents: 20_000 }]]);
+    expect(fieldOf(ledger, 'allocations')).toEqual([[{ goalId: 'trip', amountCents: 20_000 }], undefined]);
   });
 
   it('names a row that has nothing left for the goal', () => {
-    const ledger = twoRows({ payee: 'Hydro', allocations: [{ contextId: 'joint', amountCents: 5000 }] });
+    const ledger = twoRows({ payee: 'Hydro', allocations: [{ goalId: 'home', amountCents: 5000 }] });
     applyEdit(ledger, 'editTransactions', { ids, goalId: 'trip' });
     expect(ledger.count('contribution')).toBe(1);
     expect(ledger.all('notice')).toMatchObject([

@@ -88,21 +88,21 @@ const editTransactions = defineEdit({
       .describe('With a category: erase splits, which are otherwise refused'),
     contextId: contextField.optional(),
     excludedFromRate: z.boolean().optional(),
-    goalId: idField.optional().describe('Gets what each has not allocated yet; a transfer pair gives once'),
+    goalId: idField
+      .optional()
+      .describe('Gets what each has not given to a goal yet; a transfer pair gives once'),
   }),
   needsPro: () => true,
   claimsOwnFields: true,
   effect(draft, { ids, replaceSplits, ...change }, now) {
-    const chosen = new Set(ids);
     const recategorized: string[] = [];
     if (change.goalId !== undefined) draft.require('goal', change.goalId);
-    forEachThatCan(draft, [...chosen], now, (id) => {
+    forEachThatCan(draft, [...new Set(ids)], now, (id) => {
       const { categoryId, goalId, ...fields } = claimed(draft, `/transactions/${id}`, change);
       const edited = withFields(draft.require('transaction', id), fields);
       if (categoryId && replaceSplits && draft.claim(`/transactions/${id}/split`)) edited.splits = undefined;
       if (categoryId) refuseIfSplit(edited);
-      const isSecondSide = edited.amountCents < 0 && edited.twinId !== undefined && chosen.has(edited.twinId);
-      if (goalId !== undefined && !isSecondSide) allocateRest(draft, edited, goalId);
+      if (goalId !== undefined) allocateRest(draft, edited, goalId);
       else draft.put('transaction', edited);
       if (categoryId) recategorized.push(id);
     });

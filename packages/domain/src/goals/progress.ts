@@ -29,7 +29,7 @@ export function progressIn(records: HoldsContributions): (goal: Goal) => GoalPro
     const savedCents = goal.startingCents + (contributed.get(goal.id) ?? 0);
     const leftCents = Math.max(0, goal.targetCents - savedCents);
     const unlessArchived = leftCents === 0 ? 'reached' : 'active';
-    const share = Math.min(1, savedCents / goal.targetCents);
+    const share = Math.max(0, Math.min(1, savedCents / goal.targetCents));
     return { goal, savedCents, leftCents, share, status: goal.archived ? 'archived' : unlessArchived };
   };
 }
@@ -50,9 +50,10 @@ export function goalsByPriority(ledger: Ledger): GoalProgress[] {
   return ledger.all('goal').map(progressIn(ledger)).sort(byPriority);
 }
 
-/** The goals that are not archived, by priority. */
+/** The goals that are not archived, by priority, with the reached ones last. */
 export function openGoals(ledger: Ledger): GoalProgress[] {
-  return goalsByPriority(ledger).filter(({ status }) => status !== 'archived');
+  const goals = goalsByPriority(ledger);
+  return ['active', 'reached'].flatMap((wanted) => goals.filter(({ status }) => status === wanted));
 }
 
 /** Newest first. */

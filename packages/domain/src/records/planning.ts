@@ -18,8 +18,11 @@ export const goalSchema = z.object({
   targetDate: dayField.optional(),
   priority: z.literal([1, 2, 3]).describe('1 is high'),
   archived: z.boolean(),
-  congratulated: z.boolean().describe('It has been reached at some time'),
-  reachedWith: idField.optional().describe('The contribution that first reached it, if one did'),
+  congratulated: z.boolean().describe('It has been reached, and not by a mistake since corrected'),
+  celebratedBy: idField
+    .nullable()
+    .optional()
+    .describe('The claim of the device that shows the congratulation; null until one claims it'),
   createdAt: instantField,
 });
 export type Goal = z.infer<typeof goalSchema>;
@@ -27,7 +30,7 @@ export type Goal = z.infer<typeof goalSchema>;
 export const contributionSchema = z.object({
   id: idField,
   goalId: idField,
-  amountCents: centsField.describe('In the goal’s currency'),
+  amountCents: centsField.describe('In the goal’s currency; negative for an allocated withdrawal'),
   date: dayField,
   createdAt: instantField.optional().describe('Set when the user records it'),
   transactionId: idField.optional().describe('Set when it comes from an allocation'),

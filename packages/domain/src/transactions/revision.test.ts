@@ -45,11 +45,12 @@ it.each([
 it('shrinks allocations to fit, last first, and never grows them', () => {
   const allocations = [
     { goalId: 'trip', amountCents: 600 },
-    { contextId: 'joint' as const, amountCents: 400 },
+    { goalId: 'home', amountCents: 400 },
+    { contextId: 'joint' as const, amountCents: 900 },
   ];
   const after = (cents: number) =>
     centsOf(reviseRow(aTransaction({ allocations }), posted(cents)).allocations);
-  expect([1200, 700, 500, 0].map(after)).toEqual([[600, 400], [600, 100], [500], undefined]);
+  expect([1200, 700, 500, 0].map(after)).toEqual([[600, 400, 900], [600, 100, 700], [500, 500], undefined]);
 });
 
 it.each([

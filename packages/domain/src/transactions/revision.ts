@@ -8,6 +8,7 @@ import {
   type SplitLine,
   type Transaction,
 } from '../records/transaction';
+import { allocationKindOf } from './parts';
 
 const BANK_FIELDS = Object.keys(bankRowSchema.shape) as (keyof BankRow)[];
 
@@ -31,10 +32,11 @@ function refitSplits(splits: readonly SplitLine[], before: Cents, after: Cents):
 
 /** The last allocations give way first. */
 function refitAllocations(allocations: readonly Allocation[], amountCents: Cents): Allocation[] | undefined {
-  let room = Math.abs(amountCents);
+  const room = { goal: Math.abs(amountCents), context: Math.abs(amountCents) };
   const kept = allocations.flatMap((allocation) => {
-    const fitting = Math.min(allocation.amountCents, room);
-    room -= fitting;
+    const kind = allocationKindOf(allocation);
+    const fitting = Math.min(allocation.amountCents, room[kind]);
+    room[kind] -= fitting;
     return fitting > 0 ? [{ ...allocation, amountCents: fitting }] : [];
   });
   return kept.length > 0 ? kept : undefined;

@@ -46,7 +46,7 @@ function Celebration({ goal, onEnd }: { goal: Goal; onEnd: () => void }): ReactN
   );
 }
 
-/** Congratulates on the device whose edit reached a goal. The others only see that it is reached. */
+/** Congratulates on one device. The others only see that the goal is reached. */
 export function CelebrationHost(): ReactNode {
   const [current, showNext] = useReachedGoals();
 

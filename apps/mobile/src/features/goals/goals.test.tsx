@@ -73,19 +73,21 @@ test('a goal reached on another device is not celebrated here', async () => {
 });
 
 test.each([
-  ['last congratulates', true],
-  ['first does not congratulate', false],
-])('of two devices that each add a part, the one that syncs %s', async (_, isLast) => {
+  ['congratulates when the parts of two devices reach the goal', 6000, '60', 1],
+  ['does not congratulate when another device has just done so', 10_000, '100', 0],
+])('a device %s', async (_, amountCents, own, count) => {
   const server = await renderApp({ path: 'goals/trip', more: [goal()] });
-  const theirs = { name: 'addContribution', input: { id: 'theirs', goalId: 'trip', amountCents: 6000 } };
-  const addTheirs = () => server.change(changesOfEdit(server.ledger, theirs, TEST_NOW));
-  if (isLast) addTheirs();
-  await contribute('60');
-  if (!isLast) addTheirs();
+  for (const edit of [
+    { name: 'addContribution', input: { id: 'theirs', goalId: 'trip', amountCents } },
+    { name: 'claimCongratulation', input: { id: 'trip', claim: 'theirs' } },
+  ]) {
+    server.change(changesOfEdit(server.ledger, edit, TEST_NOW));
+  }
+  await contribute(own);
   await settle();
   await settle();
   expect(screen.getByText('Reached')).toBeTruthy();
-  expect(notificationAsync).toHaveBeenCalledTimes(Number(isLast));
+  expect(notificationAsync).toHaveBeenCalledTimes(count);
 });
 
 test('a goal whose date has passed can be renamed', async () => {
@@ -113,6 +115,7 @@ test('the dashboard shows the top three open goals, and leads to all of them', a
   const more = [
     goal({ id: 'a', name: 'Goal low', priority: 3 }),
     goal({ id: 'b', name: 'Goal old', priority: 1, archived: true }),
+    goal({ id: 'f', name: 'Goal reached', priority: 1, startingCents: 100_000, congratulated: true }),
     goal({ id: 'c', name: 'Goal medium' }),
     goal({ id: 'd', name: 'Goal soon', targetDate: '2027-01-01' }),
     goal({ id: 'e', name: 'Goal high', priority: 1, currency: 'CAD' }),
@@ -123,5 +126,5 @@ test('the dashboard shows the top three open goals, and leads to all of them', a
   expect(names()).toEqual(['Goal high', 'Goal soon', 'Goal medium']);
   await press(/See all/);
   await screen.findByText('Goal old');
-  expect(names()).toEqual(['Goal high', 'Goal soon', 'Goal medium', 'Goal low', 'Goal old']);
+  expect(names()).toEqual(['Goal high', 'Goal reached', 'Goal soon', 'Goal medium', 'Goal low', 'Goal old']);
 });

@@ -1,8 +1,13 @@
+import { isWithdrawal } from '@savings-rate/domain/goals/allocations';
 import { goalsByPriority } from '@savings-rate/domain/goals/progress';
-import { MAX_ALLOCATIONS } from '@savings-rate/domain/transactions/parts';
+import {
+  allocationKindOf,
+  changedAllocations,
+  MAX_ALLOCATIONS,
+} from '@savings-rate/domain/transactions/parts';
 import { CONTEXT_IDS } from '@savings-rate/domain/records/fields';
 import type { Allocation } from '@savings-rate/domain/records/transaction';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Choice } from '../../components/Pill';
 import { commonTexts } from '../../i18n/common';
 import { useLocale, useTexts } from '../../i18n/texts';
@@ -31,6 +36,8 @@ export function AllocateScreen({ route }: RouteProps<'Allocate'>): ReactNode {
   const { id } = route.params;
   const transaction = ledger.require('transaction', id);
   const { allocations, contextId = 'personal' } = transaction;
+  // What another device allocates while this form is open is not among its changes.
+  const [opened] = useState(allocations ?? []);
 
   const goals = goalsByPriority(ledger)
     .map(({ goal }) => goal)
@@ -49,7 +56,7 @@ export function AllocateScreen({ route }: RouteProps<'Allocate'>): ReactNode {
   return (
     <PartsEditor
       title={t('allocations')}
-      hint={t('allocationsHint', { context: common(contextId) })}
+      hint={`${t(isWithdrawal(ledger, transaction) ? 'goalLoses' : 'goalGains')} ${t('contextPart', { context: common(contextId) })}`}
       transaction={transaction}
       targetLabel={t('target')}
       choices={choices}
@@ -58,6 +65,11 @@ export function AllocateScreen({ route }: RouteProps<'Allocate'>): ReactNode {
       fewest={0}
       most={MAX_ALLOCATIONS}
       editFor={(parts) => ({ name: 'setAllocations', input: { id, allocations: parts.map(allocationOf) } })}
+      poolOf={(target) => allocationKindOf(allocationOf({ target, cents: 0 }))}
+      savingFor={(parts) => ({
+        name: 'changeAllocations',
+        input: { id, allocations: changedAllocations(opened, parts.map(allocationOf)) },
+      })}
     />
   );
 }

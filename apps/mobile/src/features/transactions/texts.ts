@@ -52,8 +52,17 @@ export const selectionTexts = defineTexts('transactionSelection', {
   goal: ['Goal', 'Objectif'],
   toGoal: ['Allocate to a goal', 'Affecter à un objectif'],
   toGoalHint: [
-    'The goal gets the unallocated part of each transaction.',
-    'L’objectif reçoit la part non affectée de chaque transaction.',
+    'The goal gets what no goal has yet. Money taken out of savings lowers it.',
+    'L’objectif reçoit ce qu’aucun autre n’a déjà. Un retrait de l’épargne le réduit.',
+  ],
+  unchanged: ['Nothing needed changing.', 'Il n’y avait rien à modifier.'],
+  keepsPart_one: [
+    '{{count}} transaction keeps its allocation to another context.',
+    '{{count}} transaction garde son affectation à un autre contexte.',
+  ],
+  keepsPart_other: [
+    '{{count}} transactions keep their allocations to another context.',
+    '{{count}} transactions gardent leur affectation à un autre contexte.',
   ],
   noGoals: ['You have no goals yet.', 'Vous n’avez pas encore d’objectif.'],
   newGoal: ['Create a goal', 'Créer un objectif'],
@@ -138,9 +147,17 @@ export const partTexts = defineTexts('transactionParts', {
   remove: ['Remove', 'Retirer'],
   allocations: ['Allocations', 'Affectations'],
   allocationsDetail: ['To goals and contexts', 'À des objectifs et des contextes'],
-  allocationsHint: [
-    'A goal’s part is added to what it has saved. A context’s part counts in that context; the rest stays {{context}}.',
-    'La part d’un objectif s’ajoute à son épargne. Celle d’un contexte compte dans ce contexte; le reste demeure dans {{context}}.',
+  goalGains: [
+    'A goal’s part is added to what it has saved.',
+    'La part d’un objectif s’ajoute à son épargne.',
+  ],
+  goalLoses: [
+    'This money left your savings, so a goal’s part is taken off what it has saved.',
+    'Cet argent est sorti de votre épargne\u00a0: la part d’un objectif en est donc déduite.',
+  ],
+  contextPart: [
+    'A context’s part counts in that context; the rest stays {{context}}.',
+    'La part d’un contexte compte dans ce contexte; le reste demeure dans {{context}}.',
   ],
   target: ['Goal or context', 'Objectif ou contexte'],
   targetOf: ['{{label}}, line {{line}}: {{name}}', '{{label}}, ligne {{line}}\u00a0: {{name}}'],

@@ -3,14 +3,10 @@ import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import type { Feature } from '../../feature';
 
-/** Made-up money leaves no lesson for real rows, and uses up no goal's one congratulation. */
+/** Made-up money leaves no lesson for real rows. */
 function forgetSampleRows(draft: Draft, ids: ReadonlySet<string>): void {
   for (const { id, transactionId } of draft.all('lesson')) {
     if (ids.has(transactionId)) draft.remove('lesson', id);
-  }
-  for (const { goalId, transactionId = '' } of draft.all('contribution')) {
-    // A goal that is reached without them is marked again when the write ends.
-    if (ids.has(transactionId)) draft.put('goal', { ...draft.require('goal', goalId), congratulated: false });
   }
 }
 

@@ -56,6 +56,19 @@ test('gives each row or split line its place, in its own currency', async () => 
   ]);
 });
 
+test('gives each context its part of a row', async () => {
+  const allocations = (amountCents: number) => [{ contextId: 'business' as const, amountCents }];
+  const { rows } = await userWith((draft) => {
+    draft.put('transaction', aTransaction({ date: '2026-11-02', allocations: allocations(1000) }));
+    draft.put('transaction', aTransaction({ date: '2026-11-01', allocations: allocations(300) }));
+  });
+  expect((await rows()).map((row) => [row.context, row.money_out])).toEqual([
+    ['business', '10.00'],
+    ['personal', '7.00'],
+    ['business', '3.00'],
+  ]);
+});
+
 test('tells apart accounts with one name', async () => {
   const { rows } = await userWith((draft) => {
     for (const [index, name] of ['Visa', 'Visa', 'Visa (2)', 'visa'].entries()) {

@@ -81,6 +81,7 @@ test('one user can neither read nor change another’s records on any route', as
     ...ownersFields,
     id: 'new',
     name: 'Taken',
+    claim: 'taken',
     notes: 'taken',
     categoryId: 'dining',
     feedback: 'helpful',

@@ -1,7 +1,7 @@
 import { Draft } from '@savings-rate/domain/ledger/draft';
 import { draftEdit, type Edit } from '@savings-rate/domain/edits/edits';
 import type { Ledger } from '@savings-rate/domain/ledger/ledger';
-import { sumOf, type Cents } from '@savings-rate/domain/common/money';
+import type { Cents } from '@savings-rate/domain/common/money';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { Refusal } from '@savings-rate/domain/common/refusal';
 import type { ReactNode } from 'react';
@@ -37,7 +37,11 @@ interface PartsEditorProps<Target> {
   most: number;
   /** Lines may go against the transaction's direction. */
   signed?: boolean;
+  /** Lines of different pools each share out the whole amount. */
+  poolOf?: (target: Target) => string;
   editFor: (parts: readonly Part<Target>[]) => Edit;
+  /** What Save sends, where that is less than the edit that is checked. */
+  savingFor?: (parts: readonly Part<Target>[]) => Edit;
   /** Under Save. `leave` goes back without asking about what was typed. */
   extra?: (leave: () => void) => ReactNode;
 }
@@ -55,20 +59,20 @@ function refusalOf(ledger: Ledger, { name, input }: Edit, now: number): Refusal 
 
 /** The screen that shares out a transaction's amount: among categories, or among goals and contexts. */
 export function PartsEditor<Target>(props: PartsEditorProps<Target>): ReactNode {
-  const { title, hint, transaction, suggestions, start, fewest, most, editFor, extra, ...fields } = props;
+  const { title, hint, transaction, suggestions, start, fewest, most, ...rest } = props;
+  const { poolOf, editFor, savingFor = editFor, extra, ...fields } = rest;
   const [t, common] = [useTexts(partTexts), useTexts(commonTexts)];
   const [ledger, locale, format, now] = [useLedger(), useLocale(), useFormatter(), useClock()];
   const { locked, gate } = useProGate();
   const { payee, date, currency } = transaction;
   const sizeCents = Math.abs(transaction.amountCents);
-  const form = usePartLines(sizeCents, start);
-  const { lines, isChanged } = form;
+  const form = usePartLines(sizeCents, start, poolOf);
+  const { lines, isChanged, leftCents } = form;
   const leave = useLeaveGuard(isChanged);
 
-  const edit = editFor(lines);
+  const edit = savingFor(lines);
   const isUnreadable = lines.some(({ error }) => error);
-  const problem = locked || isUnreadable ? undefined : refusalOf(ledger, edit, now())?.text[locale];
-  const leftCents = sizeCents - sumOf(lines, ({ cents }) => cents);
+  const problem = locked || isUnreadable ? undefined : refusalOf(ledger, editFor(lines), now())?.text[locale];
   const next = suggestions.find((target) => lines.every((line) => line.target !== target));
 
   const footer = (

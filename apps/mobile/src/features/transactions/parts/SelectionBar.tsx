@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { CATEGORIES, type CategoryId } from '@savings-rate/domain/transactions/categories';
 import type { EditInput } from '@savings-rate/domain/edits/edits';
 import { openGoals } from '@savings-rate/domain/goals/progress';
+import { outcomeOfBatch } from '@savings-rate/domain/transactions/batchOutcome';
 import { useCallback, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
@@ -14,7 +15,7 @@ import { Touch } from '../../../components/Touch';
 import { commonTexts } from '../../../i18n/common';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { submit } from '../../../sync/actions';
-import { useLedger } from '../../../sync/hooks';
+import { useEngine, useLedger } from '../../../sync/hooks';
 import type { IconName } from '../../../theme/icons';
 import { listTexts, selectionTexts } from '../texts';
 import { categoryChoices, contextChoices } from './choices';
@@ -33,6 +34,8 @@ function onDismissKey(dismiss: () => void): () => void {
   return () => window.removeEventListener('keydown', onKey);
 }
 
+type Done = 'moved' | 'included' | 'excluded' | 'allocated';
+
 interface SelectionBarProps {
   ids: ReadonlySet<string>;
   onDone: () => void;
@@ -41,7 +44,7 @@ interface SelectionBarProps {
 /** What can be done to the selected rows, one edit each. As high as the filters that it replaces, so no row moves. */
 export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
   const [t, list, common] = [useTexts(selectionTexts), useTexts(listTexts), useTexts(commonTexts)];
-  const [ledger, locale, navigation] = [useLedger(), useLocale(), useNavigation()];
+  const [engine, ledger, locale, navigation] = [useEngine(), useLedger(), useLocale(), useNavigation()];
   const [asking, setAsking] = useState<'category' | 'context' | 'goal' | 'splits'>();
   const close = (): void => setAsking(undefined);
   useFocusEffect(useCallback(() => (asking ? undefined : onDismissKey(onDone)), [asking, onDone]));
@@ -51,9 +54,14 @@ export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
   const allExcluded = count > 0 && rows.every(({ excludedFromRate }) => excludedFromRate);
   const goals = openGoals(ledger).map(({ goal }) => goal);
 
-  function change(fields: Omit<EditInput<'editTransactions'>, 'ids'>, outcome: string): void {
+  function change(fields: Omit<EditInput<'editTransactions'>, 'ids'>, done: Done, name = ''): void {
     if (!submit('editTransactions', { ids: rows.map(({ id }) => id), ...fields })) return;
-    showToast(outcome);
+    const { changedCount, heldCount } = outcomeOfBatch(rows, engine.ledger, fields.contextId);
+    const sentences = [
+      changedCount > 0 && t(done, { count: changedCount, name }),
+      heldCount > 0 && t('keepsPart', { count: heldCount }),
+    ];
+    showToast(sentences.filter(Boolean).join(' ') || t('unchanged'));
     onDone();
   }
 
@@ -71,15 +79,15 @@ export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
       close();
       if (!agreed) return;
     }
-    change({ categoryId, replaceSplits: splitCount > 0 }, t('moved', { count, name }));
+    change({ categoryId, replaceSplits: splitCount > 0 }, 'moved', name);
   }
 
   const actions: [IconName, string, () => void][] = [
     ['pricetag', list('category'), () => setAsking('category')],
     ['people', common('context'), () => setAsking('context')],
     allExcluded
-      ? ['eye', t('include'), () => change({ excludedFromRate: false }, t('included', { count }))]
-      : ['eye-off', t('exclude'), () => change({ excludedFromRate: true }, t('excluded', { count }))],
+      ? ['eye', t('include'), () => change({ excludedFromRate: false }, 'included')]
+      : ['eye-off', t('exclude'), () => change({ excludedFromRate: true }, 'excluded')],
     ['flag', t('goal'), () => setAsking('goal')],
   ];
 
@@ -122,7 +130,7 @@ export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
         <ChoiceSheet
           title={common('context')}
           choices={contextChoices(locale)}
-          onChoose={(contextId) => change({ contextId }, t('moved', { count, name: common(contextId) }))}
+          onChoose={(contextId) => change({ contextId }, 'moved', common(contextId))}
           onClose={close}
         />
       )}
@@ -130,7 +138,7 @@ export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
         <ChoiceSheet
           title={t('toGoal')}
           choices={goals.map((goal) => ({ value: goal, label: goal.name, icon: 'flag' }))}
-          onChoose={({ id, name }) => change({ goalId: id }, t('allocated', { count, name }))}
+          onChoose={({ id, name }) => change({ goalId: id }, 'allocated', name)}
           onClose={close}
         >
           <Text tone="muted">{t(goals.length > 0 ? 'toGoalHint' : 'noGoals')}</Text>

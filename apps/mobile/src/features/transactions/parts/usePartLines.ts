@@ -26,15 +26,18 @@ export interface PartLine<Target> extends Part<Target>, TypedLine<Target> {
 export interface PartLines<Target> {
   lines: PartLine<Target>[];
   isChanged: boolean;
+  /** What the fullest pool has left. */
+  leftCents: Cents;
   add(target: Target): void;
   change(key: number, fields: Partial<TypedLine<Target>>): void;
   remove(key: number): void;
 }
 
-/** Lines that share out an amount. The first line that nobody has typed in holds what the others leave. */
+/** Each pool of lines shares out the amount. Its first line that nobody has typed in holds what the others leave. */
 export function usePartLines<Target>(
   sizeCents: Cents,
   start: readonly { target: Target; cents?: Cents }[],
+  poolOf: (target: Target) => string = () => '',
 ): PartLines<Target> {
   const locale = useLocale();
   const [initial] = useState((): TypedLine<Target>[] =>
@@ -52,12 +55,16 @@ export function usePartLines<Target>(
       ? { ...line, text, cents: 0, error: read.text[locale] }
       : { ...line, text, cents: read };
   });
-  const rest = sizeCents - sumOf(lines, ({ cents }) => cents);
-  const untouched = lines[typed.findIndex(({ text }) => text === undefined)];
-  if (untouched && rest > 0) Object.assign(untouched, { cents: rest, text: amountAsTyped(rest, locale) });
+  const restBeside = ({ target }: TypedLine<Target>): Cents =>
+    sizeCents - sumOf(lines, (line) => (poolOf(line.target) === poolOf(target) ? line.cents : 0));
+  for (const [index, line] of lines.entries()) {
+    const rest = typed[index]?.text === undefined ? restBeside(line) : 0;
+    if (rest > 0) Object.assign(line, { cents: rest, text: amountAsTyped(rest, locale) });
+  }
 
   return {
     lines,
+    leftCents: lines.length > 0 ? Math.min(...lines.map(restBeside)) : sizeCents,
     isChanged: typed !== initial,
     add: (target) => setTyped([...typed, { key: (typed.at(-1)?.key ?? 0) + 1, target }]),
     change: (key, fields) =>

@@ -2,6 +2,7 @@ import { newestFirst, type Ledger } from '@savings-rate/domain/ledger/ledger';
 import { toDecimal } from '@savings-rate/domain/common/money';
 import { basisOf, linesOf, type Place } from '@savings-rate/domain/rate/lines';
 import type { Account } from '@savings-rate/domain/records/banking';
+import { CONTEXT_IDS } from '@savings-rate/domain/records/fields';
 import { countedMonth, type Transaction } from '@savings-rate/domain/records/transaction';
 import type { Table } from './csv';
 
@@ -26,7 +27,7 @@ function labelsOf(accounts: readonly Account[]): Map<string, string> {
 }
 
 export function transactionsTable(ledger: Ledger): Table<Transaction> {
-  const basis = basisOf(ledger);
+  const bases = CONTEXT_IDS.map((context) => basisOf(ledger, context));
   const accountLabels = labelsOf(ledger.all('account'));
   return {
     // prettier-ignore
@@ -40,21 +41,23 @@ export function transactionsTable(ledger: Ledger): Table<Transaction> {
       .flatMap((month) => ledger.month(month))
       .sort(newestFirst),
     rowsOf: (transaction) =>
-      linesOf(transaction, basis).map(({ amountCents, categoryId, place }) => [
-        transaction.date,
-        transaction.payee,
-        transaction.description,
-        amountCents < 0 ? toDecimal(-amountCents) : '',
-        amountCents < 0 ? '' : toDecimal(amountCents),
-        transaction.currency,
-        accountLabels.get(transaction.accountId),
-        categoryId,
-        COUNTS_AS[place],
-        transaction.pending && 'yes',
-        countedMonth(transaction),
-        transaction.contextId ?? 'personal',
-        transaction.notes,
-        transaction.id,
-      ]),
+      bases.flatMap((basis) =>
+        linesOf(transaction, basis).map(({ amountCents, categoryId, place }) => [
+          transaction.date,
+          transaction.payee,
+          transaction.description,
+          amountCents < 0 ? toDecimal(-amountCents) : '',
+          amountCents < 0 ? '' : toDecimal(amountCents),
+          transaction.currency,
+          accountLabels.get(transaction.accountId),
+          categoryId,
+          COUNTS_AS[place],
+          transaction.pending && 'yes',
+          countedMonth(transaction),
+          basis.context,
+          transaction.notes,
+          transaction.id,
+        ]),
+      ),
   };
 }
