@@ -62,7 +62,7 @@ describe('axe finds nothing in either theme', () => {
     await press(page, 'Cancel subscription');
     await checkState(page, 'Cancel Pro?');
     await press(page, 'Cancel subscription');
-    await checkState(page, 'Resume subscription');
+    await checkState(page, 'Keep Pro');
   });
 
   test('behind the locks, after the trial', async () => {

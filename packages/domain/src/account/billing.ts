@@ -59,11 +59,11 @@ export function requireUnsubscribed({ status }: Subscription): void {
   throw refusal('already_subscribed', 'You already have Pro.', 'Vous avez déjà Pro.', 409);
 }
 
-/** After a checkout. The first period starts once the trial, or a cancelled period, is used up. */
+/** After a checkout. The first period starts once the trial is used up, and a cancelled one resumes. */
 export function subscribed(current: Subscription, now: number): Subscription {
   requireUnsubscribed(current);
-  const hasTimeLeft = current.status === 'trialing' || current.status === 'canceled';
-  const startedAt = hasTimeLeft ? current.periodEnd : now;
+  if (current.status === 'canceled') return managed(current, 'resume');
+  const startedAt = current.status === 'trialing' ? current.periodEnd : now;
   return {
     id: OWN_ID,
     status: 'active',

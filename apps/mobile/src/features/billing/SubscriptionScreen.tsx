@@ -1,4 +1,4 @@
-import type { BillingState, ManageAction } from '@savings-rate/domain/account/billing';
+import type { BillingState } from '@savings-rate/domain/account/billing';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/confirm';
@@ -33,13 +33,12 @@ export function SubscriptionScreen({ navigation }: RouteProps<'Subscription'>): 
   const t = useTexts(billingTexts);
   const { status, day } = useSubscription();
   const { busy, problem, run } = useRequest();
-  const manage = (action: ManageAction): void =>
-    run(() => api.post('/billing/manage', { action }).then(syncNow));
 
   async function cancel(): Promise<void> {
     const message = status === 'past_due' ? t('cancelNowNote') : t('cancelNote', { day });
     const labels = { title: t('cancelTitle'), confirmLabel: t('cancel'), cancelLabel: t('keepPro') };
-    if (await confirm({ ...labels, message })) manage('cancel');
+    if (await confirm({ ...labels, message }))
+      run(() => api.post('/billing/manage', { action: 'cancel' }).then(syncNow));
   }
 
   return (
@@ -47,11 +46,7 @@ export function SubscriptionScreen({ navigation }: RouteProps<'Subscription'>): 
       <StatusRow />
       <ListRow chevron icon="layers" title={t('compare')} onPress={() => navigation.navigate('Paywall')} />
       <ErrorText>{problem?.message}</ErrorText>
-      {status === 'canceled' ? (
-        <Button label={t('resume')} busy={busy} onPress={() => manage('resume')} />
-      ) : (
-        <CheckoutButton />
-      )}
+      <CheckoutButton />
       {(status === 'active' || status === 'past_due') && (
         <Button kind="secondary" label={t('cancel')} busy={busy} onPress={() => void cancel()} />
       )}

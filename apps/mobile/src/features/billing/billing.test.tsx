@@ -34,7 +34,7 @@ test('a locked control leads to the paywall, whose checkout needs a connection a
 
 test.each([
   ['active', /Renews on December 20/, 'Cancel subscription'],
-  ['canceled', /^Pro stays on until December 20/, 'Resume subscription'],
+  ['canceled', /^Pro stays on until December 20/, 'Keep Pro'],
   ['past_due', /payment was declined/, 'Keep Pro'],
   ['none', /Pro access has ended/, 'Get Pro'],
 ])('a subscription that is %s says so and offers the next step', async (status, text, name) => {

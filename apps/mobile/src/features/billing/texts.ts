@@ -63,7 +63,6 @@ export const billingTexts = defineTexts('billing', {
     'Pro ends now. What you set up with it stays but cannot be changed, and alerts pause.',
     'Pro prend fin maintenant. Ce que vous y avez créé reste en lecture seule et les alertes sont suspendues.',
   ],
-  resume: ['Resume subscription', 'Reprendre l’abonnement'],
   restore: ['Restore a purchase', 'Restaurer un achat'],
   nothingToRestore: ['We found no purchase for this account.', 'Aucun achat n’a été trouvé pour ce compte.'],
 });

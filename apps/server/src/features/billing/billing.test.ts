@@ -43,7 +43,9 @@ test('a checkout takes no payment, gives Pro, and outlives a restart', async () 
   expect(checkout.takesPayment).toBe(false);
   expect((await stateOf(user)).plan).toBe('standard');
   expect((await finish(user, checkout.id, 'approved')).body).toMatchObject({ status: 'active', plan: 'pro' });
-  expect((await finish(user, checkout.id, 'approved')).status).toBe(410);
+  const paid = await stateOf(user);
+  for (const outcome of ['approved', 'canceled'])
+    expect((await finish(user, checkout.id, outcome)).body).toEqual(paid);
   expect((await start(user)).body.code).toBe('already_subscribed');
 
   await server.close();
@@ -84,4 +86,25 @@ test('a declined renewal is past due until a new checkout', async () => {
   expect(await stateOf(user)).toMatchObject({ status: 'past_due', plan: 'pro' });
   await waitUntil((await checkOut(user)).body.periodEnd);
   expect((await stateOf(user)).status).toBe('active');
+});
+
+test('a checkout after cancelling resumes the period that was paid for', async () => {
+  const { user } = await standardUser();
+  const paid = (await checkOut(user)).body;
+  await user.call('POST', '/billing/manage', { action: 'cancel' });
+  expect((await checkOut(user)).body).toEqual(paid);
+});
+
+test('one notice tells of the trial’s end, and one of a declined renewal', async () => {
+  const { user, waitUntil } = await standardUser();
+  const notices = async () => (await stateOf(user), await user.sync()).all('notice');
+  const [ended] = await notices();
+  expect(ended.title).toBe('Your Pro trial has ended');
+  await user.edit('dismissNotice', { id: ended.id });
+  expect(await notices()).toEqual([]);
+
+  await waitUntil((await checkOut(user, 'renewal_declined')).body.periodEnd);
+  expect(await notices()).toMatchObject([{ title: 'Your Pro renewal was declined' }]);
+  await checkOut(user);
+  expect(await notices()).toEqual([]);
 });

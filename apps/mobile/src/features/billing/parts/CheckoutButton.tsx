@@ -1,4 +1,4 @@
-import type { Checkout, CheckoutOutcome } from '@savings-rate/domain/account/billing';
+import type { BillingState, Checkout, CheckoutOutcome } from '@savings-rate/domain/account/billing';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/Field';
@@ -25,7 +25,11 @@ function CheckoutSheet({ checkout, onEnd }: CheckoutSheetProps): ReactNode {
     api.post(`/billing/checkout/${checkout.id}`, { outcome });
 
   async function approve(): Promise<void> {
-    await finish('approved');
+    await finish('approved').catch(async (error: unknown) => {
+      // The payment may have gone through, with only its reply lost.
+      const restored = await api.post<BillingState>('/billing/restore', {}).catch(() => undefined);
+      if (restored?.data.status !== 'active') throw error;
+    });
     await syncNow();
     showToast(t('subscribed'));
     onEnd(true);
@@ -50,7 +54,7 @@ function CheckoutSheet({ checkout, onEnd }: CheckoutSheetProps): ReactNode {
   );
 }
 
-/** Opens the checkout, for those who have no running subscription. */
+/** Gets or keeps Pro: by a checkout, or by resuming a cancelled subscription. */
 export function CheckoutButton({ onSubscribed }: { onSubscribed?: () => void }): ReactNode {
   const t = useTexts(billingTexts);
   const { status } = useSubscription();
@@ -58,7 +62,11 @@ export function CheckoutButton({ onSubscribed }: { onSubscribed?: () => void }):
   const [checkout, setCheckout] = useState<Checkout>();
 
   async function start(): Promise<void> {
-    setCheckout((await api.post<Checkout>('/billing/checkout', { plan: 'pro' })).data);
+    if (status !== 'canceled')
+      return setCheckout((await api.post<Checkout>('/billing/checkout', { plan: 'pro' })).data);
+    await api.post('/billing/manage', { action: 'resume' });
+    await syncNow();
+    end(true);
   }
 
   function end(isSubscribed: boolean): void {
