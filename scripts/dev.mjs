@@ -1,26 +1,18 @@
-// Runs the server and Expo's development server, both reloading on change and both open to phones on this
-// network. HOST=127.0.0.1 keeps them to this computer.
+// Runs the server and Expo's development server, both reloading on change. With --phones, both are open to
+// this network.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { watch } from 'node:fs';
-import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 import { build } from './lib/build.mjs';
+import { devSetup } from './lib/devSetup.mjs';
 import { install } from './lib/install.mjs';
-import { COMMANDS, EXPO_ENV, ROOT } from './lib/run.mjs';
+import { COMMANDS, ROOT } from './lib/run.mjs';
 
 const SETTLE_MS = 150;
-const {
-  HOST = '0.0.0.0',
-  PORT = '3000',
-  APP_PORT = '8081',
-  DATA_DIR = join(ROOT, '.dev-data'),
-} = process.env;
-const outward = Object.values(networkInterfaces())
-  .flat()
-  .find(({ family, internal }) => family === 'IPv4' && !internal);
-const address = HOST === '0.0.0.0' ? (outward?.address ?? '127.0.0.1') : HOST;
-const CORS_ORIGINS = ['localhost', address].map((host) => `http://${host}:${APP_PORT}`).join();
+const { values } = parseArgs({ options: { phones: { type: 'boolean', default: false } } });
+const { serverEnv, expoArgs, expoEnv } = devSetup(process.env, values);
 
 install();
 await build();
@@ -30,7 +22,7 @@ async function restartServer() {
   await build(['server']);
   if (server?.kill()) await once(server, 'exit');
   server = spawn(process.execPath, [join(ROOT, 'dist/server/cli.js')], {
-    env: { ...process.env, HOST, PORT, DATA_DIR, CORS_ORIGINS },
+    env: serverEnv,
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }
@@ -45,10 +37,9 @@ for (const folder of ['apps/server/src', 'packages/domain/src']) {
   });
 }
 
-const reach = address === '127.0.0.1' ? '--localhost' : '--lan';
-const expo = spawn(process.execPath, [COMMANDS.expo, 'start', '--port', APP_PORT, reach], {
+const expo = spawn(process.execPath, [COMMANDS.expo, ...expoArgs], {
   cwd: join(ROOT, 'apps/mobile'),
-  env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: `http://${address}:${PORT}` },
+  env: expoEnv,
   stdio: 'inherit',
 });
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill(signal));
