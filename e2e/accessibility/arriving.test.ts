@@ -18,7 +18,7 @@ describe('axe finds nothing in either theme', () => {
     await press(page, 'Forgot your password?');
     await checkState(page, 'Get a code');
     await press(page, 'Get a code');
-    await checkState(page, /in the server’s log/);
+    await checkState(page, /Ask the person who runs it/);
   });
 
   test('while the first sync is slow, then fails, and after a session has ended', async () => {

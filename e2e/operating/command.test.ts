@@ -4,7 +4,7 @@ import { request as send } from 'node:http';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder } from '../../apps/server/src/testing/scratch';
-import { TestUser } from '../../apps/server/src/testing/testUser';
+import { call, TestUser } from '../../apps/server/src/testing/testUser';
 import { BUILT_COMMAND, spawnServer } from '../support/serverProcess';
 
 const FILE =
@@ -60,7 +60,7 @@ test('a first start uses the user’s data folder, says to keep the key, and nam
   const key = /key (.*secret\.key)\nKeep a copy/.exec(server.output())![1];
   expect([key.startsWith(HOME), existsSync(key)]).toEqual([true, true]);
   const PORT = new URL(server.url).port;
-  expect(await command([], { HOME, PORT })).toEqual({
+  expect(await command([], { PORT, KEY_FILE: key })).toEqual({
     code: 1,
     output: `Port ${PORT} is in use. Set PORT to another one.`,
   });
@@ -112,5 +112,34 @@ test('backup beside a running server, then restore into an empty folder', async 
     output: expect.stringContaining('--overwrite'),
   });
   user.serverUrl = (await running(to)).url;
+  await user.signIn();
   expect((await user.call('GET', '/rate?month=2026-11')).body.rate).toBe(20);
+});
+
+test('a second server or a restore refuses a SQLite folder in use, and a killed server frees it', async () => {
+  const env = { DATA_DIR: scratchFolder(), PORT: '0' };
+  const first = await running(env);
+  const { output: path } = await command(['backup'], env);
+  for (const args of [[], ['restore', path, '--overwrite']]) {
+    expect(await command(args, env)).toEqual({
+      code: 1,
+      output: expect.stringMatching(/^A server .* is using/),
+    });
+  }
+  await first.stop('SIGKILL');
+  expect((await fetch(`${(await running(env)).url}/health`)).status).toBe(200);
+});
+
+test('reset-code prints a code that the running server takes', async () => {
+  const env = { DATA_DIR: scratchFolder() };
+  const { url } = await running(env);
+  const { email } = (await TestUser.signUp(url)).login;
+  const { output: code } = await command(['reset-code', email.toUpperCase()], env);
+  expect((await call(`${url}/auth/reset`, 'POST', { email, code, password: 'a new password' })).status).toBe(
+    200,
+  );
+  expect(await command(['reset-code', 'nobody@example.com'], env)).toEqual({
+    code: 1,
+    output: 'No account has the address nobody@example.com.',
+  });
 });

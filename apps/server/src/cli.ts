@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
 import { backup, restore } from './commands/backup';
+import { resetCode } from './commands/resetCode';
 import { serve } from './commands/serve';
 import { readSettings, SETTING_HELP, SetupError } from './platform/settings';
 import { VERSION } from './platform/version';
@@ -12,6 +13,7 @@ Commands:
   demo                   Serve in memory, with a sample household; nothing is kept
   backup                 Write an encrypted backup now, and print its path
   restore FILE           Load a backup into an empty database
+  reset-code EMAIL       Print a code that resets this account’s password
 
 Options:
   --overwrite            Let restore replace the data that the database has
@@ -32,11 +34,15 @@ async function run(): Promise<void> {
   if (values.help) return console.log(HELP);
   if (values.version) return console.log(VERSION);
 
-  const [command, file, ...extra] = positionals;
+  const [command, argument, ...extra] = positionals;
   const settings = readSettings(process.env, command === 'demo');
-  if (command === 'restore' && file && extra.length === 0) return restore(settings, file, values.overwrite);
-  if (command === 'backup' && !file) return backup(settings);
-  if (command === undefined || (command === 'demo' && !file)) return serve(settings);
+  if (argument === undefined) {
+    if (command === undefined || command === 'demo') return serve(settings);
+    if (command === 'backup') return backup(settings);
+  } else if (extra.length === 0) {
+    if (command === 'restore') return restore(settings, argument, values.overwrite);
+    if (command === 'reset-code') return resetCode(settings, argument);
+  }
   throw new SetupError(`“${positionals.join(' ')}” is not a whole command. See savings-rate --help.`);
 }
 

@@ -11,6 +11,8 @@ export type TaskKind<Payload = unknown> = TaskDefinition<Services, Payload>;
 export interface Feature {
   /** Throws a SetupError for a bad setting, which stops the start. */
   checkSettings?(settings: Settings): void;
+  /** Runs before the server listens. */
+  onStart?(services: Services): Promise<void>;
   /** Registered in a scope of its own. A route needs a bearer token unless its `config.access` says not. */
   routes?(app: App, services: Services): void | Promise<void>;
   tasks?: readonly TaskKind[];

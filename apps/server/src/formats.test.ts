@@ -20,7 +20,7 @@ describe.each(readdirSync(FIXTURES))('%s', (name) => {
   const KEY_FILE = join(FIXTURES, name, 'secret.key');
   const expected = expectedOf(name);
 
-  async function expectWhole(env: Record<string, string>) {
+  async function expectWhole(env: Record<string, string>, isRestored = false) {
     // A day later, since today's advice card is rewritten whenever it would read differently.
     const server = await startTestServer({ env, now: TEST_NOW + DAY_MS });
     const formats = await server.services.db.selectFrom('users').select('format').distinct().execute();
@@ -28,6 +28,10 @@ describe.each(readdirSync(FIXTURES))('%s', (name) => {
     const [saver, linked] = expected.users.map(
       ({ id, token, login }) => new TestUser(server.url, id, token, login),
     );
+    for (const user of isRestored ? [saver, linked] : []) {
+      expect((await user.call('GET', '/sync')).body.code).toBe('signed_out');
+      await user.signIn();
+    }
     succeeded(await saver.edit('editTransaction', expected.edit, 'replayed'));
     for (const [index, user] of [saver, linked].entries()) {
       const { records, rate } = expected.users[index];
@@ -58,7 +62,7 @@ describe.each(readdirSync(FIXTURES))('%s', (name) => {
   test('its backup restores whole', async () => {
     const env = { ...(await emptyStorage()), KEY_FILE };
     await restoreBackup(readSettings(env), join(FIXTURES, name, 'data.backup'), false);
-    await expectWhole(env);
+    await expectWhole(env, true);
   });
 });
 

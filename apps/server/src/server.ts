@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-import { sql } from 'kysely';
 import { systemClock, type Clock } from './platform/clock';
 import { FEATURES } from './features/features';
 import { localeOf } from './ledger/locale';
@@ -7,8 +6,9 @@ import { guardRoutes } from './platform/http/access';
 import { createApp, type App, type LogStream } from './platform/http/app';
 import { answerErrors } from './platform/http/errors';
 import { setHeaders } from './platform/http/headers';
+import { serveHealth } from './platform/http/health';
 import { dropSlowRequests } from './platform/http/limits';
-import { documentRoutes, doneSchema } from './platform/http/openApi';
+import { documentRoutes } from './platform/http/openApi';
 import { serveWebApp } from './platform/http/webApp';
 import { openServices, type Services } from './services';
 import type { Settings } from './platform/settings';
@@ -39,6 +39,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     await services.database.close();
   });
 
+  for (const feature of FEATURES) await feature.onStart?.(services);
   await upgradeUsers(services);
 
   answerErrors(app, (request) => localeOf(services, request));
@@ -48,11 +49,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   await serveWebApp(app, options.webRoot ?? join(import.meta.dirname, '../web'));
   await app.register(async (api: App) => {
     guardRoutes(api, services);
-    const schema = { summary: 'Answers 200 when the server is ready', response: { 200: doneSchema } };
-    api.get('/health', { config: { access: 'public' }, schema }, async () => {
-      await sql`select 1`.execute(services.db);
-      return {};
-    });
+    serveHealth(api, services);
     for (const feature of FEATURES)
       await api.register(async (scope: App) => feature.routes?.(scope, services));
   });

@@ -19,7 +19,7 @@ export interface Services extends Platform {
 type Given = Pick<Services, 'settings' | 'clock' | 'log' | 'features'>;
 
 export async function openServices(given: Given, onNewKey: () => void): Promise<Services> {
-  const { settings, clock } = given;
+  const { settings } = given;
   const database = await openDatabase(settings);
   const { db } = database;
   try {
@@ -27,7 +27,7 @@ export async function openServices(given: Given, onNewKey: () => void): Promise<
       ? new Vault(randomBytes(KEY_BYTES))
       : await unlock(db, settings.KEY_FILE, onNewKey);
     const exchangeRates = new ExchangeRates(db);
-    const ledgers = new Ledgers({ database, vault, clock, exchangeRates });
+    const ledgers = new Ledgers({ ...given, database, db, vault, exchangeRates });
     const runner = new Runner(
       () => services,
       () => services.features.flatMap((feature) => feature.tasks ?? []),

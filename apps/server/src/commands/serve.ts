@@ -1,4 +1,5 @@
 import { createServer } from '../server';
+import { lockDatabaseFile } from '../platform/db/open';
 import { SetupError, type Settings } from '../platform/settings';
 
 const LONGEST_SHUTDOWN_MS = 30_000;
@@ -10,6 +11,7 @@ export async function serve(settings: Settings): Promise<void> {
       `Made the encryption key ${KEY_FILE}\n` +
         'Keep a copy of it somewhere safe: without it, neither the data nor its backups can be read.',
     );
+  lockDatabaseFile(settings);
   const { app, services } = await createServer({ settings, onNewKey });
 
   // Fastify would log the address once for each interface.

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { refusal } from '@savings-rate/domain/common/refusal';
 import type { Change } from '@savings-rate/domain/ledger/change';
-import { batchesOf } from '../platform/db/database';
+import { batchesOf, type Database } from '../platform/db/database';
 import type { Db, Tables } from '../platform/db/schema';
 import type { Vault } from '../platform/db/vault';
 import { newId } from '../platform/ids';
@@ -20,6 +21,38 @@ export interface Commit {
 }
 
 const ROWS_A_CHUNK = 2000;
+/** A write that adds more rows than this must leave room on the disk for everyone's sign-ins and edits. */
+const MOST_ROWS_OF_AN_EDIT = 100;
+const BYTES_A_ROW = 1000;
+const RESERVED_BYTES = 16 * 1024 * 1024;
+
+async function requireDiskSpace(database: Database, rowCount: number): Promise<void> {
+  if ((await database.freeBytes()) >= rowCount * BYTES_A_ROW + RESERVED_BYTES) return;
+  throw refusal(
+    'disk_full',
+    'The server’s disk is too full for this, so nothing was stored. Tell the person who runs it.',
+    'Le disque du serveur est trop plein; rien n’a été enregistré. Avisez la personne qui le gère.',
+    507,
+  );
+}
+
+/** Deletes what a write staged before it failed or crashed. Call it under the user's lock. */
+export async function dropStaged(database: Db, userId: string, stager: string): Promise<void> {
+  const ownRows = database.selectFrom('records').select('change').where('user_id', '=', userId);
+  for (let isDone = false; !isDone; await nextTurn()) {
+    isDone = await database.transaction().execute(async (db) => {
+      const user = db.updateTable('users').where('id', '=', userId).where('stager', '=', stager);
+      // Holds the user's row, so that the head cannot move over the rows meanwhile.
+      const held = await user.set({ stager }).returning('head').executeTakeFirst();
+      if (!held) return true;
+      const chunk = ownRows.where('change', '>', held.head).orderBy('change').limit(ROWS_A_CHUNK);
+      const deletion = db.deleteFrom('records').where('user_id', '=', userId).where('change', 'in', chunk);
+      if ((await deletion.executeTakeFirst()).numDeletedRows > 0n) return false;
+      await user.set({ stager: null }).execute();
+      return true;
+    });
+  }
+}
 
 async function insertRows(db: Db, rows: readonly RecordRow[]): Promise<void> {
   for (const batch of batchesOf(rows)) await db.insertInto('records').values(batch).execute();
@@ -29,10 +62,23 @@ async function insertRows(db: Db, rows: readonly RecordRow[]): Promise<void> {
  * Stores changes whole or not at all. A large write is staged past the user's head in short transactions,
  * between which others run, and becomes visible when the last one moves the head.
  */
-export async function commit(database: Db, vault: Vault, write: Commit): Promise<void> {
+export async function commit(database: Database, vault: Vault, write: Commit): Promise<void> {
+  const { userId, changes, superseded } = write;
+  if (changes.length - superseded.length > MOST_ROWS_OF_AN_EDIT)
+    await requireDiskSpace(database, changes.length);
+  const stager = newId();
+  try {
+    await stageAndPublish(database.db, vault, write, stager);
+  } catch (error) {
+    // If this fails too, the user's next write or the nightly clean-up does it.
+    await dropStaged(database.db, userId, stager).catch(() => undefined);
+    throw error;
+  }
+}
+
+async function stageAndPublish(database: Db, vault: Vault, write: Commit, stager: string): Promise<void> {
   const { userId, from, changes } = write;
   const head = from.head + changes.length;
-  const stager = newId();
   let hasStaged = false;
 
   // Fails if another writer got in, which takes a lost lock or a restore.

@@ -2,18 +2,22 @@ import { isSameValue, type Change } from '@savings-rate/domain/ledger/change';
 import { applyAfterChange } from '@savings-rate/domain/ledger/afterChange';
 import { Draft } from '@savings-rate/domain/ledger/draft';
 import { Ledger } from '@savings-rate/domain/ledger/ledger';
+import type { Kind } from '@savings-rate/domain/records/kinds';
+import { Mutex } from 'async-mutex';
 import { LRUCache } from 'lru-cache';
-import type { Clock } from '../platform/clock';
-import type { Database } from '../platform/db/database';
+import { eraseDeleted, oweErasing } from '../platform/db/erasing';
 import type { ExchangeRates } from '../platform/db/exchangeRates';
-import type { Vault } from '../platform/db/vault';
 import { KeyedLock } from '../platform/keyedLock';
+import type { Platform } from '../platform/platform';
 import { eachInTurns } from '../platform/turns';
-import { commit, type Step } from './commit';
+import { commit, dropStaged, type Step } from './commit';
+import { requireRoom } from './limits';
 import { canCatchUp, changesBetween, openChange, positionOf, type Position } from './rows';
 
-/** About 300 MB when full. */
-const MOST_CACHED_RECORDS = 400_000;
+/** About 190 MB when full. */
+const MOST_CACHED_RECORDS = 250_000;
+/** Ledgers with more changes than this are opened one at a time, or many at once would fill the memory. */
+const LARGE_LEDGER = 30_000;
 
 /** One change to a user's data, stored whole or not at all. */
 export interface LedgerWrite {
@@ -43,16 +47,19 @@ class OpenLedger {
   }
 }
 
-interface Parts {
-  database: Database;
-  vault: Vault;
-  clock: Clock;
-  exchangeRates: ExchangeRates;
+type Parts = Platform & { exchangeRates: ExchangeRates };
+
+/** An unlinked account, or a removed file's row. A pending row that its bank drops is routine. */
+function removesBankData(ledger: Ledger, { kind, id, record }: Change): boolean {
+  return (
+    record === null && (kind === 'account' || (kind === 'transaction' && !ledger.get(kind, id)?.pending))
+  );
 }
 
 /** Reads and writes users' ledgers, keeping the recently used ones open in memory. */
 export class Ledgers {
   private readonly locks = new KeyedLock();
+  private readonly largeOpening = new Mutex();
   private readonly cache = new LRUCache<string, OpenLedger>({
     maxSize: MOST_CACHED_RECORDS,
     sizeCalculation: ({ numbers }) => Math.min(numbers.size + 1, MOST_CACHED_RECORDS),
@@ -72,18 +79,28 @@ export class Ledgers {
 
   /** Runs the work under the user's lock, then stores its draft. If it throws, nothing is stored. */
   write<Result>(userId: string, work: (write: LedgerWrite) => Result | Promise<Result>): Promise<Result> {
-    const { database, clock } = this.parts;
-    return this.locks.run(userId, () =>
-      database.lock(`ledger ${userId}`, async () => {
-        const open = await this.open(userId);
-        const draft = new Draft(open.ledger);
-        const steps: Step[] = [];
-        const result = await work({ userId, draft, now: clock(), alongside: (step) => steps.push(step) });
-        applyAfterChange(draft);
-        await this.store(userId, open, draft, steps);
-        return result;
-      }),
-    );
+    return this.withLock(userId, async () => {
+      const open = await this.open(userId);
+      const draft = new Draft(open.ledger);
+      const steps: Step[] = [];
+      const result = await work({
+        userId,
+        draft,
+        now: this.parts.clock(),
+        alongside: (step) => steps.push(step),
+      });
+      applyAfterChange(draft);
+      await this.store(userId, open, draft, steps);
+      return result;
+    });
+  }
+
+  /** Frees the space of large writes that a crash cut short. One that is under way is waited for, and stays. */
+  async dropStagedRows(): Promise<void> {
+    const { db } = this.parts;
+    const staging = db.selectFrom('users').select(['id', 'stager']).where('stager', 'is not', null);
+    for (const { id, stager } of await staging.execute())
+      await this.withLock(id, () => dropStaged(db, id, stager as string));
   }
 
   /** Drops a deleted user's records from memory. */
@@ -91,23 +108,34 @@ export class Ledgers {
     this.cache.delete(userId);
   }
 
+  private withLock<Result>(userId: string, work: () => Promise<Result>): Promise<Result> {
+    return this.locks.run(userId, () => this.parts.database.lock(`ledger ${userId}`, work));
+  }
+
   private async store(userId: string, open: OpenLedger, draft: Draft, steps: Step[]): Promise<void> {
     const changes: Change[] = [];
     const superseded: number[] = [];
+    const growth = new Map<Kind, number>();
     await eachInTurns(draft.changes(), (change) => {
       if (isSameValue(change.record, open.ledger.get(change.kind, change.id) ?? null)) return;
       changes.push(change);
       const number = open.numberOf(change);
       if (number !== undefined) superseded.push(number);
+      const added = Number(change.record !== null) - Number(number !== undefined);
+      growth.set(change.kind, (growth.get(change.kind) ?? 0) + added);
     });
     if (changes.length === 0 && steps.length === 0) return;
+    for (const [kind, count] of growth) requireRoom(open.ledger, kind, count);
+    const mustErase = changes.some((change) => removesBankData(open.ledger, change));
+    if (mustErase) steps.push(oweErasing);
 
     const from = open.position;
-    await commit(this.parts.database.db, this.parts.vault, { userId, from, changes, superseded, steps });
+    await commit(this.parts.database, this.parts.vault, { userId, from, changes, superseded, steps });
     let head = from.head;
     await eachInTurns(changes, (change) => open.apply(change, (head += 1)));
     open.position = { ...from, head };
     this.remember(userId, open);
+    if (mustErase) await eraseDeleted(this.parts);
   }
 
   /** Brings the cached ledger up to date with what this server or another has stored. */
@@ -119,7 +147,9 @@ export class Ledgers {
       const position = await positionOf(database.db, userId);
       if (open && isSameValue(open.position, position)) break;
       if (!open || !canCatchUp(open.position, position)) open = new OpenLedger({ ...position, head: 0 });
-      await this.catchUp(userId, open, position);
+      const catchUp = this.catchUp.bind(this, userId, open, position);
+      const isLarge = position.head - open.position.head > LARGE_LEDGER;
+      await (isLarge ? this.largeOpening.runExclusive(catchUp) : catchUp());
       this.remember(userId, open);
     }
     open.ledger.rates = (await exchangeRates.current()).table;

@@ -25,6 +25,10 @@ const settingsSchema = z.object({
   AUTH_RATE_LIMIT: wholeNumber(1, 1e9)
     .default(10)
     .describe('a number of sign-ups and sign-ins a minute from one address (default 10)'),
+  SIGN_UP: z
+    .enum(['open', 'closed'])
+    .default('open')
+    .describe('open (the default), or closed to new accounts'),
   TRUST_PROXY: list
     .pipe(z.array(proxyAddress))
     .optional()
@@ -40,7 +44,11 @@ const settingsSchema = z.object({
   SMTP_URL: address(/^smtps?$/)
     .optional()
     .describe('an smtp:// or smtps:// address that e-mail is sent through'),
-  MAIL_FROM: z.string().default('savings-rate@localhost').describe('the sender of e-mail'),
+  MAIL_FROM: z
+    .string()
+    .includes('@')
+    .optional()
+    .describe('the address that e-mail comes from, when SMTP_URL is set'),
   RATES_SOURCE: z.string().optional().describe('a file or URL of Bank of Canada exchange rates'),
   ADVICE_MODEL_URL: address(/^https?$/)
     .optional()

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
 export interface Mail {
@@ -26,7 +26,7 @@ function readable(raw: string): string {
 }
 
 /** A real SMTP server on a free port, closed when the test ends. */
-export async function startMailServer(): Promise<MailServer> {
+export async function startMailServer(options: SMTPServerOptions = {}): Promise<MailServer> {
   const received: Mail[] = [];
   let port = 0;
   let running: SMTPServer | undefined;
@@ -41,6 +41,7 @@ export async function startMailServer(): Promise<MailServer> {
           done();
         });
       },
+      ...options,
     });
     running.listen(port, '127.0.0.1');
     await once(running.server, 'listening');

@@ -43,7 +43,7 @@ export class TestUser {
   constructor(
     public serverUrl: string,
     readonly id: string,
-    readonly token: string,
+    public token: string,
     readonly login: { email: string; password: string },
   ) {}
 
@@ -60,6 +60,12 @@ export class TestUser {
     const { token, userId } = succeeded(await call(`${serverUrl}/auth/sign-up`, 'POST', input))
       .body as SignedIn;
     return new TestUser(serverUrl, userId, token, { email, password });
+  }
+
+  /** Takes a new token and keeps the copy, as a device does when its sign-in has ended. */
+  async signIn(): Promise<void> {
+    const reply = succeeded(await call(`${this.serverUrl}/auth/sign-in`, 'POST', this.login));
+    this.token = (reply.body as SignedIn).token;
   }
 
   call(method: string, path: string, body?: unknown, headers: Record<string, string> = {}): Promise<Reply> {

@@ -24,7 +24,9 @@ export function wrongCode(): Refusal {
 export const resetRequestSchema = z.object({ email: emailField });
 
 export const resetRequestedSchema = z.object({
-  delivery: z.enum(['email', 'log']).describe('`log` when the server has no mail server to send through'),
+  delivery: z
+    .enum(['email', 'log'])
+    .describe('`log` when there is no mail server: the request is logged, and the operator prints a code'),
 });
 export type ResetRequested = z.infer<typeof resetRequestedSchema>;
 

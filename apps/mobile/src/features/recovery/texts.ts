@@ -12,8 +12,8 @@ export const recoveryTexts = defineTexts('recovery', {
     'Si un compte existe pour <b>{{email}}</b>, un code y a été envoyé. Il est valide {{minutes}} minutes.',
   ],
   log: [
-    'This server sends no e-mail. If <b>{{email}}</b> has an account, the code is in the server’s log: ask the person who runs it. It works for {{minutes}} minutes.',
-    'Ce serveur n’envoie pas de courriels. Si un compte existe pour <b>{{email}}</b>, le code se trouve dans le journal du serveur\u00a0: demandez-le à la personne qui le gère. Il est valide {{minutes}} minutes.',
+    'This server sends no e-mail. Ask the person who runs it for a code for <b>{{email}}</b>. A code works for {{minutes}} minutes.',
+    'Ce serveur n’envoie pas de courriels. Demandez un code pour <b>{{email}}</b> à la personne qui le gère. Un code est valide {{minutes}} minutes.',
   ],
   code: ['Code', 'Code'],
   newPassword: ['New password', 'Nouveau mot de passe'],

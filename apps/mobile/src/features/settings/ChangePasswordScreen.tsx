@@ -8,11 +8,11 @@ import { StackScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useCheckedForm } from '../../components/useCheckedForm';
-import { api } from '../../core/api';
 import { commonTexts } from '../../i18n/common';
 import { useTexts } from '../../i18n/texts';
 import type { RouteProps } from '../../navigation/routes';
 import { NewPasswordField } from '../recovery/NewPasswordField';
+import { changePassword } from '../recovery/passwordCalls';
 import { settingsTexts } from './texts';
 
 export function ChangePasswordScreen({ navigation }: RouteProps<'ChangePassword'>): ReactNode {
@@ -23,7 +23,7 @@ export function ChangePasswordScreen({ navigation }: RouteProps<'ChangePassword'
   const [newPassword, setNewPassword] = useState('');
 
   async function change(input: object): Promise<void> {
-    await api.post('/auth/password', input);
+    await changePassword(input);
     showToast(t('passwordChanged'));
     if (navigation.isFocused()) navigation.goBack();
   }

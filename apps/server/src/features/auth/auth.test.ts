@@ -126,3 +126,12 @@ test('a wait says how long it is, and correcting a clock that ran ahead does not
   server.clock.now += 60_000;
   expect((await signIn()).body.code).toBe('wrong_credentials');
 });
+
+test('closing sign-up refuses new accounts, and the others still sign in', async () => {
+  const first = await startTestServer();
+  const user = await first.signUp();
+  const { url } = await startTestServer({ env: { ...first.env, SIGN_UP: 'closed' } });
+  const reply = await call(`${url}/auth/sign-up`, 'POST', account);
+  expect([reply.status, reply.body.code]).toEqual([403, 'sign_up_closed']);
+  expect((await call(`${url}/auth/sign-in`, 'POST', user.login)).status).toBe(200);
+});

@@ -4,7 +4,8 @@ import type { Feature } from '../../feature';
 import { doneSchema } from '../../platform/http/openApi';
 import { countAuthAttempt } from './attempts';
 import { endSession, startSession } from '../../platform/sessions/sessions';
-import { createUser, isPasswordOf, userWithEmail } from './users';
+import { checkPassword, signInWith } from './passwords';
+import { createUser, userWithEmail } from './users';
 
 export const authFeature: Feature = {
   routes(app, services) {
@@ -15,6 +16,14 @@ export const authFeature: Feature = {
       '/auth/sign-up',
       { config, schema: { summary: 'Make an account and sign in', body: signUpSchema, response } },
       async (request) => {
+        if (services.settings.SIGN_UP === 'closed') {
+          throw refusal(
+            'sign_up_closed',
+            'This server takes no new accounts. Ask the person who runs it.',
+            'Ce serveur n’accepte pas de nouveaux comptes. Adressez-vous à la personne qui le gère.',
+            403,
+          );
+        }
         await countAuthAttempt(services, request, request.body.email);
         return startSession(services, await createUser(services, request.body));
       },
@@ -26,8 +35,9 @@ export const authFeature: Feature = {
       async (request) => {
         const { email, password } = request.body;
         await countAuthAttempt(services, request, email);
-        const userId = await userWithEmail(services, email);
-        if ((await isPasswordOf(services, userId, password)) && userId) return startSession(services, userId);
+        const proof = await checkPassword(services, await userWithEmail(services, email), password);
+        const signedIn = proof && (await signInWith(services, proof));
+        if (signedIn) return signedIn;
         throw refusal(
           'wrong_credentials',
           'The e-mail address or the password is wrong.',

@@ -1,6 +1,9 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { dayAt } from '@savings-rate/domain/common/calendar';
 import type { Db } from '../../platform/db/schema';
+import { tryFileLock } from '../../platform/fileLock';
 import type { Services } from '../../services';
 import { sealArchive } from './parts/archive';
 import { FolderStore, offsiteStore, PARTIAL, type BackupStore } from './parts/backupStores';
@@ -8,11 +11,33 @@ import { readTables } from './parts/tables';
 
 const DAILY_BACKUPS_KEPT = 30;
 const DAILY_NAME = /^daily-[\dTZ-]+\.backup$/;
+const LOCK_POLL_MS = 200;
 
 type Parts = Pick<Services, 'settings' | 'database' | 'vault' | 'clock'>;
 
 function localStore({ settings }: Parts): FolderStore {
   return new FolderStore(join(settings.DATA_DIR, 'backups'));
+}
+
+function tryBackupLock({ settings }: Parts): (() => void) | undefined {
+  return tryFileLock(join(settings.DATA_DIR, 'backup.lock'));
+}
+
+async function deletePartial(store: BackupStore): Promise<void> {
+  for (const name of await store.names()) if (name.endsWith(`.backup${PARTIAL}`)) await store.delete(name);
+}
+
+/** One backup is written at a time, by server or command, so a partial file found now is a killed one's. */
+async function writeAlone(parts: Parts, store: BackupStore, write: () => Promise<void>): Promise<void> {
+  let release = tryBackupLock(parts);
+  while (!release) release = await sleep(LOCK_POLL_MS).then(() => tryBackupLock(parts));
+  await deletePartial(store).then(write).finally(release);
+}
+
+export async function deleteKilledBackups(parts: Parts): Promise<void> {
+  const store = localStore(parts);
+  const release = !parts.settings.demo && existsSync(store.folder) && tryBackupLock(parts);
+  if (release) await deletePartial(store).finally(release);
 }
 
 export async function hasUsers(db: Db): Promise<boolean> {
@@ -23,27 +48,22 @@ export async function hasUsers(db: Db): Promise<boolean> {
 export async function writeBackup(parts: Parts, kind: 'daily' | 'manual'): Promise<string> {
   const store = localStore(parts);
   const name = `${kind}-${new Date(parts.clock()).toISOString().replace(/:|\.\d+/g, '')}.backup`;
-  await parts.database.snapshot((db) => store.write(name, sealArchive(parts.vault, readTables(db))));
+  await writeAlone(parts, store, () =>
+    parts.database.snapshot((db) => store.write(name, sealArchive(parts.vault, readTables(db)))),
+  );
   return join(store.folder, name);
 }
 
-/** Keeps the newest daily backups, and deletes what a crash left half written. Manual ones stay. */
+/** Keeps the newest daily backups. Manual ones stay. */
 async function thinOut(store: BackupStore): Promise<void> {
-  const names = await store.names();
-  const old = names
-    .filter((name) => DAILY_NAME.test(name))
-    .sort()
-    .slice(0, -DAILY_BACKUPS_KEPT);
-  const partial = names.filter(
-    (name) => name.endsWith(PARTIAL) && DAILY_NAME.test(name.slice(0, -PARTIAL.length)),
-  );
-  for (const name of [...old, ...partial]) await store.delete(name);
+  const daily = (await store.names()).filter((name) => DAILY_NAME.test(name)).sort();
+  for (const name of daily.slice(0, -DAILY_BACKUPS_KEPT)) await store.delete(name);
 }
 
-export async function copyOffsite({ settings }: Parts, path: string): Promise<void> {
-  const store = offsiteStore(settings);
+export async function copyOffsite(parts: Parts, path: string): Promise<void> {
+  const store = offsiteStore(parts.settings);
   if (!store) return;
-  await store.copyFrom(path);
+  await writeAlone(parts, store, () => store.copyFrom(path));
   await thinOut(store);
 }
 

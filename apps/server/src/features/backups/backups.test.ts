@@ -1,12 +1,14 @@
 import { copyFileSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, dirname, extname, join } from 'node:path';
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { describe, expect, test } from 'vitest';
+import { rebuildTables } from '../../platform/db/migrations';
 import { readSettings } from '../../platform/settings';
 import { scratchFolder, scratchPostgres } from '../../testing/scratch';
 import { emptyStorage, startTestServer, type BriefRow, type TestServer } from '../../testing/testServer';
 import type { TestUser } from '../../testing/testUser';
 import { writeBackup } from './backup';
+import { dropTables } from './parts/tables';
 import { restoreBackup } from './restore';
 
 const { TEST_POSTGRES_URL, TEST_S3_URL } = process.env;
@@ -35,8 +37,8 @@ async function expectSameAfterRestore(from: Record<string, string>, to: Record<s
   copyFileSync(server.services.settings.KEY_FILE, join(to.DATA_DIR, 'secret.key'));
   expect(await restoreBackup(readSettings(to), path, false)).toBe(1);
   user.serverUrl = (await startTestServer({ env: to })).url;
+  await user.signIn();
   expect(await figuresOf(user)).toEqual(before);
-  expect((await user.call('POST', '/auth/sign-in', user.login)).status).toBe(200);
 }
 
 describe('restore', () => {
@@ -57,6 +59,7 @@ describe('restore', () => {
     expect((await user.sync()).require('transaction', rows[1].id).notes).toBe('later');
 
     await restoreBackup(server.services.settings, path, true);
+    await user.signIn();
     // The counter reaches the same number again, so only the epoch tells the two histories apart.
     await user.edit('editTransaction', { id: rows[2].id, notes: 'after' });
     const copy = await user.sync();
@@ -64,6 +67,49 @@ describe('restore', () => {
       'kept',
       'after',
     ]);
+  });
+
+  test('ends every sign-in and link page, and brings back no account that was deleted since', async () => {
+    const { server, user } = await household();
+    const [leaver, lateLeaver] = [await server.signUp(), await server.signUp()];
+    const { url: page } = (await user.call('POST', '/links/start', {})).body;
+    const path = await writeBackup(server.services, 'manual');
+    const leave = (who: TestUser) => who.call('DELETE', '/account', { password: who.login.password });
+    const codeFor = async (who: TestUser) => (await who.call('GET', '/sync')).body.code;
+    await leave(leaver);
+
+    expect(await restoreBackup(server.services.settings, path, true)).toBe(2);
+    expect([await codeFor(user), await codeFor(leaver)]).toEqual(['signed_out', 'account_deleted']);
+    expect((await fetch(page)).status).toBe(410);
+    await expect(leaver.signIn()).rejects.toThrow('wrong_credentials');
+
+    const awayDevice = lateLeaver.token;
+    await lateLeaver.signIn();
+    await leave(lateLeaver);
+    expect(await restoreBackup(server.services.settings, path, true)).toBe(1);
+    lateLeaver.token = awayDevice;
+    expect([await codeFor(leaver), await codeFor(lateLeaver)]).toEqual([
+      'account_deleted',
+      'account_deleted',
+    ]);
+  });
+
+  test('fills the tables as the backup’s release had them, then migrates them', async () => {
+    const { db, database } = (await startTestServer()).services;
+    await dropTables(db);
+    const columnsOfUsers = async () =>
+      (await db.introspection.getTables())
+        .find(({ name }) => name === 'users')!
+        .columns.map(({ name }) => name);
+    let whenFilled;
+    await rebuildTables(
+      db,
+      database.bytesType,
+      '001-tables',
+      async () => void (whenFilled = await columnsOfUsers()),
+    );
+    expect(whenFilled).not.toContain('format');
+    expect(await columnsOfUsers()).toContain('format');
   });
 
   test('refuses a damaged file or a wrong key, and changes nothing', async () => {
@@ -107,12 +153,29 @@ describe('a backup', () => {
     }
   });
 
+  test('that was killed leaves no partial file past the next start or backup', async () => {
+    const offsite = scratchFolder();
+    const first = await startTestServer({ env: { BACKUP_OFFSITE: offsite } });
+    await first.signUp();
+    const path = await writeBackup(first.services, 'manual');
+    const killed = 'manual-2026-01-01T000000Z.backup.partial';
+    for (const folder of [offsite, dirname(path)]) writeFileSync(join(folder, killed), 'half');
+    await first.close();
+    const next = await startTestServer({ env: first.env });
+    expect(backupsOf(next)).toEqual([basename(path)]);
+
+    writeFileSync(join(dirname(path), killed), 'half');
+    await Promise.all([next.services.runner.runDue(), writeBackup(next.services, 'manual')]);
+    expect([...backupsOf(next), ...readdirSync(offsite)].map(extname)).toEqual(Array(3).fill('.backup'));
+  });
+
   test('is of one moment, though writes go on', async () => {
     const { server, user } = await household();
     let isDone = false;
     const writing = writeBackup(server.services, 'manual').finally(() => (isDone = true));
     for (let round = 0; !isDone && round < 50; round += 1) await server.addRows(user, shopping(100));
     await restoreBackup(server.services.settings, await writing, true);
+    await user.signIn();
     const copy = await user.sync();
     expect(copy.count('transaction')).toBeGreaterThan(1200);
     expect(copy.count('transaction') % 100).toBe(1);

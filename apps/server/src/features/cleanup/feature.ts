@@ -1,4 +1,8 @@
+import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import type { Feature, TaskKind } from '../../feature';
+import { eraseDeleted } from '../../platform/db/erasing';
+import { addTask } from '../../platform/jobs/tasks';
+import type { Services } from '../../services';
 
 const TABLES_THAT_EXPIRE = [
   'sessions',
@@ -9,14 +13,28 @@ const TABLES_THAT_EXPIRE = [
   'rate_limits',
 ] as const;
 
-const deleteExpired: TaskKind = {
+/** 08:00 UTC, when it is night in both countries. */
+const QUIET_TIME_MS = DAY_MS / 3;
+
+/** What a crash, or the size of the database, left undone. */
+async function finishDeleting(services: Services): Promise<void> {
+  await services.ledgers.dropStagedRows();
+  await eraseDeleted(services, { mayPause: true });
+}
+
+const nightCleanup: TaskKind = { name: 'night cleanup', attempts: 3, run: finishDeleting };
+
+const cleanup: TaskKind = {
   name: 'cleanup',
   daily: true,
   attempts: 3,
-  async run({ db, clock }) {
+  async run(services) {
+    const { db, clock } = services;
     for (const table of TABLES_THAT_EXPIRE)
       await db.deleteFrom(table).where('expires_at', '<=', clock()).execute();
+    const runAt = Math.ceil((clock() - QUIET_TIME_MS) / DAY_MS) * DAY_MS + QUIET_TIME_MS;
+    await addTask(services, db, nightCleanup, { key: String(runAt), payload: null, runAt });
   },
 };
 
-export const cleanupFeature: Feature = { tasks: [deleteExpired] };
+export const cleanupFeature: Feature = { onStart: finishDeleting, tasks: [cleanup, nightCleanup] };

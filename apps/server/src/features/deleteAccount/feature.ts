@@ -3,7 +3,7 @@ import type { Feature } from '../../feature';
 import { doneSchema } from '../../platform/http/openApi';
 import { deleteUser } from '../auth/users';
 import { revokeLinks } from '../links/revoke';
-import { requirePassword } from '../recovery/password';
+import { provePassword, wrongPassword } from '../recovery/password';
 
 export const deleteAccountFeature: Feature = {
   routes(app, services) {
@@ -13,7 +13,7 @@ export const deleteAccountFeature: Feature = {
       response: { 200: doneSchema },
     };
     app.delete('/account', { schema }, async (request) => {
-      await requirePassword(services, request, request.body.password);
+      if (!(await provePassword(services, request, request.body.password))) throw wrongPassword();
       await revokeLinks(services, request.userId);
       await deleteUser(services, request.userId);
       return {};

@@ -2,6 +2,7 @@ import { lapsedNotices } from '@savings-rate/domain/alerts/notices';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../platform/http/openApi';
+import { SetupError } from '../../platform/settings';
 import { notifierOf } from './notifier';
 import { delivery } from './notify';
 
@@ -11,6 +12,9 @@ const deviceSchema = z.strictObject({
 });
 
 export const notifierFeature: Feature = {
+  checkSettings({ SMTP_URL, MAIL_FROM }) {
+    if (SMTP_URL && !MAIL_FROM) throw new SetupError('SMTP_URL needs MAIL_FROM, the address to send from.');
+  },
   tasks: [delivery],
   routes(app, services) {
     const schema = {

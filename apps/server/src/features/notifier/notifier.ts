@@ -16,8 +16,6 @@ export interface Message {
   topic: string;
   title: string;
   body: string;
-  /** Must not be shown in the app. Where it cannot be sent, the operator reads it in the log. */
-  isSecret?: boolean;
 }
 
 /** Carries messages out of the server. Features call `notify`, which queues and retries them. */
@@ -25,7 +23,7 @@ export interface Notifier {
   registerDevice(userId: string, device: Device): Promise<void>;
   /** False for a channel that is only logged, whose messages are shown in the app instead. */
   delivers(channel: Channel): boolean;
-  /** Rejects when the message should be tried again later. */
+  /** Rejects when the message should be tried again later, or with a PermanentFailure when it should not. */
   send(channel: Channel, userId: string, message: Message): Promise<void>;
   sendCode(phone: string): Promise<void>;
   checkCode(phone: string, code: string): Promise<boolean>;

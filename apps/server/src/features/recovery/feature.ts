@@ -9,11 +9,11 @@ import {
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../platform/http/openApi';
 import { countAuthAttempt } from '../auth/attempts';
-import { startSession } from '../../platform/sessions/sessions';
-import { setPassword } from '../auth/users';
+import { changePassword, resetPassword } from '../auth/passwords';
 import { notifierOf } from '../notifier/notifier';
-import { codeSending, redeemCode, requestCode, revokeCodes } from './parts/codes';
-import { requirePassword } from './password';
+import { redeemCode, revokeCodes } from './codes';
+import { codeSending, requestCode } from './parts/codeSending';
+import { provePassword, wrongPassword } from './password';
 
 export const recoveryFeature: Feature = {
   tasks: [codeSending],
@@ -50,9 +50,9 @@ export const recoveryFeature: Feature = {
       async (request) => {
         const { email, code, password } = request.body;
         await countAuthAttempt(services, request, email);
-        const userId = await redeemCode(services, email, code);
-        await setPassword(services, userId, password);
-        return startSession(services, userId);
+        const userId = await redeemCode(services, { email, code, ip: request.ip });
+        await revokeCodes(services.db, userId);
+        return resetPassword(services, userId, password);
       },
     );
 
@@ -60,17 +60,21 @@ export const recoveryFeature: Feature = {
       '/auth/password',
       {
         schema: {
-          summary: 'Change the password, and end every other sign-in',
+          summary: 'Change the password, and end every other sign-in. It is safe to repeat',
           body: passwordChangeSchema,
           response: { 200: doneSchema },
         },
       },
       async (request) => {
         const { userId, body, bearerToken } = request;
-        await requirePassword(services, request, body.password);
-        await revokeCodes(services.db, userId);
-        await setPassword(services, userId, body.newPassword, bearerToken);
-        return {};
+        // A change that is sent again, after its reply was lost, finds the new password in place.
+        for (const password of [body.password, body.newPassword]) {
+          const proof = await provePassword(services, request, password);
+          if (!proof) continue;
+          await revokeCodes(services.db, userId);
+          if (await changePassword(services, proof, body.newPassword, bearerToken)) return {};
+        }
+        throw wrongPassword();
       },
     );
   },

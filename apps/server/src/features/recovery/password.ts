@@ -1,16 +1,20 @@
-import { refusal } from '@savings-rate/domain/common/refusal';
+import { refusal, type Refusal } from '@savings-rate/domain/common/refusal';
 import type { FastifyRequest } from 'fastify';
 import type { Services } from '../../services';
 import { countAuthAttempt } from '../auth/attempts';
-import { isPasswordOf } from '../auth/users';
+import { checkPassword, type PasswordProof } from '../auth/passwords';
 
-/** Has a signed-in user prove who they are. It is a 403, as a 401 would sign them out for a typo. */
-export async function requirePassword(
+/** A 403, as a 401 would sign the user out for a typo. */
+export function wrongPassword(): Refusal {
+  return refusal('wrong_password', 'This password is wrong.', 'Ce mot de passe est incorrect.', 403);
+}
+
+/** Has a signed-in user prove who they are. */
+export async function provePassword(
   services: Services,
   request: FastifyRequest,
   password: string,
-): Promise<void> {
+): Promise<PasswordProof | undefined> {
   await countAuthAttempt(services, request, request.userId);
-  if (await isPasswordOf(services, request.userId, password)) return;
-  throw refusal('wrong_password', 'This password is wrong.', 'Ce mot de passe est incorrect.', 403);
+  return checkPassword(services, request.userId, password);
 }

@@ -1,12 +1,17 @@
-import type { Db } from './schema';
+import type { BytesType, Db } from './schema';
 
 /** What differs between SQLite and PostgreSQL. The queries and migrations are the same on both. */
 export interface Database {
   db: Db;
+  bytesType: BytesType;
   /** Keeps other servers from running under the same name until the work ends. */
   lock<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
   /** Reads one moment's state for as long as it takes, while writes go on. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** How much more it can hold. Infinity when that cannot be seen from here. */
+  freeBytes(): Promise<number>;
+  /** Leaves nothing of deleted rows in its files. False when that must wait, for a time when it may pause. */
+  erase(options: { mayPause: boolean }): Promise<boolean>;
   close(): Promise<void>;
 }
 

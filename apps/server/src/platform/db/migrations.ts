@@ -1,8 +1,7 @@
-import { Migrator, type CreateTableBuilder, type Kysely, type Migration } from 'kysely';
+import { Migrator, type CreateTableBuilder, type Kysely } from 'kysely';
 import { SetupError } from '../settings';
-import type { Db } from './schema';
-
-type BytesType = 'blob' | 'bytea';
+import { oweErasing } from './erasing';
+import type { BytesType, Db } from './schema';
 
 /** A table whose rows go when their user does. */
 function ownedTable(
@@ -108,18 +107,36 @@ async function addDeletions(db: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
-/** A released migration never changes: add another. */
-function migrationsFor(bytes: BytesType): Record<string, Migration> {
-  return {
-    '001-tables': { up: (db) => createTables(db, bytes) },
-    '002-user-format': { up: addUserFormat },
-    '003-edited-fields': { up: addEditedFields },
-    '004-deletions': { up: addDeletions },
-  };
+/** In order. A released migration never changes: add another. */
+const MIGRATIONS: [name: string, up: (db: Kysely<unknown>, bytes: BytesType) => Promise<void>][] = [
+  ['001-tables', createTables],
+  ['002-user-format', addUserFormat],
+  ['003-edited-fields', addEditedFields],
+  ['004-deletions', addDeletions],
+  // Release 0.1 left deleted rows in the file.
+  ['005-erase-deleted', (db) => oweErasing(db as Db)],
+];
+
+export const MIGRATION_NAMES = MIGRATIONS.map(([name]) => name);
+
+/** Makes the tables as one migration left them, has them filled, and takes them through the later ones. */
+export async function rebuildTables(
+  db: Db,
+  bytes: BytesType,
+  filledAt: string,
+  fill: () => Promise<void>,
+): Promise<void> {
+  for (const [name, up] of MIGRATIONS) {
+    await up(db as Kysely<unknown>, bytes);
+    if (name === filledAt) await fill();
+  }
 }
 
 export async function migrate(db: Db, bytes: BytesType): Promise<void> {
-  const provider = { getMigrations: () => Promise.resolve(migrationsFor(bytes)) };
+  const migrations = MIGRATIONS.map(
+    ([name, up]) => [name, { up: (on: Kysely<unknown>) => up(on, bytes) }] as const,
+  );
+  const provider = { getMigrations: () => Promise.resolve(Object.fromEntries(migrations)) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
     throw new SetupError('The database was written by a newer release. Upgrade this server to open it.');

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
-import type { Settings } from '../settings';
+import { tryFileLock } from '../fileLock';
+import { SetupError, type Settings } from '../settings';
 import type { Database } from './database';
 import { openPostgres } from './postgres';
 import { IN_MEMORY, openSqlite } from './sqlite';
@@ -10,4 +11,16 @@ export const DATABASE_FILE = 'savings-rate.sqlite';
 export function openDatabase({ demo, DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
   if (demo) return openSqlite(IN_MEMORY);
   return DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(join(DATA_DIR, DATABASE_FILE));
+}
+
+/** Keeps any other server or restore away from the SQLite file, until this process ends. */
+export function lockDatabaseFile({ demo, DATABASE_URL, DATA_DIR }: Settings): void {
+  if (demo || DATABASE_URL) return;
+  const release = tryFileLock(join(DATA_DIR, 'server.lock'));
+  if (!release) {
+    throw new SetupError(
+      `A server or a restore is using ${DATA_DIR}. Stop it first, or set another DATA_DIR.`,
+    );
+  }
+  process.once('exit', release);
 }

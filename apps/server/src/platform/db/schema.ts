@@ -3,6 +3,8 @@ import type { Kysely } from 'kysely';
 /** The version of what is sealed in a user's rows. */
 export const STORED_FORMAT = 2;
 
+export type BytesType = 'blob' | 'bytea';
+
 /** Instants are milliseconds since 1970. A `sealed` value holds all that is private in its row. */
 export interface Tables {
   server_state: { name: string; value: string };

@@ -1,9 +1,10 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { statfs } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
   Kysely,
+  sql,
   SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
@@ -12,11 +13,17 @@ import {
   type Driver,
   type TransactionSettings,
 } from 'kysely';
+import { makePrivateFile } from '../fileLock';
 import { readTogether, type Database } from './database';
 import { migrate } from './migrations';
 import type { Db, Tables } from './schema';
 
 export const IN_MEMORY = ':memory:';
+/** How long a write waits for another process's. */
+const LOCK_WAIT_MS = 5000;
+/** Rewriting a file of this size holds other requests up for about half a second. */
+const MOST_BYTES_REWRITTEN_AT_ONCE = 64 * 1024 * 1024;
+const LOG_EMPTYING = { tries: 50, pauseMs: 200 };
 
 class ImmediateDriver extends SqliteDriver {
   constructor(private readonly file: Sqlite.Database) {
@@ -52,17 +59,49 @@ function connect(file: Sqlite.Database): Db {
   return new Kysely<Tables>({ dialect });
 }
 
-export async function openSqlite(path: string): Promise<Database> {
-  if (path !== IN_MEMORY) {
-    mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-    closeSync(openSync(path, 'a', 0o600));
+function bytesIn(file: Sqlite.Database, pages: 'page_count' | 'freelist_count'): number {
+  return Number(file.pragma(pages, { simple: true })) * Number(file.pragma('page_size', { simple: true }));
+}
+
+/** Fails while a backup reads. SQLite's own waiting would stop every other request, so this sleeps instead. */
+async function emptyLog(db: Db, file: Sqlite.Database): Promise<boolean> {
+  for (let tries = 0; tries < LOG_EMPTYING.tries; tries += 1) {
+    // Holding the connection keeps this out of any transaction.
+    const isBusy = await db.connection().execute(async () => {
+      try {
+        file.pragma('busy_timeout = 0');
+        return file.pragma('wal_checkpoint(truncate)', { simple: true });
+      } finally {
+        file.pragma(`busy_timeout = ${LOCK_WAIT_MS}`);
+      }
+    });
+    if (!isBusy) return true;
+    await sleep(LOG_EMPTYING.pauseMs);
   }
-  const file = new Sqlite(path);
+  return false;
+}
+
+/** `secure_delete` overwrites a deleted row, but not the stray copy left where SQLite once moved it from. */
+async function erase(db: Db, file: Sqlite.Database, mayPause: boolean): Promise<boolean> {
+  const usedBytes = bytesIn(file, 'page_count') - bytesIn(file, 'freelist_count');
+  const mayRewrite = mayPause || usedBytes <= MOST_BYTES_REWRITTEN_AT_ONCE;
+  try {
+    if (mayRewrite) await sql`vacuum`.execute(db);
+  } catch (error) {
+    await emptyLog(db, file);
+    throw error;
+  }
+  return (await emptyLog(db, file)) && mayRewrite;
+}
+
+export async function openSqlite(path: string): Promise<Database> {
+  if (path !== IN_MEMORY) makePrivateFile(path);
+  const file = new Sqlite(path, { timeout: LOCK_WAIT_MS });
   for (const pragma of [
     'journal_mode = WAL',
     'synchronous = FULL',
     'foreign_keys = ON',
-    'secure_delete = FAST',
+    'secure_delete = ON',
   ]) {
     file.pragma(pragma);
   }
@@ -70,6 +109,7 @@ export async function openSqlite(path: string): Promise<Database> {
   await migrate(db, 'blob');
   return {
     db,
+    bytesType: 'blob',
     lock: (_name, work) => work(),
     async snapshot(work) {
       const reader = connect(new Sqlite(path, { readonly: true }));
@@ -79,6 +119,12 @@ export async function openSqlite(path: string): Promise<Database> {
         await reader.destroy();
       }
     },
+    async freeBytes() {
+      if (file.memory) return Infinity;
+      const { bavail, bsize } = await statfs(path);
+      return bavail * bsize + bytesIn(file, 'freelist_count');
+    },
+    erase: ({ mayPause }) => erase(db, file, mayPause),
     close: () => db.destroy(),
   };
 }

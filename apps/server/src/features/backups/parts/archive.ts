@@ -1,4 +1,5 @@
 import { open, type FileHandle } from 'node:fs/promises';
+import { MIGRATION_NAMES } from '../../../platform/db/migrations';
 import type { Vault } from '../../../platform/db/vault';
 import { newId } from '../../../platform/ids';
 import { SetupError } from '../../../platform/settings';
@@ -8,14 +9,18 @@ import { SetupError } from '../../../platform/settings';
 // changed, reordered or cut short does not open.
 
 const MAGIC = Buffer.from('savings-rate backup\n');
-const FORMAT = 1;
+const FORMAT = 2;
 const LENGTH_BYTES = 4;
 
 interface Header {
   format: number;
   id: string;
   keyFingerprint: string;
+  /** The last migration that its tables had been through. */
+  migration: string;
 }
+
+const FORMAT_1 = { migration: '001-tables' };
 
 const placeOf = (header: string, index: number): string => `backup ${index} ${header}`;
 
@@ -31,6 +36,7 @@ export async function* sealArchive(vault: Vault, values: AsyncIterable<unknown>)
     format: FORMAT,
     id: newId(),
     keyFingerprint: vault.fingerprint,
+    migration: MIGRATION_NAMES.at(-1) as string,
   } satisfies Header);
   yield Buffer.concat([MAGIC, framed(Buffer.from(header))]);
   let index = 0;
@@ -62,23 +68,25 @@ class FrameReader {
   }
 }
 
-async function* openFrames(vault: Vault, reader: FrameReader, path: string): AsyncGenerator<unknown> {
-  const header = (await reader.frame()).toString();
-  const { format, keyFingerprint } = JSON.parse(header) as Header;
-  if (format > FORMAT) throw new SetupError(`${path} was made by a newer release. Upgrade to restore it.`);
-  if (keyFingerprint !== vault.fingerprint) {
+async function* openFrames(vault: Vault, reader: FrameReader, path: string): AsyncGenerator<unknown, Header> {
+  const headerText = (await reader.frame()).toString();
+  const header = { ...FORMAT_1, ...JSON.parse(headerText) } as Header;
+  if (header.format > FORMAT || !MIGRATION_NAMES.includes(header.migration))
+    throw new SetupError(`${path} was made by a newer release. Upgrade to restore it.`);
+  if (header.keyFingerprint !== vault.fingerprint) {
     throw new SetupError(`${path} was made with another encryption key. Set KEY_FILE to the right one.`);
   }
   for (let index = 0; ; index += 1) {
-    const value = vault.open(await reader.frame(), placeOf(header, index));
+    const value = vault.open(await reader.frame(), placeOf(headerText, index));
     if (value === null) break;
     yield value;
   }
   if (!reader.isAtEnd) throw new RangeError('The file goes on past its end');
+  return header;
 }
 
 /** The values in a backup. It is whole only if this ends without an error. */
-export async function* openArchive(vault: Vault, path: string): AsyncGenerator<unknown> {
+export async function* openArchive(vault: Vault, path: string): AsyncGenerator<unknown, Header> {
   const file = await open(path).catch(({ code }: NodeJS.ErrnoException) => {
     throw new SetupError(`${path} cannot be opened (${code}).`);
   });
@@ -86,10 +94,19 @@ export async function* openArchive(vault: Vault, path: string): AsyncGenerator<u
     const reader = new FrameReader(file, (await file.stat()).size);
     const start = await reader.bytes(MAGIC.length).catch(() => undefined);
     if (!start?.equals(MAGIC)) throw new SetupError(`${path} is not a Savings Rate Tracker backup.`);
-    yield* openFrames(vault, reader, path);
+    return yield* openFrames(vault, reader, path);
   } catch (error) {
     throw error instanceof SetupError ? error : new SetupError(`${path} is damaged or incomplete.`);
   } finally {
     await file.close();
+  }
+}
+
+/** Reads a backup to its end, and returns its header if it is whole. */
+export async function checkArchive(vault: Vault, path: string): Promise<Header> {
+  const values = openArchive(vault, path);
+  for (;;) {
+    const next = await values.next();
+    if (next.done) return next.value;
   }
 }

@@ -50,8 +50,14 @@ export async function* readTables(db: Db): AsyncGenerator<TableBatch> {
   }
 }
 
-export async function replaceTables(db: Db, batches: AsyncIterable<TableBatch>): Promise<void> {
-  for (const table of TABLE_NAMES.toReversed()) await db.deleteFrom(table).execute();
+export async function dropTables(db: Db): Promise<void> {
+  for (const table of ['rate_limits', ...TABLE_NAMES.toReversed()])
+    await db.schema.dropTable(table).execute();
+}
+
+export async function fillTables(db: Db, batches: AsyncIterable<TableBatch>): Promise<void> {
+  // Migrations may have written to it.
+  await db.deleteFrom('server_state').execute();
   for await (const { table, rows } of batches) {
     const values = rows.map((row) => withSealed(row, (sealed: string) => Buffer.from(sealed, 'base64')));
     await db.insertInto(table).values(values).execute();

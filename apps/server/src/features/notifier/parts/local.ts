@@ -27,9 +27,8 @@ export class LocalNotifier implements Notifier {
     return false;
   }
 
-  async send(channel: Channel, userId: string, { topic, body, isSecret }: Message): Promise<void> {
+  async send(channel: Channel, userId: string, { topic }: Message): Promise<void> {
     const { log } = this.services;
-    if (isSecret) return log.warn({ channel, topic, userId }, `Not sent, so pass it on yourself: ${body}`);
     const devices = channel === 'push' ? (await this.devicesOf(userId)).length : undefined;
     log.info({ channel, topic, userId, devices }, 'Message shown in the app instead of being sent');
   }

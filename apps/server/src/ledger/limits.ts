@@ -1,0 +1,26 @@
+import { refusal } from '@savings-rate/domain/common/refusal';
+import type { Ledger } from '@savings-rate/domain/ledger/ledger';
+import type { Kind } from '@savings-rate/domain/records/kinds';
+
+// A ledger is worked on whole, in memory, so what one user stores must fit there.
+export const MOST_TRANSACTIONS = 150_000;
+export const MOST_OF_ANOTHER_KIND = 50_000;
+
+/** Refuses to grow a ledger past its limit. One that is past it already can still be edited and shrunk. */
+export function requireRoom(ledger: Ledger, kind: Kind, growth: number): void {
+  const isTransaction = kind === 'transaction';
+  const most = isTransaction ? MOST_TRANSACTIONS : MOST_OF_ANOTHER_KIND;
+  if (growth <= 0 || ledger.count(kind) + growth <= most) return;
+  const [english, french] = [most.toLocaleString('en-CA'), most.toLocaleString('fr-CA')];
+  throw isTransaction
+    ? refusal(
+        'storage_limit',
+        `You can keep up to ${english} transactions. Unlink an account or remove a file to make room.`,
+        `Vous pouvez conserver jusqu’à ${french} transactions. Dissociez un compte ou retirez un fichier pour faire de la place.`,
+      )
+    : refusal(
+        'storage_limit',
+        `You can keep up to ${english} items of this kind. Delete some to make room.`,
+        `Vous pouvez conserver jusqu’à ${french} éléments de ce type. Supprimez-en pour faire de la place.`,
+      );
+}
