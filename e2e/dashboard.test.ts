@@ -67,11 +67,11 @@ test('two statements put November in the trend, with the card payment on neither
     succeeded(await user.upload(name, file, { accountName: name, accountType }));
   }
   const page = await openSignedIn(server, user);
-  await see(page, 'No income recorded this month');
-  await see(page, 'Your latest rate: 51.1% in November.');
-  await button(page, 'Add newer statements').waitFor();
+  await see(page, 'No income recorded in January.');
+  expect(await shownRate(page)).toBe('51.1%');
+  await button(page, 'Add statements').waitFor();
 
-  await button(page, 'November 2026, 51.1%').click();
+  await button(page, /^November 2026, 51.1%/).click();
   await see(page, '$2,472.39 ÷ $4,835.66 = 51.1%');
   await button(page, /^Between your own accounts/).click();
   await page.getByTestId('transaction').filter({ hasText: '$842.19' }).waitFor();
@@ -83,7 +83,7 @@ test('before payday, one line says so in place of the change', async () => {
   const server = await startTestServer({ now: Date.UTC(2026, 10, 1, 17) });
   const rows = halfYearRows().filter(({ date }) => date <= '2026-11-01');
   const page = await openSignedIn(server, await halfYearUser(server, {}, rows));
-  await see(page, 'Your pay is still to come. October ended at 20.2%.');
+  await see(page, 'Early days: about $5,000 of pay is still to come.');
   expect(await shownRate(page)).toBe('—');
 });
 
@@ -95,6 +95,7 @@ test('the context chip filters the rate, and its explanation names the context',
   await expect.poll(() => shownRate(page)).toBe('29.6%');
   await button(page, 'Context: Personal').click();
   await page.getByRole('radio', { name: 'Business' }).click();
+  await see(page, 'No income recorded this month. You spent $310.');
   await button(page, 'How we got this number').click();
   await see(page, 'Context: Business only');
   await button(page, 'Spending − $310.00').waitFor();
@@ -121,7 +122,7 @@ test('the layout changes by drag, arrows and switches, and stays read-only after
 
   server.clock.now += 15 * DAY_MS;
   const later = await openSignedIn(server, user);
-  await expect.poll(() => cardOrder(later)).toEqual(['goals', 'rate']);
+  await expect.poll(() => cardOrder(later)).toEqual(['goals', 'advice', 'rate']);
   expect(await button(later, /^Context/).count()).toBe(0);
   await button(later, 'Edit layout').click();
   await later.waitForURL('**/app/plans');

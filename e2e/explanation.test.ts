@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/src/testing/testServer';
-import { axeViolations } from './support/axe';
+import { axeViolations, checkOverlay, checkState } from './support/axe';
 import { openSignedIn, see, THEMES, type PageOptions } from './support/browser';
 import { halfYearUser } from './support/halfYear';
 
@@ -25,7 +25,7 @@ test('every figure equals the sum of the rows that it opens', async () => {
   // Tall enough for each list to draw all of its rows.
   const { page } = await openNovember({ viewport: { width: 390, height: 2400 } });
   await button(page, /^2 more/).click();
-  const figures = button(page, /\$[\d,]+\.\d\d/);
+  const figures = button(page, /^(?!Kept).*\$[\d,]+\.\d\d/);
   expect(await figures.count()).toBe(15);
   for (const figure of await figures.all()) {
     const label = await figure.innerText();
@@ -84,4 +84,32 @@ test.each(THEMES)('the explanation and a figure pass axe in the %s theme', async
   await button(page, /^Income \$/).click();
   await button(page, 'Pay $4,820.00').waitFor();
   expect(await axeViolations(page)).toEqual([]);
+});
+
+test('the last months are one tap from Home, offline too, with their proof and what is saved at work', async () => {
+  const server = await startTestServer();
+  const user = await halfYearUser(server);
+  const page = await openSignedIn(server, user);
+  await button(page, 'Last 5 months 16.4%').waitFor();
+  await page.context().setOffline(true);
+  await page.getByTestId('recent').click();
+  await checkState(page, 'You kept 16.4% of your income');
+  await checkOverlay(page, /^Period/, 'Last 5 months');
+
+  await button(page, /^This is take-home money/).click();
+  await page.getByLabel('Northwind: saved from each pay').fill('1000');
+  await checkState(page, 'Since');
+  await button(page, /^Save$/).click();
+  await button(page, /With the \$5,000 you saved at work, your rate is 30.4%/).waitFor();
+
+  await button(page, /^Kept/).click();
+  await checkState(page, 'You kept $4,110.00');
+  await button(page, 'Back').click();
+  await button(page, /^July 2026/).click();
+  await see(page, 'You kept 10.0% of your income');
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(async () => (await user.call('GET', '/rate?from=2026-06&to=2026-10')).body)
+    .toMatchObject({ rate: 16.4, savedAtWork: { rate: 30.4 } });
 });

@@ -99,7 +99,7 @@ describe('axe finds nothing in either theme', () => {
   test.each([
     ['insights', 'No advice yet'],
     ['subscriptions', 'No subscriptions found'],
-    ['rate/2026-10', 'No transactions for October 2026'],
+    ['rate/2026-10', 'October 2026: no transactions'],
     ['rate/2026-10/spending', 'No transactions here'],
     ['goals/gone', 'Go to Home'],
   ])('at /app/%s with nothing to show', async (path, landmark) => {

@@ -15,6 +15,8 @@ export const commonTexts = defineTexts('common', {
   loading: ['Loading', 'Chargement'],
   month: ['Month', 'Mois'],
   monthIs: ['Month: {{month}}', 'Mois\u00a0: {{month}}'],
+  period: ['Period', 'Période'],
+  periodIs: ['Period: {{month}}', 'Période\u00a0: {{month}}'],
   context: ['Context', 'Contexte'],
   personal: ['Personal', 'Personnel'],
   joint: ['Joint', 'Commun'],

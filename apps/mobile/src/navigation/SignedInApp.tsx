@@ -6,6 +6,7 @@ import { PaywallScreen } from '../features/billing/PaywallScreen';
 import { SubscriptionScreen } from '../features/billing/SubscriptionScreen';
 import { ExplanationScreen } from '../features/explanation/ExplanationScreen';
 import { FigureScreen } from '../features/explanation/FigureScreen';
+import { KeptScreen } from '../features/explanation/KeptScreen';
 import { CelebrationHost } from '../features/goals/CelebrationHost';
 import { GoalFormScreen } from '../features/goals/GoalFormScreen';
 import { GoalScreen } from '../features/goals/GoalScreen';
@@ -14,6 +15,7 @@ import { LinkScreen } from '../features/link/LinkScreen';
 import { LockGate } from '../features/lock/LockGate';
 import { NoticeHost } from '../features/notices/NoticeHost';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
+import { useFirstQuestions } from '../features/onboarding/useFirstQuestions';
 import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
 import { CloseAccountScreen } from '../features/settings/CloseAccountScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -34,12 +36,14 @@ followSession();
 
 function Screens(): ReactNode {
   const onboarded = useSynced(({ ledger }) => ledger.profile.onboarded);
+  useFirstQuestions(onboarded);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withinBoundary}>
       {onboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Explanation" component={ExplanationScreen} />
+          <Stack.Screen name="Kept" component={KeptScreen} />
           <Stack.Screen name="Figure" component={FigureScreen} />
           <Stack.Screen name="Insights" component={InsightsScreen} />
           <Stack.Screen name="Transaction" component={TransactionScreen} />

@@ -1,9 +1,14 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { isPeriod, yearOf } from '@savings-rate/domain/rate/periods';
 import { CONTEXT_IDS } from '@savings-rate/domain/records/fields';
 import type { StackParams } from './routes';
 
-const MONTH = ':month([12]\\d{3}-0[1-9]|[12]\\d{3}-1[0-2])';
-const parse = { context: (text: string) => CONTEXT_IDS.find((id) => id === text) };
+const PERIOD = ':month([12]\\d{3}-0[1-9]|[12]\\d{3}-1[0-2]|[12]\\d{3}-[01]\\d--[12]\\d{3}-[01]\\d)';
+const parse = {
+  // A period that is backwards or too long opens the January of its first year.
+  month: (text: string) => (isPeriod(text) ? text : `${yearOf(text)}-01`),
+  context: (text: string) => CONTEXT_IDS.find((id) => id === text),
+};
 
 /** The screens' addresses. All are under /app, so that none is also a route of the API. */
 export const LINKING: LinkingOptions<StackParams> = {
@@ -22,8 +27,9 @@ export const LINKING: LinkingOptions<StackParams> = {
         },
       },
       Onboarding: 'welcome',
-      Explanation: { path: `rate/${MONTH}`, parse },
-      Figure: { path: `rate/${MONTH}/:figure`, parse },
+      Explanation: { path: `rate/${PERIOD}`, parse },
+      Kept: { path: `kept/${PERIOD}`, parse },
+      Figure: { path: `rate/${PERIOD}/:figure`, parse },
       Insights: 'insights',
       Transaction: 'transactions/:id',
       Split: 'transactions/:id/split',

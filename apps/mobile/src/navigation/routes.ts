@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Month } from '@savings-rate/domain/common/calendar';
+import type { Period } from '@savings-rate/domain/rate/periods';
 import type { ContextId } from '@savings-rate/domain/records/fields';
 
 /* eslint-disable @typescript-eslint/consistent-type-definitions -- React Navigation needs type aliases */
@@ -18,8 +18,10 @@ export type StackParams = {
   Recovery: { email?: string } | undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Explanation: { month: Month; context?: ContextId };
-  Figure: { month: Month; figure: string; context?: ContextId };
+  /** `month` is one month or several. */
+  Explanation: { month: Period; context?: ContextId };
+  Kept: { month: Period; context?: ContextId };
+  Figure: { month: Period; figure: string; context?: ContextId };
   Insights: undefined;
   Transaction: { id: string };
   Split: { id: string };

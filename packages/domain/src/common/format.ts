@@ -4,6 +4,8 @@ import { roundedRatio, type Cents } from './money';
 
 const MINUS = '−';
 const NO_BREAK_SPACE = '\u00a0';
+const LEAST_ROUNDED_CENTS = 1000;
+export const LARGEST_RATE_SHOWN = 999;
 const DOLLAR_COUNTRY: Readonly<Record<string, string>> = { USD: 'US', CAD: 'CA' };
 
 const DATE_STYLES = {
@@ -42,7 +44,9 @@ export interface MoneyOptions {
 export interface Formatter {
   number(value: number, decimals?: number, signed?: boolean): string;
   money(cents: Cents, options?: MoneyOptions): string;
-  /** A savings rate, with "—" for none. */
+  /** An amount in a sentence: whole dollars, unless it is small. */
+  dollars: (cents: Cents) => string;
+  /** A savings rate, with "—" for none and "below −999%" for one that would not fit. */
   percent(rate: number | null, decimals?: number): string;
   month(month: Month, style?: MonthStyle): string;
   day(day: Day, style?: DayStyle): string;
@@ -50,6 +54,10 @@ export interface Formatter {
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function isOffScale(rate: number): boolean {
+  return Math.abs(rate) > LARGEST_RATE_SHOWN;
 }
 
 // Signs and symbols are placed here because phones' JavaScript lacks parts of Intl.NumberFormat.
@@ -95,14 +103,24 @@ function makeFormatter(locale: Locale, homeCurrency: string): Formatter {
     return isFrench ? text.replace(/(^|\s)1(?=\s)/, '$11er') : text;
   }
 
+  function money(cents: Cents, options: MoneyOptions = {}): string {
+    const { currency = homeCurrency, whole = false, signed = false } = options;
+    const shown = whole ? digits(roundedRatio(cents, 100), 0) : digits(cents / 100, 2);
+    return sign(cents, shown, signed) + withSymbol(shown, currency);
+  }
+
+  function percent(rate: number | null, decimals = 1): string {
+    if (rate === null) return '—';
+    if (!isOffScale(rate)) return `${number(rate, decimals)}${isFrench ? NO_BREAK_SPACE : ''}%`;
+    const [below, above] = isFrench ? ['moins de', 'plus de'] : ['below', 'above'];
+    return `${rate < 0 ? below : above} ${percent(Math.sign(rate) * LARGEST_RATE_SHOWN, 0)}`;
+  }
+
   return {
     number,
-    money(cents, { currency = homeCurrency, whole = false, signed = false } = {}) {
-      const shown = whole ? digits(roundedRatio(cents, 100), 0) : digits(cents / 100, 2);
-      return sign(cents, shown, signed) + withSymbol(shown, currency);
-    },
-    percent: (rate, decimals = 1) =>
-      rate === null ? '—' : `${number(rate, decimals)}${isFrench ? NO_BREAK_SPACE : ''}%`,
+    money,
+    dollars: (cents) => money(cents, { whole: cents === 0 || Math.abs(cents) >= LEAST_ROUNDED_CENTS }),
+    percent,
     month: (month, style = 'monthName') => date(firstDayOf(month), style),
     day: (day, style = 'day') => date(day, style),
   };

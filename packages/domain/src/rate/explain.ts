@@ -1,19 +1,22 @@
-import { addMonths, monthsEndingWith, type Month } from '../common/calendar';
-import type { CategoryId } from '../transactions/categories';
+import { monthsEndingWith, type Month } from '../common/calendar';
 import type { Ledger } from '../ledger/ledger';
-import { sumOf } from '../common/money';
-import { causesOf } from './causes';
 import { questionsOf } from '../questions/questions';
-import { basisOf, type CountedLine, type Place } from './lines';
-import { monthLines } from './monthly';
+import type { CategoryId } from '../transactions/categories';
+import { causesOf, comparisonOf } from './causes';
+import type { CountedLine, Place } from './lines';
+import { periodLines } from './monthly';
 import { hasData, isHeld, stateOf, type Viewpoint } from './months';
 import { notCountedGroups } from './notCounted';
 import { notesOf } from './notes';
-import { hasExtraPayday, payStreams } from './paydays';
-import type { CategoryTotal, Explanation, Note } from './schema';
-import { monthTotals, pointsBetween, rateOf, totalsOf, type Totals } from './totals';
+import { firstMonthOf, isOneMonth, lastMonthOf, monthsOf, periodBefore, type Period } from './periods';
+import { regularsAround, surplusIn } from './regular';
+import { savedAtWorkIn } from './savedAtWork';
+import type { CategoryTotal, Explanation, TrendPoint } from './schema';
+import { progressOf, type Progress } from './standing';
+import { keptOf, periodTotals, pointsBetween, rateOf, sumOfTotals, type Totals } from './totals';
 
 const TREND_MONTHS = 6;
+const NOTHING = sumOfTotals([]);
 
 function categoryTotals(lines: readonly CountedLine[], totals: Totals, place: Place): CategoryTotal[] {
   const found = new Map<CategoryId, CategoryTotal>();
@@ -34,60 +37,84 @@ function categoryTotals(lines: readonly CountedLine[], totals: Totals, place: Pl
   return [...found.values()].sort((a, b) => b.cents - a.cents || a.categoryId.localeCompare(b.categoryId));
 }
 
-function awaitsPay({ incomeCents, spendingCents, rate }: Totals, notes: readonly Note[]): boolean {
-  const expectedCents = sumOf(notes, (note) =>
-    note.kind === 'pay_expected' ? note.eachCents * note.dates.length : 0,
-  );
-  const withPay = rateOf(incomeCents + expectedCents, spendingCents);
+function totalsIn(ledger: Ledger, period: Period, view: Viewpoint): Totals {
+  return isHeld(period, view) ? periodTotals(ledger, period, view.context) : NOTHING;
+}
+
+function awaitsPay({ incomeCents, spendingCents, rate }: Totals, { outlook }: Progress): boolean {
+  const withPay = rateOf(incomeCents + (outlook?.payCents ?? 0), spendingCents);
   return (rate === null || rate < 0) && withPay !== null && withPay >= 0;
 }
 
-/** A month's savings rate with all that explains it. Whatever shows or uses the rate reads this. */
-export function explain(ledger: Ledger, month: Month, view: Viewpoint): Explanation {
+function sixMonthsTo(ledger: Ledger, month: Month, view: Viewpoint): Explanation['sixMonths'] {
+  const active = monthsEndingWith(month, TREND_MONTHS)
+    .map((some) => totalsIn(ledger, some, view))
+    .filter(({ incomeCents, spendingCents }) => incomeCents !== 0 || spendingCents !== 0);
+  return { rate: sumOfTotals(active).rate, months: active.length };
+}
+
+function followsExtraPayday(ledger: Ledger, period: Period, view: Viewpoint): boolean {
+  const regulars = isOneMonth(period) ? regularsAround(ledger, period, view) : [];
+  return regulars.some((some) => some.kind === 'pay' && surplusIn(some, periodBefore(period)) > 0);
+}
+
+/** A context has no share in it: pay stubs are not divided that way. */
+function withWork(
+  ledger: Ledger,
+  period: Period,
+  view: Viewpoint,
+  totals: Totals,
+): Explanation['savedAtWork'] {
+  const cents = view.context ? 0 : savedAtWorkIn(ledger, period);
+  return cents > 0 ? { cents, rate: rateOf(totals.incomeCents + cents, totals.spendingCents) } : undefined;
+}
+
+/** A period's savings rate with all that explains it. Whatever shows or uses the rate reads this. */
+export function explain(ledger: Ledger, period: Period, view: Viewpoint): Explanation {
   const { today, context } = view;
   const { homeCurrency } = ledger.profile;
-  const totalsIn = (some: Month): Totals =>
-    isHeld(some, view) ? monthTotals(ledger, some, context) : totalsOf([], basisOf(ledger));
-
-  const isShown = isHeld(month, view);
-  const totals = totalsIn(month);
+  const isMonth = isOneMonth(period);
+  const isShown = isHeld(period, view);
+  const isKnown = isShown && monthsOf(period).some((month) => hasData(ledger, month));
+  const progress: Progress = isMonth
+    ? progressOf(ledger, period, view)
+    : { standing: isKnown ? 'speaks' : 'no_data', expected: [] };
+  const totals = totalsIn(ledger, period, view);
   const { rate, incomeCents, spendingCents } = totals;
-  const lastMonth = totalsIn(addMonths(month, -1));
-  const months = monthsEndingWith(month, TREND_MONTHS);
-  const active = months.map(totalsIn).filter((some) => some.incomeCents !== 0 || some.spendingCents !== 0);
-  const lines = isShown ? monthLines(ledger, month, context) : [];
-  const streams = payStreams(ledger, month, view);
-  const notes = isShown ? notesOf(ledger, month, view, streams) : [];
-  const hadExtraPayday = streams.some((stream) => hasExtraPayday(stream, addMonths(month, -1)));
+  const lines = isShown ? periodLines(ledger, period, context) : [];
+  const comparison = comparisonOf(ledger, period, view, progress);
+  const before = isMonth || comparison ? totalsIn(ledger, periodBefore(period), view) : NOTHING;
+
+  function trendPoint(month: Month): TrendPoint {
+    const own = totalsIn(ledger, month, view);
+    const { standing } = month === period ? progress : progressOf(ledger, month, view);
+    return { month, rate: own.rate, keptCents: keptOf(own), state: stateOf(ledger, month, today), standing };
+  }
 
   return {
-    month,
+    month: lastMonthOf(period),
+    from: firstMonthOf(period),
+    to: lastMonthOf(period),
     context,
     currency: homeCurrency,
-    state: stateOf(ledger, month, today),
-    hasData: isShown && hasData(ledger, month),
+    state: stateOf(ledger, period, today),
+    standing: progress.standing,
+    outlook: progress.outlook,
+    hasData: isKnown,
     rate,
     incomeCents,
     spendingCents,
-    keptCents: incomeCents - spendingCents,
-    lastMonthRate: lastMonth.rate,
-    change: rate === null || lastMonth.rate === null ? null : pointsBetween(lastMonth.rate, rate),
-    awaitsPay: awaitsPay(totals, notes),
-    trend: months.map((some) => ({
-      month: some,
-      rate: totalsIn(some).rate,
-      state: stateOf(ledger, some, today),
-    })),
-    sixMonths: {
-      rate: rateOf(
-        sumOf(active, (some) => some.incomeCents),
-        sumOf(active, (some) => some.spendingCents),
-      ),
-      months: active.length,
-    },
-    notes,
-    checks: isShown ? questionsOf(ledger, [month], context) : [],
-    causes: causesOf(lastMonth, totals, hadExtraPayday),
+    keptCents: keptOf(totals),
+    savedAtWork: isShown ? withWork(ledger, period, view, totals) : undefined,
+    comparison,
+    lastMonthRate: before.rate,
+    change: rate === null || before.rate === null ? null : pointsBetween(before.rate, rate),
+    awaitsPay: awaitsPay(totals, progress),
+    trend: (isMonth ? monthsEndingWith(period, TREND_MONTHS) : monthsOf(period)).map(trendPoint),
+    sixMonths: sixMonthsTo(ledger, lastMonthOf(period), view),
+    notes: isShown ? notesOf(ledger, period, view, progress) : [],
+    checks: isShown ? questionsOf(ledger, monthsOf(period), context) : [],
+    causes: causesOf(before, totals, followsExtraPayday(ledger, period, view)),
     spending: categoryTotals(lines, totals, 'spending'),
     income: categoryTotals(lines, totals, 'income'),
     notCounted: notCountedGroups(lines, homeCurrency).map(({ lines: _, ...total }) => total),

@@ -1,40 +1,51 @@
-import { addMonths, type Month } from '../common/calendar';
+import { isDay, type Day } from '../common/calendar';
 import { convertedFrom } from '../common/exchange';
 import { CATEGORY_IDS, type CategoryId } from '../transactions/categories';
 import type { Ledger } from '../ledger/ledger';
 import { sumOf, type Cents } from '../common/money';
 import type { ContextId } from '../records/fields';
 import { linesOfQuestion } from '../questions/questions';
+import { keptGroups } from './kept';
 import { placeOfCategory, type CountedLine } from './lines';
-import { monthLines } from './monthly';
+import { periodLines } from './monthly';
 import { notCountedGroups } from './notCounted';
-import type { NotCountedTotal } from './schema';
+import { monthsOf, periodBefore, type Period } from './periods';
+import type { KeptPart, NotCountedTotal } from './schema';
 
 export type Subject =
-  | { kind: 'income' | 'spending' | 'unlinked_card' | 'card_not_covered' | 'converted' | 'check' }
+  | { kind: 'income' | 'spending' | 'unlinked_card' | 'card_not_covered' | 'converted' | 'check' | 'row' }
+  | ({ kind: 'kept' } & Pick<KeptPart, 'place' | 'name'>)
   | { kind: 'category'; categoryId: CategoryId }
   | ({ kind: 'not_counted' } & Pick<NotCountedTotal, 'reason' | 'direction'>);
 
 /** The lines behind a figure of the explanation. They add up to it. */
 export interface Figure {
   subject: Subject;
-  month: Month;
+  period: Period;
+  /** Set when it stops before the period's end. */
+  upTo?: Day;
   currency: string;
   /** Newest first. */
   lines: readonly CountedLine[];
   /** Whether the total counts money in, or money out, as positive. */
   direction: 'in' | 'out';
   totalCents: Cents;
-  /** For a cause of the change: the same figure a month earlier. */
+  /** For a cause of the change: the same figure in the period that it is compared with. */
   before?: Figure;
 }
 
 /**
- * The keys are `income`, `spending`, a category, `change.<income or a category>`, `check.<transaction>`,
- * `not_counted.<reason>.<direction>.<currency>`, `unlinked_card`, `card_not_covered` and `converted`.
+ * The keys are `income`, `spending`, a category, `change.<income or a category>[.<last day compared>]`,
+ * `check.<transaction>`, `row.<transaction>`, `not_counted.<reason>.<direction>.<currency>`, `unlinked_card`,
+ * `card_not_covered`, `converted.<income or spending>` and `kept.<place>[.<account or transaction>]`.
  */
-export function figureOf(ledger: Ledger, month: Month, key: string, context?: ContextId): Figure | undefined {
-  const all = monthLines(ledger, month, context);
+export function figureOf(
+  ledger: Ledger,
+  period: Period,
+  key: string,
+  context?: ContextId,
+): Figure | undefined {
+  const all = periodLines(ledger, period, context);
   const { homeCurrency } = ledger.profile;
   const [kind = '', ...details] = key.split('.');
   const detail = details.join('.');
@@ -43,7 +54,7 @@ export function figureOf(ledger: Ledger, month: Month, key: string, context?: Co
     const moneyOut = sumOf(lines, (line) => line.homeCents ?? line.amountCents);
     const currency = lines[0]?.homeCents === null ? lines[0].transaction.currency : homeCurrency;
     const totalCents = direction === 'out' ? moneyOut : 0 - moneyOut;
-    return { subject, month, currency, lines, direction, totalCents };
+    return { subject, period, currency, lines, direction, totalCents };
   };
   const counted = (fits: (line: CountedLine) => boolean): CountedLine[] =>
     all.filter((line) => !line.notCounted && fits(line));
@@ -62,11 +73,22 @@ export function figureOf(ledger: Ledger, month: Month, key: string, context?: Co
       return of({ kind }, 'out', lines);
     }
     case 'converted': {
-      const lines = counted(({ transaction }) => convertedFrom(transaction, homeCurrency) !== undefined);
+      const lines = counted(
+        ({ transaction, place }) =>
+          place === detail && convertedFrom(transaction, homeCurrency) !== undefined,
+      );
+      return of({ kind }, detail === 'income' ? 'in' : 'out', lines);
+    }
+    case 'row': {
+      const lines = counted(({ transaction }) => transaction.id === detail);
       return of({ kind }, directionOf(lines), lines);
     }
+    case 'kept': {
+      const group = keptGroups(ledger, period, context).find(({ figure }) => figure === key);
+      return group && of({ kind, place: group.place, name: group.name }, group.direction, group.lines);
+    }
     case 'check': {
-      const lines = linesOfQuestion(ledger, [month], detail, context);
+      const lines = linesOfQuestion(ledger, monthsOf(period), detail, context);
       return of({ kind }, directionOf(lines), lines);
     }
     case 'not_counted': {
@@ -76,9 +98,15 @@ export function figureOf(ledger: Ledger, month: Month, key: string, context?: Co
       return of({ kind, reason, direction }, direction, lines);
     }
     case 'change': {
-      if (details.length !== 1) return undefined;
-      const figure = figureOf(ledger, month, detail, context);
-      return figure && { ...figure, before: figureOf(ledger, addMonths(month, -1), detail, context) };
+      const [what = '', upTo] = details;
+      const figure = figureOf(ledger, period, what, context);
+      const before = figureOf(ledger, periodBefore(period), what, context);
+      if (!figure || !before || (upTo !== undefined && !isDay(upTo))) return undefined;
+      const lines = before.lines.filter(({ transaction }) => !upTo || transaction.date <= upTo);
+      return {
+        ...figure,
+        before: { ...of(before.subject, before.direction, lines), period: before.period, upTo },
+      };
     }
     default: {
       const categoryId = CATEGORY_IDS.find((id) => id === key);

@@ -77,7 +77,7 @@ describe('what to know', () => {
     const spent = (date: string) => aTransaction({ date, amountCents: 50_000 });
     expect(
       notesOfKind('running', '2026-11-10', [...paidOn('10-01'), spent('2026-10-10'), spent('2026-10-11')]),
-    ).toEqual([{ kind: 'running', lastMonth: { day: '2026-10-10', rate: 75 } }]);
+    ).toEqual([{ kind: 'running', lastMonth: { day: '2026-10-10', rate: 75, keptCents: 150_000 } }]);
   });
 
   it('names the days that an account lacks, unless it is closed or only a weekend behind', () => {
@@ -105,4 +105,78 @@ describe('what to know', () => {
       { kind: 'converted', currency: 'CAD', count: 1, cadPerUsd: 1.396, rateDay: '2026-10-30', ageDays: 21 },
     ]);
   });
+});
+
+const rentOn = (days: string) =>
+  days.split(' ').map((day) =>
+    aTransaction({
+      id: day,
+      date: `2026-${day}`,
+      amountCents: 90_000,
+      categoryId: 'housing',
+      payee: 'Maple',
+    }),
+  );
+const PAID_MONTHLY = '05-10 06-10 07-10 08-10 09-10 10-10';
+
+describe('a regular row', () => {
+  it.each([
+    [
+      'early',
+      '06-01 07-01 07-31 09-01 10-01',
+      '2026-07',
+      '2026-08',
+      { transactionId: '07-31', monthShift: 1 },
+    ],
+    [
+      'late',
+      '05-30 06-30 08-01 08-30 09-30',
+      '2026-08',
+      '2026-07',
+      { transactionId: '08-01', monthShift: -1 },
+    ],
+  ] as const)('that came %s offers the same move from both months', (_, days, twice, never, move) => {
+    const rows = [...paidOn(PAID_MONTHLY), ...rentOn(days)];
+    expect(notesOfKind('bills', '2026-10-20', rows, twice)).toMatchObject([{ count: 2, move }]);
+    expect(notesOfKind('bills', '2026-10-20', rows, never)).toMatchObject([{ count: 0, move }]);
+    const moved = rows.map((row) =>
+      row.id === move.transactionId ? { ...row, monthShift: move.monthShift } : row,
+    );
+    for (const month of [twice, never]) expect(notesOfKind('bills', '2026-10-20', moved, month)).toEqual([]);
+  });
+
+  it('offers no move for a third fortnightly pay', () => {
+    const [note] = notesOfKind('paydays', '2026-11-03', paidOn('09-04 09-18 10-02 10-16 10-30'), '2026-10');
+    expect(note).toMatchObject({ count: 3, move: undefined });
+  });
+});
+
+describe('an unusual payment', () => {
+  const usual = () => [...paidOn(PAID_MONTHLY), ...rentOn('05-01 06-01 07-01 08-01 09-01 10-01')];
+  const tax = (date: string, amountCents: number) => aTransaction({ date, amountCents, payee: 'County' });
+  const unusual = (period: string, ...more: Transaction[]) =>
+    notesOfKind('unusual', '2026-11-03', [...usual(), ...more], period);
+
+  it('is named with the rate without it, in its month and in its year', () => {
+    expect(unusual('2026-08', tax('2026-08-20', 300_000), tax('2025-08-18', 280_000))).toMatchObject([
+      { cents: 300_000, rateWithout: 55, yearBefore: { cents: 280_000 } },
+    ]);
+    expect(unusual('2026-05--2026-10', tax('2026-08-20', 300_000))).toMatchObject([{ rateWithout: 55 }]);
+  });
+
+  it('is not rent, a payment under a quarter of the income, or one that came back', () => {
+    expect(unusual('2026-08', tax('2026-08-20', 49_999))).toEqual([]);
+    expect(unusual('2026-08', tax('2026-08-20', 300_000), tax('2026-08-25', -300_000))).toEqual([]);
+  });
+});
+
+it('does not net converted pay against converted bills', () => {
+  const abroad = [
+    aTransaction({ amountCents: -139_600, categoryId: 'pay', currency: 'CAD' }),
+    aTransaction({ amountCents: 13_960, currency: 'CAD' }),
+  ];
+  expect(notesOfKind('converted', '2026-11-27', abroad)).toMatchObject([
+    { place: 'income', cents: 100_000 },
+    { place: 'spending', cents: 10_000 },
+  ]);
 });

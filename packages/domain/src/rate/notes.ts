@@ -1,31 +1,42 @@
 import {
   addMonths,
-  dayInMonth,
   dayOfMonth,
   daysBetween,
-  firstDayOf,
+  daysInMonth,
   monthOf,
   type Day,
   type Month,
 } from '../common/calendar';
-import { gapsIn } from '../common/coverage';
 import { RATE_SCALE, rateOn } from '../common/exchange';
 import type { Ledger } from '../ledger/ledger';
-import { countedMonth } from '../records/transaction';
+import { countedMonth, type Transaction } from '../records/transaction';
+import { sameDayLastMonth } from './causes';
 import { figureOf } from './figures';
-import { basisOf } from './lines';
-import { isHeld, missingDaysIn, type Viewpoint } from './months';
-import { expectedPaydays, hasExtraPayday, paydaysOf, type PayStream } from './paydays';
-import type { Note } from './schema';
-import { monthTotals, totalsOf } from './totals';
+import { isRunning, missingDaysIn, type Viewpoint } from './months';
+import { daysOf, isOneMonth, type Period } from './periods';
+import { regularsAround, rowsIn, SLACK_DAYS, surplusIn, type Regular } from './regular';
+import type { Move, Note } from './schema';
+import type { Progress } from './standing';
+import { keptOf, periodTotals, rateOf } from './totals';
+import { unusualPayments } from './usual';
 
-const FEWEST_PAYDAYS_FOR_A_HABIT = 3;
+const FEWEST_ROWS_FOR_A_HABIT = 3;
+const MOST_UNUSUAL_NOTES = 2;
+/** Over a year, a payment that was large for its month may not be worth a sentence. */
+const LEAST_UNUSUAL_SHARE = 0.03;
+const COUNT_NOTE = { pay: 'paydays', deposit: 'deposits', bill: 'bills' } as const;
+
+/** Pay does not arrive on a card. */
+function hasOnlyCards(ledger: Ledger): boolean {
+  const counted = ledger.all('account').filter(({ includeInRate }) => includeInRate);
+  return counted.length > 0 && counted.every(({ type }) => type === 'credit');
+}
 
 /** Accounts that lack the same days share a note. */
-function missingDataNotes(ledger: Ledger, month: Month, today: Day): Note[] {
+function missingDataNotes(ledger: Ledger, period: Period, today: Day): Note[] {
   const notes = new Map<string, Extract<Note, { kind: 'missing_data' }>>();
   for (const account of [...ledger.all('account')].sort((a, b) => a.name.localeCompare(b.name))) {
-    const gaps = missingDaysIn(account, month, today);
+    const gaps = missingDaysIn(account, period, today);
     if (gaps.length === 0) continue;
     const key = JSON.stringify(gaps);
     const accountIds = [...(notes.get(key)?.accountIds ?? []), account.id];
@@ -34,94 +45,120 @@ function missingDataNotes(ledger: Ledger, month: Month, today: Day): Note[] {
   return [...notes.values()];
 }
 
-function runningNote(ledger: Ledger, view: Viewpoint): Note {
-  const month = addMonths(monthOf(view.today), -1);
-  const day = dayInMonth(month, dayOfMonth(view.today));
-  const period = { from: firstDayOf(month), to: day };
-  const isComparable =
-    isHeld(month, view) &&
-    monthTotals(ledger, month, view.context).rate !== null &&
-    ledger
-      .all('account')
-      .every(
-        ({ includeInRate, closed, coverage }) => !includeInRate || closed || !gapsIn(coverage, period)[0],
-      );
-  if (!isComparable) return { kind: 'running' };
-  const rows = ledger.month(month).filter(({ date }) => date <= day);
-  return { kind: 'running', lastMonth: { day, rate: totalsOf(rows, basisOf(ledger, view.context)).rate } };
-}
-
-function expectedPayNotes(streams: readonly PayStream[], today: Day): Note[] {
-  return streams
-    .map((stream) => ({
-      kind: 'pay_expected' as const,
-      payee: stream.payee,
-      dates: expectedPaydays(stream, today),
-      eachCents: stream.usualCents,
+function runningNotes(ledger: Ledger, view: Viewpoint, { outlook, expected }: Progress): Note[] {
+  const before = outlook && sameDayLastMonth(ledger, outlook.dataUpTo, view);
+  const lastMonth = before && { day: before.day, rate: before.totals.rate, keptCents: keptOf(before.totals) };
+  const toCome = expected
+    .map(({ regular: { kind, payee, usualCents }, days }) => ({
+      kind: `${kind}_expected` as const,
+      payee,
+      dates: days,
+      eachCents: usualCents,
     }))
-    .filter(({ dates }) => dates.length > 0)
     .sort((a, b) => String(a.dates).localeCompare(String(b.dates)));
+  return [{ kind: 'running', lastMonth }, ...toCome];
 }
 
-function paydayCountNotes(ledger: Ledger, stream: PayStream, month: Month, today: Day): Note[] {
-  const { payee, rows, cadence } = stream;
-  const count = paydaysOf(stream, month);
+/** Counts a row in a month beside its date, if it lies within days of that month. */
+function moveOf(row: Transaction | undefined, month: Month): Move | undefined {
+  if (!row || row.monthShift) return undefined;
+  const day = dayOfMonth(row.date);
+  const monthShift = month < monthOf(row.date) ? -1 : 1;
+  const daysAway = monthShift < 0 ? day - 1 : daysInMonth(monthOf(row.date)) - day;
+  return daysAway <= SLACK_DAYS ? { transactionId: row.id, date: row.date, monthShift, month } : undefined;
+}
+
+/** The move that evens a month out. A third fortnightly pay belongs where it fell, and has none. */
+function evenOut(regular: Regular, month: Month): Move | undefined {
+  if (regular.cadence.everyDays) return undefined;
+  const [before, after] = [addMonths(month, -1), addMonths(month, 1)];
+  const own = rowsIn(regular, month);
+  if (surplusIn(regular, month) > 0) {
+    const wasLate = surplusIn(regular, before) < 0 && regular.rows.some((row) => countedMonth(row) < month);
+    return (wasLate ? moveOf(own[0], before) : undefined) ?? moveOf(own.at(-1), after);
+  }
+  const spareIn = (some: Month): Transaction[] => (surplusIn(regular, some) > 0 ? rowsIn(regular, some) : []);
+  return moveOf(spareIn(before).at(-1), month) ?? moveOf(spareIn(after)[0], month);
+}
+
+function countNotes(ledger: Ledger, regular: Regular, month: Month, today: Day): Note[] {
+  const { kind, payee, rows, cadence, usualCents } = regular;
+  const surplus = surplusIn(regular, month);
+  if (surplus === 0 || rows.length < FEWEST_ROWS_FOR_A_HABIT) return [];
+  const move = evenOut(regular, month);
   const lastBefore = rows.findLast((row) => countedMonth(row) < month);
-  const account = ledger.get('account', stream.accountId);
-  const isMissingOne =
-    count < cadence.perMonth &&
-    month < monthOf(today) &&
-    rows.length >= FEWEST_PAYDAYS_FOR_A_HABIT &&
-    lastBefore !== undefined &&
-    daysBetween(lastBefore.date, firstDayOf(month)) <= cadence.longestGap &&
-    account !== undefined &&
-    missingDaysIn(account, month, today).length === 0;
-  return hasExtraPayday(stream, month) || isMissingOne
-    ? [{ kind: 'paydays', payee, count, usualCount: cadence.perMonth }]
-    : [];
+  const account = ledger.get('account', regular.accountId);
+  const wasDue =
+    lastBefore !== undefined && daysBetween(lastBefore.date, daysOf(month).from) <= cadence.longestGap;
+  const isKnown =
+    !isRunning(month, today) && account !== undefined && missingDaysIn(account, month, today).length === 0;
+  if (surplus < 0 && !move && !(wasDue && isKnown)) return [];
+  const usualCount = cadence.perMonth;
+  return [
+    { kind: COUNT_NOTE[kind], payee, count: usualCount + surplus, usualCount, eachCents: usualCents, move },
+  ];
 }
 
-function cardNotes(ledger: Ledger, month: Month, { context }: Viewpoint): Note[] {
+function unusualNotes(ledger: Ledger, period: Period, view: Viewpoint): Note[] {
+  const totals = periodTotals(ledger, period, view.context);
+  return unusualPayments(ledger, period, view)
+    .filter(({ cents }) => cents >= totals.incomeCents * LEAST_UNUSUAL_SHARE)
+    .slice(0, MOST_UNUSUAL_NOTES)
+    .map(({ transaction: { id, payee, date }, cents, yearBefore }) => ({
+      kind: 'unusual',
+      payee,
+      date,
+      cents,
+      yearBefore: yearBefore && { date: yearBefore.transaction.date, cents: yearBefore.cents },
+      rateWithout: rateOf(totals.incomeCents, totals.spendingCents - cents),
+      keptWithoutCents: keptOf(totals) + cents,
+      figure: `row.${id}`,
+    }));
+}
+
+function cardNotes(ledger: Ledger, period: Period, { context }: Viewpoint): Note[] {
   return (['unlinked_card', 'card_not_covered'] as const).flatMap((kind) => {
-    const cents = figureOf(ledger, month, kind, context)?.totalCents ?? 0;
+    const cents = figureOf(ledger, period, kind, context)?.totalCents ?? 0;
     return cents > 0 ? [{ kind, cents, figure: kind }] : [];
   });
 }
 
-function conversionNotes(ledger: Ledger, month: Month, { context }: Viewpoint): Note[] {
-  const lines = figureOf(ledger, month, 'converted', context)?.lines ?? [];
-  const latest = lines[0]?.transaction;
-  const reference = latest && rateOn(ledger.rates, latest.date);
-  if (!reference) return [];
-  const [rateDay, scaledRate] = reference;
-  return [
-    {
-      kind: 'converted',
-      currency: latest.exchange?.currency ?? latest.currency,
-      count: new Set(lines.map(({ transaction }) => transaction)).size,
-      cadPerUsd: scaledRate / RATE_SCALE,
-      rateDay,
-      ageDays: Math.max(0, daysBetween(rateDay, latest.date)),
-      figure: 'converted',
-    },
-  ];
+/** Converted pay and converted bills each have their note: netted, they would mean nothing. */
+function conversionNotes(ledger: Ledger, period: Period, { context }: Viewpoint): Note[] {
+  return (['income', 'spending'] as const).flatMap((place): Note[] => {
+    const figure = `converted.${place}`;
+    const { lines = [], totalCents: cents = 0 } = figureOf(ledger, period, figure, context) ?? {};
+    const latest = lines[0]?.transaction;
+    const reference = latest && rateOn(ledger.rates, latest.date);
+    if (!reference) return [];
+    const [rateDay, scaledRate] = reference;
+    return [
+      {
+        kind: 'converted',
+        place,
+        cents,
+        currency: latest.exchange?.currency ?? latest.currency,
+        count: new Set(lines.map(({ transaction }) => transaction)).size,
+        cadPerUsd: scaledRate / RATE_SCALE,
+        rateDay,
+        ageDays: Math.max(0, daysBetween(rateDay, latest.date)),
+        figure,
+      },
+    ];
+  });
 }
 
-/** What to know about a month, each only when it is true. */
-export function notesOf(
-  ledger: Ledger,
-  month: Month,
-  view: Viewpoint,
-  streams: readonly PayStream[],
-): Note[] {
+/** What to know about a period, each only when it is true. */
+export function notesOf(ledger: Ledger, period: Period, view: Viewpoint, progress: Progress): Note[] {
   const { today } = view;
-  const isCurrent = month === monthOf(today);
+  const regulars = isOneMonth(period) ? regularsAround(ledger, period, view) : [];
   return [
-    ...missingDataNotes(ledger, month, today),
-    ...(isCurrent ? [runningNote(ledger, view)] : []),
-    ...(isCurrent ? expectedPayNotes(streams, today) : []),
-    ...streams.flatMap((stream) => paydayCountNotes(ledger, stream, month, today)),
-    ...cardNotes(ledger, month, view),
-    ...conversionNotes(ledger, month, view),
+    ...(hasOnlyCards(ledger) ? [{ kind: 'only_cards' as const }] : []),
+    ...missingDataNotes(ledger, period, today),
+    ...(isRunning(period, today) ? runningNotes(ledger, view, progress) : []),
+    ...regulars.flatMap((regular) => countNotes(ledger, regular, period, today)),
+    ...unusualNotes(ledger, period, view),
+    ...cardNotes(ledger, period, view),
+    ...conversionNotes(ledger, period, view),
   ];
 }

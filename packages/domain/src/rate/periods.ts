@@ -1,4 +1,4 @@
-import { addMonths, firstDayOf, lastDayOf, type Month } from '../common/calendar';
+import { addMonths, firstDayOf, isMonth, lastDayOf, type Month } from '../common/calendar';
 import type { DayRange } from '../records/banking';
 
 /** Months in a row: `2026-11` alone, or `2026-01--2026-12`. As text it suits an address and a cache key. */
@@ -19,6 +19,11 @@ export function lastMonthOf(period: Period): Month {
   return period.slice(-7);
 }
 
+/** The year in which it starts. */
+export function yearOf(period: Period): string {
+  return period.slice(0, 4);
+}
+
 export function isOneMonth(period: Period): boolean {
   return firstMonthOf(period) === lastMonthOf(period);
 }
@@ -29,8 +34,8 @@ export function includesMonth(period: Period, month: Month): boolean {
 
 /** Whether it runs forwards, and for no more than the longest period. */
 export function isPeriod(period: Period): boolean {
-  const last = lastMonthOf(period);
-  return includesMonth(periodOf(addMonths(last, 1 - MOST_PERIOD_MONTHS), last), firstMonthOf(period));
+  const [from, to] = [firstMonthOf(period), lastMonthOf(period)];
+  return isMonth(from) && isMonth(to) && from <= to && to < addMonths(from, MOST_PERIOD_MONTHS);
 }
 
 /** Oldest first. */

@@ -9,11 +9,14 @@ import type { Transaction } from '../records/transaction';
 import { aLedger, anAccount, applyEdit, aTransaction } from '../testing/builders';
 import { explain } from './explain';
 import { figureOf } from './figures';
+import { keptGroups } from './kept';
 import { basisOf, linesOf } from './lines';
 import { monthLines } from './monthly';
+import { monthsOf } from './periods';
 import { monthTotals } from './totals';
 
 const MONTH = '2026-11';
+const PERIOD = '2026-09--2026-11';
 const today = '2026-11-27';
 const RUNS = { seed: 20261127, numRuns: 150 };
 const accounts = [
@@ -40,6 +43,7 @@ const row = fc
     excludedFromRate: sometimes(fc.constant(true as const)),
     monthShift: sometimes(fc.constantFrom(-1 as const, 1 as const)),
     contextId: sometimes(context),
+    reason: fc.constantFrom('merchant' as const, 'own_savings' as const, 'borrowing' as const),
     size,
     isReversed: sometimes(fc.constant(true)),
     isNameless: sometimes(fc.constant(true)),
@@ -128,6 +132,51 @@ describe('for any ledger', () => {
       const withoutNotes = (some: typeof ledger) => ({ ...explain(some, MONTH, { today }), notes: [] });
       expect(withoutNotes(other)).toEqual(withoutNotes(ledger));
     });
+  });
+
+  it('a period’s sums are its months’ sums', () => {
+    forAnyLedger((ledger) => {
+      const whole = explain(ledger, PERIOD, { today });
+      const months = monthsOf(PERIOD).map((month) => explain(ledger, month, { today }));
+      expect(whole.incomeCents).toBe(sumOf(months, ({ incomeCents }) => incomeCents));
+      expect(whole.spendingCents).toBe(sumOf(months, ({ spendingCents }) => spendingCents));
+      expect(whole.trend.map(({ keptCents }) => keptCents)).toEqual(months.map(({ keptCents }) => keptCents));
+    });
+  });
+
+  it('the parts of “Where it is now” sum to Kept, and each equals its rows', () => {
+    forAnyLedger((ledger) => {
+      const side = { categoryId: 'transfer', reason: 'pair' } as const;
+      ledger.apply(
+        [
+          aTransaction({ ...side, id: 'out', twinId: 'in', date: '2026-10-31', amountCents: 700 }),
+          aTransaction({ ...side, id: 'in', twinId: 'out', amountCents: -700, accountId: 'savings' }),
+        ].map((t) => put('transaction', t)),
+      );
+      for (const [period, context] of [[MONTH], ['2026-10'], [PERIOD], [MONTH, 'joint']] as const) {
+        const parts = keptGroups(ledger, period, context);
+        expect(sumOf(parts, ({ cents }) => cents)).toBe(
+          explain(ledger, period, { today, context }).keptCents,
+        );
+        for (const { figure, cents } of parts)
+          expect(figureOf(ledger, period, figure, context)?.totalCents).toBe(cents);
+      }
+    });
+  });
+
+  it('the causes in dollars sum to the difference in Kept, and each equals its rows', () => {
+    let compared = 0;
+    forAnyLedger((ledger) => {
+      const { differences = [], keptDifferenceCents = 0 } =
+        explain(ledger, MONTH, { today }).comparison ?? {};
+      expect(sumOf(differences, ({ keptCents }) => keptCents)).toBe(keptDifferenceCents);
+      for (const { figure, differenceCents } of differences.filter((some) => some.figure)) {
+        const { totalCents, before } = figureOf(ledger, MONTH, figure!)!;
+        expect(totalCents - before!.totalCents).toBe(differenceCents);
+        compared += 1;
+      }
+    });
+    expect(compared).toBeGreaterThan(100);
   });
 
   it('the causes sum to the change shown', () => {

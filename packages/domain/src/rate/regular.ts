@@ -15,6 +15,7 @@ import { sumOf, type Cents } from '../common/money';
 import type { Ledger } from '../ledger/ledger';
 import { countedMonth, type Transaction } from '../records/transaction';
 import type { CategoryId } from '../transactions/categories';
+import { counterpartyOf } from '../transactions/counterparty';
 import { isHeld, type Viewpoint } from './months';
 import { isPay, movementsIn, partyOf, type Movement } from './movements';
 import { usualIncome } from './usual';
@@ -121,7 +122,9 @@ export function regularsAround(ledger: Ledger, month: Month, view: Viewpoint): R
   for (const some of monthsEndingWith(addMonths(month, 1), MONTHS_SEARCHED)) {
     for (const movement of isHeld(some, view) ? movementsIn(ledger, some, view.context) : []) {
       if (!isPay(movement) && !isLarge(movement)) continue;
-      addToGroup(byParty, `${kindOf(movement)} ${partyOf(movement.transaction)}`, movement);
+      // Pay varies, so it goes by its wording. Rent by cheque is told from other cheques by its sum.
+      const party = (isPay(movement) ? partyOf : counterpartyOf)(movement.transaction);
+      addToGroup(byParty, `${kindOf(movement)} ${party}`, movement);
     }
   }
   return [...byParty.values()].flatMap(regularOf).sort((a, b) => b.usualCents - a.usualCents);

@@ -1,5 +1,24 @@
 import { z } from 'zod';
-import { dayField, homeCurrencyField, idField, instantField, localeField, timeZoneField } from './fields';
+import {
+  centsField,
+  dayField,
+  homeCurrencyField,
+  idField,
+  instantField,
+  localeField,
+  timeZoneField,
+} from './fields';
+
+export const savedAtWorkSchema = z.strictObject({
+  employer: z
+    .string()
+    .min(1)
+    .max(500)
+    .describe('The `payeeKey` of its pay, or the `payee` where it has none'),
+  perPayCents: centsField.min(0).describe('Saved from each pay, in the currency of the pay'),
+  from: dayField,
+});
+export type SavedAtWork = z.infer<typeof savedAtWorkSchema>;
 
 export const profileSchema = z.object({
   id: idField,
@@ -10,6 +29,7 @@ export const profileSchema = z.object({
   biometricEnabled: z.boolean(),
   onboarded: z.boolean(),
   phoneEnding: z.string().optional().describe('The last digits of the verified phone number'),
+  savedAtWork: z.array(savedAtWorkSchema).optional().describe('Each holds until its employer’s next'),
   trialEndsAt: instantField,
   createdAt: instantField,
 });

@@ -35,7 +35,7 @@ test('shows the rate, its change and a spoken trend whose points open their mont
   expect(await screen.findByText('You kept 20.2% of your income')).toBeOnTheScreen();
 });
 
-test('before payday, leads to the questions about the month that it quotes', async () => {
+test('before payday, a few cents of interest are no rate, and the last months lead to their questions', async () => {
   const gift = {
     amountCents: -90_000,
     categoryId: 'other_income',
@@ -46,12 +46,36 @@ test('before payday, leads to the questions about the month that it quotes', asy
     ...['08', '09', '10'].flatMap((number) => month(`2026-${number}-29`, 5000, 4000)),
     aTransaction({ date: '2026-10-12', ...gift }),
     aTransaction({ date: '2026-11-02', amountCents: 150_000 }),
+    aTransaction({ date: '2026-11-01', amountCents: -42, categoryId: 'other_income', reason: 'interest' }),
   ];
-  await renderApp({ transactions });
-  expect(await screen.findByText(/Your pay is still to come/)).toBeOnTheScreen();
-  expect(screen.getByText('1 to check')).toBeOnTheScreen();
-  press('October, explained');
-  expect(await screen.findByText('One thing to check')).toBeOnTheScreen();
+  await renderApp({
+    accounts: [anAccount({ coverage: [{ from: '2026-08-01', to: '2026-11-27' }] })],
+    transactions,
+  });
+  expect(await screen.findByText('About $5,000 of pay is still to come.')).toBeOnTheScreen();
+  expect(screen.getByTestId('rate')).toHaveTextContent('—');
+  expect(screen.getByText('Only $0.42 has come in. You spent $1,500.')).toBeOnTheScreen();
+  expect(screen.getByTestId('recent')).toHaveTextContent(/Last 3 months · 1 to check24\.5%/);
+  fireEvent.press(screen.getByTestId('recent'));
+  expect(await screen.findByText('You kept 24.5% of your income')).toBeOnTheScreen();
+});
+
+test('with only a card, asks for the account where pay arrives', async () => {
+  await renderApp({ accounts: [anAccount({ type: 'credit' })], transactions: [aTransaction()] });
+  expect(await screen.findByText('No income recorded this month. You spent $10.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add the account where your pay arrives' })).toBeOnTheScreen();
+});
+
+test('on Standard, a layout from the trial hides nothing', async () => {
+  const widgets = (['rate', 'advice', 'goals'] as const).map((key) => ({ key, visible: key === 'rate' }));
+  await renderApp({
+    profile: { trialEndsAt: TEST_NOW - 1 },
+    more: [
+      put('layout', { id: 'own', widgets }),
+      put('advice', { ...advice, title: 'Fees', body: 'They cost $35.' }),
+    ],
+  });
+  expect(await screen.findByTestId('advice')).toBeOnTheScreen();
 });
 
 test('says how much more went out, in French', async () => {
@@ -65,7 +89,9 @@ test('says how much more went out, in French', async () => {
 test('without data this month, leads to the latest month however old', async () => {
   const accounts = [anAccount({ coverage: [{ from: '2025-03-01', to: '2025-03-31' }] })];
   await renderApp({ accounts, transactions: month('2025-03-02', 1000, 900) });
-  expect(await screen.findByText('Your latest rate: 10.0% in March 2025.')).toBeOnTheScreen();
+  expect(await screen.findByTestId('rate')).toHaveTextContent('10.0%');
+  for (const text of ['Mar 2025', 'No income recorded in November.'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'March 2025, 10.0%' })).toBeOnTheScreen();
 });
 

@@ -52,7 +52,8 @@ export function DashboardScreen(): ReactNode {
     <TabScreen title={t('title')} right={editButton}>
       {widgets.map(({ key, visible }) => {
         const WidgetCard = CARDS[key];
-        return visible && <WidgetCard key={key} />;
+        // Standard cannot edit a layout, so none may hide a card from it.
+        return (visible || locked) && <WidgetCard key={key} />;
       })}
       {editing && !locked && <LayoutSheet widgets={widgets} onClose={() => setEditing(false)} />}
     </TabScreen>

@@ -1,5 +1,4 @@
 import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
-import { capitalize } from '@savings-rate/domain/common/format';
 import { figureOf, type Figure, type Subject } from '@savings-rate/domain/rate/figures';
 import type { CountedLine } from '@savings-rate/domain/rate/lines';
 import { isHeld } from '@savings-rate/domain/rate/months';
@@ -17,16 +16,20 @@ import { useLedger } from '../../sync/hooks';
 import { TransactionList } from '../transactions/TransactionList';
 import { CategoryRows } from './parts/CategoryRows';
 import { ContextLine } from './parts/ContextLine';
+import { keptTexts } from './parts/keptTexts';
 import { notCountedKey } from './parts/NotCountedCard';
 import type { PartProps } from './parts/part';
 import { explanationTexts } from './texts';
 import { useExplanation, useViewpoint } from './useExplanation';
+import { usePeriodNames } from './usePeriodNames';
 
 function useTitle(subject: Subject | undefined): string {
   const t = useTexts(explanationTexts);
+  const kept = useTexts(keptTexts);
   const locale = useLocale();
   if (!subject) return t('anyFigure');
   if (subject.kind === 'category') return CATEGORIES[subject.categoryId].name[locale];
+  if (subject.kind === 'kept') return subject.name ?? kept(subject.place);
   return t(subject.kind === 'not_counted' ? notCountedKey(subject) : subject.kind);
 }
 
@@ -40,11 +43,12 @@ function rowsOf(figure: Figure | undefined): readonly CountedLine[] {
 function TotalRow({ figure, ...look }: { figure: Figure; strong?: boolean; flush: boolean }): ReactNode {
   const t = useTexts(explanationTexts);
   const format = useFormatter();
+  const names = usePeriodNames();
   return (
     <FigureRow
       testID="total"
       {...look}
-      label={capitalize(format.month(figure.month, 'monthYear'))}
+      label={figure.upTo ? t('upToDay', { day: format.day(figure.upTo) }) : names.dated(figure.period)}
       note={t('transactions', { count: new Set(figure.lines.map(({ transaction }) => transaction)).size })}
       value={format.money(figure.totalCents, { currency: figure.currency })}
     />
@@ -96,7 +100,7 @@ export function FigureScreen({ route, navigation }: RouteProps<'Figure'>): React
   const rows = useMemo(() => rowsOf(figure), [figure]);
   const title = useTitle(figure?.subject);
 
-  if (!isHeld(figure?.before?.month ?? month, view)) {
+  if (!isHeld(figure?.before?.period ?? month, view)) {
     return (
       <StackScreen title={title}>
         <Loading />

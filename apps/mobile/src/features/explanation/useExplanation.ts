@@ -1,14 +1,10 @@
-import type { Month } from '@savings-rate/domain/common/calendar';
-import { capitalize } from '@savings-rate/domain/common/format';
 import { explain } from '@savings-rate/domain/rate/explain';
-import { isRunning, type Viewpoint } from '@savings-rate/domain/rate/months';
+import type { Viewpoint } from '@savings-rate/domain/rate/months';
+import type { Period } from '@savings-rate/domain/rate/periods';
 import type { Explanation } from '@savings-rate/domain/rate/schema';
 import type { ContextId } from '@savings-rate/domain/records/fields';
 import { useMemo } from 'react';
-import { useTexts } from '../../i18n/texts';
-import { useFormatter } from '../../i18n/useFormatter';
 import { useLedger, useTier, useToday, useWholeFrom } from '../../sync/hooks';
-import { explanationTexts } from './texts';
 
 /** Only Pro filters by context, whatever an address or an earlier choice says. */
 export function useViewpoint(wanted: ContextId | undefined): Viewpoint {
@@ -18,14 +14,7 @@ export function useViewpoint(wanted: ContextId | undefined): Viewpoint {
   return useMemo(() => ({ today, wholeFrom, context }), [today, wholeFrom, context]);
 }
 
-export function useExplanation(month: Month, view: Viewpoint): Explanation {
+export function useExplanation(period: Period, view: Viewpoint): Explanation {
   const ledger = useLedger();
-  return useMemo(() => explain(ledger, month, view), [ledger, month, view]);
-}
-
-/** "November so far", or "October". */
-export function useMonthTitle(month: Month): string {
-  const t = useTexts(explanationTexts);
-  const name = capitalize(useFormatter().month(month));
-  return isRunning(month, useToday()) ? t('soFar', { month: name }) : name;
+  return useMemo(() => explain(ledger, period, view), [ledger, period, view]);
 }

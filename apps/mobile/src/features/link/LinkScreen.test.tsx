@@ -7,7 +7,7 @@ const prepare = (server) => server.on('POST /links/start', () => ({ url: 'http:/
 const findPage = () => screen.findByLabelText('Link an account');
 const post = (page, data) => fireEvent(page, 'message', { nativeEvent: { data } });
 
-test('opens the link page on the app’s own server, and ends on the latest full month', async () => {
+test('opens the link page on the app’s own server, and ends a first import on its period', async () => {
   const server = await renderApp({ path: 'link', accounts: [], prepare });
   const page = await findPage();
   expect(page.props.source).toEqual({ uri: 'http://127.0.0.1:3000/link/ticket' });
@@ -18,11 +18,12 @@ test('opens the link page on the app’s own server, and ends on the latest full
       'transaction',
       aTransaction({ date: '2026-10-01', amountCents: -500000, categoryId: 'pay', reason: 'pay' }),
     ),
+    put('transaction', aTransaction({ date: '2026-09-05', amountCents: 50000 })),
     put('transaction', aTransaction({ date: '2026-10-05', amountCents: 400000 })),
   ]);
   post(page, 'not JSON');
   post(page, '{"type":"linked"}');
-  expect(await screen.findByRole('heading', { name: /October/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Last 2 months' })).toBeOnTheScreen();
 });
 
 test('goes back when the page is closed', async () => {

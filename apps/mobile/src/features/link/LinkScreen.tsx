@@ -1,4 +1,4 @@
-import { latestFullMonth } from '@savings-rate/domain/rate/months';
+import { periodAfterImport } from '@savings-rate/domain/rate/offered';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState, Loading } from '../../components/EmptyState';
@@ -32,6 +32,7 @@ function Attempt({ route: { params = {} }, navigation, title, onRetry }: Attempt
   const engine = useEngine();
   const { url, problem } = useLinkPage(params);
   const [stage, setStage] = useState<'open' | 'failed' | 'syncing'>('open');
+  const [isFirst] = useState(engine.ledger.count('account') === 0);
 
   /** An import ends on a number. Onboarding and reconnecting go back to where they were. */
   async function finish(): Promise<void> {
@@ -41,7 +42,8 @@ function Attempt({ route: { params = {} }, navigation, title, onRetry }: Attempt
     if (!synced) showToast(t('comingSoon'));
     const { ledger, wholeFrom } = engine;
     const explains = synced && ledger.profile.onboarded && !params.linkId;
-    const month = explains && latestFullMonth(ledger, { today: ledger.today(engine.now()), wholeFrom });
+    const view = { today: ledger.today(engine.now()), wholeFrom };
+    const month = explains && periodAfterImport(ledger, view, isFirst);
     if (month) navigation.replace('Explanation', { month });
     else navigation.goBack();
   }

@@ -36,6 +36,6 @@ test('once accounts are linked, their step gives the latest whole month’s rate
   ];
   await renderApp({ profile: { onboarded: false }, transactions });
   await press('Continue');
-  expect(await screen.findByText('October 2026')).toBeTruthy();
+  expect(await screen.findByText('October')).toBeTruthy();
   expect(screen.getByText('You kept 20.0% of your income')).toBeTruthy();
 });

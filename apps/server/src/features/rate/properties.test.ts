@@ -100,7 +100,7 @@ it('a device with its queued edits applied shows what the server shows once they
         }
         const onDevice = MONTHS.map((month) => explain(copy, month, { today: '2026-11-27' }));
         for (const input of queue) succeeded(await user.edit('editTransaction', input));
-        expect(await explanationsOf(user)).toEqual(onDevice);
+        expect((await explanationsOf(user)).map(({ kept: _, ...rest }) => rest)).toEqual(onDevice);
       },
     ),
     RUNS,

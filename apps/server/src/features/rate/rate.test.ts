@@ -16,7 +16,21 @@ describe('GET /rate', () => {
     await server.addRows(user, NOVEMBER);
     const { body } = await user.call('GET', '/rate');
     expect(body).toMatchObject({ month: '2026-11', rate: 20, incomeCents: 500_000, spendingCents: 400_000 });
-    expect(body).toEqual(explain(await user.sync(), '2026-11', { today: '2026-11-27' }));
+    const { kept, ...explanation } = body;
+    expect(explanation).toEqual(explain(await user.sync(), '2026-11', { today: '2026-11-27' }));
+    expect(kept).toMatchObject([{ place: 'account', cents: 100_000 }]);
+  });
+
+  it('divides the sums of a period of up to 60 months', async () => {
+    const server = await startTestServer();
+    const user = await server.signUp();
+    await server.addRows(user, [...NOVEMBER, ['2026-10-02', 15_000, 'NORTHWIND LLC PAYROLL']]);
+    const { body } = await user.call('GET', '/rate?from=2021-12&to=2026-11');
+    expect(body).toMatchObject({ from: '2021-12', to: '2026-11', rate: 80, incomeCents: 2_000_000 });
+    expect(body.trend).toHaveLength(60);
+    expect((await user.call('GET', '/rate?from=2026-11&to=2026-11')).body).toEqual(
+      (await user.call('GET', '/rate')).body,
+    );
   });
 
   it('takes “this month” from the user’s time zone, which moves no transaction', async () => {
@@ -45,7 +59,16 @@ describe('GET /rate', () => {
     });
   });
 
-  it.each(['month=2026-13', 'month=November', 'context=family'])('refuses %s', async (query) => {
+  it.each([
+    'month=2026-13',
+    'month=November',
+    'context=family',
+    'from=2026-01',
+    'to=2026-01',
+    'from=2026-02&to=2026-01',
+    'from=2021-11&to=2026-11',
+    'month=2026-01&from=2026-01&to=2026-02',
+  ])('refuses %s', async (query) => {
     const user = await (await startTestServer()).signUp();
     const { status, body } = await user.call('GET', `/rate?${query}`);
     expect(status).toBe(400);

@@ -1,30 +1,26 @@
 import type { ReactNode } from 'react';
-import { Divider } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { useTexts } from '../../../i18n/texts';
 import { dashboardTexts } from '../texts';
 
-interface ExplanationLinkProps {
-  label: string;
+/** The rate card's footer, which says how many questions wait in the explanation. */
+export function ExplanationLink({
+  checkCount,
+  onPress,
+}: {
   checkCount: number;
   onPress: () => void;
-}
-
-/** The rate card's footer, which says how many questions wait in the explanation. */
-export function ExplanationLink({ label, checkCount, onPress }: ExplanationLinkProps): ReactNode {
+}): ReactNode {
   const t = useTexts(dashboardTexts);
   return (
-    <>
-      <Divider />
-      <Touch className="min-h-11 flex-row items-center gap-2" onPress={onPress}>
-        <Text variant="label" tone="link" className="flex-1">
-          {label}
-        </Text>
-        {checkCount > 0 && <Text variant="caption">{t('toCheck', { count: checkCount })}</Text>}
-        <Icon name="chevron-forward" size={16} />
-      </Touch>
-    </>
+    <Touch className="min-h-11 flex-row items-center gap-2" onPress={onPress}>
+      <Text variant="label" tone="link" className="flex-1">
+        {t('how')}
+      </Text>
+      {checkCount > 0 && <Text variant="caption">{t('toCheck', { count: checkCount })}</Text>}
+      <Icon name="chevron-forward" size={16} />
+    </Touch>
   );
 }

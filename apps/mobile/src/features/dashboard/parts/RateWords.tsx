@@ -1,28 +1,58 @@
-import { addMonths } from '@savings-rate/domain/common/calendar';
-import { capitalize } from '@savings-rate/domain/common/format';
-import type { Cents } from '@savings-rate/domain/common/money';
+import { isOffScale } from '@savings-rate/domain/common/format';
 import type { Explanation } from '@savings-rate/domain/rate/schema';
+import { isRateWithheld } from '@savings-rate/domain/rate/standing';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { explanationTexts } from '../../explanation/texts';
 import { usePoints } from '../../explanation/usePoints';
+import { useVerdict } from '../../explanation/useVerdict';
 import { dashboardTexts } from '../texts';
 
-const LEAST_ROUNDED_CENTS = 1000;
+interface WordsProps {
+  explanation: Explanation;
+}
 
-/** The rate in dollars. */
-export function RateSentence({ explanation }: { explanation: Explanation }): ReactNode {
+/** The large number. It is quiet until the month can speak. */
+export function RateFigure({ explanation }: WordsProps): ReactNode {
   const t = useTexts(dashboardTexts);
-  const shared = useTexts(explanationTexts);
   const format = useFormatter();
+  const { rate, standing } = explanation;
+  if (rate === null || isRateWithheld(explanation)) {
+    return (
+      <View accessible role="img" aria-label={t('noRate')}>
+        <Text testID="rate" variant="noHero" tone="muted">
+          {format.percent(null)}
+        </Text>
+      </View>
+    );
+  }
+  const tone = standing === 'speaks' ? 'ink' : 'muted';
+  return (
+    <View className="min-h-[72px] justify-center">
+      <Text testID="rate" variant={isOffScale(rate) ? 'display' : 'hero'} tone={rate < 0 ? 'bad' : tone}>
+        {format.percent(rate)}
+      </Text>
+    </View>
+  );
+}
+
+/** The rate in dollars. Without one, why not, and what was spent. */
+export function RateSentence({ explanation }: WordsProps): ReactNode {
+  const t = useTexts(dashboardTexts);
+  const { dollars } = useFormatter();
+  const verdict = useVerdict(explanation);
   const { rate, incomeCents, spendingCents, keptCents } = explanation;
-  if (rate === null) return <Text>{shared('noIncome')}</Text>;
-  const dollars = (cents: Cents): string =>
-    format.money(cents, { whole: cents >= LEAST_ROUNDED_CENTS || cents === 0 });
+  if (rate === null || isRateWithheld(explanation)) {
+    return (
+      <Text>
+        <Text>{verdict}</Text>
+        {spendingCents > 0 && <>. {t.rich('spent', { spent: dollars(spendingCents) })}</>}
+      </Text>
+    );
+  }
   const income = dollars(incomeCents);
   if (keptCents < 0) return <Text>{t.rich('overspent', { over: dollars(-keptCents), income })}</Text>;
   if (spendingCents < 0)
@@ -30,39 +60,31 @@ export function RateSentence({ explanation }: { explanation: Explanation }): Rea
   return <Text>{t.rich('kept', { kept: dollars(keptCents), income })}</Text>;
 }
 
-/** The change from last month, unless pay that is still to come would make it mislead. */
-export function ChangeLine({ explanation }: { explanation: Explanation }): ReactNode {
+/** The change from last month, if that one is whole. */
+export function ChangeLine({ explanation: { change, comparison, rate } }: WordsProps): ReactNode {
   const t = useTexts(dashboardTexts);
   const format = useFormatter();
   const points = usePoints();
-  const { change, awaitsPay, lastMonthRate } = explanation;
-  const month = format.month(addMonths(explanation.month, -1));
-  if (awaitsPay) {
-    return (
-      <Text variant="caption">
-        {t('payToCome')}{' '}
-        {lastMonthRate !== null &&
-          t.rich('endedAt', { month: capitalize(month), rate: format.percent(lastMonthRate) })}
-      </Text>
-    );
-  }
-  if (change === null) return null;
-  if (change === 0) {
+  if (!comparison?.isWhole || rate === null) return null;
+  const month = format.month(comparison.to);
+  const inPoints = comparison.unit === 'points' && change !== null;
+  const size = inPoints ? change : comparison.keptDifferenceCents;
+  if (size === 0) {
     return (
       <Text variant="label" tone="muted">
         {t('unchanged', { month })}
       </Text>
     );
   }
-  const direction = change > 0 ? 'up' : 'down';
-  const tone = change > 0 ? 'good' : 'bad';
+  const direction = size > 0 ? 'up' : 'down';
+  const tone = size > 0 ? 'good' : 'bad';
   return (
     <View className="flex-row items-center gap-1">
       <View accessible role="img" aria-label={t(direction)}>
         <Icon name={`arrow-${direction}`} size={15} tone={tone} />
       </View>
       <Text variant="label" tone={tone} className="flex-1">
-        {t('change', { points: points(change), month })}
+        {t('change', { by: inPoints ? points(size) : format.dollars(Math.abs(size)), month })}
       </Text>
     </View>
   );

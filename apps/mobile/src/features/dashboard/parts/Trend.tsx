@@ -1,4 +1,5 @@
 import type { Month } from '@savings-rate/domain/common/calendar';
+import { isOffScale, LARGEST_RATE_SHOWN } from '@savings-rate/domain/common/format';
 import type { TrendPoint } from '@savings-rate/domain/rate/schema';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -27,11 +28,14 @@ interface TrendProps {
   onOpen: (month: Month) => void;
 }
 
-/** Six months, each a button. Only whole months are solid, and a month with no rate is a gap. */
-export function Trend({ points, onOpen }: TrendProps): ReactNode {
+/** Six months, each a button. Only whole months are solid, and one with no rate to speak of is a gap. */
+export function Trend({ points: all, onOpen }: TrendProps): ReactNode {
   const t = useTexts(dashboardTexts);
   const format = useFormatter();
   const palette = usePalette();
+  const points = all.map((point) => (point.standing === 'speaks' ? point : { ...point, rate: null }));
+  if (points.every(({ rate }) => rate === null)) return <View className="h-2" />;
+
   const scale = trendScale(points.flatMap(({ rate }) => rate ?? []));
   const yOf = (rate: number): number => LABEL_ROOM + scale.depthOf(rate) * PLOT_HEIGHT;
   // In percent of the width, so that nothing waits for a measurement.
@@ -46,8 +50,16 @@ export function Trend({ points, onOpen }: TrendProps): ReactNode {
   });
   const area = segments.map(({ x1, y1, x2, y2 }) => `M${x1} ${zero}V${y1}L${x2} ${y2}V${zero}Z`).join('');
 
-  const spoken = ({ month, rate, state }: TrendPoint): string =>
-    t(rate === null ? 'gap' : state, { month: format.month(month, 'monthYear'), rate: format.percent(rate) });
+  const spoken = ({ month, rate, state, standing }: TrendPoint): string =>
+    t(standing === 'too_early' ? 'early' : rate === null ? 'gap' : state, {
+      month: format.month(month, 'monthYear'),
+      rate: format.percent(rate),
+    });
+
+  function labelOf(rate: number): string {
+    if (!isOffScale(rate)) return format.percent(rate, 0);
+    return (rate < 0 ? '<' : '>') + format.percent(Math.sign(rate) * LARGEST_RATE_SHOWN, 0);
+  }
 
   function mark({ rate, state }: TrendPoint): ReactNode {
     if (rate === null) return null;
@@ -66,7 +78,7 @@ export function Trend({ points, onOpen }: TrendProps): ReactNode {
             numberOfLines={1}
             maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
           >
-            {format.percent(rate, 0)}
+            {labelOf(rate)}
           </Text>
         )}
         <Svg width={MARK_SIZE} height={MARK_SIZE}>

@@ -1,9 +1,8 @@
-import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
 import { capitalize } from '@savings-rate/domain/common/format';
-import { isTooEarlyToCompare } from '@savings-rate/domain/rate/causes';
-import type { Cause } from '@savings-rate/domain/rate/schema';
-import { useState, type ReactNode } from 'react';
-import { Button } from '../../../components/Button';
+import { yearOf } from '@savings-rate/domain/rate/periods';
+import type { Cause, Comparison, Difference } from '@savings-rate/domain/rate/schema';
+import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
+import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { FigureRow } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -18,59 +17,69 @@ export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
   const locale = useLocale();
   const format = useFormatter();
   const points = usePoints();
-  const [isAskedFor, setIsAskedFor] = useState(false);
-  const { causes, change, trend, month, state } = explanation;
-  const lastMonth = trend.at(-2);
-  if (causes.length === 0 || change === null || !lastMonth) return null;
+  const { comparison, change, state } = explanation;
+  if (!comparison) return null;
+  const inPoints = comparison.unit === 'points' && change !== null;
+  const causes: readonly (Cause | Difference)[] = inPoints ? explanation.causes : comparison.differences;
+  if (causes.length === 0) return null;
 
-  const before = format.month(lastMonth.month);
-  const isEarly = isTooEarlyToCompare(explanation);
-  if (isEarly && !isAskedFor) {
-    return (
-      <Card tight title={t('tooEarly', { before })}>
-        <Text tone="muted">{t('tooEarlyWhy')}</Text>
-        <Button
-          kind="quiet"
-          label={t('compareAnyway')}
-          className="self-start"
-          onPress={() => setIsAskedFor(true)}
-        />
-      </Card>
-    );
+  function nameOf({ from, to, upTo }: Comparison): string {
+    if (upTo) return t('monthUpTo', { day: format.day(upTo) });
+    if (from === to) return format.month(from);
+    return from.endsWith('-01') && to.endsWith('-12') ? yearOf(to) : t('yearEarlier');
   }
-  const comparison =
-    state === 'running' && lastMonth.state === 'whole'
-      ? t('unevenMonths', { before: capitalize(before), month: format.month(month) })
-      : t(lastMonth.state === 'partial' ? 'partialBefore' : 'comparedWith', { before });
 
-  function labelOf({ of, differenceCents = 0 }: Cause): string {
+  function titleOf({ keptDifferenceCents: cents }: Comparison): string {
+    if (!inPoints) {
+      return cents === 0
+        ? t('keptSame')
+        : t(cents > 0 ? 'keptMore' : 'keptLess', { amount: format.dollars(Math.abs(cents)) });
+    }
+    return change === 0 ? t('steady') : t(change > 0 ? 'rose' : 'fell', { points: points(change) });
+  }
+
+  const before = nameOf(comparison);
+  const isUneven = state === 'running' && !comparison.upTo;
+  const caption = [
+    t(inPoints ? 'pointsBeside' : 'dollarsBeside', { before }),
+    isUneven && t('uneven'),
+    !comparison.isWhole && !comparison.upTo && t('someMissing'),
+  ];
+
+  function labelOf({ of, differenceCents = 0 }: Cause | Difference): string {
     if (of === 'rest') return t('rest');
     const cause = t(differenceCents > 0 ? 'more' : 'less', {
       name: of === 'income' ? t('income') : CATEGORIES[of].name[locale],
-      amount: format.money(Math.abs(differenceCents), { whole: Math.abs(differenceCents) >= 100 }),
+      amount: format.dollars(Math.abs(differenceCents)),
     });
     // What is less today may catch up by the month's end.
-    return state === 'running' && differenceCents < 0 ? t('untilNow', { cause }) : cause;
+    return isUneven && differenceCents < 0 ? t('soFar', { name: cause }) : cause;
   }
 
   return (
-    <Card
-      tight
-      title={change === 0 ? t('steady') : t(change > 0 ? 'rose' : 'fell', { points: points(change) })}
-    >
+    <Card tight title={titleOf(comparison)}>
       <Text variant="caption" className="pb-1">
-        {comparison}
+        {caption.filter(Boolean).join(' ')}
       </Text>
-      {causes.map(({ figure, ...cause }) => (
-        <FigureRow
-          key={cause.of}
-          label={labelOf(cause)}
-          note={cause.followsExtraPayday && t('extraPaydayBefore', { before: capitalize(before) })}
-          value={format.number(cause.points, 1, true)}
-          valueTone={isEarly ? 'muted' : cause.points < 0 ? 'bad' : 'good'}
-          onPress={figure === undefined ? undefined : () => onOpen(figure)}
-        />
-      ))}
+      {causes.map((cause) => {
+        const { figure } = cause;
+        const effect = 'points' in cause ? cause.points : cause.keptCents;
+        const tone = effect < 0 ? 'bad' : 'good';
+        return (
+          <FigureRow
+            key={cause.of}
+            label={labelOf(cause)}
+            note={
+              'points' in cause && cause.followsExtraPayday
+                ? t('extraPaydayBefore', { before: capitalize(before) })
+                : undefined
+            }
+            value={inPoints ? format.number(effect, 1, true) : format.money(effect, { signed: true })}
+            valueTone={comparison.upTo ? 'muted' : tone}
+            onPress={figure === undefined ? undefined : () => onOpen(figure)}
+          />
+        );
+      })}
     </Card>
   );
 }

@@ -1,105 +1,68 @@
-import { accountLabel } from '@savings-rate/domain/records/accountLabel';
-import { firstDayOf, lastDayOf, monthOf } from '@savings-rate/domain/common/calendar';
-import type { Note } from '@savings-rate/domain/rate/schema';
-import type { DayRange } from '@savings-rate/domain/records/banking';
+import type { Move, Note } from '@savings-rate/domain/rate/schema';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { showToast } from '../../../components/toast';
 import { Touch } from '../../../components/Touch';
+import { commonTexts } from '../../../i18n/common';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { useSynced } from '../../../sync/hooks';
+import { submit } from '../../../sync/actions';
 import type { IconName } from '../../../theme/icons';
+import { NoteSentence } from './NoteSentence';
 import { noteTexts } from './noteTexts';
 import type { PartProps } from './part';
 
 const ICONS: Readonly<Record<Note['kind'], IconName>> = {
+  only_cards: 'warning',
   missing_data: 'warning',
   running: 'time',
   pay_expected: 'briefcase',
+  deposit_expected: 'cash',
+  bill_expected: 'receipt',
   paydays: 'calendar',
+  deposits: 'calendar',
+  bills: 'calendar',
+  unusual: 'flash',
   unlinked_card: 'card',
   card_not_covered: 'card',
   converted: 'globe',
 };
 
-function Sentence({ note }: { note: Note }): ReactNode {
+function MoveButton({ move: { transactionId: id, monthShift, ...move } }: { move: Move }): ReactNode {
   const t = useTexts(noteTexts);
+  const common = useTexts(commonTexts);
   const format = useFormatter();
-  const accounts = useSynced(({ ledger }) => ledger.all('account'));
-
-  const listOf = (items: string[]): string =>
-    items.length > 1
-      ? t('and', { first: items.slice(0, -1).join(', '), last: items.at(-1) ?? '' })
-      : items.join('');
-
-  function daysOf({ from, to }: DayRange): string {
-    if (from === firstDayOf(monthOf(from)) && to === lastDayOf(monthOf(from))) return t('wholeMonth');
-    if (from === to) return t('onDay', { day: format.day(from) });
-    return t('fromTo', { from: format.day(from), to: format.day(to) });
+  const words = { day: format.day(move.date), month: format.month(move.month) };
+  function count(): void {
+    if (!submit('editTransaction', { id, monthShift })) return;
+    const undo = (): void => void submit('editTransaction', { id, monthShift: 0 });
+    showToast(t('moved', words), { action: { label: common('undo'), onPress: undo } });
   }
-
-  function accountName(id: string): string {
-    return accountLabel(accounts.find((account) => account.id === id) ?? { name: '' });
-  }
-
-  switch (note.kind) {
-    case 'missing_data':
-      return t.rich('missing', {
-        count: note.accountIds.length,
-        accounts: listOf(note.accountIds.map(accountName)),
-        days: listOf(note.gaps.map(daysOf)),
-      });
-    case 'running': {
-      if (!note.lastMonth) return t('running');
-      const { rate } = note.lastMonth;
-      const day = format.day(note.lastMonth.day);
-      return rate === null
-        ? t('runningBesideNothing', { day })
-        : t.rich('runningBeside', { day, rate: format.percent(rate) });
-    }
-    case 'pay_expected':
-      return t.rich('expected', {
-        count: note.dates.length,
-        payee: note.payee,
-        amount: format.money(note.eachCents, { whole: true }),
-        day: format.day(note.dates[0] ?? ''),
-      });
-    case 'paydays': {
-      const { payee, count, usualCount: usual } = note;
-      if (count === 0) return t('noPayday', { payee });
-      return t(count > usual ? 'extraPayday' : 'fewerPaydays', { payee, count, usual });
-    }
-    case 'unlinked_card':
-    case 'card_not_covered':
-      return t.rich(note.kind, { amount: format.money(note.cents) });
-    case 'converted':
-      return t('converted', {
-        count: note.count,
-        currency: note.currency,
-        rate: format.number(note.cadPerUsd, 4),
-        day: format.day(note.rateDay),
-        age: note.ageDays > 0 ? t('age', { count: note.ageDays }) : '',
-      });
-  }
+  return <Button kind="quiet" label={t('move', words)} className="-mb-2 -mt-1 self-start" onPress={count} />;
 }
 
-export function NotesCard({ explanation: { notes }, onOpen }: PartProps): ReactNode {
+export function NotesCard({ explanation, onOpen }: PartProps): ReactNode {
   const t = useTexts(noteTexts);
+  const { notes, from, to } = explanation;
   if (notes.length === 0) return null;
   return (
-    <Card title={t('title')} className="pb-2.5">
+    <Card title={t(from === to ? 'title' : 'periodTitle')} className="pb-2.5">
       {notes.map((note, index) => {
         const content = (
           <>
             <View className="pt-0.5">
               <Icon name={ICONS[note.kind]} size={16} tone="accent" />
             </View>
-            <Text className="flex-1">
-              <Sentence note={note} />
-            </Text>
+            <View className="flex-1">
+              <Text>
+                <NoteSentence note={note} explanation={explanation} />
+              </Text>
+              {'move' in note && note.move && <MoveButton move={note.move} />}
+            </View>
           </>
         );
         return 'figure' in note ? (

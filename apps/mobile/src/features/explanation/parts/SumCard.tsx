@@ -1,3 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { periodOf } from '@savings-rate/domain/rate/periods';
+import { isRateWithheld } from '@savings-rate/domain/rate/standing';
+import { isAbsurd } from '@savings-rate/domain/rate/totals';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
@@ -6,21 +11,31 @@ import { FigureRow } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
+import type { StackParams } from '../../../navigation/routes';
+import { StandingLine } from '../StandingLine';
 import { explanationTexts } from '../texts';
-import { useShare } from '../useShare';
+import { useVerdict } from '../useVerdict';
+import { MonthBars } from './MonthBars';
 import type { PartProps } from './part';
+import { TakeHomeLine } from './TakeHomeLine';
 
 export function SumCard({ explanation, onOpen }: PartProps): ReactNode {
   const t = useTexts(explanationTexts);
   const format = useFormatter();
-  const share = useShare();
-  const { rate, incomeCents, spendingCents, keptCents, sixMonths } = explanation;
-  const title = rate === null ? t('noIncome') : share(rate);
+  const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
+  const { rate, incomeCents, spendingCents, keptCents, from, to, context, standing } = explanation;
   // Refunds can outweigh purchases, and then spending adds to what was kept.
   const operator = spendingCents < 0 ? '+' : '−';
   return (
-    <Card title={title}>
-      {rate !== null && rate >= 0 && (
+    <Card title={useVerdict(explanation)} className="pb-2">
+      <StandingLine explanation={explanation} />
+      {from !== to && (
+        <MonthBars
+          points={explanation.trend}
+          onOpen={(month) => navigation.push('Explanation', { month, context })}
+        />
+      )}
+      {from === to && standing === 'speaks' && rate !== null && rate >= 0 && (
         <View className="pb-1 pt-2">
           <ProgressBar thick share={rate / 100} />
         </View>
@@ -37,20 +52,18 @@ export function SumCard({ explanation, onOpen }: PartProps): ReactNode {
         label={t('kept')}
         value={format.money(keptCents)}
         valueTone={keptCents < 0 ? 'bad' : 'ink'}
+        onPress={() => navigation.navigate('Kept', { month: periodOf(from, to), context })}
       />
-      {rate !== null && (
+      {rate !== null && !isRateWithheld(explanation) && (
         <Text variant="caption">
           {`${format.money(keptCents)} ÷ ${format.money(incomeCents)} = ${format.percent(rate)}`}
         </Text>
       )}
-      {sixMonths.rate !== null && sixMonths.months > 1 && (
-        <Text variant="caption">
-          {t('overMonths', { count: sixMonths.months, rate: format.percent(sixMonths.rate) })}
-        </Text>
-      )}
-      <Text variant="caption" className="pt-2">
-        {t('takeHome')}
-      </Text>
+      {incomeCents < 0 && <Text variant="caption">{t('whyBelowZero')}</Text>}
+      <TakeHomeLine
+        saved={explanation.savedAtWork}
+        hasRate={!isAbsurd(explanation.savedAtWork?.rate ?? null) && !isRateWithheld(explanation)}
+      />
     </Card>
   );
 }

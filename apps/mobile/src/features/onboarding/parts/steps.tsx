@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Month } from '@savings-rate/domain/common/calendar';
-import { capitalize } from '@savings-rate/domain/common/format';
-import { latestFullMonth } from '@savings-rate/domain/rate/months';
+import { periodAfterImport } from '@savings-rate/domain/rate/offered';
+import type { Period } from '@savings-rate/domain/rate/periods';
 import { rateOf } from '@savings-rate/domain/rate/totals';
 import { useEffect, type ReactNode } from 'react';
 import { Card, Divider } from '../../../components/Card';
@@ -12,7 +11,8 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { useLedger, useSynced } from '../../../sync/hooks';
 import { explanationTexts } from '../../explanation/texts';
 import { useExplanation, useViewpoint } from '../../explanation/useExplanation';
-import { useShare } from '../../explanation/useShare';
+import { usePeriodTitle } from '../../explanation/usePeriodNames';
+import { useVerdict } from '../../explanation/useVerdict';
 import { goalTexts } from '../../goals/texts';
 import { useBiometricLock } from '../../lock/useBiometricLock';
 import { onboardingTexts } from '../texts';
@@ -61,18 +61,18 @@ export function LockStep(props: StepProps): ReactNode {
 }
 
 /** An import ends on a number, here as anywhere. */
-function FirstRate({ month }: { month: Month }): ReactNode {
-  const share = useShare();
-  const format = useFormatter();
-  const { rate } = useExplanation(month, useViewpoint(undefined));
-  if (rate === null) return null;
+function FirstRate({ period }: { period: Period }): ReactNode {
+  const explanation = useExplanation(period, useViewpoint(undefined));
+  const title = usePeriodTitle(period);
+  const verdict = useVerdict(explanation);
+  if (explanation.rate === null) return null;
   return (
     <Card className="items-center gap-1">
       <Text variant="label" tone="muted">
-        {capitalize(format.month(month, 'monthYear'))}
+        {title}
       </Text>
       <Text variant="heading" className="text-center">
-        {share(rate)}
+        {verdict}
       </Text>
     </Card>
   );
@@ -82,7 +82,7 @@ export function LinkStep(props: StepProps): ReactNode {
   const t = useTexts(onboardingTexts);
   const navigation = useNavigation();
   const ledger = useLedger();
-  const month = latestFullMonth(ledger, useViewpoint(undefined));
+  const period = periodAfterImport(ledger, useViewpoint(undefined), true);
   const count = ledger.count('account');
   const done = count > 0;
   return (
@@ -94,7 +94,7 @@ export function LinkStep(props: StepProps): ReactNode {
       message={t(done ? 'linkedMessage' : 'linkMessage')}
       offer={{ label: t(done ? 'linkAnother' : 'link'), onPress: () => navigation.navigate('Link') }}
     >
-      {month && <FirstRate month={month} />}
+      {period && <FirstRate period={period} />}
     </Step>
   );
 }

@@ -29,8 +29,8 @@ const Breakdown = memo(function Breakdown(props: PartProps): ReactNode {
   );
 });
 
-/** One month's cards. After an edit the number and the questions are drawn first, and the rest just after. */
-export function MonthCards({ explanation, onOpen }: PartProps): ReactNode {
+/** One period's cards. After an edit the number and the questions are drawn first, and the rest just after. */
+export function PeriodCards({ explanation, onOpen }: PartProps): ReactNode {
   const justAfter = useDeferredValue(explanation);
   return (
     <>
