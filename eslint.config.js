@@ -19,6 +19,7 @@ const featureZones = (root) =>
 const zones = [
   { target: 'packages/domain', from: 'apps', message: 'The domain knows neither app nor server.' },
   { target: 'apps/mobile', from: 'apps/server', message: 'Share rules through the domain.' },
+  { target: 'apps/link-page', from: 'apps/server', message: 'Share rules through the domain.' },
   { target: 'apps/server', from: 'apps/mobile', message: 'Share rules through the domain.' },
   ...['components', 'core', 'sync', 'theme'].map((folder) => ({
     target: `apps/mobile/src/${folder}`,

@@ -12,7 +12,7 @@ import { press } from './support/press';
 
 const UNCLEAR_DATES = {
   name: 'unclear.csv',
-  text: 'Date,Description,Withdrawal,Deposit\n03/04/2026,SAFEWAY,20.00,\n04/04/2026,SHELL,31.00,',
+  text: 'Date,Description,Withdrawal,Deposit\n03/04/2026,POS SAFEWAY,20.00,\n04/04/2026,SHELL,31.00,',
 };
 
 const cardOfx = (number: string, day: string) => ({

@@ -27,6 +27,9 @@ async function opened(locale = 'en') {
 test('asks which amounts are purchases, once for an account', async () => {
   const { user, open, amounts, page } = await opened();
   await chooseFiles(page, [unclearSigns('10')]);
+  await see(page, 'What kind of account is this?');
+  expect(await axeViolations(page)).toEqual([]);
+  await press(page, 'Credit card');
   await see(page, 'Which amounts are purchases?');
   await see(page, '20.00');
   expect(await axeViolations(page)).toEqual([]);
@@ -68,8 +71,8 @@ test('refuses files that are too large without sending them, and takes the next'
     await page.locator('input[type=file]').setInputFiles(paths);
     return page.getByRole('alert').textContent();
   };
-  expect(await alertFor(10, MAX_FILE_BYTES + 1)).toMatch(/^1\.csv: A file can be at most 50 MB/);
-  expect(await alertFor(10, MAX_FILE_BYTES, MAX_FILE_BYTES)).toContain('together at most 100 MB');
+  expect(await alertFor(MAX_FILE_BYTES + 1)).toMatch(/^0\.csv: A file can be at most 50 MB/);
+  expect(await alertFor(10, MAX_FILE_BYTES, MAX_FILE_BYTES)).toContain('together can be at most 100 MB');
   expect(await axeViolations(page)).toEqual([]);
   expect(sent).toEqual([]);
   await chooseFiles(page, [CARD_FILE]);

@@ -159,6 +159,22 @@ li > b {
   border-top: 1px solid var(--line);
   font-size: 0.8125rem;
 }
+.extras .quiet,
+summary {
+  padding-inline: 0;
+  text-align: left;
+}
+summary {
+  padding-block: 12px;
+  color: var(--link);
+  font-size: 0.875rem;
+  font-weight: 600;
+  line-height: 1.25rem;
+  cursor: pointer;
+}
+.extras {
+  margin-bottom: -8px;
+}
 .lines {
   flex: 1;
   min-width: 0;

@@ -1,6 +1,9 @@
-import type { Choice, Question } from '@savings-rate/domain/linking/statements';
+import { NEW_ACCOUNT, type Choice, type Question } from '@savings-rate/domain/linking/statements';
+import { accountLabel } from '@savings-rate/domain/records/accountLabel';
+import { ACCOUNT_TYPES } from '@savings-rate/domain/records/banking';
 import { button, card, el, figure, lines, muted, rowButton, title, type Child } from './elements';
 import { show } from './screen';
+import { rowList } from './summary';
 import { format, t } from './texts';
 
 /** What a preview can ask. It never asks for a name, since it suggests one. */
@@ -8,6 +11,21 @@ export type PreviewQuestion = Exclude<Question, { field: 'accountName' }>;
 
 function partsOf(question: PreviewQuestion, answer: (choice: Choice) => void): Child[] {
   const why = muted(t('askedOnce', question.fileName));
+  const named = (choice: Choice, name: string): Child =>
+    rowButton('', () => answer(choice), el('span', { className: 'lines' }, name));
+  if (question.field === 'accountType') {
+    const types = ACCOUNT_TYPES.map((accountType) => named({ accountType }, t(accountType)));
+    return [title(t('typeQuestion')), why, rowList(question.rows), ...types];
+  }
+  if (question.field === 'accountId') {
+    return [
+      title(t('accountQuestion')),
+      muted(t('doesNotSay', question.fileName)),
+      rowList(question.rows),
+      ...question.candidates.map((account) => named({ accountId: account.id }, accountLabel(account))),
+      named({ accountId: NEW_ACCOUNT }, t('newAccount')),
+    ];
+  }
   if (question.field === 'dateOrder') {
     const { examples } = question;
     const [first] = examples;

@@ -1,16 +1,16 @@
 import { accountLabel } from '@savings-rate/domain/records/accountLabel';
-import type { AccountType } from '@savings-rate/domain/records/banking';
-import type {
-  AccountSummary,
-  Choice,
-  SampleRow,
-  StatementSummary,
+import {
+  NEW_ACCOUNT,
+  type AccountSummary,
+  type Choice,
+  type CurrencyTotals,
+  type SampleRow,
+  type StatementSummary,
 } from '@savings-rate/domain/linking/statements';
-import { caption, card, el, field, figure, lines, select, type Child } from './elements';
+import { ACCOUNT_TYPES } from '@savings-rate/domain/records/banking';
+import { button, caption, card, el, field, figure, lines, select, type Child } from './elements';
 import { format, t } from './texts';
 
-const NEW_ACCOUNT = 'new';
-const TYPES: readonly AccountType[] = ['checking', 'savings', 'credit', 'other'];
 const ROWS_SHOWN = 3;
 
 export interface SummaryEvents {
@@ -23,6 +23,29 @@ function rowItem({ description, date, amountCents, currency, pending }: SampleRo
   const when = [format.day(date, 'dayYear'), pending && t('pending')].filter(Boolean).join(' · ');
   const amount = format.money(-amountCents, { currency, signed: true });
   return figure(lines(description, when), amount, amountCents < 0 ? 'good' : '');
+}
+
+export function rowList(rows: readonly SampleRow[]): HTMLElement {
+  return el('ul', { className: 'examples' }, ...rows.map(rowItem));
+}
+
+function folded(label: string, ...children: Child[]): HTMLElement {
+  return el('details', {}, el('summary', {}, label), ...children);
+}
+
+function totalsItems({ currency, moneyInCents, moneyOutCents }: CurrencyTotals): HTMLElement[] {
+  return [
+    figure(t('moneyIn'), format.money(moneyInCents, { currency })),
+    figure(t('moneyOut'), format.money(moneyOutCents, { currency })),
+  ];
+}
+
+function skippedRows({ duplicateCount, skippedRows: rows }: StatementSummary): Child {
+  const more = duplicateCount - rows.length;
+  const label = t('alreadyHere', format.number(duplicateCount));
+  return (
+    duplicateCount > 0 && folded(label, rowList(rows), more > 0 && caption(t('andMore', format.number(more))))
+  );
 }
 
 function newAccountFields({ account, stated }: StatementSummary, id: string, events: SummaryEvents): Child[] {
@@ -38,7 +61,7 @@ function newAccountFields({ account, stated }: StatementSummary, id: string, eve
   const nameField = field(t('name'), name);
   nameField.append(error);
 
-  const types = TYPES.map((type) => [type, t(type)] as const);
+  const types = ACCOUNT_TYPES.map((type) => [type, t(type)] as const);
   const currencies = [...new Set(['USD', 'CAD', account.currency])].map((code) => [code, code] as const);
   const type = select(`${id}-type`, types, account.type, (accountType) =>
     events.choose({ accountId: NEW_ACCOUNT, accountType }),
@@ -75,26 +98,35 @@ function destinationFields(summary: StatementSummary, id: string, events: Summar
 }
 
 /** What was understood of one account of one file, and where it will go. */
-export function summaryCard(summary: StatementSummary, index: number, events: SummaryEvents): HTMLElement {
-  const { account, fileName, dates, duplicateCount } = summary;
-  const { currency } = account;
+export function summaryCard(
+  summary: StatementSummary,
+  index: number,
+  isOnly: boolean,
+  events: SummaryEvents,
+): HTMLElement {
+  const { account, fileName, dates, purchaseSign } = summary;
+  const id = `statement-${index}`;
   const period = t('dates', format.day(dates.from, 'dayYear'), format.day(dates.to, 'dayYear'));
   const heading = el('h2', {}, accountLabel(account));
   const rename = (name: string): void => {
     if (name) heading.textContent = accountLabel({ ...account, name });
     events.rename(name);
   };
+  const flip = button('quiet', t('flip'), () =>
+    events.choose({ signOverride: purchaseSign === 'positive' ? 'negative' : 'positive' }),
+  );
+  const totals = [{ ...summary, currency: account.currency }, ...summary.otherCurrencies];
+  const rows = rowList(summary.rows.slice(0, ROWS_SHOWN));
   return card(
     el('div', {}, heading, caption(fileName), caption(period)),
+    el('ul', {}, figure(t('transactions'), format.number(summary.rowCount)), ...totals.flatMap(totalsItems)),
     el(
-      'ul',
-      {},
-      figure(t('transactions'), format.number(summary.rowCount)),
-      duplicateCount > 0 && figure(t('alreadyHere'), format.number(duplicateCount)),
-      figure(t('moneyIn'), format.money(summary.moneyInCents, { currency })),
-      figure(t('moneyOut'), format.money(summary.moneyOutCents, { currency })),
+      'div',
+      { className: 'extras' },
+      isOnly ? rows : folded(t('newestRows'), rows),
+      skippedRows(summary),
+      Object.assign(flip, { id: `${id}-flip` }),
     ),
-    el('ul', { className: 'examples' }, ...summary.rows.slice(0, ROWS_SHOWN).map(rowItem)),
-    ...destinationFields(summary, `statement-${index}`, { ...events, rename }),
+    ...destinationFields(summary, id, { ...events, rename }),
   );
 }

@@ -5,8 +5,12 @@ const TEXTS = {
   addStatement: ['Add a statement from your bank', 'Ajoutez un relevé de votre banque'],
   addTo: ['Add a statement to {0}', 'Ajoutez un relevé à {0}'],
   howToGet: [
-    'On your bank’s website, download your transactions as CSV, OFX, QFX or QBO. You can add several files at once.',
-    'Sur le site de votre banque, téléchargez vos transactions en CSV, OFX, QFX ou QBO. Vous pouvez ajouter plusieurs fichiers à la fois.',
+    'On your bank’s website, download your transactions as CSV, Excel, OFX, QFX or QBO. You can add several files at once.',
+    'Sur le site de votre banque, téléchargez vos transactions en CSV, Excel, OFX, QFX ou QBO. Vous pouvez ajouter plusieurs fichiers à la fois.',
+  ],
+  otherApps: [
+    'Exports from Mint, Monarch and YNAB work too. Your bank’s files then continue the same accounts.',
+    'Les exportations de Mint, Monarch et YNAB fonctionnent aussi. Les fichiers de votre banque prolongent ensuite les mêmes comptes.',
   ],
   chooseFiles: ['Choose files', 'Choisir des fichiers'],
   promise: [
@@ -53,6 +57,10 @@ const TEXTS = {
     'Files added together can be at most {0} MB. Add fewer at a time.',
     'Des fichiers ajoutés ensemble ne peuvent pas dépasser {0}\u00a0Mo. Ajoutez-en moins à la fois.',
   ],
+  unreadable: [
+    '{0} could not be opened. Save it to this device and choose it again.',
+    '{0} n’a pas pu être ouvert. Enregistrez-le sur cet appareil et choisissez-le de nouveau.',
+  ],
   sending: ['Sending… {0}', 'Envoi… {0}'],
   reading: ['Reading…', 'Lecture…'],
   adding: ['Adding and sorting your transactions…', 'Ajout et classement de vos transactions…'],
@@ -65,6 +73,9 @@ const TEXTS = {
   positiveDetail: ['As on many credit cards', 'Comme sur bien des cartes de crédit'],
   negativeDetail: ['Positive amounts are money in', 'Les montants positifs sont des entrées'],
   negative: ['The negative ones', 'Les montants négatifs'],
+  typeQuestion: ['What kind of account is this?', 'De quel type de compte s’agit-il?'],
+  accountQuestion: ['Which account is this file from?', 'De quel compte ce fichier provient-il?'],
+  doesNotSay: ['{0} does not say.', '{0} ne le précise pas.'],
   askedOnce: [
     '{0} does not say. We will remember your answer for this account.',
     '{0} ne le précise pas. Nous retiendrons votre réponse pour ce compte.',
@@ -73,7 +84,11 @@ const TEXTS = {
   checkTitle: ['Does this look right?', 'Est-ce que tout est exact?'],
   dates: ['{0} to {1}', 'Du {0} au {1}'],
   transactions: ['Transactions', 'Transactions'],
-  alreadyHere: ['Already here, so skipped', 'Déjà là, donc ignorées'],
+  alreadyHere: ['Already here, so skipped: {0}', 'Déjà là, donc ignorées : {0}'],
+  andMore: ['And {0} more', 'Et {0} de plus'],
+  newestRows: ['Newest transactions', 'Dernières transactions'],
+  flip: ['Swap money in and out', 'Inverser les entrées et les sorties'],
+  leftOut: ['Not added', 'Non ajouté'],
   moneyIn: ['Money in', 'Entrées'],
   moneyOut: ['Money out', 'Sorties'],
   pending: ['Pending', 'En attente'],

@@ -1,7 +1,12 @@
 import { sumOf } from '@savings-rate/domain/common/money';
-import type { Choice, StatementFields, StatementsReply } from '@savings-rate/domain/linking/statements';
-import type { OpenPage } from '@savings-rate/domain/linking/page';
-import { button, card, el, lines, title } from './elements';
+import {
+  NEW_ACCOUNT,
+  type Choice,
+  type StatementFields,
+  type StatementsReply,
+} from '@savings-rate/domain/linking/statements';
+import { button, card, el, lines, muted, title } from './elements';
+import type { Picked } from './files';
 import { showQuestion, type PreviewQuestion } from './questions';
 import { finish, say, show, showProgress, whileBusy } from './screen';
 import { post, Problem } from './server';
@@ -18,23 +23,21 @@ export class Upload {
   private redraw: (() => void) | undefined;
 
   constructor(
-    private readonly files: readonly File[],
+    private readonly picked: Picked,
     private readonly cancel: () => void,
   ) {}
 
-  async start({ fileBytes, uploadBytes }: OpenPage['limits']): Promise<void> {
-    const megabytes = (bytes: number): string => format.number(bytes / 2 ** 20);
-    const large = this.files.find(({ size }) => size > fileBytes);
-    if (large) say(t('tooLarge', large.name, megabytes(fileBytes)), 'bad');
-    else if (sumOf(this.files, ({ size }) => size) > uploadBytes)
-      say(t('tooMuch', megabytes(uploadBytes)), 'bad');
+  async start(): Promise<void> {
+    const { files, refusals } = this.picked;
+    if (files.length === 0) say(refusals.join(' '), 'bad');
     else await this.preview({});
   }
 
   private send(fields: StatementFields, labelOnceSent: string): Promise<StatementsReply> {
     const form = new FormData();
-    for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
-    for (const file of this.files) form.append('file', file);
+    for (const [name, value] of Object.entries({ ...fields, skipRefused: true }))
+      form.append(name, String(value));
+    for (const file of this.picked.files) form.append('file', file);
     return post('statements', form, (share) => {
       if (share < 1) showProgress(t('sending', format.percent(100 * share, 0)), share);
       else showProgress(labelOnceSent);
@@ -63,19 +66,20 @@ export class Upload {
     const said = { ...this.said, [key]: { ...this.said[key], ...choice } };
     // A file that was to join this one's new account cannot once this one goes elsewhere.
     for (const [other, { accountId, ...rest }] of Object.entries(said)) {
-      if (accountId === key && choice.accountId && choice.accountId !== 'new') said[other] = rest;
+      if (accountId === key && choice.accountId && choice.accountId !== NEW_ACCOUNT) said[other] = rest;
     }
     void this.preview(said);
   }
 
   private showPreview(reply: StatementsReply): void {
+    const isOne = reply.statements.length === 1;
     const cards = reply.statements.map((summary, index) =>
-      summaryCard(summary, index, {
+      summaryCard(summary, index, isOne, {
         choose: (choice) => this.choose(summary.key, choice),
         rename: (accountName) => {
           if (!accountName) return;
           summary.account.name = accountName;
-          this.said[summary.key] = { ...this.said[summary.key], accountId: 'new', accountName };
+          this.said[summary.key] = { ...this.said[summary.key], accountId: NEW_ACCOUNT, accountName };
         },
       }),
     );
@@ -90,10 +94,17 @@ export class Upload {
 
     const count = sumOf(reply.statements, (summary) => summary.newCount);
     const label = count > 1 ? t('addMany', format.number(count)) : t(count === 1 ? 'addOne' : 'addNone');
-    show(
-      [title(t('checkTitle')), reply.hasSamples && card(removal), ...cards],
-      [button('quiet', t('cancel'), this.cancel), button('primary', label, () => void this.store(reply))],
-    );
+    const refusals = [...this.picked.refusals, ...reply.refused.map(({ message }) => message)];
+    const refused =
+      refusals.length > 0 && card(el('h2', { className: 'bad' }, t('leftOut')), ...refusals.map(muted));
+    const content = [title(t('checkTitle')), refused, reply.hasSamples && card(removal), ...cards];
+    const buttons = [
+      button('quiet', t('cancel'), this.cancel),
+      button('primary', label, () => void this.store(reply)),
+    ];
+    // With several accounts the buttons come last, so that no choice is passed unseen.
+    if (isOne) show(content, buttons);
+    else show([...content, el('div', { className: 'actions' }, ...buttons)]);
   }
 
   private async store({ statements, hasSamples }: StatementsReply): Promise<void> {

@@ -18,6 +18,8 @@ export interface Feature {
   tasks?: readonly TaskKind[];
   /** Runs inside the write that added, changed or removed bank rows, once they are categorised. */
   onBankData?(services: Services, write: LedgerWrite, arrival: Arrival): void | Promise<void>;
+  /** Runs inside an edit's write, for what only the server can work out from it. */
+  onEdit?(services: Services, write: LedgerWrite): void | Promise<void>;
   /** Runs when a device syncs. The sync waits a moment for it, and no longer. */
   onSync?(services: Services, userId: string): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import type { Feature } from '../feature';
+import { accountsFeature } from './accounts/feature';
 import { adviceFeature } from './advice/feature';
 import { alertsFeature } from './alerts/feature';
 import { authFeature } from './auth/feature';
@@ -28,6 +29,7 @@ export const FEATURES: readonly Feature[] = [
   editsFeature,
   linksFeature,
   statementsFeature,
+  accountsFeature,
   afterUnlinkFeature,
   exchangeFeature,
   demoFeature,

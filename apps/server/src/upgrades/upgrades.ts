@@ -1,13 +1,14 @@
 import type { LedgerWrite } from '../ledger/ledgers';
 import { STORED_FORMAT } from '../platform/db/schema';
 import type { Services } from '../services';
+import { listStatementFiles } from './listStatementFiles';
 import { upgradeGoals } from './goals';
 
 /** Brings part of what one user stored in an earlier format up to today's. */
 export type UpgradeStep = (services: Services, write: LedgerWrite) => void | Promise<void>;
 
 /** From format 1. They run in this order, on one draft. */
-const STEPS: readonly UpgradeStep[] = [upgradeGoals];
+const STEPS: readonly UpgradeStep[] = [listStatementFiles, upgradeGoals];
 
 function upgradeUser(services: Services, userId: string): Promise<void> {
   return services.ledgers.write(userId, async (write) => {

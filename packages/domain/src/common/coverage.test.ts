@@ -3,11 +3,11 @@ import { covers, gapsIn, mergeCoverage } from './coverage';
 
 const march = (from: string, to: string) => ({ from: `2026-03-${from}`, to: `2026-03-${to}` });
 
-test('a gap of seven days is closed, and one of eight is not', () => {
-  expect(mergeCoverage([march('13', '20'), march('01', '05')])).toEqual([march('01', '20')]);
-  expect(mergeCoverage([march('14', '20'), march('01', '05')])).toEqual([
+test('ranges that touch are joined, and no gap is closed', () => {
+  expect(mergeCoverage([march('06', '20'), march('01', '05')])).toEqual([march('01', '20')]);
+  expect(mergeCoverage([march('07', '20'), march('01', '05')])).toEqual([
     march('01', '05'),
-    march('14', '20'),
+    march('07', '20'),
   ]);
 });
 

@@ -1,14 +1,12 @@
 import { addDays, daysBetween, type Day } from './calendar';
 import type { DayRange } from '../records/banking';
 
-const LONGEST_CLOSED_GAP_DAYS = 7;
-
-/** The union of ranges, oldest first, with gaps of up to a week closed. */
+/** The union of ranges, oldest first. */
 export function mergeCoverage(ranges: readonly DayRange[]): DayRange[] {
   const merged: DayRange[] = [];
   for (const range of [...ranges].sort((a, b) => a.from.localeCompare(b.from))) {
     const last = merged.at(-1);
-    if (!last || daysBetween(last.to, range.from) - 1 > LONGEST_CLOSED_GAP_DAYS) merged.push({ ...range });
+    if (!last || daysBetween(last.to, range.from) > 1) merged.push({ from: range.from, to: range.to });
     else if (range.to > last.to) last.to = range.to;
   }
   return merged;

@@ -18,6 +18,9 @@ export interface SignExample {
   writtenCents: Cents;
 }
 
+/** The `accountId` of an account that is to be made. */
+export const NEW_ACCOUNT = 'new';
+
 /** What the user says about one account of one file. What the file itself says wins. */
 export interface Choice {
   /** An existing account to add to, or `new`. */
@@ -61,6 +64,12 @@ export interface SampleRow {
   pending?: true;
 }
 
+export interface CurrencyTotals {
+  currency: string;
+  moneyInCents: Cents;
+  moneyOutCents: Cents;
+}
+
 /** One account of one file. To confirm a preview, send `{ [key]: choice }` back in `choices`. */
 export interface StatementSummary {
   key: string;
@@ -82,10 +91,16 @@ export interface StatementSummary {
   rowCount: number;
   newCount: number;
   duplicateCount: number;
+  /** Of the rows in the account's currency. */
   moneyInCents: Cents;
   moneyOutCents: Cents;
+  otherCurrencies: CurrencyTotals[];
+  /** The sign that was taken for a purchase. Send the other as `signOverride` to flip the amounts. */
+  purchaseSign: PurchaseSign;
   /** The newest few. */
   rows: SampleRow[];
+  /** The newest of the rows that are already there, 100 at most. */
+  skippedRows: SampleRow[];
 }
 
 /** The 200 reply. */
@@ -93,6 +108,8 @@ export interface StatementsReply {
   /** False for a preview. */
   stored: boolean;
   statements: StatementSummary[];
+  /** The files that `skipRefused` left out. Each message names its file. */
+  refused: { code: string; message: string }[];
   /** A sample bank is linked: offer `removeSamples`. */
   hasSamples: boolean;
 }
@@ -111,6 +128,8 @@ export type Question = Asked &
         /** Amounts carry the sign that the file wrote. */
         examples: SignExample[];
       }
+    | { field: 'accountType'; rows: SampleRow[] }
+    | { field: 'accountId'; rows: SampleRow[]; candidates: AccountSummary[] }
     // Never asked by a preview, which suggests an account instead.
     | { field: 'accountName' }
   );
@@ -122,9 +141,9 @@ export interface StatementsProblem {
   question?: Question;
 }
 
-/** The reply of `DELETE /accounts/:id/last-import`. */
-export interface UndoReply {
+/** The reply to removing a file, or the last import. */
+export interface RemovalReply {
   removedCount: number;
-  /** The import had made the account, so the account went with it. */
+  /** The account had no other file, so it went too. */
   accountRemoved: boolean;
 }

@@ -17,6 +17,17 @@ const dayRangeSchema = z.object({ from: dayField, to: dayField });
 /** Both ends are included. */
 export type DayRange = z.infer<typeof dayRangeSchema>;
 
+const accountFileSchema = z.object({
+  id: idField,
+  name: z.string().optional().describe('Absent for what was added before files were listed'),
+  dates: dayRangeSchema.optional(),
+  rowCount: z.int(),
+});
+export type AccountFile = z.infer<typeof accountFileSchema>;
+
+const balanceJumpSchema = dayRangeSchema.extend({ cents: centsField.describe('Positive for money out') });
+export type BalanceJump = z.infer<typeof balanceJumpSchema>;
+
 export const accountSchema = z.object({
   id: idField,
   linkId: idField,
@@ -31,6 +42,13 @@ export const accountSchema = z.object({
   closed: z.boolean(),
   coverage: z.array(dayRangeSchema).describe('The days for which we hold its data, oldest first'),
   lastSyncAt: instantField.optional(),
+  files: z.array(accountFileSchema).optional().describe('Its statement files, in the order of adding'),
+  dataUpTo: dayField.optional().describe('The day from which the next download should start'),
+  balanceJumps: z.array(balanceJumpSchema).optional().describe('Where balances prove that rows are missing'),
+  cardQuestion: z
+    .enum(['open', 'answered'])
+    .optional()
+    .describe('Open while it reads like a card and is none'),
 });
 export type Account = z.infer<typeof accountSchema>;
 

@@ -23,5 +23,6 @@ export function applyEdit(services: Services, userId: string, edit: SentEdit): P
     const madeAt = Math.min(edit.madeAt ?? now, now);
     draft.claim = await claimsAt(services, write, madeAt);
     draftEdit(draft, name, input, Math.max(madeAt, now - LONGEST_BACKDATING_MS));
+    for (const feature of services.features) await feature.onEdit?.(services, write);
   });
 }

@@ -9,7 +9,6 @@ import { FORM_LIMITS, readForm } from './parts/form';
 import { importFiles } from '../../import/importFiles';
 import { Unanswered } from '../../import/accounts/questions';
 import { Readings } from './parts/readings';
-import { removalRoutes } from './parts/removalRoutes';
 
 const uploadSchema = {
   summary: 'Add statement files, or preview them',
@@ -56,7 +55,5 @@ export const statementsFeature: Feature = {
         }
       },
     );
-
-    removalRoutes(app, services);
   },
 };

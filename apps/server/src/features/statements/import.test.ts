@@ -30,7 +30,7 @@ describe('a preview', () => {
 
   test('offers next month’s file to the account, also within one upload', async () => {
     const { add, accounts } = await start();
-    const months = ['09', '10', '11'].map((month) => csv(`2026-${month}-15,KROGER,-${month}.00`));
+    const months = ['09', '10', '11'].map((month) => csv(`2026-${month}-15,POS KROGER,-${month}.00`));
     await add(months.slice(0, 2), confirming(await add(months.slice(0, 2), { preview: true })));
     const [account, ...others] = await accounts();
     expect(others).toEqual([]);
@@ -40,7 +40,8 @@ describe('a preview', () => {
   test('does not offer an account whose rows on those days are others', async () => {
     const { add } = await start();
     await add(csv('2026-11-02,KROGER,-5.00', '2026-11-28,SHELL,-6.00'), NAMED);
-    const [{ account, candidates }] = await add(csv('2026-11-15,FEE,-1.00'), { preview: true });
+    const other = csv('2026-11-15,ATM FEE,-1.00', '2026-11-16,ATM FEE,-2.00');
+    const [{ account, candidates }] = await add(other, { preview: true });
     expect([account.id, candidates.length]).toEqual(['new', 1]);
   });
 });
@@ -154,7 +155,7 @@ describe('a pending row', () => {
   });
 });
 
-test('coverage reaches a near month’s edge but not past today, and the newest balance stays', async () => {
+test('coverage joins files of any format, and the newest balance stays', async () => {
   const { add, accounts, server } = await start();
   server.clock.now = Date.UTC(2026, 10, 27, 17);
   await add(csv('2026-11-05,ALDI,-1.00', '2026-11-25,LIDL,-2.00'), NAMED);
@@ -162,8 +163,8 @@ test('coverage reaches a near month’s edge but not past today, and the newest 
   await add(ofxOf([], { from: '2026-11-20', to: '2026-11-26', balance: 700 }), NAMED);
   await add(ofxOf([], { from: '2026-08-01', to: '2026-09-02', balance: 100 }), NAMED);
   const coverage = [
-    { from: '2026-08-01', to: '2026-09-20' },
-    { from: '2026-11-01', to: '2026-11-27' },
+    { from: '2026-08-01', to: '2026-09-30' },
+    { from: '2026-11-01', to: '2026-11-26' },
   ];
   expect(await accounts()).toMatchObject([{ coverage, balanceCents: 70_000, mask: '1111' }]);
 });

@@ -88,7 +88,7 @@ describe('on a page opened from an account', () => {
   test('two files with other rows on the same days are not both its own', async () => {
     const { add } = await start();
     const [{ account }] = await add(csv(...days(10, 'ALDI')), NAMED);
-    const files = [csv(...days(11, 'ALDI')), csv(...days(11, 'MONTHLY FEE'))];
+    const files = [csv(...days(11, 'ALDI')), csv(...days(11, 'ATM CHARGES'))];
     const preview = await add(files, { preview: true }, { accountId: account.id });
     expect(preview.map((own) => own.account.id)).toEqual([account.id, 'new']);
   });

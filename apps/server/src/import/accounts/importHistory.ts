@@ -1,9 +1,11 @@
 import type { Day } from '@savings-rate/domain/common/calendar';
-import type { Account, AccountType, DayRange } from '@savings-rate/domain/records/banking';
-import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
-import type { Answers } from '../formats/answers';
+import type { Cents } from '@savings-rate/domain/common/money';
+import type { AccountFile, AccountType, DayRange } from '@savings-rate/domain/records/banking';
+import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { Documents } from '../../platform/db/documents';
 import type { Services } from '../../services';
+import type { Answers } from '../formats/answers';
+import type { FileRow } from '../formats/statement';
 
 /** How a file identified an account. Of its number only a keyed hash and the last four digits are kept. */
 export interface AccountIdentifier {
@@ -14,49 +16,80 @@ export interface AccountIdentifier {
   type?: AccountType;
 }
 
-/** What earlier files have told us of an account. */
-export interface ImportHistory {
-  marks: AccountIdentifier[];
-  /** The other names that the user has given with the account's files. */
-  names: string[];
-  /** The user's answers, for each layout that the account's files have had. */
+/** From a first row to a last, by the day of the purchase and, where the file gives it, of posting. */
+export interface RowSpan extends DayRange {
+  posted?: DayRange;
+}
+
+/** Days of which a file lists every row. */
+export interface Stretch extends RowSpan {
+  /** The file states these days, so they say nothing of those around them. */
+  isStated?: true;
+  openingCents?: Cents;
+  closingCents?: Cents;
+}
+
+/** All that one file said of one account, but its rows. What is known of an account follows from these. */
+export interface FileFacts extends AccountFile {
+  addedOn: Day;
+  /** The bank or app that its layout belongs to. */
+  source?: string;
+  isFromApp?: true;
+  /** The type that the file stated or read like. */
+  shownType?: AccountType;
+  /** By layout. */
   answers: Record<string, Answers>;
-  /** Each file's first to last row. Unlike coverage, these are never widened. */
-  spans: DayRange[];
-  balanceDate?: Day;
+  identifiers: AccountIdentifier[];
+  /** The names that the user gave the account with this file. */
+  accountNames: string[];
+  spans: RowSpan[];
+  stretches: Stretch[];
+  /** The most days in a row on which nothing posted. */
+  quietDays: number;
+  /** The day from which a download would hold all that this file lacks. */
+  nextFrom?: Day;
+  /** Without cents, it only outdates earlier balances. */
+  balance?: { cents?: Cents; date: Day };
+  correctedIds?: string[];
 }
 
-/** An account as it was before an import. */
-export interface Before {
-  account: Account;
-  memory: ImportHistory;
+export interface ImportHistory {
+  /** In the order of adding. */
+  files: FileFacts[];
+  /** The files of the last upload that changed rows, then those of a later one that did not. */
+  undoable: string[][];
+  /** Pending and corrected rows that went, with their edits, for when the file that ended them is removed. */
+  dropped: Transaction[];
+  /** What the first file called the account's currency. Such rows follow the user's correction of it. */
+  statedCurrency?: string;
 }
 
-export interface AccountDocument {
-  memory: ImportHistory;
-  /** Set while the last import is one that changed no row. The import before it stays undoable. */
-  beforeIdleImport?: Before;
+/** A file's rows, and the transaction that each went into. Only a removal reads them. */
+export interface FileRows {
+  rows: FileRow[];
+  transactionIds: (string | null)[];
 }
 
-/** What it takes to undo the last import that changed rows. */
-export interface LastImport {
-  /** Absent when the import made the account. */
-  before?: Before;
-  addedIds: string[];
-  revised: { id: string; row: BankRow }[];
-  removed: Transaction[];
+export const NO_HISTORY: ImportHistory = { files: [], undoable: [], dropped: [] };
+
+/** Named by account. */
+export function importHistories(services: Services): Documents<ImportHistory> {
+  return new Documents(services, 'import history');
 }
 
-export const NO_MEMORY: ImportHistory = { marks: [], names: [], answers: {}, spans: [] };
-
-export function accountDocuments(services: Services): Documents<AccountDocument> {
-  return new Documents(services, 'statement account');
+/** Named by file. */
+export function fileRows(services: Services): Documents<FileRows> {
+  return new Documents(services, 'file rows');
 }
 
-export function lastImports(services: Services): Documents<LastImport> {
-  return new Documents(services, 'last import');
+export async function historyOf(
+  services: Services,
+  userId: string,
+  accountId: string,
+): Promise<ImportHistory> {
+  return (await importHistories(services).find(documentName(userId, accountId)))?.value ?? NO_HISTORY;
 }
 
-export function documentName(userId: string, accountId: string): string {
-  return `${userId} ${accountId}`;
+export function documentName(userId: string, id: string): string {
+  return `${userId} ${id}`;
 }

@@ -1,9 +1,9 @@
 import { capitalize } from '@savings-rate/domain/common/format';
 import { fold, localized, type Localized } from '@savings-rate/domain/common/locale';
-import type { Account, AccountType } from '@savings-rate/domain/records/banking';
+import { NEW_ACCOUNT, type AccountSummary } from '@savings-rate/domain/linking/statements';
+import type { AccountType } from '@savings-rate/domain/records/banking';
 import type { Profile } from '@savings-rate/domain/records/user';
-import type { AccountSummary } from '@savings-rate/domain/linking/statements';
-import { NEW_ACCOUNT, type Clues } from './target';
+import type { Clues } from './target';
 
 const TYPE_NAMES: Readonly<Record<AccountType, Localized>> = {
   checking: localized('checking', 'compte chèques'),
@@ -11,24 +11,38 @@ const TYPE_NAMES: Readonly<Record<AccountType, Localized>> = {
   credit: localized('credit card', 'carte de crédit'),
   other: localized('account', 'compte'),
 };
+const FRENCH_BANK_NAMES: Readonly<Record<string, string>> = {
+  'National Bank': 'Banque Nationale',
+  'EQ Bank': 'Banque EQ',
+  'Rogers Bank': 'Banque Rogers',
+  'PC Financial': 'PC Finance',
+  Scotiabank: 'Banque Scotia',
+};
 
+/** "Chase credit card", or "Carte de crédit Chase". */
 function suggestedName({ statement }: Clues, type: AccountType, { locale }: Profile): string {
-  const words = [statement.hints.bank, TYPE_NAMES[type][locale]];
-  const name = [...(locale === 'en' ? words : words.reverse()), statement.number?.code]
-    .filter(Boolean)
-    .join(' ');
-  return statement.label ?? capitalize(name);
+  const {
+    label,
+    hints: { bank = '' },
+    number,
+  } = statement;
+  const typeName = TYPE_NAMES[type][locale];
+  const words = locale === 'en' ? [bank, typeName] : [typeName, FRENCH_BANK_NAMES[bank] ?? bank];
+  return label ?? capitalize([...words, number?.code].filter(Boolean).join(' '));
 }
 
 /** The account that a statement would make: from the file, else the user's word, else the layout. */
-export function newAccountFor(clues: Clues, profile: Profile, others: readonly Account[]): AccountSummary {
-  const { statement, marks, choice } = clues;
+export function newAccountFor(
+  clues: Clues,
+  profile: Profile,
+  others: readonly AccountSummary[],
+): AccountSummary {
+  const { statement, identifiers, choice } = clues;
   // Hardly any account but a card writes its purchases positive.
   const isCardLike = choice.purchaseSign === 'positive' && Boolean(statement.signDoubt?.positiveCount);
-  const type =
-    statement.type ?? choice.accountType ?? statement.hints.type ?? (isCardLike ? 'credit' : 'checking');
+  const type = clues.type ?? (isCardLike ? 'credit' : 'checking');
   const currency = statement.currency ?? choice.currency ?? statement.hints.currency ?? profile.homeCurrency;
-  const mask = marks[0]?.mask;
+  const mask = identifiers[0]?.mask;
   const wanted = choice.accountName ?? suggestedName(clues, type, profile);
   const names = new Set(others.filter((other) => other.mask === mask).map(({ name }) => fold(name)));
   let name = wanted;

@@ -1,24 +1,26 @@
-import type { Day } from '@savings-rate/domain/common/calendar';
+import { daysBetween, type Day } from '@savings-rate/domain/common/calendar';
+import { fold } from '@savings-rate/domain/common/locale';
 import type { Ledger } from '@savings-rate/domain/ledger/ledger';
-import { sumOf } from '@savings-rate/domain/common/money';
-import { startsIncluded } from '@savings-rate/domain/records/banking';
-import type { BankRow } from '@savings-rate/domain/records/transaction';
-import { withAnswers } from '../formats/answers';
+import {
+  NEW_ACCOUNT,
+  type AccountSummary,
+  type Choice,
+  type StatementSummary,
+} from '@savings-rate/domain/linking/statements';
+import { startsIncluded, type AccountType } from '@savings-rate/domain/records/banking';
+import { newId } from '../../platform/ids';
+import { withAnswers, type Answered } from '../formats/answers';
 import type { ReadFile } from '../formats/readFiles';
 import { spanOf, type Statement } from '../formats/statement';
-import { newId } from '../../platform/ids';
-import type {
-  AccountSummary,
-  Choice,
-  SampleRow,
-  StatementSummary,
-} from '@savings-rate/domain/linking/statements';
 import { AccountImport } from './accountImport';
-import { marksOf, noteMarks, noteName } from './identifiers';
-import { NO_MEMORY } from './importHistory';
+import { debitsLike, typeShownBy } from './accountType';
+import { factsOf } from './fileFacts';
+import { identifiersOf } from './identifiers';
+import { NO_HISTORY } from './importHistory';
 import { newAccountFor } from './newAccount';
 import { Unanswered } from './questions';
-import { choiceIdOf, NEW_ACCOUNT, targetOf, type Clues } from './target';
+import { accountSummaryOf, figuresOf, newestOf } from './summary';
+import { candidatesFor, targetOf, type Clues, type Target } from './target';
 
 export interface Upload {
   files: readonly ReadFile[];
@@ -33,154 +35,171 @@ export interface Setting {
   ledger: Ledger;
   today: Day;
   /** The user's statement accounts. New ones are added to it. */
-  books: AccountImport[];
+  accounts: AccountImport[];
   hash(text: string): string;
 }
 
-interface Place {
-  key: string;
-  fileName: string;
-}
-
-const SAMPLE_ROW_COUNT = 5;
+/** Two files with this many days in common are rivals for an account, not its next two downloads. */
+const RIVAL_DAYS = 10;
 
 /** One name or account cannot stand for all the accounts of a file. */
-function commonChoiceFor(statement: Statement, { statements }: ReadFile, common: Choice): Choice {
-  if (statements.length === 1) return statement.label ? { ...common, accountName: undefined } : common;
+function commonChoiceFor(
+  statement: Statement,
+  { statements }: ReadFile,
+  common: Choice,
+  shownType?: AccountType,
+): Choice {
+  const { number, label, part = 1 } = statement;
+  if (statements.length === 1) return label ? { ...common, accountName: undefined } : common;
   const { accountId: _, accountName, accountType, ...rest } = common;
-  const { number, label, part = 1, hints } = statement;
   return {
     ...rest,
     accountName: number || label || !accountName ? undefined : accountName + (part > 1 ? ` ${part}` : ''),
-    accountType: label ? (hints.type ?? accountType) : accountType,
+    accountType: label && shownType ? undefined : accountType,
   };
 }
 
-function summaryOf(book: AccountImport, id = choiceIdOf(book)): AccountSummary {
-  const { name, mask, type, currency } = book.account;
-  return { id, name, mask, type, currency };
+function cluesOf({ ledger, today, hash }: Setting, upload: Upload): Clues[] {
+  const { files, common, choices, isPreview } = upload;
+  return files.flatMap((file, fileAt) => {
+    const taken = new Set<AccountImport>();
+    return file.statements.map((statement, at): Clues => {
+      const key = `${fileAt}.${at}`;
+      const isOnly = file.statements.length === 1;
+      const others = files.flatMap(({ statements }) => statements).filter((own) => own !== statement);
+      const shownType =
+        statement.type ??
+        typeShownBy({
+          statement: withAnswers(statement, { ...common, ...choices[key] }, { today }),
+          fileName: isOnly ? file.name : undefined,
+          debitsLike: (row) => debitsLike(row, ledger, others),
+        });
+      const choice = { ...commonChoiceFor(statement, file, common, shownType), ...choices[key] };
+      return {
+        key,
+        fileName: file.name,
+        statement,
+        identifiers: identifiersOf(statement, hash),
+        choice,
+        shownType,
+        type: statement.type ?? choice.accountType ?? shownType,
+        openedFromId: isOnly ? upload.openedFromId : undefined,
+        taken,
+        isPreview,
+        readAs: (target) =>
+          withAnswers(statement, choice, {
+            type: target.account.type,
+            remembered: target.answersFor(statement.layout),
+            today,
+            isPreview,
+          }),
+      };
+    });
+  });
 }
 
-function newBook({ name, type, currency }: AccountSummary, key: string): AccountImport {
-  const ids = { id: newId(), linkId: newId() };
-  const account = {
-    ...ids,
-    name,
-    type,
-    currency,
-    includeInRate: startsIncluded(type),
-    closed: false,
-    coverage: [],
-  };
-  return Object.assign(new AccountImport(account, NO_MEMORY), { madeBy: key });
+function areRivals(a: Clues, b: Clues): boolean {
+  if (a.taken === b.taken || a.statement.layout !== b.statement.layout || a.type !== b.type) return false;
+  const [one, other] = [spanOf(a.statement.rows), spanOf(b.statement.rows)];
+  return Boolean(
+    one && other && Math.min(daysBetween(one.from, other.to), daysBetween(other.from, one.to)) > RIVAL_DAYS,
+  );
 }
 
-/** The statement with no doubt left, by the user's answers now or earlier. The new ones are remembered. */
-function settled(book: AccountImport, { statement, choice }: Clues, place: Place): Statement {
-  const { memory } = book;
-  const remembered = memory.answers[statement.layout];
-  const result = withAnswers(statement, choice, { type: book.account.type, remembered });
-  if (result.dateDoubt) throw new Unanswered({ ...place, field: 'dateOrder', examples: result.dateDoubt });
-  if (result.signDoubt) {
-    throw new Unanswered({ ...place, field: 'purchaseSign', examples: result.signDoubt.examples });
-  }
-  book.memory = { ...memory, answers: { ...memory.answers, [statement.layout]: result.answers } };
+function newImport({ name, type, currency }: AccountSummary, { key, statement }: Clues): AccountImport {
+  const fields = { name, type, currency, includeInRate: startsIncluded(type), closed: false, coverage: [] };
+  const history = { ...NO_HISTORY, statedCurrency: statement.currency };
+  return Object.assign(new AccountImport({ id: newId(), linkId: newId(), ...fields }, history), {
+    madeBy: key,
+  });
+}
+
+/** Asks what the evidence leaves open about the account. */
+function askAboutAccount({ ledger, today }: Setting, clues: Clues, { into, askBetween }: Target): void {
+  const { key, fileName, statement, choice, type, isPreview } = clues;
+  if (into || !isPreview || (type && !askBetween)) return;
+  const shown = withAnswers(statement, choice, { today }).rows;
+  const rows = newestOf(shown, statement.currency ?? statement.hints.currency ?? ledger.profile.homeCurrency);
+  if (!askBetween) throw new Unanswered({ key, fileName, field: 'accountType', rows });
+  const candidates = askBetween.map((own) => accountSummaryOf(own));
+  throw new Unanswered({ key, fileName, field: 'accountId', rows, candidates });
+}
+
+/** The statement with no doubt left, by the user's answers now or earlier. */
+function settled(target: AccountImport, { key, fileName, readAs }: Clues): Answered {
+  const result = readAs(target);
+  const { dateDoubt, signDoubt } = result;
+  if (dateDoubt) throw new Unanswered({ key, fileName, field: 'dateOrder', examples: dateDoubt });
+  if (signDoubt) throw new Unanswered({ key, fileName, field: 'purchaseSign', examples: signDoubt.examples });
   return result;
 }
 
-function newestOf(rows: readonly BankRow[]): SampleRow[] {
-  const ends =
-    rows.length > 2 * SAMPLE_ROW_COUNT
-      ? rows.toSpliced(SAMPLE_ROW_COUNT, rows.length - 2 * SAMPLE_ROW_COUNT)
-      : rows;
-  return ends
-    .toSorted((a, b) => b.date.localeCompare(a.date))
-    .slice(0, SAMPLE_ROW_COUNT)
-    .map(({ date, description, amountCents, currency, pending }) => ({
-      date,
-      description,
-      amountCents,
-      currency,
-      pending,
-    }));
-}
-
-async function planStatement(
-  setting: Setting,
-  clues: Clues,
-  place: Place,
-): Promise<[AccountImport, StatementSummary]> {
-  const { ledger, books, today } = setting;
-  const { statement, marks, choice, maySuggest } = clues;
-  const target = await targetOf(books, clues);
-  const others = [...ledger.all('account'), ...books.map(({ account }) => account)];
+async function addStatement(setting: Setting, clues: Clues, found: Target): Promise<StatementSummary> {
+  const { ledger, accounts, today } = setting;
+  const { key, fileName, statement, identifiers, choice, shownType, isPreview } = clues;
+  askAboutAccount(setting, clues, found);
+  const others = [...ledger.all('account'), ...accounts.map((own) => accountSummaryOf(own))];
   const suggestion = newAccountFor(clues, ledger.profile, others);
-  const book = target.book ?? newBook(suggestion, place.key);
-  const clear = settled(book, clues, place);
-  const isNamed = marks.length > 0 || choice.accountName !== undefined || choice.accountId === NEW_ACCOUNT;
-  if (!target.book && !isNamed && !maySuggest) throw new Unanswered({ ...place, field: 'accountName' });
-  if (!target.book) books.push(book);
-  book.bank ??= statement.hints.bank;
-  if (choice.accountName && !choice.accountId) noteName(book, choice.accountName);
+  const target = found.into ?? newImport(suggestion, clues);
+  const clear = settled(target, clues);
+  const isNamed =
+    identifiers.length > 0 || choice.accountName !== undefined || choice.accountId === NEW_ACCOUNT;
+  if (!found.into && !isNamed && !isPreview) throw new Unanswered({ key, fileName, field: 'accountName' });
+  const candidates = found.isKnown ? [] : candidatesFor(accounts, clues).map((own) => accountSummaryOf(own));
+  if (!found.into) accounts.push(target);
+  clues.taken.add(target);
 
-  const candidates = target.candidates.map((own) => summaryOf(own));
-  const dates = spanOf(clear.rows) ?? clear.period ?? { from: today, to: today };
-  noteMarks(book, marks, !target.isKnown && dates.to >= (book.account.coverage.at(-1)?.from ?? ''));
-  const { rows, newCount } = await book.add(clear, today);
-  const posted = rows.filter(({ pending }) => !pending);
-  const { dateOrder, purchaseSign } = choice;
+  const facts = factsOf(clear, {
+    id: newId(),
+    name: fileName,
+    addedOn: today,
+    answers: { [statement.layout]: clear.answers },
+    identifiers,
+    accountNames: choice.accountName && !choice.accountId ? [fold(choice.accountName)] : [],
+    shownType,
+  });
+  const file = await target.add(facts, clear.rows);
+  const { dateOrder, purchaseSign, signOverride } = choice;
   const { name: accountName, type: accountType, currency } = suggestion;
-  const id = target.book ? choiceIdOf(book) : NEW_ACCOUNT;
-  return [
-    book,
-    {
-      ...place,
-      account: summaryOf(book, maySuggest ? id : book.account.id),
-      choice: {
-        accountId: id,
-        dateOrder,
-        purchaseSign,
-        ...(!target.book && { accountName, accountType, currency }),
-      },
-      fileMask: marks[0]?.mask,
-      candidates,
-      suggestion: target.isKnown ? undefined : suggestion,
-      stated: [
-        ...(statement.type ? ['accountType' as const] : []),
-        ...(statement.currency ? ['currency' as const] : []),
-      ],
-      dates,
-      rowCount: rows.length,
-      newCount,
-      duplicateCount: rows.length - newCount,
-      moneyInCents: sumOf(posted, ({ amountCents }) => Math.max(-amountCents, 0)),
-      moneyOutCents: sumOf(posted, ({ amountCents }) => Math.max(amountCents, 0)),
-      rows: newestOf(rows),
+  const accountId = found.into?.choiceId ?? NEW_ACCOUNT;
+  return {
+    key,
+    fileName,
+    account: accountSummaryOf(target, isPreview ? accountId : target.account.id),
+    choice: {
+      accountId,
+      dateOrder,
+      purchaseSign,
+      signOverride,
+      ...(!found.into && { accountName, accountType, currency }),
     },
-  ];
+    fileMask: identifiers[0]?.mask,
+    candidates,
+    suggestion: found.isKnown ? undefined : suggestion,
+    stated: [
+      ...(statement.type ? ['accountType' as const] : []),
+      ...(statement.currency ? ['currency' as const] : []),
+    ],
+    purchaseSign: clear.purchaseSign ?? 'negative',
+    ...figuresOf(file, target),
+  };
 }
 
-/** Works an upload into the setting's books, one statement after another, and says what it understood. */
+/** Works an upload into the setting's accounts, and says what it understood of each statement. */
 export async function plan(setting: Setting, upload: Upload): Promise<StatementSummary[]> {
-  const summaries: StatementSummary[] = [];
-  for (const [fileAt, file] of upload.files.entries()) {
-    if (file.refusal) throw file.refusal;
-    const taken = new Set<AccountImport>();
-    for (const [at, statement] of file.statements.entries()) {
-      const key = `${fileAt}.${at}`;
-      const clues: Clues = {
-        statement,
-        marks: marksOf(statement, setting.hash),
-        choice: { ...commonChoiceFor(statement, file, upload.common), ...upload.choices[key] },
-        openedFromId: file.statements.length === 1 ? upload.openedFromId : undefined,
-        isAlone: upload.files.length === 1,
-        taken,
-        maySuggest: upload.isPreview,
-      };
-      const [book, summary] = await planStatement(setting, clues, { key, fileName: file.name });
-      taken.add(book);
-      summaries.push(summary);
-    }
+  const all = cluesOf(setting, upload);
+  const summaries = new Map<Clues, StatementSummary>();
+  // Files that are sure of their account go first, so that no other takes it on a likelihood.
+  for (const clues of all) {
+    const found = await targetOf(setting.accounts, clues);
+    if (found.into) summaries.set(clues, await addStatement(setting, clues, found));
   }
-  return summaries;
+  for (const clues of all.filter((own) => !summaries.has(own))) {
+    const hasRival = all.some((other) => !summaries.has(other) && areRivals(clues, other));
+    summaries.set(
+      clues,
+      await addStatement(setting, clues, await targetOf(setting.accounts, clues, { hasRival })),
+    );
+  }
+  return all.flatMap((clues) => summaries.get(clues) ?? []);
 }

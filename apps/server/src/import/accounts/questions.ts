@@ -3,7 +3,13 @@ import { Refusal } from '@savings-rate/domain/common/refusal';
 import { aboutFile } from '../formats/refusals';
 import type { Question } from '@savings-rate/domain/linking/statements';
 
-const CODES = { dateOrder: 'date_order', purchaseSign: 'purchase_sign', accountName: 'which_account' };
+const CODES = {
+  dateOrder: 'date_order',
+  purchaseSign: 'purchase_sign',
+  accountType: 'account_type',
+  accountId: 'which_account',
+  accountName: 'which_account',
+};
 
 function wordsOf(question: Question): Localized {
   switch (question.field) {
@@ -19,6 +25,13 @@ function wordsOf(question: Question): Localized {
         'Are purchases the positive or the negative amounts in this file?',
         'Les achats sont-ils les montants positifs ou négatifs de ce fichier?',
       );
+    case 'accountType':
+      return localized(
+        'Is this file from a checking account, a savings account or a credit card?',
+        'Ce fichier provient-il d’un compte chèques, d’un compte d’épargne ou d’une carte de crédit?',
+      );
+    case 'accountId':
+      return localized('Which account is this file from?', 'De quel compte ce fichier provient-il?');
     case 'accountName':
       return localized(
         'This file does not say which account it is from. Pick an account, or give a new one a name.',

@@ -1,188 +1,247 @@
-import { dayNumber } from '@savings-rate/domain/common/calendar';
-import { covers } from '@savings-rate/domain/common/coverage';
 import { fold } from '@savings-rate/domain/common/locale';
-import type { AccountType } from '@savings-rate/domain/records/banking';
 import { notFound, refusal } from '@savings-rate/domain/common/refusal';
-import { POSTING_DAYS } from '../duplicates/matching';
-import { withAnswers } from '../formats/answers';
+import { NEW_ACCOUNT, type Choice } from '@savings-rate/domain/linking/statements';
+import type { AccountType } from '@savings-rate/domain/records/banking';
+import type { Answered } from '../formats/answers';
 import type { Statement } from '../formats/statement';
-import { eachInTurns } from '../../platform/turns';
-import type { Choice } from '@savings-rate/domain/linking/statements';
 import type { AccountImport } from './accountImport';
-import { isSameMark, mayBeSameNumber } from './identifiers';
-import type { AccountIdentifier } from './importHistory';
-
-export const NEW_ACCOUNT = 'new';
+import { stretchesOf } from './fileFacts';
+import { isKnown, masksIn, mayBeSameNumber } from './identifiers';
+import type { AccountIdentifier, FileFacts } from './importHistory';
+import { overlapOf, type Overlap } from './overlap';
 
 /** A statement, with all that says which account it is of. */
 export interface Clues {
+  key: string;
+  fileName: string;
   statement: Statement;
-  marks: AccountIdentifier[];
+  identifiers: AccountIdentifier[];
   choice: Choice;
+  /** By the file alone. */
+  shownType?: AccountType;
+  /** By the file's word, the user's, or what its rows show. */
+  type?: AccountType;
   /** The account that the link page was opened from. */
   openedFromId?: string;
-  /** The upload has no other file. */
-  isAlone: boolean;
   /** The accounts that other parts of the same file went to. */
-  taken: ReadonlySet<AccountImport>;
+  taken: Set<AccountImport>;
   /** A preview may suggest what an import must not assume. */
-  maySuggest: boolean;
+  isPreview: boolean;
+  /** The statement as one of this account's. */
+  readAs: (target: AccountImport) => Answered;
 }
 
 export interface Target {
   /** Absent for a new account. */
-  book?: AccountImport;
+  into?: AccountImport;
   /** The file's own number or name settled it. */
-  isKnown: boolean;
-  candidates: AccountImport[];
+  isKnown?: true;
+  /** The evidence ran out between these accounts and a new one. */
+  askBetween?: AccountImport[];
 }
 
-const LEAST_SHARED_ROWS = 3;
-const LEAST_SHARED_PART = 0.7;
-
-/** The id by which a choice names an account, also one that an earlier file of the upload makes. */
-export function choiceIdOf(book: AccountImport): string {
-  return book.madeBy ?? book.account.id;
+interface Candidate {
+  target: AccountImport;
+  files: readonly FileFacts[];
+  overlap: Overlap;
+  hasLayout: boolean;
 }
 
-function suits(
-  { account }: AccountImport,
-  type: AccountType | undefined,
-  currency: string | undefined,
-): boolean {
+interface Evidence {
+  fits(candidate: Candidate, clues: Clues): boolean;
+  /** It makes an account likely, and is weighed only once the upload's surer files are placed. */
+  isWeak?: true;
+  /** One account that fits is still a question. */
+  isDoubtful?(candidate: Candidate, clues: Clues): boolean;
+}
+
+function suits({ account }: AccountImport, type: AccountType | undefined, currency?: string): boolean {
   const isSameKind = type === undefined || (type === 'credit') === (account.type === 'credit');
   return isSameKind && (currency ?? account.currency) === account.currency;
 }
 
-/** Whether, on the days that both have, the statement's rows are the account's. Undefined with too few to tell. */
-async function sharesRows(book: AccountImport, { statement, choice }: Clues): Promise<boolean | undefined> {
-  const answers = { ...book.memory.answers[statement.layout], ...choice };
-  const { rows } = withAnswers(statement, answers, { type: book.account.type });
-  const held = new Set<string>();
-  await eachInTurns(book.rows.keys(), (row) => held.add(`${row.amountCents} ${dayNumber(row.date)}`));
-  let compared = 0;
-  let shared = 0;
-  await eachInTurns(rows, ({ date, amountCents }) => {
-    let isHeld = false;
-    for (let days = -POSTING_DAYS; days <= POSTING_DAYS && !isHeld; days++) {
-      isHeld = held.has(`${amountCents} ${dayNumber(date) + days}`);
-    }
-    if (isHeld) shared += 1;
-    if (isHeld || covers(book.memory.spans, date)) compared += 1;
-  });
-  if (shared < compared * LEAST_SHARED_PART) return false;
-  return shared >= LEAST_SHARED_ROWS ? true : undefined;
+/** Another number is another account, unless rows or the user say that it continues this one. */
+function isUncontradicted({ target, overlap, files }: Candidate, clues: Clues): boolean {
+  const { statement, identifiers, type } = clues;
+  const hasOtherNumber = identifiers.some(({ mask }) => mask) && target.identifiers.some(({ mask }) => mask);
+  const hasOtherName =
+    statement.label !== undefined &&
+    files.some(
+      ({ source, identifiers: own }) =>
+        own.length > 0 && source === (statement.hints.app ?? statement.hints.bank),
+    );
+  return overlap !== 'other' && !hasOtherNumber && !hasOtherName && suits(target, type);
 }
 
-async function firstSharing(
-  books: readonly AccountImport[],
-  clues: Clues,
-): Promise<AccountImport | undefined> {
-  for (const book of books) if (await sharesRows(book, clues)) return book;
-  return undefined;
+function isNamedByUser({ target, files }: Candidate, { choice, statement }: Clues): boolean {
+  const names = [fold(target.account.name), ...files.flatMap(({ accountNames }) => accountNames)];
+  const hasOtherNumber = statement.number && target.identifiers.some(({ mask }) => mask);
+  return choice.accountName !== undefined && names.includes(fold(choice.accountName)) && !hasOtherNumber;
 }
 
-function knownBook(
-  books: readonly AccountImport[],
-  { statement, marks, taken }: Clues,
-): AccountImport | undefined {
-  const type = statement.type ?? (statement.cardMasks && statement.hints.type);
+function sharesLastDigits(candidate: Candidate, clues: Clues): boolean {
+  const { target, files } = candidate;
+  const { choice, fileName, identifiers } = clues;
+  const held = [
+    ...target.identifiers.map(({ mask }) => mask),
+    ...[target.account.name, ...files.map(({ name }) => name)].flatMap(masksIn),
+  ];
+  const own = [identifiers[0]?.mask, ...masksIn(choice.accountName ?? fileName)];
+  // Between two names that the user gave, digits in a file's name settle nothing.
+  const isOwnName =
+    choice.accountName !== undefined && target.identifiers.length === 0 && identifiers.length === 0;
+  return !isOwnName && own.some((mask) => mask && held.includes(mask)) && isUncontradicted(candidate, clues);
+}
+
+function carriesBalanceOver({ target, files, overlap }: Candidate, clues: Clues): boolean {
+  const own = stretchesOf(clues.readAs(target));
+  const held = files.flatMap(({ stretches }) => stretches);
+  const leadsTo = (before: typeof own, after: typeof own): boolean =>
+    before.some(
+      ({ closingCents, to }) =>
+        closingCents && after.some((next) => next.openingCents === closingCents && next.from >= to),
+    );
+  return overlap !== 'other' && (leadsTo(held, own) || leadsTo(own, held));
+}
+
+/** A name that the user gives and no account has is a new account's, in a layout that cannot tell. */
+const isUnnamed = ({ choice }: Clues): boolean => choice.accountName === undefined;
+const mayGuess = (candidate: Candidate, clues: Clues): boolean =>
+  clues.isPreview &&
+  isUnnamed(clues) &&
+  !candidate.target.account.closed &&
+  isUncontradicted(candidate, clues);
+
+/** Strongest first. The first that fits any account decides: one is the answer, and several are a question. */
+const EVIDENCE: readonly Evidence[] = [
+  { fits: (own, clues) => isNamedByUser(own, clues) && own.target.account.type === clues.choice.accountType },
+  { fits: isNamedByUser },
+  {
+    fits: (own, clues) =>
+      own.overlap === 'same' &&
+      (isUnnamed(clues) ? clues.isPreview || !clues.statement.number || !own.hasLayout : !own.hasLayout),
+  },
+  {
+    fits: (own, clues) =>
+      isUnnamed(clues) && !(clues.statement.number && own.hasLayout) && carriesBalanceOver(own, clues),
+  },
+  { fits: sharesLastDigits },
+  {
+    isWeak: true,
+    fits: (own, clues) =>
+      own.target.account.id === clues.openedFromId && isUnnamed(clues) && isUncontradicted(own, clues),
+  },
+  {
+    isWeak: true,
+    fits: (own, clues) => own.hasLayout && own.target.account.type === clues.type && mayGuess(own, clues),
+    isDoubtful: ({ overlap }) => overlap === 'unclear',
+  },
+  {
+    // A card's month may hold nothing but purchases, which show no type.
+    isWeak: true,
+    fits: (own, clues) => own.hasLayout && !own.target.madeBy && mayGuess(own, clues),
+    isDoubtful: ({ overlap, target }) => overlap === 'unclear' || target.account.type !== 'credit',
+  },
+  {
+    // An app's export and a bank's file, or an OFX and a CSV, can be one account and share no day.
+    isWeak: true,
+    fits(own, clues) {
+      const { layout, hints } = clues.statement;
+      const isOtherForm = ({ isFromApp, answers }: FileFacts): boolean =>
+        Boolean(isFromApp) !== Boolean(hints.app) || 'ofx' in answers !== (layout === 'ofx');
+      return !own.target.madeBy && own.files.every(isOtherForm) && mayGuess(own, clues);
+    },
+    isDoubtful: () => true,
+  },
+];
+
+function knownAccount(accounts: readonly AccountImport[], clues: Clues): AccountImport | undefined {
+  const { statement, identifiers, taken } = clues;
+  const type = statement.type ?? (statement.number ? undefined : clues.type);
   return (
-    books.find(({ memory }) => memory.marks.some((own) => marks.some((mark) => isSameMark(own, mark)))) ??
-    books.find(
-      (book) =>
-        !taken.has(book) &&
-        suits(book, type, statement.currency) &&
-        marks.some((mark) => mayBeSameNumber(book.memory.marks, mark)),
+    accounts.find((target) => identifiers.some((own) => isKnown(target.identifiers, own))) ??
+    accounts.find(
+      (target) =>
+        !taken.has(target) &&
+        suits(target, type, statement.currency) &&
+        identifiers.some((own) => mayBeSameNumber(target.identifiers, own)),
     )
   );
 }
 
-function chosenBook(books: readonly AccountImport[], id: string, statement: Statement): AccountImport {
-  const book = books.find((own) => choiceIdOf(own) === id);
-  if (!book) throw notFound();
-  if (suits(book, statement.type, statement.currency)) return book;
+/** The accounts that could take a statement, by what the file itself states. */
+export function candidatesFor(
+  accounts: readonly AccountImport[],
+  { statement, taken }: Clues,
+): AccountImport[] {
+  const { type, currency } = statement;
+  return accounts.filter(
+    (target) =>
+      !taken.has(target) &&
+      suits(target, type, currency === target.history.statedCurrency ? undefined : currency),
+  );
+}
+
+function chosenAccount(accounts: readonly AccountImport[], clues: Clues): AccountImport {
+  const target = accounts.find(({ choiceId }) => choiceId === clues.choice.accountId);
+  if (!target) throw notFound();
+  if (candidatesFor([target], { ...clues, taken: new Set() }).length > 0) return target;
   throw refusal(
     'other_account',
-    `This file is of another type of account, or in another currency, than “${book.account.name}”.`,
-    `Ce fichier concerne un autre type de compte, ou une autre devise, que «\u00a0${book.account.name}\u00a0».`,
+    `This file is of another type of account, or in another currency, than “${target.account.name}”.`,
+    `Ce fichier concerne un autre type de compte, ou une autre devise, que «\u00a0${target.account.name}\u00a0».`,
   );
 }
 
-/** The next file of an account usually has its columns and does not contradict its rows. */
-async function likelyBook(
-  candidates: readonly AccountImport[],
-  clues: Clues,
-): Promise<AccountImport | undefined> {
-  const { layout, hints } = clues.statement;
-  const alike = candidates.filter(
-    (book) => layout in book.memory.answers && suits(book, hints.type, undefined),
-  );
-  const possible = [];
-  for (const book of alike) if ((await sharesRows(book, clues)) !== false) possible.push(book);
-  return possible.length === 1 ? possible[0] : undefined;
+async function compareWith(accounts: readonly AccountImport[], clues: Clues): Promise<Candidate[]> {
+  const { statement, choice } = clues;
+  const source = statement.hints.app ?? statement.hints.bank;
+  const candidates: Candidate[] = [];
+  for (const target of candidatesFor(accounts, clues)) {
+    if (
+      !suits(target, statement.type ?? choice.accountType, statement.currency ? undefined : choice.currency)
+    )
+      continue;
+    const { files } = target.history;
+    const hasLayout = files.some(
+      (file) => statement.layout in file.answers && (file.source ?? source) === (source ?? file.source),
+    );
+    candidates.push({ target, files, hasLayout, overlap: await overlapOf(target, clues.readAs(target)) });
+  }
+  return candidates;
 }
 
-/** The account that the page was opened from, unless the statement shows that it is another's. */
-async function openedBook(
-  candidates: readonly AccountImport[],
+/**
+ * The account that a statement belongs to. What the file says wins over what the user says. Without
+ * `weak` only firm evidence counts. With it, `hasRival` says that another file has as good a claim.
+ */
+export async function targetOf(
+  accounts: readonly AccountImport[],
   clues: Clues,
-): Promise<AccountImport | undefined> {
-  const { statement, openedFromId, isAlone } = clues;
-  const opened = candidates.find(({ account }) => account.id === openedFromId);
-  if (!opened) return undefined;
-  const others = candidates.filter((book) => book !== opened);
-  const knowsLayout = ({ memory }: AccountImport): boolean => statement.layout in memory.answers;
-  const looksOtherwise =
-    !suits(opened, statement.hints.type, undefined) || (!isAlone && others.some(knowsLayout));
-  if (looksOtherwise && !knowsLayout(opened) && (await sharesRows(opened, clues)) !== true) return undefined;
-  if (!isAlone && (await sharesRows(opened, clues)) === false) return undefined;
-  return (await firstSharing([opened, ...others], clues)) ?? opened;
-}
-
-async function unknownBook(
-  candidates: readonly AccountImport[],
-  clues: Clues,
-): Promise<AccountImport | undefined> {
-  const { statement, marks, choice, maySuggest } = clues;
-  const name = choice.accountName && fold(choice.accountName);
-  const fitting = candidates.filter((book) =>
-    suits(book, statement.type ?? choice.accountType, statement.currency ?? choice.currency),
-  );
-  const named = [
-    ...fitting.filter(({ account }) => fold(account.name) === name),
-    ...fitting.filter(({ memory }) => name && memory.names.includes(name)),
-  ];
+  weak?: { hasRival: boolean },
+): Promise<Target> {
+  const known = knownAccount(accounts, clues);
+  if (known) return { into: known, isKnown: true };
+  const { accountId } = clues.choice;
+  if (accountId !== undefined && accountId !== NEW_ACCOUNT) {
+    return weak || accounts.some(({ choiceId }) => choiceId === accountId)
+      ? { into: chosenAccount(accounts, clues) }
+      : {};
+  }
+  const candidates = await compareWith(accounts, clues);
   // The same confirmation sent twice makes one account.
-  if (choice.accountId === NEW_ACCOUNT) return statement.number ? undefined : firstSharing(named, clues);
+  if (accountId)
+    return { into: candidates.find((own) => own.overlap === 'same' && isNamedByUser(own, clues))?.target };
 
-  // Another account number is another account, unless the user says that it continues this one.
-  const open = fitting.filter(({ account }) => !statement.number || account.mask === undefined);
-  const namesMask = (text: string | undefined, mask: string | undefined): boolean =>
-    mask !== undefined && (text?.match(/\d+/g) ?? ([] as string[])).includes(mask);
-  const inOtherFormat = open.filter(({ memory }) => !(statement.layout in memory.answers));
-  const book =
-    named.find((own) => open.includes(own) && own.account.type === choice.accountType) ??
-    named.find((own) => open.includes(own)) ??
-    (name ? undefined : await openedBook(open, clues)) ??
-    open.find(({ account }) => namesMask(name, account.mask) || namesMask(account.name, marks[0]?.mask)) ??
-    (await firstSharing(inOtherFormat, clues));
-  if (book || name || !maySuggest) return book;
-  return (await firstSharing(fitting, clues)) ?? (marks.length > 0 ? undefined : likelyBook(fitting, clues));
-}
-
-/** The account that a statement belongs to. What the file says wins over what the user says. */
-export async function targetOf(books: readonly AccountImport[], clues: Clues): Promise<Target> {
-  const { statement, choice, taken } = clues;
-  const known = knownBook(books, clues);
-  if (known) return { book: known, isKnown: true, candidates: [] };
-  const candidates = books.filter(
-    (book) => !taken.has(book) && suits(book, statement.type, statement.currency),
-  );
-  const { accountId = NEW_ACCOUNT } = choice;
-  const book =
-    accountId === NEW_ACCOUNT
-      ? await unknownBook(candidates, clues)
-      : chosenBook(books, accountId, statement);
-  return { book, isKnown: false, candidates };
+  for (const { fits, isWeak, isDoubtful } of EVIDENCE) {
+    const fitting = isWeak && !weak ? [] : candidates.filter((own) => fits(own, clues));
+    const [first, second] = fitting;
+    if (!first) continue;
+    const isContested = isWeak && weak?.hasRival && !first.target.madeBy;
+    const isSure = !second && !isContested && !isDoubtful?.(first, clues);
+    return isSure || !clues.isPreview
+      ? { into: first.target }
+      : { askBetween: fitting.map(({ target }) => target) };
+  }
+  return {};
 }

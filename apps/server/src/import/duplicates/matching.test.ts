@@ -15,14 +15,47 @@ const row = (made, fields = {}) => ({
 const postedOn = (number, fields = {}) => row(number, { postedDate: day(number), ...fields });
 const days = (first, last) => Array.from({ length: last - first + 1 }, (_, at) => first + at);
 
-async function newRows(rows, fresh) {
-  const matches = await matchRows({ rows, coverage: NOVEMBER, spans: [spanOf(rows)] }, fresh);
+async function newRows(rows, fresh, held = {}) {
+  const matches = await matchRows({ rows, coverage: NOVEMBER, spans: [spanOf(rows)], ...held }, fresh);
   expect(new Set(matches.values()).size).toBe(matches.size);
   return fresh.filter((own) => !matches.has(own));
 }
 
-test('a reworded row is the same row', async () => {
-  expect(await newRows([row(5)], [row(5, { description: 'COFFEE SHOP 12' })])).toEqual([]);
+test.each([
+  ['PEETS #0218 BERKELEY CA', 'Peet’s Coffee'],
+  ['H-E-B #425', 'HEB'],
+  ['WAL-MART #12', 'Walmart'],
+  ['POS PURCHASE', 'KROGER #44'],
+  ['CHECK 1042', 'Maple Court'],
+])('%s is the same row as %s', async (held, description) => {
+  expect(await newRows([row(5, { description: held })], [row(5, { description })])).toEqual([]);
+});
+
+test.each([
+  ['MANULIFE INSURANCE', 'KROGER #44'],
+  ['ZELLE TO ODILE M', 'ZELLE TO DANA W'],
+])('%s and %s on one day are two rows', async (held, description) => {
+  expect(await newRows([row(5, { description: held })], [row(5, { description })])).toHaveLength(1);
+});
+
+test('another app may rename and redate a row, on days that both files list', async () => {
+  const around = [row(2, { amountCents: 1 }), row(20, { amountCents: 2 })];
+  const renamed = [row(5, { description: 'Rent' }), row(12, { description: 'Gift', amountCents: 900 })];
+  const held = [...around, row(5), row(10, { amountCents: 900 })];
+  expect(await newRows(held, [...around.map((own) => ({ ...own })), ...renamed])).toEqual([]);
+  expect(
+    await newRows(held, [...around.map((own) => ({ ...own })), ...renamed], { isSameLayout: true }),
+  ).toEqual(renamed);
+});
+
+test('ids tell two coffees apart where files only meet, unless the bank renews them all', async () => {
+  const untilThe5th = { isSameLayout: true, coverage: [{ from: day(1), to: day(5) }] };
+  const withId = (providerTxnId, amountCents = 450) => row(5, { providerTxnId, amountCents });
+  expect(await newRows([withId('a')], [withId('b'), row(9)], untilThe5th)).toHaveLength(2);
+  expect(await newRows([withId('a')], [withId('b'), row(9)], { isSameLayout: true })).toHaveLength(1);
+  expect(await newRows([withId('a'), withId('b', 7)], [withId('c'), withId('d', 7)], untilThe5th)).toEqual(
+    [],
+  );
 });
 
 test('the description breaks a tie', async () => {
@@ -68,7 +101,7 @@ test('an older file’s pending row is already there as a posted one', async () 
 
 test('thousands of equal amounts on one day match one to one', async () => {
   const many = (name) => days(1, 5000).map((at) => row(5, { description: `${name} ${at}` }));
-  expect(await newRows(many('ALDI'), [...many('LIDL'), row(5)])).toHaveLength(1);
+  expect(await newRows(many('ALDI'), [...many('ALDI STORE'), row(5)])).toHaveLength(1);
 });
 
 test('a date with no label is known for the posting date when its rows come later', async () => {

@@ -1,17 +1,20 @@
-import { addDays, dayNumber } from '@savings-rate/domain/common/calendar';
+import { addDays, dayNumber, daysBetween } from '@savings-rate/domain/common/calendar';
 import { covers } from '@savings-rate/domain/common/coverage';
 import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 import { spanOf } from '../formats/statement';
 import { eachInTurns, mapInTurns } from '../../platform/turns';
-import { areAlike, haveSamePayee, stemsOf } from './likeness';
+import { areAlike, haveSamePayee, namesNobody, stemsOf } from './likeness';
 
 /** What we already hold of an account. */
 export interface Held {
   rows: readonly BankRow[];
   coverage: readonly DayRange[];
+  /** Each file's first to last row. */
   spans: readonly DayRange[];
+  /** The held rows around the new ones came in the same layout, which words and dates a row one way. */
+  isSameLayout?: boolean;
 }
 
 class Side {
@@ -39,7 +42,7 @@ interface Rule {
 
 export const POSTING_DAYS = 5;
 /** No row posts later than this after its date. */
-const FURTHEST_DAYS = 31;
+export const FURTHEST_DAYS = 31;
 /** Keeps a day with thousands of equal amounts from being compared all against all. */
 const MOST_COMPARED = 24;
 /** With this share of rows found only days apart, one file has posting dates and the other has not. */
@@ -49,6 +52,8 @@ const SAME_DAY_OR_LATER = Array.from({ length: POSTING_DAYS + 1 }, (_, days) => 
 
 const keyAt = ({ row }: Side, day: number | undefined): string => `${row.amountCents} ${row.currency} ${day}`;
 const alike = (held: Side, fresh: Side): boolean => areAlike(held.stems, fresh.stems);
+const mayBeOnePayee = (held: Side, fresh: Side): boolean =>
+  alike(held, fresh) || namesNobody(held.stems) || namesNobody(fresh.stems);
 const hasTwoDates = ({ day, postedDay }: Side): boolean => postedDay !== undefined && postedDay !== day;
 const byDay = (a: Side, b: Side): number => a.day - b.day;
 
@@ -56,7 +61,12 @@ function sameKey(key: (side: Side) => string | undefined, fits?: Rule['fits']): 
   return { heldKey: key, freshKeys: (fresh) => [key(fresh) ?? ''], fits };
 }
 
-const IDENTICAL = sameKey((side) => `${keyAt(side, side.day)} ${side.postedDay} ${side.row.description}`);
+const bothDates = (side: Side): string => `${keyAt(side, side.day)} ${side.postedDay}`;
+const SAME_ID = sameKey(
+  (side) => side.row.providerTxnId && `${bothDates(side)} ${side.row.providerTxnId}`,
+  mayBeOnePayee,
+);
+const IDENTICAL = sameKey((side) => `${bothDates(side)} ${side.row.description}`);
 
 function eitherDateRules(coverage: readonly DayRange[]): Rule[] {
   const posted = (side: Side): string | undefined =>
@@ -68,7 +78,7 @@ function eitherDateRules(coverage: readonly DayRange[]): Rule[] {
     (held.postedDay === undefined || fresh.postedDay === undefined) &&
     covers(coverage, fresh.row.postedDate ?? fresh.row.date);
   return [
-    sameKey((side) => `${dated(side)} ${side.postedDay}`),
+    sameKey(bothDates),
     sameKey(posted),
     sameKey(dated, notBothDated),
     { heldKey: posted, freshKeys: (fresh) => [dated(fresh)], fits: crossed },
@@ -76,13 +86,29 @@ function eitherDateRules(coverage: readonly DayRange[]): Rule[] {
   ];
 }
 
-/** The description breaks ties: rows that read alike get the first pick. */
-function alikeFirst(rules: readonly Rule[]): Rule[] {
-  const strict = rules.map((rule): Rule => ({
-    ...rule,
-    fits: (held, fresh) => (rule.fits?.(held, fresh) ?? true) && alike(held, fresh),
-  }));
-  return [...strict, ...rules];
+/** The description breaks ties: rows that read alike get the first pick, and then those that `mayBeOne`. */
+function alikeFirst(rules: readonly Rule[], mayBeOne: typeof alike): Rule[] {
+  return [alike, mayBeOne].flatMap((reads) =>
+    rules.map((rule): Rule => ({
+      ...rule,
+      fits: (held, fresh) => (rule.fits?.(held, fresh) ?? true) && reads(held, fresh),
+    })),
+  );
+}
+
+/** Two layouts that both list these days, and each a row that the other lacks, have dated it differently. */
+function nearbyRule(spans: readonly DayRange[], freshSpan: DayRange): Rule {
+  return {
+    heldKey: (held) => (covers([freshSpan], held.row.date) ? keyAt(held, held.day) : undefined),
+    freshKeys: (fresh) =>
+      covers(spans, fresh.row.date)
+        ? SAME_DAY_OR_LATER.flatMap((days) => [
+            keyAt(fresh, fresh.day - days),
+            keyAt(fresh, fresh.day + days),
+          ])
+        : [],
+    fits: (held, fresh) => held.postedDay === undefined || fresh.postedDay === undefined,
+  };
 }
 
 /**
@@ -115,7 +141,7 @@ function postingRules(isHeldPending: boolean): Rule[] {
   const byPayee = keysOf(({ row, stems }, day) => `${Math.sign(row.amountCents)} ${stems[0]} ${day}`);
   return [
     { ...keysOf(keyAt), fits: alike },
-    sameKey((side) => keyAt(side, side.day)),
+    sameKey((side) => keyAt(side, side.day), mayBeOnePayee),
     { ...byPayee, fits: (held, fresh) => haveSamePayee(held.stems, fresh.stems) },
   ];
 }
@@ -156,7 +182,7 @@ async function singularIn(sides: readonly Side[]): Promise<Map<number, Side | un
 }
 
 /** A file that says only "Date" may mean the posting date: then its rows come later than the other's. */
-async function markPostingDates(held: readonly Side[], fresh: readonly Side[]): Promise<void> {
+async function markPostingDates(held: readonly Side[], fresh: readonly Side[]): Promise<boolean> {
   const [singularHeld, singularFresh] = [await singularIn(held), await singularIn(fresh)];
   const lags: number[] = [];
   await eachInTurns(singularFresh, ([cents, side]) => {
@@ -171,20 +197,60 @@ async function markPostingDates(held: readonly Side[], fresh: readonly Side[]): 
     const laterCount = lags.filter((lag) => lag * sign > 0).length;
     if (laterCount < ROWS_TO_SHOW_A_LAG || laterCount * 2 <= lags.length) continue;
     for (const side of sides) side.postedDay ??= side.day;
+    return true;
   }
+  return false;
 }
 
-async function pairPosted(held: Side[], fresh: Side[], { coverage, spans }: Held): Promise<void> {
-  await markPostingDates(held, fresh);
-  const span = spanOf(fresh.map(({ row }) => row));
-  const sameDay = [IDENTICAL, ...alikeFirst(eitherDateRules(coverage))];
-  const lagged = laggedRule(spans, span ? [span] : []);
+function unpair(side: Side): void {
+  if (side.twin) side.twin = side.twin.twin = undefined;
+}
+
+/**
+ * Files that only meet on a day may each hold a part of it, and then ids tell two coffees apart. Some banks
+ * make new ids for each download, which shows when rows of several amounts have changed theirs.
+ */
+function separateByIds(fresh: readonly Side[]): void {
+  const strangers = fresh.filter(
+    ({ row, twin }) =>
+      row.providerTxnId && twin?.row.providerTxnId && row.providerTxnId !== twin.row.providerTxnId,
+  );
+  if (new Set(strangers.map(({ row }) => row.amountCents)).size === 1) strangers.forEach(unpair);
+}
+
+function shareSeveralDays(ranges: readonly DayRange[], { from, to }: DayRange): boolean {
+  return ranges.some((own) => daysBetween(own.from > from ? own.from : from, own.to < to ? own.to : to) > 0);
+}
+
+async function pairInOneLayout(
+  held: Side[],
+  fresh: Side[],
+  { coverage }: Held,
+  span: DayRange,
+): Promise<void> {
+  await pair(held, fresh, [SAME_ID, IDENTICAL, ...alikeFirst([sameKey(bothDates)], mayBeOnePayee)]);
+  const isInside = coverage.some(({ from, to }) => from <= span.from && span.to < to);
+  if (!isInside && !shareSeveralDays(coverage, span)) separateByIds(fresh);
+}
+
+async function pairAcrossLayouts(
+  held: Side[],
+  fresh: Side[],
+  { coverage, spans }: Held,
+  span: DayRange,
+): Promise<void> {
+  // Another app may call a payee anything, but on days that both list, both have the row.
+  const mayBeOne = shareSeveralDays(spans, span) ? (): boolean => true : mayBeOnePayee;
+  const sameDay = [IDENTICAL, ...alikeFirst(eitherDateRules(coverage), mayBeOne)];
+  const lagged = laggedRule(spans, [span]);
   const sameDayCount = await pair(held, fresh, sameDay);
   const laggedCount = await pair(held, fresh.sort(byDay), [lagged]);
-  if (laggedCount === 0 || laggedCount < LAGGING_SHARE * (sameDayCount + laggedCount)) return;
-  // Then Tuesday's coffee in one file is Monday's in the other, and the same day is a false lead.
-  for (const side of [...held, ...fresh]) side.twin = undefined;
-  await pair(held, fresh, [IDENTICAL, lagged, ...sameDay]);
+  if (laggedCount > 0 && laggedCount >= LAGGING_SHARE * (sameDayCount + laggedCount)) {
+    // Then Tuesday's coffee in one file is Monday's in the other, and the same day is a false lead.
+    fresh.forEach(unpair);
+    await pair(held, fresh, [IDENTICAL, lagged, ...sameDay]);
+  }
+  await pair(held, fresh, alikeFirst([nearbyRule(spans, span)], mayBeOne));
 }
 
 /** For each of a file's rows that we already hold, the held row. No row is matched twice. */
@@ -195,11 +261,14 @@ export async function matchRows(held: Held, rows: readonly BankRow[]): Promise<M
   const near = [{ from: addDays(span.from, -FURTHEST_DAYS), to: addDays(span.to, FURTHEST_DAYS) }];
   const old: Side[] = [];
   await eachInTurns(held.rows, (row) => covers(near, row.date) && old.push(new Side(row)));
+  if (old.length === 0) return matches;
   const fresh = await mapInTurns(rows, (row) => new Side(row));
   const posted = (sides: Side[]): Side[] => sides.filter(({ row }) => !row.pending);
   const pending = (sides: Side[]): Side[] => sides.filter(({ row }) => row.pending);
 
-  await pairPosted(posted(old), posted(fresh), held);
+  const areDatedApart = await markPostingDates(posted(old), posted(fresh));
+  const pairPosted = held.isSameLayout && !areDatedApart ? pairInOneLayout : pairAcrossLayouts;
+  await pairPosted(posted(old), posted(fresh), held, span);
   await pair(pending(old), pending(fresh), [IDENTICAL, ...postingRules(true).slice(0, 2)]);
   await pair(pending(old), posted(fresh), postingRules(true));
   await pair(posted(old), pending(fresh), postingRules(false));

@@ -30,16 +30,28 @@ export function adoptAccounts(
     byAccountId.set(accountId, { ...account, accountId });
 
     const { type, currency } = account;
+    const name = maskAccountNumbers(account.name);
     const held = before
       ? draft.get('account', accountId)
-      : { id: accountId, linkId, includeInRate: startsIncluded(type), closed: false, coverage: [] };
+      : {
+          id: accountId,
+          linkId,
+          name,
+          type,
+          includeInRate: startsIncluded(type),
+          closed: false,
+          coverage: [],
+        };
     if (held?.linkId !== linkId) continue;
     const mask = lastFourOf(account.mask ?? '') || undefined;
+    // What the user has changed stays.
+    const isRenamed = before && held.name !== maskAccountNumbers(before.name);
+    const isRetyped = before && held.type !== before.type;
     draft.put('account', {
       ...held,
-      name: maskAccountNumbers(account.name),
+      ...(!isRenamed && { name }),
+      ...(!isRetyped && { type }),
       mask,
-      type,
       currency,
       balanceCents,
     });

@@ -1,0 +1,56 @@
+import { addDays } from '@savings-rate/domain/common/calendar';
+import type { BankRow } from '@savings-rate/domain/records/transaction';
+import { POSTING_DAYS } from '../duplicates/matching';
+import type { Statement } from '../formats/statement';
+import type { AccountImport } from './accountImport';
+import { hullOf, rowSpanOf } from './fileFacts';
+import type { RowSpan } from './importHistory';
+
+/** What the days that a statement and an account both list say: `unclear` is a stray row, `none` is no such day. */
+export type Overlap = 'same' | 'other' | 'unclear' | 'none';
+
+/** In one layout, shared rows also agree in their payees. */
+const LEAST_SHARED = { sameLayout: 2, otherLayout: 3 };
+
+/**
+ * Which rows a file with this span must list, were they its account's. Where the rows run on past an end of
+ * it, those near that end may have posted after it was downloaded, or before its first day.
+ */
+function expectedIn(span: RowSpan, others: RowSpan): (row: BankRow) => boolean {
+  const { posted } = span;
+  if (posted && others.posted) {
+    return ({ date, postedDate = date }) =>
+      date >= span.from && date <= span.to && postedDate > posted.from && postedDate < posted.to;
+  }
+  const from = others.from < span.from ? addDays(span.from, POSTING_DAYS) : span.from;
+  const to = others.to > span.to ? addDays(span.to, -POSTING_DAYS) : span.to;
+  return ({ date }) => date >= from && date <= to;
+}
+
+/** Compares a statement, read as this account's files are, with the account's rows. */
+export async function overlapOf(target: AccountImport, statement: Statement): Promise<Overlap> {
+  const rows = await target.inOwnCurrency(statement.rows);
+  const spans = target.history.files.flatMap((file) => file.spans);
+  const [span, hull] = [rowSpanOf(rows), hullOf(spans)];
+  if (!span || !hull) return 'none';
+  const matches = await target.match(rows, [statement.layout]);
+  const matched = new Set(matches.values());
+
+  const heldExpects = spans.map((own) => expectedIn(own, span));
+  const fileExpects = expectedIn(span, { ...hull, posted: hullOf(spans.map(({ posted }) => posted)) });
+  const unheldCount = rows.filter(
+    (row) => !row.pending && !matches.has(row) && heldExpects.some((expects) => expects(row)),
+  ).length;
+  const unlistedCount = target.rows
+    .near(span, 0)
+    .filter((held) => !held.row.pending && !matched.has(held) && fileExpects(held.row)).length;
+
+  const least = LEAST_SHARED[target.answersFor(statement.layout) ? 'sameLayout' : 'otherLayout'];
+  const strayCount = unheldCount + unlistedCount;
+  const isWhollyShared = matches.size === rows.length && strayCount === 0;
+  // One of the two may be a filtered download, which lacks rows and adds none.
+  if (isWhollyShared || (matches.size >= least && matches.size > 2 * Math.min(unheldCount, unlistedCount)))
+    return 'same';
+  if (strayCount === 0) return 'none';
+  return strayCount > Math.max(matches.size, 1) ? 'other' : 'unclear';
+}
