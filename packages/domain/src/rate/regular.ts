@@ -26,8 +26,8 @@ const MONTHS_SEARCHED = 5;
 export const SLACK_DAYS = 4;
 const REGULAR_SHARE = 2 / 3;
 const LARGE_SHARE_OF_INCOME = 0.1;
-/** Hours and overtime move pay more than anything moves a bill. Two rows alone must be nearly equal. */
-const PAY_SPREAD = 0.4;
+/** Pay and a card's balance vary far more than a bill does. Two rows alone must be nearly equal. */
+const WIDE_SPREAD = 0.4;
 const BILL_SPREAD = 0.15;
 const PAIR_SPREAD = 0.1;
 /** A shop is no bill, however evenly it is visited. */
@@ -106,7 +106,8 @@ function regularOf(movements: readonly Movement[]): Regular[] {
   if (!cadence || !first || !latest) return [];
   const kind = kindOf(first);
   const median = usualOf(days);
-  const spread = days.length === 2 ? PAIR_SPREAD : kind === 'pay' ? PAY_SPREAD : BILL_SPREAD;
+  const varies = kind === 'pay' || latest.reason === 'unlinked_card';
+  const spread = days.length === 2 ? PAIR_SPREAD : varies ? WIDE_SPREAD : BILL_SPREAD;
   const alike = days.filter(({ cents }) => Math.abs(cents - median) <= median * spread);
   if (alike.length < days.length * REGULAR_SHARE) return [];
   const { payee, accountId } = latest;
@@ -117,7 +118,9 @@ function regularOf(movements: readonly Movement[]): Regular[] {
 export function regularsAround(ledger: Ledger, month: Month, view: Viewpoint): Regular[] {
   const least = (usualIncome(ledger, view)?.incomeCents ?? Infinity) * LARGE_SHARE_OF_INCOME;
   const isLarge = ({ cents, transaction }: Movement): boolean =>
-    Math.abs(cents) >= least && !SHOPS.includes(transaction.categoryId);
+    Math.abs(cents) >= least &&
+    !SHOPS.includes(transaction.categoryId) &&
+    transaction.reason !== 'card_not_covered';
   const byParty = new Map<string, Movement[]>();
   for (const some of monthsEndingWith(addMonths(month, 1), MONTHS_SEARCHED)) {
     for (const movement of isHeld(some, view) ? movementsIn(ledger, some, view.context) : []) {

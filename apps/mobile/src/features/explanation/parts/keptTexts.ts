@@ -28,7 +28,7 @@ export const keptTexts = defineTexts('kept', {
   borrowing: ['Borrowed and repaid', 'Emprunts et remboursements'],
   borrowed: ['Borrowed', 'Emprunté'],
   repaid: ['Repaid', 'Remboursé'],
-  choices: ['Set aside by you', 'Selon vos choix'],
+  choices: ['Your own adjustments', 'Vos propres ajustements'],
   excluded: ['Excluded from the rate', 'Exclu du taux'],
   counted_elsewhere: ['Counted in another month', 'Compté dans un autre mois'],
   counted_here: ['Counted here, from another month', 'Compté ici, venu d’un autre mois'],
