@@ -1,40 +1,63 @@
 const ACCOUNT_WORDS =
   'account|acct?|a/c|compte|cpte?|folio|card|crd|carte|visa|mastercard|savings?|sav|checking|chequing|chk|' +
-  '[ée]pargne|loan|pr[êe]t|mortgage|to|from|fr|tf|vers';
-const NUMBER = String.raw`\d(?:[-#]?\d){4,}`;
+  'dda|mma|share|member|membre|loc|marge|[ée]pargne|loan|pr[êe]t|mortgage|to|from|fr|tf|vers';
 
-const HAS_LONG_NUMBER = /\d(?:[ -]?\d){4}/;
-const CARD_NUMBER = /\d{13,}|\b\d{4}([ -])(?:\d{4}\1\d{4}\1\d{3,4}|\d{6}\1\d{5})\b/g;
-const AFTER_ACCOUNT_WORD = new RegExp(
-  String.raw`((?<![a-z])(?:${ACCOUNT_WORDS})(?: (?:no|number|num[ée]ro|ending(?: in)?))?[ .:#*x-]{0,16})(${NUMBER})`,
-  'gi',
+const HAS_LONG_NUMBER = /\d(?:[-#./ ]{0,2}\d){4}/;
+/** Dates, times, sums and telephone numbers: digits that are no part of the number beside them. */
+const OTHER_DIGITS = [
+  String.raw`(?:19|20)\d\d([-/.])[01]?\d\2[0-3]?\d`,
+  String.raw`[0-3]?\d([-.])[0-3]?\d\3(?:20)?\d\d`,
+  String.raw`[0-3]?\d[/:]\d\d?(?:[/:]\d{2,4})?`,
+  String.raw`\d{1,6}\.\d\d`,
+  String.raw`(?:1[- ])?8(?:00|33|44|55|66|77|88)[-. ]\d{3}[-. ]?\d{4}`,
+  String.raw`[2-9]\d\d[-. ]\d{3}[-.]?\d{4}(?= +[A-Z]{2}(?: |$))`,
+].join('|');
+/** Four digits that were cut already, and the public id of a company that sends payments. */
+const NO_SECRET = String.raw`(?<=XXXX|xxxx|\*\*|\.\.|…)\d{4}|(?<=(?:PPD|WEB|CCD|CO|TEL|ARC) ID: ?)\d{9,10}`;
+/** Digits in groups. After a space, a short group is more often a name's: `99 RANCH`, `7-ELEVEN`. */
+const GROUPS = String.raw`\d\d(?: \d\d){3,}\b|\d+(?:[*x]{2,}\d{4}|[-#./]\d+| {1,2}\d{3,}\b(?![:/]\d\d?\b)|(?<=\d \d{3,4}) \d\d?(?= |$))*`;
+const NUMBERS = new RegExp(
+  String.raw`(?<!\d)(?:((?:${NO_SECRET}|${OTHER_DIGITS})(?![-./]?\d))|${GROUPS})`,
+  'g',
 );
+const AFTER_ACCOUNT_WORD = new RegExp(
+  String.raw`(?:(?<![a-z])(?:${ACCOUNT_WORDS})(?: ?(?:no|n°|nbr|num(?:ber|[ée]ro)?|ending(?: in)?))?[ .:#*x-]{0,16}|(?:xx|\*\*|\.\.|…)-?)$`,
+  'i',
+);
+const AFTER_REFERENCE_WORD = /(?:(?:id|ref|conf|confirmation|transaction)[ #:]{0,3}|[\w-])$/i;
 const TRANSFER_WORD = /\b(?:transfer|transfert|xfer|tfr|trsf|virement)\b/i;
-const NOT_A_REFERENCE = /(?<!(?:id|ref|conf|confirmation|transaction)[ #:]{0,3}|[\w-])\d(?:-?\d){6,}/gi;
-const ISO_DAY = /^\d{4}-\d\d-\d\d$/;
+const WORDS_BEFORE = 40;
+const MOST_KEPT = 4;
+/** With fewer digits and no word before it, a number is a shop's, a cheque's or a postal code. */
+const LEAST_DIGITS = 7;
+/** Two short numbers may only stand side by side, such as a day and a shop. */
+const LEAST_SPACED_DIGITS = 10;
+const CARD_DIGITS = 13;
 
 export function lastFourOf(number: string): string {
   return number.replace(/\D/g, '').slice(-4);
 }
 
-function masked(number: string): string {
-  return ISO_DAY.test(number) ? number : `XXXX${lastFourOf(number)}`;
-}
-
 /**
- * A bank's text with only the last four digits of the account and card numbers in it. Store numbers and
- * references stay. `ownDigits` is the number of the account that the text is from.
+ * A bank's text with only the last four digits of every number that could be an account's. One that is worded as
+ * an account becomes `XXXX1234`, and any other `#1234`, so that a reference is not taken for an account.
+ * `ownDigits` is the number of the account that the text is from.
  */
 export function maskAccountNumbers(text: string, ownDigits = ''): string {
   if (!HAS_LONG_NUMBER.test(text)) return text;
-  let safe = text
-    .replace(CARD_NUMBER, masked)
-    .replace(AFTER_ACCOUNT_WORD, (_, words: string, number: string) => words + masked(number));
-  if (TRANSFER_WORD.test(safe)) safe = safe.replace(NOT_A_REFERENCE, masked);
   // Banks leave out the branch's digits and the leading zeros, so look for the number's end.
-  const ending = ownDigits.replace(/^0+/, '').slice(-7);
-  if (ending.length <= 4) return safe;
-  return safe.replace(/\d(?:-?\d){4,}/g, (number) =>
-    number.replaceAll('-', '').includes(ending) ? masked(number) : number,
-  );
+  const ending = ownDigits.replace(/^0+/, '').slice(-LEAST_DIGITS);
+  return text.replace(NUMBERS, (number: string, kept: string | undefined, _a, _b, at: number) => {
+    if (kept || number.length <= MOST_KEPT || /^\d{1,4}[*x]+\d{4}$/.test(number)) return number;
+    const digits = number.replace(/\D/g, '');
+    const before = text.slice(Math.max(0, at - WORDS_BEFORE), at);
+    const isLong = digits.length >= LEAST_SPACED_DIGITS || /\d(?:[-#./]?\d){6}/.test(number);
+    const isAccount =
+      digits.length >= CARD_DIGITS ||
+      (digits.length > MOST_KEPT && AFTER_ACCOUNT_WORD.test(before)) ||
+      (ending.length > MOST_KEPT && digits.includes(ending)) ||
+      (isLong && TRANSFER_WORD.test(text) && !AFTER_REFERENCE_WORD.test(before));
+    if (isAccount) return `XXXX${lastFourOf(digits)}`;
+    return isLong ? `${before.endsWith('#') ? '' : '#'}${lastFourOf(digits)}` : number;
+  });
 }

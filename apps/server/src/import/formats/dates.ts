@@ -27,8 +27,12 @@ const MONTH_NAMES = [
   'dec(?:ember|embre)?',
 ].map((names) => new RegExp(`^(?:${names})$`));
 
-const WEEKDAY =
-  /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z]*|mardi|mar(?=\.? \d+ [a-z]))\.?,? /;
+const WEEKDAY = '(?:mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z]*|mardi';
+/** `mar` is Tuesday in French, and March. */
+const WEEKDAY_BEFORE = new RegExp(String.raw`^(?:${WEEKDAY}|mar(?=\.? \d+ [a-z]))\.?,? `);
+const WEEKDAY_AFTER = new RegExp(
+  String.raw`(?<=\d),? (?:- )?\(?(?:${WEEKDAY}|mar$|mar(?=[.)]+$))\.?\)?(?= |$)`,
+);
 const TIME = /(?:t|,? (?:at |a |- )?)\d{1,2}(?::| ?h ?)\d\d.*$/;
 const COMPACT = /^(\d{4})(\d\d)(\d\d)(?:t?\d{4,6})?(?:[.:]\d+)?(?: ?(?:\[.*|z|[a-z]{3}|[-+]\d.*))?$/;
 const THREE_PARTS =
@@ -59,7 +63,8 @@ export function readDate(written: string): DateReadings | undefined {
   const text = fold(written)
     .replace(/\s+/g, ' ')
     .replace(/ as of .*/, '')
-    .replace(WEEKDAY, '')
+    .replace(WEEKDAY_BEFORE, '')
+    .replace(WEEKDAY_AFTER, '')
     .replace(TIME, '')
     .replace(/(?<=\d)(?:st|nd|rd|th|er)\b/, '');
   const [, year, month = '', day = ''] = COMPACT.exec(text) ?? [];

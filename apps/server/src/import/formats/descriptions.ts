@@ -2,6 +2,8 @@ import { fold } from '@savings-rate/domain/common/locale';
 import { maskAccountNumbers } from './accountNumbers';
 
 const LONGEST_DESCRIPTION = 300;
+const STEM_LENGTH = 5;
+const REPEATED_SHARE = 0.75;
 /** The same word in both languages, for a row of which the bank said nothing. */
 const NO_DESCRIPTION = 'Transaction';
 const ENTITIES: Readonly<Record<string, string>> = {
@@ -16,7 +18,7 @@ const ENTITIES: Readonly<Record<string, string>> = {
 const NEEDS_CLEANING = /[^ -%'-~]|^ | $/;
 const SOURCE_NOTE = /^download(?:ed)? from \S+ ?/i;
 const BOILERPLATE =
-  /^(?:[-*.;_ ]*|n\/?a|null|none|no description|transferred|rewards earned:.*|reference: \w+|[\dA-Z]*; ?\d{5};.*)$/i;
+  /^(?:[-*.;_ ]*|n\/?a|null|none|no description|transferred|(?:rewards earned|remises gagn[ée]es) ?:.*|reference: \w+|[\dA-Z]*; ?\d{5};.*)$/i;
 
 /** One line of plain text. Runs of spaces stay, since banks pad their fields with them. */
 export function cleanText(text: string): string {
@@ -38,17 +40,26 @@ function squeezed(text: string): string {
 
 /** Whether `whole` says all that `part` says, as the memo does of a name that was cut short. */
 export function completes(whole: string, part: string): boolean {
-  return squeezed(whole).includes(squeezed(part));
+  return whole.includes(part) || squeezed(whole).includes(squeezed(part));
 }
 
-/** Joins a row's texts, the main one first, leaving out those that add nothing. */
+/** Whether the longer text has most of the shorter one's words, perhaps cut short or in another order. */
+function repeats(longer: string, shorter: string): boolean {
+  if (completes(longer, shorter)) return true;
+  const words = fold(shorter).match(/\p{L}{3,}/gu) ?? [];
+  const text = squeezed(longer);
+  const sharedCount = words.filter((word) => text.includes(word.slice(0, STEM_LENGTH))).length;
+  return sharedCount > 1 && sharedCount >= REPEATED_SHARE * words.length;
+}
+
+/** Joins a row's texts, the main one first. Of two that repeat each other, the fuller one stays. */
 export function describe(texts: readonly string[], fallback: string | undefined, ownDigits?: string): string {
   let joined = '';
   for (const raw of texts) {
     const text = raw && cleanText(raw.slice(0, 2 * LONGEST_DESCRIPTION)).replace(SOURCE_NOTE, '');
     if (!text || BOILERPLATE.test(text)) continue;
-    if (!joined) joined = text;
-    else if (!completes(joined, text)) joined = completes(text, joined) ? text : `${joined} ${text}`;
+    const [longer, shorter] = text.length > joined.length ? [text, joined] : [joined, text];
+    joined = repeats(longer, shorter) ? longer : `${joined} ${text}`;
   }
   return maskAccountNumbers(joined || fallback || NO_DESCRIPTION, ownDigits).slice(0, LONGEST_DESCRIPTION);
 }

@@ -34,12 +34,12 @@ function refused({ code, text }: Refusal): PackedRefusal {
   return { code, text };
 }
 
-export function readPacked(uploaded: readonly UploadedFile[]): Packed {
+export async function readPacked(uploaded: readonly UploadedFile[]): Promise<Packed> {
   const files: (PackedStatement[] | PackedRefusal)[] = [];
   let rowCount = 0;
   for (const { name, bytes } of uploaded) {
     try {
-      const statements = readStatements(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+      const statements = await readStatements(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
       rowCount += sumOf(statements, ({ rows }) => rows.length);
       if (rowCount > MAX_UPLOAD_ROWS) return refused(tooMuchAtOnce());
       files.push(statements.map(pack));

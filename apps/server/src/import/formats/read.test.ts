@@ -68,6 +68,9 @@ test.each([
   '20261102120000[0:GMT]',
   'Monday, November 2nd, 2026',
   'mar. 2 nov. 2026',
+  '11/02/2026  Mon',
+  '2026-11-02 (lun.)',
+  'Nov 2, 2026, Monday 3:05 PM',
   '2-Nov-26',
   '02NOV2026',
   '11/2/26 3:05 PM',
@@ -161,6 +164,13 @@ describe('OFX', () => {
     expect(amountsWith('<FITID>a', '<FITID>a', fix('REPLACE'))).toEqual([100, 200, 300]);
   });
 
+  test('a correction names the row of an earlier file, by an id that does not show the bank’s', () => {
+    const [{ rows }] = withEntry(`${paid}<FITID>5550001111-7`);
+    const [later] = withEntry(`${paid}<FITID>8<CORRECTFITID>5550001111-7<CORRECTACTION>DELETE`);
+    expect(later).toMatchObject({ rows: [], correctedIds: [rows[0].providerTxnId] });
+    expect(rows[0].providerTxnId).not.toContain('0001111');
+  });
+
   test('a balance is no transaction, but a shoe shop is', () => {
     const rows = [
       ['2026-11-01', 900, 'Beginning balance as of 11/01/2026'],
@@ -181,6 +191,11 @@ test('a separator that was not quoted stays in the description', () => {
     csv('2026-11-02,ALDI,-5.00', '2026-11-03,SMITH, JONES,-6.00', '2026-11-04,B,-1.00'),
   );
   expect(rows[1]).toMatchObject({ description: 'SMITH, JONES', amountCents: 600 });
+});
+
+test.each(['utf8', 'latin1'])('a tiny %s file keeps its accent', (encoding) => {
+  const [{ rows }] = read(Buffer.from(csv('2026-11-02,Café,-5.00'), encoding));
+  expect(rows[0].description).toBe('Café');
 });
 
 test('a declined payment is no transaction', () => {
@@ -205,7 +220,7 @@ test.each([
   ['missing_column', 'amounts', 'Date,Description,Balance\n2026-11-02,ALDI,95.00'],
   ['no_transactions', 'No transactions', 'Date,Description,Amount\n'],
   ['no_transactions', 'No transactions', ''],
-  ['not_a_statement', 'PDF', '%PDF-1.7\n'],
+  ['not_a_statement', 'choose Download or Export', '%PDF-1.7\n'],
   ['cut_short', 'Line 3', NOVEMBER.slice(0, NOVEMBER.indexOf('</BANKTRANLIST>'))],
   ['bad_amount', 'Line 2', NOVEMBER.replace('-5.00', 'five')],
   ['bad_date', 'Line 2', NOVEMBER.replace('20261102', '20261302')],

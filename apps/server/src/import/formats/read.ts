@@ -1,14 +1,18 @@
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
-import { readCsv } from './csv/readCsv';
+import { chardet } from 'jschardet';
+import { readTable } from './csv/readTable';
+import { tableIn } from './csv/table';
 import { isOfx, readOfx } from './ofx';
-import { noTransactions, notAStatement, tooLarge, tooManyAccounts, tooManyRows } from './refusals';
+import { isAPdf, noTransactions, notAStatement, tooLarge, tooManyAccounts, tooManyRows } from './refusals';
 import { MAX_FILE_ACCOUNTS, MAX_FILE_BYTES, MAX_FILE_ROWS, type Statement } from './statement';
+import { isZip, readXlsx } from './xlsx';
 
-/** PDF, zip (and so xlsx), xls, PNG, JPEG and gzip. */
-const OTHER_FORMATS = ['25504446', '504b0304', 'd0cf11e0', '89504e47', 'ffd8ff', '1f8b'];
+const PDF = '25504446';
+/** Excel's old format, PNG, JPEG and gzip. */
+const OTHER_FORMATS = ['d0cf11e0', '89504e47', 'ffd8ff', '1f8b'];
 /** Rows that start with a date or an entry's tag, give or take a header and a totals line. */
 const ROW_START = /<STMTTRN>|^[^\n\r]{0,80}?(?:\d[-/]\d\d?[-/]\d|,20\d{6},)[^\n\r]{0,200}?[,;\t]/gim;
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const SPARE_LINES = 100;
 const SHORTEST_ROW_BYTES = 10;
 
@@ -20,24 +24,34 @@ function isFarTooLong(bytes: Buffer): boolean {
   return true;
 }
 
-/** Bytes that are no text get a charset that cannot be decoded, or none. */
 function decode(bytes: Buffer): string {
-  try {
-    return iconv.decode(bytes, chardet.detect(bytes) as string);
-  } catch {
-    throw notAStatement();
-  }
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length,
+    compatNames: false,
+  });
+  if (!encoding) throw notAStatement();
+  return iconv.decode(bytes, encoding);
 }
 
-/** The accounts in a statement file. Throws a `Refusal` unless all of it can be read. */
-export function readStatements(bytes: Buffer): Statement[] {
-  if (bytes.length > MAX_FILE_BYTES) throw tooLarge();
-  if (bytes.length === 0) throw noTransactions();
-  if (OTHER_FORMATS.some((start) => bytes.toString('hex', 0, 4).startsWith(start))) throw notAStatement();
-  if (isFarTooLong(bytes)) throw tooManyRows();
-  const text = decode(bytes);
-  const statements = isOfx(text) ? readOfx(text) : readCsv(text);
+function checked(statements: Statement[]): Statement[] {
   if (statements.length === 0) throw noTransactions();
   if (statements.length > MAX_FILE_ACCOUNTS) throw tooManyAccounts(MAX_FILE_ACCOUNTS);
   return statements;
+}
+
+/** The accounts in a CSV or OFX file. Throws a `Refusal` unless all of it can be read. */
+export function readTextFile(bytes: Buffer): Statement[] {
+  if (bytes.length > MAX_FILE_BYTES) throw tooLarge();
+  if (bytes.length === 0) throw noTransactions();
+  const start = bytes.toString('hex', 0, 4);
+  if (start === PDF) throw isAPdf();
+  if (OTHER_FORMATS.some((own) => start.startsWith(own))) throw notAStatement();
+  if (isFarTooLong(bytes)) throw tooManyRows();
+  const text = decode(bytes);
+  return checked(isOfx(text) ? readOfx(text) : readTable(tableIn(text)));
+}
+
+export async function readStatements(bytes: Buffer): Promise<Statement[]> {
+  return isZip(bytes) ? checked(await readXlsx(bytes)) : readTextFile(bytes);
 }

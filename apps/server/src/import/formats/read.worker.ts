@@ -1,4 +1,4 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { readPacked, type UploadedFile } from './packed';
 
-parentPort?.postMessage(readPacked(workerData as UploadedFile[]));
+parentPort?.postMessage(await readPacked(workerData as UploadedFile[]));

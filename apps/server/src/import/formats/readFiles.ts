@@ -8,6 +8,7 @@ import { labelFrom } from './descriptions';
 import { readPacked, type Packed, type PackedStatement, type UploadedFile } from './packed';
 import { tooMuchAtOnce } from './refusals';
 import type { FileRow, Statement } from './statement';
+import { isZip } from './xlsx';
 
 export interface ReadFile {
   name: string;
@@ -31,8 +32,10 @@ function startWorker(workerData: readonly UploadedFile[]): Worker {
   return new Worker(loader, { ...options, eval: true, execArgv: [] });
 }
 
-function readAll(files: readonly UploadedFile[]): Packed | Promise<Packed> {
-  if (sumOf(files, ({ bytes }) => bytes.length) <= MOST_BYTES_READ_IN_PLACE) return readPacked(files);
+function readAll(files: readonly UploadedFile[]): Promise<Packed> {
+  // A spreadsheet is compressed, so its size says little.
+  const size = sumOf(files, ({ bytes }) => (isZip(bytes) ? Infinity : bytes.length));
+  if (size <= MOST_BYTES_READ_IN_PLACE) return readPacked(files);
   return threads.runExclusive(async () => {
     const [packed] = (await once(startWorker(files), 'message').catch((error: { code?: string }) => {
       throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooMuchAtOnce() : error;

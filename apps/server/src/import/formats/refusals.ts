@@ -105,8 +105,24 @@ export function noTransactions(): Refusal {
 export function notAStatement(): Refusal {
   return refusal(
     'not_a_statement',
-    'This is not a CSV, OFX, QFX or QBO file. PDF, Excel and zip files cannot be read: download the transactions from your bank as CSV or OFX.',
-    'Ce n’est pas un fichier CSV, OFX, QFX ou QBO. Les fichiers PDF, Excel et zip ne peuvent pas être lus\u00a0: téléchargez vos transactions en CSV ou en OFX sur le site de votre banque.',
+    'This is not a CSV, OFX, QFX, QBO or XLSX file that can be read. Download the transactions from your bank as CSV or OFX. Save an older or locked spreadsheet as CSV, and take files out of a zip first.',
+    'Ce n’est pas un fichier CSV, OFX, QFX, QBO ou XLSX lisible. Téléchargez vos opérations en CSV ou en OFX sur le site de votre banque. Enregistrez en CSV un classeur ancien ou protégé, et sortez d’abord les fichiers d’un zip.',
+  );
+}
+
+export function isAPdf(): Refusal {
+  return refusal(
+    'not_a_statement',
+    'A PDF statement cannot be read. On your bank’s website, open the account’s transactions, choose Download or Export, and pick CSV, OFX or Quicken (QFX).',
+    'Un relevé PDF ne peut pas être lu. Sur le site de votre banque, ouvrez les opérations du compte, choisissez Télécharger ou Exporter, puis CSV, OFX ou Quicken (QFX).',
+  );
+}
+
+export function tooLargeUnpacked(): Refusal {
+  return refusal(
+    'file_too_large',
+    'This spreadsheet is too large once it is opened. Save the sheet that has the transactions as CSV.',
+    'Ce classeur est trop volumineux une fois ouvert. Enregistrez en CSV la feuille qui contient les opérations.',
   );
 }
 

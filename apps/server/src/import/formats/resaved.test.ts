@@ -1,6 +1,6 @@
+import { isUtf8 } from 'node:buffer';
 import { isDay } from '@savings-rate/domain/common/calendar';
 import { Refusal } from '@savings-rate/domain/common/refusal';
-import chardet from 'chardet';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -8,7 +8,7 @@ import { expect, test } from 'vitest';
 import { readDate } from './dates';
 import { fixture, FIXTURES, read, totalsOf } from './testing';
 
-const textOf = (name) => iconv.decode(fixture(name), chardet.detect(fixture(name)));
+const textOf = (name) => iconv.decode(fixture(name), isUtf8(fixture(name)) ? 'utf8' : 'windows-1252');
 const tableOf = (text) =>
   Papa.parse(text.trim(), { delimiter: /^[^,\n]*([;\t])/m.exec(text)?.[1] ?? ',' }).data;
 const saved = (table, delimiter = ',') => Papa.unparse(table, { delimiter });

@@ -1,9 +1,17 @@
 import type { Day } from '@savings-rate/domain/common/calendar';
 import type { Cents } from '@savings-rate/domain/common/money';
+import type {
+  DateExample,
+  DateOrder,
+  PurchaseSign,
+  SignExample,
+} from '@savings-rate/domain/linking/statements';
 import type { AccountType, DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 
 export const MAX_FILE_BYTES = 50 * 1024 * 1024;
+/** For a spreadsheet, which is a compressed archive. */
+export const MAX_UNPACKED_BYTES = 2 * MAX_FILE_BYTES;
 export const MAX_FILE_ROWS = 250_000;
 export const MAX_FILE_ACCOUNTS = 50;
 /** An upload is held in memory and stored all or nothing, so its files together have a limit too. */
@@ -11,8 +19,7 @@ export const MAX_UPLOAD_BYTES = 2 * MAX_FILE_BYTES;
 export const MAX_UPLOAD_ROWS = 2 * MAX_FILE_ROWS;
 export const SIGN_EXAMPLE_COUNT = 4;
 
-export type DateOrder = 'mdy' | 'dmy';
-export type PurchaseSign = 'positive' | 'negative';
+export type { DateExample, DateOrder, PurchaseSign, SignExample };
 
 /** Most files name no currency; such a row takes its account's. */
 export type FileRow = Omit<BankRow, 'currency'> & { currency?: string };
@@ -21,18 +28,6 @@ export interface AccountNumber {
   digits: string;
   /** Tells apart accounts that share their digits, such as a caisse's `EOP` and `ES1`. */
   code?: string;
-}
-
-export interface DateExample {
-  written: string;
-  description: string;
-  mdy: Day;
-  dmy: Day;
-}
-
-export interface SignExample {
-  description: string;
-  writtenCents: Cents;
 }
 
 /** What each kind of evidence takes for the sign of a purchase. `signs.ts` weighs them. */

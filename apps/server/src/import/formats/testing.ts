@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { sumOf } from '@savings-rate/domain/common/money';
 import type { AccountType } from '@savings-rate/domain/records/banking';
 import { withAnswers, type Answers } from './answers';
-import { readStatements } from './read';
+import { readTextFile } from './read';
 import { spanOf, type Statement } from './statement';
 
 /** Pending rows are left out. */
@@ -26,7 +26,7 @@ export const FIXTURES = Object.entries(
 );
 
 export function read(content: Buffer | string, type?: AccountType, answers: Answers = {}): Statement[] {
-  return readStatements(Buffer.from(content)).map((own) =>
+  return readTextFile(Buffer.from(content)).map((own) =>
     withAnswers(own, answers, { type: own.type ?? type }),
   );
 }

@@ -63,7 +63,7 @@ export function isBarePayment(description: string): boolean {
 
 /** Not "New Balance" alone, which sells shoes. */
 const BALANCE_LINE =
-  /^(?:(?:beginning|opening|starting|previous|ending|closing|final|current|daily(?: ledger)?) bal(?:ance)?\b(?: as of| on\b| at\b|\W*$|\W*\d)|new balance as of|balance(?: (?:brought |carried )?forward| as of|\W*$)|solde (?:d.ouverture|de (?:cl[oô]ture|fermeture)|initial|final|pr[ée]c[ée]dent|report[ée]|au ))/i;
+  /^(?:(?:beginning|opening|starting|previous|ending|closing|final|current|daily(?: ledger)?) bal(?:ance)?\b(?: as of| on\b| at\b|\W*$|\W*\d)|new balance as of|reconciliation balance adjustment|balance(?: (?:brought |carried )?forward| as of|\W*$)|solde (?:d.ouverture|de (?:cl[oô]ture|fermeture)|initial|final|pr[ée]c[ée]dent|report[ée]|au ))/i;
 const TOTALS_LINE =
   /^(?:(?:grand |sub-? ?|transactions? )?totals?|totaux|sous-total|sum|somme|net|(?:new )?balance|solde)\b/i;
 

@@ -1,4 +1,4 @@
-import { isAmount } from '../amounts';
+import { decimalMarkOf, isAmount } from '../amounts';
 import { readDate, readDateCell } from '../dates';
 import { missingColumn, noTransactions } from '../refusals';
 import { headerWords, rolesOf, type Role } from './headers';
@@ -25,6 +25,7 @@ export interface Shape {
 const HEADER_SEARCH_LINES = 100;
 const SAMPLE_ROWS = 300;
 const MOST_TYPE_WORDS = 3;
+const MOST_SPENDERS = 4;
 const MONEY: readonly Role[] = ['amount', 'out', 'in'];
 const TEXT: readonly Role[] = ['description', 'memo', 'note', 'party', 'type', 'category'];
 const CURRENCY = /^(?:USD|CAD|EUR|GBP|AUD|MXN)$/;
@@ -78,6 +79,12 @@ function mostly(cells: readonly string[], fits: (cell: string) => unknown): bool
 function checkedRole(role: Role | undefined, name: string, cells: readonly string[]): Role | undefined {
   const hasWords = mostly(cells, (cell) => /\p{L}/u.test(cell) && !isAmount(cell));
   if (!role) return mostly(cells, (cell) => cell.length > 1 && plainDirection(cell)) ? 'type' : undefined;
+  if (
+    role === 'description' &&
+    mostly(cells, (cell) => /^\W*\d[\d,. ]*\W*$/.test(cell) && isAmount(cell)) &&
+    cells.some(decimalMarkOf)
+  )
+    return undefined;
   const isWordFor = role === 'amount' ? (cell: string) => /^\p{L}+$/u.test(cell) : plainDirection;
   if (MONEY.includes(role) && hasWords && mostly(cells, isWordFor)) return 'type';
   if (role === 'description' && /^(?:details|transaction|operation)$/.test(name)) {
@@ -94,6 +101,27 @@ function checkedRole(role: Role | undefined, name: string, cells: readonly strin
 
 function add(columns: Columns, role: Role, at: number): void {
   (columns[role] ??= []).push(at);
+}
+
+/** Of several columns that describe a row, puts the one that names the payee first. */
+function rankDescriptions(columns: Columns, names: readonly string[], cellsAt: readonly string[][]): void {
+  const { description: all = [] } = columns;
+  if (all.length < 2) return;
+  const named = (words: RegExp): number | undefined => all.find((at) => words.test(names[at] ?? ''));
+  const varietyOf = (at = -1): number => new Set(cellsAt[at]).size;
+  // Beside a description, a column called Transaction holds the bank's word for the kind of row.
+  const kind = named(/^transaction$/);
+  if (kind !== undefined) add(columns, 'type', kind);
+  const texts = all.filter((at) => at !== kind);
+  // Beside the bank's own text stands an app's short form of it, which counts only where the bank's is blank.
+  const original = named(/^original /);
+  // A name that hardly changes from row to row is the spender's.
+  const name = named(/^(?:name|nom|payee name)$/);
+  const isPayee = varietyOf(name) > MOST_SPENDERS || varietyOf(name) * 2 > varietyOf(texts[0]);
+  const first = original ?? (isPayee ? name : undefined) ?? texts[0] ?? 0;
+  const others = texts.filter((at) => at !== first);
+  columns.description = original === undefined ? [first, ...others] : [first];
+  if (original !== undefined) columns.note = [...others, ...(columns.note ?? [])];
 }
 
 function namedColumns(header: readonly string[], cellsAt: readonly string[][]): Columns {
@@ -119,14 +147,9 @@ function namedColumns(header: readonly string[], cellsAt: readonly string[][]): 
       unused: [...(columns.unused ?? []), ...columns.fee],
       fee: undefined,
     });
-  columns.description?.sort(preferring(/^(?:transaction )?description|^payee/));
   columns.type?.sort(preferring(/type/));
-  // Beside a description, a column called Transaction holds the bank's word for the kind of row.
-  const kind = columns.description?.find((at, rank) => rank > 0 && names[at] === 'transaction');
-  if (kind !== undefined) {
-    columns.description = columns.description?.filter((at) => at !== kind);
-    add(columns, 'type', kind);
-  }
+  columns.description?.sort(preferring(/^(?:transaction )?description|^payee/));
+  rankDescriptions(columns, names, cellsAt);
   return columns;
 }
 
@@ -165,6 +188,7 @@ function addGuesses(columns: Columns, cellsAt: readonly string[][], hasHeader: b
     for (const at of free((cell) => UNNAMED_TYPE.test(cell))) add(columns, 'type', at);
   }
   const isUnnamed = !MONEY.some((role) => columns[role]);
+  const isSideUnnamed = isUnnamed || !(columns.out ?? columns.in);
   if (isUnnamed) Object.assign(columns, guessMoneyColumns(cellsAt, Object.values(columns).flat()));
   else Object.assign(columns, guessOtherSide(cellsAt, columns));
   if (!columns.description && !columns.memo && !columns.party) {
@@ -177,7 +201,7 @@ function addGuesses(columns: Columns, cellsAt: readonly string[][], hasHeader: b
     if (texts.length > 0)
       columns.description = [...(columns.note ?? []), ...(varied.length > 0 ? varied : longest)];
   }
-  return isUnnamed && columns.out !== undefined;
+  return isSideUnnamed && columns.out !== undefined;
 }
 
 /** Where the transactions of a table start, and what each column holds. */

@@ -63,7 +63,7 @@ function fundingOf(cells: readonly string[], columns: Columns, cents: Cents): st
 /** The transactions of a table. Titles, totals and balances are passed over; any other odd line is refused. */
 export function entriesOf(shape: Shape, separator: string): CsvRow[] {
   const { body, columns, header } = shape;
-  const money = moneyReader(shape);
+  const money = moneyReader(shape, separator);
   const headerLine = header?.map(headerWords).join();
   const pendingFlagAt = header?.findIndex((name) => /^(?:is\W?)?pending$/i.test(name)) ?? -1;
   const dates = new Map<string, DateReadings | undefined>();

@@ -74,7 +74,7 @@ const WORDS: readonly [Role, RegExp][] = [
   ['amount', /amount|montant|^(?:amt|cad|usd|value|valeur|total|net|gross|sum|somme)\b/],
   [
     'description',
-    /desc|payee|merchant|marchand|commercant|narrat|particulars|libelle|beneficiaire|vendor|\bname$|^nom$|^(?:transaction )?details?$|^(?:transactions?|operation|activity)$/,
+    /desc|original statement|payee|merchant|marchand|commercant|narrat|particulars|libelle|beneficiaire|vendor|\bname$|^nom$|^(?:transaction )?details?$|^(?:transactions?|operation|activity)$/,
   ],
   ['memo', /memo|message|detail|info/],
   // Often a person's own remarks, so they count only where the bank says nothing.
@@ -92,7 +92,9 @@ export function rolesOf(header: readonly string[]): (Role | undefined)[] {
   const roles = words.map((name) => WORDS.find(([, pattern]) => pattern.test(name))?.[0]);
   // Payments stand opposite a card's charges, and opposite a bank account's deposits.
   const payments = words.findIndex((name) => /^(?:payments?|paiements?)(?: amount)?$/.test(name));
-  if (payments >= 0) roles[payments] = roles.includes('out') ? 'in' : 'out';
+  if (payments >= 0)
+    roles[payments] =
+      roles.includes('out') || (roles.includes('amount') && !roles.includes('in')) ? 'in' : 'out';
   return roles;
 }
 

@@ -37,10 +37,13 @@ function fillsBothSides(cells: readonly string[], columns: Columns): boolean {
 }
 
 /** Reads a row's sums by the habits of the whole table. */
-export function moneyReader(shape: Shape): MoneyReader {
+export function moneyReader(shape: Shape, separator: string): MoneyReader {
   const { body, columns } = shape;
   const sums = [columns.amount, columns.out, columns.in, columns.balance].flatMap((own) => own ?? []);
-  const mark = decimalMarkIn(body, ({ cells }) => sums.map((at) => cells[at] ?? ''));
+  // Files are separated by semicolons because their commas are decimal.
+  const mark =
+    decimalMarkIn(body, ({ cells }) => sums.map((at) => cells[at] ?? '')) ??
+    (separator === ';' ? ',' : undefined);
   const sides = columns.amount
     ? [{ columns: columns.amount, direction: 0, usual: 0 }]
     : [

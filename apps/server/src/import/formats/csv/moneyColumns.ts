@@ -93,14 +93,23 @@ export function guessMoneyColumns(cellsAt: readonly string[][], taken: readonly 
   return !best || (best.score === 0 && second) ? {} : best.columns;
 }
 
-/** Where a header names only money out or only money in, the unnamed column that fills the other rows. */
+/**
+ * Where a header names one column of money and some rows leave it empty, the column that fills those rows is
+ * the other side. Beside a plain "Amount", one that no word places is money in: `Amount,Payback`.
+ */
 export function guessOtherSide(cellsAt: readonly string[][], columns: Columns): Columns {
-  const named = columns.out ?? columns.in;
-  if (!named || columns.amount || (columns.out && columns.in)) return {};
-  const taken = Object.values(columns).flat();
+  const { amount, out, in: into } = columns;
+  const named = amount ?? out ?? into ?? [];
+  if (out && into) return {};
+  const sides = amount ? (out ?? into ?? []) : [];
+  const taken = Object.values(columns)
+    .flat()
+    .filter((at) => !sides.includes(at));
   const isNamedRow = (row: number): boolean => named.some((at) => readAmount(cellsAt[at]?.[row] ?? '', '.'));
   const other = cellsAt
     .flatMap((cells, at) => (taken.includes(at) ? [] : numbersIn(cells, at)))
     .find((own) => isUsed(own) && own.values.every((cents, row) => !cents || !isNamedRow(row)));
-  return other ? { [columns.out ? 'in' : 'out']: [other.at] } : {};
+  if (!other) return {};
+  const isNamedIn = amount ? out?.includes(other.at) : into !== undefined;
+  return { amount: undefined, out: isNamedIn ? [other.at] : named, in: isNamedIn ? named : [other.at] };
 }

@@ -20,13 +20,17 @@ const SAMPLE_LENGTH = 20_000;
 const SAMPLE_LINES = 60;
 const MOST_COLUMNS = 100;
 /** Room for titles, headers and totals. The transactions themselves are counted later. */
-const MOST_LINES = MAX_FILE_ROWS + 1000;
+export const MOST_LINES = MAX_FILE_ROWS + 1000;
 /** Spreadsheets keep a cell as text by writing `="0123"` or `'0123`. */
 const KEPT_AS_TEXT = /^="(.*)"$|^'([^']*)'?$/s;
 
 function cleanCell(cell: string): string {
   const text = cell.trim();
   return text.startsWith("'") || text.startsWith('=') ? text.replace(KEPT_AS_TEXT, '$1$2') : text;
+}
+
+export function cleanCells(cells: readonly string[]): string[] {
+  return cells.slice(0, MOST_COLUMNS).map(cleanCell);
 }
 
 /** Papa Parse only sees a quote that comes straight after the separator. */
@@ -45,13 +49,13 @@ function separatorOf(text: string): string {
   const scores = SEPARATORS.map((delimiter) => {
     const options = { delimiter, newline: '\n' as const, preview: SAMPLE_LINES, skipEmptyLines: true };
     const rows = Papa.parse<string[]>(withoutPadding(sample, delimiter), options).data;
-    const found = rows.filter((cells) => looksLikeTransaction(cells.slice(0, MOST_COLUMNS).map(cleanCell)));
+    const found = rows.filter((cells) => looksLikeTransaction(cleanCells(cells)));
     return found.length * SAMPLE_LINES + rows.filter((cells) => cells.length > 2).length;
   });
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-export function readTable(original: string): Table {
+export function tableIn(original: string): Table {
   const unified = original.replace(/\r{1,2}\n|\r/g, '\n').replaceAll('\0', '');
   const separator = separatorOf(unified);
   const lines: Line[] = [];
@@ -64,7 +68,7 @@ export function readTable(original: string): Table {
       for (const cell of data) if (cell.includes('\n')) breaks += cell.split('\n').length - 1;
       // A stray quote within one line is harmless, but one that runs on swallows the next rows.
       if (errors.some(({ code }) => code === 'MissingQuotes' || breaks > 0)) throw badQuotes(number);
-      const cells = data.slice(0, MOST_COLUMNS).map(cleanCell);
+      const cells = cleanCells(data);
       if (cells.some(Boolean) && lines.push({ number, cells }) > MOST_LINES) throw tooManyRows();
       number += breaks + 1;
     },

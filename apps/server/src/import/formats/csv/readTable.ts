@@ -14,7 +14,7 @@ import { entriesOf, movedNoMoney, type CsvRow } from './entries';
 import { lessFees } from './fees';
 import { currencyInHeader, headerWords } from './headers';
 import { signCluesOf } from './signClues';
-import { readTable } from './table';
+import type { Table } from './table';
 import { withUnpostedRows } from './unposted';
 import { isPay, PENDING_PREFIX } from '../wording';
 
@@ -23,7 +23,7 @@ const MOST_CARDS = 10;
 const LEAST_CARD_SHARE = 0.9;
 /** BMO starts a description with the kind of row: `[DN]`. */
 const KIND_PREFIX = /^\[([A-Z]{2})\]/;
-const CATEGORY_IN_MEMO = /~ Category: (.+)$/;
+const CATEGORY_IN_MEMO = /~ Cat[eé]gor(?:y|ie) ?: (.+)$/;
 const MERCHANT_CODE_IN_MEMO = /^\w*; ?(\d{5});/;
 
 function byAccount(entries: readonly CsvRow[], { columns, layout }: Shape): CsvRow[][] {
@@ -133,7 +133,7 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
     const [prefix = '', kind] = KIND_PREFIX.exec(parts[0] ?? '') ?? [];
     if (kind) parts[0] = parts[0]?.slice(prefix.length) ?? '';
     if (pending) parts[0] = parts[0]?.replace(PENDING_PREFIX, '') ?? '';
-    const memo = cellAt(cells, columns.memo).slice(0, 200);
+    const memo = (parts.length > 1 ? (parts.at(-1) ?? '') : '').slice(0, 200);
     if (!parts.some(Boolean)) {
       parts.push(...partiesOf(entry, shape).filter((name) => name !== holder), cellAt(cells, columns.note));
     }
@@ -198,8 +198,8 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
   };
 }
 
-export function readCsv(text: string): Statement[] {
-  const { lines, separator } = readTable(text);
+/** The accounts in a CSV file or a spreadsheet's sheet. */
+export function readTable({ lines, separator }: Table): Statement[] {
   const shape = shapeOf(lines);
   const entries = entriesOf(shape, separator);
   const dates = dateOrderOf(entries, shape.layout.monthFirst === true);
