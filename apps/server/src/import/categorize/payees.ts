@@ -1,63 +1,69 @@
-import type { Reason } from '@savings-rate/domain/records/transaction';
-import { says, type Entry } from './entry';
-import { fold } from './text/words';
+import type { Cue } from './text/lexicon';
+import type { Text } from './text/read';
+import { STRENGTH } from './text/trade';
+import { keyOf } from './text/words';
 
-/** Rows whose other words are a branch, a place or a number, and never a counterparty. */
-const NAMELESS = new Set<Reason>(['cash', 'cheque', 'deposit']);
-/** Rows between the user and the bank, which the bank's wording names best. */
-const WITH_THE_BANK = new Set<Reason>(['fee', 'interest', 'reward', 'card_payment_received']);
+/** A row as its bank gives it. The payee depends on nothing that is guessed about it. */
+interface Said {
+  description: string;
+  isOut: boolean;
+  /** The text's cues and those of the bank's type of row. */
+  cues: readonly Cue[];
+}
+
+export interface Payee {
+  /** The counterparty for people to read, or else what the bank calls the row. */
+  payee: string;
+  /** The same from row to row. Wording that names no one has none. */
+  payeeKey: string | undefined;
+}
+
 /** One institution can hold the user's card, loan and savings, and a lesson on one says nothing of the others. */
-const PRODUCTS: Partial<Record<Reason, string>> = {
-  unlinked_card: 'card',
-  loan_payment: 'loan',
-  own_savings: 'savings',
-};
-/** The rest of such a row is the machine's number and street. */
-const MACHINE = /\bA[TB]M\b/i;
-const NAMES_ACCOUNT = new Set<Reason>([
-  'unlinked_card',
-  'loan_payment',
-  'bank_transfer',
-  'own_savings',
-  'borrowing',
-]);
+const PRODUCTS: readonly [string, Cue[]][] = [
+  ['loan', ['loan', 'mortgage']],
+  ['line', ['lineOfCredit']],
+  ['savings', ['savings', 'investments', 'retirement']],
+  ['card', ['creditCard', 'card', 'payment']],
+];
 
-function isWithTheBank(entry: Entry): boolean {
-  const { guess, text } = entry;
-  if (text.isKnownName && !text.trade && guess.reason !== 'card_payment_received') return false;
-  return (
-    WITH_THE_BANK.has(guess.reason) ||
-    (guess.reason === 'refund' && guess.categoryId === 'bills' && says(entry, 'fee'))
-  );
-}
+export function findPayee(text: Text, { description, isOut, cues }: Said): Payee {
+  const says = (...wanted: Cue[]): boolean => wanted.some((cue) => cues.includes(cue));
+  const { label, isKnownName, isGenericName } = text;
 
-/** The counterparty in a form that stays the same from row to row. Call it on the first guess. */
-export function payeeKeyOf(entry: Entry): string | undefined {
-  const { text, guess, isOut } = entry;
-  if (NAMELESS.has(guess.reason)) return undefined;
-  if (isWithTheBank(entry)) return fold(text.label).toLowerCase() || undefined;
-
-  const name = text.nameKey;
-  if (NAMES_ACCOUNT.has(guess.reason)) {
-    // Beside a name, a masked number is as likely a reference that changes each time.
-    const digits = text.isKnownName && !says(entry, 'bank') ? [] : text.accountDigits;
-    return [name, PRODUCTS[guess.reason], ...digits].filter(Boolean).join(' ') || undefined;
-  }
-  if (name) return name;
+  const namesFirm =
+    isKnownName ||
+    (text.trade?.strength ?? 0) >= STRENGTH.laterTrade ||
+    (text.hasOwnWords && says('payroll', 'bonus', 'peer'));
+  const isWithTheBank =
+    !namesFirm && (says('fee') || (says('interest', 'reward') && !says('purchase') && !text.looksLikeShop));
   // Emptying a wallet is one thing each time, but each payment from it goes to someone else.
-  const isOneSource = guess.reason === 'pay' || (!isOut && says(entry, 'wallet'));
-  return isOneSource ? fold(text.label).toLowerCase() : undefined;
+  const isFromWallet = !isOut && !text.name && says('wallet');
+  if (isWithTheBank || isFromWallet) return { payee: label, payeeKey: keyOf(label).toLowerCase() };
+
+  // The other words of a row of cash are a branch or a street.
+  if (says('cash') && !says('purchase', 'transfer', 'payroll')) {
+    const machine = /\bA[TB]M\b/i.exec(description)?.[0].toUpperCase();
+    return { payee: machine ? `${machine} ${isOut ? 'Withdrawal' : 'Deposit'}` : label, payeeKey: undefined };
+  }
+  if (isGenericName && says('cheque', 'thanks')) {
+    const number = isOut ? /(?<!\/)\b\d{1,6}\b(?!\/)/.exec(description) : null;
+    return { payee: [label, number].join(' ').trim(), payeeKey: undefined };
+  }
+
+  const isInstitution = isKnownName && says('bank', 'issuer', 'storeCard') && !says('purchase');
+  const product = isInstitution ? PRODUCTS.find(([, words]) => says(...words))?.[0] : undefined;
+  // Beside a name, a masked number is as likely a reference that changes each time.
+  const digits = isGenericName || says('bank') ? text.accountDigits : [];
+  // "Canada" alone does not say which benefit it is.
+  const saysTooLittle = isGenericName || (text.name === 'Canada' && says('government'));
+  return {
+    payee: saysTooLittle ? label : text.name,
+    payeeKey: [text.nameKey, product, ...digits].filter(Boolean).join(' ') || undefined,
+  };
 }
 
-/** The counterparty for people to read. Call it on the first guess. */
-export function payeeOf(entry: Entry): string {
-  const { text, guess } = entry;
-  if (guess.reason === 'cheque')
-    return [text.label, /\d{1,6}\b/.exec(entry.row.description)].join(' ').trim();
-  const machine = NAMELESS.has(guess.reason) ? MACHINE.exec(entry.row.description)?.[0] : undefined;
-  if (machine) return `${machine.toUpperCase()} ${entry.isOut ? 'Withdrawal' : 'Deposit'}`;
-  if (NAMELESS.has(guess.reason) || isWithTheBank(entry)) return text.label;
-  // "Canada" alone does not say which benefit it is.
-  const saysTooLittle = text.isGenericName || (text.isAmbiguousName && says(entry, 'government'));
-  return saysTooLittle ? text.label : text.name;
-}
+type Row = Omit<Said, 'description'> & { text: Text; row: { description: string } };
+const payeeOfRow = (entry: Row): Payee =>
+  findPayee(entry.text, { ...entry, description: entry.row.description });
+export const payeeOf = (entry: Row): string => payeeOfRow(entry).payee;
+export const payeeKeyOf = (entry: Row): string | undefined => payeeOfRow(entry).payeeKey;

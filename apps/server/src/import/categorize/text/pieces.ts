@@ -1,95 +1,112 @@
 import grammar from '../knowledge/grammar.json';
-import places from '../knowledge/places.json';
-import { lexicon, type Meaning } from './lexicon';
-import type { Fit } from './phraseTree';
-import { fold, lazily, wordsOf, type Word } from './words';
+import { HEAD, lexicon, type Cue, type Meaning } from './lexicon';
+import { keyOf, keysOf, type Word } from './words';
+
+/** How a phrase was found: as it is, with more letters stuck to it, cut off, or as its first words only. */
+type Fit = 'whole' | 'glued' | 'cut' | 'firstWords';
 
 /** A known phrase of a description, or one unknown word or code. */
 export interface Piece extends Word {
   meaning: Meaning | undefined;
   fit: Fit;
-  /** The spaces and punctuation before it. */
-  gap: string;
 }
 
-export const setOf = (list: string[]): (() => Set<string>) => lazily(() => new Set(list.map(fold)));
-const regions = setOf(places.regions);
-const wordlikeRegions = setOf(places.wordlikeRegions);
-const trailers = setOf(places.trailers);
-const townPrefixes = setOf(places.townPrefixes);
+/** The fewest letters that it takes to recognise a phrase that is not whole, and the least share of it. */
+const TOLERANCE: Record<'brand' | 'cue' | 'name' | 'trade' | 'leaning', Partial<Record<Fit, number[]>>> = {
+  brand: { glued: [6], cut: [6, 0.6], firstWords: [8, 0.35] },
+  // A short name starts too many other words: "Discovery", "Revolution".
+  cue: { glued: [10], cut: [7, 0.6] },
+  name: { cut: [6, 0.6] },
+  trade: { glued: [5], cut: [4, 0.5] },
+  leaning: { cut: [4, 0.5] },
+};
+const FIELD_NAMES = keysOf(grammar.fieldNames);
 
-const fieldNames = setOf(grammar.fieldNames);
-const FIELD_NAME: Meaning = { spelling: '', cues: ['noise'], role: 'wording' };
-const HOLDER_FIELD: Meaning = { spelling: '', cues: ['holder'], role: 'wording' };
+export const hasCue = (piece: Piece | undefined, cue: Cue): boolean =>
+  piece?.meaning?.cues.includes(cue) ?? false;
 
-/** After the company's field, "NAME:" is the account holder's. */
-const fieldOf = ({ key, start }: Word, description: string): Meaning =>
-  key === 'NAME' && description.lastIndexOf('CO:', start) >= 0 ? HOLDER_FIELD : FIELD_NAME;
+function isTolerated({ key, cues, source, role, isAmbiguous }: Meaning, fit: Fit, letters: number): boolean {
+  const kind = cues.length > 0 && (source !== 'brand' || fit === 'firstWords') ? 'cue' : source;
+  const [fewest = Infinity, share = 0] = (kind && TOLERANCE[kind][fit]) ?? [];
+  return letters >= fewest && letters >= share * key.length && !isAmbiguous && !(fit === 'glued' && role);
+}
 
-export function piecesOf(description: string): Piece[] {
-  const words = wordsOf(description);
-  const pieces: Piece[] = [];
-  let previousEnd = 0;
-  for (let index = 0, word = words[0]; word; word = words[index]) {
-    const isField = description[word.end] === ':' && fieldNames().has(word.key);
-    // Spaces do not matter to a phrase, so French "à" would make a name of "Virement à MC 2".
-    const isLink = word.key === 'A' && pieces.some(({ meaning }) => meaning?.cues.includes('transfer'));
-    const match = isField ? undefined : lexicon().matchAt(isLink ? words.slice(0, index + 1) : words, index);
-    const next = index + (match?.wordCount ?? 1);
-    let { key, end } = word;
-    for (index += 1; index < next; index += 1) {
-      key += words[index]?.key ?? '';
-      end = words[index]?.end ?? end;
+/** "Checks" and "Chases" are not what their singulars are. */
+const hasPlural = ({ key, source, role }: Meaning): boolean =>
+  key.length > 3 && !!source && source !== 'name' && !role;
+
+function endsAtWord({ spelling }: Meaning, letters: number): boolean {
+  let count = 0;
+  return spelling.split(/[ -]/).some((word) => (count += keyOf(word).length) === letters);
+}
+
+/** The phrase that covers the most words from one on. `ends` says where each word ends in `letters`. */
+function matchAt(
+  letters: string,
+  ends: readonly number[],
+  first: number,
+): [Meaning, Fit, last: number] | undefined {
+  const from = ends[first - 1] ?? 0;
+  let best: [Meaning, Fit, number] | undefined;
+  let bestRank = 0;
+  for (let head = 1; head <= HEAD; head += 1) {
+    for (const meaning of lexicon().get(letters.slice(from, from + head)) ?? []) {
+      const { key } = meaning;
+      let shared = head;
+      while (shared < key.length && key[shared] === letters[from + shared]) shared += 1;
+      let last = first;
+      while ((ends[last] ?? Infinity) < from + shared) last += 1;
+      const extra = (ends[last] ?? 0) - from - shared;
+      const isPlural = extra === 1 && letters[from + shared] === 'S';
+      const isWhole = shared === key.length && (extra === 0 || (isPlural && hasPlural(meaning)));
+      const isGlued =
+        shared === key.length && extra > 0 && !isPlural && from + shared - (ends[last - 1] ?? 0) >= HEAD - 1;
+      if (extra > 0 && !isWhole && !isGlued) last -= 1;
+      const kept = Math.min(shared, (ends[last] ?? 0) - from);
+      // A whole phrase counts for three letters more, and of two cut ones the shorter is likelier.
+      const rank = kept + (isWhole ? 3 : isGlued ? 1 : -key.length / 100);
+      if (rank <= bestRank) continue;
+      const fit = isWhole ? 'whole' : isGlued ? 'glued' : endsAtWord(meaning, kept) ? 'firstWords' : 'cut';
+      if (isWhole || isTolerated(meaning, fit, kept)) [best, bestRank] = [[meaning, fit, last], rank];
     }
+  }
+  return best;
+}
+
+export function piecesOf(description: string, words: readonly Word[]): Piece[] {
+  // Phrases are found letter by letter, so that spaces and "and" do not matter.
+  let letters = '';
+  const ends = words.map(({ key }) => (letters += key === 'AND' ? '' : key).length);
+  const pieces: Piece[] = [];
+  for (let index = 0, word = words[0]; word; word = words[(index += 1)]) {
+    const { key, start, end, gap, isCode } = word;
+    // Before a number, INV is an invoice and no investment.
+    if ((description[end] === ':' && FIELD_NAMES.has(key)) || (key === 'INV' && words[index + 1]?.isCode)) {
+      pieces.push({
+        ...word,
+        meaning: { key, spelling: key, cues: ['noise'], role: 'wording' },
+        fit: 'whole',
+      });
+      continue;
+    }
+    // French "à" would make a name of "Virement à MC 2".
+    const isLink = key === 'A' && pieces.some((piece) => hasCue(piece, 'transfer'));
+    const isSkipped = key === 'AND' || (/^\d/.test(key) && gap.includes('#'));
+    const match = isSkipped
+      ? undefined
+      : matchAt(isLink ? letters.slice(0, ends[index]) : letters, ends, index);
+    const [meaning, fit = 'whole', last = index] = match ?? [];
+    const whole = match ? letters.slice(ends[index - 1] ?? 0, ends[last]) : key;
     pieces.push({
-      key,
-      start: word.start,
-      end,
-      isCode: word.isCode && !match,
-      meaning: isField ? fieldOf(word, description) : match?.value,
-      fit: match?.fit ?? 'whole',
-      gap: description.slice(previousEnd, word.start),
+      key: whole,
+      start,
+      end: words[last]?.end ?? end,
+      gap,
+      isCode: isCode && !match,
+      meaning,
+      fit,
     });
-    previousEnd = end;
+    index = last;
   }
   return pieces;
-}
-
-export function isRegion({ key }: Piece): boolean {
-  return regions().has(key);
-}
-
-function couldBeTown({ key, isCode, meaning, fit }: Piece): boolean {
-  if (isCode || key === 'OF') return false;
-  if (!meaning || meaning.role === 'city' || fit !== 'whole') return true;
-  return meaning.cues.length === 0 && meaning.source !== 'trade' && meaning.source !== 'brand';
-}
-
-/** Where "OAKLAND CA" and what follows it begins, or -1. */
-export function findLocation(pieces: readonly Piece[], nameStart: number): number {
-  const isTrailer = (piece: Piece): boolean =>
-    piece.isCode || trailers().has(piece.key) || piece.meaning?.cues[0] === 'purchase';
-  const at = pieces.findLastIndex((piece) => !isTrailer(piece));
-  const region = pieces[at];
-  const town = pieces[at - 1];
-  if (!region || !town || at <= nameStart) return -1;
-  if (region.meaning?.role === 'city') return /\b(OF|DE)$/.test(town.meaning?.spelling ?? town.key) ? -1 : at;
-  if (!isRegion(region)) return -1;
-  // After a number, a town can be all that is left of a row that names no one.
-  const isAllLeft = at - 1 === nameStart && pieces[at - 2]?.isCode === true;
-  if (
-    isAllLeft
-      ? couldBeTown(town) && (town.gap === '' || town.meaning?.role === 'city')
-      : town.meaning?.role === 'city' && at - 1 > nameStart
-  )
-    return at - 1;
-
-  const hasTown = at - 1 > nameStart && couldBeTown(town);
-  if (wordlikeRegions().has(region.key)) {
-    const isLast = at === pieces.length - 1;
-    const isCompany = region.key === 'CO' && at - nameStart < 3;
-    if (!isLast || isCompany || !(hasTown || town.isCode)) return -1;
-  }
-  if (!hasTown) return town.isCode ? at : -1;
-  return at - 2 > nameStart && townPrefixes().has(pieces[at - 2]?.key ?? '') ? at - 2 : at - 1;
 }

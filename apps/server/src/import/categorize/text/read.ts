@@ -1,11 +1,13 @@
 import { LRUCache } from 'lru-cache';
 import people from '../knowledge/people.json';
-import { DIRECTION, findAccounts, hasCardNumber } from './accounts';
-import { wordsIn, type Cue } from './lexicon';
-import { findNameStart, labelOf, nameAt, spell } from './payee';
-import { findLocation, isRegion, piecesOf, setOf, type Piece } from './pieces';
-import { findTrade, isFirstWordsOnly, STRENGTH, tradeOfShape, type Trade } from './trade';
-import { fold, lazily } from './words';
+import { digitsOf, DIRECTION, findAccounts, labelOf } from './label';
+import { inCommonLayout } from './layouts';
+import type { Cue } from './lexicon';
+import { findNameStart, nameIn, readable } from './name';
+import { hasCue, piecesOf, type Piece } from './pieces';
+import { findPlace, withoutTown } from './place';
+import { findTrade, STRENGTH, tradeOfShape, type Trade } from './trade';
+import { keyOf, keysOf, wordsOf } from './words';
 
 /** All that a description tells by itself. */
 export interface Text {
@@ -26,6 +28,8 @@ export interface Text {
   hasLoneMoneyWord: boolean;
   /** The name is an institution's and also an ordinary word or a person's. */
   isAmbiguousName: boolean;
+  /** A broker's word stands in a longer name: "Vanguard Partners". In a shop's, it gives no cue either. */
+  isNamesake: boolean;
   isPerson: boolean;
   /** Sent to or by two or three words that mean nothing to us, as most people's names do. */
   couldBePerson: boolean;
@@ -40,127 +44,120 @@ export interface Text {
   hasDirection: boolean;
   /** The last digits of the accounts that it names. */
   accountDigits: readonly string[];
-
   /** Unknown words after the name, where direct deposits and debits put the account's holder. */
   otherKeys: readonly string[];
 }
 
-const CACHED_DESCRIPTIONS = 20_000;
 /** No bank says anything useful later than this. */
 const LONGEST_READ = 240;
-const DIGIT = /\d/;
-const DATE = /\d\d\/\d\d/g;
-const REFERENCE = /\b[a-z]*\d+[a-z]+\d\w*|\d{4,}/gi;
-const BLANK = '0000';
+const DATE_OR_REFERENCE = /\d\d(?=\/\d\d)|(?<=\d\d\/)\d\d|\b[a-z]*\d+[a-z]+\d\w*|\d{4,}/gi;
+const GIVEN_NAMES = keysOf(people.givenNames);
+const POT_NAMES = keysOf(people.potNames);
+const SAVING_CUES: readonly Cue[] = ['savings', 'likelySavings', 'investments', 'retirement'];
+const MONEY_CUES: readonly Cue[] = [...SAVING_CUES, 'broker', 'loan', 'lineOfCredit'];
 
-const BARE_PURCHASE = /^PURCH(ASE)?$/;
-const SENT_OR_RECEIVED = /^(SENT|RECEIVED|ENVOYE|RECU)$/;
-const MONEY_CUES = new Set<Cue>([
-  'broker',
-  'savings',
-  'likelySavings',
-  'investments',
-  'retirement',
-  'loan',
-  'lineOfCredit',
-]);
-const SENDING_CUES = new Set<Cue>(['transfer', 'wallet', 'payment']);
-
-const givenNames = setOf(people.givenNames);
-const potNames = setOf(people.potNames);
+const anyHas = (pieces: readonly Piece[], ...cues: Cue[]): boolean =>
+  pieces.some(({ meaning }) => meaning?.cues.some((cue) => cues.includes(cue)));
+const isGeneric = ({ meaning }: Piece): boolean =>
+  !!meaning &&
+  meaning.role !== 'city' &&
+  meaning.cues[0] !== 'school' &&
+  (meaning.cues.length > 0 || !!meaning.role);
 const couldBeInName = ({ key, meaning, fit }: Piece): boolean =>
-  (!meaning || fit !== 'whole' || meaning.role === 'city') && !potNames().has(key);
-const isAddressing = ({ key }: Piece): boolean => DIRECTION.test(key) || SENT_OR_RECEIVED.test(key);
-const hasCue = (piece: Piece | undefined, cue: Cue): boolean => piece?.meaning?.cues.includes(cue) ?? false;
+  (!meaning || fit !== 'whole' || meaning.role === 'city') && !POT_NAMES.has(key);
 
-/** "Vanguard Cleaning" and "Dave Doe" are not the institutions whose names they hold. */
-function isNamesake(piece: Piece, name: readonly Piece[], isAtShop: boolean): boolean {
-  const { meaning } = piece;
-  if (!meaning?.name || meaning.source === 'brand') return false;
-  // Some banks print the name a second time.
-  const at = name.findIndex((own) => own.meaning === meaning);
-  if (at < 0) return meaning.isAmbiguous === true && piece.start > (name[0]?.start ?? 0);
-  const next = name[at + 1];
-  const goesOn = next !== undefined && !next.meaning?.cues.length && !next.meaning?.role;
-  if (meaning.isAmbiguous) return at > 0 || goesOn || (isAtShop && meaning.cues[0] !== 'advance');
-  if (isAtShop && meaning.cues[0] === 'broker') return at > 0 || goesOn;
-  return (
-    goesOn && next.meaning?.source === 'trade' && next.fit === 'whole' && meaning.cues[0] !== 'insurance'
+/** "Vanguard Cleaning" and "Dave Doe" are not the institutions whose names they hold, nor is shop 529 a plan. */
+function isMistaken(piece: Piece, name: readonly Piece[], isAtShop: boolean): boolean {
+  const { name: institution, source, cues: [cue] = [], isAmbiguous } = piece.meaning ?? {};
+  const hasTrade = name.some(
+    ({ meaning, fit }) => meaning?.source === 'trade' && fit === 'whole' && !meaning.cues.length,
   );
-}
-
-function isGenericWord({ meaning }: Piece): boolean {
-  if (!meaning || meaning.role === 'city' || meaning.cues[0] === 'school') return false;
-  return meaning.cues.length > 0 || meaning.role !== undefined;
+  if (piece.key === '529') return isAtShop || hasTrade || name[0]?.meaning?.source === 'brand';
+  if (!institution || source === 'brand' || cue === 'wallet') return false;
+  // Some banks print the name a second time.
+  const at = name.findIndex((own) => own.meaning === piece.meaning);
+  if (at < 0) return isAmbiguous === true && piece.start > (name[0]?.start ?? 0);
+  const isLonger = at > 0 || (name.length > 1 && !isGeneric(name[1] as Piece));
+  if (isAmbiguous) return isLonger || (isAtShop && cue !== 'advance');
+  return cue === 'broker'
+    ? hasTrade || (isLonger && isAtShop)
+    : hasTrade && at === 0 && isLonger && cue !== 'insurance';
 }
 
 function countMoneyWords(pieces: readonly Piece[]): number {
-  let count = 0;
-  for (const { meaning, fit } of pieces) {
-    if (meaning?.cues.some((cue) => MONEY_CUES.has(cue)))
-      count += fit === 'whole' ? wordsIn(meaning).length : 1;
-  }
-  return count;
+  const found = pieces.filter((piece) => anyHas([piece], ...MONEY_CUES));
+  return found.flatMap(({ meaning, fit }) => (fit === 'whole' ? meaning?.spelling.split(/[ -]/) : '')).length;
 }
 
-function cuesOf(pieces: readonly Piece[], name: readonly Piece[], isAtShop: boolean): Set<Cue> {
-  const cues = new Set<Cue>();
-  for (const piece of pieces) {
-    if (!piece.meaning?.cues.length || isNamesake(piece, name, isAtShop)) continue;
-    for (const cue of piece.meaning.cues) cues.add(cue);
-  }
-  return cues;
+/** A description's pieces, with the account's holder set apart and without its town. */
+function partsOf(description: string): {
+  pieces: Piece[];
+  start: number;
+  holder: Piece[];
+  hasPlace: boolean;
+} {
+  const words = wordsOf(description);
+  let place = findPlace(description, words);
+  let all = piecesOf(description, words.slice(0, place?.at));
+  // People have names like towns'.
+  if (place && anyHas(all, 'peer', 'holder')) [all, place] = [piecesOf(description, words), undefined];
+  const holder = all.splice(all.findIndex((piece) => hasCue(piece, 'holder')) + 1 || all.length);
+  const start = findNameStart(all);
+  const pieces = place?.hasTown || anyHas(all, 'peer') ? all : withoutTown(all, start, place !== undefined);
+  // Two letters alone are as likely part of a name.
+  return { pieces, start, holder, hasPlace: place !== undefined && (place.hasTown || pieces !== all) };
 }
 
 function parse(description: string): Text {
-  const all = piecesOf(description);
-  const holderAt = all.findIndex((piece) => hasCue(piece, 'holder'));
-  const own = holderAt < 0 ? all : all.slice(0, holderAt + 1);
-  const start = findNameStart(own);
-  const lead = own.slice(0, start);
-  const isPeer = lead.some((piece) => hasCue(piece, 'peer'));
-  const location = isPeer ? -1 : findLocation(own, start);
-  const pieces = location < 0 ? own : own.slice(0, location);
-  // A city alone may be the end of any name, such as an employer's.
-  const hasRegion = location >= 0 && own.slice(location).some(isRegion);
-  const name = nameAt(pieces, start, isPeer);
-  const [first] = name;
+  const { pieces, start, holder, hasPlace } = partsOf(description);
+  const lead = pieces.slice(0, start);
+  const isPeer = anyHas(lead, 'peer');
+  const isAtShop = hasPlace || anyHas(lead, 'purchase');
+  const name = nameIn(pieces.slice(start), isPeer, isAtShop);
   const after = pieces.slice(start + name.length);
+  const [first] = name;
+  const { name: knownName, source, cues: ownCues = [], isAmbiguous = false } = first?.meaning ?? {};
+  const spelled = description.slice(first?.start ?? 0, name.at(-1)?.end ?? 0);
 
-  const isSent = isPeer || lead.some((piece) => piece.meaning?.cues.some((cue) => SENDING_CUES.has(cue)));
-  const firstWord = first && fold(/^\S*/.exec(description.slice(first.start))?.[0] ?? '');
-  const isBroker = hasCue(first, 'broker') && first?.meaning?.isAmbiguous !== true;
+  const isSent = anyHas(lead, 'peer', 'transfer', 'wallet', 'payment');
+  const isBroker = ownCues.includes('broker') && !isAmbiguous;
   const isPerson =
-    isSent && givenNames().has(firstWord ?? '') && !isBroker && (isPeer || !first?.meaning?.name);
+    isSent && GIVEN_NAMES.has(keyOf(spelled.split(' ')[0] ?? '')) && !isBroker && (isPeer || !knownName);
   // A person's name is no shop's, but a third word may still be a trade: "Sam Doe Plumbing".
   const telling = isPerson ? pieces.filter((piece) => piece !== first && piece !== name[1]) : pieces;
-  const cues = cuesOf(telling, name, hasRegion || lead.some((piece) => hasCue(piece, 'purchase')));
-  const trade = findTrade(telling, name) ?? (isSent ? undefined : tradeOfShape(description, name));
 
-  const { name: knownName, source, cues: ownCues = [] } = first?.meaning ?? {};
+  const mistaken = telling.filter((piece) => piece.meaning?.cues.length && isMistaken(piece, name, isAtShop));
+  const cues = new Set(
+    telling.flatMap((piece) => (mistaken.includes(piece) ? [] : (piece.meaning?.cues ?? []))),
+  );
+  const trade = findTrade(telling, name) ?? (isSent || !first ? undefined : tradeOfShape(description, name));
+  const strength = trade?.strength ?? 0;
+
+  const isBrand = strength === STRENGTH.brand || (strength === STRENGTH.department && name.length === 1);
+  const isInstitution = ownCues.some((cue) => cues.has(cue));
   const isKnownName =
     !isPerson &&
-    knownName !== undefined &&
-    !(first && isFirstWordsOnly(first)) &&
-    (source === 'brand' || source === 'name'
-      ? (trade?.strength ?? 0) >= STRENGTH.brand &&
-        (trade?.strength !== STRENGTH.department || name.length === 1)
-      : ownCues.some((cue) => cues.has(cue)));
-  const shown = isKnownName ? knownName : spell(description, name);
-  const needsLabel = name.length === 0 || (cues.size > 0 && !cues.has('purchase'));
-  const accounts = findAccounts(cues.has('purchase') ? [] : pieces);
-  const hasOwnWords = !name.every(isGenericWord);
+    !!knownName &&
+    first?.fit !== 'firstWords' &&
+    (source === 'brand' || source === 'name' ? isBrand : isInstitution);
+  const shown = isKnownName ? knownName : readable(spelled);
+  const nameKeys = isKnownName ? [keyOf(knownName)] : name.map(({ key }) => key);
+  const hasOwnWords = !name.every(isGeneric);
   const isGenericName = !isKnownName && !hasOwnWords;
+  const accounts = cues.has('purchase') ? [] : findAccounts(pieces);
+
   // Fund companies print "Purchase" after their name, and tills before it or with a town.
-  if (cues.has('purchase') && location < 0 && hasOwnWords && (trade?.strength ?? 0) < STRENGTH.laterTrade) {
-    const isTills = (piece: Piece): boolean =>
-      hasCue(piece, 'purchase') && !(after.includes(piece) && BARE_PURCHASE.test(piece.key));
-    if (!pieces.some(isTills)) cues.delete('purchase');
-  }
-  if (hasCardNumber(accounts) && !cues.has('savings') && !cues.has('account')) cues.add('card');
+  const isTills = (piece: Piece): boolean =>
+    hasCue(piece, 'purchase') && !(after.includes(piece) && /^PURCH(ASE)?$/.test(piece.key));
+  if (!hasPlace && hasOwnWords && strength < STRENGTH.laterTrade && !pieces.some(isTills))
+    cues.delete('purchase');
+  // Only a card's number has sixteen digits.
+  if (accounts.some(({ key }) => /^X{12}\d{4}$/.test(key)) && !cues.has('savings') && !cues.has('account'))
+    cues.add('card');
   // Some banks call a move between one's own accounts an "eTransfer".
-  if (isGenericName && accounts.size > 0 && name.length > 0 && cues.has('transfer')) cues.delete('peer');
-  const nameKeys = isKnownName ? [fold(knownName)] : name.map(({ key }) => key);
+  if (isGenericName && first && accounts.length > 0 && cues.has('transfer')) cues.delete('peer');
+  const isPurchase = cues.has('purchase') && !cues.has('fee');
+  const wallet = first ? undefined : lead.find((piece) => hasCue(piece, 'wallet'))?.meaning?.name;
   const transferAt = pieces.findIndex((piece) => hasCue(piece, 'transfer'));
   return {
     cues: [...cues],
@@ -171,42 +168,39 @@ function parse(description: string): Text {
     isGenericName,
     hasOwnWords,
     hasLoneMoneyWord: hasOwnWords && cues.size > 0 && !cues.has('product') && countMoneyWords(telling) === 1,
-    isAmbiguousName: first?.meaning?.isAmbiguous === true,
+    isAmbiguousName: isAmbiguous,
+    isNamesake: anyHas(name, 'broker') && hasOwnWords && countMoneyWords(telling) === 1,
     isPerson,
     couldBePerson:
-      isSent && lead.some(isAddressing) && name.length >= 2 && name.length <= 3 && name.every(couldBeInName),
-    label: needsLabel ? labelOf(description, pieces, accounts) : shown,
+      isSent &&
+      [2, 3].includes(name.length) &&
+      name.every(couldBeInName) &&
+      lead.some(({ key }) => DIRECTION.test(key) || /^(SENT|RECEIVED|ENVOYE|RECU)$/.test(key)),
+    label:
+      wallet ?? (first && (cues.size === 0 || isPurchase) ? shown : labelOf(description, pieces, accounts)),
     trade,
     looksLikeShop:
-      hasRegion ||
+      hasPlace ||
       lead.some(({ meaning }) => meaning?.processor !== undefined && meaning.processor !== 'any') ||
       (after[0]?.gap.includes('#') === true && trade !== undefined) ||
       /_[FVM]$/.test(description),
     leadsWithTransfer:
       transferAt >= 0 && (transferAt < start || pieces[transferAt + 1]?.meaning?.role === 'link'),
-    accountDigits: [...accounts.values()],
+    accountDigits: accounts.map(digitsOf),
     hasDirection: pieces.some(
-      ({ key }, at) => DIRECTION.test(key) && (at < start || accounts.has(pieces[at + 1] as Piece)),
+      ({ key }, at) => DIRECTION.test(key) && (at < start || accounts.includes(pieces[at + 1] as Piece)),
     ),
-    otherKeys: (holderAt < 0 ? after : all.slice(holderAt))
+    otherKeys: (holder.length > 0 ? holder : after)
       .filter(({ isCode, meaning }) => !isCode && !meaning?.cues.length)
       .map(({ key }) => key),
   };
 }
 
-const cache = lazily(() => new LRUCache<string, Text>({ max: CACHED_DESCRIPTIONS }));
-
-function readCached(description: string): Text {
-  let text = cache().get(description);
-  if (!text) cache().set(description, (text = parse(description)));
-  return text;
-}
+const texts = new LRUCache<string, Text>({ max: 20_000, memoMethod: (text) => parse(inCommonLayout(text)) });
 
 /** Rows of one payee differ in dates and references. With those blanked, they are read once. */
 export function readDescription(description: string): Text {
-  const kept = description.slice(0, LONGEST_READ);
-  if (!DIGIT.test(kept)) return readCached(kept);
-  const text = readCached(kept.replace(DATE, '0').replace(REFERENCE, BLANK));
-  const needsNumbers = text.accountDigits.length > 0 || text.label.includes('0');
-  return needsNumbers ? readCached(kept) : text;
+  const kept = description.slice(0, LONGEST_READ).trim();
+  const text = texts.memo(kept.replace(DATE_OR_REFERENCE, ({ length }) => '0'.repeat(length)));
+  return text.accountDigits.length > 0 || (text.name || text.label).includes('0') ? texts.memo(kept) : text;
 }

@@ -1,59 +1,36 @@
 /** A run of letters and digits in a description. */
 export interface Word {
-  /** In capitals, without accents or apostrophes. */
   key: string;
   start: number;
   end: number;
+  /** The spaces and punctuation before it. */
+  gap: string;
   /** A number, a reference or masked text. */
   isCode: boolean;
 }
 
-/** French "l'" and "d'" are words of their own. */
-const RUN = /[ldLD](?=['’]\p{L})|[\p{L}\p{M}\d]+(?:['’][\p{L}\p{M}]+)*/gu;
-const PLAIN_WORD = /^[A-Z\d]*$/;
-const LETTER = /\p{L}/u;
-const ASCII = /^[ -~]*$/;
-/** A store number or a town glued to its neighbour: "SHELL40117", "0BROOKLYN". */
-const GLUED = /^(?:([A-Z]{3,4})(\d{3,})|([A-Z]{5,})(\d\w*)|(\d+)([A-Z]{6,}))$/;
-const REFERENCE = /\d|^XXX|^[^AEIOUY]{6,}$/;
+/** An email address; a name or a town glued to a number ("SHELL40117", "0BROOKLYN"); French "l'"; a word. */
+const WORD =
+  /[\w.-]{1,40}@[\w-]+\.\w+|(?!\w*XXX)[A-Z]{3,}(?=\d{3})|(?!\w*XXX)[A-Z]{5,}(?=\d+\b)|\d+(?=[A-Z]{6,}\b)|[ld](?=['’]\p{L})|[\p{L}\p{M}\d]+(?:['’`][\p{L}\p{M}]+)*/giu;
+const CODE = /\d|XXX|^[^AEIOUY]{6,}$/;
 
-/** The form in which text is compared: capitals and digits only. */
-export function fold(text: string): string {
+/** The form in which text is compared: capitals and digits, with no accents. */
+export function keyOf(text: string): string {
   const upper = text.toUpperCase();
-  if (PLAIN_WORD.test(upper)) return upper;
-  if (ASCII.test(upper)) return upper.replace(/[^A-Z\d]/g, '');
-  return foldWords(upper).replace(/[ ,=]/g, '');
-}
-
-/** Folds the words of a list, and keeps the spaces, commas and equals signs between them. */
-export function foldWords(list: string): string {
-  return list
-    .toUpperCase()
+  if (!/[^A-Z\d]/.test(upper)) return upper;
+  return upper
     .normalize('NFD')
     .replaceAll('Œ', 'OE')
-    .replace(/[^A-Z\d ,=]/gu, (other) => (LETTER.test(other) ? other : ''))
-    .replace(/ {2,}/g, ' ');
+    .replace(/[^\p{L}\d]/gu, '');
 }
 
 export function wordsOf(text: string): Word[] {
   const words: Word[] = [];
-  RUN.lastIndex = 0;
-  for (let run = RUN.exec(text); run; run = RUN.exec(text)) {
-    const key = fold(run[0]);
-    const start = run.index;
-    const end = RUN.lastIndex;
-    const isCode = REFERENCE.test(key) || (text[start - 1] === '*' && text[start - 2] === '*');
-    const glued = isCode && !key.startsWith('XXX') ? GLUED.exec(key) : null;
-    const head = glued?.[1] ?? glued?.[3] ?? glued?.[5];
-    if (head === undefined) {
-      words.push({ key, start, end, isCode });
-      continue;
-    }
-    const tail = key.slice(head.length);
-    const cut = end - tail.length;
-    const startsWithCode = glued?.[5] !== undefined;
-    words.push({ key: head, start, end: cut, isCode: startsWithCode });
-    words.push({ key: tail, start: cut, end, isCode: !startsWithCode });
+  for (const { 0: word, index: start } of text.matchAll(WORD)) {
+    const key = keyOf(word);
+    const gap = text.slice(words.at(-1)?.end ?? 0, start);
+    const isCode = (CODE.test(key) && !word.includes('@')) || gap.endsWith('**');
+    words.push({ key, start, end: start + word.length, gap, isCode });
   }
   return words;
 }
@@ -63,3 +40,5 @@ export function lazily<Value>(build: () => Value): () => Value {
   let value: Value | undefined;
   return () => (value ??= build());
 }
+
+export const keysOf = (list: readonly string[]): ReadonlySet<string> => new Set(list.map(keyOf));

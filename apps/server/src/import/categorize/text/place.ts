@@ -1,0 +1,54 @@
+import places from '../knowledge/places.json';
+import towns from '../knowledge/towns.generated.json';
+
+import type { Piece } from './pieces';
+import { keyOf, keysOf, lazily, type Word } from './words';
+
+const REGIONS = keysOf(places.regions);
+const WORDLIKE_REGIONS = keysOf(places.wordlikeRegions);
+const TRAILERS = keysOf(places.trailers);
+/** Card networks cut a town's name here. */
+const TOWN_LENGTH = 13;
+const MOST_TOWN_WORDS = 4;
+
+const townKey = (name: string): string =>
+  keyOf(name.slice(0, TOWN_LENGTH).replace(/^(s)ain(te?)\b|^(f)or(t)\b|^(m)oun(t)\b/i, '$1$2$3$4$5$6'));
+const TOWNS = new Map(
+  Object.entries(towns).map(([region, list]) => [region, lazily(() => new Set(list.map(townKey)))]),
+);
+
+/** Where "QUARTZ HILL CA" and what follows it begins: at the region, when the town is unknown. */
+export function findPlace(
+  description: string,
+  words: readonly Word[],
+): { at: number; hasTown: boolean } | undefined {
+  const at = words.findLastIndex(({ key, isCode }) => !isCode && !TRAILERS.has(key));
+  const [region, before] = [words[at], words[at - 1]];
+  if (!region || !before || !REGIONS.has(region.key) || before.key === 'OF') return undefined;
+  for (let from = Math.max(at - MOST_TOWN_WORDS, 1); from < at; from += 1) {
+    const start = words[from]?.start ?? 0;
+    const isTown =
+      before.start - start < TOWN_LENGTH &&
+      TOWNS.get(region.key)?.().has(townKey(description.slice(start, before.end)));
+    if (isTown) return { at: from, hasTown: true };
+  }
+  // An online shop gives a telephone number or a web address for its town.
+  const isAddress =
+    before.isCode || before.gap === '.' || region.gap.startsWith('.') || words.at(-2)?.key === 'CARD';
+  if (
+    WORDLIKE_REGIONS.has(region.key) &&
+    (!isAddress || /^(ID[:#]|ON \d)/i.test(description.slice(region.start)))
+  )
+    return undefined;
+  return { at, hasTown: before.isCode };
+}
+
+/** Takes off the end a town that no list holds, when a region followed it, or a large city. */
+export function withoutTown(pieces: Piece[], nameStart: number, hasRegion: boolean): Piece[] {
+  const at = pieces.findLastIndex(({ gap, isCode }) => (hasRegion ? /\s/.test(gap) : !isCode));
+  const { meaning, fit } = pieces[at] ?? {};
+  const isTelling = fit === 'whole' && (meaning?.cues.length || meaning?.source === 'trade');
+  const isTown = hasRegion ? !isTelling : meaning?.role === 'city';
+  const isInName = /\b(OF|DE)$/i.test(pieces[at - 1]?.meaning?.spelling ?? pieces[at - 1]?.key ?? '');
+  return isTown && !isInName && at > nameStart ? pieces.slice(0, at) : pieces;
+}
