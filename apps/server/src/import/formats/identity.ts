@@ -9,10 +9,15 @@ const TYPE_WORDS: readonly [AccountType, RegExp][] = [
   ['other', /loan|\bpret|mortgage|hypothe|invest|broker|placement|^(?:cd|cs|pr\d+|ln\d+)$/],
 ];
 
+/** Whole words, and ahead of the others, since some plans are called savings. */
+const RETIREMENT_PLAN =
+  /\b(?:ira|roth|40[13] ?\(?[kb]|tsp|thrift savings|rrsp|reer|rrif|ferr|lira|retirement|retraite)\b(?!.*(?:check|chequ))/;
+
 /** The type that a bank's word or code stands for: `Chequing`, `MONEYMRKT`, `Visa`, `ES1`. */
 export function accountTypeFrom(word: string | undefined): AccountType | undefined {
-  const folded = fold(word ?? '').replaceAll(' ', '');
-  return TYPE_WORDS.find(([, words]) => words.test(folded))?.[0];
+  const folded = fold(word ?? '');
+  if (RETIREMENT_PLAN.test(folded)) return 'other';
+  return TYPE_WORDS.find(([, words]) => words.test(folded.replaceAll(' ', '')))?.[0];
 }
 
 export function accountNumberFrom(written: string | undefined, ownCode?: string): AccountNumber | undefined {

@@ -84,7 +84,6 @@ export interface Statement {
     app?: string;
     /** The only type of account that the layout is known for. */
     layoutType?: AccountType;
-    type?: AccountType;
     currency?: string;
   };
   /** The same for files with the same columns. Answers are remembered by it. */

@@ -98,6 +98,9 @@ export function entriesOf(shape: Shape, separator: string): CsvRow[] {
       isUnderPending ||
       (hasStatus(cells, columns, isPending) && !isWalletTopUp(cellAt(cells, columns.type))) ||
       /^(?:true|yes|y|1)$/i.test(cells[pendingFlagAt] ?? '') ||
+      (columns.status !== undefined &&
+        !cellAt(cells, columns.status) &&
+        cells.some((cell) => /^pending\b/i.test(cell))) ||
       PENDING_PREFIX.test(description) ||
       (!postedDate && isPending(writtenPosted)) ||
       (!date && (isPending(writtenDate) || isPending(description)));

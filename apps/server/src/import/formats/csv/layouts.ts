@@ -40,6 +40,7 @@ const DESJARDINS_MONEY = { out: [7, 11], in: [8, 12, 10, 9] };
 // prettier-ignore
 const LAYOUTS: readonly Layout[] = [
   { bank: 'Chase', ...US, ...CHECKING, header: 'Details,Posting Date,Description,Amount,Type,Balance' },
+  { bank: 'Chase', ...US, ...CHECKING, header: 'Type,Post Date,Description,Amount,Check or Slip #' },
   { bank: 'Apple', ...US, ...CARD, purchases: 'positive', header: 'Transaction Date,Clearing Date,Description,Merchant,Amount (USD)' },
   { bank: 'Chase', ...US, ...CARD, header: 'Transaction Date,Post Date,Description,Category,Type,Amount' },
   { bank: 'Bank of America', ...US, ...CHECKING, header: 'Date,Description,Amount,Running Bal.' },
@@ -64,10 +65,10 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'Navy Federal', ...US, purchases: 'byType', header: 'Posting Date,Amount,Credit Debit Indicator,Type Group' },
   { bank: 'SoFi', ...US, monthFirst: undefined, header: 'Date,Description,Type,Amount,Current balance,Status', only: '' },
   { bank: 'Truist', ...US, purchases: undefined, header: 'Posted Date,Transaction Date,Transaction Type,Check/Serial #' },
-  { bank: 'Venmo', ...US, header: 'Datetime,From,To,Amount (total),Funding Source' },
+  { bank: 'Venmo', ...US, ...CHECKING, header: 'Datetime,From,To,Amount (total),Funding Source' },
   { bank: 'Cash App', ...US, ...CHECKING, wallet: true, header: 'Transaction Type,Net Amount,Asset Type,Asset Price' },
-  { bank: 'PayPal', purchases: 'negative', header: 'Date,Time,TimeZone,Name,Type,Status' },
-  { bank: 'PayPal', purchases: 'negative', header: 'Date,Time,Time Zone,Name,Type,Status' },
+  { bank: 'PayPal', ...CHECKING, purchases: 'negative', header: 'Date,Time,TimeZone,Name,Type,Status' },
+  { bank: 'PayPal', ...CHECKING, purchases: 'negative', header: 'Date,Time,Time Zone,Name,Type,Status' },
   { bank: 'Revolut', purchases: 'negative', fees: 'apart', header: 'Product,Started Date,Completed Date,Amount,Fee' },
   { bank: 'Wise', purchases: 'negative', fees: 'included', header: 'TransferWise ID,Date,Amount' },
   { bank: 'TD Bank', ...US, header: 'Date,Bank RTN,Account Number,Debit,Credit' },
@@ -104,6 +105,7 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'TD', currency: 'CAD', monthFirst: true, row: /^[^|]+\|[^|]*[a-z][^|]*\|(?:[\d.]+\||\|[\d.]+)\|-?[\d.]+$/i },
   { app: 'Mint', monthFirst: true, header: 'Date,Original Description,Amount,Transaction Type,Account Name' },
   { app: 'Monarch', purchases: 'negative', header: 'Date,Merchant,Account,Original Statement,Amount' },
+  { app: 'Empower', purchases: 'negative', header: 'Date,Account,Description,Category,Tags,Amount', only: '' },
   { app: 'YNAB', header: 'Account,Flag,Date,Payee,Outflow,Inflow' },
   // Outside Canada, few of our users' banks write in French.
   { currency: 'CAD', header: 'Montant' },

@@ -4,7 +4,7 @@ import { lastFourOf } from '../accountNumbers';
 import { describe, labelFrom, merchantCodeFrom } from '../descriptions';
 import { accountNumberFrom, accountTypeFrom, currencyFrom, isAccountName, maskIn } from '../identity';
 import { badDate, tooManyAccounts } from '../refusals';
-import { purchaseSignOf, readsAsCard } from '../signs';
+import { purchaseSignOf } from '../signs';
 import { MAX_FILE_ACCOUNTS, spanOf, type DateExample, type FileRow, type Statement } from '../statement';
 import { balancesOf } from './balances';
 import { cellAt, shapeOf, type Shape } from './columns';
@@ -16,7 +16,7 @@ import { currencyInHeader, headerWords } from './headers';
 import { signCluesOf } from './signClues';
 import type { Table } from './table';
 import { withUnpostedRows } from './unposted';
-import { isPay, PENDING_PREFIX } from '../wording';
+import { PENDING_PREFIX } from '../wording';
 
 const EXAMPLE_COUNT = 3;
 const MOST_CARDS = 10;
@@ -66,7 +66,7 @@ function cardMasksOf(entries: readonly CsvRow[], { columns }: Shape): string[] |
   return masks.length > 0 ? [...new Set(masks)].slice(0, MOST_CARDS) : undefined;
 }
 
-type Signs = Pick<Statement, 'purchaseSign' | 'signDoubt'> & { inflows: Cents[]; isCard: boolean };
+type Signs = Pick<Statement, 'purchaseSign' | 'signDoubt'> & { inflows: Cents[] };
 
 /** Each entry's amount, positive for money in. In doubt, as the file wrote it. */
 function signsOf(written: readonly CsvRow[], descriptions: readonly string[], shape: Shape): Signs {
@@ -82,7 +82,6 @@ function signsOf(written: readonly CsvRow[], descriptions: readonly string[], sh
     inflows: net ?? gross,
     purchaseSign,
     signDoubt: purchaseSign ? undefined : clues,
-    isCard: readsAsCard(clues),
   };
 }
 
@@ -155,15 +154,10 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
     };
   });
   const descriptions = rows.map(({ description }) => description);
-  const { inflows, isCard, ...signs } = signsOf(entries, descriptions, shape);
+  const { inflows, ...signs } = signsOf(entries, descriptions, shape);
   rows.forEach((row, at) => (row.amountCents = -(inflows[at] ?? 0) || 0));
 
   const cardMasks = cardMasksOf(entries, shape);
-  const looksLikeCard = isCard || (cardMasks && !columns.balance);
-  const likelyType = layout.type ?? (looksLikeCard ? 'credit' : undefined);
-  // A bank may use its card's columns for checking too, and nobody is paid onto a card.
-  const isPaidInto =
-    likelyType === 'credit' && rows.some((row) => row.amountCents < 0 && isPay(row.description));
   const steps = rows.flatMap(({ date, postedDate = date, amountCents, pending }, at) =>
     pending ? [] : [{ day: postedDate, cents: -amountCents, balance: entries[at]?.balance }],
   );
@@ -183,7 +177,6 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
       bank: layout.bank,
       app: layout.app,
       layoutType: layout.type,
-      type: accountTypeFrom(label) ?? (isPaidInto ? 'checking' : likelyType),
       currency: layout.currency,
     },
     layout: Object.entries(columns)
