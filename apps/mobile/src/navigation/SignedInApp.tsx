@@ -10,6 +10,7 @@ import { KeptScreen } from '../features/explanation/KeptScreen';
 import { CelebrationHost } from '../features/goals/CelebrationHost';
 import { GoalFormScreen } from '../features/goals/GoalFormScreen';
 import { GoalScreen } from '../features/goals/GoalScreen';
+import { AdviceScreen } from '../features/insights/AdviceScreen';
 import { InsightsScreen } from '../features/insights/InsightsScreen';
 import { LinkScreen } from '../features/link/LinkScreen';
 import { LockGate } from '../features/lock/LockGate';
@@ -46,6 +47,7 @@ function Screens(): ReactNode {
           <Stack.Screen name="Kept" component={KeptScreen} />
           <Stack.Screen name="Figure" component={FigureScreen} />
           <Stack.Screen name="Insights" component={InsightsScreen} />
+          <Stack.Screen name="Advice" component={AdviceScreen} />
           <Stack.Screen name="Transaction" component={TransactionScreen} />
           <Stack.Screen name="Split" component={SplitScreen} />
           <Stack.Screen name="Allocate" component={AllocateScreen} />

@@ -31,6 +31,7 @@ export const LINKING: LinkingOptions<StackParams> = {
       Kept: { path: `kept/${PERIOD}`, parse },
       Figure: { path: `rate/${PERIOD}/:figure`, parse },
       Insights: 'insights',
+      Advice: 'insights/:id',
       Transaction: 'transactions/:id',
       Split: 'transactions/:id/split',
       Allocate: 'transactions/:id/allocate',

@@ -23,6 +23,7 @@ export type StackParams = {
   Kept: { month: Period; context?: ContextId };
   Figure: { month: Period; figure: string; context?: ContextId };
   Insights: undefined;
+  Advice: { id: string };
   Transaction: { id: string };
   Split: { id: string };
   Allocate: { id: string };

@@ -1,245 +1,280 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { addDays } from '../common/calendar';
-import type { CategoryId } from '../transactions/categories';
+import { addDays, monthsEndingWith } from '../common/calendar';
+import { formatterFor } from '../common/format';
+import { LOCALES } from '../common/locale';
+import { roundedRatio, sumOf } from '../common/money';
 import { put, type Change } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
-import { ADVICE_KINDS, type AdviceCard, type AdviceKind } from '../records/advice';
+import { explain } from '../rate/explain';
+import type { AdviceKind } from '../records/advice';
 import type { Transaction } from '../records/transaction';
-import { aLedger, anAccount, applyEdit, aTransaction } from '../testing/builders';
-import { adviceFor, cardOf, tells } from './card';
-import { isFaithful } from './rewording';
+import { aGoal, aLedger, anAccount, applyEdit, aTransaction } from '../testing/builders';
+import { EXPENSE_CATEGORY_IDS, type CategoryId } from '../transactions/categories';
+import { adviceFor, adviceOnOffer, cardOf } from './card';
+import { selectLines } from './figures';
+import { LONGEST_BODY } from './rewording';
 
-const today = '2026-11-27';
-const spend = (date: string, dollars: number, categoryId: CategoryId, fields: Partial<Transaction> = {}) =>
-  aTransaction({
-    date: `2026-${date}`,
-    amountCents: dollars * 100,
-    categoryId,
-    payee: categoryId,
-    ...fields,
-  });
+const TODAY = '2027-01-06';
+const YEAR = monthsEndingWith('2026-12', 12);
 
-const household = () => [
-  ...['08', '09', '10', '11'].flatMap((month) => [
-    spend(`${month}-15`, -5000, 'pay', { reason: 'pay' }),
-    spend(`${month}-05`, month === '10' ? 1750 : 2750, 'housing'),
-    spend(`${month}-16`, 300, 'bills'),
-  ]),
-  ...[spend('10-10', 280, 'dining'), spend('11-18', 410, 'dining')],
-  ...[spend('10-10', 400, 'groceries'), spend('11-18', 310, 'groceries')],
-  ...Array.from({ length: 10 }, () => spend('11-20', 5, 'coffee')),
-  spend('11-21', 35, 'other', { reason: 'fee' }),
-  spend('11-22', 700, 'transport', { payee: 'Main Street Garage' }),
-];
+/** Dollars are positive for money out. */
+const row = (
+  date: string,
+  dollars: number,
+  payee: string,
+  categoryId: CategoryId,
+  more: Partial<Transaction> = {},
+) => aTransaction({ date, amountCents: Math.round(dollars * 100), payee, categoryId, ...more });
 
-const goal = put('goal', {
-  id: 'fund',
-  name: 'Emergency fund',
-  currency: 'USD',
-  targetCents: 2_950_000,
-  startingCents: 620_000,
-  priority: 1,
-  archived: false,
-  congratulated: false,
-  createdAt: 0,
-});
+/** $5,000 in and $2,310 out in each month of 2026, with rent on the 1st and $400 of dining. */
+const year = (): Transaction[] =>
+  YEAR.flatMap((month) => [
+    row(`${month}-01`, 1500, 'Maple Court', 'housing'),
+    row(`${month}-03`, -5000, 'Fernhill', 'pay', { reason: 'pay' }),
+    ...['05', '12', '19', '26'].flatMap((day) => [
+      row(`${month}-${day}`, 100, `Diner ${day}`, 'dining'),
+      row(`${month}-${day}`, 100, 'Grocer', 'groceries'),
+      row(`${month}-${day}`, 2.5, 'Kiosk', 'coffee'),
+    ]),
+  ]);
 
-const pastCard = (date: string, kind: AdviceKind, feedback: AdviceCard['feedback'] = 'none'): Change =>
-  put('advice', { id: date, date, kind, feedback, locale: 'en', title: '', body: '' });
-
-function cardOn(ledger: Ledger, day = today) {
-  const advice = adviceFor(ledger, day);
-  return advice && cardOf(ledger, day, advice);
+function ledgerWith(
+  extra: Transaction[] = [],
+  { from = '2026-01-01', to = '2027-01-05', rows = year(), more = [] as Change[] } = {},
+) {
+  const transactions = [...rows, ...extra].filter(({ date }) => from <= date && date <= to);
+  return aLedger({ accounts: [anAccount({ coverage: [{ from, to }] })], transactions, more });
 }
 
-describe('a card', () => {
-  it.each<[AdviceKind, string]>([
-    [
-      'easiest_lever',
-      'Dining is your easiest lever: $410 in the last 30 days. Spending $100 less would add 2.0 points.',
-    ],
-    [
-      'category_up',
-      'Dining went up: $410 in the last 30 days, $130 more than in the 30 days before. Undoing the rise would add 2.6 points.',
-    ],
-    [
-      'category_down',
-      'Groceries came down: $310 in the last 30 days, $90 less than in the 30 days before. That added 1.8 points.',
-    ],
-    [
-      'large_purchase',
-      'One large purchase: You paid Main Street Garage $700 on November 22. In a usual month, that is 14.0 points.',
-    ],
-    [
-      'small_purchases',
-      'Small purchases add up: 10 extras under $15 came to $50 in the last 30 days. Skipping half would add 0.5 points.',
-    ],
-    ['fees', 'Fees and interest: They cost you $35 in the last 30 days. Avoiding them would add 0.7 points.'],
-    [
-      'best_month',
-      'Your best month of the last 3: You kept 45.4% in October, 6.4 points more than in your next best.',
-    ],
-    [
-      'goal_sooner',
-      'Reach “Emergency fund” sooner: At the $2,057 that you keep a month, it is 12 months away. Spending $100 less on Dining makes it 11.',
-    ],
-  ])('of kind %s states its figures', (kind, text) => {
-    const card = cardOn(aLedger({ transactions: household(), more: [goal, pastCard(today, kind)] }));
-    expect(`${card?.title}: ${card?.body}`.replaceAll('\u00a0', ' ')).toBe(text);
+function said(ledger: Ledger, kind: AdviceKind, today = TODAY): string[] {
+  return adviceOnOffer(ledger, today)
+    .filter((advice) => advice.kind === kind)
+    .map((advice) => cardOf(ledger, today, advice))
+    .map(({ title, body }) => `${title}: ${body}`.replaceAll('\u00a0', ' '));
+}
+
+function showDays(ledger: Ledger, count: number, from = TODAY) {
+  return Array.from({ length: count }, (_, index) => {
+    const day = addDays(from, index);
+    const card = cardOf(ledger, day, adviceFor(ledger, day)!);
+    ledger.apply([put('advice', card)]);
+    return card;
+  });
+}
+
+describe('what is true', () => {
+  it('quotes a whole month’s Kept, with its rent, on any day', () => {
+    const ledger = ledgerWith([row('2027-01-01', 1500, 'Maple Court', 'housing')]);
+    for (const day of ['2027-01-01', TODAY, '2027-01-31']) {
+      expect(said(ledger, 'kept', day)[0]).toContain('You kept $2,690 in December, or 53.8%.');
+    }
   });
 
-  it.each(ADVICE_KINDS)(
-    'of kind %s fits the dashboard in both languages, and never names housing',
-    (kind) => {
-      for (const locale of ['en', 'fr-CA'] as const) {
-        const ledger = aLedger({
-          profile: { locale },
-          transactions: household(),
-          more: [goal, pastCard(today, kind)],
+  it('does not offer to save a rent that slipped into the next month', () => {
+    const rows = year().map((each) => (each.date === '2026-12-01' ? { ...each, date: '2026-11-30' } : each));
+    expect(said(ledgerWith([], { rows }), 'kept').join()).not.toContain('December');
+  });
+
+  it.each([
+    ['2026-12-30', -35, []],
+    ['2027-01-04', -35, []],
+    ['2026-12-30', -10, [expect.stringContaining('$25 in 2026, after refunds')]],
+  ])('takes a fee’s refund of %s, %i, off it', (date, dollars, expected) => {
+    const fee = row('2026-12-28', 35, 'Overdraft fee', 'bills', { reason: 'fee' });
+    expect(said(ledgerWith([fee]), 'fees')).toEqual([expect.stringContaining('cost you $35 in 2026.')]);
+    const payee = dollars === -35 ? 'Fee reversal' : 'Overdraft fee';
+    expect(said(ledgerWith([fee, row(date, dollars, payee, 'bills', { reason: 'refund' })]), 'fees')).toEqual(
+      expected,
+    );
+  });
+
+  it('only says what to add when there are sixteen days', () => {
+    const ledger = ledgerWith([], { from: '2026-12-16', to: '2026-12-31' });
+    expect(adviceOnOffer(ledger, TODAY)).toHaveLength(1);
+    expect(said(ledger, 'add_data')).toEqual([
+      'December is not complete: Days are missing for Checking ••1111. Add its statements: advice starts with one whole month.',
+    ]);
+  });
+
+  it('asks someone who added only a card for the account with their pay', () => {
+    const accounts = [anAccount({ type: 'credit', coverage: [{ from: '2026-01-01', to: TODAY }] })];
+    const ledger = aLedger({ accounts, transactions: year().filter(({ amountCents }) => amountCents > 0) });
+    expect(adviceFor(ledger, TODAY)?.title).toBe('Add the account where your pay arrives');
+    expect(adviceOnOffer(ledger, TODAY).filter(({ body }) => /point|You kept/.test(body))).toEqual([]);
+  });
+
+  it('compares a month with the usual one, so a return to normal is no news', () => {
+    const feast = ['07', '14', '21'].map((day) => row(`2026-12-${day}`, 70, 'Diner 05', 'dining'));
+    expect(said(ledgerWith(feast), 'category_up')).toEqual([
+      'Dining went above your usual: $610 in December, against a usual $400. A usual month would have added 4.2 points.',
+    ]);
+    const inNovember = feast.map((each) => ({ ...each, date: each.date.replace('-12-', '-11-') }));
+    expect(said(ledgerWith(inNovember), 'category_down')).toEqual([]);
+    const rows = year().filter(
+      ({ date, categoryId }) => categoryId !== 'dining' || !date.startsWith('2026-11-1'),
+    );
+    expect(said(ledgerWith([], { rows }), 'category_up')).toEqual([]);
+  });
+
+  it('calls a one-off no habit, and a refund no thrift', () => {
+    const banquet = ledgerWith([row('2026-12-12', 900, 'Banquet Hall', 'dining')]);
+    expect(said(banquet, 'category_up')).toEqual([]);
+    expect(said(banquet, 'easiest_lever')[0]).toContain('$4,800 in 2026, one-offs aside');
+    expect(said(ledgerWith([row('2026-12-12', -150, 'Grocer', 'groceries')]), 'category_down')).toEqual([]);
+  });
+});
+
+describe('going for the money', () => {
+  const tax = (date: string, dollars: number) => row(date, dollars, 'County Tax', 'housing');
+
+  it('tells of a yearly bill before any cut, until it is paid', () => {
+    const bills = [tax('2025-02-03', 7420), tax('2026-02-02', 7690)];
+    const ledger = ledgerWith(bills, { from: '2025-01-01' });
+    expect(adviceFor(ledger, TODAY)?.body).toBe(
+      'You paid $7,690 on Feb 2, 2026. If it comes again, have it ready by February 2.',
+    );
+    const paid = ledgerWith([...bills, tax('2027-01-05', 7800)], { from: '2025-01-01' });
+    expect(said(paid, 'bill_ahead')).toEqual([
+      'Set money aside for County Tax: You paid $7,800 on Jan 5, 2027. If it comes again in January, $650 a month from now covers it.',
+    ]);
+  });
+
+  it('takes neither one month’s rent nor one purchase for a yearly bill', () => {
+    expect(said(ledgerWith([], { from: '2026-12-01' }), 'bill_ahead')).toEqual([]);
+    expect(said(ledgerWith([row('2026-02-02', 2000, 'Sofas', 'shopping')]), 'bill_ahead')).toEqual([]);
+  });
+
+  it('offers no cut under a point while a larger one exists', () => {
+    const cuts = (rows: Transaction[]) => said(ledgerWith([], { rows }), 'easiest_lever').join();
+    expect(cuts(year())).toContain(
+      'Dining came to $4,800 in 2026. Cutting a quarter would have added 2.0 points.',
+    );
+    expect(cuts(year())).not.toContain('Coffee');
+    expect(cuts(year().filter(({ categoryId }) => !['dining', 'groceries'].includes(categoryId)))).toContain(
+      'Coffee',
+    );
+  });
+
+  it('notices a regular charge that rose', () => {
+    const charges = YEAR.map((month) =>
+      row(`${month}-09`, month < '2026-11' ? 60 : 75.5, 'Netline', 'bills'),
+    );
+    const charge = {
+      id: 'net',
+      payeeKey: 'netline',
+      cadence: 'monthly',
+      nextExpected: '2027-01-09',
+      status: 'detected',
+    };
+    expect(said(ledgerWith(charges, { more: [put('recurringCharge', charge)] }), 'price_up')).toEqual([
+      expect.stringContaining('Netline costs more now: It went from $60 to $75.50 on November 9.'),
+    ]);
+  });
+
+  it('sees a third payday coming, and a raise, but not in old data', () => {
+    const pays = Array.from({ length: 27 }, (_, index) =>
+      row(addDays('2026-01-02', index * 14), index < 25 ? -2000 : -2100, 'Harbor', 'pay', { reason: 'pay' }),
+    );
+    const ledger = ledgerWith(pays);
+    expect(said(ledger, 'extra_pay')).toEqual([
+      expect.stringMatching(/^January has an extra .* \$2,100\..* January 29\.$/),
+    ]);
+    expect(said(ledger, 'pay_up')).toEqual([expect.stringContaining('from $2,000 to $2,100 on December 18')]);
+    expect(said(ledger, 'extra_pay', '2027-01-25')).toEqual([]);
+  });
+
+  it('ties the largest cut to a goal', () => {
+    const ledger = ledgerWith([], { more: [put('goal', aGoal({ targetCents: 480_000 }))] });
+    expect(said(ledger, 'goal_sooner')[0]).toContain(
+      'A quarter of that would pay 25% of what the goal still needs.',
+    );
+  });
+});
+
+describe('the day’s card', () => {
+  it('comes every day, also weeks after the last file, and goes through every subject before it repeats', () => {
+    const ledger = ledgerWith();
+    const count = adviceOnOffer(ledger, TODAY).length;
+    const cards = showDays(ledger, 45);
+    expect(new Set(cards.slice(0, count).map(({ title }) => title)).size).toBe(count);
+    expect(cards.find(({ date }) => date === '2027-02-01')?.title).toBe('January is not complete');
+  });
+
+  it('leaves out a dismissed subject while there are others', () => {
+    const ledger = ledgerWith();
+    const [{ id, title }] = showDays(ledger, 1);
+    applyEdit(ledger, 'rateAdvice', { id, feedback: 'dismissed' });
+    expect(showDays(ledger, 80, addDays(TODAY, 1)).map((card) => card.title)).not.toContain(title);
+  });
+});
+
+it('every amount on a card is the sum of the rows that it opens, and agrees with the explanation', () => {
+  const rows = fc.array(
+    fc.record({
+      date: fc.integer({ min: 0, max: 735 }).map((days) => addDays('2025-01-01', days)),
+      amountCents: fc.oneof(
+        fc.integer({ min: -9000, max: 30_000 }),
+        fc.integer({ min: -300_000, max: 800_000 }),
+      ),
+      payee: fc.constantFrom('Grocer', 'Diner 05', 'Insurer', 'Bank', 'Airline', 'Agency'),
+      categoryId: fc.constantFrom(...EXPENSE_CATEGORY_IDS, 'other_income', 'transfer'),
+      reason: fc.constantFrom('merchant', 'fee', 'cash', 'default', 'benefit', 'unlinked_card'),
+      currency: fc.constantFrom('USD', 'USD', 'CAD', 'EUR'),
+      excludedFromRate: fc.constantFrom(undefined, undefined, undefined, true),
+      monthShift: fc.constantFrom(undefined, undefined, undefined, 1, -1),
+      isSplit: fc.boolean(),
+    }),
+    { maxLength: 40, size: 'max' },
+  );
+  const kinds = new Set<AdviceKind>();
+  const from = fc.constantFrom('2025-01-01', '2026-09-20');
+  const property = fc.property(
+    rows,
+    fc.constantFrom(...LOCALES),
+    from,
+    fc.nat(45),
+    (fields, locale, from, days) => {
+      const extra = fields.map(({ isSplit, ...each }) => {
+        const rest = { categoryId: each.categoryId, amountCents: each.amountCents - 4000 };
+        return aTransaction({
+          ...each,
+          splits: isSplit ? [rest, { categoryId: 'dining', amountCents: 4000 }] : undefined,
         });
-        const advice = adviceFor(ledger, today)!;
-        expect(advice.kind).toBe(kind);
-        expect(isFaithful(advice.body, advice.body)).toBe(true);
-        expect(advice.title + advice.body).not.toMatch(/housing|logement|garage|emergency/i);
+      });
+      const ledger = ledgerWith(extra, { from, more: [put('goal', aGoal())] });
+      applyEdit(ledger, 'editProfile', { locale });
+      const [format, today] = [formatterFor(locale, 'USD'), addDays(TODAY, days)];
+      for (const { kind, title, body, figures } of adviceOnOffer(ledger, today)) {
+        kinds.add(kind);
+        const spellings = figures.map(({ rows, divisor = 1, cents }) => {
+          const moneyOut = sumOf(selectLines(ledger, rows), ({ homeCents }) => homeCents!);
+          expect(cents).toBe(roundedRatio(rows.isMoneyIn ? -moneyOut : moneyOut, divisor));
+          expect(cents).toBeGreaterThan(0);
+          return [format.money(cents), format.money(cents, { whole: true })];
+        });
+        const amounts =
+          `${title} ${body}`.match(/\$[\d,.]*\d|\d{1,3}(?:\u00a0\d{3})*(?:,\d\d)?\u00a0\$/g) ?? [];
+        expect(amounts).toHaveLength(figures.length);
+        for (const amount of amounts) expect(spellings.flat()).toContain(amount);
+        expect(body.length).toBeLessThanOrEqual(LONGEST_BODY);
+
+        const [first] = figures;
+        const shown = first && explain(ledger, first.rows.period, { today });
+        if (kind === 'kept') expect(first.cents).toBe(Math.abs(shown.incomeCents - shown.spendingCents));
+        if (
+          first?.rows.categoryId &&
+          !/aside|ponctuelles/.test(body) &&
+          !first.rows.payeesOf &&
+          !first.rows.reasons
+        ) {
+          expect(shown.spending).toContainEqual(
+            expect.objectContaining({ categoryId: first.rows.categoryId, cents: first.cents }),
+          );
+        }
       }
     },
   );
-
-  it('is absent when there is nothing to say', () => {
-    expect(cardOn(aLedger())).toBeUndefined();
-    expect(cardOn(aLedger({ transactions: [spend('11-05', 1750, 'housing')] }))).toBeUndefined();
-  });
-
-  it('measures points against a usual month, though the 30 days miss a payday', () => {
-    const transactions = household().filter(
-      ({ date, categoryId }) => categoryId !== 'pay' || date < '2026-11',
-    );
-    const card = cardOn(aLedger({ transactions, more: [pastCard(today, 'easiest_lever')] }));
-    expect(card?.body).toMatch(/\$100 less would add 2\.0\spoints/);
-  });
-
-  it('measures a large purchase in a whole month against that month, as its explanation does', () => {
-    const transactions = [...household(), spend('11-25', -2000, 'other_income')];
-    const accounts = [anAccount({ coverage: [{ from: '2026-08-01', to: '2026-12-05' }] })];
-    expect(cardOn(aLedger({ accounts, transactions }), '2026-12-05')?.body).toMatch(
-      /That took 10\.0\spoints off November’s rate\.$/,
-    );
-  });
-
-  it('takes a refund for no change of habit', () => {
-    const shopping = [spend('10-25', 190, 'shopping'), spend('11-04', -190, 'shopping')];
-    const transactions = [...household(), ...shopping, spend('11-26', 195, 'shopping')];
-    expect(cardOn(aLedger({ transactions, more: [pastCard(today, 'category_down')] }))).toMatchObject({
-      title: 'Groceries came down',
-    });
-  });
-
-  it.each<AdviceKind>(['easiest_lever', 'category_up'])(
-    'of kind %s takes a one-off purchase for no habit, split or not',
-    (kind) => {
-      const lines = [
-        { categoryId: 'shopping', amountCents: 75_000 },
-        { categoryId: 'other', amountCents: 15_000 },
-      ] as const;
-      for (const splits of [undefined, [...lines]]) {
-        const transactions = [...household(), spend('11-14', 900, 'shopping', { splits })];
-        const card = cardOn(aLedger({ transactions, more: [pastCard(today, kind)] }));
-        expect(card).toMatchObject({ kind, metricRef: 'dining' });
-      }
-    },
-  );
-
-  it('sizes a lever by its everyday spending, and says so', () => {
-    const transactions = [...household(), spend('11-14', 2000, 'dining', { payee: 'Wedding Hall' })];
-    expect(cardOn(aLedger({ transactions, more: [pastCard(today, 'easiest_lever')] }))?.body).toMatch(
-      /^\$410 in the last 30 days, one-offs aside\. Spending \$100 less/,
-    );
-  });
-
-  it('says by how much spending passed income', () => {
-    const transactions = [...household(), spend('11-14', 1000, 'health')];
-    expect(cardOn(aLedger({ transactions, more: [pastCard(today, 'recent_rate')] }))?.body).toMatch(
-      /^You spent \$555 more than your income in the last 30 days\./,
-    );
-  });
-
-  it('gives no points without income', () => {
-    expect(cardOn(aLedger({ transactions: [spend('11-05', 90, 'dining')] }))?.body).toBe(
-      '$90 in the last 30 days, after nothing in the 30 days before.',
-    );
-  });
-
-  it.each([
-    ['en', '10-10', 'Nothing in the last 30 days, after $90 in the 30 days before.'],
-    ['fr-CA', '10-10', 'Aucune dépense ces 30 derniers jours, contre 90 $ les 30 jours précédents.'],
-    ['fr-CA', '11-10', '90 $ ces 30 derniers jours, contre rien les 30 jours précédents.'],
-  ] as const)('states an amount once when the other period had none (%s, %s)', (locale, date, body) => {
-    const card = cardOn(aLedger({ profile: { locale }, transactions: [spend(date, 90, 'dining')] }));
-    expect(card?.body.replaceAll('\u00a0', ' ')).toBe(body);
-  });
-
-  it('speaks of the last days with data when statements are behind, and compares only whole periods', () => {
-    const accounts = [anAccount({ coverage: [{ from: '2026-11-01', to: '2026-11-30' }] })];
-    const more = [pastCard('2026-12-20', 'category_up'), pastCard('2026-12-19', 'large_purchase')];
-    const card = cardOn(aLedger({ accounts, transactions: household(), more }), '2026-12-20');
-    expect(card?.body).toMatch(/^\$410 in November\./);
-  });
-
-  it('follows the language and the home currency, and keeps its kind and feedback', () => {
-    const ledger = aLedger({
-      transactions: household(),
-      more: [pastCard(today, 'easiest_lever', 'helpful')],
-    });
-    const english = cardOn(ledger)!;
-    expect(tells(english, adviceFor(ledger, today)!)).toBe(true);
-    applyEdit(ledger, 'editProfile', { locale: 'fr-CA', homeCurrency: 'CAD' });
-    expect(tells(english, adviceFor(ledger, today)!)).toBe(false);
-    expect(cardOn(ledger)).toMatchObject({
-      locale: 'fr-CA',
-      feedback: 'helpful',
-      body: expect.stringMatching(/^572\s\$/),
-    });
-  });
-});
-
-describe('from day to day', () => {
-  it('starts with the largest effect and repeats no kind within a week', () => {
-    const ledger = aLedger({
-      transactions: household(),
-      accounts: [anAccount({ coverage: [{ from: '2026-01-01', to: '2026-12-31' }] })],
-    });
-    const kinds = Array.from({ length: 8 }, (_, index) => {
-      const card = cardOn(ledger, addDays('2026-11-23', index))!;
-      ledger.apply([put('advice', card)]);
-      return card.kind;
-    });
-    expect(kinds[0]).toBe('large_purchase');
-    expect(new Set(kinds.slice(0, 7)).size).toBe(7);
-    expect(kinds[7]).toBe('large_purchase');
-  });
-
-  it('lets a dismissed kind rest longer', () => {
-    const after = (feedback: AdviceCard['feedback']) =>
-      cardOn(
-        aLedger({ transactions: household(), more: [pastCard('2026-11-10', 'large_purchase', feedback)] }),
-      )?.kind;
-    expect(after('none')).toBe('large_purchase');
-    expect(after('dismissed')).toBe('best_month');
-  });
-});
-
-describe('a rewording', () => {
-  const original = '$1,410 in the last 30 days. Spending $100 less would add 2.0 points.';
-  it.each([
-    ['You spent $1,410 in 30 days; $100 less adds 2.0 points.', true],
-    ['You spent $1,400 in 30 days; $100 less adds 2.0 points.', false],
-    ['You spent $100 in 30 days; $1,410 less adds 2.0 points.', false],
-    ['You spent $1,410 in 30 days; $100 less adds 2.0%.', false],
-    ['You spent $1,410 in 30 days; $100 less adds 2.0 points, $1,200 a year.', false],
-    ['You spent $1,410 in 30 days; $100 less adds 2.0 points, a thousand a year.', false],
-    ['You spent $1,410 in 30 days; $100 less on rent adds 2.0 points.', false],
-    ['You spent a lot.', false],
-  ])('%s', (body, isKept) => {
-    expect(isFaithful(original, body)).toBe(isKept);
-  });
+  fc.assert(property, { seed: 14, numRuns: 60 });
+  expect(kinds.size).toBeGreaterThanOrEqual(12);
 });

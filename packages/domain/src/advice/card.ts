@@ -1,64 +1,92 @@
-import { addMonths, daysBetween, monthOf, monthsEndingWith, type Day } from '../common/calendar';
+import { addDays, daysBetween, type Day } from '../common/calendar';
+import { isSameValue } from '../ledger/change';
 import type { Ledger } from '../ledger/ledger';
 import { ADVICE_KINDS, type AdviceCard, type AdviceKind } from '../records/advice';
-import { bestMonth, categoryDown, categoryUp, largePurchase, MONTHS_COMPARED, recentRate } from './changes';
-import { largest, NAME_SLOT, sceneOf, type AdviceRule, type Finding } from './finding';
-import { goalSooner } from './goal';
-import { bills, easiestLever, fees, onePoint, smallPurchases } from './levers';
+import { billAhead, extraPay, oneOffs, windfall } from './ahead';
+import { categoryDown, categoryUp, payUp, priceUp } from './changes';
+import { bills, fees, subscriptions } from './charges';
+import { easiestLever, goalSooner, payeeHabit } from './cuts';
+import { addData, addLastMonth, unseen } from './gaps';
+import { largest, sceneOf, type AdviceRule, type Finding } from './scene';
+import { cushion, kept, onePoint } from './standing';
+import { NAME_SLOT } from './words';
 
 const RULES: Readonly<Record<AdviceKind, AdviceRule>> = {
+  add_data: addData,
+  bill_ahead: billAhead,
+  extra_pay: extraPay,
+  windfall,
   category_up: categoryUp,
   category_down: categoryDown,
+  price_up: priceUp,
+  pay_up: payUp,
   easiest_lever: easiestLever,
-  large_purchase: largePurchase,
-  small_purchases: smallPurchases,
-  fees,
+  payee_habit: payeeHabit,
+  subscriptions,
   bills,
-  best_month: bestMonth,
+  fees,
   goal_sooner: goalSooner,
-  recent_rate: recentRate,
+  one_offs: oneOffs,
+  cushion,
+  unseen,
+  kept,
   one_point: onePoint,
 };
 
-const REST_DAYS = 7;
-const REST_DAYS_FOR_A_DISMISSAL = 21;
-const DISMISSAL_MEMORY_DAYS = 180;
+const REST_DAYS = { pressing: 7, usual: 30, dismissed: 90 };
 
 export type Advice = Finding & { kind: AdviceKind };
 
-/** A kind rests for a week after its card, and three weeks more for each time that it was dismissed. */
-function isResting(kind: AdviceKind, history: readonly AdviceCard[], today: Day): boolean {
-  const past = history.filter((card) => card.kind === kind && card.date < today);
-  const age = ({ date }: AdviceCard): number => daysBetween(date, today);
-  const dismissals = past.filter(
-    (card) => card.feedback === 'dismissed' && age(card) <= DISMISSAL_MEMORY_DAYS,
-  );
-  return past.some((card) => age(card) < REST_DAYS + dismissals.length * REST_DAYS_FOR_A_DISMISSAL);
+/** All that is true and worth saying today. A cut under a point is left out while a larger one exists. */
+export function adviceOnOffer(ledger: Ledger, today: Day): Advice[] {
+  const scene = sceneOf(ledger, today);
+  const all: Advice[] = addLastMonth(ledger, today).map((finding) => ({ ...finding, kind: 'add_data' }));
+  if (!scene) return all;
+  for (const kind of ADVICE_KINDS) all.push(...RULES[kind](scene).map((finding) => ({ ...finding, kind })));
+  const cuts = all.filter(({ isCut }) => isCut).map(({ effectCents }) => effectCents);
+  const least = Math.min(scene.pointCents, Math.max(...cuts));
+  return all.filter(({ isCut, effectCents }) => !isCut || effectCents >= least);
 }
 
-/** The day's advice: the kind already shown today while it stays true, or else the one with most effect. */
+const isAbout = (card: AdviceCard, { kind, metricRef }: Advice): boolean =>
+  card.kind === kind && card.metricRef === metricRef;
+
+/** 1 once a subject has rested; less until then, and below 0 while a dismissal holds. */
+function restOf(advice: Advice, past: readonly AdviceCard[], today: Day): number {
+  const rests = past
+    .filter((card) => isAbout(card, advice))
+    .map(({ date, feedback }) => {
+      const days = daysBetween(date, today);
+      if (feedback === 'dismissed' && days < REST_DAYS.dismissed) return days / REST_DAYS.dismissed - 1;
+      return days / (advice.isPressing ? REST_DAYS.pressing : REST_DAYS.usual);
+    });
+  return Math.min(1, ...rests);
+}
+
+/** Today's subject while it stays true. Otherwise the largest that has rested, or else the most rested. */
 export function adviceFor(ledger: Ledger, today: Day): Advice | undefined {
-  const scene = sceneOf(ledger, today);
-  const find = (kind: AdviceKind): Advice[] => {
-    const finding = RULES[kind](scene);
-    return finding ? [{ ...finding, kind }] : [];
-  };
+  const offered = adviceOnOffer(ledger, today);
   const shown = ledger.get('advice', today);
-  const [same] = shown ? find(shown.kind) : [];
+  const same = shown && offered.find((advice) => isAbout(shown, advice));
   if (same) return same;
-  const rested = ADVICE_KINDS.filter((kind) => !isResting(kind, ledger.all('advice'), today));
-  return largest(rested.flatMap(find), ({ effectCents }) => effectCents);
+  const past = ledger.all('advice').filter(({ date }) => date < today);
+  const rest = (advice: Advice): number => restOf(advice, past, today);
+  const yesterday = ledger.get('advice', addDays(today, -1));
+  const rested = offered.filter((advice) => rest(advice) === 1 && advice.kind !== yesterday?.kind);
+  return largest(rested, ({ effectCents }) => effectCents) ?? largest(offered, rest);
 }
 
 /** All that `adviceFor` reads. While each keeps its identity, the advice stays the same. */
 export function inputsOfAdvice(ledger: Ledger, today: Day): unknown[] {
-  const months = monthsEndingWith(addMonths(monthOf(today), 1), MONTHS_COMPARED + 2);
+  const kinds = ['account', 'goal', 'contribution', 'recurringCharge', 'advice'] as const;
+  const months = ledger.months().map((month) => ledger.month(month));
   return [
     today,
     ledger.profile,
     ledger.rates,
-    ...(['account', 'goal', 'contribution', 'advice'] as const).map((kind) => ledger.all(kind)),
-    ...months.map((month) => ledger.month(month)),
+    months.length,
+    ...kinds.map((kind) => ledger.all(kind)),
+    ...months,
   ];
 }
 
@@ -67,12 +95,14 @@ const named = (text: string, { name = '' }: Advice): string => text.split(NAME_S
 /** Whether a card says what the advice says, in its own words or a model's. */
 export function tells(card: AdviceCard, advice: Advice): boolean {
   return (
-    card.title === named(advice.title, advice) && (card.ruleBody ?? card.body) === named(advice.body, advice)
+    card.title === named(advice.title, advice) &&
+    (card.ruleBody ?? card.body) === named(advice.body, advice) &&
+    isSameValue(card.figures, advice.figures)
   );
 }
 
 export function cardOf(ledger: Ledger, today: Day, advice: Advice, modelBody?: string): AdviceCard {
-  const { kind, metricRef, title, body } = advice;
+  const { kind, metricRef, figures, title, body } = advice;
   const shown = ledger.get('advice', today);
   return {
     id: today,
@@ -80,9 +110,10 @@ export function cardOf(ledger: Ledger, today: Day, advice: Advice, modelBody?: s
     locale: ledger.profile.locale,
     kind,
     metricRef,
+    figures,
     title: named(title, advice),
     body: named(modelBody ?? body, advice),
     ruleBody: modelBody && named(body, advice),
-    feedback: shown?.kind === kind ? shown.feedback : 'none',
+    feedback: shown && isAbout(shown, advice) ? shown.feedback : 'none',
   };
 }

@@ -1,168 +1,145 @@
-import { addMonths, monthOf, monthsEndingWith, type Month } from '../common/calendar';
-import type { CategoryId } from '../transactions/categories';
+// What is different from usual: a category in the latest whole month, a price, a pay.
+import { addMonths, daysBetween, monthOf } from '../common/calendar';
 import type { Cents } from '../common/money';
-import { stateOf } from '../rate/months';
-import { monthTotals, pointsBetween, pointsOf } from '../rate/totals';
-import { countedMonth } from '../records/transaction';
-import { largest, NAME_SLOT, type AdviceRule, type Finding, type Scene } from './finding';
-import { centsOf, habitsOf, oneOffsOf } from './habits';
+import { newestFirst } from '../ledger/ledger';
+import { partyOf } from '../rate/movements';
+import { periodOf } from '../rate/periods';
+import { regularsAround } from '../rate/regular';
+import { monthTotals } from '../rate/totals';
+import type { AdviceFigure } from '../records/advice';
+import { countedMonth, type Transaction } from '../records/transaction';
+import type { CategoryId } from '../transactions/categories';
+import { isOngoingCharge } from './charges';
+import { LEVERS } from './cuts';
+import { selectLines, totalOf } from './figures';
+import { usualFigure, type AdviceRule, type Finding, type Scene } from './scene';
+import { NAME_SLOT } from './words';
 
-/** A monthly bill can fall in 30 days twice or not at all, so only day-to-day spending is compared. */
-const DAY_TO_DAY: readonly CategoryId[] = [
-  'groceries',
-  'dining',
-  'coffee',
-  'transport',
-  'shopping',
-  'leisure',
-];
+const FEWEST_MONTHS_COMPARED = 3;
 const LEAST_CHANGE_CENTS = 2500;
 const LEAST_CHANGE_SHARE = 0.15;
-/** Everyday purchases must make most of a change. */
-const LEAST_SHARE_OF_HABIT = 0.5;
-export const MONTHS_COMPARED = 12;
-const LEAST_SHARE_OF_USUAL_INCOME = 0.8;
-const FEWEST_MONTHS_COMPARED = 3;
+/** A price or a pay that has stood this long is no news. */
+const NEWS_DAYS = 100;
+const LEAST_RISE_SHARE = 0.015;
 
-function largestChange(scene: Scene, sign: 1 | -1): { id: CategoryId; cents: Cents } | undefined {
-  const { recent, earlier } = scene;
-  if (!recent.isWhole || !earlier.isWhole) return undefined;
-  const [habitNow, habitBefore] = [habitsOf(scene, recent), habitsOf(scene, earlier)];
-  const changes = DAY_TO_DAY.filter((id) => recent.byCategory[id] >= 0 && earlier.byCategory[id] >= 0)
-    .map((id) => ({ id, cents: sign * (recent.byCategory[id] - earlier.byCategory[id]) }))
-    .filter(
-      ({ id, cents }) =>
-        cents >= Math.max(LEAST_CHANGE_CENTS, earlier.byCategory[id] * LEAST_CHANGE_SHARE) &&
-        sign * (habitNow(id) - habitBefore(id)) > cents * LEAST_SHARE_OF_HABIT,
-    );
-  return largest(changes, ({ cents }) => cents);
-}
-
-/** Beside a period without spending, a difference would only repeat the other period's amount. */
-function comparison({ recent, earlier, when, say, dollars }: Scene, id: CategoryId): string {
-  const [now, before] = [recent.byCategory[id], earlier.byCategory[id]];
-  const [spent, by] = [dollars(now), dollars(Math.abs(now - before))];
-  if (now === 0) {
-    return say(
-      `Nothing ${when}, after ${by} in the 30 days before.`,
-      `Aucune dépense ${when}, contre ${by} les 30 jours précédents.`,
-    );
-  }
-  if (before === 0) {
-    return say(
-      `${spent} ${when}, after nothing in the 30 days before.`,
-      `${spent} ${when}, contre rien les 30 jours précédents.`,
-    );
-  }
-  return say(
-    `${spent} ${when}, ${by} ${now > before ? 'more' : 'less'} than in the 30 days before.`,
-    `${spent} ${when}, soit ${by} de ${now > before ? 'plus' : 'moins'} que les 30 jours précédents.`,
+function categoryChange(scene: Scene, categoryId: CategoryId, sign: 1 | -1): Finding[] {
+  const { ledger, usual, month, oneOffs, pointCents, say, dollars, during, points } = scene;
+  const [spentCents, usualCents] = [
+    monthTotals(ledger, month).byCategory[categoryId],
+    usual.byCategory[categoryId],
+  ];
+  const cents = sign * (spentCents - usualCents);
+  const least = Math.max(LEAST_CHANGE_CENTS, usualCents * LEAST_CHANGE_SHARE, pointCents);
+  const apart = totalOf(
+    oneOffs.filter((line) => line.categoryId === categoryId && countedMonth(line.transaction) === month),
   );
+  const refunds = totalOf(
+    selectLines(ledger, { period: month, categoryId }).filter(({ amountCents }) => amountCents < 0),
+  );
+  // One purchase is no habit, and a refund is no thrift.
+  const isHabit = cents - Math.abs(sign > 0 ? apart : refunds) >= Math.max(least, cents / 2);
+  const isComparable = usual.months.length >= FEWEST_MONTHS_COMPARED && usualCents > 0 && spentCents > 0;
+  const typical = isHabit && isComparable && usualFigure(scene, categoryId);
+  if (!typical) return [];
+
+  const figure = scene.figure({ period: month, categoryId });
+  const [name, gain] = [scene.category(categoryId), points(cents, month)];
+  const comparison = say(
+    `${dollars(figure)} ${during(month)}, against a usual ${dollars(typical)}.`,
+    `${dollars(figure)} ${during(month)}, contre ${dollars(typical)} d’habitude.`,
+  );
+  const about = { metricRef: categoryId, figures: [figure, typical] };
+  if (sign > 0) {
+    const step = gain
+      ? say(`A usual month would have added ${gain}.`, `Un mois habituel aurait ajouté ${gain}.`)
+      : say('Plan the usual amount in Budget.', 'Inscrivez le montant habituel au budget.');
+    const title = say(`${name} went above your usual`, `${name}\u00a0: plus que d’habitude`);
+    return [{ ...about, isCut: true, effectCents: cents, title, body: `${comparison} ${step}` }];
+  }
+  const outcome = gain ? say(` That added ${gain}.`, ` Vous y avez gagné ${gain}.`) : '';
+  const step = say('Move the difference to savings.', 'Épargnez la différence.');
+  const title = say(`${name} came in below your usual`, `${name}\u00a0: moins que d’habitude`);
+  return [{ ...about, effectCents: cents / 2, title, body: `${comparison}${outcome} ${step}` }];
 }
 
-function categoryChange(scene: Scene, sign: 1 | -1): Finding | undefined {
-  const { say, category, effect } = scene;
-  const change = largestChange(scene, sign);
-  if (!change) return undefined;
-  const isUp = sign > 0;
-  const name = category(change.id);
-  const outcome = (points: string): string =>
-    isUp
-      ? say(`Undoing the rise would add ${points}.`, `Effacer cette hausse ajouterait ${points}.`)
-      : say(`That added ${points}.`, `Vous y avez gagné ${points}.`);
+export const categoryUp: AdviceRule = (scene) =>
+  LEVERS.flatMap(({ categoryId }) => categoryChange(scene, categoryId, 1));
+export const categoryDown: AdviceRule = (scene) =>
+  LEVERS.flatMap(({ categoryId }) => categoryChange(scene, categoryId, -1));
+
+interface Rise {
+  /** The first row at the new amount. */
+  row: Transaction;
+  figures: [now: AdviceFigure, before: AdviceFigure];
+  cents: Cents;
+}
+
+/** A fixed amount that has lately become a higher one, and stayed there for `fewest` rows. */
+function riseIn(
+  { today, figureOfRow }: Scene,
+  all: readonly Transaction[],
+  fewest: number,
+): Rise | undefined {
+  const rows = [...all].sort(newestFirst);
+  const count = rows.findIndex(({ amountCents }) => amountCents !== rows[0]?.amountCents);
+  const [row, before, earlier] = count >= fewest ? rows.slice(count - 1) : [];
+  if (!row || !before || before.amountCents !== earlier?.amountCents) return undefined;
+  const hasRisen = row.amountCents / before.amountCents >= 1 + LEAST_RISE_SHARE;
+  const figures: Rise['figures'] = [figureOfRow(row), figureOfRow(before)];
+  const cents = figures[0].cents - figures[1].cents;
+  return hasRisen && cents > 0 && daysBetween(row.date, today) <= NEWS_DAYS
+    ? { row, figures, cents }
+    : undefined;
+}
+
+function riseFinding(
+  { format, say, dollars }: Scene,
+  { row, figures, cents }: Rise,
+  title: string,
+  step: string,
+): Finding {
+  const [[now, before], day] = [figures.map(dollars), format.day(row.date)];
   return {
-    effectCents: change.cents,
-    metricRef: change.id,
-    title: isUp
-      ? say(`${name} went up`, `${name}\u00a0: en hausse`)
-      : say(`${name} came down`, `${name}\u00a0: en baisse`),
-    body: comparison(scene, change.id) + effect(change.cents, outcome),
+    effectCents: cents,
+    metricRef: partyOf(row),
+    name: row.payee,
+    figures,
+    title,
+    body: `${say(`It went from ${before} to ${now} on ${day}.`, `Le montant est passé de ${before} à ${now} le ${day}.`)} ${step}`,
   };
 }
 
-export const categoryUp: AdviceRule = (scene) => categoryChange(scene, 1);
-export const categoryDown: AdviceRule = (scene) => categoryChange(scene, -1);
-
-/** A whole month's points are the ones that its explanation shows. Another's income is not known yet. */
-function costInPoints(scene: Scene, cents: Cents, month: Month): string {
-  const { ledger, today, format, say, points, effect } = scene;
-  const { incomeCents } = monthTotals(ledger, month);
-  if (stateOf(ledger, month, today) !== 'whole' || incomeCents < cents) {
-    return effect(cents, (usual) =>
-      say(`In a usual month, that is ${usual}.`, `Dans un mois habituel, cela vaut ${usual}.`),
+export const priceUp: AdviceRule = (scene) => {
+  const { ledger, today, month, say } = scene;
+  const period = periodOf(addMonths(month, -6), monthOf(today));
+  return scene.habits.flatMap((lines) => {
+    const [first] = lines;
+    if (!first || !isOngoingCharge(scene, lines)) return [];
+    const charges = selectLines(ledger, { period, place: 'spending', payeesOf: [first.transaction.id] });
+    const rise = riseIn(
+      scene,
+      charges.map(({ transaction }) => transaction),
+      1,
     );
-  }
-  const [cost, name] = [points(pointsOf(cents, incomeCents)), format.month(month)];
-  return say(` That took ${cost} off ${name}’s rate.`, ` Cela vous a coûté ${cost} en ${name}.`);
-}
-
-export const largePurchase: AdviceRule = (scene) => {
-  const { format, say, dollars } = scene;
-  const whole = oneOffsOf(scene, scene.recent).filter(
-    ({ categoryId, transaction }) => DAY_TO_DAY.includes(categoryId) && !transaction.splits,
-  );
-  const purchase = largest(whole, centsOf);
-  if (!purchase) return undefined;
-  const { transaction, categoryId } = purchase;
-  const [amount, day] = [dollars(centsOf(purchase)), format.day(transaction.date)];
-  return {
-    effectCents: centsOf(purchase),
-    metricRef: categoryId,
-    name: transaction.payee,
-    title: say('One large purchase', 'Une grosse dépense'),
-    body:
-      say(
-        `You paid ${NAME_SLOT} ${amount} on ${day}.`,
-        `Vous avez payé ${amount} à ${NAME_SLOT} le ${day}.`,
-      ) + costInPoints(scene, centsOf(purchase), countedMonth(transaction)),
-  };
+    const title = say(`${NAME_SLOT} costs more now`, `${NAME_SLOT} coûte plus cher`);
+    const step = say(
+      'Ask for the old price, or compare offers.',
+      'Demandez l’ancien prix ou comparez les offres.',
+    );
+    return rise ? riseFinding(scene, rise, title, step) : [];
+  });
 };
 
-export const bestMonth: AdviceRule = ({ ledger, today, format, say, points }) => {
-  const month = addMonths(monthOf(today), -1);
-  const rates: number[] = [];
-  for (const some of monthsEndingWith(month, MONTHS_COMPARED).reverse()) {
-    const { rate } = monthTotals(ledger, some);
-    if (rate === null || stateOf(ledger, some, today) !== 'whole') break;
-    rates.push(rate);
-  }
-  const [rate = 0, ...others] = rates;
-  const lead = pointsBetween(Math.max(...others), rate);
-  if (rates.length < FEWEST_MONTHS_COMPARED || rate <= 0 || lead <= 0) return undefined;
-  const [name, kept] = [format.month(month), format.percent(rate)];
-  return {
-    effectCents: (monthTotals(ledger, month).incomeCents * lead) / 100,
-    metricRef: month,
-    title: say(
-      `Your best month of the last ${rates.length}`,
-      `Le meilleur de vos ${rates.length} derniers mois`,
-    ),
-    body: say(
-      `You kept ${kept} in ${name}, ${points(lead)} more than in your next best.`,
-      `Vous avez gardé ${kept} en ${name}, soit ${points(lead)} de plus que votre deuxième meilleur taux.`,
-    ),
-  };
-};
-
-export const recentRate: AdviceRule = ({ recent, usual, format, when, say, dollars }) => {
-  const keptCents = recent.incomeCents - recent.spendingCents;
-  // A payday just outside the 30 days would make them look far worse than they were.
-  const hasUsualPay =
-    usual !== undefined && recent.incomeCents >= usual.incomeCents * LEAST_SHARE_OF_USUAL_INCOME;
-  if (!hasUsualPay || !recent.isWhole || Math.abs(keptCents) < 100) return undefined;
-  const [amount, rate] = [dollars(Math.abs(keptCents)), format.percent(recent.rate)];
-  return {
-    effectCents: 2,
-    title: say('Over 30 days', 'Sur 30 jours'),
-    body:
-      keptCents > 0
-        ? say(
-            `You kept ${amount} ${when}, or ${rate} of your income. Moving it to savings won’t lower your rate.`,
-            `Vous avez gardé ${amount} ${when}, soit ${rate} de vos revenus. Épargner cette somme ne réduit pas votre taux.`,
-          )
-        : say(
-            `You spent ${amount} more than your income ${when}. Spending that much less would bring you back to zero.`,
-            `Vous avez dépensé ${amount} de plus que vos revenus ${when}. C’est l’écart à combler pour revenir à zéro.`,
-          ),
-  };
+export const payUp: AdviceRule = (scene) => {
+  const { ledger, today, say } = scene;
+  return regularsAround(ledger, monthOf(today), { today }).flatMap(({ kind, rows }) => {
+    // One larger pay may be overtime.
+    const rise = kind === 'pay' && riseIn(scene, rows, 2);
+    const title = say(`${NAME_SLOT} pays you more now`, `${NAME_SLOT} vous verse davantage`);
+    const step = say(
+      'Save the difference before you get used to it.',
+      'Épargnez la différence avant de vous y habituer.',
+    );
+    return rise ? riseFinding(scene, rise, title, step) : [];
+  });
 };

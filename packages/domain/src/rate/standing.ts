@@ -19,7 +19,7 @@ import { monthTotals } from './totals';
 import { usualIncome, usualMonth } from './usual';
 
 const MOST_MISSING_DAYS = 7;
-const STALE_AFTER_DAYS = 14;
+export const STALE_AFTER_DAYS = 14;
 /** Most of the pay is in once no more than this is left: the last of four weekly cheques, a small benefit. */
 const MOST_PAY_TO_COME = 0.25;
 const IRREGULAR_EARLY_DAYS = 21;

@@ -17,7 +17,7 @@ const NEIGHBOURS_SEARCHED = 4;
 const FEWEST_NEIGHBOURS = 2;
 const STEADY_SHARE_OF_MONTHS = 2 / 3;
 
-const isAlike = (cents: Cents, other: Cents): boolean => other >= cents / 2 && other <= cents * 2;
+export const isAlike = (cents: Cents, other: Cents): boolean => other >= cents / 2 && other <= cents * 2;
 
 export interface UsualIncome {
   incomeCents: Cents;

@@ -120,7 +120,7 @@ test('reorders the cards by drag and hides one', async () => {
   ]);
 });
 
-test('opens Insights from today’s card, where it can be marked helpful', async () => {
+test('opens today’s card, where it can be marked helpful', async () => {
   const server = await renderApp({
     more: [put('advice', { ...advice, title: 'Fees', body: 'They cost $35.' })],
   });

@@ -33,6 +33,13 @@ export const goalTexts = defineTexts('goals', {
   priority3: ['Low', 'Basse'],
 
   toGo: ['{{left}} to go', 'Encore {{left}}'],
+  takesAMonth: ['It takes {{amount}} a month.', 'Il faut {{amount}} par mois.'],
+  keptCovers: [
+    'The {{kept}} that you usually keep covers that.',
+    'Les {{kept}} que vous gardez d’habitude suffisent.',
+  ],
+  keptFallsShort: ['You usually keep only {{kept}}.', 'D’habitude, vous ne gardez que {{kept}}.'],
+  keepsNothing: ['A usual month keeps nothing.', 'D’habitude, il ne vous reste rien.'],
   ofTarget: ['of {{target}}', 'sur {{target}}'],
   contributions: ['Contributions', 'Versements'],
   noContributions: [

@@ -1,27 +1,23 @@
 import type { AdviceCard } from '@savings-rate/domain/records/advice';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconTile } from '../../components/Icon';
 import { Text } from '../../components/Text';
 
 interface AdviceWordsProps {
   card: AdviceCard;
-  /** Cuts a long name or text short, so that the dashboard keeps its size. */
+  /** Cuts a very long name short, so that the dashboard keeps its size. */
   brief?: boolean;
 }
 
 export function AdviceWords({ card: { title, body }, brief }: AdviceWordsProps): ReactNode {
   return (
-    <View className="flex-row gap-3">
-      <IconTile name="bulb" />
-      <View className="flex-1 gap-0.5">
-        <Text variant="strong" numberOfLines={brief ? 1 : undefined}>
-          {title}
-        </Text>
-        <Text variant="caption" numberOfLines={brief ? 4 : undefined}>
-          {body}
-        </Text>
-      </View>
+    <View className="gap-0.5">
+      <Text variant="strong" numberOfLines={brief ? 2 : undefined}>
+        {title}
+      </Text>
+      <Text variant="caption" numberOfLines={brief ? 4 : undefined}>
+        {body}
+      </Text>
     </View>
   );
 }

@@ -7,26 +7,26 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { startTestServer } from '../../testing/testServer';
 import { reword } from './model';
 
-const RULE_BODY = 'You paid Best Buy $700 on November 12. In a usual month, that is 14.0\u00a0points.';
+const RULE_BODY =
+  'You spent $700 more than your income in October. Start with a plan in Budget for your largest category.';
 
 async function household(env: Record<string, string> = {}) {
   const server = await startTestServer({ env });
   const user = await server.signUp();
-  const rows = await server.addRows(
+  const [, purchase] = await server.addRows(
     user,
     [
-      ['2026-11-02', 5000, 'FERNHILL LLC PAYROLL'],
-      ['2026-11-12', -700, 'Best Buy'],
+      ['2026-10-02', 5000, 'FERNHILL LLC PAYROLL'],
+      ['2026-10-12', -5700, 'Best Buy'],
     ],
-    { mask: '4821', coverage: [{ from: '2026-10-20', to: '2026-11-27' }] },
+    { mask: '4821', coverage: [{ from: '2026-10-01', to: '2026-11-27' }] },
   );
-  await user.edit('editTransaction', { id: rows[1]!.id, categoryId: 'shopping' });
   const cards = async () => {
     await user.sync();
     await server.services.runner.runDue();
     return (await user.sync()).all('advice');
   };
-  return { server, user, cards };
+  return { server, user, cards, purchase };
 }
 
 /** A chat-completions server that answers as the test says. */
@@ -49,37 +49,46 @@ const saying = (write: (asked: string) => string) => (asked: string, reply: Serv
 describe('the daily card', () => {
   it('is one a day, of another kind the next day', async () => {
     const { server, cards } = await household();
-    expect(await cards()).toMatchObject([{ date: '2026-11-27', kind: 'large_purchase', body: RULE_BODY }]);
+    expect(await cards()).toMatchObject([{ date: '2026-11-27', kind: 'kept', body: RULE_BODY }]);
     expect(await cards()).toHaveLength(1);
     server.clock.now += DAY_MS;
-    expect((await cards()).map(({ kind }) => kind)).toEqual(['large_purchase', 'recent_rate']);
+    expect((await cards()).map(({ kind }) => kind)).toEqual(['kept', 'add_data']);
   });
 
-  it('follows the language, keeps its feedback, and goes when it is no longer true', async () => {
-    const { user, cards } = await household();
+  it('follows the language, keeps its feedback, and gives way when it is no longer true', async () => {
+    const { user, cards, purchase } = await household();
     await cards();
     await user.edit('rateAdvice', { id: '2026-11-27', feedback: 'helpful' });
     await user.edit('editProfile', { locale: 'fr-CA' });
     expect(await cards()).toMatchObject([
-      { locale: 'fr-CA', title: 'Une grosse dépense', feedback: 'helpful' },
+      { locale: 'fr-CA', title: 'Plus de sorties que d’entrées', feedback: 'helpful' },
     ]);
-    await user.edit('editAccount', { id: 'checking', includeInRate: false });
-    expect(await cards()).toEqual([]);
+    await user.edit('editTransaction', { id: purchase.id, excludedFromRate: true });
+    expect(await cards()).toMatchObject([{ title: 'Épargnez ce que vous avez gardé', feedback: 'none' }]);
+  });
+
+  it('stays dismissed through an edit that makes it untrue', async () => {
+    const { user, cards, purchase } = await household();
+    await cards();
+    await user.edit('rateAdvice', { id: '2026-11-27', feedback: 'dismissed' });
+    await user.edit('editTransaction', { id: purchase.id, excludedFromRate: true });
+    expect(await cards()).toMatchObject([{ feedback: 'dismissed' }]);
   });
 });
 
 describe('a self-hosted model', () => {
   it('words the card once, from aggregates alone', async () => {
-    const model = await standIn(saying((asked) => `Heads up! ${asked}`));
+    const model = await standIn(saying((asked) => `Good to know: ${asked}`));
     const { cards } = await household({ ADVICE_MODEL_URL: model.url });
     await cards();
-    expect(await cards()).toMatchObject([{ body: `Heads up! ${RULE_BODY}` }]);
+    expect(await cards()).toMatchObject([{ body: `Good to know: ${RULE_BODY}` }]);
     expect(model.requests).toMatchObject([{ url: '/v1/chat/completions' }]);
     expect(model.requests[0]?.body).not.toMatch(/best buy|fernhill|4821|checking|example\.com/i);
   });
 
   it.each([
     ['changes a figure', saying((asked) => asked.replace('$700', '$750'))],
+    ['turns more into less', saying((asked) => asked.replace('more', 'less'))],
     ['adds a figure', saying((asked) => `${asked} Save 20%!`)],
     ['fails', (_: string, reply: ServerResponse) => void reply.writeHead(500).end()],
     ['answers something else', (_: string, reply: ServerResponse) => void reply.end('<html>')],

@@ -29,9 +29,11 @@ function writeTodaysCard({ draft, now }: LedgerWrite): NewCard | undefined {
   const today = ledger.today(now);
   const advice = adviceFor(ledger, today);
   const shown = ledger.get('advice', today);
-  if (!advice && shown) draft.remove('advice', today);
-  else if (advice && !(shown && tells(shown, advice))) draft.put('advice', cardOf(ledger, today, advice));
-  else lastInputs.set(ledger, inputsOfAdvice(ledger, today));
+  const isCurrent = shown && advice ? tells(shown, advice) : !shown && !advice;
+  // Another card in its place would undo the dismissal.
+  if (isCurrent || shown?.feedback === 'dismissed') lastInputs.set(ledger, inputsOfAdvice(ledger, today));
+  else if (advice) draft.put('advice', cardOf(ledger, today, advice));
+  else draft.remove('advice', today);
   const isNew = advice && draft.get('advice', today) !== shown;
   return isNew ? { advice, today, locale: ledger.profile.locale } : undefined;
 }

@@ -1,5 +1,6 @@
-import { NAME_SLOT, type Finding } from '@savings-rate/domain/advice/finding';
 import { isFaithful, LONGEST_BODY } from '@savings-rate/domain/advice/rewording';
+import type { Finding } from '@savings-rate/domain/advice/scene';
+import { NAME_SLOT } from '@savings-rate/domain/advice/words';
 import type { Locale } from '@savings-rate/domain/common/locale';
 import { z } from 'zod';
 
@@ -17,8 +18,8 @@ const replySchema = z.object({
 
 const instructions = (locale: Locale, title: string): string =>
   `You word a card titled “${title}” in an app about saving money. Rewrite the user's text in warm, plain ` +
-  `${LANGUAGES[locale]}, in at most ${LONGEST_BODY} characters. Keep every figure exactly as it is written and ` +
-  `in the same order, keep ${NAME_SLOT} where it appears, and add no figure or fact. Reply with the text alone.`;
+  `${LANGUAGES[locale]}, in at most ${LONGEST_BODY} characters. Keep every figure, month and word of direction ` +
+  `as it is written and in the same order, keep ${NAME_SLOT} where it appears, and add no figure or fact. Reply with the text alone.`;
 
 /** The setting may be the endpoint itself, or the API's base, such as `http://host/v1`. */
 function endpointOf(setting: string): URL {
@@ -28,7 +29,7 @@ function endpointOf(setting: string): URL {
   return url;
 }
 
-/** The model's wording of a card's body. Throws when it is slow, fails or changes a figure. */
+/** The model's wording of a card's body. Throws when it is slow, fails or changes a fact. */
 export async function reword(model: Model, locale: Locale, { title, body }: Finding): Promise<string> {
   const reply = await fetch(endpointOf(model.url), {
     method: 'POST',
@@ -49,6 +50,7 @@ export async function reword(model: Model, locale: Locale, { title, body }: Find
   const parsed = replySchema.safeParse(await reply.json().catch(() => undefined));
   const text = parsed.data?.choices[0]?.message.content.trim().replace(/\s*\n\s*/g, ' ');
   if (!text) throw new Error('Its answer was not a chat completion.');
-  if (!isFaithful(body, text)) throw new Error('Its wording was too long or changed a figure.');
+  if (!isFaithful(body, text))
+    throw new Error('Its wording was too long or changed a figure or a direction.');
   return text;
 }

@@ -62,18 +62,22 @@ test('an unlinked account’s payees leave notices and advice, while lessons and
   const { server, user, settled } = await setUp();
   await user.edit('setAlertRule', { id: 'amount_over', thresholdCents: 100 });
   await server.addRows(user, [
-    ['2026-11-15', 3000, 'ACME PAYROLL'],
+    ['2026-10-15', 3000, 'ACME PAYROLL'],
     ['2026-11-16', -60, 'MONTHLY SERVICE FEE'],
   ]);
   const purchases: BriefRow[] = [
-    ['2026-11-26', -900, 'BEST BUY'],
+    ['2025-12-01', -900, 'BEST BUY'],
+    ['2024-12-01', -900, 'BEST BUY'],
+    ['2026-11-26', -90, 'BEST BUY'],
     ...['21', '22', '23'].map((day): BriefRow => [`2026-11-${day}`, -5, 'STARBUCKS']),
   ];
-  const [, coffee] = await server.addRows(user, purchases, CARD, true);
+  const [, , , coffee] = await server.addRows(user, purchases, CARD, true);
   await user.edit('editTransaction', { id: coffee.id, categoryId: 'dining' });
   const mentions = async () => {
     const ledger = await settled();
-    return [...ledger.all('notice'), ...ledger.all('advice')].filter(({ body }) => body.includes('Best Buy'));
+    return [...ledger.all('notice'), ...ledger.all('advice')].filter(({ title, body }) =>
+      (title + body).includes('Best Buy'),
+    );
   };
   expect(await mentions()).toHaveLength(2);
   server.clock.now += DAY_MS;

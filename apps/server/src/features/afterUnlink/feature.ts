@@ -18,7 +18,7 @@ function dropQuotes(draft: Draft, rows: readonly Transaction[]): void {
     if (!notice.about && isQuoting(notice)) draft.remove('notice', notice.id);
   }
   for (const card of draft.all('advice')) {
-    if (card.kind === 'large_purchase' && isQuoting(card)) draft.remove('advice', card.id);
+    if (isQuoting({ body: `${card.title} ${card.body}` })) draft.remove('advice', card.id);
   }
 }
 

@@ -12,15 +12,26 @@ export function TodaysAdvice(): ReactNode {
   const navigation = useNavigation();
   const ledger = useLedger();
   const card = ledger.get('advice', useToday());
-  const open = (): void => navigation.navigate('Insights');
   if (card && card.feedback !== 'dismissed') {
     return (
-      <Card tight testID="advice" className="py-3" onPress={open}>
+      <Card
+        tight
+        testID="advice"
+        className="py-3"
+        onPress={() => navigation.navigate('Advice', { id: card.id })}
+      >
         <AdviceWords brief card={card} />
       </Card>
     );
   }
   return (
-    ledger.count('advice') > 0 && <Button kind="quiet" icon="bulb" label={t('pastAdvice')} onPress={open} />
+    ledger.count('advice') > 0 && (
+      <Button
+        kind="quiet"
+        icon="bulb"
+        label={t('pastAdvice')}
+        onPress={() => navigation.navigate('Insights')}
+      />
+    )
   );
 }

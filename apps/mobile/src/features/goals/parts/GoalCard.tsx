@@ -11,6 +11,7 @@ import { useFormatter } from '../../../i18n/useFormatter';
 import { useToday } from '../../../sync/hooks';
 import { goalTexts } from '../texts';
 import { goalAmounts } from './amounts';
+import { PaceLine } from './PaceLine';
 
 const STATUS_ICONS = { active: 'flag', reached: 'trophy', archived: 'archive' } as const;
 
@@ -62,6 +63,7 @@ export function GoalCard({ progress, onPress }: { progress: GoalProgress; onPres
         </View>
         <GoalBar progress={progress} thick={!onPress} />
         {!onPress && progress.leftCents > 0 && <Text variant="caption">{t('toGo', amounts)}</Text>}
+        {progress.goal.targetDate && <PaceLine progress={progress} />}
       </View>
     </Card>
   );

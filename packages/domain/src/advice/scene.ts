@@ -1,0 +1,129 @@
+import { addMonths, type Day, type Month } from '../common/calendar';
+import { addToGroup } from '../common/grouping';
+import { medianOf } from '../common/median';
+import type { Cents } from '../common/money';
+import type { Ledger } from '../ledger/ledger';
+import type { CountedLine } from '../rate/lines';
+import { partyOf } from '../rate/movements';
+import { periodOf, type Period } from '../rate/periods';
+import { periodTotals } from '../rate/totals';
+import { unusualPayments, usualMonth, type UsualMonth } from '../rate/usual';
+import type { AdviceFigure } from '../records/advice';
+import { countedMonth, type Reason } from '../records/transaction';
+import type { CategoryId } from '../transactions/categories';
+import { centsOf, selectLines } from './figures';
+import { wordsFor, type Words } from './words';
+
+/** Something true that a card could say. */
+export interface Finding {
+  title: string;
+  body: string;
+  figures: AdviceFigure[];
+  /** How much a month it is about. The largest is told first. */
+  effectCents: Cents;
+  /** Tells apart the findings of one kind. */
+  metricRef?: string;
+  /** What goes in the name slot. */
+  name?: string;
+  /** It asks the user to spend `effectCents` less. */
+  isCut?: boolean;
+  /** It is worth repeating every week. */
+  isPressing?: boolean;
+}
+
+/** What a rule looks at. There is none until a month is whole. */
+export interface Scene extends Words {
+  ledger: Ledger;
+  today: Day;
+  usual: UsualMonth;
+  /** The latest whole month. */
+  month: Month;
+  /** The whole months in a row that end with it. */
+  span: Period;
+  monthCount: number;
+  /** One point of the span's rate, for a month. */
+  pointCents: Cents;
+  /** From here on, one payment is large. */
+  largeCents: Cents;
+  /** The span's spending, refunds included. */
+  spent: CountedLine[];
+  /** Its large purchases and refunds that are no habit. */
+  oneOffs: CountedLine[];
+  /** The rest of it, by payee. */
+  habits: CountedLine[][];
+}
+
+export type AdviceRule = (scene: Scene) => Finding[];
+
+const LEAST_LARGE_CENTS = 20_000;
+const LARGE_SHARE_OF_INCOME = 0.05;
+/** A purchase this many times a payee's usual one is a one-off even there. */
+const TIMES_USUAL_PURCHASE = 4;
+const STAND_INS: readonly Reason[] = ['unlinked_card', 'card_not_covered', 'left_out_account'];
+
+/** A payment that stands for purchases which we cannot see. */
+export const isStandIn = ({ transaction }: CountedLine): boolean => STAND_INS.includes(transaction.reason);
+
+export function byParty(lines: readonly CountedLine[]): CountedLine[][] {
+  const groups = new Map<string, CountedLine[]>();
+  for (const line of lines) addToGroup(groups, partyOf(line.transaction), line);
+  return [...groups.values()];
+}
+
+export function monthCountOf(lines: readonly CountedLine[]): number {
+  return new Set(lines.map(({ transaction }) => countedMonth(transaction))).size;
+}
+
+function oneOffsAmong(ofParty: readonly CountedLine[], largeCents: Cents, monthCount: number): CountedLine[] {
+  const paid = ofParty.filter((line) => centsOf(line) > 0);
+  const isRare = monthCountOf(paid) <= Math.max(1, monthCount / 3);
+  const least = Math.max(largeCents, isRare ? 0 : medianOf(paid.map(centsOf)) * TIMES_USUAL_PURCHASE);
+  return ofParty.filter((line) => Math.abs(centsOf(line)) >= least);
+}
+
+export function sceneOf(ledger: Ledger, today: Day): Scene | undefined {
+  const usual = usualMonth(ledger, { today });
+  const month = usual?.months.at(-1);
+  if (!usual || !month) return undefined;
+  let monthCount = 1;
+  while (usual.months.includes(addMonths(month, -monthCount))) monthCount += 1;
+  const span = periodOf(addMonths(month, 1 - monthCount), month);
+  const largeCents = Math.max(LEAST_LARGE_CENTS, usual.incomeCents * LARGE_SHARE_OF_INCOME);
+  const spent = selectLines(ledger, { period: span, place: 'spending' });
+  const seen = spent.filter((line) => !isStandIn(line));
+  const oneOffs = new Set(byParty(seen).flatMap((lines) => oneOffsAmong(lines, largeCents, monthCount)));
+  return {
+    ...wordsFor(ledger, today),
+    ledger,
+    today,
+    usual,
+    month,
+    span,
+    monthCount,
+    pointCents: Math.max(0, periodTotals(ledger, span).incomeCents / monthCount / 100),
+    largeCents,
+    spent,
+    oneOffs: [...oneOffs],
+    habits: byParty(seen.filter((line) => !oneOffs.has(line))),
+  };
+}
+
+/** A usual amount is a median, so it is what one of the months came to. */
+export function usualFigure(scene: Scene, categoryId?: CategoryId): AdviceFigure | undefined {
+  const { ledger, today, usual, format, say } = scene;
+  const figureIn = (month: Month): AdviceFigure => {
+    const exceptIds = unusualPayments(ledger, month, { today }).map(({ transaction }) => transaction.id);
+    const name = format.month(month, 'monthYear');
+    const label = say(`The middle month: ${name}`, `Le mois médian\u00a0: ${name}`);
+    return scene.figure({ period: month, place: 'spending', categoryId, exceptIds }, label);
+  };
+  const usualCents = categoryId ? usual.byCategory[categoryId] : usual.spendingCents;
+  return usual.months.map(figureIn).find(({ cents }) => cents === usualCents);
+}
+
+export function largest<Item>(items: readonly Item[], sizeOf: (item: Item) => number): Item | undefined {
+  return items.reduce<Item | undefined>(
+    (best, item) => (best === undefined || sizeOf(item) > sizeOf(best) ? item : best),
+    undefined,
+  );
+}

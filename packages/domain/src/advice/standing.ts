@@ -1,0 +1,116 @@
+// Where the household stands: what it kept, and what a month costs it.
+import { regularsAround, surplusIn } from '../rate/regular';
+import { keptOf, monthTotals, periodTotals } from '../rate/totals';
+import { lacksPay } from './gaps';
+import { usualFigure, type AdviceRule } from './scene';
+
+const LEAST_KEPT_CENTS = 2500;
+const FEWEST_MONTHS_FOR_A_HABIT = 3;
+
+const keptInMonth: AdviceRule = (scene) => {
+  const { ledger, today, month, usual, pointCents, format, say, dollars, during } = scene;
+  const totals = monthTotals(ledger, month);
+  // Income that comes in lumps has lean months to pay for, and a rent that slipped is still to be paid.
+  const lacksBill = regularsAround(ledger, month, { today }).some(
+    (regular) => regular.kind === 'bill' && surplusIn(regular, month) < 0,
+  );
+  if (!usual.isSteady || lacksBill || keptOf(totals) < LEAST_KEPT_CENTS) return [];
+  const figure = scene.figure({ period: month, isMoneyIn: true });
+  const [amount, rate] = [`${dollars(figure)} ${during(month)}`, format.percent(totals.rate)];
+  return [
+    {
+      effectCents: pointCents * 2,
+      metricRef: 'month',
+      figures: [figure],
+      title: say('Move what you kept to savings', 'Épargnez ce que vous avez gardé'),
+      body: say(
+        `You kept ${amount}, or ${rate}. Move what still sits in checking: that won’t lower your rate.`,
+        `Vous avez gardé ${amount}, soit ${rate}. Virez ce qui dort au compte chèques\u00a0: votre taux ne baissera pas.`,
+      ),
+    },
+  ];
+};
+
+const keptInSpan: AdviceRule = (scene) => {
+  const { ledger, span, monthCount, pointCents, format, say, dollars, during } = scene;
+  const totals = periodTotals(ledger, span);
+  const keptCents = keptOf(totals);
+  const figure = scene.figure({ period: span, isMoneyIn: keptCents > 0 || undefined });
+  const [amount, when, rate] = [dollars(figure), during(span), format.percent(totals.rate)];
+  if (figure.cents < LEAST_KEPT_CENTS) return [];
+  if (keptCents < 0) {
+    return [
+      {
+        effectCents: figure.cents / monthCount,
+        metricRef: 'shortfall',
+        figures: [figure],
+        title: say('More went out than came in', 'Plus de sorties que d’entrées'),
+        body: say(
+          `You spent ${amount} more than your income ${when}. Start with a plan in Budget for your largest category.`,
+          `Vous avez dépensé ${amount} de plus que vos revenus ${when}. Commencez par un budget pour votre plus grosse catégorie.`,
+        ),
+      },
+    ];
+  }
+  if (monthCount < FEWEST_MONTHS_FOR_A_HABIT) return [];
+  return [
+    {
+      effectCents: pointCents,
+      metricRef: 'span',
+      figures: [figure],
+      title: say('Save first, as money comes in', 'Épargnez dès que l’argent entre'),
+      body: say(
+        `You kept ${amount} ${when}, or ${rate}. Send a set share of each deposit to savings, before it can be spent.`,
+        `Vous avez gardé ${amount} ${when}, soit ${rate}. Virez une part fixe de chaque dépôt à l’épargne, avant de dépenser.`,
+      ),
+    },
+  ];
+};
+
+export const kept: AdviceRule = (scene) =>
+  lacksPay(scene) || periodTotals(scene.ledger, scene.span).rate === null
+    ? []
+    : [...keptInMonth(scene), ...keptInSpan(scene)];
+
+export const cushion: AdviceRule = (scene) => {
+  const { usual, pointCents, say, dollars } = scene;
+  const figure = usual.months.length >= FEWEST_MONTHS_FOR_A_HABIT && !lacksPay(scene) && usualFigure(scene);
+  if (!figure || figure.cents <= 0) return [];
+  const step = usual.isSteady
+    ? say(
+        'Keep three such months in savings for a surprise.',
+        'Gardez trois de ces mois en réserve pour les imprévus.',
+      )
+    : say(
+        'As your income varies, keep six such months in savings.',
+        'Comme vos revenus varient, gardez six de ces mois en réserve.',
+      );
+  const cost = say(
+    `A usual month costs you ${dollars(figure)}.`,
+    `Un mois habituel vous coûte ${dollars(figure)}.`,
+  );
+  const title = say('Check your emergency fund', 'Vérifiez votre fonds d’urgence');
+  return [{ effectCents: pointCents / 2, figures: [figure], title, body: `${cost} ${step}` }];
+};
+
+export const onePoint: AdviceRule = (scene) => {
+  const { span, monthCount, pointCents, say, dollars, during } = scene;
+  if (pointCents < 100 || lacksPay(scene)) return [];
+  const income = scene.figure({ period: span, place: 'income', isMoneyIn: true });
+  const point = scene.figure(
+    income.rows,
+    say('One point, each month', 'Un point, chaque mois'),
+    monthCount * 100,
+  );
+  return [
+    {
+      effectCents: 0,
+      figures: [income, point],
+      title: say('Aim for one more point', 'Visez un point de plus'),
+      body: say(
+        `With ${dollars(income)} of income ${during(span)}, it takes spending ${dollars(point)} less a month. Pick one cost of that size to drop.`,
+        `Avec ${dollars(income)} de revenus ${during(span)}, il suffit de dépenser ${dollars(point)} de moins par mois. Choisissez quoi couper.`,
+      ),
+    },
+  ];
+};
