@@ -7,6 +7,7 @@ import { aLedger, aTransaction } from '../testing/builders';
 import { chargeGroupOf } from './charges';
 import { detectSeries } from './detect';
 import { reconcileRecurring } from './reconcile';
+import { recurringGroups } from './groups';
 import { isOngoing } from './schedule';
 
 type Row = [date: string, cents: number];
@@ -65,6 +66,7 @@ describe('the rule', () => {
     ['pay', { categoryId: 'pay', amountCents: -200000 }],
     ['refunds', { amountCents: -1599 }],
     ['payments to an unlinked card', { categoryId: 'debt', reason: 'unlinked_card' }],
+    ['a mortgage', { categoryId: 'housing', reason: 'loan_payment' }],
     ['cash', { categoryId: 'other', reason: 'cash' }],
     ['pending rows', { pending: true }],
     ['rows with no payee', { payeeKey: undefined }],
@@ -118,6 +120,32 @@ describe('one subscription', () => {
     expect(brief(rows, { categoryId: 'dining' })).toEqual(['monthly 999 2026-07-14']);
   });
 
+  test.each(['dining', 'groceries', 'shopping', 'bills'] as const)(
+    'takes three charges amid ordinary orders in %s, and no order for a fourth',
+    (categoryId) => {
+      const orders = every(
+        4,
+        Array.from({ length: 24 }, (_, n) => 2500 + ((n * 7919) % 3001)),
+      );
+      const rows: Row[] = [
+        ...orders,
+        ...on(['2026-01-14', '2026-02-16', '2026-03-14']),
+        ['2026-04-14', 2140],
+      ];
+      expect(brief(rows, { categoryId })).toEqual(['monthly 1599 2026-04-14']);
+    },
+  );
+
+  test('takes a new price amid orders once it has come twice', () => {
+    const orders = every(
+      4,
+      Array.from({ length: 40 }, (_, n) => 2500 + ((n * 7919) % 3001)),
+    );
+    expect(brief([...orders, ...monthly(14, [1599, 1599, 1599, 1899, 1899])])).toEqual([
+      'monthly 1799 2026-06-14',
+    ]);
+  });
+
   test('is no longer coming once it is long overdue', () => {
     const [found] = detected(monthly(5, times(3, 999)));
     expect(isOngoing(found!, '2026-04-20')).toBe(true);
@@ -161,6 +189,50 @@ describe('two subscriptions at one payee stay apart', () => {
       ...on(['2024-02-20', '2025-02-20', '2026-02-20']),
     ];
     expect(brief(rows)).toEqual(['monthly 299 2026-07-05', 'yearly 1599 2027-02-20']);
+  });
+});
+
+describe.each(['confirmed', 'ignored'] as const)('a subscription that was %s', (status) => {
+  /** Answers three charges of "Zorbex Dayton", then reads them and some later ones with other fields. */
+  function readAgain(fields: Partial<Transaction>, later: Row[] = []) {
+    const rows = [...monthly(5, times(3, 1599)), ...later];
+    const transactions = rows.map(([date, amountCents], index) =>
+      aTransaction({ id: `t${index}`, date, amountCents, payee: 'Zorbex', ...fields }),
+    );
+    const [stored] = detected(rows.slice(0, 3), { payee: 'Zorbex Dayton' });
+    const draft = new Draft(aLedger({ transactions }));
+    draft.put('recurringCharge', { ...stored!, lastTransactionId: 't2', status });
+    reconcileRecurring(draft, detectSeries(transactions.filter(chargeGroupOf)), () => 'new');
+    return draft;
+  }
+  const recordsOf = (draft: Draft) => draft.all('recurringCharge');
+
+  test('holds when its payee is named otherwise', () => {
+    expect(recordsOf(readAgain({}, [['2026-04-05', 1599]]))).toMatchObject([
+      { id: 'r0', status, payee: 'Zorbex', nextExpected: '2026-05-05' },
+    ]);
+  });
+
+  test('holds, and stays listed, when its wording no longer names anyone', () => {
+    const draft = readAgain({ payeeKey: undefined });
+    expect(recurringGroups(draft, '2026-03-20')).toMatchObject([{ group: status, charges: [{ id: 'r0' }] }]);
+  });
+
+  test('holds when its charges are now taken for transfers', () => {
+    expect(recordsOf(readAgain({ categoryId: 'transfer' }))).toMatchObject([{ id: 'r0', status }]);
+  });
+
+  test('goes on when its charges are now taken for a loan’s', () => {
+    const draft = readAgain({ categoryId: 'housing', reason: 'loan_payment' }, [['2026-04-05', 1599]]);
+    expect(recordsOf(draft)).toMatchObject([{ id: 'r0', status, nextExpected: '2026-05-05' }]);
+  });
+
+  test('is known under its new name in a run that lacks its last charge', () => {
+    const draft = readAgain({}, monthly(20, times(3, 1599), '2026-06'));
+    const later = draft.all('transaction').filter(({ date }) => date > '2026-06');
+    draft.put('recurringCharge', { ...recordsOf(draft)[0]!, payeeKey: 'old', lastTransactionId: 't2' });
+    reconcileRecurring(draft, detectSeries(later), () => 'new');
+    expect(recordsOf(draft)).toMatchObject([{ id: 'r0', status, lastDate: '2026-08-20' }]);
   });
 });
 

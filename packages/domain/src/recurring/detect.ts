@@ -65,14 +65,19 @@ function poolOf(charges: readonly Charge[]): Pool {
 }
 
 /** Exact prices go first, which keeps two subscriptions with close prices apart. */
-function candidatesIn({ charges, repeated, crowded }: Pool, cadence: Cadence): Run[] {
+function candidatesIn({ charges, byPrice, repeated, crowded }: Pool, cadence: Cadence): Run[] {
   const exact = repeated.flatMap((group) => findRuns(group, cadence));
   if (crowded) return exact;
   const varying = findRuns(without(charges, exact), cadence).filter(
     (run) => !SHOPS.has(lastOf(run).transaction.categoryId) || isNearlyAll(run, charges.length - run.length),
   );
   const runs = [...exact, ...varying];
-  return runs.length === 0 ? runs : extendRuns(runs, without(charges, runs), cadence);
+  if (runs.length === 0) return runs;
+  // Amid a payee's ordinary orders, a new price must come twice to be a subscription's.
+  const loose = without(charges, runs);
+  const hasOrders = exact.some((run) => chargesBetween(loose, firstOf(run).day, lastOf(run).day).length > 1);
+  const sequels = hasOrders ? loose.filter(({ cents }) => (byPrice.get(cents)?.length ?? 0) > 1) : loose;
+  return extendRuns(runs, sequels, cadence);
 }
 
 /** Keeps the runs that are not chance picks out of a habit, such as a daily coffee or irregular groceries. */
@@ -84,6 +89,13 @@ function believable(candidates: readonly Run[], pool: Pool, cadence: Cadence): R
   }
   const isPunctual = (run: Run): boolean =>
     cadence !== 'weekly' && hasFixedPrice(run) && keepsToCalendar(run, cadence);
+  // No order has ever cost the same, and no other price keeps coming back, as a menu's do.
+  const hasOwnPrice = (run: Run): boolean => {
+    const own = new Set(run);
+    const atPrice = pool.byPrice.get(firstOf(run).cents) ?? [];
+    const isAlone = atPrice.length >= FEWEST_CHARGES && atPrice.every((charge) => own.has(charge));
+    return isAlone && pool.byPrice.size * 2 > pool.charges.length - run.length;
+  };
   const inPunctualRuns = new Set(candidates.filter(isPunctual).flat());
 
   // Few other charges cost the same, unless they are a second subscription at that price.
@@ -104,6 +116,7 @@ function believable(candidates: readonly Run[], pool: Pool, cadence: Cadence): R
   return distinct.filter((run) => {
     const isEveryday = EVERYDAY.has(lastOf(run).transaction.categoryId);
     if (isPunctual(run) && (!isEveryday || run.length >= FEWEST_AMID_A_HABIT)) return true;
+    if (cadence === 'monthly' && hasOwnPrice(run)) return true;
     if (pool.crowded) return false;
     const others = around(run, pool.charges);
     if (isEveryday) return isNearlyAll(run, others.length);

@@ -1,7 +1,7 @@
 import type { Day } from '../common/calendar';
 import type { Ledger } from '../ledger/ledger';
 import type { RecurringCharge } from '../records/alerts';
-import { chargeGroupOf } from './charges';
+import { kindOf } from '../transactions/categories';
 import { isOngoing } from './schedule';
 
 const GROUPS = ['detected', 'confirmed', 'ended', 'ignored'] as const;
@@ -12,12 +12,12 @@ function groupOf(charge: RecurringCharge, today: Day): RecurringGroup {
 }
 
 /**
- * The user has since made its last charge a transfer or income. Detection only runs on bank data, so the
- * record stays until then, with the user's answer, in case the edit is undone.
+ * Its last charge has since become a transfer or income. The record stays, with the user's answer, in case that
+ * is undone.
  */
 export function isDisowned(ledger: Ledger, { lastTransactionId }: RecurringCharge): boolean {
   const last = ledger.get('transaction', lastTransactionId);
-  return last !== undefined && chargeGroupOf(last) === undefined;
+  return last !== undefined && kindOf(last.categoryId) !== 'expense';
 }
 
 /** The groups that hold anything, in the order to show, each with the next charge first. */

@@ -1,7 +1,7 @@
 import type { Draft } from '../ledger/draft';
 import { roundedRatio, sumOf } from '../common/money';
 import type { RecurringCharge } from '../records/alerts';
-import { areSteady, chargeGroupOf } from './charges';
+import { areSteady } from './charges';
 import type { Series } from './detect';
 import { FEWEST_CHARGES, lastOf, nextDateOf } from './runs';
 
@@ -31,6 +31,12 @@ function resembles(record: RecurringCharge, findings: Findings): boolean {
   );
 }
 
+/** A release may read a payee's name otherwise, so a record goes by its last charge's. */
+function renamed(draft: Draft, record: RecurringCharge): RecurringCharge {
+  const { payee, payeeKey = record.payeeKey } = draft.get('transaction', record.lastTransactionId) ?? record;
+  return { ...record, payee, payeeKey };
+}
+
 const isAnswered = ({ status }: RecurringCharge): boolean => status !== 'detected';
 
 /**
@@ -38,7 +44,9 @@ const isAnswered = ({ status }: RecurringCharge): boolean => status !== 'detecte
  * one that resembles it, and with the record the user's answer.
  */
 export function reconcileRecurring(draft: Draft, found: readonly Series[], newId: () => string): void {
-  const unmatched = new Map(draft.all('recurringCharge').map((record) => [record.lastTransactionId, record]));
+  const unmatched = new Map(
+    draft.all('recurringCharge').map((record) => [record.lastTransactionId, renamed(draft, record)]),
+  );
   const holders = found.map(({ run }) => {
     const held = run.flatMap(({ transaction }) => unmatched.get(transaction.id) ?? []).reverse();
     for (const { lastTransactionId } of held) unmatched.delete(lastTransactionId);
@@ -50,15 +58,18 @@ export function reconcileRecurring(draft: Draft, found: readonly Series[], newId
     const findings = findingsOf(series);
     const known = holders[index] ?? [...unmatched.values()].find((record) => resembles(record, findings));
     if (known) unmatched.delete(known.lastTransactionId);
-    const { id, status } = known ?? { id: newId(), status: 'detected' };
-    draft.put('recurringCharge', { id, ...findings, status });
-    keptIds.add(id);
+    const record = { ...findings, id: known?.id ?? newId(), status: known?.status ?? 'detected' };
+    // A loan's payments recur, but are nothing to review.
+    if (!isAnswered(record) && lastOf(series.run).transaction.guess.reason === 'loan_payment') return;
+    draft.put('recurringCharge', record);
+    keptIds.add(record.id);
   });
 
   // An answer outlives a spell in which the series is not detected, for as long as its last charge is there.
   for (const record of unmatched.values()) {
-    const last = draft.get('transaction', record.lastTransactionId);
-    if (isAnswered(record) && last && chargeGroupOf(last) !== undefined) keptIds.add(record.id);
+    if (!isAnswered(record) || !draft.get('transaction', record.lastTransactionId)) continue;
+    draft.put('recurringCharge', record);
+    keptIds.add(record.id);
   }
   for (const { id } of draft.all('recurringCharge'))
     if (!keptIds.has(id)) draft.remove('recurringCharge', id);

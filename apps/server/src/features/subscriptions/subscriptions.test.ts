@@ -73,12 +73,28 @@ test('a subscription whose charges become transfers leaves the list at once, and
   expect(await listed()).toEqual(['confirmed']);
 });
 
-test('monthly pay, savings transfers and card payments are not subscriptions', async () => {
+test.each(['ZORBEX INV 2039#', 'INV-2039# ZORBEX', 'ZORBEX INVOICE NO 2039#'])(
+  'three charges are found as %s, whatever the invoice’s number',
+  async (text) => {
+    const server = await startTestServer();
+    const user = await server.signUp();
+    await server.addRows(
+      user,
+      THREE_MONTHS.map(([date, dollars], n): BriefRow => [date, dollars, text.replace('#', `${n}`)]),
+    );
+    expect((await user.sync()).all('recurringCharge')).toMatchObject([
+      { payee: 'Zorbex', averageCents: 1599 },
+    ]);
+  },
+);
+
+test('monthly pay, savings transfers, card payments and a mortgage are not subscriptions', async () => {
   const server = await startTestServer();
   const user = await server.signUp();
   const rows = ['2026-08-01', '2026-09-01', '2026-10-01'].flatMap((date): BriefRow[] => [
     [date, 3000, 'FERNHILL PAYROLL DIRECT DEP'],
     [date, -200, 'ONLINE TRANSFER TO SAVINGS'],
+    [date, -1800, 'ZORBEX MORTGAGE PMT'],
     [date, -450, 'CHASE CREDIT CRD AUTOPAY'],
     netflix(date),
   ]);
