@@ -76,14 +76,14 @@ function dollarCauses(before: Totals, after: Totals, upTo?: Day): Difference[] {
 /** Last month up to the day that this month's data has reached, if no account lacks any of those days. */
 export function sameDayLastMonth(
   ledger: Ledger,
-  dataUpTo: Day,
+  reached: Day,
   view: Viewpoint,
 ): { day: Day; totals: Totals } | undefined {
   const month = addMonths(monthOf(view.today), -1);
-  const day = dayInMonth(month, dayOfMonth(dataUpTo));
+  const day = dayInMonth(month, dayOfMonth(reached));
   const days = { from: firstDayOf(month), to: day };
   const isComparable =
-    monthOf(dataUpTo) > month &&
+    monthOf(reached) > month &&
     isHeld(month, view) &&
     ledger.month(month).length > 0 &&
     ledger.all('account').every((account) => missingDays(account, days, view.today).length === 0);
@@ -109,8 +109,8 @@ export function comparisonOf(
   progress: Progress,
 ): Comparison | undefined {
   const earlier = periodBefore(period);
-  const early = progress.standing === 'too_early' ? progress.outlook : undefined;
-  const sameDay = early && sameDayLastMonth(ledger, early.dataUpTo, view);
+  const { standing, reached } = progress;
+  const sameDay = standing === 'too_early' && reached ? sameDayLastMonth(ledger, reached, view) : undefined;
   if (!sameDay && !isComparable(ledger, period, view, progress)) return undefined;
   const before = sameDay?.totals ?? periodTotals(ledger, earlier, view.context);
   const after = periodTotals(ledger, period, view.context);

@@ -33,13 +33,19 @@ export function mainAccounts(ledger: Ledger, months: readonly Month[], flow: Flo
   return ledger.all('account').filter((account) => centsOf(account) >= least);
 }
 
+/** Pay does not arrive on a card. */
+export function hasOnlyCards(ledger: Ledger): boolean {
+  const counted = ledger.all('account').filter(({ includeInRate }) => includeInRate);
+  return counted.length > 0 && counted.every(({ type }) => type === 'credit');
+}
+
 /** Those of some months that are over, and whose income is all known: the accounts that receive it cover them. */
 export function coveredMonths(ledger: Ledger, months: readonly Month[], view: Viewpoint): Month[] {
   const { today } = view;
   const finished = months.filter(
     (month) => !isRunning(month, today) && isHeld(month, view) && hasData(ledger, month),
   );
-  const accounts = mainAccounts(ledger, finished, 'income');
+  const accounts = hasOnlyCards(ledger) ? [] : mainAccounts(ledger, finished, 'income');
   const coverersOf = (month: Month): number =>
     accounts.filter((account) => missingDaysIn(account, month, today).length === 0).length;
   // After a change of bank no month has both accounts, and either will do.

@@ -164,6 +164,10 @@ describe('an unusual payment', () => {
     expect(unusual('2026-05--2026-10', tax('2026-08-20', 300_000))).toMatchObject([{ rateWithout: 55 }]);
   });
 
+  it('is part of a year when it comes every year', () => {
+    expect(unusual('2026-05--2026-10', tax('2026-08-20', 300_000), tax('2025-08-18', 280_000))).toEqual([]);
+  });
+
   it('is not rent, a payment under a quarter of the income, or one that came back', () => {
     expect(unusual('2026-08', tax('2026-08-20', 49_999))).toEqual([]);
     expect(unusual('2026-08', tax('2026-08-20', 300_000), tax('2026-08-25', -300_000))).toEqual([]);

@@ -12,25 +12,21 @@ import type { Ledger } from '../ledger/ledger';
 import { countedMonth, type Transaction } from '../records/transaction';
 import { sameDayLastMonth } from './causes';
 import { figureOf } from './figures';
+import { hasOnlyCards } from './mainAccounts';
 import { isRunning, missingDaysIn, type Viewpoint } from './months';
+import { partyOf } from './movements';
 import { daysOf, isOneMonth, type Period } from './periods';
 import { regularsAround, rowsIn, SLACK_DAYS, surplusIn, type Regular } from './regular';
 import type { Move, Note } from './schema';
 import type { Progress } from './standing';
 import { keptOf, periodTotals, rateOf } from './totals';
-import { unusualPayments } from './usual';
+import { unusualPayments, type UnusualPayment } from './usual';
 
 const FEWEST_ROWS_FOR_A_HABIT = 3;
 const MOST_UNUSUAL_NOTES = 2;
 /** Over a year, a payment that was large for its month may not be worth a sentence. */
 const LEAST_UNUSUAL_SHARE = 0.03;
 const COUNT_NOTE = { pay: 'paydays', deposit: 'deposits', bill: 'bills' } as const;
-
-/** Pay does not arrive on a card. */
-function hasOnlyCards(ledger: Ledger): boolean {
-  const counted = ledger.all('account').filter(({ includeInRate }) => includeInRate);
-  return counted.length > 0 && counted.every(({ type }) => type === 'credit');
-}
 
 /** Accounts that lack the same days share a note. */
 function missingDataNotes(ledger: Ledger, period: Period, today: Day): Note[] {
@@ -45,8 +41,8 @@ function missingDataNotes(ledger: Ledger, period: Period, today: Day): Note[] {
   return [...notes.values()];
 }
 
-function runningNotes(ledger: Ledger, view: Viewpoint, { outlook, expected }: Progress): Note[] {
-  const before = outlook && sameDayLastMonth(ledger, outlook.dataUpTo, view);
+function runningNotes(ledger: Ledger, view: Viewpoint, { reached, expected }: Progress): Note[] {
+  const before = reached ? sameDayLastMonth(ledger, reached, view) : undefined;
   const lastMonth = before && { day: before.day, rate: before.totals.rate, keptCents: keptOf(before.totals) };
   const toCome = expected
     .map(({ regular: { kind, payee, usualCents }, days }) => ({
@@ -101,8 +97,16 @@ function countNotes(ledger: Ledger, regular: Regular, month: Month, today: Day):
 
 function unusualNotes(ledger: Ledger, period: Period, view: Viewpoint): Note[] {
   const totals = periodTotals(ledger, period, view.context);
-  return unusualPayments(ledger, period, view)
-    .filter(({ cents }) => cents >= totals.incomeCents * LEAST_UNUSUAL_SHARE)
+  const payments = unusualPayments(ledger, period, view);
+  // Over a year, a yearly or quarterly bill is part of the picture and no exception to it.
+  const recurs = ({ transaction, yearBefore }: UnusualPayment): boolean =>
+    yearBefore !== undefined ||
+    payments.filter((other) => partyOf(other.transaction) === partyOf(transaction)).length > 2;
+  return payments
+    .filter(
+      (some) =>
+        isOneMonth(period) || (some.cents >= totals.incomeCents * LEAST_UNUSUAL_SHARE && !recurs(some)),
+    )
     .slice(0, MOST_UNUSUAL_NOTES)
     .map(({ transaction: { id, payee, date }, cents, yearBefore }) => ({
       kind: 'unusual',

@@ -13,7 +13,7 @@ const state = z.enum(MONTH_STATES).describe('`partial`: an account has no data f
 const standing = z
   .enum(['speaks', 'too_early', 'too_partial', 'no_data'])
   .describe(
-    'Whether the rate means much: not before most pay and bills are in, nor with over a week missing',
+    'Whether the rate means much: not before most pay and bills are in, nor with over a week or all income missing',
   );
 export type Standing = z.infer<typeof standing>;
 

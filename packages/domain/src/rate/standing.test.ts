@@ -90,6 +90,18 @@ describe('the running month', () => {
     },
   );
 
+  it('says nothing with only a card, whose rewards are no income to measure by', () => {
+    const transactions = MONTHS.flatMap((month) => [
+      spend(`${month}-02`, 900),
+      spend(`${month}-03`, -9, { categoryId: 'other_income' }),
+    ]);
+    const coverage = [{ from: '2025-01-01', to: '2027-01-28' }];
+    const ledger = aLedger({ accounts: [anAccount({ type: 'credit', coverage })], transactions });
+    const view = { today: '2027-01-28' };
+    expect(explain(ledger, '2027-01', view).standing).toBe('too_partial');
+    expect(recentPeriod(ledger, view)).toBeUndefined();
+  });
+
   it('gives way to the latest whole month, never to one with five days of data', () => {
     const ledger = ledgerOf(salaried(), '2027-01-05');
     const view = { today: '2027-02-10' };

@@ -10,7 +10,7 @@ import {
 import { sumOf, type Cents } from '../common/money';
 import type { Ledger } from '../ledger/ledger';
 import type { Account } from '../records/banking';
-import { mainAccounts } from './mainAccounts';
+import { hasOnlyCards, mainAccounts } from './mainAccounts';
 import { hasData, isHeld, missingDays, type Viewpoint } from './months';
 import { daysOf } from './periods';
 import { expectedDays, regularsAround, rowsIn, type Regular } from './regular';
@@ -33,8 +33,10 @@ export interface Expected {
 /** How far a month's rate can be trusted. The dashboard, its trend and the explanation all go by it. */
 export interface Progress {
   standing: Standing;
-  /** Only the running month has these two. */
+  /** The rest is about the running month alone. */
   outlook?: Outlook;
+  /** The last day that any account has data for. */
+  reached?: Day;
   expected: Expected[];
 }
 
@@ -111,10 +113,11 @@ function runningProgress(ledger: Ledger, view: Viewpoint): Progress {
 
   function standing(): Standing {
     if (latest < from || (isStale && ledger.month(month).length === 0)) return 'no_data';
+    if (hasOnlyCards(ledger)) return 'too_partial';
     if (isStale || isTooEarly(ledger, view, regulars, outlook)) return 'too_early';
     return lacksManyDays(accounts, from, dataUpTo, today) ? 'too_partial' : 'speaks';
   }
-  return { standing: standing(), outlook, expected };
+  return { standing: standing(), outlook, reached: latest, expected };
 }
 
 /** Before a month can speak, a rate below −100% only says how little has come in, so that is said in its place. */
@@ -127,6 +130,6 @@ export function progressOf(ledger: Ledger, month: Month, view: Viewpoint): Progr
   if (!isHeld(month, view) || !hasData(ledger, month)) return { standing: 'no_data', expected: [] };
   if (month > monthOf(view.today)) return { standing: 'too_early', expected: [] };
   const { from, to } = daysOf(month);
-  const isPartial = lacksManyDays(accountsInUse(ledger, month), from, to, view.today);
+  const isPartial = hasOnlyCards(ledger) || lacksManyDays(accountsInUse(ledger, month), from, to, view.today);
   return { standing: isPartial ? 'too_partial' : 'speaks', expected: [] };
 }

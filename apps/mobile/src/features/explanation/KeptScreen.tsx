@@ -71,10 +71,14 @@ export function KeptScreen({ route, navigation }: RouteProps<'Kept'>): ReactNode
   return (
     <StackScreen title={t(keptCents < 0 ? 'titleOverspent' : 'title')}>
       <ContextLine context={context} />
-      <Card title={t(keptCents < 0 ? 'overspent' : 'kept', { amount })}>
-        <Text variant="caption">
-          {t(parts.length > 0 ? 'check' : 'nothing', { name: names.dated(period) })}
+      <Card className="gap-0.5">
+        <Text variant="label" tone="muted">
+          {names.dated(period)}
         </Text>
+        <Text variant="heading" level={2}>
+          {t(keptCents < 0 ? 'overspent' : 'kept', { amount })}
+        </Text>
+        <Text variant="caption">{t(parts.length > 0 ? 'check' : 'nothing')}</Text>
       </Card>
       {(Object.keys(CARDS) as (keyof typeof CARDS)[]).map((card) => {
         const own = parts.filter((part) => CARDS[card].some((place) => place === part.place));

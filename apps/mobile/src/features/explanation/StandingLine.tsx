@@ -10,7 +10,7 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useTexts } from '../../i18n/texts';
 import { useFormatter } from '../../i18n/useFormatter';
-import { useSynced } from '../../sync/hooks';
+import { useSynced, useToday } from '../../sync/hooks';
 import { explanationTexts } from './texts';
 
 function Lack({ words, action, onPress }: { words: string; action: string; onPress: () => void }): ReactNode {
@@ -22,20 +22,15 @@ function Lack({ words, action, onPress }: { words: string; action: string; onPre
   );
 }
 
-function ToCome({ outlook: { payCents, billsCents, dataUpTo } }: { outlook: Outlook }): ReactNode {
+function ToCome({ outlook: { payCents, billsCents } }: { outlook: Outlook }): ReactNode {
   const t = useTexts(explanationTexts);
   const format = useFormatter();
   const amounts = { pay: format.dollars(payCents), bills: format.dollars(billsCents) };
   let what = t('rateWillMove');
   if (payCents > 0) what = t(billsCents > 0 ? 'bothToCome' : 'payToCome', amounts);
   else if (billsCents > 0) what = t('billsToCome', amounts);
-  const isEarly = dayOfMonth(dataUpTo) <= EARLY_DAYS;
+  const isEarly = dayOfMonth(useToday()) <= EARLY_DAYS;
   return <Text variant="caption">{isEarly ? t('earlyDays', { what }) : capitalize(what)}</Text>;
-}
-
-/** Whether a rate needs the line below. */
-export function hasCaveat({ standing, notes }: Explanation): boolean {
-  return standing !== 'speaks' || notes.some(({ kind }) => kind === 'only_cards');
 }
 
 /** Why a rate cannot be taken at its word yet, with what would mend that. Home and the explanation share it. */

@@ -24,8 +24,8 @@ export const explanationTexts = defineTexts('explanation', {
   addStatements: ['Add statements', 'Ajouter des relevés'],
   contextOnly: ['Context: {{context}} only', 'Contexte\u00a0: {{context}} seulement'],
 
-  noIncomeIn: ['No income recorded in {{month}}.', 'Aucun revenu enregistré en {{month}}.'],
-  dataEnds: ['Your data ends on {{day}}.', 'Vos données s’arrêtent au {{day}}.'],
+  noIncomeIn: ['No income recorded in {{month}}.', 'Aucun revenu en {{month}}.'],
+  dataEnds: ['Your data ends on {{day}}.', 'Données jusqu’au {{day}}.'],
   daysMissing: ['More than a week is missing.', 'Il manque plus d’une semaine.'],
   seeAccounts: ['See accounts', 'Voir les comptes'],
   onlyCards: ['We see only cards.', 'Nous ne voyons que des cartes.'],
@@ -37,7 +37,7 @@ export const explanationTexts = defineTexts('explanation', {
     'about {{pay}} of pay and {{bills}} in bills are still to come.',
     'environ {{pay}} de paie et {{bills}} de factures à venir.',
   ],
-  rateWillMove: ['this month’s rate can still move a lot.', 'le taux du mois peut encore beaucoup bouger.'],
+  rateWillMove: ['the rate can still move a lot.', 'le taux peut encore beaucoup bouger.'],
 
   keptShare: ['You kept {{rate}} of your income', 'Vous avez gardé {{rate}} de vos revenus'],
   overspentBy: [
@@ -67,9 +67,11 @@ export const explanationTexts = defineTexts('explanation', {
   upToDay: ['Up to {{day}}', 'Jusqu’au {{day}}'],
   yearEarlier: ['the same months a year earlier', 'les mêmes mois un an plus tôt'],
   uneven: ['This month is not over yet.', 'Le mois en cours n’est pas fini.'],
-  someMissing: ['Some days of data are missing.', 'Il manque quelques jours de données.'],
+  someMissing: ['Some data is missing.', 'Certaines données manquent.'],
   more: ['{{name}}, {{amount}} more', '{{name}}, {{amount}} de plus'],
   less: ['{{name}}, {{amount}} less', '{{name}}, {{amount}} de moins'],
+  higher: ['{{name}}, higher', '{{name}}, en hausse'],
+  lower: ['{{name}}, lower', '{{name}}, en baisse'],
   extraPaydayBefore: ['{{before}} had an extra payday', '{{before}} comptait une paie de plus'],
   rest: ['Everything else', 'Tout le reste'],
 

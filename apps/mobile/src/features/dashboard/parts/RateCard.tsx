@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { useLedger, useTier } from '../../../sync/hooks';
-import { hasCaveat, StandingLine } from '../../explanation/StandingLine';
+import { StandingLine } from '../../explanation/StandingLine';
 import { useExplanation, useViewpoint } from '../../explanation/useExplanation';
 import { usePeriodTitle } from '../../explanation/usePeriodNames';
 import { ContextChip } from './ContextChip';
@@ -31,7 +31,7 @@ export function RateCard(): ReactNode {
   const open = (month: Period): void => navigation.navigate('Explanation', { month, context: view.context });
 
   return (
-    <Card tight className="pb-0 pt-4">
+    <Card tight className="pb-0 pt-3.5">
       <View className="z-10 flex-row items-center gap-2">
         <Text variant="label" tone="muted" level={2} className="flex-1">
           {usePeriodTitle(shown.month)}
@@ -45,7 +45,11 @@ export function RateCard(): ReactNode {
       <RateFigure explanation={shown} />
       <View className="z-10 gap-0.5">
         <RateSentence explanation={shown} />
-        {hasCaveat(current) ? <StandingLine explanation={current} /> : <ChangeLine explanation={current} />}
+        {current.standing === 'speaks' ? (
+          <ChangeLine explanation={current} />
+        ) : (
+          <StandingLine explanation={current} />
+        )}
       </View>
       <Trend points={shown.trend} onOpen={open} />
       <RecentRow view={view} onOpen={open} />

@@ -22,7 +22,7 @@ export function RateFigure({ explanation }: WordsProps): ReactNode {
   const { rate, standing } = explanation;
   if (rate === null || isRateWithheld(explanation)) {
     return (
-      <View accessible role="img" aria-label={t('noRate')}>
+      <View accessible role="img" aria-label={t('noRate')} className="-my-0.5">
         <Text testID="rate" variant="noHero" tone="muted">
           {format.percent(null)}
         </Text>
@@ -31,7 +31,7 @@ export function RateFigure({ explanation }: WordsProps): ReactNode {
   }
   const tone = standing === 'speaks' ? 'ink' : 'muted';
   return (
-    <View className="min-h-[72px] justify-center">
+    <View className="-my-0.5 min-h-[72px] justify-center">
       <Text testID="rate" variant={isOffScale(rate) ? 'display' : 'hero'} tone={rate < 0 ? 'bad' : tone}>
         {format.percent(rate)}
       </Text>
@@ -84,7 +84,9 @@ export function ChangeLine({ explanation: { change, comparison, rate } }: WordsP
         <Icon name={`arrow-${direction}`} size={15} tone={tone} />
       </View>
       <Text variant="label" tone={tone} className="flex-1">
-        {t('change', { by: inPoints ? points(size) : format.dollars(Math.abs(size)), month })}
+        {inPoints
+          ? t('change', { points: points(size), month })
+          : t(`${direction}Dollars`, { amount: format.dollars(Math.abs(size)), month })}
       </Text>
     </View>
   );

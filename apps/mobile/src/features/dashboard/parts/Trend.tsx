@@ -12,8 +12,8 @@ import { usePalette } from '../../../theme/theme';
 import { dashboardTexts } from '../texts';
 import { trendScale } from './trendScale';
 
-const LABEL_ROOM = 22;
-const PLOT_HEIGHT = 50;
+const LABEL_ROOM = 21;
+const PLOT_HEIGHT = 40;
 const HEIGHT = LABEL_ROOM + PLOT_HEIGHT + 8;
 const MARK_SIZE = 14;
 const MARKS = {
@@ -95,7 +95,7 @@ export function Trend({ points: all, onOpen }: TrendProps): ReactNode {
   }
 
   return (
-    <View className="-mx-2 mt-1">
+    <View className="-mx-2 mt-0.5">
       <View className="absolute inset-0 flex-row">
         {points.map((point) => (
           <Touch

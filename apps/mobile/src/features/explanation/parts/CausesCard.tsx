@@ -48,7 +48,9 @@ export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
 
   function labelOf({ of, differenceCents = 0 }: Cause | Difference): string {
     if (of === 'rest') return t('rest');
-    const cause = t(differenceCents > 0 ? 'more' : 'less', {
+    // In dollars, the amount is the row's own figure.
+    const [up, down] = inPoints ? (['more', 'less'] as const) : (['higher', 'lower'] as const);
+    const cause = t(differenceCents > 0 ? up : down, {
       name: of === 'income' ? t('income') : CATEGORIES[of].name[locale],
       amount: format.dollars(Math.abs(differenceCents)),
     });

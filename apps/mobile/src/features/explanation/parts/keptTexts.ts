@@ -9,10 +9,10 @@ export const keptTexts = defineTexts('kept', {
     'Vous avez dépensé {{amount}} de plus que vos revenus',
   ],
   check: [
-    '{{name}}. These add up to it, so you can check them against your bank.',
-    '{{name}}. Ces montants en font le total\u00a0: comparez-les à vos relevés.',
+    'These parts add up to it. Check them against your bank.',
+    'C’est le total des montants ci-dessous. Comparez-les à vos relevés.',
   ],
-  nothing: ['{{name}}. No money moved.', '{{name}}. Aucun mouvement d’argent.'],
+  nothing: ['No money moved.', 'Aucun mouvement d’argent.'],
 
   savings: ['Moved to savings', 'Mis de côté'],
   takenOut: ['More came out than went in', 'Plus de retraits que de dépôts'],
@@ -32,7 +32,7 @@ export const keptTexts = defineTexts('kept', {
   excluded: ['Excluded from the rate', 'Exclu du taux'],
   counted_elsewhere: ['Counted in another month', 'Compté dans un autre mois'],
   counted_here: ['Counted here, from another month', 'Compté ici, venu d’un autre mois'],
-  unseen: ['Moved somewhere we can’t see', 'Viré là où nous ne voyons pas'],
+  unseen: ['Moved somewhere we can’t see', 'Viré hors de notre vue'],
   maybeSpending: ['If this was spending, tell us', 'Si c’était une dépense, dites-le-nous'],
   maybeIncome: ['It came in. If it was income, tell us', 'Argent reçu. Si c’était un revenu, dites-le-nous'],
 });

@@ -28,7 +28,7 @@ export const noteTexts = defineTexts('notes', {
     'Le dernier de ces mois n’est pas fini, le taux bougera encore.',
   ],
   runningBesideRate: [
-    'The month is not over. By {{day}}, last month’s rate stood at <b>{{figure}}</b>.',
+    'The month is not over. Last month stood at <b>{{figure}}</b> on {{day}}.',
     'Le mois n’est pas fini. Au {{day}}, le taux du mois dernier était de <b>{{figure}}</b>.',
   ],
   runningBesideKept: [
@@ -36,7 +36,7 @@ export const noteTexts = defineTexts('notes', {
     'Le mois n’est pas fini. Le mois dernier, vous aviez gardé <b>{{figure}}</b> au {{day}}.',
   ],
   runningBesideOver: [
-    'The month is not over. Last month, <b>{{figure}}</b> more had gone out than come in by {{day}}.',
+    'The month is not over. Last month, by {{day}}, <b>{{figure}}</b> more had gone out than come in.',
     'Le mois n’est pas fini. Le mois dernier, au {{day}}, les sorties dépassaient les entrées de <b>{{figure}}</b>.',
   ],
   expected_one: [
