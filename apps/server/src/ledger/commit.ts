@@ -104,7 +104,8 @@ async function stageAndPublish(database: Db, vault: Vault, write: Commit, stager
   const sealAll = (chunk: typeof needed): Promise<RecordRow[]> =>
     mapInTurns(chunk, ({ change, number }) => sealChange(vault, userId, number, change));
   const chunks = [...batchesOf(needed, ROWS_A_CHUNK)];
-  const lastChunk = chunks.pop() ?? [];
+  // The last transaction takes a chunk too, unless it has many rows to delete.
+  const lastChunk = write.superseded.length > ROWS_A_CHUNK ? [] : (chunks.pop() ?? []);
 
   for (const chunk of chunks) {
     const rows = await sealAll(chunk);
