@@ -7,6 +7,7 @@ import type { Vault } from '../platform/db/vault';
 import { newId } from '../platform/ids';
 import { mapInTurns } from '../platform/turns';
 import { LONGEST_CATCH_UP, sealChange, TOMBSTONE, type Position, type RecordRow } from './rows';
+import { deleteRows, listSuperseded, ROWS_A_CHUNK, sweepStaged } from './sweep';
 
 export type Step = (db: Db) => Promise<unknown>;
 
@@ -15,12 +16,11 @@ export interface Commit {
   /** Where the ledger stood when the changes were worked out. They are numbered from its head. */
   from: Position;
   changes: readonly Change[];
-  /** The numbers of the rows that the changes replace. */
+  /** The numbers of the rows that the changes replace. More than a chunk are left for `sweepSuperseded`. */
   superseded: readonly number[];
   steps: readonly Step[];
 }
 
-const ROWS_A_CHUNK = 2000;
 /** A write that adds more rows than this must leave room on the disk for everyone's sign-ins and edits. */
 const MOST_ROWS_OF_AN_EDIT = 100;
 const BYTES_A_ROW = 1000;
@@ -34,24 +34,6 @@ async function requireDiskSpace(database: Database, rowCount: number): Promise<v
     'Le disque du serveur est trop plein; rien n’a été enregistré. Avisez la personne qui le gère.',
     507,
   );
-}
-
-/** Deletes what a write staged before it failed or crashed. Call it under the user's lock. */
-export async function dropStaged(database: Db, userId: string, stager: string): Promise<void> {
-  const ownRows = database.selectFrom('records').select('change').where('user_id', '=', userId);
-  for (let isDone = false; !isDone; await nextTurn()) {
-    isDone = await database.transaction().execute(async (db) => {
-      const user = db.updateTable('users').where('id', '=', userId).where('stager', '=', stager);
-      // Holds the user's row, so that the head cannot move over the rows meanwhile.
-      const held = await user.set({ stager }).returning('head').executeTakeFirst();
-      if (!held) return true;
-      const chunk = ownRows.where('change', '>', held.head).orderBy('change').limit(ROWS_A_CHUNK);
-      const deletion = db.deleteFrom('records').where('user_id', '=', userId).where('change', 'in', chunk);
-      if ((await deletion.executeTakeFirst()).numDeletedRows > 0n) return false;
-      await user.set({ stager: null }).execute();
-      return true;
-    });
-  }
 }
 
 async function insertRows(db: Db, rows: readonly RecordRow[]): Promise<void> {
@@ -71,13 +53,13 @@ export async function commit(database: Database, vault: Vault, write: Commit): P
     await stageAndPublish(database.db, vault, write, stager);
   } catch (error) {
     // If this fails too, the user's next write or the nightly clean-up does it.
-    await dropStaged(database.db, userId, stager).catch(() => undefined);
+    await sweepStaged(database.db, userId, stager).catch(() => undefined);
     throw error;
   }
 }
 
 async function stageAndPublish(database: Db, vault: Vault, write: Commit, stager: string): Promise<void> {
-  const { userId, from, changes } = write;
+  const { userId, from, changes, superseded } = write;
   const head = from.head + changes.length;
   let hasStaged = false;
 
@@ -104,8 +86,7 @@ async function stageAndPublish(database: Db, vault: Vault, write: Commit, stager
   const sealAll = (chunk: typeof needed): Promise<RecordRow[]> =>
     mapInTurns(chunk, ({ change, number }) => sealChange(vault, userId, number, change));
   const chunks = [...batchesOf(needed, ROWS_A_CHUNK)];
-  // The last transaction takes a chunk too, unless it has many rows to delete.
-  const lastChunk = write.superseded.length > ROWS_A_CHUNK ? [] : (chunks.pop() ?? []);
+  const lastChunk = chunks.pop() ?? [];
 
   for (const chunk of chunks) {
     const rows = await sealAll(chunk);
@@ -121,10 +102,11 @@ async function stageAndPublish(database: Db, vault: Vault, write: Commit, stager
   await database.transaction().execute(async (db) => {
     await claim(db, { head, stager: null });
     await insertRows(db, rows);
-    const ownRows = db.deleteFrom('records').where('user_id', '=', userId);
-    for (const batch of batchesOf(write.superseded)) await ownRows.where('change', 'in', batch).execute();
+    await (superseded.length > ROWS_A_CHUNK ? listSuperseded : deleteRows)(db, userId, superseded);
     if (changes.some(({ record }) => record === null)) {
-      await ownRows
+      await db
+        .deleteFrom('records')
+        .where('user_id', '=', userId)
         .where('month', '=', TOMBSTONE)
         .where('change', '<=', head - LONGEST_CATCH_UP)
         .execute();

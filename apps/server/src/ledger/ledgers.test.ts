@@ -6,6 +6,7 @@ import { runSql, scratchFolder } from '../testing/scratch';
 import { startTestServer, type TestServer } from '../testing/testServer';
 import type { TestUser } from '../testing/testUser';
 import type { Step } from './commit';
+import { Ledgers } from './ledgers';
 import { MOST_TRANSACTIONS } from './limits';
 
 function writeRows({ services }: TestServer, user: TestUser, count: number, step?: Step) {
@@ -32,7 +33,7 @@ test('a large write shows whole or not at all, while other users are served', as
 });
 
 const rowCountOf = async ({ services }: TestServer) =>
-  (await services.db.selectFrom('records').select('change').execute()).length;
+  (await sql<{ count: number }>`select count(*) as count from records`.execute(services.db)).rows[0].count;
 
 test('a large write that fails at its end leaves nothing, not even what it staged', async () => {
   const server = await startTestServer();
@@ -54,6 +55,61 @@ test('what a killed server had staged is dropped at the next start', async () =>
   await server.services.db.updateTable('users').set({ head: before, stager: 'killed' }).execute();
   await server.close();
   expect(await rowCountOf(await startTestServer({ env: server.env }))).toBe(before);
+});
+
+/** Stops the deleting that follows a write, as a crash would. */
+async function withoutSweeping({ services }: TestServer, work: () => Promise<unknown>) {
+  await sql`create trigger crash before delete on records when old.month > 0
+    begin select raise(abort, 'crash'); end`.execute(services.db);
+  await work();
+  await sql`drop trigger crash`.execute(services.db);
+}
+
+test('rows that a large write replaced or removed stay unseen until a start sweeps them', async () => {
+  const server = await startTestServer({ env: { DATA_DIR: scratchFolder() } });
+  const user = await server.signUp();
+  await writeRows(server, user, 9000);
+  await user.sync();
+  await withoutSweeping(server, () =>
+    server.services.ledgers.write(user.id, ({ draft }) => {
+      for (const [at, row] of draft.all('transaction').entries()) {
+        if (at < 6000) draft.remove('transaction', row.id);
+        else draft.put('transaction', { ...row, date: '2026-12-01', notes: 'moved' });
+      }
+    }),
+  );
+  const countIn = async ({ services: { db } }: TestServer) =>
+    (await db.selectFrom('records').select('month').where('month', 'in', [202611, 202612]).execute()).length;
+  expect(await countIn(server)).toBe(12_000);
+  const unopened = new Ledgers(server.services);
+  for (const ledger of [await user.sync(), await unopened.read(user.id)])
+    expect(ledger.all('transaction').map(({ notes }) => notes)).toEqual(Array(3000).fill('moved'));
+
+  await server.close();
+  expect(await countIn(await startTestServer({ env: server.env }))).toBe(3000);
+});
+
+test('a deletion that is cut short holds at once, and the next start finishes it', async () => {
+  const server = await startTestServer({ env: { DATA_DIR: scratchFolder() } });
+  const user = await server.signUp();
+  await withoutSweeping(server, () => user.call('DELETE', '/account', { password: user.login.password }));
+  expect(await rowCountOf(server)).toBeGreaterThan(0);
+  expect((await user.call('GET', '/sync')).body.code).toBe('account_deleted');
+  await expect(user.signIn()).rejects.toThrow('wrong_credentials');
+  await server.close();
+  const { services } = await startTestServer({ env: server.env });
+  expect(await services.db.selectFrom('users').select('id').execute()).toEqual([]);
+});
+
+test('other users are served while many rows are deleted', async () => {
+  const server = await startTestServer();
+  const [leaver, other] = [await server.signUp(), await server.signUp()];
+  await writeRows(server, leaver, 30_000);
+  const deleting = leaver.call('DELETE', '/account', { password: leaver.login.password });
+  while ((await rowCountOf(server)) > 30_000) await nextTurn();
+  await writeRows(server, other, 1);
+  expect(await rowCountOf(server)).toBeGreaterThan(1000);
+  expect((await deleting).status).toBe(200);
 });
 
 test('a large write leaves room on the disk for edits, and health fails once there is none', async () => {

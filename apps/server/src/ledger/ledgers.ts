@@ -7,12 +7,14 @@ import { Mutex } from 'async-mutex';
 import { LRUCache } from 'lru-cache';
 import { eraseDeleted, oweErasing } from '../platform/db/erasing';
 import type { ExchangeRates } from '../platform/db/exchangeRates';
+import { newId } from '../platform/ids';
 import { KeyedLock } from '../platform/keyedLock';
 import type { Platform } from '../platform/platform';
 import { eachInTurns } from '../platform/turns';
-import { commit, dropStaged, type Step } from './commit';
+import { commit, type Step } from './commit';
 import { requireRoom } from './limits';
-import { canCatchUp, changesBetween, openChange, positionOf, type Position } from './rows';
+import { canCatchUp, changesBetween, DELETED_HEAD, openChange, positionOf, type Position } from './rows';
+import { ROWS_A_CHUNK, supersededRows, sweepStaged, sweepSuperseded } from './sweep';
 
 /** About 190 MB when full. */
 const MOST_CACHED_RECORDS = 250_000;
@@ -95,17 +97,42 @@ export class Ledgers {
     });
   }
 
-  /** Frees the space of large writes that a crash cut short. One that is under way is waited for, and stays. */
-  async dropStagedRows(): Promise<void> {
+  /** Deletes a user at once for every reader, and then their rows. The step is part of the first. */
+  async delete(userId: string, step: Step): Promise<void> {
     const { db } = this.parts;
-    const staging = db.selectFrom('users').select(['id', 'stager']).where('stager', 'is not', null);
-    for (const { id, stager } of await staging.execute())
-      await this.withLock(id, () => dropStaged(db, id, stager as string));
+    const stager = newId();
+    const emptied = { head: DELETED_HEAD, stager, email_hash: stager, sealed: Buffer.alloc(0) };
+    await this.withLock(userId, async () => {
+      await db.transaction().execute(async (db) => {
+        await db.updateTable('users').set(emptied).where('id', '=', userId).execute();
+        for (const each of [step, oweErasing]) await each(db);
+      });
+      this.cache.delete(userId);
+      await this.tidy(sweepStaged(db, userId, stager));
+    });
+    await eraseDeleted(this.parts);
   }
 
-  /** Drops a deleted user's records from memory. */
-  forget(userId: string): void {
-    this.cache.delete(userId);
+  /** Deletes the rows that crashes left unseen. A large write that is under way is waited for, and stays. */
+  async sweep(): Promise<void> {
+    const { db } = this.parts;
+    const staging = await db
+      .selectFrom('users')
+      .select(['id', 'stager'])
+      .where('stager', 'is not', null)
+      .execute();
+    const listed = await db.selectFrom('superseded').select('user_id').distinct().execute();
+    for (const { id, stager } of staging)
+      await this.tidy(this.withLock(id, () => sweepStaged(db, id, stager as string)));
+    for (const { user_id } of listed) await this.tidy(sweepSuperseded(db, user_id));
+    if (staging.length + listed.length > 0) await this.tidy(oweErasing(db));
+  }
+
+  /** What it follows is stored, so a failure is only logged. The next `sweep` tries again. */
+  private tidy(work: Promise<void>): Promise<void> {
+    return work.catch((error: unknown) =>
+      this.parts.log.error({ err: error }, 'Old rows could not be deleted yet'),
+    );
   }
 
   private withLock<Result>(userId: string, work: () => Promise<Result>): Promise<Result> {
@@ -135,6 +162,7 @@ export class Ledgers {
     await eachInTurns(changes, (change) => open.apply(change, (head += 1)));
     open.position = { ...from, head };
     this.remember(userId, open);
+    if (superseded.length > ROWS_A_CHUNK) await this.tidy(sweepSuperseded(this.parts.db, userId));
     if (mustErase) await eraseDeleted(this.parts);
   }
 
@@ -158,10 +186,12 @@ export class Ledgers {
 
   private async catchUp(userId: string, open: OpenLedger, to: Position): Promise<void> {
     const { database, vault } = this.parts;
+    const superseded = await supersededRows(database.db, userId);
     let after = open.position.head;
     while (after < to.head) {
       const rows = await changesBetween(database.db, userId, after, to.head);
       await eachInTurns(rows, (row) => {
+        if (superseded.has(row.change)) return;
         open.apply(JSON.parse(openChange(vault, userId, row).toString()) as Change, row.change);
       });
       after = rows.at(-1)?.change ?? to.head;

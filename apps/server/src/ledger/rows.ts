@@ -6,7 +6,7 @@ import type { Vault } from '../platform/db/vault';
 import { accountDeleted } from '../platform/sessions/sessions';
 
 // The `records` table holds each record's latest change, numbered by its user's counter. Rows past the
-// user's head are staged and not yet visible.
+// user's head are staged and not yet visible, and those in `supersededRows` no longer are.
 
 export type RecordRow = Tables['records'];
 export type SealedChange = Pick<RecordRow, 'change' | 'sealed'>;
@@ -44,13 +44,16 @@ export function openChange(vault: Vault, userId: string, row: SealedChange): Buf
 
 export type Position = Pick<Tables['users'], 'epoch' | 'head'>;
 
+/** The head of a user who is deleted, while their rows are being swept. */
+export const DELETED_HEAD = 0;
+
 export async function positionOf(db: Db, userId: string): Promise<Position> {
   const user = await db
     .selectFrom('users')
     .select(['epoch', 'head'])
     .where('id', '=', userId)
     .executeTakeFirst();
-  if (!user) throw accountDeleted();
+  if (!user || user.head === DELETED_HEAD) throw accountDeleted();
   return user;
 }
 

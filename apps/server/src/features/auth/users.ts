@@ -4,12 +4,11 @@ import type { SignUpInput } from '@savings-rate/domain/account/credentials';
 import { OWN_ID } from '@savings-rate/domain/records/fields';
 import { refusal } from '@savings-rate/domain/common/refusal';
 import { TRIAL_MS } from '@savings-rate/domain/account/tiers';
-import { eraseDeleted, oweErasing } from '../../platform/db/erasing';
 import { STORED_FORMAT } from '../../platform/db/schema';
 import { newId } from '../../platform/ids';
 import { sealChange } from '../../ledger/rows';
 import type { Services } from '../../services';
-import { recordUserDeletion } from '../../platform/sessions/sessions';
+import { endSessionsOfDeleted } from '../../platform/sessions/sessions';
 import { sealPassword } from './passwords';
 
 /** Where most users in both countries live. The app sends the device's own zone. */
@@ -63,14 +62,6 @@ export async function userWithEmail(
   return (await query.executeTakeFirst())?.id;
 }
 
-/** Deletes a user and, through the tables' foreign keys, every row of theirs. */
-export async function deleteUser(services: Services, userId: string): Promise<void> {
-  const { ledgers } = services;
-  await ledgers.write(userId, (write) => {
-    write.alongside((db) => recordUserDeletion(services, db, userId));
-    write.alongside((db) => db.deleteFrom('users').where('id', '=', userId).execute());
-    write.alongside(oweErasing);
-  });
-  ledgers.forget(userId);
-  await eraseDeleted(services);
+export function deleteUser(services: Services, userId: string): Promise<void> {
+  return services.ledgers.delete(userId, (db) => endSessionsOfDeleted(services, db, userId));
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import type { Feature, TaskKind } from '../../feature';
-import { eraseDeleted } from '../../platform/db/erasing';
+import { eraseOwed } from '../../platform/db/erasing';
 import { addTask } from '../../platform/jobs/tasks';
 import type { Services } from '../../services';
 
@@ -18,8 +18,8 @@ const QUIET_TIME_MS = DAY_MS / 3;
 
 /** What a crash, or the size of the database, left undone. */
 async function finishDeleting(services: Services): Promise<void> {
-  await services.ledgers.dropStagedRows();
-  await eraseDeleted(services, { mayPause: true });
+  await services.ledgers.sweep();
+  await eraseOwed(services);
 }
 
 const nightCleanup: TaskKind = { name: 'night cleanup', attempts: 3, run: finishDeleting };

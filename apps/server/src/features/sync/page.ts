@@ -13,6 +13,7 @@ import {
   TOMBSTONE,
   type SealedChange,
 } from '../../ledger/rows';
+import { supersededRows } from '../../ledger/sweep';
 import type { Services } from '../../services';
 import { mapInTurns } from '../../platform/turns';
 import { readCursor, writeCursor } from './cursor';
@@ -69,7 +70,9 @@ export async function syncPage(services: Services, userId: string, cursorText?: 
         ? { rows: [] }
         : await nextMonths(db, userId, from.head, from.before, clock());
     const news = from.head < position.head ? await changesBetween(db, userId, from.head, position.head) : [];
-    return { position, reset, rows: backlog.rows.concat(news), before: backlog.before };
+    const superseded = await supersededRows(db, userId);
+    const rows = backlog.rows.concat(news).filter(({ change }) => !superseded.has(change));
+    return { position, reset, rows, before: backlog.before };
   });
 
   const rest: Omit<SyncPage, 'changes'> = {

@@ -107,6 +107,14 @@ async function addDeletions(db: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+async function addSuperseded(db: Kysely<unknown>): Promise<void> {
+  await ownedTable(db, 'superseded')
+    .addColumn('first_change', 'bigint', (column) => column.notNull())
+    .addColumn('changes', 'text', (column) => column.notNull())
+    .addPrimaryKeyConstraint('superseded_key', ['user_id', 'first_change'])
+    .execute();
+}
+
 /** In order. A released migration never changes: add another. */
 const MIGRATIONS: [name: string, up: (db: Kysely<unknown>, bytes: BytesType) => Promise<void>][] = [
   ['001-tables', createTables],
@@ -115,6 +123,7 @@ const MIGRATIONS: [name: string, up: (db: Kysely<unknown>, bytes: BytesType) => 
   ['004-deletions', addDeletions],
   // Release 0.1 left deleted rows in the file.
   ['005-erase-deleted', (db) => oweErasing(db as Db)],
+  ['006-superseded', addSuperseded],
 ];
 
 export const MIGRATION_NAMES = MIGRATIONS.map(([name]) => name);

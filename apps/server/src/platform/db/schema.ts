@@ -25,6 +25,8 @@ export interface Tables {
   /** Keyed hashes of deleted users' ids and tokens. */
   deletions: { key_hash: string };
   records: { user_id: string; change: number; month: number; sealed: Buffer };
+  /** Rows of `records` that a large write replaced and that are yet to be deleted, as JSON lists. */
+  superseded: { user_id: string; first_change: number; changes: string };
   documents: {
     user_id: string;
     name_hash: string;

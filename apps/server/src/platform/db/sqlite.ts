@@ -24,7 +24,7 @@ export const IN_MEMORY = ':memory:';
 /** How long a write waits for another process's. */
 const LOCK_WAIT_MS = 5000;
 /** Rewriting a file of this size holds other requests up for about half a second. */
-const MOST_BYTES_REWRITTEN_AT_ONCE = 64 * 1024 * 1024;
+const MOST_BYTES_REWRITTEN_AT_ONCE = 50 * 1024 * 1024;
 const KEPT_STATEMENT_CHARACTERS = 100_000;
 const LOG_EMPTYING = { tries: 50, pauseMs: 200 };
 

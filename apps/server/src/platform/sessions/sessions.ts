@@ -75,12 +75,12 @@ export async function endOtherSessions(
     .execute();
 }
 
-/** Notes that a user is being deleted. Their tokens are noted too, as those of release 0.1 name no user. */
-export async function recordUserDeletion({ vault }: Platform, db: Db, userId: string): Promise<void> {
-  const sessions = await db
-    .selectFrom('sessions')
-    .select('token_hash')
+/** Notes that the user is deleted. Their tokens are noted too, as those of release 0.1 name no user. */
+export async function endSessionsOfDeleted({ vault }: Platform, db: Db, userId: string): Promise<void> {
+  const ended = await db
+    .deleteFrom('sessions')
     .where('user_id', '=', userId)
+    .returning('token_hash')
     .execute();
-  await recordDeletions(db, [deletionHash(vault, userId), ...sessions.map((row) => row.token_hash)]);
+  await recordDeletions(db, [deletionHash(vault, userId), ...ended.map((row) => row.token_hash)]);
 }
