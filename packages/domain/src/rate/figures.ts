@@ -6,8 +6,9 @@ import { sumOf, type Cents } from '../common/money';
 import type { ContextId } from '../records/fields';
 import { linesOfQuestion } from '../questions/questions';
 import { keptGroups } from './kept';
-import { placeOfCategory, type CountedLine } from './lines';
-import { periodLines } from './monthly';
+import { linesOf, placeOfCategory, type CountedLine } from './lines';
+import { monthly, periodLines, type Monthly } from './monthly';
+import { standsForPurchases } from './movements';
 import { notCountedGroups } from './notCounted';
 import { monthsOf, periodBefore, type Period } from './periods';
 import type { KeptPart, NotCountedTotal } from './schema';
@@ -34,6 +35,13 @@ export interface Figure {
   before?: Figure;
 }
 
+/** The few lines that the notes speak of, so that a year's notes need not search all of its lines. */
+const notedLines: Monthly<readonly CountedLine[]> = monthly((rows, basis) =>
+  rows
+    .filter((row) => standsForPurchases(row) || row.currency !== basis.homeCurrency)
+    .flatMap((row) => linesOf(row, basis)),
+);
+
 /**
  * The keys are `income`, `spending`, a category, `change.<income or a category>[.<last day compared>]`,
  * `check.<transaction>`, `row.<transaction>`, `not_counted.<reason>.<direction>.<currency>`, `unlinked_card`,
@@ -45,7 +53,6 @@ export function figureOf(
   key: string,
   context?: ContextId,
 ): Figure | undefined {
-  const all = periodLines(ledger, period, context);
   const { homeCurrency } = ledger.profile;
   const [kind = '', ...details] = key.split('.');
   const detail = details.join('.');
@@ -56,8 +63,8 @@ export function figureOf(
     const totalCents = direction === 'out' ? moneyOut : 0 - moneyOut;
     return { subject, period, currency, lines, direction, totalCents };
   };
-  const counted = (fits: (line: CountedLine) => boolean): CountedLine[] =>
-    all.filter((line) => !line.notCounted && fits(line));
+  const counted = (fits: (line: CountedLine) => boolean, among?: typeof notedLines): CountedLine[] =>
+    periodLines(ledger, period, context, among).filter((line) => !line.notCounted && fits(line));
   const directionOf = (lines: readonly CountedLine[]): Figure['direction'] =>
     sumOf(lines, ({ homeCents }) => homeCents ?? 0) < 0 ? 'in' : 'out';
 
@@ -69,13 +76,17 @@ export function figureOf(
     }
     case 'unlinked_card':
     case 'card_not_covered': {
-      const lines = counted(({ transaction }) => transaction.reason === kind && !transaction.splits);
+      const lines = counted(
+        ({ transaction }) => transaction.reason === kind && !transaction.splits,
+        notedLines,
+      );
       return of({ kind }, 'out', lines);
     }
     case 'converted': {
       const lines = counted(
         ({ transaction, place }) =>
           place === detail && convertedFrom(transaction, homeCurrency) !== undefined,
+        notedLines,
       );
       return of({ kind }, detail === 'income' ? 'in' : 'out', lines);
     }
@@ -84,7 +95,12 @@ export function figureOf(
       return of({ kind }, directionOf(lines), lines);
     }
     case 'kept': {
-      const group = keptGroups(ledger, period, context).find(({ figure }) => figure === key);
+      // The row that names a payee may have left the group since.
+      const payee = ledger.get('transaction', details.slice(1).join('.'))?.payee;
+      const group = keptGroups(ledger, period, context).find(
+        ({ figure, place, name }) =>
+          figure === key || (payee !== undefined && place === details[0] && name === payee),
+      );
       return group && of({ kind, place: group.place, name: group.name }, group.direction, group.lines);
     }
     case 'check': {
@@ -92,7 +108,9 @@ export function figureOf(
       return of({ kind }, directionOf(lines), lines);
     }
     case 'not_counted': {
-      const group = notCountedGroups(all, homeCurrency).find(({ figure }) => figure === key);
+      const group = notCountedGroups(periodLines(ledger, period, context), homeCurrency).find(
+        ({ figure }) => figure === key,
+      );
       if (!group) return undefined;
       const { reason, direction, lines } = group;
       return of({ kind, reason, direction }, direction, lines);

@@ -18,6 +18,11 @@ export function partyOf({ payeeKey, payee }: Transaction): string {
   return payeeKey ?? payee;
 }
 
+/** A card payment that counts in place of the purchases that we cannot see. */
+export function standsForPurchases({ reason }: Transaction): boolean {
+  return reason === 'unlinked_card' || reason === 'card_not_covered';
+}
+
 export function isPay({ transaction: { categoryId, reason }, cents }: Movement): boolean {
   return cents < 0 && (categoryId === 'pay' || reason === 'benefit');
 }

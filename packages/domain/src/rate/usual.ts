@@ -7,7 +7,7 @@ import { CATEGORY_IDS, type CategoryId } from '../transactions/categories';
 import { basisOf, placeOfCategory } from './lines';
 import { coveredMonths } from './mainAccounts';
 import { isHeld, monthsSoFar, wholeMonths, type Viewpoint } from './months';
-import { movementsIn, partyOf, type Movement } from './movements';
+import { movementsIn, partyOf, standsForPurchases, type Movement } from './movements';
 import { MONTHS_IN_YEAR, monthsOf, type Period } from './periods';
 import { monthTotals, totalsOf, type Totals } from './totals';
 
@@ -52,12 +52,10 @@ export function unusualPayments(ledger: Ledger, period: Period, view: Viewpoint)
   const least = (usualIncome(ledger, view)?.incomeCents ?? Infinity) * UNUSUAL_SHARE_OF_INCOME;
   const movementsOf = (month: Month): readonly Movement[] =>
     isHeld(month, view) ? movementsIn(ledger, month, view.context) : [];
-  const isLarge = ({ cents, transaction: { categoryId, reason } }: Movement): boolean =>
+  const isLarge = ({ cents, transaction }: Movement): boolean =>
     cents >= least &&
-    placeOfCategory(categoryId) === 'spending' &&
-    // These stand for many purchases.
-    reason !== 'unlinked_card' &&
-    reason !== 'card_not_covered';
+    placeOfCategory(transaction.categoryId) === 'spending' &&
+    !standsForPurchases(transaction);
 
   function unusual(payment: Movement): UnusualPayment[] {
     const { transaction, cents } = payment;
