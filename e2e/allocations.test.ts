@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/src/testing/testServer';
 import { succeeded } from '../apps/server/src/testing/testUser';
+import { axeViolations } from './support/axe';
 import { openSignedIn, openTab, see } from './support/browser';
 import { choose, press } from './support/press';
 import { openHousehold, rowOf } from './support/transactions';
@@ -73,4 +74,17 @@ test('an allocation made offline leaves the one that another device made meanwhi
   await expect
     .poll(async () => (await saved(12_000))?.allocations)
     .toEqual([trip, { contextId: 'business', amountCents: 12_000 }]);
+});
+
+test('a context kept for a payee reaches its next row, and its earlier one on request', async () => {
+  const { server, user, page, saved } = await openHousehold();
+  await rowOf(page, '$4.85').click();
+  await choose(page, /^Context/, 'Business');
+  await page.getByRole('switch', { name: 'Business for new ones from Starbucks' }).click();
+  await expect.poll(() => saved(485)).toMatchObject({ payeeContextId: 'business' });
+  expect(await axeViolations(page)).toEqual([]);
+  await server.addRows(user, [['2026-11-26', -6.25, 'STARBUCKS STORE 0977']]);
+  expect([(await saved(625))?.contextId, (await saved(510))?.contextId]).toEqual(['business', undefined]);
+  await press(page, 'Change the other one');
+  await expect.poll(async () => (await saved(510))?.contextId).toBe('business');
 });

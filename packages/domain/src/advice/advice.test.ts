@@ -93,7 +93,7 @@ describe('what is true', () => {
     const ledger = ledgerWith([], { from: '2026-12-16', to: '2026-12-31' });
     expect(adviceOnOffer(ledger, TODAY)).toHaveLength(1);
     expect(said(ledger, 'add_data')).toEqual([
-      'December is not complete: Days are missing for Checking ••1111. Add its statements: advice starts with one whole month.',
+      'December is not complete: Days are missing for Checking ••1111. Advice starts once your statements hold a whole month.',
     ]);
   });
 
@@ -102,6 +102,21 @@ describe('what is true', () => {
     const ledger = aLedger({ accounts, transactions: year().filter(({ amountCents }) => amountCents > 0) });
     expect(adviceFor(ledger, TODAY)?.title).toBe('Add the account where your pay arrives');
     expect(adviceOnOffer(ledger, TODAY).filter(({ body }) => /point|You kept/.test(body))).toEqual([]);
+  });
+
+  it('gives no points for months in which little came in', () => {
+    const rows = year().filter(({ date, amountCents }) => amountCents > 0 || !date.startsWith('2026-11'));
+    const ledger = ledgerWith([], { rows });
+    ledger.apply([
+      put(
+        'account',
+        anAccount({ id: 'card', type: 'credit', coverage: [{ from: '2026-11-01', to: TODAY }] }),
+      ),
+    ]);
+    expect(said(ledger, 'easiest_lever')[0]).toContain(
+      '$800 from November to December. Cutting a quarter is a place to start.',
+    );
+    expect(said(ledger, 'one_point')).toEqual([]);
   });
 
   it('compares a month with the usual one, so a return to normal is no news', () => {

@@ -34,12 +34,12 @@ export function addLastMonth(ledger: Ledger, today: Day): Finding[] {
   const outcome =
     whole.length > 0
       ? say(
-          'Add its statements to see how it went.',
+          'Add that month’s statements to see how it went.',
           'Ajoutez les relevés de ce mois pour en faire le bilan.',
         )
       : say(
-          'Add its statements: advice starts with one whole month.',
-          'Ajoutez ses relevés\u00a0: il faut un mois complet pour vous conseiller.',
+          'Advice starts once your statements hold a whole month.',
+          'Ajoutez des relevés\u00a0: il faut un mois complet pour vous conseiller.',
         );
   return [
     {

@@ -7,7 +7,7 @@ import type { CountedLine } from '../rate/lines';
 import { partyOf } from '../rate/movements';
 import { periodOf, type Period } from '../rate/periods';
 import { periodTotals } from '../rate/totals';
-import { unusualPayments, usualMonth, type UsualMonth } from '../rate/usual';
+import { unusualPayments, usualIncome, usualMonth, type UsualMonth } from '../rate/usual';
 import type { AdviceFigure } from '../records/advice';
 import { countedMonth, type Reason } from '../records/transaction';
 import type { CategoryId } from '../transactions/categories';
@@ -41,7 +41,7 @@ export interface Scene extends Words {
   /** The whole months in a row that end with it. */
   span: Period;
   monthCount: number;
-  /** One point of the span's rate, for a month. */
+  /** One point for a month: of the span's rate, or of a usual income where the span is lean. */
   pointCents: Cents;
   /** From here on, one payment is large. */
   largeCents: Cents;
@@ -82,9 +82,11 @@ function oneOffsAmong(ofParty: readonly CountedLine[], largeCents: Cents, monthC
 }
 
 export function sceneOf(ledger: Ledger, today: Day): Scene | undefined {
-  const usual = usualMonth(ledger, { today });
-  const month = usual?.months.at(-1);
-  if (!usual || !month) return undefined;
+  const ofWhole = usualMonth(ledger, { today });
+  const month = ofWhole?.months.at(-1);
+  if (!ofWhole || !month) return undefined;
+  // Income is often known for more months than spending is.
+  const usual = { ...ofWhole, ...usualIncome(ledger, { today }) };
   let monthCount = 1;
   while (usual.months.includes(addMonths(month, -monthCount))) monthCount += 1;
   const span = periodOf(addMonths(month, 1 - monthCount), month);
@@ -100,7 +102,7 @@ export function sceneOf(ledger: Ledger, today: Day): Scene | undefined {
     month,
     span,
     monthCount,
-    pointCents: Math.max(0, periodTotals(ledger, span).incomeCents / monthCount / 100),
+    pointCents: Math.max(0, usual.incomeCents, periodTotals(ledger, span).incomeCents / monthCount) / 100,
     largeCents,
     spent,
     oneOffs: [...oneOffs],

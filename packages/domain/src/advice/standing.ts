@@ -95,7 +95,7 @@ export const cushion: AdviceRule = (scene) => {
 
 export const onePoint: AdviceRule = (scene) => {
   const { span, monthCount, pointCents, say, dollars, during } = scene;
-  if (pointCents < 100 || lacksPay(scene)) return [];
+  if (pointCents < 100 || !scene.points(pointCents * monthCount, span) || lacksPay(scene)) return [];
   const income = scene.figure({ period: span, place: 'income', isMoneyIn: true });
   const point = scene.figure(
     income.rows,

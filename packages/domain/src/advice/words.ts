@@ -11,6 +11,7 @@ import {
   type Period,
 } from '../rate/periods';
 import { isAbsurd, periodTotals, pointsOf } from '../rate/totals';
+import { usualIncome } from '../rate/usual';
 import type { AdviceFigure, Selection } from '../records/advice';
 import { countedMonth, type Transaction } from '../records/transaction';
 import { CATEGORIES, type CategoryId } from '../transactions/categories';
@@ -21,6 +22,9 @@ export const NAME_SLOT = '{name}';
 
 /** Below this, one row keeps its cents, since rounding would hide a price's change. */
 const EXACT_BELOW_CENTS = 20_000;
+
+/** Below this share of the usual income, every dollar seems to be worth far more points than it is. */
+const LEAN_SHARE = 0.75;
 
 /** What all rules write with, in the user's language. */
 export interface Words {
@@ -43,6 +47,7 @@ export interface Words {
 export function wordsFor(ledger: Ledger, today: Day): Words {
   const { locale, homeCurrency } = ledger.profile;
   const format = formatterFor(locale, homeCurrency);
+  const usualCents = usualIncome(ledger, { today })?.incomeCents ?? 0;
   const say = (english: string, french: string): string => (locale === 'en' ? english : french);
   const monthName = (month: Month): string =>
     format.month(month, month > addMonths(monthOf(today), -MONTHS_IN_YEAR) ? 'monthName' : 'monthYear');
@@ -79,7 +84,8 @@ export function wordsFor(ledger: Ledger, today: Day): Words {
         : format.dollars(cents),
     points(cents, period) {
       const { rate, incomeCents } = periodTotals(ledger, period);
-      const value = isAbsurd(rate) ? 0 : pointsOf(cents, incomeCents);
+      const isLean = incomeCents < usualCents * monthsOf(period).length * LEAN_SHARE;
+      const value = isLean || isAbsurd(rate) ? 0 : pointsOf(cents, incomeCents);
       if (value <= 0) return undefined;
       return `${format.number(value, 1)}\u00a0${say('points', value < 2 ? 'point' : 'points')}`;
     },

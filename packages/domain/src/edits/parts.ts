@@ -8,7 +8,8 @@ import {
   split,
   targetOf,
 } from '../transactions/parts';
-import { idField } from '../records/fields';
+import { keepContext } from '../transactions/payeeContext';
+import { contextField, idField } from '../records/fields';
 import { allocationSchema, splitLineSchema } from '../records/transaction';
 import { orRefuse } from '../common/refusal';
 import { defineEdit } from './define';
@@ -112,4 +113,20 @@ const changeAllocations = defineEdit({
   },
 });
 
-export const partEdits = { setSplit, removeSplit, setAllocations, changeAllocations };
+const setPayeeContext = defineEdit({
+  summary: 'Give a transaction a context, and keep it for its payee’s new ones (Pro)',
+  method: 'PUT',
+  path: '/transactions/:id/payee-context',
+  input: z.strictObject({
+    id: idField,
+    contextId: contextField.nullable().describe('Null keeps none, and leaves each row its context'),
+    wholePayee: z.boolean().optional().describe('Change this payee’s earlier rows too'),
+  }),
+  needsPro: () => true,
+  claimsOwnFields: true,
+  effect(draft, { id, contextId, wholePayee = false }) {
+    keepContext(draft, draft.require('transaction', id), contextId ?? undefined, wholePayee);
+  },
+});
+
+export const partEdits = { setPayeeContext, setSplit, removeSplit, setAllocations, changeAllocations };

@@ -113,6 +113,7 @@ export const transactionSchema = z.object({
   monthShift: z.literal([-1, 1]).optional().describe('Counts in the month before or after its date'),
   notes: z.string().optional(),
   contextId: contextField.optional(),
+  payeeContextId: contextField.optional().describe('The context that this payee’s new rows take'),
   splits: z.array(splitLineSchema).optional().describe('Signed like the transaction, and summing to it'),
   allocations: z.array(allocationSchema).optional(),
 });

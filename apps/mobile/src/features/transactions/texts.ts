@@ -122,6 +122,7 @@ export const detailTexts = defineTexts('transactionDetail', {
     'New ones from {{payee}} will be too.',
     'Les prochaines transactions de {{payee}} le seront aussi.',
   ],
+  keepContext: ['{{context}} for new ones from {{payee}}', '{{context}} pour les prochaines de {{payee}}'],
   changeOthers_one: ['Change the other one', 'Modifier aussi l’autre'],
   changeOthers_other: ['Change the {{count}} others', 'Modifier les {{count}} autres'],
   othersChanged_one: ['The other one was changed too.', 'L’autre a aussi été modifiée.'],

@@ -82,6 +82,7 @@ test('one user can neither read nor change another’s records on any route', as
     id: 'new',
     name: 'Taken',
     claim: 'taken',
+    contextId: 'joint',
     notes: 'taken',
     categoryId: 'dining',
     feedback: 'helpful',

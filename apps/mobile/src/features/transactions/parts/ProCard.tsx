@@ -13,6 +13,7 @@ import { submit } from '../../../sync/actions';
 import { useSynced } from '../../../sync/hooks';
 import { partTexts } from '../texts';
 import { contextChoices } from './choices';
+import { PayeeContextRow } from './PayeeContextRow';
 import { flowOf } from './rowSummary';
 
 export function SplitRow({
@@ -69,6 +70,7 @@ export const ProCard = memo(function ProCard(transaction: ProCardProps): ReactNo
         value={transaction.contextId ?? 'personal'}
         onChoose={(contextId) => submit('editTransaction', { id, contextId })}
       />
+      <PayeeContextRow id={id} />
     </Card>
   );
 });
