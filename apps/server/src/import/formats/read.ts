@@ -12,7 +12,7 @@ const PDF = '25504446';
 const OTHER_FORMATS = ['d0cf11e0', '89504e47', 'ffd8ff', '1f8b'];
 /** Rows that start with a date or an entry's tag, give or take a header and a totals line. */
 const ROW_START = /<STMTTRN>|^[^\n\r]{0,80}?(?:\d[-/]\d\d?[-/]\d|,20\d{6},)[^\n\r]{0,200}?[,;\t]/gim;
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
+const ENCODINGS = ['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const SPARE_LINES = 100;
 const SHORTEST_ROW_BYTES = 10;
 

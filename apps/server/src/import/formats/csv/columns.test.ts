@@ -27,7 +27,8 @@ describe('two columns of text', () => {
   test.each([
     ['Nom,Description', 'IGA 8123,Remises gagnées : 0.16 ~ Catégorie : Autre', 'IGA 8123'],
     ['Description,Name', 'Weekly shop,ALDI', 'ALDI Weekly shop'],
-    ['Description,Original Description', 'Amazon,AMZN MKTP US', 'AMZN MKTP US'],
+    ['Description,Original Description', 'Harbour Goods Inc,SQ *HARBOUR GDS', 'SQ *HARBOUR GDS'],
+    ['Description,Original Description', 'Rent,CHECK 104', 'CHECK 104 Rent'],
     ['Description,Original Description', 'Farm stand,', 'Farm stand'],
     ['Merchant,Original Statement', 'Shell,SHELL OIL 5744', 'SHELL OIL 5744'],
     ['Description,Memo', 'HARBOUR GOODS MARKET,POS HARBOUR GOODS #12 MARKE', 'POS HARBOUR GOODS #12 MARKE'],

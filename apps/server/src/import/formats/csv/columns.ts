@@ -113,15 +113,14 @@ function rankDescriptions(columns: Columns, names: readonly string[], cellsAt: r
   const kind = named(/^transaction$/);
   if (kind !== undefined) add(columns, 'type', kind);
   const texts = all.filter((at) => at !== kind);
-  // Beside the bank's own text stands an app's short form of it, which counts only where the bank's is blank.
-  const original = named(/^original /);
   // A name that hardly changes from row to row is the spender's.
   const name = named(/^(?:name|nom|payee name)$/);
   const isPayee = varietyOf(name) > MOST_SPENDERS || varietyOf(name) * 2 > varietyOf(texts[0]);
+  const original = named(/^original /);
   const first = original ?? (isPayee ? name : undefined) ?? texts[0] ?? 0;
   const others = texts.filter((at) => at !== first);
-  columns.description = original === undefined ? [first, ...others] : [first];
-  if (original !== undefined) columns.note = [...others, ...(columns.note ?? [])];
+  if (original === undefined) columns.description = [first, ...others];
+  else Object.assign(columns, { description: [first], alias: others });
 }
 
 function namedColumns(header: readonly string[], cellsAt: readonly string[][]): Columns {

@@ -10,6 +10,8 @@ export type Role =
   | 'fee'
   | 'balance'
   | 'description'
+  /** An app's own name for the payee, beside the bank's text. */
+  | 'alias'
   | 'memo'
   | 'note'
   | 'party'

@@ -1,7 +1,7 @@
 import type { Day } from '@savings-rate/domain/common/calendar';
 import type { Cents } from '@savings-rate/domain/common/money';
 import { lastFourOf } from '../accountNumbers';
-import { describe, labelFrom, merchantCodeFrom } from '../descriptions';
+import { labelFrom } from '../descriptions';
 import { accountNumberFrom, accountTypeFrom, currencyFrom, isAccountName, maskIn } from '../identity';
 import { badDate, tooManyAccounts } from '../refusals';
 import { purchaseSignOf } from '../signs';
@@ -16,15 +16,13 @@ import { currencyInHeader, headerWords } from './headers';
 import { signCluesOf } from './signClues';
 import type { Table } from './table';
 import { withUnpostedRows } from './unposted';
-import { PENDING_PREFIX } from '../wording';
+import { wordReader } from './words';
 
 const EXAMPLE_COUNT = 3;
 const MOST_CARDS = 10;
 const LEAST_CARD_SHARE = 0.9;
-/** BMO starts a description with the kind of row: `[DN]`. */
-const KIND_PREFIX = /^\[([A-Z]{2})\]/;
-const CATEGORY_IN_MEMO = /~ Cat[eé]gor(?:y|ie) ?: (.+)$/;
-const MERCHANT_CODE_IN_MEMO = /^\w*; ?(\d{5});/;
+/** A layout's name is stored with its accounts, so a new role must not change it. */
+const OUTSIDE_LAYOUT = new Set(['unused', 'note', 'alias']);
 
 function byAccount(entries: readonly CsvRow[], { columns, layout }: Shape): CsvRow[][] {
   const groups = new Map<string, CsvRow[]>();
@@ -85,18 +83,6 @@ function signsOf(written: readonly CsvRow[], descriptions: readonly string[], sh
   };
 }
 
-function partiesOf({ cells }: CsvRow, { columns }: Shape): string[] {
-  return columns.party?.flatMap((at) => cells[at] || []) ?? [];
-}
-
-/** A wallet names both sides of a payment. The one name that is in them all is the account holder's. */
-function holderIn(entries: readonly CsvRow[], shape: Shape): string | undefined {
-  if (!shape.columns.party) return undefined;
-  const pairs = entries.map((entry) => partiesOf(entry, shape)).filter((names) => names.length > 1);
-  const [name, other] = pairs[0]?.filter((own) => pairs.every((names) => names.includes(own))) ?? [];
-  return other === undefined ? name : undefined;
-}
-
 function dateExamples(entries: readonly CsvRow[], rows: readonly FileRow[]): DateExample[] {
   const examples = new Map<string, DateExample>();
   for (const [at, { date: { mdy, dmy } = {}, writtenDate: written }] of entries.entries()) {
@@ -116,41 +102,24 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
   const number = accountNumberFrom(account, isCode ? typeWord : undefined);
   // A column called Account holds numbers, names, or names that end in a number.
   const label = labelFrom(cellAt(firstCells, columns.accountName) || (isAccountName(account) ? account : ''));
-  const texts = [...(columns.description ?? []), ...(columns.memo ?? [])];
+  const wordsOf = wordReader(entries, shape, number?.digits);
   const headerCurrencies = header?.map(currencyInHeader);
   // A pending row with no date is as new as the newest row.
   const newest = spanOf(
     entries.flatMap(({ date }) => (date ? [{ date: date[dates.order] as Day }] : [])),
   )?.to;
-  const holder = holderIn(entries, shape);
 
   const rows = entries.map((entry): FileRow => {
     const { line, cells, date, postedDate, amountAt, pending } = entry;
     const day = date?.[dates.order] ?? newest;
     if (!day) throw badDate(line, '');
-    const parts = texts.map((at) => cells[at] ?? '');
-    const [prefix = '', kind] = KIND_PREFIX.exec(parts[0] ?? '') ?? [];
-    if (kind) parts[0] = parts[0]?.slice(prefix.length) ?? '';
-    if (pending) parts[0] = parts[0]?.replace(PENDING_PREFIX, '') ?? '';
-    const memo = (parts.length > 1 ? (parts.at(-1) ?? '') : '').slice(0, 200);
-    if (!parts.some(Boolean)) {
-      parts.push(...partiesOf(entry, shape).filter((name) => name !== holder), cellAt(cells, columns.note));
-    }
-    const bankType = kind ?? labelFrom(cellAt(cells, columns.type));
-    const category = labelFrom(cellAt(cells, columns.category) || CATEGORY_IN_MEMO.exec(memo)?.[1]);
-    const cheque = Number(cellAt(cells, columns.cheque));
     return {
       date: day,
       postedDate: postedDate?.[dates.order],
       amountCents: 0,
       currency: currencyFrom(cellAt(cells, columns.currency)) ?? headerCurrencies?.[amountAt],
-      description: describe(parts, cheque > 0 ? `CHECK ${cheque}` : (bankType ?? category), number?.digits),
       pending: pending || undefined,
-      bankType,
-      providerCategory: category,
-      merchantCode: merchantCodeFrom(
-        cellAt(cells, columns.merchantCode) || MERCHANT_CODE_IN_MEMO.exec(memo)?.[1],
-      ),
+      ...wordsOf(entry),
     };
   });
   const descriptions = rows.map(({ description }) => description);
@@ -180,7 +149,7 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
       currency: layout.currency,
     },
     layout: Object.entries(columns)
-      .flatMap(([role, own]) => (own && role !== 'unused' && role !== 'note' ? [role] : []))
+      .flatMap(([role, own]) => (own && !OUTSIDE_LAYOUT.has(role) ? [role] : []))
       .sort()
       .join(),
     rows,
