@@ -1,3 +1,4 @@
+import { keepReaderReady } from '../import/formats/readFiles';
 import { createServer } from '../server';
 import { lockDatabaseFile } from '../platform/db/open';
 import { SetupError, type Settings } from '../platform/settings';
@@ -23,6 +24,7 @@ export async function serve(settings: Settings): Promise<void> {
   });
   app.log.level = settings.LOG_LEVEL;
   services.runner.start();
+  keepReaderReady();
   console.log(demo ? 'This is a demo: nothing is kept once it stops.' : `Data folder: ${DATA_DIR}`);
   console.log(`Savings Rate Tracker is running at ${address}`);
 

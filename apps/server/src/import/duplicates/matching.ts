@@ -3,6 +3,7 @@ import { covers } from '@savings-rate/domain/common/coverage';
 import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
+import { completes } from '../formats/descriptions';
 import { spanOf } from '../formats/statement';
 import { eachInTurns, mapInTurns } from '../../platform/turns';
 import { areAlike, haveSamePayee, namesNobody, stemsOf } from './likeness';
@@ -52,8 +53,11 @@ const SAME_DAY_OR_LATER = Array.from({ length: POSTING_DAYS + 1 }, (_, days) => 
 
 const keyAt = ({ row }: Side, day: number | undefined): string => `${row.amountCents} ${row.currency} ${day}`;
 const alike = (held: Side, fresh: Side): boolean => areAlike(held.stems, fresh.stems);
+/** `TJ Maxx` is `TJMAXX #0226`. */
+const isSpacedOtherwise = ({ row: a }: Side, { row: b }: Side): boolean =>
+  completes(a.description, b.description) || completes(b.description, a.description);
 const mayBeOnePayee = (held: Side, fresh: Side): boolean =>
-  alike(held, fresh) || namesNobody(held.stems) || namesNobody(fresh.stems);
+  alike(held, fresh) || isSpacedOtherwise(held, fresh) || namesNobody(held.stems) || namesNobody(fresh.stems);
 const hasTwoDates = ({ day, postedDay }: Side): boolean => postedDay !== undefined && postedDay !== day;
 const byDay = (a: Side, b: Side): number => a.day - b.day;
 

@@ -1,4 +1,5 @@
 import { fold } from '@savings-rate/domain/common/locale';
+import { areAlike, stemsOf } from '../duplicates/likeness';
 import { maskAccountNumbers } from './accountNumbers';
 
 const LONGEST_DESCRIPTION = 300;
@@ -44,12 +45,13 @@ export function completes(whole: string, part: string): boolean {
 }
 
 /** Whether the longer text has most of the shorter one's words, perhaps cut short or in another order. */
-function repeats(longer: string, shorter: string): boolean {
+function repeatEachOther(a: string, b: string): boolean {
+  const [longer, shorter] = b.length > a.length ? [b, a] : [a, b];
   if (completes(longer, shorter)) return true;
   const words = fold(shorter).match(/\p{L}{3,}/gu) ?? [];
   const text = squeezed(longer);
   const sharedCount = words.filter((word) => text.includes(word.slice(0, STEM_LENGTH))).length;
-  return sharedCount > 1 && sharedCount >= REPEATED_SHARE * words.length;
+  return sharedCount > 1 && sharedCount >= REPEATED_SHARE * words.length && areAlike(stemsOf(a), stemsOf(b));
 }
 
 /** Joins a row's texts, the main one first. Of two that repeat each other, the fuller one stays. */
@@ -58,8 +60,8 @@ export function describe(texts: readonly string[], fallback: string | undefined,
   for (const raw of texts) {
     const text = raw && cleanText(raw.slice(0, 2 * LONGEST_DESCRIPTION)).replace(SOURCE_NOTE, '');
     if (!text || BOILERPLATE.test(text)) continue;
-    const [longer, shorter] = text.length > joined.length ? [text, joined] : [joined, text];
-    joined = repeats(longer, shorter) ? longer : `${joined} ${text}`;
+    if (!repeatEachOther(joined, text)) joined = `${joined} ${text}`;
+    else if (text.length > joined.length) joined = text;
   }
   return maskAccountNumbers(joined || fallback || NO_DESCRIPTION, ownDigits).slice(0, LONGEST_DESCRIPTION);
 }

@@ -17,19 +17,29 @@ export interface ReadFile {
   refusal?: Refusal;
 }
 
-/** Reading this much takes less time than starting a thread. */
+/** Reading this much stalls nobody, and need not wait behind a large file. */
 const MOST_BYTES_READ_IN_PLACE = 48 * 1024;
+/** After more than this, a thread ends, to give its memory back. */
+const MOST_BYTES_TO_STAY = 4 * 1024 * 1024;
 const MOST_HEAP_MB = 768;
 const threads = new Semaphore(2);
+let idle: Worker | undefined;
 
-function startWorker(workerData: readonly UploadedFile[]): Worker {
+function startWorker(): Worker {
   const isSource = import.meta.url.endsWith('.ts');
   const url = new URL(isSource ? './read.worker.ts' : './read.worker.js', import.meta.url);
-  const options = { workerData, resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB } };
+  const options = { resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB } };
   if (!isSource) return new Worker(url, options);
   const path = JSON.stringify(url.href);
   const loader = `import('tsx/esm/api').then(({ tsImport }) => tsImport(${path}, ${path}))`;
   return new Worker(loader, { ...options, eval: true, execArgv: [] });
+}
+
+/** Keeps one thread waiting, since starting one takes as long as reading 10,000 rows. */
+export function keepReaderReady(worker = startWorker()): void {
+  if (idle) return void worker.terminate();
+  idle = worker;
+  worker.unref();
 }
 
 function readAll(files: readonly UploadedFile[]): Promise<Packed> {
@@ -37,9 +47,15 @@ function readAll(files: readonly UploadedFile[]): Promise<Packed> {
   const size = sumOf(files, ({ bytes }) => (isZip(bytes) ? Infinity : bytes.length));
   if (size <= MOST_BYTES_READ_IN_PLACE) return readPacked(files);
   return threads.runExclusive(async () => {
-    const [packed] = (await once(startWorker(files), 'message').catch((error: { code?: string }) => {
+    const worker = idle ?? startWorker();
+    idle = undefined;
+    worker.ref();
+    worker.postMessage(files);
+    const [packed] = (await once(worker, 'message').catch((error: { code?: string }) => {
       throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooMuchAtOnce() : error;
     })) as [Packed];
+    if (size <= MOST_BYTES_TO_STAY) keepReaderReady(worker);
+    else void worker.terminate();
     return packed;
   });
 }
