@@ -41,7 +41,7 @@ test('the size limit is each file’s own, and an upload may hold two files’ w
     return (await send(files, NAMED)).body.message;
   };
   expect(await messageFor(1.000001)).toContain('statement.csv: A file can be at most 50 MB.');
-  expect(await messageFor(0.6, 0.6)).toContain('statement.csv: This is not a CSV');
+  expect(await messageFor(0.6, 0.6)).toContain('statement.csv: A PDF statement');
   expect(await messageFor(0.7, 0.7, 0.7)).toContain('together at most 100 MB');
 });
 
