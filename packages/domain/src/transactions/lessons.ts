@@ -6,12 +6,12 @@ import type { Lesson, Transaction } from '../records/transaction';
 import { chosenCategory } from './verdict';
 
 type Records = Pick<Ledger, 'get'>;
-type Side = 'pay' | 'in' | 'out';
 
+export const SIDES = ['pay', 'in', 'out'] as const;
 const OPPOSITE = { in: 'out', out: 'in', pay: undefined } as const;
 
 /** Pay that is only a guess is plain money in, so a lesson holds when such a guess comes or goes. */
-function sideOf({ guess, amountCents }: Transaction): Side {
+export function sideOf({ guess, amountCents }: Transaction): (typeof SIDES)[number] {
   if (guess.categoryId === 'pay' && !guess.doubt) return 'pay';
   return amountCents < 0 ? 'in' : 'out';
 }
@@ -88,14 +88,17 @@ function eachReached(
   }
 }
 
-/** Sets the row's own category and its counterparty's lesson. */
-function chooseForRow(draft: Draft, transaction: Transaction, categoryId: CategoryId): void {
+/** Sets the row's own category and its counterparty's lesson. Returns whether it taught one. */
+function chooseForRow(draft: Draft, transaction: Transaction, categoryId: CategoryId): boolean {
   putWithTwin(draft, { ...transaction, categoryId, reason: 'user' });
   const id = lessonKeyOf(transaction);
+  // The claim fails when another device has taught this counterparty since.
+  if (!teaches(transaction, categoryId) || !draft.claim(`lesson ${id}`)) return false;
   // A row that repeats a lesson does not take it over, or undoing that row would undo the whole lesson.
-  if (teaches(transaction, categoryId) && draft.get('lesson', id)?.categoryId !== categoryId) {
+  if (draft.get('lesson', id)?.categoryId !== categoryId) {
     draft.put('lesson', { id, categoryId, transactionId: transaction.id });
   }
+  return true;
 }
 
 function teachOthers(draft: Draft, teacher: Transaction, categoryId: CategoryId, wholePayee: boolean): void {
@@ -110,8 +113,7 @@ function teachOthers(draft: Draft, teacher: Transaction, categoryId: CategoryId,
  */
 export function chooseCategory(draft: Draft, id: string, categoryId: CategoryId, wholePayee = false): void {
   const transaction = draft.require('transaction', id);
-  chooseForRow(draft, transaction, categoryId);
-  teachOthers(draft, transaction, categoryId, wholePayee);
+  if (chooseForRow(draft, transaction, categoryId)) teachOthers(draft, transaction, categoryId, wholePayee);
 }
 
 /** Like choosing the category of each row in turn, but going through each counterparty's rows once. */
@@ -119,8 +121,7 @@ export function chooseCategoryOfEach(draft: Draft, ids: Iterable<string>, catego
   const teachers = new Map<string, Transaction>();
   for (const id of ids) {
     const transaction = draft.require('transaction', id);
-    chooseForRow(draft, transaction, categoryId);
-    if (teaches(transaction, categoryId)) teachers.set(lessonKeyOf(transaction), transaction);
+    if (chooseForRow(draft, transaction, categoryId)) teachers.set(lessonKeyOf(transaction), transaction);
   }
   for (const teacher of teachers.values()) teachOthers(draft, teacher, categoryId, false);
 }
@@ -130,9 +131,11 @@ export function forgetCategory(draft: Draft, id: string): void {
   const transaction = draft.require('transaction', id);
   putWithTwin(draft, { ...transaction, reason: transaction.guess.reason });
 
-  const lesson = draft.get('lesson', lessonKeyOf(transaction));
-  if (lesson?.transactionId !== id) return;
-  draft.remove('lesson', lesson.id);
+  // A lesson has several keys once its rows have been read in several ways.
+  const taught = draft.all('lesson').filter(({ transactionId }) => transactionId === id);
+  for (const lesson of taught) draft.remove('lesson', lesson.id);
+  const lesson = taught.find((own) => own.id === lessonKeyOf(transaction));
+  if (!lesson) return;
   eachReached(draft, transaction, lesson.categoryId, (row) => {
     if (row.taughtCategoryId === lesson.categoryId)
       putWithTwin(draft, { ...row, taughtCategoryId: undefined });

@@ -1,36 +1,31 @@
 import type { RateTable } from '@savings-rate/domain/common/exchange';
-import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Account } from '@savings-rate/domain/records/banking';
-import type { Reading } from '@savings-rate/domain/records/transaction';
-import { mapInTurns } from '../../platform/turns';
-import { isLoanKind, kindOfAccount } from './accountKinds';
-import { placeByDestination } from './pairing/destinations';
-import { entryOf, type AccountRow, type Entry } from './entry';
-import { learnFromHistory } from './history/learn';
-import { findHolders } from './pairing/holders';
-import { findPairs } from './pairing/pairs';
-import { payeeKeyOf, payeeOf } from './payees';
-import { firstGuess } from './place/firstGuess';
-import { guessReturn, isReturn, matchReturns } from './returns';
+import type { Reading, Verdict } from '@savings-rate/domain/records/transaction';
+import { factFinder, isRepeated, type Facts } from './facts/facts';
+import type { Purchase } from './facts/payeeHistory';
+import { isOddSum, rowFactsOf, says, type AccountRow, type RowFacts } from './facts/row';
+import { findPayee } from './payees';
+import { BY_HOUSEHOLD } from './rules/household';
+import { firstFitting, type Decision } from './rules/rule';
+import { PURCHASE_REASONS } from './rules/spending';
+import { decideByWording, type WordedRow } from './rules/wording';
 import { lexicon } from './text/lexicon';
 
 export type { AccountRow };
 
 /** All of one user's bank data. Nothing that the user chose takes part. */
-export interface Household {
+export interface Statements {
   accounts: readonly Account[];
+  /** The rows to read. */
   rows: readonly AccountRow[];
+  /** The other rows, which keep their reading. */
+  settled?: readonly Purchase[];
   rates: RateTable;
 }
 
-const sortKey = ({ type, mask, name, id }: Account): string => [type, mask, name, id].join('\n');
-
-function readingOf({ guess, payeeKey, twin, counterAccount }: Entry, payee: string): Reading {
-  const reading: Reading = { payee, guess };
-  if (payeeKey !== undefined) reading.payeeKey = payeeKey;
-  if (twin) reading.twinId = twin.row.id;
-  if (counterAccount) reading.counterAccountId = counterAccount.id;
-  return reading;
+/** A reading, with the name of the rule that decided it. */
+export interface RuledReading extends Reading {
+  rule: string;
 }
 
 /** Builds the phrase index now, for a caller that would otherwise wait idle before it has rows. */
@@ -38,34 +33,69 @@ export function prepareCategorizer(): void {
   lexicon();
 }
 
-/** A reading for each row, in the rows' order. */
-export async function categorize({ accounts, rows, rates }: Household): Promise<Reading[]> {
-  const accountsById = new Map(accounts.map((account) => [account.id, account]));
-  const byAccount = new Map<Account, Entry[]>();
-  const entries = await mapInTurns(rows, (row) => {
-    const account = accountsById.get(row.accountId);
-    if (!account) throw new Error(`Row ${row.id} belongs to no account`);
-    const entry = entryOf(row, account);
-    addToGroup(byAccount, account, entry);
-    return entry;
-  });
-  const kinds = new Map(
-    accounts
-      .toSorted((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1))
-      .map((account) => [account, kindOfAccount(account, byAccount.get(account) ?? [])]),
-  );
+/** A debit that only names someone is most likely spending, unless something hints that it is still the user's. */
+function isLikelySpent(row: Facts, { reason }: Decision): boolean {
+  const isPlain = PURCHASE_REASONS.has(reason) || reason === 'to_person' || reason === 'cheque';
+  const isHabit = !isOddSum(row) && !says(row, 'tax', 'wallet') && isRepeated(row);
+  const isHinted = says(row, 'transfer', 'broker', 'savings', 'maybeSavings', 'likelySavings');
+  return row.isOut && isPlain && !isHabit && !isHinted && !row.history?.sendsMoney && !row.possibleTwin;
+}
 
-  const payees = await mapInTurns(entries, (entry) => {
-    entry.guess = isReturn(entry)
-      ? guessReturn(entry)
-      : firstGuess(entry, isLoanKind(kinds.get(entry.account)));
-    entry.payeeKey = payeeKeyOf(entry);
-    return payeeOf(entry);
+/** A payment that came back cancels out, so there is nothing to ask. */
+function doubtOf(row: Facts, decision: Decision): Verdict['doubt'] {
+  if (decision.strength !== 'guessed' || row.isUndone) return undefined;
+  return isLikelySpent(row, decision) ? 'if_large' : 'always';
+}
+
+function readingOf(row: Facts): RuledReading {
+  const decision = firstFitting(BY_HOUSEHOLD, row) ?? row.wording;
+  const { rule, categoryId, reason } = decision;
+  const { twin, possibleTwin, funded, otherEnd } = row;
+  const doubt = doubtOf(row, decision);
+  const isToOtherEnd = categoryId === 'transfer' && !doubt;
+  return {
+    rule,
+    payee: row.payee,
+    payeeKey: row.payeeKey,
+    guess: { categoryId, reason, doubt },
+    twinId: (twin ?? possibleTwin)?.bank.id,
+    counterAccountId: (twin ?? funded ?? (isToOtherEnd ? otherEnd : undefined))?.account.id,
+  };
+}
+
+/** A returned payment takes the place of the one that it undoes, and follows that payee's lessons. */
+function readingOfReturn(row: Facts, original: RuledReading): RuledReading {
+  const guess: Verdict = { categoryId: original.guess.categoryId, reason: 'returned_payment' };
+  return { ...original, rule: 'returned', payee: row.payee, guess, twinId: row.twin?.bank.id };
+}
+
+/** In "USAA Funds Transfer" the name is only the bank that carried it, to anyone. */
+function isBareTransfer(row: RowFacts, { reason }: Decision): boolean {
+  return (
+    reason === 'bank_transfer' &&
+    !row.text.hasOwnWords &&
+    !row.text.hasDirection &&
+    row.text.accountDigits.length === 0
+  );
+}
+
+/** A reading for each row, in the rows' order. */
+export function categorize({ accounts, rows, settled = [], rates }: Statements): RuledReading[] {
+  const accountsById = new Map(accounts.map((account) => [account.id, account]));
+  const worded = rows.map((bank): WordedRow => {
+    const account = accountsById.get(bank.accountId);
+    if (!account) throw new Error(`Row ${bank.id} belongs to no account`);
+    const row = rowFactsOf(bank, account);
+    const { payee, payeeKey } = findPayee(row.text, {
+      description: bank.description,
+      isOut: row.isOut,
+      cues: row.cues,
+    });
+    const wording = decideByWording(row);
+    return { ...row, wording, payee, payeeKey: isBareTransfer(row, wording) ? undefined : payeeKey };
   });
-  const context = { kinds, holders: findHolders(entries) };
-  await findPairs(entries, rates, context);
-  await placeByDestination(entries, context);
-  await learnFromHistory(entries);
-  await matchReturns(entries);
-  return mapInTurns(entries.entries(), ([index, entry]) => readingOf(entry, payees[index] ?? ''));
+  const factsOf = factFinder(accounts, worded, settled, rates);
+  return worded
+    .map(factsOf)
+    .map((row) => (row.undoes ? readingOfReturn(row, readingOf(factsOf(row.undoes))) : readingOf(row)));
 }

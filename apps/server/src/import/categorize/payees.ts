@@ -61,9 +61,3 @@ export function findPayee(text: Text, { description, isOut, cues }: Said): Payee
     payeeKey: [text.nameKey, product, ...digits].filter(Boolean).join(' ') || undefined,
   };
 }
-
-type Row = Omit<Said, 'description'> & { text: Text; row: { description: string } };
-const payeeOfRow = (entry: Row): Payee =>
-  findPayee(entry.text, { ...entry, description: entry.row.description });
-export const payeeOf = (entry: Row): string => payeeOfRow(entry).payee;
-export const payeeKeyOf = (entry: Row): string | undefined => payeeOfRow(entry).payeeKey;

@@ -1,6 +1,6 @@
 import type { AccountType } from '@savings-rate/domain/records/banking';
 import type { BankRow, Reading } from '@savings-rate/domain/records/transaction';
-import { categorize } from '../categorize';
+import { categorize, type RuledReading } from '../categorize';
 import { readHousehold } from './householdFile';
 
 /** A guess in brief: "transfer bank_transfer?" is doubtful, and "other to_person??" only when large. */
@@ -8,24 +8,24 @@ export function briefly({ guess: { categoryId, reason, doubt } }: Reading): stri
   return `${categoryId} ${reason}${{ always: '?', if_large: '??', never: '' }[doubt ?? 'never']}`;
 }
 
-export function readingsOf(household: string): Promise<Reading[]> {
+export function readingsOf(household: string): RuledReading[] {
   return categorize(readHousehold(household));
 }
 
-export async function guessesOf(household: string): Promise<string[]> {
-  return (await readingsOf(household)).map(briefly);
+export function guessesOf(household: string): string[] {
+  return readingsOf(household).map(briefly);
 }
 
 /** Reads one row by itself. Its text starts with + for money in or - for money out. */
-export async function readAlone(
+export function readAlone(
   text: string,
   type: AccountType = 'checking',
   fields: Partial<BankRow> = {},
-): Promise<Reading> {
+): Reading {
   const household = readHousehold(
     `account ${type} USD 1111\n2026-11-10 ${text.charAt(0)}250.00 ${text.slice(1)}`,
   );
-  const [reading] = await categorize({
+  const [reading] = categorize({
     ...household,
     rows: household.rows.map((row) => ({ ...row, ...fields })),
   });

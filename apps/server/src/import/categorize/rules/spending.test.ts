@@ -48,14 +48,14 @@ describe('the category of spending', () => {
     expect(await read('-STARBUCKS', { merchantCode: '5812', providerCategory: 'Shopping' })).toBe(
       'coffee merchant',
     );
-    expect(await read('-ZORBEX', { providerCategory: 'Transfer' })).toBe('other default');
+    expect(await read('-ZORBEX', { providerCategory: 'Transfer' })).toBe('other default??');
   });
 
   it('uses the bank’s type of row where the words say too little', async () => {
     const read = async (text: string, bankType: string) =>
       briefly(await readAlone(text, 'checking', { bankType }));
     expect(await read('-ZORBEX', 'XFER')).toBe('transfer bank_transfer?');
-    expect(await read('-DOE PIZZERIA', 'XFER')).toBe('dining wording');
+    expect(await read('-DOE PLUMBING', 'XFER')).toBe('housing wording');
     expect(await read('-ZORBEX SAVINGS', 'POS')).toBe('other default');
     expect(await read('+ZORBEX', 'INT')).toBe('other_income interest');
   });

@@ -1,0 +1,82 @@
+import { addToGroup } from '@savings-rate/domain/common/grouping';
+import type { Verdict } from '@savings-rate/domain/records/transaction';
+import type { WordedRow } from '../rules/wording';
+import { isAtShop, type AccountRow } from './row';
+
+/** Days between deposits that are weekly, every two weeks or twice a month, and monthly. */
+const PAY_GAPS = [
+  [6, 8],
+  [12, 18],
+  [27, 34],
+] as const;
+const FEWEST_REGULAR_DEPOSITS = 3;
+const LEAST_REGULAR_SHARE = 0.6;
+const SMALLEST_PAY_CENTS = 150_00;
+
+/** A row of spending. One that an earlier import settled need not be read again to serve as this. */
+export interface Purchase extends AccountRow {
+  payeeKey?: string;
+  guess: Verdict;
+}
+
+/** What all of one payee's rows show together, leaving out those that have a twin. */
+export interface PayeeHistory {
+  readonly paysWages: boolean;
+  readonly sendsRegularly: boolean;
+  /** Other than as a refund at a till. */
+  readonly sendsMoney: boolean;
+  /** How often each sum was sent to it. */
+  readonly timesSent: ReadonlyMap<number, number>;
+  /** What was bought there, for a payee that has sent money too. */
+  readonly bought:
+    { largest: Purchase; sizes: ReadonlySet<number>; descriptions: ReadonlySet<string> } | undefined;
+}
+
+function isRegular(deposits: readonly WordedRow[]): boolean {
+  const days = deposits
+    .flatMap(({ day, size }) => (size >= SMALLEST_PAY_CENTS ? day : []))
+    .sort((a, b) => a - b);
+  const gaps = days.slice(1).map((day, index) => day - (days[index] as number));
+  const isRhythm = ([least, most]: (typeof PAY_GAPS)[number]): boolean =>
+    gaps.filter((gap) => least <= gap && gap <= most).length >= gaps.length * LEAST_REGULAR_SHARE;
+  return days.length >= FEWEST_REGULAR_DEPOSITS && PAY_GAPS.some(isRhythm);
+}
+
+const larger = (a: Purchase, b: Purchase): Purchase =>
+  (a.amountCents - b.amountCents || a.description.localeCompare(b.description)) > 0 ? a : b;
+
+function historyOf(rows: readonly WordedRow[], purchases: readonly Purchase[] | undefined): PayeeHistory {
+  const arrivals = rows.filter(({ isOut }) => !isOut);
+  const timesSent = new Map<number, number>();
+  for (const { size, isOut } of rows) if (isOut) timesSent.set(size, (timesSent.get(size) ?? 0) + 1);
+  return {
+    paysWages: arrivals.some(({ wording }) => wording.categoryId === 'pay'),
+    sendsRegularly: isRegular(arrivals.filter(({ wording }) => wording.strength === 'guessed')),
+    sendsMoney: !arrivals.every(isAtShop),
+    timesSent,
+    bought: purchases && {
+      largest: purchases.reduce(larger),
+      sizes: new Set(purchases.map(({ amountCents }) => amountCents)),
+      descriptions: new Set(purchases.map(({ description }) => description)),
+    },
+  };
+}
+
+/** With no name to go by, only the very same sum, sent the same way, shows a habit. */
+export const historyKeyOf = ({ payeeKey, bank, wording }: WordedRow): string =>
+  payeeKey ?? `~${wording.reason} ${bank.amountCents}`;
+
+/** By `historyKeyOf`. */
+export function payeeHistories(
+  rows: readonly WordedRow[],
+  purchases: readonly Purchase[],
+): Map<string, PayeeHistory> {
+  const byPayee = new Map<string, WordedRow[]>();
+  for (const row of rows) addToGroup(byPayee, historyKeyOf(row), row);
+  const senders = new Set(rows.flatMap(({ isOut, payeeKey }) => (isOut ? [] : (payeeKey ?? []))));
+  const bought = new Map<string, Purchase[]>();
+  for (const purchase of purchases) {
+    if (purchase.payeeKey && senders.has(purchase.payeeKey)) addToGroup(bought, purchase.payeeKey, purchase);
+  }
+  return new Map([...byPayee].map(([key, own]) => [key, historyOf(own, bought.get(key))]));
+}

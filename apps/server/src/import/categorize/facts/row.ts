@@ -1,0 +1,85 @@
+import { dayNumber } from '@savings-rate/domain/common/calendar';
+import type { Account } from '@savings-rate/domain/records/banking';
+import type { BankRow } from '@savings-rate/domain/records/transaction';
+import { cueOfBankType } from '../text/bankFields';
+import type { Cue } from '../text/lexicon';
+import { readDescription, type Text } from '../text/read';
+import { STRENGTH } from '../text/trade';
+
+export interface AccountRow extends BankRow {
+  id: string;
+  accountId: string;
+}
+
+/** What a row shows by itself. */
+export interface RowFacts {
+  readonly bank: AccountRow;
+  readonly account: Account;
+  readonly text: Text;
+  /** The text's cues, and that of the bank's own word for the kind of row. */
+  readonly cues: readonly Cue[];
+  readonly day: number;
+  readonly isOut: boolean;
+  readonly size: number;
+}
+
+const TYPE_PREFIX = /^\[([A-Z]{2})\]\s*(?=\S)/;
+/** Some banks give these types to every card purchase or bill, so a known trade outranks them. */
+const LOOSE_TYPES = new Set<Cue | undefined>(['cash', 'cheque', 'transfer', 'interest', 'fee']);
+const ROUND_CENTS = 25_00;
+
+export function rowFactsOf(bank: AccountRow, account: Account): RowFacts {
+  const prefix = TYPE_PREFIX.exec(bank.description);
+  const text = readDescription(bank.description.slice(prefix?.[0].length));
+  const typeCue = cueOfBankType(prefix?.[1] ?? bank.bankType ?? '');
+  const isOutranked = LOOSE_TYPES.has(typeCue) && (namesTrade({ text }) || text.cues.includes('purchase'));
+  const cues = typeCue && !isOutranked ? [...text.cues, typeCue] : text.cues;
+  const { date, amountCents } = bank;
+  return {
+    bank,
+    account,
+    text,
+    cues,
+    day: dayNumber(date),
+    isOut: amountCents >= 0,
+    size: Math.abs(amountCents),
+  };
+}
+
+/** Whether the row gives any of these cues. */
+export function says(row: RowFacts, ...cues: Cue[]): boolean {
+  return row.cues.some((cue) => cues.includes(cue));
+}
+
+/** Whether the text names a merchant or a trade beyond doubt. */
+export function namesTrade({ text }: Pick<RowFacts, 'text'>): boolean {
+  return (text.trade?.strength ?? 0) >= STRENGTH.laterTrade;
+}
+
+/** Whether the row went over a till. One that names the account's holder came through the clearing house. */
+export function isAtShop(row: RowFacts): boolean {
+  return (
+    (says(row, 'purchase') && !says(row, 'holder')) || (row.text.looksLikeShop && !row.text.leadsWithTransfer)
+  );
+}
+
+/** People choose round sums. */
+export const isRoundSum = ({ size }: RowFacts): boolean => size % ROUND_CENTS === 0;
+
+/** Bills and pay come to the cent, and two such sums are seldom equal by chance. */
+export const isOddSum = ({ size }: RowFacts): boolean => size % 100 !== 0;
+
+const compareText = (a = '', b = ''): number => Number(a > b) - Number(a < b);
+
+/** Oldest first, in an order that only the rows' contents decide; ids part identical rows. */
+export function inFixedOrder(a: RowFacts, b: RowFacts): number {
+  return (
+    a.day - b.day ||
+    a.bank.amountCents - b.bank.amountCents ||
+    compareText(a.bank.description, b.bank.description) ||
+    compareText(accountOrderOf(a.account), accountOrderOf(b.account)) ||
+    compareText(a.bank.id, b.bank.id)
+  );
+}
+
+export const accountOrderOf = ({ type, mask, name }: Account): string => `${type} ${mask} ${name}`;

@@ -1,0 +1,100 @@
+import type { CategoryId } from '@savings-rate/domain/transactions/categories';
+import { isAtShop, isOddSum, isRoundSum, namesTrade, says, type RowFacts } from '../facts/row';
+import {
+  isBankCharge,
+  isBankTransfer,
+  isBetweenPeople,
+  isCardPayment,
+  isLoan,
+  isOwnSavings,
+  isRevolving,
+  namesAccount,
+  couldBeAnothers,
+} from '../facts/signs';
+import { always, guessed, proven, read, type Rule, type Rules } from './rule';
+import { loanPayment, providerCategoryOf, spendingOn } from './spending';
+
+/** Other trades seldom bill a round sum, so their word may be just part of a firm's name. */
+const BILLED = new Set<CategoryId | undefined>(['housing', 'bills', 'health', 'other']);
+
+const namesBiller = (row: RowFacts): boolean =>
+  namesTrade(row) || says(row, 'insurance', 'healthPlan', 'government');
+
+export const INCOME_TAX: Rule<RowFacts> = read(['other_income', 'income_tax'], (row) => {
+  // A tax office also collects support payments, student loans and, at a till, licence fees.
+  if (says(row, 'benefit', 'loan', 'savings')) return false;
+  return says(row, 'incomeTax')
+    ? says(row, 'taxOffice') || !namesTrade(row)
+    : says(row, 'taxOffice') && !isAtShop(row);
+});
+
+/** Money out of a checking or savings account, or a wallet. */
+export const MONEY_OUT: Rules<RowFacts> = {
+  'bank charge': read(['bills', 'fee'], (row) => isBankCharge(row) && !says(row, 'mortgage')),
+  'income tax': INCOME_TAX,
+  // Such a "card" may be prepaid, or a line of credit.
+  'round transfer to a card': guessed(
+    ['debt', 'unlinked_card'],
+    (row) => isCardPayment(row) && isBankTransfer(row) && isRoundSum(row) && !says(row, 'creditCard'),
+  ),
+  'card payment': read(['debt', 'unlinked_card'], isCardPayment),
+  'line of credit repaid': read(
+    ['transfer', 'borrowing'],
+    (row) => isRevolving(row) && !says(row, 'mortgage'),
+  ),
+  'loan payment': read(loanPayment, isLoan),
+  'broker’s namesake': guessed(
+    spendingOn,
+    (row) =>
+      isOwnSavings(row) &&
+      couldBeAnothers(row) &&
+      says(row, 'broker') &&
+      (namesTrade(row) || !isRoundSum(row)),
+  ),
+  // Brokers issue cards and loans too, whose payments have cents.
+  'perhaps saved': guessed(
+    ['transfer', 'own_savings'],
+    (row) => isOwnSavings(row) && (couldBeAnothers(row) || (says(row, 'payment') && isOddSum(row))),
+  ),
+  saved: read(['transfer', 'own_savings'], isOwnSavings),
+  'sent to a business': read(spendingOn, (row) => says(row, 'peer', 'wallet') && namesBiller(row)),
+  'sent to a person': guessed(
+    ['other', 'to_person'],
+    (row) => isBetweenPeople(row) || (row.text.isPerson && !namesTrade(row) && !namesAccount(row)),
+  ),
+  'pay later': read(spendingOn, (row) => says(row, 'payLater')),
+  // "Transfer to Vacation" only names a pot of savings.
+  'bill paid by transfer': guessed(spendingOn, (row) => {
+    const isRent = namesTrade(row) && row.text.trade?.categoryId === 'housing';
+    const isBill = row.text.isKnownName ? namesBiller(row) : isRent || says(row, 'company');
+    return isBankTransfer(row) && !namesAccount(row) && isBill;
+  }),
+  'transfer out': guessed(['transfer', 'bank_transfer'], isBankTransfer),
+  'cash withdrawal': read(['other', 'cash'], (row) => says(row, 'cash') && !says(row, 'purchase')),
+  'purchase at a till': proven(spendingOn, isAtShop),
+  'investor’s word': guessed(
+    ['transfer', 'own_savings'],
+    (row) => says(row, 'likelySavings') && !namesTrade(row),
+  ),
+  'round sum to a trade’s word': guessed(
+    spendingOn,
+    (row) =>
+      namesTrade(row) && !row.text.isKnownName && isRoundSum(row) && !BILLED.has(row.text.trade?.categoryId),
+  ),
+  // Insurers sell funds too, for round sums.
+  'merchant or biller': read(
+    spendingOn,
+    (row) =>
+      (namesTrade(row) ||
+        says(row, 'premium', 'healthPlan') ||
+        (says(row, 'insurance') && !isRoundSum(row))) &&
+      !says(row, 'likelySavings'),
+  ),
+  cheque: guessed(['other', 'cheque'], (row) => says(row, 'cheque') && row.text.isGenericName),
+  'sent to an account': guessed(
+    ['transfer', 'bank_transfer'],
+    (row) => !namesBiller(row) && (namesAccount(row) || providerCategoryOf(row) === 'transfer'),
+  ),
+  'bare withdrawal': guessed(['other', 'cash'], (row) => says(row, 'withdrawal') && row.text.name === ''),
+  'unknown debit': guessed(spendingOn, always),
+};
