@@ -41,6 +41,7 @@ function mayReturn({ today, usual }: Scene, line: CountedLine, others: readonly 
 
 /** Among one payee's lines, the large payment whose anniversary comes next. */
 function nextToReturn(scene: Scene, lines: readonly CountedLine[]): CountedLine | undefined {
+  if (!lines.some((line) => centsOf(line) >= scene.largeCents)) return undefined;
   const paid = lines.filter((line) => centsOf(line) > 0 && aYearOn(dayOf(line)) >= scene.today);
   const monthCount = monthCountOf(paid);
   if (monthCount > MOST_MONTHS_A_YEAR || paid.length > monthCount * 2) return undefined;

@@ -7,7 +7,7 @@ import { categoryDown, categoryUp, payUp, priceUp } from './changes';
 import { bills, fees, subscriptions } from './charges';
 import { easiestLever, goalSooner, payeeHabit } from './cuts';
 import { addData, addLastMonth, unseen } from './gaps';
-import { largest, sceneOf, type AdviceRule, type Finding } from './scene';
+import { largest, sceneOf, type AdviceRule, type Finding, type Scene } from './scene';
 import { cushion, kept, onePoint } from './standing';
 import { NAME_SLOT } from './words';
 
@@ -37,14 +37,19 @@ const REST_DAYS = { pressing: 7, usual: 30, dismissed: 90 };
 
 export type Advice = Finding & { kind: AdviceKind };
 
+function findingsOf(kind: AdviceKind, ledger: Ledger, today: Day, scene: Scene | undefined): Advice[] {
+  const findings = [
+    ...(kind === 'add_data' ? addLastMonth(ledger, today) : []),
+    ...(scene ? RULES[kind](scene) : []),
+  ];
+  return findings.map((finding) => ({ ...finding, kind }));
+}
+
 /** All that is true and worth saying today. A cut under a point is left out while a larger one exists. */
-export function adviceOnOffer(ledger: Ledger, today: Day): Advice[] {
-  const scene = sceneOf(ledger, today);
-  const all: Advice[] = addLastMonth(ledger, today).map((finding) => ({ ...finding, kind: 'add_data' }));
-  if (!scene) return all;
-  for (const kind of ADVICE_KINDS) all.push(...RULES[kind](scene).map((finding) => ({ ...finding, kind })));
+export function adviceOnOffer(ledger: Ledger, today: Day, scene = sceneOf(ledger, today)): Advice[] {
+  const all = ADVICE_KINDS.flatMap((kind) => findingsOf(kind, ledger, today, scene));
   const cuts = all.filter(({ isCut }) => isCut).map(({ effectCents }) => effectCents);
-  const least = Math.min(scene.pointCents, Math.max(...cuts));
+  const least = Math.min(scene?.pointCents ?? 0, Math.max(...cuts));
   return all.filter(({ isCut, effectCents }) => !isCut || effectCents >= least);
 }
 
@@ -65,10 +70,14 @@ function restOf(advice: Advice, past: readonly AdviceCard[], today: Day): number
 
 /** Today's subject while it stays true. Otherwise the largest that has rested, or else the most rested. */
 export function adviceFor(ledger: Ledger, today: Day): Advice | undefined {
-  const offered = adviceOnOffer(ledger, today);
+  const scene = sceneOf(ledger, today);
   const shown = ledger.get('advice', today);
-  const same = shown && offered.find((advice) => isAbout(shown, advice));
+  // This runs after every edit, so the other rules wait until they are needed.
+  const kind = ADVICE_KINDS.find((each) => each === shown?.kind);
+  const same =
+    shown && kind && findingsOf(kind, ledger, today, scene).find((advice) => isAbout(shown, advice));
   if (same) return same;
+  const offered = adviceOnOffer(ledger, today, scene);
   const past = ledger.all('advice').filter(({ date }) => date < today);
   const rest = (advice: Advice): number => restOf(advice, past, today);
   const yesterday = ledger.get('advice', addDays(today, -1));

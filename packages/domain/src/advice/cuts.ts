@@ -79,7 +79,9 @@ function cutOf(scene: Scene, { categoryId, divisors }: Lever, payeesOf?: Selecti
   const { ledger, span, monthCount, pointCents, say, dollars, during } = scene;
   const exceptIds = idsOf(scene.oneOffs.filter((line) => line.categoryId === categoryId));
   const figure = scene.figure({ period: span, categoryId, payeesOf, exceptIds });
-  const isNetted = figure.cents !== scene.figure({ period: span, categoryId, payeesOf }).cents;
+  const isNetted =
+    figure.cents !==
+    (exceptIds.length > 0 ? scene.figure({ period: span, categoryId, payeesOf }) : figure).cents;
   const divisor =
     divisors.find((each) => figure.cents / each >= pointCents * monthCount) ?? divisors.at(-1) ?? 2;
   const aside = isNetted ? say(', one-offs aside', ', hors dépenses ponctuelles') : '';
@@ -148,10 +150,11 @@ const LEAST_PERCENT_OF_GOAL = 5;
 /** What the largest cut would do for the first goal, by priority, that it would move. */
 export const goalSooner: AdviceRule = (scene) => {
   const { ledger, today, format, say, category } = scene;
-  const best = largest(leversOf(scene), ({ cut }) => cut.cents);
+  const goals = openGoals(ledger);
+  const best = goals.length > 0 && largest(leversOf(scene), ({ cut }) => cut.cents);
   if (!best) return [];
   const { cut, lever } = best;
-  for (const { goal, leftCents } of openGoals(ledger)) {
+  for (const { goal, leftCents } of goals) {
     const left = convert(leftCents, goal.currency, ledger.profile.homeCurrency, today, ledger.rates);
     const percent = left ? Math.floor((100 * cut.cents) / left) : 0;
     if (percent < LEAST_PERCENT_OF_GOAL) continue;

@@ -19,6 +19,7 @@ interface NewCard {
 const lastInputs = new WeakMap<Ledger, readonly unknown[]>();
 
 function isUpToDate(ledger: Ledger, today: Day): boolean {
+  if (ledger.get('advice', today)?.feedback === 'dismissed') return true;
   const last = lastInputs.get(ledger);
   return last !== undefined && inputsOfAdvice(ledger, today).every((input, index) => input === last[index]);
 }
@@ -27,11 +28,12 @@ function isUpToDate(ledger: Ledger, today: Day): boolean {
 function writeTodaysCard({ draft, now }: LedgerWrite): NewCard | undefined {
   const { ledger } = draft;
   const today = ledger.today(now);
-  const advice = adviceFor(ledger, today);
   const shown = ledger.get('advice', today);
-  const isCurrent = shown && advice ? tells(shown, advice) : !shown && !advice;
   // Another card in its place would undo the dismissal.
-  if (isCurrent || shown?.feedback === 'dismissed') lastInputs.set(ledger, inputsOfAdvice(ledger, today));
+  if (shown?.feedback === 'dismissed') return undefined;
+  const advice = adviceFor(ledger, today);
+  const isCurrent = shown && advice ? tells(shown, advice) : !shown && !advice;
+  if (isCurrent) lastInputs.set(ledger, inputsOfAdvice(ledger, today));
   else if (advice) draft.put('advice', cardOf(ledger, today, advice));
   else draft.remove('advice', today);
   const isNew = advice && draft.get('advice', today) !== shown;
