@@ -73,14 +73,62 @@ test('badges the tab and offers Reconnect when a bank has stopped syncing', asyn
   });
 });
 
-test('undoes the last import of a statement account', async () => {
-  const server = await open(files);
-  server.on('DELETE /accounts/checking/last-import', () => ({ removedCount: 12, accountRemoved: false }));
+const november = {
+  id: 'nov',
+  name: 'november.csv',
+  dates: { from: '2026-11-02', to: '2026-11-27' },
+  rowCount: 12,
+};
+const fromFiles = (fields = {}) =>
+  anAccount({
+    name: 'Everyday',
+    dataUpTo: '2026-11-27',
+    files: [{ id: 'old', rowCount: 1 }, november],
+    ...fields,
+  });
+
+test('lists an account’s files, and removes any one', async () => {
+  const server = await open(files, [fromFiles()]);
+  server.on('DELETE /accounts/checking/files/nov', () => ({ removedCount: 12, accountRemoved: false }));
   expect(await screen.findByText('Data up to Nov 27, 2026')).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Everyday'));
-  await press('Undo the last import');
-  await press('Undo import');
+  expect(screen.getByText('Added earlier')).toBeOnTheScreen();
+  expect(screen.getByText('Nov 2, 2026 to Nov 27, 2026 · 12 rows')).toBeOnTheScreen();
+  await press('Remove november.csv');
+  await press('Remove');
   expect(await screen.findByText('Removed 12 transactions.')).toBeOnTheScreen();
+});
+
+test('says which days are missing, and by how much', async () => {
+  const coverage = [
+    { from: '2026-10-01', to: '2026-10-13' },
+    { from: '2026-10-18', to: '2026-11-27' },
+  ];
+  await open(files, [
+    fromFiles({ coverage, balanceJumps: [{ from: '2026-10-14', to: '2026-10-17', cents: 150_000 }] }),
+  ]);
+  expect(
+    await screen.findByText(/^Missing: Oct 14, 2026 to Oct 17, 2026\. The balance fell by \$1,500\.00/),
+  ).toBeOnTheScreen();
+});
+
+test('renames an account and changes its type and currency, but not to a blank name', async () => {
+  const server = await open(files, [fromFiles()]);
+  fireEvent.press(await screen.findByText('Everyday'));
+  await press('Edit this account');
+  fireEvent.changeText(screen.getByLabelText('Account name'), ' ');
+  await press('Save');
+  expect(screen.getByText('Give this account a name.')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Account name'), 'Visa');
+  fireEvent.press(screen.getByRole('radio', { name: 'Credit card' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'CAD' }));
+  await press('Save');
+  await settle();
+  expect(server.ledger.get('account', 'checking')).toMatchObject({
+    name: 'Visa',
+    type: 'credit',
+    currency: 'CAD',
+  });
 });
 
 test('asks the banks for news on opening, and again on pull-to-refresh', async () => {
@@ -90,4 +138,17 @@ test('asks the banks for news on opening, and again on pull-to-refresh', async (
   await settle();
   const refreshes = server.calls.filter(({ route }) => route === 'POST /links/refresh');
   expect(refreshes.map(({ body }) => body)).toEqual([{ onlyIfStale: true }, {}]);
+});
+
+test('an account that reads like a card is a thing to check, until the user says what it is', async () => {
+  const accounts = [fromFiles({ cardQuestion: 'open' })];
+  const server = await renderApp({ path: 'rate/2026-11', accounts, more: [put('link', files)] });
+  expect(await screen.findByText('One thing to check')).toBeOnTheScreen();
+  await press('Credit card');
+  await settle();
+  expect(screen.queryByText(/a credit card\?$/)).toBeNull();
+  expect(server.ledger.get('account', 'checking')).toMatchObject({
+    type: 'credit',
+    cardQuestion: 'answered',
+  });
 });

@@ -51,14 +51,42 @@ export const accountTexts = defineTexts('accounts', {
   ],
   unlinked: ['Unlinked {{name}}.', 'Vous avez dissocié {{name}}.'],
 
-  undoImport: ['Undo the last import', 'Annuler la dernière importation'],
-  undoTitle: ['Undo the last import?', 'Annuler la dernière importation?'],
-  undoMessage: [
-    'The transactions that it added to {{name}} will be deleted. If it created the account, that goes too.',
-    'Les transactions qu’elle a ajoutées à {{name}} seront supprimées. Si elle a créé le compte, il le sera aussi.',
+  edit: ['Edit this account', 'Modifier ce compte'],
+  name: ['Account name', 'Nom du compte'],
+  nameMissing: ['Give this account a name.', 'Donnez un nom à ce compte.'],
+  type: ['Type', 'Type'],
+  currency: ['Currency', 'Devise'],
+  isItACard: ['Is {{name}} a credit card?', '{{name}} est-il une carte de crédit?'],
+  readsLikeACard: [
+    'Its transactions read like a card’s. If it is one, paying it off is now counted on top of its purchases.',
+    'Ses transactions ressemblent à celles d’une carte. Si c’en est une, ses paiements sont comptés en plus de ses achats.',
   ],
-  undoConfirm: ['Undo import', 'Annuler l’importation'],
-  undoCancel: ['Keep it', 'La garder'],
-  undone_one: ['Removed {{count}} transaction.', '{{count}} transaction supprimée.'],
-  undone_other: ['Removed {{count}} transactions.', '{{count}} transactions supprimées.'],
+
+  files: ['Files', 'Fichiers'],
+  earlierFiles: ['Added earlier', 'Ajout antérieur'],
+  days: ['{{from}} to {{to}}', 'du {{from}} au {{to}}'],
+  rows_one: ['{{count}} row', '{{count}} ligne'],
+  rows_other: ['{{count}} rows', '{{count}} lignes'],
+  missing: ['Missing: {{days}}.', 'Jours manquants\u00a0: {{days}}.'],
+  balanceFell: [
+    'The balance fell by {{amount}} on those days.',
+    'Le solde a baissé de {{amount}} ces jours-là.',
+  ],
+  balanceRose: [
+    'The balance rose by {{amount}} on those days.',
+    'Le solde a augmenté de {{amount}} ces jours-là.',
+  ],
+  remove: ['Remove', 'Retirer'],
+  removeNamed: ['Remove {{name}}', 'Retirer {{name}}'],
+  removeTitle: ['Remove {{name}}?', 'Retirer {{name}}?'],
+  removeMessage: [
+    'Its transactions will be deleted, with your edits to them. Those that another file also holds will stay.',
+    'Ses transactions seront supprimées, ainsi que vos modifications. Celles qui figurent aussi dans un autre fichier resteront.',
+  ],
+  removeOnlyMessage: [
+    'It is this account’s only file, so the account will go too, with its transactions and your edits to them.',
+    'C’est le seul fichier de ce compte. Le compte sera donc supprimé, avec ses transactions et vos modifications.',
+  ],
+  removed_one: ['Removed {{count}} transaction.', '{{count}} transaction supprimée.'],
+  removed_other: ['Removed {{count}} transactions.', '{{count}} transactions supprimées.'],
 });

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { MAX_FILE_BYTES } from '../../import/formats/statement';
 import { ofxOf } from '../../import/formats/testing';
 import { csv, NAMED, start, UNCLEAR } from './testing';
@@ -50,4 +50,45 @@ test('a file that changed after its preview is read again', async () => {
   await add(csv('2026-11-16,PEETS,-4.50'), { ...NAMED, preview: true });
   await add(csv('2026-11-16,PEETS,-5.50'), NAMED);
   expect(await rows()).toMatchObject([{ amountCents: 550 }]);
+});
+
+test('with skipRefused, a file that cannot be read is named and the others go on', async () => {
+  const { send, rows } = await start();
+  const torn = new File([csv('2026-11-02,LIDL,lots')], 'torn.csv');
+  const fields = { ...NAMED, skipRefused: true };
+  expect((await send(torn, fields)).status).toBe(422);
+  const { body } = await send([torn, csv('2026-11-16,PEETS,-4.50')], fields);
+  expect(body).toMatchObject({
+    statements: [{ key: '1.0' }],
+    refused: [{ message: expect.stringMatching(/^torn\.csv: /) }],
+  });
+  expect(await rows()).toHaveLength(1);
+});
+
+test('flipped signs are remembered for the account’s next file', async () => {
+  const { add } = await start();
+  const [{ purchaseSign }] = await add(csv('2026-10-16,PEETS,-4.50'), { ...NAMED, preview: true });
+  expect(purchaseSign).toBe('negative');
+  expect(await add(csv('2026-10-16,PEETS,-4.50'), { ...NAMED, signOverride: 'positive' })).toMatchObject([
+    { moneyInCents: 450 },
+  ]);
+  expect(await add(csv('2026-11-16,PEETS,-5.50'), NAMED)).toMatchObject([{ moneyInCents: 550 }]);
+});
+
+test('rows new to an account that had data are news, and those of a first file are not', async () => {
+  const { server, add } = await start();
+  await add(ofxOf([['2026-11-20', -5, 'ALDI']]));
+  const heard = vi.spyOn(
+    server.services.features.find(({ onBankData }) => onBankData),
+    'onBankData',
+  );
+  await add([ofxOf([['2026-11-02', -6, 'LATE']]), ofxOf([['2026-11-03', -7, 'FIRST']], { number: '777' })]);
+  const told = heard.mock.calls.flatMap(([, , { added, isNews }]) =>
+    added.map((row) => [row.description, isNews]),
+  );
+  heard.mockRestore();
+  expect(told).toEqual([
+    ['FIRST', false],
+    ['LATE', true],
+  ]);
 });

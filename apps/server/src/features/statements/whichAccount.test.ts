@@ -93,3 +93,72 @@ describe('on a page opened from an account', () => {
     expect(preview.map((own) => own.account.id)).toEqual([account.id, 'new']);
   });
 });
+
+describe('a preview', () => {
+  const card = (...rows) =>
+    ['Transaction Date,Post Date,Description,Category,Type,Amount,Memo', ...rows].join('\n');
+  const sale = (made, posted, name, dollars) => `${made}/2026,${posted}/2026,${name},,Sale,-${dollars}.00,`;
+  const october = (name, dollars) =>
+    card(...['05', '15', '20', '29'].map((day) => sale(`10/${day}`, `10/${day}`, name, `${dollars}${day}`)));
+
+  test('continues the only card of a layout, though rows posted after the last download', async () => {
+    const { accept } = await start();
+    const [{ account }] = await accept(october('ALDI', 5));
+    const late = card(
+      sale('10/27', '10/30', 'SHELL', 7),
+      sale('10/28', '10/31', 'LIDL', 8),
+      sale('11/20', '11/21', 'ALDI', 9),
+    );
+    expect(await accept(late)).toMatchObject([{ account: { id: account.id }, newCount: 3 }]);
+  });
+
+  test('asks between two cards that fit, unless rows or digits in the file’s name tell', async () => {
+    const { accept, send, add } = await start();
+    const [one, other] = await accept([
+      new File([october('ALDI', 5)], 'Chase7733_Oct.csv'),
+      october('SHELL', 6),
+    ]);
+    const november = card(sale('11/20', '11/21', 'TARGET', 9));
+    const { question } = (await send(november, { preview: true })).body;
+    expect([question.field, question.candidates.length]).toEqual(['accountId', 2]);
+    const overlapping = [
+      november,
+      sale('10/20', '10/20', 'SHELL', 620),
+      sale('10/29', '10/29', 'SHELL', 629),
+    ].join('\n');
+    const [shared] = await add(overlapping, { preview: true });
+    expect([shared.account.id, shared.skippedRows.map(({ date }) => date)]).toEqual([
+      other.account.id,
+      ['2026-10-29', '2026-10-20'],
+    ]);
+    expect(await add(new File([november], 'Chase7733_Nov.csv'), { preview: true })).toMatchObject([
+      { account: one.account },
+    ]);
+  });
+
+  test('does not give the only card to a second card’s file that comes first in the upload', async () => {
+    const { accept, send } = await start();
+    await accept(october('ALDI', 5));
+    const november = (name, dollars) =>
+      card(...['05', '15', '25'].map((day) => sale(`11/${day}`, `11/${day}`, name, dollars)));
+    const { body } = await send([november('SHELL', 6), november('ALDI', 7)], { preview: true });
+    expect(body.question).toMatchObject({ key: '0.0', field: 'accountId' });
+  });
+
+  test('continues an app’s account with the bank’s file, and asks when they share no day', async () => {
+    const { accept, send, accounts } = await start();
+    const header =
+      'Date,Description,Original Description,Amount,Transaction Type,Category,Account Name,Labels,Notes';
+    const rows = ['05', '15', '20', '29'].map(
+      (day) => `10/${day}/2026,Groceries,Groceries,5${day}.00,debit,Food,Sapphire Card,,`,
+    );
+    await accept([header, ...rows].join('\n'));
+    expect((await send(card(sale('11/20', '11/21', 'ALDI', 9)), { preview: true })).body.question.field).toBe(
+      'accountId',
+    );
+    expect(await accept([october('ALDI', 5), sale('11/20', '11/21', 'ALDI', 9)].join('\n'))).toMatchObject([
+      { newCount: 1 },
+    ]);
+    expect(await accounts()).toMatchObject([{ name: 'Sapphire Card', type: 'credit' }]);
+  });
+});

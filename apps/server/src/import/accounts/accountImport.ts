@@ -169,12 +169,19 @@ export class AccountImport {
       newCount: 0,
       skipped: [],
     };
+    const unposted: BankRow[] = [];
+    const firstDay = facts.dates?.from ?? '';
     const places = [...rows.keys()];
     const isNewestFirst = (rows[0]?.date ?? '') > (rows.at(-1)?.date ?? '');
     await eachInTurns(isNewestFirst ? places.reverse() : places, (at) => {
       const row = rows[at] as BankRow;
       const twin = twins?.[at] ?? matches?.get(row);
       const isNew = !twin && !isStale(row) && !corrected.has(row);
+      // From a day that this file does not list, another sum may be another purchase.
+      const isUnsure =
+        twin?.row.pending && twin.row.date < firstDay && twin.row.amountCents !== row.amountCents;
+      if (isUnsure) unposted.push(twin.row);
+      else if (!twin && isStale(row)) unposted.push(row);
       if (twin) twin.row = bestOf(twin.row, row);
       file.held[at] = isNew ? this.rows.add(row) : twin;
       if (isNew) file.newCount += 1;
@@ -183,7 +190,9 @@ export class AccountImport {
     // Older pending rows went when the day before this file was the last.
     const lastDay = lastDayIn(before);
     const recent = lastDay ? this.rows.near({ from: lastDay, to: lastDay }, FURTHEST_DAYS) : [];
-    for (const held of recent) if (isStale(held.row)) this.rows.drop(held);
+    const outdated = recent.filter(({ row }) => isStale(row));
+    for (const held of outdated) this.rows.drop(held);
+    facts.unpostedDays = [...unposted, ...outdated.map(({ row }) => row)].map(({ date }) => date);
     this.added.push(file);
     return file;
   }

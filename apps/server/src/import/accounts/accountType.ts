@@ -9,7 +9,7 @@ import type { FileRow, Statement } from '../formats/statement';
 import { isCardPayment, isPay } from '../formats/wording';
 
 export interface TypeClues {
-  /** With the signs that it has whatever its type. While they are in doubt, only wording counts. */
+  /** With the signs that it has whatever its type. While they are in doubt, as written. */
   statement: Pick<Statement, 'rows' | 'label' | 'hints' | 'signDoubt' | 'balanceShows'>;
   fileName?: string;
   /** The rows of the user's other accounts that paid out this row's amount within days of it. */
@@ -68,11 +68,17 @@ function unrefunded({ moneyIn, moneyOut }: Sample): FileRow[] {
 }
 
 function isPaidOff(sample: Sample, isPaidBy: (row: FileRow) => boolean): boolean {
-  const { statement, moneyOut } = sample;
-  if (statement.signDoubt || moneyOut.length === 0 || !nearlyAll(moneyOut, (row) => !says(BANK_ROW)(row)))
-    return false;
+  const { moneyOut } = sample;
+  if (moneyOut.length === 0 || !nearlyAll(moneyOut, (row) => !says(BANK_ROW)(row))) return false;
   const arrivals = unrefunded(sample).slice(0, MOST_MIRRORED);
   return arrivals.length > 0 && moneyOut.some(isPurchase) && nearlyAll(arrivals, isPaidBy);
+}
+
+/** While the signs are in doubt, any row may be money in. */
+function arrives({ statement, moneyIn, moneyOut }: Sample, fits: (description: string) => boolean): boolean {
+  return (statement.signDoubt ? [...moneyIn, ...moneyOut] : moneyIn).some(({ description }) =>
+    fits(description),
+  );
 }
 
 function isSavedIn({ statement, moneyIn, moneyOut }: Sample): boolean {
@@ -84,11 +90,9 @@ function isSavedIn({ statement, moneyIn, moneyOut }: Sample): boolean {
 const EVIDENCE: readonly ((sample: Sample) => AccountType | false | undefined)[] = [
   ({ statement }) => typeInName(statement.label),
   // Nobody is paid onto a card, though a bank may use its card's columns for checking too.
-  ({ moneyIn, fileName }) =>
-    moneyIn.some(({ description }) => isPay(description)) &&
-    (typeInName(fileName) === 'savings' ? 'savings' : 'checking'),
+  (sample) => arrives(sample, isPay) && (typeInName(sample.fileName) === 'savings' ? 'savings' : 'checking'),
   ({ statement }) => statement.hints.layoutType === 'credit' && 'credit',
-  ({ moneyIn }) => moneyIn.some(({ description }) => isCardPayment(description)) && 'credit',
+  (sample) => arrives(sample, isCardPayment) && 'credit',
   ({ fileName }) => typeInName(fileName),
   (sample) => isSavedIn(sample) && 'savings',
   ({ statement }) => statement.hints.layoutType,
@@ -119,12 +123,12 @@ export function debitsLike(
 
 /** What a statement that does not state its account's type shows it to be. Undefined without evidence. */
 export function typeShownBy(clues: TypeClues): AccountType | undefined {
-  const { rows, signDoubt } = clues.statement;
+  const { rows } = clues.statement;
   const some = rows.length > SAMPLE_SIZE ? rows.toSpliced(SAMPLE_SIZE / 2, rows.length - SAMPLE_SIZE) : rows;
   const sample = {
     ...clues,
-    moneyIn: some.filter(({ amountCents }) => signDoubt ?? amountCents < 0),
-    moneyOut: some.filter(({ amountCents }) => signDoubt ?? amountCents > 0),
+    moneyIn: some.filter(({ amountCents }) => amountCents < 0),
+    moneyOut: some.filter(({ amountCents }) => amountCents > 0),
   };
   for (const evidence of EVIDENCE) {
     const type = evidence(sample);

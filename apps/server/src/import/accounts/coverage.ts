@@ -8,6 +8,7 @@ import {
 } from '@savings-rate/domain/common/calendar';
 import { gapsIn, mergeCoverage } from '@savings-rate/domain/common/coverage';
 import type { Account, BalanceJump, DayRange } from '@savings-rate/domain/records/banking';
+import { POSTING_DAYS } from '../duplicates/matching';
 import type { FileFacts, Stretch } from './importHistory';
 
 /** A stretch cut to the day on which its file was added, since no file knows the days after that. */
@@ -41,7 +42,10 @@ function holeBetween(before: Stretch, after: Stretch, mayBeQuiet: MayBeQuiet): H
   const unlisted = between(last, first);
   const areAdjacent = unlisted.from > unlisted.to;
   // What posted on the unlisted days was bought on them or just before.
-  const days = areAdjacent ? { from: last, to: first } : { ...unlisted, from: addDays(before.to, 1) };
+  const bought = addDays(last, -(before.lagDays ?? 0));
+  const days = areAdjacent
+    ? { from: last, to: first }
+    : { ...unlisted, from: bought < before.to ? addDays(bought, 1) : addDays(before.to, 1) };
   const { closingCents } = before;
   const cents =
     closingCents === undefined || after.openingCents === undefined
@@ -74,6 +78,17 @@ function narrowed(hole: Hole, before: Known, after: Known, mayBeQuiet: MayBeQuie
   return daysBetween(days.from, days.to) + 1 >= SHORTEST_MONTH_DAYS ? { ...hole, ...days } : hole;
 }
 
+/** A pending row that no file shows posted may have been cancelled, or be what the next download skipped. */
+function unpostedHoles(files: readonly FileFacts[], stretches: readonly Stretch[]): Hole[] {
+  const isAccountedFor = (day: Day): boolean =>
+    stretches.some(
+      ({ from, to, openingCents }) =>
+        (from <= day || openingCents !== undefined) && daysBetween(day, to) >= POSTING_DAYS,
+    );
+  const days = files.flatMap(({ unpostedDays = [] }) => unpostedDays);
+  return days.filter((day) => !isAccountedFor(day)).map((day) => ({ from: day, to: day }));
+}
+
 /** The days that an account's files vouch for. `wasAnythingDue` knows its regular pay and rent. */
 export function coverageOf(
   files: readonly FileFacts[],
@@ -86,7 +101,7 @@ export function coverageOf(
   const mayBeQuiet: MayBeQuiet = (days) =>
     days.from > days.to || (daysBetween(days.from, days.to) < quietDays && !wasAnythingDue(days));
 
-  const holes: Hole[] = [];
+  const holes = unpostedHoles(files, stretches);
   for (const stretch of stretches.slice(1)) {
     const hole = holeBetween(furthest, stretch, mayBeQuiet);
     if (hole) holes.push(narrowed(hole, furthest, stretch, mayBeQuiet));

@@ -12,7 +12,12 @@ export function rowSpanOf(rows: readonly FileRow[]): RowSpan | undefined {
   const posted = spanOf(
     rows.flatMap(({ postedDate, pending }) => (postedDate && !pending ? { date: postedDate } : [])),
   );
-  return span && { ...span, posted };
+  const lag = rows.reduce(
+    (most, { date, postedDate = date }) =>
+      date === postedDate ? most : Math.max(most, daysBetween(date, postedDate)),
+    0,
+  );
+  return span && { ...span, posted, lagDays: Math.min(lag, POSTING_DAYS) };
 }
 
 export function hullOf(ranges: readonly (DayRange | undefined)[]): DayRange | undefined {
@@ -58,12 +63,7 @@ export function stretchesOf(statement: Statement): Stretch[] {
 function nextDownloadFrom({ rows, period }: Statement, span: RowSpan | undefined): Day | undefined {
   const last = hullOf([period, span, span?.posted])?.to;
   if (!last) return undefined;
-  const lag = rows.reduce(
-    (most, { date, postedDate = date }) =>
-      date === postedDate ? most : Math.max(most, daysBetween(date, postedDate)),
-    0,
-  );
-  const settled = period ? last : addDays(last, -Math.min(lag, POSTING_DAYS));
+  const settled = period ? last : addDays(last, -(span?.lagDays ?? 0));
   return rows.reduce((first, { date, pending }) => (pending && date < first ? date : first), settled);
 }
 

@@ -19,6 +19,8 @@ export interface AccountIdentifier {
 /** From a first row to a last, by the day of the purchase and, where the file gives it, of posting. */
 export interface RowSpan extends DayRange {
   posted?: DayRange;
+  /** The most days that a row took to post. */
+  lagDays?: number;
 }
 
 /** Days of which a file lists every row. */
@@ -51,6 +53,8 @@ export interface FileFacts extends AccountFile {
   /** Without cents, it only outdates earlier balances. */
   balance?: { cents?: Cents; date: Day };
   correctedIds?: string[];
+  /** The days of pending rows that this file outdated without showing them posted. */
+  unpostedDays?: Day[];
 }
 
 export interface ImportHistory {

@@ -6,8 +6,11 @@ import type { AccountImport } from './accountImport';
 import { hullOf, rowSpanOf } from './fileFacts';
 import type { RowSpan } from './importHistory';
 
-/** What the days that a statement and an account both list say: `unclear` is a stray row, `none` is no such day. */
-export type Overlap = 'same' | 'other' | 'unclear' | 'none';
+/**
+ * What the days that a statement and an account both list say. A `contained` statement has too few rows to
+ * tell, and all are the account's. `unclear` is a stray row, and `none` no evidence either way.
+ */
+export type Overlap = 'same' | 'contained' | 'other' | 'unclear' | 'none';
 
 /** In one layout, shared rows also agree in their payees. */
 const LEAST_SHARED = { sameLayout: 2, otherLayout: 3 };
@@ -47,10 +50,11 @@ export async function overlapOf(target: AccountImport, statement: Statement): Pr
 
   const least = LEAST_SHARED[target.answersFor(statement.layout) ? 'sameLayout' : 'otherLayout'];
   const strayCount = unheldCount + unlistedCount;
-  const isWhollyShared = matches.size === rows.length && strayCount === 0;
+  // Two cards can share a daily coffee, or a pending row's payee, so only equal amounts count, and each once.
+  const shared = [...matches].filter(([row, held]) => row.amountCents === held.row.amountCents);
+  const sharedCount = new Set(shared.map(([row]) => row.amountCents)).size;
   // One of the two may be a filtered download, which lacks rows and adds none.
-  if (isWhollyShared || (matches.size >= least && matches.size > 2 * Math.min(unheldCount, unlistedCount)))
-    return 'same';
-  if (strayCount === 0) return 'none';
-  return strayCount > Math.max(matches.size, 1) ? 'other' : 'unclear';
+  if (sharedCount >= least && shared.length > 2 * Math.min(unheldCount, unlistedCount)) return 'same';
+  if (strayCount === 0) return matches.size === rows.length ? 'contained' : 'none';
+  return strayCount > Math.max(sharedCount, 1) ? 'other' : 'unclear';
 }

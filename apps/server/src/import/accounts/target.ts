@@ -231,7 +231,10 @@ export async function targetOf(
   const candidates = await compareWith(accounts, clues);
   // The same confirmation sent twice makes one account.
   if (accountId)
-    return { into: candidates.find((own) => own.overlap === 'same' && isNamedByUser(own, clues))?.target };
+    return {
+      into: candidates.find((own) => ['same', 'contained'].includes(own.overlap) && isNamedByUser(own, clues))
+        ?.target,
+    };
 
   for (const { fits, isWeak, isDoubtful } of EVIDENCE) {
     const fitting = isWeak && !weak ? [] : candidates.filter((own) => fits(own, clues));

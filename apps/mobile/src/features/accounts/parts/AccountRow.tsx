@@ -9,8 +9,10 @@ import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import type { IconName } from '../../../theme/icons';
 import { accountTexts } from '../texts';
+import { AccountForm } from './AccountForm';
 import { AccountSheet } from './AccountSheet';
 import { useAccountKind } from './describe';
+import { MissingDays } from './FileList';
 
 const ICONS: Record<AccountType, IconName> = {
   checking: 'wallet',
@@ -20,15 +22,14 @@ const ICONS: Record<AccountType, IconName> = {
 };
 
 /** How far the files go, and the way to add the next one. */
-function FileLine({ account: { id, name, coverage } }: { account: Account }): ReactNode {
+function FileLine({ account: { id, name, dataUpTo } }: { account: Account }): ReactNode {
   const t = useTexts(accountTexts);
   const format = useFormatter();
   const navigation = useNavigation();
-  const lastDay = coverage.at(-1)?.to;
   return (
     <View className="-mt-1 flex-row items-center gap-3">
       <Text variant="caption" className="flex-1">
-        {lastDay && t('dataUntil', { day: format.day(lastDay, 'dayYear') })}
+        {dataUpTo && t('dataUntil', { day: format.day(dataUpTo, 'dayYear') })}
       </Text>
       <Button
         kind="quiet"
@@ -43,7 +44,7 @@ function FileLine({ account: { id, name, coverage } }: { account: Account }): Re
 export function AccountRow({ account, fromFiles }: { account: Account; fromFiles: boolean }): ReactNode {
   const t = useTexts(accountTexts);
   const format = useFormatter();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState<'sheet' | 'form'>();
   const { name, type, balanceCents, currency, includeInRate, closed } = account;
   const detail = [useAccountKind(account), closed && t('isClosed'), !includeInRate && t('leftOut')];
   return (
@@ -57,10 +58,16 @@ export function AccountRow({ account, fromFiles }: { account: Account; fromFiles
         detail={detail.filter(Boolean).join(' · ')}
         value={balanceCents === undefined ? undefined : format.money(balanceCents, { currency })}
         valueTone={includeInRate ? 'ink' : 'muted'}
-        onPress={() => setOpen(true)}
+        onPress={() => setOpen('sheet')}
       />
       {fromFiles && !closed && <FileLine account={account} />}
-      {open && <AccountSheet account={account} fromFiles={fromFiles} onClose={() => setOpen(false)} />}
+      {fromFiles && <MissingDays account={account} />}
+      {open === 'sheet' && (
+        <AccountSheet account={account} onEdit={() => setOpen('form')} onClose={() => setOpen(undefined)} />
+      )}
+      {open === 'form' && (
+        <AccountForm account={account} fromFiles={fromFiles} onClose={() => setOpen(undefined)} />
+      )}
     </>
   );
 }

@@ -10,31 +10,19 @@ import { useTexts } from '../../../i18n/texts';
 import { submit } from '../../../sync/actions';
 import { accountTexts } from '../texts';
 import { useAccountKind, useLastSync } from './describe';
+import { FileList } from './FileList';
 
 interface AccountSheetProps {
   account: Account;
-  fromFiles: boolean;
+  onEdit: () => void;
   onClose: () => void;
 }
 
-export function AccountSheet({ account, fromFiles, onClose }: AccountSheetProps): ReactNode {
+export function AccountSheet({ account, onEdit, onClose }: AccountSheetProps): ReactNode {
   const t = useTexts(accountTexts);
-  const undoing = useRemoval();
   const unlinking = useRemoval();
   const { id, name } = account;
   const path = `/accounts/${encodeURIComponent(id)}`;
-
-  const undoImport = (): void =>
-    undoing.remove<{ removedCount: number }>({
-      question: {
-        title: t('undoTitle'),
-        message: t('undoMessage', { name }),
-        confirmLabel: t('undoConfirm'),
-        cancelLabel: t('undoCancel'),
-      },
-      path: `${path}/last-import`,
-      outcome: ({ removedCount }) => t('undone', { count: removedCount }),
-    });
 
   const unlink = (): void =>
     unlinking.remove({
@@ -66,16 +54,8 @@ export function AccountSheet({ account, fromFiles, onClose }: AccountSheetProps)
           onChange={(closed) => submit('editAccount', { id, closed })}
         />
       </View>
-      {fromFiles && (
-        <Button
-          small
-          kind="secondary"
-          icon="arrow-undo"
-          label={t('undoImport')}
-          busy={undoing.busy}
-          onPress={undoImport}
-        />
-      )}
+      <Button small kind="secondary" icon="pencil" label={t('edit')} onPress={onEdit} />
+      <FileList account={account} />
       <Button
         small
         kind="danger"

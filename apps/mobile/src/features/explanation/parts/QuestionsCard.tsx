@@ -10,6 +10,7 @@ import { commonTexts } from '../../../i18n/common';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { submit } from '../../../sync/actions';
+import { CardQuestion, useLikelyCards } from '../../accounts/CardQuestion';
 import { questionTexts } from './questionTexts';
 import type { PartProps } from './part';
 import { directionOf, QuestionRow } from './QuestionRow';
@@ -28,7 +29,9 @@ export function QuestionsCard({ explanation: { checks: questions, rate }, onOpen
   const answered = given.filter(
     ({ question }) => !questions.some(({ transactionId }) => transactionId === question.transactionId),
   );
-  if (questions.length === 0 && answered.length === 0) return null;
+  const likelyCards = useLikelyCards();
+  const count = likelyCards.length + questions.length;
+  if (count === 0 && answered.length === 0) return null;
 
   function reply(question: Question, answer?: Answer): void {
     const id = question.transactionId;
@@ -39,8 +42,8 @@ export function QuestionsCard({ explanation: { checks: questions, rate }, onOpen
 
   return (
     <Card
-      highlighted={questions.length > 0}
-      title={questions.length > 0 ? t('title', { count: questions.length }) : t('allAnswered')}
+      highlighted={count > 0}
+      title={count > 0 ? t('title', { count }) : t('allAnswered')}
       className="pb-3"
     >
       <View aria-live="polite">
@@ -65,9 +68,12 @@ export function QuestionsCard({ explanation: { checks: questions, rate }, onOpen
           }
         />
       ))}
+      {likelyCards.map((account) => (
+        <CardQuestion key={account.id} account={account} />
+      ))}
       {questions.map((question, index) => (
         <Fragment key={question.transactionId}>
-          {index + answered.length > 0 && <Divider className="my-2" />}
+          {index + answered.length + likelyCards.length > 0 && <Divider className="my-2" />}
           <QuestionRow question={question} onOpen={onOpen} onAnswer={(answer) => reply(question, answer)} />
         </Fragment>
       ))}
