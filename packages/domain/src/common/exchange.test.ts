@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { convert, rateOn, type RateTable } from './exchange';
+import { convert, convertedFrom, convertRow, rateOn, type RateTable } from './exchange';
 import { MAX_CENTS } from './money';
 
 const RATES: RateTable = [
@@ -31,4 +31,20 @@ test('a currency without a rate is never taken at par', () => {
   expect(convert(1000, 'EUR', 'USD', '2026-03-01', RATES)).toBeNull();
   expect(convert(1000, 'USD', 'CAD', '2026-03-01', [])).toBeNull();
   expect(convert(1000, 'EUR', 'EUR', '2026-03-01', [])).toBe(1000);
+});
+
+test('a rate that the bank gave for a row wins, and the day’s takes it on from the account’s currency', () => {
+  const row = (currency: string) => ({
+    date: '2026-03-01',
+    currency,
+    exchange: { currency: 'CAD', rate: 1.5 },
+  });
+  expect(convertRow(-1000, row('USD'), 'CAD', RATES)).toBe(-1500);
+  expect(convertRow(1000, row('USD'), 'USD', RATES)).toBe(1000);
+  expect(convertRow(1000, row('EUR'), 'USD', RATES)).toBe(1200);
+  expect(['CAD', 'USD', 'EUR'].map((to) => convertedFrom(row('EUR'), to))).toEqual([
+    undefined,
+    'CAD',
+    undefined,
+  ]);
 });

@@ -6,6 +6,7 @@ const HAS_LONG_NUMBER = /\d(?:[-#./ ]{0,2}\d){4}/;
 /** Dates, times, sums and telephone numbers: digits that are no part of the number beside them. */
 const OTHER_DIGITS = [
   String.raw`(?:19|20)\d\d([-/.])[01]?\d\2[0-3]?\d`,
+  String.raw`(?:-?20[0-3]\d(?:0[1-9]|1[0-2])[0-3]\d){1,2}|20[0-3]\d-(?:0[1-9]|1[0-2])`,
   String.raw`[0-3]?\d([-.])[0-3]?\d\3(?:20)?\d\d`,
   String.raw`[0-3]?\d[/:]\d\d?(?:[/:]\d{2,4})?`,
   String.raw`\d{1,6}\.\d\d`,
