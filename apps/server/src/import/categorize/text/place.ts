@@ -1,3 +1,4 @@
+import grammar from '../knowledge/grammar.json';
 import places from '../knowledge/places.json';
 import towns from '../knowledge/towns.generated.json';
 
@@ -6,6 +7,7 @@ import { keyOf, keysOf, lazily, type Word } from './words';
 
 const REGIONS = keysOf(places.regions);
 const WORDLIKE_REGIONS = keysOf(places.wordlikeRegions);
+const LINKS = keysOf(grammar.links);
 const TRAILERS = keysOf(places.trailers);
 /** Card networks cut a town's name here. */
 const TOWN_LENGTH = 13;
@@ -24,7 +26,7 @@ export function findPlace(
 ): { at: number; hasTown: boolean } | undefined {
   const at = words.findLastIndex(({ key, isCode }) => !isCode && !TRAILERS.has(key));
   const [region, before] = [words[at], words[at - 1]];
-  if (!region || !before || !REGIONS.has(region.key) || before.key === 'OF') return undefined;
+  if (!region || !before || !REGIONS.has(region.key) || LINKS.has(before.key)) return undefined;
   for (let from = Math.max(at - MOST_TOWN_WORDS, 1); from < at; from += 1) {
     const start = words[from]?.start ?? 0;
     const isTown =
