@@ -53,7 +53,8 @@ export function findPayee(text: Text, { description, isOut, cues }: Said): Payee
   const isInstitution = isKnownName && says('bank', 'issuer', 'storeCard') && !says('purchase');
   const product = isInstitution ? PRODUCTS.find(([, words]) => says(...words))?.[0] : undefined;
   // Beside a name, a masked number is as likely a reference that changes each time.
-  const digits = isGenericName || says('bank') ? text.accountDigits : [];
+  const namesAccount = isGenericName ? !says('wallet', 'peer', 'deposit') || says('transfer') : says('bank');
+  const digits = namesAccount ? text.accountDigits : [];
   // "Canada" alone does not say which benefit it is.
   const saysTooLittle = isGenericName || (text.name === 'Canada' && says('government'));
   return {

@@ -17,7 +17,7 @@ const LAYOUTS: readonly [RegExp, string][] = [
   [/^(E-TRANSFER (?:RECEIVED|- AUTODEPOSIT)(?! FROM ) (?:\S+ .+|\S{10,})) CA\w{6}$/, '$1'],
   // Wells Fargo: "VENMO CASHOUT 260314 1024361880 JO DOE", "PAYPAL INST XFER 260314 ZORBEX JO A DOE"
   [
-    /^((?:venmo|paypal|cash app|apple cash) [a-z ]+ \d{6} +(?:\w*\d{3}\w*|.+?(?= +\S+ (?:\w )?\S+$))) +(?=\D+$)/i,
+    /^((?:venmo|paypal|cash app|apple cash) [a-z ]+ \d{4,6} +(?:\S*\d{3}\w*|.+?(?= +\S+ (?:\w )?\S+$))) +(?=\D+$)/i,
     '$1 INDN:',
   ],
   // "ONLINE TRANSFER TO DOE J EVERYDAY CHECKING"
@@ -29,5 +29,5 @@ const LAYOUTS: readonly [RegExp, string][] = [
 ];
 
 export function inCommonLayout(description: string): string {
-  return LAYOUTS.reduce((text, [layout, rewritten]) => text.replace(layout, rewritten), description);
+  return LAYOUTS.reduce((text, layout) => text.replace(layout[0], layout[1]), description);
 }

@@ -18,7 +18,8 @@ const isMoneyWord = ({ meaning }: Piece): boolean => !!meaning?.cues.length && !
 const isDomain = ({ key, gap }: Piece): boolean => gap === '.' && /^(COM|CA|CO|NET|ORG|IO)$/.test(key);
 
 function comesBeforeName(pieces: readonly Piece[], index: number): boolean {
-  const [piece, next] = [pieces[index], pieces[index + 1]];
+  const piece = pieces[index];
+  const next = pieces[index + 1];
   if (!piece) return false;
   const { role, processor, name, source, category, isAmbiguous } = piece.meaning ?? {};
   // "5th Avenue Deli" and "WPCHRG.COM" only look like codes.
@@ -64,7 +65,7 @@ export function nameIn(pieces: readonly Piece[], isPeer: boolean, isAtShop: bool
     )
       return true;
     // After a person comes a memo, or a reference that starts with letters.
-    if (isPeer && (piece.key === 'FOR' || piece.key === 'ON' || (next?.isCode && next.gap === '')))
+    if (isPeer && (piece.key === 'FOR' || piece.key === 'ON' || (next?.isCode && /^#?$/.test(next.gap))))
       return true;
     // What follows a benefit's name is the account's holder.
     if (at > 1 && pieces[at - 1]?.meaning?.cues[0] === 'benefit') return true;
@@ -86,7 +87,8 @@ export function readable(text: string): string {
   if (/^\S+@\S+$/.test(text)) return text.toLowerCase();
   const isMixed = text !== text.toUpperCase() && text !== text.toLowerCase();
   return text.replace(/\s+/g, ' ').replace(/[\p{L}\p{M}\d'’`]+/gu, (word, at: number) => {
-    const [upper, lower] = [word.toUpperCase(), word.toLowerCase()];
+    const upper = word.toUpperCase();
+    const lower = word.toLowerCase();
     if (isMixed && !(word === upper && word.length > 4) && !(at === 0 && word === lower)) return word;
     if (/^(?!\d+(st|nd|rd|th))\w{0,3}\d\w{0,2}$/.test(lower)) return upper;
     if (at > 0 && SMALL_WORDS.has(upper === 'À' ? 'AU' : upper)) return lower;

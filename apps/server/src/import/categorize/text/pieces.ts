@@ -11,6 +11,8 @@ export interface Piece extends Word {
   fit: Fit;
 }
 
+type Match = { meaning: Meaning; fit: Fit; last: number; rank: number };
+
 /** The fewest letters that it takes to recognise a phrase that is not whole, and the least share of it. */
 const TOLERANCE: Record<'brand' | 'cue' | 'name' | 'trade' | 'leaning', Partial<Record<Fit, number[]>>> = {
   brand: { glued: [6], cut: [6, 0.6], firstWords: [8, 0.35] },
@@ -21,6 +23,7 @@ const TOLERANCE: Record<'brand' | 'cue' | 'name' | 'trade' | 'leaning', Partial<
   leaning: { cut: [4, 0.5] },
 };
 const FIELD_NAMES = keysOf(grammar.fieldNames);
+const FIELD: Meaning = { key: '', spelling: '', cues: ['noise'], role: 'wording' };
 
 export const hasCue = (piece: Piece | undefined, cue: Cue): boolean =>
   piece?.meaning?.cues.includes(cue) ?? false;
@@ -41,19 +44,15 @@ function endsAtWord({ spelling }: Meaning, letters: number): boolean {
 }
 
 /** The phrase that covers the most words from one on. `ends` says where each word ends in `letters`. */
-function matchAt(
-  letters: string,
-  ends: readonly number[],
-  first: number,
-): [Meaning, Fit, last: number] | undefined {
+function matchAt(letters: string, ends: readonly number[], first: number): Match | undefined {
   const from = ends[first - 1] ?? 0;
-  let best: [Meaning, Fit, number] | undefined;
-  let bestRank = 0;
+  let best: Match | undefined;
   for (let head = 1; head <= HEAD; head += 1) {
     for (const meaning of lexicon().get(letters.slice(from, from + head)) ?? []) {
       const { key } = meaning;
       let shared = head;
-      while (shared < key.length && key[shared] === letters[from + shared]) shared += 1;
+      while (shared < key.length && key.charCodeAt(shared) === letters.charCodeAt(from + shared)) shared += 1;
+      if (shared < key.length && from + shared < (ends[first] ?? 0)) continue;
       let last = first;
       while ((ends[last] ?? Infinity) < from + shared) last += 1;
       const extra = (ends[last] ?? 0) - from - shared;
@@ -65,9 +64,9 @@ function matchAt(
       const kept = Math.min(shared, (ends[last] ?? 0) - from);
       // A whole phrase counts for three letters more, and of two cut ones the shorter is likelier.
       const rank = kept + (isWhole ? 3 : isGlued ? 1 : -key.length / 100);
-      if (rank <= bestRank) continue;
+      if (rank <= (best?.rank ?? 0) || (!isWhole && kept < HEAD)) continue;
       const fit = isWhole ? 'whole' : isGlued ? 'glued' : endsAtWord(meaning, kept) ? 'firstWords' : 'cut';
-      if (isWhole || isTolerated(meaning, fit, kept)) [best, bestRank] = [[meaning, fit, last], rank];
+      if (isWhole || isTolerated(meaning, fit, kept)) best = { meaning, fit, last, rank };
     }
   }
   return best;
@@ -81,22 +80,16 @@ export function piecesOf(description: string, words: readonly Word[]): Piece[] {
   for (let index = 0, word = words[0]; word; word = words[(index += 1)]) {
     const { key, start, end, gap, isCode } = word;
     // Before a number, INV is an invoice and no investment.
-    if ((description[end] === ':' && FIELD_NAMES.has(key)) || (key === 'INV' && words[index + 1]?.isCode)) {
-      pieces.push({
-        ...word,
-        meaning: { key, spelling: key, cues: ['noise'], role: 'wording' },
-        fit: 'whole',
-      });
-      continue;
-    }
+    const isField =
+      description[end] === ':' ? FIELD_NAMES.has(key) : key === 'INV' && words[index + 1]?.isCode;
+    const isSkipped = isField || key === 'AND' || (isCode && /^\d/.test(key) && gap.includes('#'));
     // French "à" would make a name of "Virement à MC 2".
     const isLink = key === 'A' && pieces.some((piece) => hasCue(piece, 'transfer'));
-    const isSkipped = key === 'AND' || (/^\d/.test(key) && gap.includes('#'));
     const match = isSkipped
       ? undefined
       : matchAt(isLink ? letters.slice(0, ends[index]) : letters, ends, index);
-    const [meaning, fit = 'whole', last = index] = match ?? [];
-    const whole = match ? letters.slice(ends[index - 1] ?? 0, ends[last]) : key;
+    const { meaning = isField ? FIELD : undefined, fit = 'whole', last = index } = match ?? {};
+    const whole = last > index ? letters.slice(ends[index - 1] ?? 0, ends[last]) : key;
     pieces.push({
       key: whole,
       start,

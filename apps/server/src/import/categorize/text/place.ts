@@ -3,21 +3,17 @@ import places from '../knowledge/places.json';
 import towns from '../knowledge/towns.generated.json';
 
 import type { Piece } from './pieces';
-import { keyOf, keysOf, lazily, type Word } from './words';
+import { keysOf, lazily, type Word } from './words';
 
 const REGIONS = keysOf(places.regions);
 const WORDLIKE_REGIONS = keysOf(places.wordlikeRegions);
 const LINKS = keysOf(grammar.links);
 const TRAILERS = keysOf(places.trailers);
 /** Card networks cut a town's name here. */
-const TOWN_LENGTH = 13;
+export const TOWN_LENGTH = 13;
 const MOST_TOWN_WORDS = 4;
 
-const townKey = (name: string): string =>
-  keyOf(name.slice(0, TOWN_LENGTH).replace(/^(s)ain(te?)\b|^(f)or(t)\b|^(m)oun(t)\b/i, '$1$2$3$4$5$6'));
-const TOWNS = new Map(
-  Object.entries(towns).map(([region, list]) => [region, lazily(() => new Set(list.map(townKey)))]),
-);
+const TOWNS = new Map(Object.entries(towns).map(([region, list]) => [region, lazily(() => new Set(list))]));
 
 /** Where "QUARTZ HILL CA" and what follows it begins: at the region, when the town is unknown. */
 export function findPlace(
@@ -25,14 +21,16 @@ export function findPlace(
   words: readonly Word[],
 ): { at: number; hasTown: boolean } | undefined {
   const at = words.findLastIndex(({ key, isCode }) => !isCode && !TRAILERS.has(key));
-  const [region, before] = [words[at], words[at - 1]];
+  const region = words[at];
+  const before = words[at - 1];
   if (!region || !before || !REGIONS.has(region.key) || LINKS.has(before.key)) return undefined;
   for (let from = Math.max(at - MOST_TOWN_WORDS, 1); from < at; from += 1) {
-    const start = words[from]?.start ?? 0;
-    const isTown =
-      before.start - start < TOWN_LENGTH &&
-      TOWNS.get(region.key)?.().has(townKey(description.slice(start, before.end)));
-    if (isTown) return { at: from, hasTown: true };
+    if (before.start - (words[from]?.start ?? 0) >= TOWN_LENGTH) continue;
+    const town = words
+      .slice(from, at)
+      .map(({ key }) => key)
+      .join(' ');
+    if (TOWNS.get(region.key)?.().has(town.slice(0, TOWN_LENGTH))) return { at: from, hasTown: true };
   }
   // An online shop gives a telephone number or a web address for its town.
   const isAddress =

@@ -50,14 +50,17 @@ export interface Text {
 
 /** No bank says anything useful later than this. */
 const LONGEST_READ = 240;
-const DATE_OR_REFERENCE = /\d\d(?=\/\d\d)|(?<=\d\d\/)\d\d|\b[a-z]*\d+[a-z]+\d\w*|\d{4,}/gi;
+const DATE_OR_REFERENCE = /\d\d\/\d\d|\b[a-z]*\d+[a-z]+\d\w*|\d{4,}|(?<=# ?)\d+/gi;
 const GIVEN_NAMES = keysOf(people.givenNames);
 const POT_NAMES = keysOf(people.potNames);
 const SAVING_CUES: readonly Cue[] = ['savings', 'likelySavings', 'investments', 'retirement'];
 const MONEY_CUES: readonly Cue[] = [...SAVING_CUES, 'broker', 'loan', 'lineOfCredit'];
 
-const anyHas = (pieces: readonly Piece[], ...cues: Cue[]): boolean =>
-  pieces.some(({ meaning }) => meaning?.cues.some((cue) => cues.includes(cue)));
+function anyHas(pieces: readonly Piece[], ...cues: Cue[]): boolean {
+  for (const { meaning } of pieces) if (meaning?.cues.some((cue) => cues.includes(cue))) return true;
+  return false;
+}
+
 const isGeneric = ({ meaning }: Piece): boolean =>
   !!meaning &&
   meaning.role !== 'city' &&
@@ -201,6 +204,6 @@ const texts = new LRUCache<string, Text>({ max: 20_000, memoMethod: (text) => pa
 /** Rows of one payee differ in dates and references. With those blanked, they are read once. */
 export function readDescription(description: string): Text {
   const kept = description.slice(0, LONGEST_READ).trim();
-  const text = texts.memo(kept.replace(DATE_OR_REFERENCE, ({ length }) => '0'.repeat(length)));
+  const text = texts.memo(kept.replace(DATE_OR_REFERENCE, '0000'));
   return text.accountDigits.length > 0 || (text.name || text.label).includes('0') ? texts.memo(kept) : text;
 }

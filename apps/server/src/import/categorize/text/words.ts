@@ -11,13 +11,13 @@ export interface Word {
 
 /** An email address; a name or a town glued to a number ("SHELL40117", "0BROOKLYN"); French "l'"; a word. */
 const WORD =
-  /[\w.-]{1,40}@[\w-]+\.\w+|(?!\w*XXX)[A-Z]{3,}(?=\d{3})|(?!\w*XXX)[A-Z]{5,}(?=\d+\b)|\d+(?=[A-Z]{6,}\b)|[ld](?=['’]\p{L})|[\p{L}\p{M}\d]+(?:['’`][\p{L}\p{M}]+)*/giu;
+  /[\w.-]{1,40}@[\w-]+\.\w+|(?!\w*XXX)[A-Z]{3,}(?=\d{3})|(?!\w*XXX)[A-Z]{5,}(?=\d+\b)|\d+(?=[A-Z]{6,}\b)|[A-Z]#\d+|[ld](?=['’]\p{L})|[\p{L}\p{M}\d]+(?:['’`][\p{L}\p{M}]+)*/giu;
 const CODE = /\d|XXX|^[^AEIOUY]{6,}$/;
 
 /** The form in which text is compared: capitals and digits, with no accents. */
 export function keyOf(text: string): string {
   const upper = text.toUpperCase();
-  if (!/[^A-Z\d]/.test(upper)) return upper;
+  if (/^[ -~]*$/.test(upper)) return upper.replace(/[^A-Z\d]/g, '');
   return upper
     .normalize('NFD')
     .replaceAll('Œ', 'OE')
@@ -26,7 +26,8 @@ export function keyOf(text: string): string {
 
 export function wordsOf(text: string): Word[] {
   const words: Word[] = [];
-  for (const { 0: word, index: start } of text.matchAll(WORD)) {
+  for (let found = WORD.exec(text); found; found = WORD.exec(text)) {
+    const { 0: word, index: start } = found;
     const key = keyOf(word);
     const gap = text.slice(words.at(-1)?.end ?? 0, start);
     const isCode = (CODE.test(key) && !word.includes('@')) || gap.endsWith('**');
