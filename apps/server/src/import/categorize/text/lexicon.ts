@@ -37,19 +37,6 @@ export interface Meaning {
 
 /** Phrases are filed under this many of their first letters. */
 export const HEAD = 4;
-const UNKNOWN: Meaning = {
-  key: '',
-  spelling: '',
-  cues: [],
-  category: undefined,
-  source: undefined,
-  name: undefined,
-  role: undefined,
-  processor: undefined,
-  isAmbiguous: false,
-  isDepartment: false,
-  isBroad: false,
-};
 const UNSPOKEN = /^the | and(?= )/gi;
 
 export function listsOf<Key extends string>(lists: Partial<Record<Key, string[]>>): [Key, string[]][] {
@@ -65,7 +52,7 @@ function gatherMeanings(): Map<string, Meaning> {
     for (const spellings of list.map((phrase) => phrase.split('='))) {
       for (const spelling of spellings.map((one) => one.replace(UNSPOKEN, ''))) {
         const key = keyOf(spelling);
-        const meaning = meanings.get(key) ?? { ...UNKNOWN, key, spelling };
+        const meaning = meanings.get(key) ?? { key, spelling, cues: [] };
         const described = describe(meaning, spellings[0] ?? '');
         if (described) meanings.set(key, Object.assign(meaning, described));
       }

@@ -48,7 +48,11 @@ function matchAt(letters: string, ends: readonly number[], first: number): Match
   const from = ends[first - 1] ?? 0;
   let best: Match | undefined;
   for (let head = 1; head <= HEAD; head += 1) {
-    for (const meaning of lexicon().get(letters.slice(from, from + head)) ?? []) {
+    // A phrase shorter than the head counts only as whole words.
+    const candidates =
+      (head === HEAD || ends.includes(from + head)) && lexicon().get(letters.slice(from, from + head));
+    if (!candidates) continue;
+    for (const meaning of candidates) {
       const { key } = meaning;
       let shared = head;
       while (shared < key.length && key.charCodeAt(shared) === letters.charCodeAt(from + shared)) shared += 1;

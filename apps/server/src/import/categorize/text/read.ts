@@ -26,8 +26,7 @@ export interface Text {
   hasOwnWords: boolean;
   /** Among such words, a single one speaks of saving or borrowing. */
   hasLoneMoneyWord: boolean;
-  /** The name is an institution's and also an ordinary word or a person's. */
-  isAmbiguousName: boolean;
+
   /** A broker's word stands in a longer name: "Vanguard Partners". In a shop's, it gives no cue either. */
   isNamesake: boolean;
   isPerson: boolean;
@@ -53,8 +52,16 @@ const LONGEST_READ = 240;
 const DATE_OR_REFERENCE = /\d\d\/\d\d|\b[a-z]*\d+[a-z]+\d\w*|\d{4,}|(?<=# ?)\d+/gi;
 const GIVEN_NAMES = keysOf(people.givenNames);
 const POT_NAMES = keysOf(people.potNames);
-const SAVING_CUES: readonly Cue[] = ['savings', 'likelySavings', 'investments', 'retirement'];
-const MONEY_CUES: readonly Cue[] = [...SAVING_CUES, 'broker', 'loan', 'lineOfCredit'];
+
+const MONEY_CUES: readonly Cue[] = [
+  'savings',
+  'likelySavings',
+  'investments',
+  'retirement',
+  'broker',
+  'loan',
+  'lineOfCredit',
+];
 
 function anyHas(pieces: readonly Piece[], ...cues: Cue[]): boolean {
   for (const { meaning } of pieces) if (meaning?.cues.some((cue) => cues.includes(cue))) return true;
@@ -71,12 +78,13 @@ const couldBeInName = ({ key, meaning, fit }: Piece): boolean =>
 
 /** "Vanguard Cleaning" and "Dave Doe" are not the institutions whose names they hold, nor is shop 529 a plan. */
 function isMistaken(piece: Piece, name: readonly Piece[], isAtShop: boolean): boolean {
-  const { name: institution, source, cues: [cue] = [], isAmbiguous } = piece.meaning ?? {};
+  if (!piece.meaning?.name && piece.key !== '529') return false;
+  const { source, cues: [cue] = [], isAmbiguous } = piece.meaning ?? {};
   const hasTrade = name.some(
     ({ meaning, fit }) => meaning?.source === 'trade' && fit === 'whole' && !meaning.cues.length,
   );
   if (piece.key === '529') return isAtShop || hasTrade || name[0]?.meaning?.source === 'brand';
-  if (!institution || source === 'brand' || cue === 'wallet') return false;
+  if (source === 'brand' || cue === 'wallet') return false;
   // Some banks print the name a second time.
   const at = name.findIndex((own) => own.meaning === piece.meaning);
   if (at < 0) return isAmbiguous === true && piece.start > (name[0]?.start ?? 0);
@@ -87,18 +95,16 @@ function isMistaken(piece: Piece, name: readonly Piece[], isAtShop: boolean): bo
     : hasTrade && at === 0 && isLonger && cue !== 'insurance';
 }
 
-function countMoneyWords(pieces: readonly Piece[]): number {
-  const found = pieces.filter((piece) => anyHas([piece], ...MONEY_CUES));
-  return found.flatMap(({ meaning, fit }) => (fit === 'whole' ? meaning?.spelling.split(/[ -]/) : '')).length;
+function hasOneMoneyWord(pieces: readonly Piece[]): boolean {
+  const found = pieces.filter(({ meaning }) => meaning?.cues.some((cue) => MONEY_CUES.includes(cue)));
+  const [only] = found;
+  return found.length === 1 && (only?.fit !== 'whole' || !/[ -]/.test(only.meaning?.spelling ?? ''));
 }
 
+type Parts = { pieces: Piece[]; start: number; holder: Piece[]; hasPlace: boolean };
+
 /** A description's pieces, with the account's holder set apart and without its town. */
-function partsOf(description: string): {
-  pieces: Piece[];
-  start: number;
-  holder: Piece[];
-  hasPlace: boolean;
-} {
+function partsOf(description: string): Parts {
   const words = wordsOf(description);
   let place = findPlace(description, words);
   let all = piecesOf(description, words.slice(0, place?.at));
@@ -119,7 +125,7 @@ function parse(description: string): Text {
   const name = nameIn(pieces.slice(start), isPeer, isAtShop);
   const after = pieces.slice(start + name.length);
   const [first] = name;
-  const { name: knownName, source, cues: ownCues = [], isAmbiguous = false } = first?.meaning ?? {};
+  const { name: knownName, source, cues: ownCues = [], isAmbiguous } = first?.meaning ?? {};
   const spelled = description.slice(first?.start ?? 0, name.at(-1)?.end ?? 0);
 
   const isSent = anyHas(lead, 'peer', 'transfer', 'wallet', 'payment');
@@ -129,10 +135,9 @@ function parse(description: string): Text {
   // A person's name is no shop's, but a third word may still be a trade: "Sam Doe Plumbing".
   const telling = isPerson ? pieces.filter((piece) => piece !== first && piece !== name[1]) : pieces;
 
-  const mistaken = telling.filter((piece) => piece.meaning?.cues.length && isMistaken(piece, name, isAtShop));
-  const cues = new Set(
-    telling.flatMap((piece) => (mistaken.includes(piece) ? [] : (piece.meaning?.cues ?? []))),
-  );
+  const cues = new Set<Cue>();
+  for (const piece of telling)
+    if (!isMistaken(piece, name, isAtShop)) piece.meaning?.cues.forEach((cue) => cues.add(cue));
   const trade = findTrade(telling, name) ?? (isSent || !first ? undefined : tradeOfShape(description, name));
   const strength = trade?.strength ?? 0;
 
@@ -170,9 +175,9 @@ function parse(description: string): Text {
     isKnownName,
     isGenericName,
     hasOwnWords,
-    hasLoneMoneyWord: hasOwnWords && cues.size > 0 && !cues.has('product') && countMoneyWords(telling) === 1,
-    isAmbiguousName: isAmbiguous,
-    isNamesake: anyHas(name, 'broker') && hasOwnWords && countMoneyWords(telling) === 1,
+    hasLoneMoneyWord: hasOwnWords && !cues.has('product') && cues.size > 0 && hasOneMoneyWord(telling),
+
+    isNamesake: anyHas(name, 'broker') && hasOwnWords && hasOneMoneyWord(telling),
     isPerson,
     couldBePerson:
       isSent &&
@@ -199,11 +204,17 @@ function parse(description: string): Text {
   };
 }
 
-const texts = new LRUCache<string, Text>({ max: 20_000, memoMethod: (text) => parse(inCommonLayout(text)) });
+const texts = new LRUCache<string, Text>({ max: 20_000 });
+
+function readOnce(description: string): Text {
+  let text = texts.get(description);
+  if (!text) texts.set(description, (text = parse(inCommonLayout(description))));
+  return text;
+}
 
 /** Rows of one payee differ in dates and references. With those blanked, they are read once. */
 export function readDescription(description: string): Text {
   const kept = description.slice(0, LONGEST_READ).trim();
-  const text = texts.memo(kept.replace(DATE_OR_REFERENCE, '0000'));
-  return text.accountDigits.length > 0 || (text.name || text.label).includes('0') ? texts.memo(kept) : text;
+  const text = readOnce(kept.replace(DATE_OR_REFERENCE, '0000'));
+  return text.accountDigits.length > 0 || (text.name || text.label).includes('0') ? readOnce(kept) : text;
 }
