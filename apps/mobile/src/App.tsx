@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { LoadingPage } from './components/EmptyState';
+import { TapShield } from './components/TapShield';
 import { device } from './core/device';
 import { useSession } from './core/session';
 import { useLocale } from './i18n/texts';
@@ -30,6 +31,7 @@ export function App(): ReactNode {
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <Content />
         </KeyboardAvoidingView>
+        <TapShield />
       </View>
     </SafeAreaProvider>
   );

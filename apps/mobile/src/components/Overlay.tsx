@@ -1,5 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { shieldTap, TapShield } from './TapShield';
 
 /** Sheets and dialogs draw above everything, so the lock sets this to true to put them away. */
 export const OverlaysHidden = createContext(false);
@@ -33,11 +34,15 @@ export function Overlay({ label, onDismiss, className, covered, children }: Over
             aria-hidden
             className="absolute inset-0"
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onDismiss}
+            onResponderRelease={(event) => {
+              shieldTap(event);
+              onDismiss();
+            }}
           />
           {children}
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

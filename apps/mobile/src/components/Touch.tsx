@@ -6,6 +6,7 @@ import {
   type PressableProps,
   type View,
 } from 'react-native';
+import { shieldTap } from './TapShield';
 
 export interface TouchProps extends PressableProps {
   ref?: Ref<View>;
@@ -27,10 +28,14 @@ export function Touch({
     event.preventDefault();
     if (!event.repeat) onPress?.(event);
   }
+  function press(event: GestureResponderEvent): void {
+    shieldTap(event);
+    onPress?.(event);
+  }
   return (
     <Pressable
       role={role}
-      onPress={onPress}
+      onPress={press}
       disabled={disabled}
       className={`active:opacity-70 motion-safe:active:scale-[0.98] ${disabled ? 'opacity-50' : ''} ${className}`}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
