@@ -1,6 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { Platform, ScrollView, View, type GestureResponderEvent } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import {
+  Animated,
+  Platform,
+  ScrollView,
+  View,
+  type GestureResponderEvent,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts } from '../i18n/common';
 import { useTexts } from '../i18n/texts';
@@ -28,14 +35,31 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+/** Follows a finger on the handle through an animated value, so that a drag redraws nothing. */
+function useDrag(onDismiss: () => void): { translateY: Animated.Value; handle: ViewProps } {
+  const [translateY] = useState(() => new Animated.Value(0));
+  const startY = useRef(0);
+  const distanceOf = ({ nativeEvent }: GestureResponderEvent): number =>
+    Math.max(0, nativeEvent.pageY - startY.current);
+  const handle: ViewProps = {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant: ({ nativeEvent }) => void (startY.current = nativeEvent.pageY),
+    onResponderMove: (event) => translateY.setValue(distanceOf(event)),
+    onResponderTerminate: () => translateY.setValue(0),
+    onResponderRelease(event) {
+      translateY.setValue(0);
+      if (distanceOf(event) > DISMISSING_DRAG) onDismiss();
+    },
+  };
+  return { translateY, handle };
+}
+
 function OpenSheet({ title, onClose, dirty, children }: SheetProps): ReactNode {
   const t = useTexts(commonTexts);
   const { bottom } = useSafeAreaInsets();
-  const [drag, setDrag] = useState<{ from: number; to: number }>();
+  const { translateY, handle } = useDrag(dismiss);
   const isAsking = useIsAsking();
   const isOnScreenInView = useIsFocused();
-  const dragged = drag ? Math.max(0, drag.to - drag.from) : 0;
-  const heightOf = (event: GestureResponderEvent): number => event.nativeEvent.pageY;
 
   function dismiss(): void {
     if (dirty) void confirmDiscard().then((discard) => discard && onClose());
@@ -52,38 +76,30 @@ function OpenSheet({ title, onClose, dirty, children }: SheetProps): ReactNode {
       className="justify-end"
     >
       <Rise distance={40} style={{ width: '100%', maxWidth: COLUMN_WIDTH, maxHeight: '88%' }}>
-        <View className="shrink rounded-t-card bg-card" style={{ transform: [{ translateY: dragged }] }}>
-          <View
-            className="pl-4 pr-2 pt-2.5"
-            onStartShouldSetResponder={() => true}
-            onResponderGrant={(event) => setDrag({ from: heightOf(event), to: heightOf(event) })}
-            onResponderMove={(event) => setDrag(drag && { ...drag, to: heightOf(event) })}
-            onResponderTerminate={() => setDrag(undefined)}
-            onResponderRelease={() => {
-              setDrag(undefined);
-              if (dragged > DISMISSING_DRAG) dismiss();
-            }}
-          >
-            <View className="h-[5px] w-11 self-center rounded-full bg-line" />
-            <View className="flex-row items-center gap-2">
-              <Text variant="title" level={2} className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('close')} onPress={dismiss} />
+        <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
+          <View className="shrink rounded-t-card bg-card">
+            <View className="pl-4 pr-2 pt-2.5" {...handle}>
+              <View className="h-[5px] w-11 self-center rounded-full bg-line" />
+              <View className="flex-row items-center gap-2">
+                <Text variant="title" level={2} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('close')} onPress={dismiss} />
+              </View>
             </View>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{
+                gap: 12,
+                padding: GUTTER,
+                paddingTop: 4,
+                paddingBottom: bottom + GUTTER,
+              }}
+            >
+              {children}
+            </ScrollView>
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              gap: 12,
-              padding: GUTTER,
-              paddingTop: 4,
-              paddingBottom: bottom + GUTTER,
-            }}
-          >
-            {children}
-          </ScrollView>
-        </View>
+        </Animated.View>
       </Rise>
       <DialogHost />
       <ToastHost position="top" />
