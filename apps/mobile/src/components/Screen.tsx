@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   Platform,
@@ -10,6 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { useRequest } from '../core/useRequest';
 import { commonTexts } from '../i18n/common';
 import { useTexts } from '../i18n/texts';
@@ -22,6 +23,8 @@ import { showError } from './toast';
 
 /** What the floating tab bar covers, above the safe area. */
 export const TAB_BAR_SPACE = 84;
+/** What a notice covers above the tab bar. */
+export const useNoticeSpace = create(() => ({ height: 0 }));
 const GAP = 12;
 const IS_WEB = Platform.OS === 'web';
 
@@ -127,12 +130,8 @@ export function TabScreen({ refreshable = true, ...props }: ScreenProps): ReactN
       />
     </View>
   );
-  return (
-    // A browser keeps inactive tabs in the page, where the keyboard would still reach them.
-    <View className={`flex-1 ${useIsFocused() || !IS_WEB ? '' : 'invisible'}`}>
-      <Frame {...props} refreshable={refreshable} header={header} bottomSpace={TAB_BAR_SPACE + 8} />
-    </View>
-  );
+  const bottomSpace = TAB_BAR_SPACE + 8 + useNoticeSpace(({ height }) => height);
+  return <Frame {...props} refreshable={refreshable} header={header} bottomSpace={bottomSpace} />;
 }
 
 /** A screen above the tabs, with a back button when there is somewhere to go back to. */

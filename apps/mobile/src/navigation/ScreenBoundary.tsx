@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Refusal } from '@savings-rate/domain/common/refusal';
 import { Component, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { Button } from '../components/Button';
 import { EmptyState, Loading } from '../components/EmptyState';
 import { StackScreen } from '../components/Screen';
@@ -64,6 +65,16 @@ class ScreenBoundary extends Component<{ children: ReactNode }, { error?: unknow
   }
 }
 
+/** A browser keeps covered screens in the page, where the keyboard would still reach them. */
+function HiddenWhenCovered({ children }: { children: ReactNode }): ReactNode {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return <View className={`flex-1 ${isHidden ? 'invisible' : ''}`}>{children}</View>;
+}
+
 export function withinBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
+  return (
+    <HiddenWhenCovered>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </HiddenWhenCovered>
+  );
 }

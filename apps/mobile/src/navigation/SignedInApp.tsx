@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { DialogHost } from '../components/confirm';
 import { ToastHost } from '../components/toast';
 import { AlertsScreen } from '../features/alerts/AlertsScreen';
@@ -35,11 +36,17 @@ import { Tabs } from './Tabs';
 
 followSession();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // A browser takes the size away from what an opaque screen covers, and a list without a size loses its place.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+
 function Screens(): ReactNode {
   const onboarded = useSynced(({ ledger }) => ledger.profile.onboarded);
   useFirstQuestions(onboarded);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withinBoundary}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={withinBoundary}>
       {onboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />

@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlaysHidden } from '../../components/Overlay';
 import { Rise } from '../../components/Rise';
-import { TAB_BAR_SPACE } from '../../components/Screen';
+import { TAB_BAR_SPACE, useNoticeSpace } from '../../components/Screen';
 import { api } from '../../core/api';
 import { useSynced } from '../../sync/hooks';
 import { COLUMN_WIDTH, GUTTER } from '../../theme/theme';
@@ -40,14 +40,18 @@ export function NoticeHost(): ReactNode {
   const notices = useSynced(({ ledger }) => ledger.all('notice'));
   const isOnTabs = useIsOnTabs();
   const { bottom } = useSafeAreaInsets();
+  const hasNone = notices.length === 0;
   usePushRegistration();
+  // The space stays while another screen is open, so that a list keeps its place.
+  useEffect(() => (hasNone ? undefined : () => useNoticeSpace.setState({ height: 0 })), [hasNone]);
   // A screen reader would speak a new notice through the lock.
-  if (use(OverlaysHidden) || !isOnTabs || notices.length === 0) return null;
+  if (use(OverlaysHidden) || !isOnTabs || hasNone) return null;
   const newest = notices.reduce((best, notice) => (notice.createdAt > best.createdAt ? notice : best));
   return (
     <View
       className="absolute inset-x-0 items-center"
       style={{ bottom: bottom + TAB_BAR_SPACE + 4, paddingHorizontal: GUTTER, pointerEvents: 'box-none' }}
+      onLayout={({ nativeEvent }) => useNoticeSpace.setState({ height: nativeEvent.layout.height })}
     >
       <Rise key={newest.id} style={{ width: '100%', maxWidth: COLUMN_WIDTH - 2 * GUTTER }}>
         <NoticeCard notice={newest} all={notices} />
