@@ -76,6 +76,10 @@ describe('search', () => {
     ['+64', ['refund']],
     ['29.75', ['split']],
     ['trader 82', ['joes']],
+    ['traderjoes', ['joes']],
+    ['cafedepot', ['cafe']],
+    ['coffee', ['cafe', 'split']],
+    ['costco grocer', ['split']],
   ])('for “%s” finds %j', (text, ids) => {
     expect(find({ text })).toEqual(ids);
   });

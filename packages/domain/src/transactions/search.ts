@@ -1,14 +1,14 @@
 import type { Month } from '../common/calendar';
-import type { CategoryId } from './categories';
+import { CATEGORIES, CATEGORY_IDS, type CategoryId } from './categories';
 import { newestFirst, type Ledger } from '../ledger/ledger';
-import { fold } from '../common/locale';
+import { fold, type Locale } from '../common/locale';
 import type { Cents } from '../common/money';
 import { contextPartsOf } from '../rate/lines';
 import type { ContextId } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 
 export interface Filters {
-  /** Every word must be in the payee, the bank's text or the notes, or be the amount. */
+  /** Every word must be in the payee, the bank's text, the notes or the category's name, or be the amount. */
   text?: string;
   /** The month that a row counts in. */
   month?: Month;
@@ -20,6 +20,8 @@ export interface Filters {
 interface Term {
   /** Absent for "$82", which can only mean an amount. */
   word?: string;
+  /** Those with a word in their name that starts so. */
+  categoryIds?: readonly CategoryId[];
   /** The sizes that start with what was typed: "82.1" is 82.10 to 82.19. */
   cents?: { from: Cents; below: Cents };
 }
@@ -31,11 +33,16 @@ const TERMS = new RegExp(`${AMOUNT.source}|[^ ]+`, 'g');
 /** People leave out apostrophes, and so do banks. */
 const plain = (text: string): string => fold(text).replace(/['’]/g, '');
 
-function termsOf(text: string): Term[] {
+function categoriesNamed(word: string, locale: Locale): CategoryId[] {
+  return CATEGORY_IDS.filter((id) => ` ${plain(CATEGORIES[id].name[locale])}`.includes(` ${word}`));
+}
+
+function termsOf(text: string, locale: Locale): Term[] {
   const typed = plain(text).replace(/\s+/g, ' ');
   return [...typed.matchAll(TERMS)].flatMap(([word, before, dollars, decimals = '', after]): Term[] => {
     // A lone sign is an amount still being typed.
-    if (dollars === undefined) return /^[-+−]?\$?$/.test(word) ? [] : [{ word }];
+    if (dollars === undefined)
+      return /^[-+−]?\$?$/.test(word) ? [] : [{ word, categoryIds: categoriesNamed(word, locale) }];
     const from = Number(dollars.replace(/\D/g, '') + decimals.padEnd(2, '0'));
     const cents = { from, below: from + 10 ** (2 - decimals.length) };
     return [{ cents, word: (before ?? after) ? undefined : word }];
@@ -60,10 +67,13 @@ function hasContext(transaction: Transaction, wanted: ContextId): boolean {
 // A month's list keeps its identity until one of its rows changes, so an edit costs one month's texts.
 const textsByMonth = new WeakMap<readonly Transaction[], string[]>();
 
+/** A name is also found when typed as one word: "bestbuy", "7eleven". */
+function textOf({ payee, description, notes = '' }: Transaction): string {
+  return plain(`${payee}\n${payee.replace(/[ .&-]/g, '')}\n${description}\n${notes}`);
+}
+
 function textsOf(rows: readonly Transaction[]): string[] {
-  const texts =
-    textsByMonth.get(rows) ??
-    rows.map(({ payee, description, notes = '' }) => plain(`${payee}\n${description}\n${notes}`));
+  const texts = textsByMonth.get(rows) ?? rows.map(textOf);
   textsByMonth.set(rows, texts);
   return texts;
 }
@@ -77,7 +87,10 @@ function matchesIn(rows: readonly Transaction[], filters: Filters, terms: readon
       (categoryId === undefined || hasCategory(row, categoryId)) &&
       (contextId === undefined || hasContext(row, contextId)) &&
       terms.every(
-        ({ word, cents }) => (cents && hasAmount(row, cents)) || (word && texts[index]?.includes(word)),
+        ({ word, cents, categoryIds }) =>
+          (cents && hasAmount(row, cents)) ||
+          (word && texts[index]?.includes(word)) ||
+          categoryIds?.some((id) => hasCategory(row, id)),
       ),
   );
 }
@@ -94,7 +107,7 @@ export function findTransactions(
   filters: Filters,
   { limit = Infinity, wholeFrom }: { limit?: number; wholeFrom?: Month | null } = {},
 ): Transaction[] {
-  const terms = termsOf(filters.text ?? '');
+  const terms = termsOf(filters.text ?? '', ledger.profile.locale);
   const months = filters.month === undefined ? ledger.months() : [filters.month];
   const found: Transaction[] = [];
   let monthsPastLimit = 0;

@@ -20,7 +20,7 @@ export function TransactionsScreen(): ReactNode {
   const navigation = useNavigation();
   const isEmpty = useLedger().count('transaction') === 0;
   const isArriving = useWholeFrom() !== null;
-  const { filters, setFilters, rows, showMore } = useFoundRows();
+  const { filters, setFilters, rows, showMore, findAll } = useFoundRows();
   const selection = useSelection(rows);
   const list = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(list);
@@ -73,7 +73,11 @@ export function TransactionsScreen(): ReactNode {
       )}
     >
       {selection.ids ? (
-        <SelectionBar ids={selection.ids} onDone={selection.stop} />
+        <SelectionBar
+          ids={selection.ids}
+          onSelectAll={() => selection.take(findAll())}
+          onDone={selection.stop}
+        />
       ) : (
         <FilterBar filters={filters} onChange={setFilters} />
       )}

@@ -32,8 +32,8 @@ export const listTexts = defineTexts('transactionList', {
   link: ['Link an account', 'Lier un compte'],
   noMatchTitle: ['Nothing matches', 'Aucun résultat'],
   noMatchMessage: [
-    'Try a payee, an amount or a word from your notes.',
-    'Essayez un nom, un montant ou un mot de vos notes.',
+    'Try a payee, a category, an amount or a word from your notes.',
+    'Essayez un nom, une catégorie, un montant ou un mot de vos notes.',
   ],
   showAll: ['Show all transactions', 'Afficher toutes les transactions'],
   olderComing: ['Older months are still loading…', 'Chargement des mois plus anciens…'],
@@ -42,10 +42,11 @@ export const listTexts = defineTexts('transactionList', {
 export const selectionTexts = defineTexts('transactionSelection', {
   selected_one: ['{{count}} selected', '{{count}} sélectionnée'],
   selected_other: ['{{count}} selected', '{{count}} sélectionnées'],
+  selectAll: ['Select all', 'Toutes'],
   stop: ['Stop selecting', 'Quitter la sélection'],
   tooMany: [
-    'Up to {{limit}} transactions can be selected at once.',
-    'Vous pouvez sélectionner jusqu’à {{limit}} transactions à la fois.',
+    'Up to {{limit}} transactions can be selected at once. Narrow the search.',
+    'Vous pouvez sélectionner jusqu’à {{limit}} transactions à la fois. Précisez la recherche.',
   ],
   exclude: ['Exclude', 'Exclure'],
   include: ['Include', 'Inclure'],

@@ -1,4 +1,5 @@
 import { accountLabel } from '@savings-rate/domain/records/accountLabel';
+import type { Month } from '@savings-rate/domain/common/calendar';
 import { capitalize } from '@savings-rate/domain/common/format';
 import type { Filters } from '@savings-rate/domain/transactions/search';
 import { useState, type ReactNode } from 'react';
@@ -21,17 +22,22 @@ interface FilterPillProps<Value> {
   /** Called only once the sheet opens: there may be years of months to name. */
   choices: () => readonly Choice<Value>[];
   value: Value | undefined;
+  /** Names a value that may no longer be among the choices. */
+  nameOf?: (value: Value) => string;
   onChoose: (value: Value | undefined) => void;
   pro?: boolean;
 }
 
 function FilterPill<Value>(props: FilterPillProps<Value>): ReactNode {
-  const { title, allLabel, choices, value, onChoose, pro } = props;
+  const { title, allLabel, choices, value, nameOf, onChoose, pro } = props;
   const t = useTexts(listTexts);
   const { locked, gate } = useProGate();
   const [open, setOpen] = useState(false);
   const show = (): void => setOpen(true);
-  const chosen = value === undefined ? undefined : choices().find((choice) => choice.value === value)?.label;
+  const chosen =
+    value === undefined
+      ? undefined
+      : (nameOf?.(value) ?? choices().find((choice) => choice.value === value)?.label);
   return (
     <>
       <Pill
@@ -65,6 +71,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
   const [ledger, locale, format] = [useLedger(), useLocale(), useFormatter()];
   const wholeFrom = useWholeFrom() ?? '';
   const { text = '' } = filters;
+  const nameOfMonth = (month: Month): string => capitalize(format.month(month, 'monthYear'));
   return (
     <>
       <TextField
@@ -98,9 +105,10 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
             ledger
               .months()
               .filter((month) => month >= wholeFrom)
-              .map((value) => ({ value, label: capitalize(format.month(value, 'monthYear')) }))
+              .map((value) => ({ value, label: nameOfMonth(value) }))
           }
           value={filters.month}
+          nameOf={nameOfMonth}
           onChoose={(month) => onChange({ month })}
         />
         <FilterPill

@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { CATEGORIES, type CategoryId } from '@savings-rate/domain/transactions/categories';
 import type { EditInput } from '@savings-rate/domain/edits/edits';
+import { MAX_BATCH_SIZE } from '@savings-rate/domain/edits/transactions';
 import { openGoals } from '@savings-rate/domain/goals/progress';
 import { outcomeOfBatch } from '@savings-rate/domain/transactions/batchOutcome';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -34,15 +35,22 @@ function onDismissKey(dismiss: () => void): () => void {
   return () => window.removeEventListener('keydown', onKey);
 }
 
+function batchesOf(rows: readonly { id: string }[]): string[][] {
+  return Array.from({ length: Math.ceil(rows.length / MAX_BATCH_SIZE) }, (_, index) =>
+    rows.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE).map(({ id }) => id),
+  );
+}
+
 type Done = 'moved' | 'included' | 'excluded' | 'allocated';
 
 interface SelectionBarProps {
   ids: ReadonlySet<string>;
+  onSelectAll: () => void;
   onDone: () => void;
 }
 
-/** What can be done to the selected rows, one edit each. As high as the filters that it replaces, so no row moves. */
-export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
+/** What can be done to the selected rows. As high as the filters that it replaces, so no row moves. */
+export function SelectionBar({ ids, onSelectAll, onDone }: SelectionBarProps): ReactNode {
   const [t, list, common] = [useTexts(selectionTexts), useTexts(listTexts), useTexts(commonTexts)];
   const [engine, ledger, locale, navigation] = [useEngine(), useLedger(), useLocale(), useNavigation()];
   const [asking, setAsking] = useState<'category' | 'context' | 'goal' | 'splits'>();
@@ -55,7 +63,8 @@ export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
   const goals = openGoals(ledger).map(({ goal }) => goal);
 
   function change(fields: Omit<EditInput<'editTransactions'>, 'ids'>, done: Done, name = ''): void {
-    if (!submit('editTransactions', { ids: rows.map(({ id }) => id), ...fields })) return;
+    const results = batchesOf(rows).map((batch) => submit('editTransactions', { ids: batch, ...fields }));
+    if (!results.includes(true)) return;
     const { changedCount, heldCount } = outcomeOfBatch(rows, engine.ledger, fields.contextId);
     const sentences = [
       changedCount > 0 && t(done, { count: changedCount, name }),
@@ -98,18 +107,21 @@ export function SelectionBar({ ids, onDone }: SelectionBarProps): ReactNode {
       className="rounded-card border border-accent bg-card px-1"
     >
       <View className="flex-row items-center pl-3">
-        <Text variant="heading" aria-live="polite" className="flex-1">
-          {t('selected', { count })}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 pr-1">
+          <Text variant="heading" aria-live="polite" className="shrink">
+            {t('selected', { count })}
+          </Text>
+          <Button kind="quiet" label={t('selectAll')} onPress={onSelectAll} />
+        </View>
         <IconButton icon="close" label={t('stop')} onPress={onDone} />
       </View>
-      <View className="flex-row">
+      <View className="flex-row flex-wrap">
         {actions.map(([icon, label, onPress], index) => (
           <Touch
             key={index}
             disabled={count === 0}
             onPress={onPress}
-            className="min-h-[50px] flex-1 items-center gap-0.5 rounded-control"
+            className="min-h-[50px] grow items-center gap-0.5 rounded-control px-1"
           >
             <Icon name={icon} tone="link" />
             <Text variant="label" className="text-center">

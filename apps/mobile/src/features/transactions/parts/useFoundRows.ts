@@ -11,6 +11,8 @@ export interface FoundRows {
   setFilters: (changed?: Filters) => void;
   rows: readonly Transaction[];
   showMore: () => void;
+  /** Also those below the rows shown. */
+  findAll: () => readonly Transaction[];
 }
 
 /**
@@ -45,5 +47,6 @@ export function useFoundRows(): FoundRows {
     rows,
     setFilters: (changed) => setView({ wanted: changed ? { ...wanted, ...changed } : {}, limit: FIRST_ROWS }),
     showMore: () => rows.length === limit && setView({ wanted, limit: limit * 2 }),
+    findAll: () => findTransactions(ledger, filters, { wholeFrom }),
   };
 }

@@ -8,11 +8,15 @@ import { showError } from '../../../components/toast';
 import { translator } from '../../../i18n/texts';
 import { selectionTexts } from '../texts';
 
+/** Each batch is an edit of its own, and all of them are applied in one go. */
+const MAX_SELECTED = 10 * MAX_BATCH_SIZE;
+
 export interface Selection {
   /** Undefined unless rows are being selected. */
   ids: ReadonlySet<string> | undefined;
   start: () => void;
   stop: () => void;
+  take: (rows: readonly Transaction[]) => void;
   /** These two keep their identity, so that selecting a row redraws only that row. */
   onPress: (id: string, event?: GestureResponderEvent) => void;
   onLongPress: (id: string) => void;
@@ -33,12 +37,15 @@ export function useSelection(rows: readonly Transaction[]): Selection {
   const [state, setState] = useState<{ ids: ReadonlySet<string>; lastId?: string }>();
   const ids = locked ? undefined : state?.ids;
 
+  function select(next: ReadonlySet<string>, lastId?: string): void {
+    if (next.size <= MAX_SELECTED) setState({ ids: next, lastId });
+    else showError(translator(selectionTexts)('tooMany', { limit: MAX_SELECTED }));
+  }
   const pick = gate((id: string, asRange = false) => {
     const next = new Set(ids);
     if (asRange) for (const each of idsBetween(rows, state?.lastId, id)) next.add(each);
     else if (!next.delete(id)) next.add(id);
-    if (next.size <= MAX_BATCH_SIZE) setState({ ids: next, lastId: id });
-    else showError(translator(selectionTexts)('tooMany', { limit: MAX_BATCH_SIZE }));
+    select(next, id);
   });
   function press(id: string, event?: GestureResponderEvent): void {
     const { shiftKey, ctrlKey, metaKey } = (event ?? {}) as Modifiers;
@@ -53,6 +60,7 @@ export function useSelection(rows: readonly Transaction[]): Selection {
   return {
     ids,
     start: gate(() => setState({ ids: new Set() })),
+    take: (taken) => select(new Set(taken.map(({ id }) => id))),
     stop: useCallback(() => setState(undefined), []),
     onPress: useCallback((id, event) => latest.current.press(id, event), []),
     onLongPress: useCallback((id) => latest.current.pick(id), []),
