@@ -71,8 +71,8 @@ test('refuses files that are too large without sending them, and takes the next'
     await page.locator('input[type=file]').setInputFiles(paths);
     return page.getByRole('alert').textContent();
   };
-  expect(await alertFor(MAX_FILE_BYTES + 1)).toMatch(/^0\.csv: A file can be at most 50 MB/);
-  expect(await alertFor(10, MAX_FILE_BYTES, MAX_FILE_BYTES)).toContain('together can be at most 100 MB');
+  expect(await alertFor(MAX_FILE_BYTES + 1)).toMatch(/^0\.csv: A file can be at most 25 MB/);
+  expect(await alertFor(10, MAX_FILE_BYTES, MAX_FILE_BYTES)).toContain('together can be at most 25 MB');
   expect(await axeViolations(page)).toEqual([]);
   expect(sent).toEqual([]);
   await chooseFiles(page, [CARD_FILE]);

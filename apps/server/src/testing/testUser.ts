@@ -17,10 +17,12 @@ export async function call(
   method: string,
   body?: unknown,
   headers: Record<string, string> = {},
+  signal?: AbortSignal,
 ): Promise<Reply> {
   const isJson = body !== undefined && !(body instanceof FormData);
   const reply = await fetch(url, {
     method,
+    signal,
     body: isJson ? JSON.stringify(body) : body,
     headers: { ...(isJson && { 'content-type': 'application/json' }), ...headers },
   });
@@ -103,13 +105,14 @@ export class TestUser {
   /** Sends a statement file as the link page does. */
   async upload(
     name: string,
-    content: string | Uint8Array,
+    content: string | Uint8Array | Blob,
     fields: Record<string, string> = {},
+    signal?: AbortSignal,
   ): Promise<Reply> {
     const { url } = succeeded(await this.call('POST', '/links/start', {})).body as { url: string };
     const form = new FormData();
     for (const [field, value] of Object.entries(fields)) form.append(field, value);
     form.append('file', new Blob([content]), name);
-    return call(`${url}/statements`, 'POST', form);
+    return call(`${url}/statements`, 'POST', form, {}, signal);
   }
 }

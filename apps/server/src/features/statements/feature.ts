@@ -1,14 +1,19 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import multipart from '@fastify/multipart';
+import { sumOf } from '@savings-rate/domain/common/money';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { prepareCategorizer } from '../../import/categorize/categorize';
 import type { Feature } from '../../feature';
 import { localeOf } from '../../ledger/locale';
-import type { StatementsProblem } from '@savings-rate/domain/linking/statements';
-import { FORM_LIMITS, readForm } from './parts/form';
+import type { StatementsProblem, StatementsReply } from '@savings-rate/domain/linking/statements';
+import { admit } from './parts/admit';
+import { FORM_LIMITS, type Form } from './parts/form';
 import { importFiles } from '../../import/importFiles';
 import { Unanswered } from '../../import/accounts/questions';
 import { Readings } from './parts/readings';
+import { UploadQueue } from './parts/uploadQueue';
+import { requireRoom } from '../../ledger/limits';
 
 const uploadSchema = {
   summary: 'Add statement files, or preview them',
@@ -22,27 +27,32 @@ export const statementsFeature: Feature = {
   async routes(app, services) {
     await app.register(multipart, { limits: FORM_LIMITS });
     const readings = new Readings();
+    const queue = new UploadQueue();
+
+    async function importForm(
+      { userId, ticket }: FastifyRequest,
+      form: Form,
+      signal: AbortSignal,
+    ): Promise<StatementsReply> {
+      const { preview: isPreview, removeSamples, skipRefused, choices, ...common } = form.fields;
+      const reading = readings.of(userId, form.files.splice(0), isPreview, signal);
+      // This thread is idle while another reads a long file.
+      const [files] = await Promise.all([reading, nextTurn().then(prepareCategorizer)]);
+      signal.throwIfAborted();
+      const openedFromId = ticket?.accountId;
+      const upload = { files, common, choices, openedFromId, isPreview, removeSamples, skipRefused };
+      const reply = await importFiles(services, userId, upload);
+      const newCount = sumOf(reply.statements, (statement) => statement.newCount);
+      if (isPreview) requireRoom(await services.ledgers.read(userId), 'transaction', newCount);
+      return reply;
+    }
 
     app.post(
       '/link/:ticket/statements',
       { config: { access: 'ticket' }, schema: uploadSchema },
       async (request, reply) => {
-        const form = await readForm(request);
-        const { preview: isPreview, removeSamples, skipRefused, choices, ...common } = form.fields;
-        const reading = readings.of(request.userId, form.files.splice(0), isPreview);
-        // This thread is idle while another reads a long file.
-        const [files] = await Promise.all([reading, nextTurn().then(prepareCategorizer)]);
-        const openedFromId = request.ticket?.accountId;
         try {
-          return await importFiles(services, request.userId, {
-            files,
-            common,
-            choices,
-            openedFromId,
-            isPreview,
-            removeSamples,
-            skipRefused,
-          });
+          return await admit(services, queue, reply, (form, signal) => importForm(request, form, signal));
         } catch (error) {
           if (!(error instanceof Unanswered)) throw error;
           const { code, text, question, status } = error;

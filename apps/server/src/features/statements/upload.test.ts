@@ -1,4 +1,6 @@
+import { Worker } from 'node:worker_threads';
 import { expect, test, vi } from 'vitest';
+import { readFiles } from '../../import/formats/readFiles';
 import { MAX_FILE_BYTES } from '../../import/formats/statement';
 import { ofxOf } from '../../import/formats/testing';
 import { csv, NAMED, start, UNCLEAR } from './testing';
@@ -26,6 +28,15 @@ test('a long file is read on another thread, with the same results and refusals'
   expect((await send(`${long}\n2026-11-31,ALDI,-1.00`, NAMED)).body.message).toContain('Line 3002');
 });
 
+test('cancelling ends the thread that reads', async () => {
+  const terminate = vi.spyOn(Worker.prototype, 'terminate');
+  const hangUp = new AbortController();
+  const reading = readFiles([{ name: 'long.csv', bytes: Buffer.alloc(100_000, 'x') }], hangUp.signal);
+  hangUp.abort(new Error('hung up'));
+  await expect(reading).rejects.toThrow('hung up');
+  expect(terminate).toHaveBeenCalledOnce();
+});
+
 test('a bad upload is refused with its cause', async () => {
   const { send } = await start();
   const file = csv('2026-11-16,PEETS,-4.50');
@@ -34,15 +45,15 @@ test('a bad upload is refused with its cause', async () => {
   expect((await send(file, { choices: '{' })).body.message).toContain('choices');
 });
 
-test('the size limit is each file’s own, and an upload may hold two files’ worth', async () => {
+test('the size limit holds for one file, and for several together', async () => {
   const { send } = await start();
   const messageFor = async (...shares) => {
     const files = shares.map((share) => Buffer.alloc(Math.ceil(share * MAX_FILE_BYTES), '%PDF'));
     return (await send(files, NAMED)).body.message;
   };
-  expect(await messageFor(1.000001)).toContain('statement.csv: A file can be at most 50 MB.');
-  expect(await messageFor(0.6, 0.6)).toContain('statement.csv: A PDF statement');
-  expect(await messageFor(0.7, 0.7, 0.7)).toContain('together at most 100 MB');
+  expect(await messageFor(1.000001)).toContain('statement.csv: A file can be at most 25 MB.');
+  expect(await messageFor(0.4, 0.4)).toContain('statement.csv: A PDF statement');
+  expect(await messageFor(0.6, 0.6)).toContain('An upload can be at most 25 MB');
 });
 
 test('a file that changed after its preview is read again', async () => {

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { sumOf } from '@savings-rate/domain/common/money';
 import { Refusal } from '@savings-rate/domain/common/refusal';
-import { Semaphore } from 'async-mutex';
 import { eachInTurns } from '../../platform/turns';
 import { labelFrom } from './descriptions';
 import { readPacked, type Packed, type PackedStatement, type UploadedFile } from './packed';
@@ -17,12 +16,11 @@ export interface ReadFile {
   refusal?: Refusal;
 }
 
-/** Reading this much stalls nobody, and need not wait behind a large file. */
+/** Reading this much stalls nobody. */
 const MOST_BYTES_READ_IN_PLACE = 48 * 1024;
 /** After more than this, a thread ends, to give its memory back. */
 const MOST_BYTES_TO_STAY = 4 * 1024 * 1024;
-const MOST_HEAP_MB = 768;
-const threads = new Semaphore(2);
+const MOST_HEAP_MB = 320;
 let idle: Worker | undefined;
 
 function startWorker(): Worker {
@@ -42,22 +40,22 @@ export function keepReaderReady(worker = startWorker()): void {
   worker.unref();
 }
 
-function readAll(files: readonly UploadedFile[]): Promise<Packed> {
+async function readAll(files: readonly UploadedFile[], signal?: AbortSignal): Promise<Packed> {
   // A spreadsheet is compressed, so its size says little.
   const size = sumOf(files, ({ bytes }) => (isZip(bytes) ? Infinity : bytes.length));
   if (size <= MOST_BYTES_READ_IN_PLACE) return readPacked(files);
-  return threads.runExclusive(async () => {
-    const worker = idle ?? startWorker();
-    idle = undefined;
-    worker.ref();
-    worker.postMessage(files);
-    const [packed] = (await once(worker, 'message').catch((error: { code?: string }) => {
-      throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooMuchAtOnce() : error;
-    })) as [Packed];
-    if (size <= MOST_BYTES_TO_STAY) keepReaderReady(worker);
-    else void worker.terminate();
-    return packed;
-  });
+  const worker = idle ?? startWorker();
+  idle = undefined;
+  worker.ref();
+  worker.postMessage(files);
+  const [packed] = (await once(worker, 'message', { signal }).catch((error: { code?: string }) => {
+    void worker.terminate();
+    signal?.throwIfAborted();
+    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooMuchAtOnce() : error;
+  })) as [Packed];
+  if (size <= MOST_BYTES_TO_STAY) keepReaderReady(worker);
+  else void worker.terminate();
+  return packed;
 }
 
 async function unpacked(packed: readonly PackedStatement[]): Promise<Statement[]> {
@@ -71,8 +69,8 @@ async function unpacked(packed: readonly PackedStatement[]): Promise<Statement[]
 }
 
 /** Reads files without stalling other requests. Throws only when they are too much together. */
-export async function readFiles(files: readonly UploadedFile[]): Promise<ReadFile[]> {
-  const packed = await readAll(files);
+export async function readFiles(files: readonly UploadedFile[], signal?: AbortSignal): Promise<ReadFile[]> {
+  const packed = await readAll(files, signal);
   if ('code' in packed) throw new Refusal(packed.code, packed.text);
   const read: ReadFile[] = [];
   for (const [at, own] of packed.files.entries()) {

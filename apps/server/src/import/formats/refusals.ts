@@ -129,24 +129,24 @@ export function tooLargeUnpacked(): Refusal {
 export function tooLarge(): Refusal {
   return refusal(
     'file_too_large',
-    'A file can be at most 50 MB. Download a shorter period.',
-    'Un fichier ne peut pas dépasser 50\u00a0Mo. Téléchargez une période plus courte.',
+    'A file can be at most 25 MB. Download a shorter period.',
+    'Un fichier ne peut pas dépasser 25\u00a0Mo. Téléchargez une période plus courte.',
   );
 }
 
 export function tooManyRows(): Refusal {
   return refusal(
     'too_many_rows',
-    'A file can have at most 250,000 rows. Download a shorter period.',
-    'Un fichier ne peut pas dépasser 250\u00a0000 lignes. Téléchargez une période plus courte.',
+    'A file can have at most 100,000 rows. Download a shorter period.',
+    'Un fichier ne peut pas dépasser 100\u00a0000 lignes. Téléchargez une période plus courte.',
   );
 }
 
 export function tooMuchAtOnce(): Refusal {
   return refusal(
     'file_too_large',
-    'A file can be at most 50 MB, and files added together at most 100 MB and 500,000 rows. Add fewer at a time, or download a shorter period.',
-    'Un fichier ne peut pas dépasser 50\u00a0Mo, ni des fichiers ajoutés ensemble 100\u00a0Mo et 500\u00a0000 lignes. Ajoutez-en moins à la fois ou téléchargez une période plus courte.',
+    'An upload can be at most 25 MB and 100,000 rows. Add fewer files at a time, or download a shorter period.',
+    'Un envoi ne peut pas dépasser 25\u00a0Mo ni 100\u00a0000 lignes. Ajoutez moins de fichiers à la fois ou téléchargez une période plus courte.',
   );
 }
 

@@ -10,7 +10,7 @@ import { MAX_UNPACKED_BYTES, type Statement } from './statement';
 /** Deflate expands a thousandfold at most, so no piece overshoots the limit by much. */
 const PIECE_BYTES = 8 * 1024;
 const LAST_SHEET_ROW = 2 ** 20;
-const MOST_CELLS = 20_000_000;
+const MOST_CELLS = 8_000_000;
 const ROW_OR_CELL = /<(?:\w+:)?(?:row|c)(?=[\s/>])([^<>]*)>/g;
 const ADDRESS = /\sr=["']([A-Z]*)(\d+)/;
 /** A cover, a summary or a chart. */

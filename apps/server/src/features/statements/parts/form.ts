@@ -75,9 +75,15 @@ async function readParts(request: FastifyRequest): Promise<{ values: object; fil
   return { values: Object.fromEntries(values), files };
 }
 
+/** The most that an upload can hold. One that says it is too large is refused unread. */
+export function declaredBytes({ headers }: FastifyRequest): number {
+  const bytes = Number(headers['content-length'] ?? MAX_UPLOAD_BYTES);
+  if (bytes > MAX_UPLOAD_BYTES + FORM_BYTES) throw tooMuchAtOnce();
+  return bytes;
+}
+
 /** The files and fields of an upload. The files are held in memory only. */
 export async function readForm(request: FastifyRequest): Promise<Form> {
-  if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES + FORM_BYTES) throw tooMuchAtOnce();
   const { values, files } = await readParts(request).catch((error: unknown) => {
     if (error instanceof Refusal) throw error;
     throw refusal(

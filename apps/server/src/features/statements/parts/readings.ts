@@ -29,12 +29,17 @@ export class Readings {
   });
 
   /** Only a user's latest preview is held, and only until it is confirmed. */
-  async of(userId: string, uploaded: readonly UploadedFile[], isPreview: boolean): Promise<ReadFile[]> {
+  async of(
+    userId: string,
+    uploaded: readonly UploadedFile[],
+    isPreview: boolean,
+    signal: AbortSignal,
+  ): Promise<ReadFile[]> {
     const last = this.previewed.get(userId);
     this.previewed.delete(userId);
-    if (!last && !isPreview) return readFiles(uploaded);
+    if (!last && !isPreview) return readFiles(uploaded, signal);
     const fingerprint = fingerprintOf(uploaded);
-    const files = last?.fingerprint === fingerprint ? last.files : await readFiles(uploaded);
+    const files = last?.fingerprint === fingerprint ? last.files : await readFiles(uploaded, signal);
     if (isPreview) this.previewed.set(userId, { fingerprint, files });
     return files;
   }
