@@ -11,6 +11,7 @@ import { lessonKeyOf } from '../transactions/lessons';
 
 /** The share of a month's income from which a guess is worth a question. */
 const WORTH_ASKING = { always: 0.01, if_large: 0.05 };
+const USUAL_MONTHS = 12;
 
 /** Guessed lines that one answer settles. */
 export interface Group {
@@ -60,14 +61,18 @@ const monthGroups = monthly((rows, basis) => {
   return groups;
 });
 
-function usualIncomeOf(ledger: Ledger, context: ContextId | undefined): Cents {
-  const incomes = ledger.months().map((month) => monthTotals(ledger, month, context).incomeCents);
+/** The median of the year that ends with a month, or early in a history, of its first year. */
+function usualIncomeAt(ledger: Ledger, last: Month, context: ContextId | undefined): Cents {
+  const months = ledger.months();
+  const earlier = months.filter((month) => month <= last);
+  const year = earlier.length >= USUAL_MONTHS ? earlier.slice(0, USUAL_MONTHS) : months.slice(-USUAL_MONTHS);
+  const incomes = year.map((month) => monthTotals(ledger, month, context).incomeCents);
   return medianOf(incomes.filter((cents) => cents > 0));
 }
 
-/** A period's guessed lines, by `groupKeyOf`. */
+/** The guessed lines of some months, which come oldest first, by `groupKeyOf`. */
 export function groupsIn(ledger: Ledger, months: readonly Month[], context?: ContextId): Map<string, Group> {
-  const usualIncome = usualIncomeOf(ledger, context);
+  const usualIncome = usualIncomeAt(ledger, months[months.length - 1] ?? '', context);
   const groups = new Map<string, Group>();
   for (const month of months) {
     // A lean month's rate moves more easily, but one whose pay is still to come must not ask about cents.

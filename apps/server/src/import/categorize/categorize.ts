@@ -1,27 +1,10 @@
-import type { RateTable } from '@savings-rate/domain/common/exchange';
-import type { Account } from '@savings-rate/domain/records/banking';
 import type { Reading, Verdict } from '@savings-rate/domain/records/transaction';
-import { factFinder, isRepeated, type Facts } from './facts/facts';
-import type { Purchase } from './facts/payeeHistory';
-import { isOddSum, rowFactsOf, says, type AccountRow, type RowFacts } from './facts/row';
-import { findPayee } from './payees';
+import { factFinder, isRepeated, type Facts, type Statements } from './facts/facts';
+import { isOddSum, says } from './facts/row';
 import { BY_HOUSEHOLD } from './rules/household';
 import { firstFitting, type Decision } from './rules/rule';
 import { PURCHASE_REASONS } from './rules/spending';
-import { decideByWording, type WordedRow } from './rules/wording';
 import { lexicon } from './text/lexicon';
-
-export type { AccountRow };
-
-/** All of one user's bank data. Nothing that the user chose takes part. */
-export interface Statements {
-  accounts: readonly Account[];
-  /** The rows to read. */
-  rows: readonly AccountRow[];
-  /** The other rows, which keep their reading. */
-  settled?: readonly Purchase[];
-  rates: RateTable;
-}
 
 /** A reading, with the name of the rule that decided it. */
 export interface RuledReading extends Reading {
@@ -69,33 +52,11 @@ function readingOfReturn(row: Facts, original: RuledReading): RuledReading {
   return { ...original, rule: 'returned', payee: row.payee, guess, twinId: row.twin?.bank.id };
 }
 
-/** In "USAA Funds Transfer" the name is only the bank that carried it, to anyone. */
-function isBareTransfer(row: RowFacts, { reason }: Decision): boolean {
-  return (
-    reason === 'bank_transfer' &&
-    !row.text.hasOwnWords &&
-    !row.text.hasDirection &&
-    row.text.accountDigits.length === 0
-  );
-}
-
 /** A reading for each row, in the rows' order. */
-export function categorize({ accounts, rows, settled = [], rates }: Statements): RuledReading[] {
-  const accountsById = new Map(accounts.map((account) => [account.id, account]));
-  const worded = rows.map((bank): WordedRow => {
-    const account = accountsById.get(bank.accountId);
-    if (!account) throw new Error(`Row ${bank.id} belongs to no account`);
-    const row = rowFactsOf(bank, account);
-    const { payee, payeeKey } = findPayee(row.text, {
-      description: bank.description,
-      isOut: row.isOut,
-      cues: row.cues,
-    });
-    const wording = decideByWording(row);
-    return { ...row, wording, payee, payeeKey: isBareTransfer(row, wording) ? undefined : payeeKey };
+export function categorize(statements: Statements): RuledReading[] {
+  const factsOf = factFinder(statements);
+  return statements.rows.map((worded) => {
+    const row = factsOf(worded);
+    return row.undoes ? readingOfReturn(row, readingOf(factsOf(row.undoes))) : readingOf(row);
   });
-  const factsOf = factFinder(accounts, worded, settled, rates);
-  return worded
-    .map(factsOf)
-    .map((row) => (row.undoes ? readingOfReturn(row, readingOf(factsOf(row.undoes))) : readingOf(row)));
 }

@@ -2,10 +2,9 @@ import { sumOf } from '@savings-rate/domain/common/money';
 import { monthTotals, rateOf } from '@savings-rate/domain/rate/totals';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { categorize } from './categorize';
 import { readHousehold, type LabelledHousehold } from './testing/householdFile';
 import { addRows, answer, householdsIn, ledgerOf, monthsIn, truthOf } from './testing/living';
-import { briefly } from './testing/readings';
+import { briefly, categorizeAll } from './testing/readings';
 
 const [RULE_CASES, HOUSEHOLDS] = [householdsIn('rules'), householdsIn('households')];
 const shuffled = <Item>(items: readonly Item[]) =>
@@ -67,7 +66,7 @@ describe.each(HOUSEHOLDS)('%s', (_, household) => {
           `${row.accountId} ${row.date} ${row.amountCents} ${row.description}`,
         ]),
       );
-      const readings = categorize(input);
+      const readings = categorizeAll(input);
       const lines = readings.map((reading, index) =>
         [
           lineOf.get(input.rows[index]!.id),
@@ -113,7 +112,7 @@ it('gives any text a payee and a category', () => {
     .map((parts) => parts.join(' ').trim());
   fc.assert(
     fc.property(text.filter(Boolean), fc.integer(), (description, amountCents) => {
-      const [reading] = categorize({
+      const [reading] = categorizeAll({
         accounts,
         rates,
         rows: [{ ...rows[0]!, description, amountCents }],

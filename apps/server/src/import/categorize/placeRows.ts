@@ -1,7 +1,9 @@
 import { isSameValue } from '@savings-rate/domain/ledger/change';
 import type { Draft } from '@savings-rate/domain/ledger/draft';
 import { carryLessons, withLesson, type Rereading } from '@savings-rate/domain/transactions/rereading';
-import { categorize, type AccountRow } from './categorize';
+import { categorize } from './categorize';
+import type { AccountRow } from './facts/row';
+import { wordRow, type WordedRow } from './rules/wording';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow, Reading, Transaction } from '@savings-rate/domain/records/transaction';
 import { PURCHASE_REASONS } from './rules/spending';
@@ -47,15 +49,18 @@ function rereadingOf(row: AccountRow | Transaction, reading: Reading): Rereading
 
 function reread(
   draft: Draft,
-  newRows: readonly AccountRow[],
+  newRows: readonly WordedRow[],
   stored: readonly Transaction[],
   isSettled: (row: Transaction) => boolean,
 ): Rereading[] {
-  const [rows, settled]: [AccountRow[], Transaction[]] = [[...newRows], []];
-  for (const row of stored) (isSettled(row) ? settled : rows).push(row);
+  const [rows, settled]: [WordedRow[], Transaction[]] = [[...newRows], []];
+  for (const row of stored) {
+    if (isSettled(row)) settled.push(row);
+    else rows.push(wordRow(row, draft.require('account', row.accountId)));
+  }
   const readings = categorize({ accounts: draft.all('account'), rows, settled, rates: draft.ledger.rates });
   const rereadings = readings.map((reading, index) =>
-    rereadingOf(rows[index] as AccountRow, readingIn(reading)),
+    rereadingOf((rows[index] as WordedRow).bank, readingIn(reading)),
   );
 
   // A guess also changes once its payee sends money, or turns out to be one of the user's accounts.
@@ -75,7 +80,7 @@ function reread(
  */
 export function placeRows(
   draft: Draft,
-  newRows: readonly AccountRow[],
+  newRows: readonly WordedRow[],
   changed: readonly BankRow[] | 'all',
 ): void {
   const stored = draft.all('transaction');

@@ -5,11 +5,21 @@ import type { Reason } from '@savings-rate/domain/records/transaction';
 import { PURCHASE_REASONS } from '../rules/spending';
 import type { WordedRow } from '../rules/wording';
 import { kindOfAccount, type AccountKind } from './accountKinds';
-import { otherEndFinder, type OtherEnd } from './otherEnd';
+import { otherEndFinder, type Charge, type OtherEnd } from './otherEnd';
 import { findPairs, namesHolder } from './pairs';
 import { historyKeyOf, payeeHistories, type PayeeHistory, type Purchase } from './payeeHistory';
 import { findFunded, findReturns } from './repeats';
-import { accountOrderOf, type AccountRow } from './row';
+import { accountOrderOf } from './row';
+
+/** All of one user's bank data. Nothing that the user chose takes part. */
+export interface Statements {
+  accounts: readonly Account[];
+  /** The rows to place. */
+  rows: readonly WordedRow[];
+  /** The other rows, which keep their reading. */
+  settled: readonly Purchase[];
+  rates: RateTable;
+}
 
 /** All that the rules know of a row. Nothing changes a fact once it is found. */
 export interface Facts extends WordedRow {
@@ -40,22 +50,17 @@ const ADDRESSED = new Set<Reason>([
   'from_person',
 ]);
 
-function purchaseOf({ bank, payeeKey, wording }: WordedRow): Purchase {
-  const { categoryId, reason, strength } = wording;
-  return {
-    ...bank,
-    payeeKey,
-    guess: { categoryId, reason, doubt: strength === 'guessed' ? 'always' : undefined },
-  };
+function purchaseOf({
+  bank: { accountId, date, amountCents, description },
+  payeeKey,
+  wording,
+}: WordedRow): Purchase {
+  const doubt = wording.strength === 'guessed' ? 'always' : undefined;
+  return { accountId, date, amountCents, description, payeeKey, guess: { doubt, ...wording } };
 }
 
 /** Finds the facts of the household once, and returns a way to look up each row's. */
-export function factFinder(
-  accounts: readonly Account[],
-  rows: readonly WordedRow[],
-  settled: readonly Purchase[],
-  rates: RateTable,
-): (row: WordedRow) => Facts {
+export function factFinder({ accounts, rows, settled, rates }: Statements): (row: WordedRow) => Facts {
   const purchases = rows
     .filter(({ isOut, wording }) => isOut && PURCHASE_REASONS.has(wording.reason))
     .map(purchaseOf)
@@ -79,11 +84,11 @@ export function factFinder(
   const returns = findReturns(rows, sure);
   const undone = new Set(returns.values());
   const histories = payeeHistories(
-    rows.filter((row) => !sure.has(row) && !returns.has(row)),
+    rows.filter((row) => row.wording.strength !== 'proven' && !sure.has(row) && !returns.has(row)),
     purchases,
   );
-  const charges = new Map<Account, AccountRow[]>();
-  const chargesOf = (card: Account): AccountRow[] => {
+  const charges = new Map<Account, Charge[]>();
+  const chargesOf = (card: Account): Charge[] => {
     const isCharge = ({ wording }: WordedRow): boolean => wording.reason !== 'card_payment_received';
     const own = charges.get(card) ?? [
       ...settled.filter(({ accountId }) => accountId === card.id),
@@ -98,7 +103,6 @@ export function factFinder(
     const twin = sure.get(row);
     const isAddressed = !twin && row.wording.strength !== 'proven' && ADDRESSED.has(row.wording.reason);
     return {
-      ...row,
       kind: kinds.get(row.account),
       history: histories.get(historyKeyOf(row)),
       namesHolder: namesHolder(row, holders),
@@ -109,6 +113,7 @@ export function factFinder(
       undoes: returns.get(row),
       isUndone: undone.has(row),
       otherEnd: isAddressed ? otherEndOf(row) : undefined,
+      ...row,
     };
   };
 }

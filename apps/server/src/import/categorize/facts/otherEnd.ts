@@ -12,6 +12,8 @@ const MOST_DAYS_BY_MAIL = 12;
 /** A payment is for a statement whose charges began no longer ago than this. */
 const MOST_DAYS_BILLED = 62;
 
+export type Charge = Pick<AccountRow, 'date' | 'amountCents'>;
+
 /** The linked account that a row with no twin points to, and what shows it, from the surest. */
 export interface OtherEnd {
   account: Account;
@@ -26,7 +28,7 @@ export const coversSomeOfMonth = ({ coverage }: Account, { bank }: WordedRow): b
   coverage.some(({ from, to }) => monthOf(from) <= monthOf(bank.date) && monthOf(bank.date) <= monthOf(to));
 
 /** Whether the charges of some run of recent days add up to a payment, to the cent. */
-function isBilled(payment: WordedRow, charges: readonly AccountRow[]): boolean {
+function isBilled(payment: WordedRow, charges: readonly Charge[]): boolean {
   const daily = new Array<number>(MOST_DAYS_BILLED + 1).fill(0);
   for (const { date, amountCents } of charges) {
     const age = payment.day - dayNumber(date);
@@ -42,7 +44,7 @@ export function otherEndFinder(
   rows: readonly WordedRow[],
   twins: Twins,
   kinds: AccountKinds,
-  chargesOf: (card: Account) => readonly AccountRow[],
+  chargesOf: (card: Account) => readonly Charge[],
 ): (row: WordedRow) => OtherEnd | undefined {
   const habitOf = ({ isOut, payeeKey, payee }: WordedRow, { id }: Account): string =>
     `${isOut} ${payeeKey ?? payee} ${id}`;

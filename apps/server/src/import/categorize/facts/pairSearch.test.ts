@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { categorize } from '../categorize';
 import { readHousehold } from '../testing/householdFile';
-import { readingsOf } from '../testing/readings';
+import { categorizeAll, readingsOf } from '../testing/readings';
 
 const twinsOf = (household: string) => readingsOf(household).map(({ twinId }) => twinId);
 
@@ -78,7 +77,7 @@ describe('a pair', () => {
     expect(twinsOf(text)).toEqual([undefined, undefined]);
     const household = readHousehold(text.replace('out\n', 'out\naccount savings USD 2222\n'));
     household.rows[0]!.pending = true;
-    expect(categorize(household)[0]!.twinId).toBeUndefined();
+    expect(categorizeAll(household)[0]!.twinId).toBeUndefined();
   });
 
   it('is found for each of thousands of equal transfers', () => {

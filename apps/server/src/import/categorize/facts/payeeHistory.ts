@@ -1,7 +1,8 @@
 import { addToGroup } from '@savings-rate/domain/common/grouping';
-import type { Verdict } from '@savings-rate/domain/records/transaction';
+import type { Transaction } from '@savings-rate/domain/records/transaction';
 import type { WordedRow } from '../rules/wording';
-import { isAtShop, type AccountRow } from './row';
+import { lazily } from '../text/words';
+import { isAtShop } from './row';
 
 /** Days between deposits that are weekly, every two weeks or twice a month, and monthly. */
 const PAY_GAPS = [
@@ -14,10 +15,10 @@ const LEAST_REGULAR_SHARE = 0.6;
 const SMALLEST_PAY_CENTS = 150_00;
 
 /** A row of spending. One that an earlier import settled need not be read again to serve as this. */
-export interface Purchase extends AccountRow {
-  payeeKey?: string;
-  guess: Verdict;
-}
+export type Purchase = Pick<
+  Transaction,
+  'accountId' | 'date' | 'amountCents' | 'description' | 'payeeKey' | 'guess'
+>;
 
 /** What all of one payee's rows show together, leaving out those that have a twin. */
 export interface PayeeHistory {
@@ -28,8 +29,9 @@ export interface PayeeHistory {
   /** How often each sum was sent to it. */
   readonly timesSent: ReadonlyMap<number, number>;
   /** What was bought there, for a payee that has sent money too. */
-  readonly bought:
-    { largest: Purchase; sizes: ReadonlySet<number>; descriptions: ReadonlySet<string> } | undefined;
+  readonly largestPurchase: Purchase | undefined;
+  /** Whether a purchase there had this amount, or this very text. */
+  readonly hasBought: (amountOrText: number | string) => boolean;
 }
 
 function isRegular(deposits: readonly WordedRow[]): boolean {
@@ -49,16 +51,16 @@ function historyOf(rows: readonly WordedRow[], purchases: readonly Purchase[] | 
   const arrivals = rows.filter(({ isOut }) => !isOut);
   const timesSent = new Map<number, number>();
   for (const { size, isOut } of rows) if (isOut) timesSent.set(size, (timesSent.get(size) ?? 0) + 1);
+  const bought = lazily(
+    () => new Set(purchases?.flatMap(({ amountCents, description }) => [amountCents, description])),
+  );
   return {
     paysWages: arrivals.some(({ wording }) => wording.categoryId === 'pay'),
     sendsRegularly: isRegular(arrivals.filter(({ wording }) => wording.strength === 'guessed')),
     sendsMoney: !arrivals.every(isAtShop),
     timesSent,
-    bought: purchases && {
-      largest: purchases.reduce(larger),
-      sizes: new Set(purchases.map(({ amountCents }) => amountCents)),
-      descriptions: new Set(purchases.map(({ description }) => description)),
-    },
+    largestPurchase: purchases?.reduce(larger),
+    hasBought: (amountOrText) => bought().has(amountOrText),
   };
 }
 

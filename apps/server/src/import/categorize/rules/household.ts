@@ -16,7 +16,7 @@ const readsAs = ({ wording }: Facts, ...reasons: Reason[]): boolean => reasons.i
 const isGuess = ({ wording }: Facts): boolean => wording.strength === 'guessed';
 const asWorded = ({ wording }: Facts): Placing => [wording.categoryId, wording.reason];
 const refund = ({ history, wording }: Facts): Placing => [
-  (history?.bought?.largest.guess ?? wording).categoryId,
+  (history?.largestPurchase?.guess ?? wording).categoryId,
   'refund',
 ];
 
@@ -27,7 +27,7 @@ const toCard =
 
 /** Money in that is no more than was once paid there. */
 const fitsPurchase = ({ isOut, size, history }: Facts): boolean =>
-  !isOut && size <= (history?.bought?.largest.amountCents ?? 0);
+  !isOut && size <= (history?.largestPurchase?.amountCents ?? 0);
 
 /** The table's first part: the rules that see other rows, and so outrank a row's own words. */
 export const BY_HOUSEHOLD: Rules<Facts> = {
@@ -131,7 +131,8 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
       !row.isOut &&
       row.kind === 'card' &&
       row.text.hasOwnWords &&
-      row.history?.bought?.descriptions.has(row.bank.description) === true,
+      !readsAs(row, 'refund') &&
+      row.history?.hasBought(row.bank.description) === true,
   ),
   // A platform both sells and pays out.
   'platform’s refund': read(
@@ -140,7 +141,7 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
       fitsPurchase(row) &&
       says(row, 'platform') &&
       !says(row, 'cashOut', 'payroll', 'transfer') &&
-      (isAtShop(row) || row.history?.bought?.sizes.has(row.size) === true),
+      (isAtShop(row) || row.history?.hasBought(row.size) === true),
   ),
   'regular deposit': guessed(['pay', 'regular_deposit'], (row) => {
     const isOwnWords =
@@ -156,7 +157,7 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
     refund,
     (row) =>
       readsAs(row, 'refund', 'default') &&
-      !row.history?.bought?.largest.guess.doubt &&
+      !row.history?.largestPurchase?.guess.doubt &&
       fitsPurchase(row) &&
       !says(row, 'wager'),
   ),

@@ -1,5 +1,7 @@
-import { says, type RowFacts } from '../facts/row';
+import type { Account } from '@savings-rate/domain/records/banking';
+import { rowFactsOf, says, type AccountRow, type RowFacts } from '../facts/row';
 import { isUndoing } from '../facts/signs';
+import { findPayee } from '../payees';
 import { MONEY_IN } from './moneyIn';
 import { MONEY_OUT } from './moneyOut';
 import { CHARGES, CREDITS, IN_OTHER_ACCOUNT } from './onCredit';
@@ -41,7 +43,14 @@ export const ON_ANY_ACCOUNT: Rules<RowFacts> = {
   undone: read(returnOf, isUndoing),
 };
 
-/** The table's second part: the rules that look at one row alone. */
-export function decideByWording(row: RowFacts): Decision {
-  return firstFitting(ON_ANY_ACCOUNT, row) ?? byDirection(row);
+/** Reads a row by the table's second part: the rules that look at one row alone. */
+export function wordRow(bank: AccountRow, account: Account): WordedRow {
+  const row = rowFactsOf(bank, account);
+  const { text, isOut, cues } = row;
+  const wording = firstFitting(ON_ANY_ACCOUNT, row) ?? byDirection(row);
+  const { payee, payeeKey } = findPayee(text, { description: bank.description, isOut, cues });
+  // In "USAA Funds Transfer" the name is only the bank that carried it, to anyone.
+  const isBare =
+    wording.reason === 'bank_transfer' && !text.hasOwnWords && !text.hasDirection && !text.accountDigits[0];
+  return { wording, payee, payeeKey: isBare ? undefined : payeeKey, ...row };
 }

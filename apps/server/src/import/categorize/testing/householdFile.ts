@@ -1,10 +1,10 @@
 import { lastDayOf, firstDayOf, monthOf } from '@savings-rate/domain/common/calendar';
 import { mergeCoverage } from '@savings-rate/domain/common/coverage';
-import { STARTING_RATES } from '@savings-rate/domain/common/exchange';
+import { STARTING_RATES, type RateTable } from '@savings-rate/domain/common/exchange';
 import { ACCOUNT_TYPES, startsIncluded, type Account } from '@savings-rate/domain/records/banking';
 import { anAccount } from '@savings-rate/domain/testing/builders';
 import { maskAccountNumbers } from '../../formats/accountNumbers';
-import type { AccountRow, Statements } from '../categorize';
+import type { AccountRow } from '../facts/row';
 
 export type Place = 'income' | 'spending' | 'neither';
 
@@ -14,7 +14,9 @@ export interface LabelledRow extends AccountRow {
   isUnknowable: boolean;
 }
 
-export interface LabelledHousehold extends Statements {
+export interface LabelledHousehold {
+  accounts: readonly Account[];
+  rates: RateTable;
   homeCurrency: string;
   rows: LabelledRow[];
 }

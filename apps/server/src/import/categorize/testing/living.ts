@@ -6,7 +6,8 @@ import { Draft } from '@savings-rate/domain/ledger/draft';
 import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import { questionsOf } from '@savings-rate/domain/questions/questions';
 import { aLedger, applyEdit } from '@savings-rate/domain/testing/builders';
-import type { AccountRow } from '../categorize';
+import type { AccountRow } from '../facts/row';
+import { wordRow } from '../rules/wording';
 import { placeRows } from '../placeRows';
 import { readHousehold, type LabelledHousehold, type Place } from './householdFile';
 
@@ -34,7 +35,11 @@ export function truthOf(
 
 export function addRows(ledger: Ledger, rows: readonly AccountRow[]): void {
   const draft = new Draft(ledger);
-  placeRows(draft, rows, rows);
+  placeRows(
+    draft,
+    rows.map((row) => wordRow(row, ledger.require('account', row.accountId))),
+    rows,
+  );
   ledger.apply(draft.changes());
 }
 

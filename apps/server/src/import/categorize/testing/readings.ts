@@ -1,19 +1,21 @@
-import type { AccountType } from '@savings-rate/domain/records/banking';
+import type { Account, AccountType } from '@savings-rate/domain/records/banking';
 import type { BankRow, Reading } from '@savings-rate/domain/records/transaction';
 import { categorize, type RuledReading } from '../categorize';
-import { readHousehold } from './householdFile';
+import { wordRow } from '../rules/wording';
+import { readHousehold, type LabelledHousehold } from './householdFile';
 
 /** A guess in brief: "transfer bank_transfer?" is doubtful, and "other to_person??" only when large. */
 export function briefly({ guess: { categoryId, reason, doubt } }: Reading): string {
   return `${categoryId} ${reason}${{ always: '?', if_large: '??', never: '' }[doubt ?? 'never']}`;
 }
 
-export function readingsOf(household: string): RuledReading[] {
-  return categorize(readHousehold(household));
+export function categorizeAll({ accounts, rows, rates }: LabelledHousehold): RuledReading[] {
+  const worded = rows.map((row) => wordRow(row, accounts.find(({ id }) => id === row.accountId) as Account));
+  return categorize({ accounts, rows: worded, settled: [], rates });
 }
 
-export function guessesOf(household: string): string[] {
-  return readingsOf(household).map(briefly);
+export function readingsOf(household: string): RuledReading[] {
+  return categorizeAll(readHousehold(household));
 }
 
 /** Reads one row by itself. Its text starts with + for money in or - for money out. */
@@ -25,7 +27,7 @@ export function readAlone(
   const household = readHousehold(
     `account ${type} USD 1111\n2026-11-10 ${text.charAt(0)}250.00 ${text.slice(1)}`,
   );
-  const [reading] = categorize({
+  const [reading] = categorizeAll({
     ...household,
     rows: household.rows.map((row) => ({ ...row, ...fields })),
   });
