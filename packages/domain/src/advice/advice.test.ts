@@ -155,6 +155,12 @@ describe('going for the money', () => {
     ]);
   });
 
+  it('tells of a quarterly payment’s next date, and not of next year’s', () => {
+    const days = ['2026-01-02', '2026-04-15', '2026-06-15', '2026-09-15', '2027-01-02'];
+    const ledger = ledgerWith(days.map((date) => row(date, 900, 'Revenue', 'other')));
+    expect(said(ledger, 'bill_ahead')).toEqual([expect.stringContaining('in April, $300 a month')]);
+  });
+
   it('takes neither one month’s rent nor one purchase for a yearly bill', () => {
     expect(said(ledgerWith([], { from: '2026-12-01' }), 'bill_ahead')).toEqual([]);
     expect(said(ledgerWith([row('2026-02-02', 2000, 'Sofas', 'shopping')]), 'bill_ahead')).toEqual([]);

@@ -33,7 +33,8 @@ function mayReturn({ today, usual }: Scene, line: CountedLine, others: readonly 
   const isMonthly = others.some((other) => Math.abs(daysBetween(day, dayOf(other))) < SOON_DAYS);
   const isTax = line.transaction.guess.reason === 'income_tax';
   if (isSettled || isMonthly) return false;
-  if (isTax || others.some((other) => isYearAfter(other, line))) return true;
+  const isQuarterly = others.length + 1 >= MOST_MONTHS_A_YEAR;
+  if (isTax || isQuarterly || others.some((other) => isYearAfter(other, line))) return true;
   // Seen once, a property tax looks like a repair, so it gets a reminder and no savings plan.
   const isSoon = daysBetween(today, aYearOn(day)) <= SOON_DAYS;
   return around.length >= 2 && (line.categoryId === 'bills' || (line.categoryId === 'housing' && isSoon));

@@ -10,11 +10,14 @@ const FEWEST_MONTHS_FOR_A_HABIT = 3;
 const keptInMonth: AdviceRule = (scene) => {
   const { ledger, today, month, usual, pointCents, format, say, dollars, during } = scene;
   const totals = monthTotals(ledger, month);
-  // Income that comes in lumps has lean months to pay for, and a rent that slipped is still to be paid.
-  const lacksBill = regularsAround(ledger, month, { today }).some(
-    (regular) => regular.kind === 'bill' && surplusIn(regular, month) < 0,
+  // Income that comes in lumps has lean months to pay for. A rent that slipped, or a share of it that came
+  // early, is next month's money.
+  const isFlattered = regularsAround(ledger, month, { today }).some((regular) =>
+    regular.kind === 'bill'
+      ? surplusIn(regular, month) < 0
+      : regular.kind === 'deposit' && surplusIn(regular, month) > 0,
   );
-  if (!usual.isSteady || lacksBill || keptOf(totals) < LEAST_KEPT_CENTS) return [];
+  if (!usual.isSteady || isFlattered || keptOf(totals) < LEAST_KEPT_CENTS) return [];
   const figure = scene.figure({ period: month, isMoneyIn: true });
   const [amount, rate] = [`${dollars(figure)} ${during(month)}`, format.percent(totals.rate)];
   return [
@@ -74,7 +77,7 @@ export const kept: AdviceRule = (scene) =>
 
 export const cushion: AdviceRule = (scene) => {
   const { usual, pointCents, say, dollars } = scene;
-  const figure = usual.months.length >= FEWEST_MONTHS_FOR_A_HABIT && !lacksPay(scene) && usualFigure(scene);
+  const figure = usual.months.length > 1 && !lacksPay(scene) && usualFigure(scene);
   if (!figure || figure.cents <= 0) return [];
   const step = usual.isSteady
     ? say(
