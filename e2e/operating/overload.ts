@@ -157,6 +157,8 @@ async function overload(name: string, env: Record<string, string>): Promise<void
   await server.stop();
 }
 
+// Exiting is what stops the servers and deletes their folders.
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
 setTimeout(() => assert.fail('The run took too long'), LONGEST_RUN_MS).unref();
 await build(['server']);
 await overload('SQLite', {});

@@ -63,7 +63,7 @@ export interface QueuedUpload<Received, Result> {
  */
 export class UploadQueue {
   private readonly small = new Lane(32 * MB, MOST_SMALL_BYTES, 2);
-  private readonly large = new Lane(102 * MB, 6 * MB, 1);
+  private readonly large = new Lane(51 * MB, 3 * MB, 1);
   private readonly users = new KeyedLock();
 
   async run<Received, Result>(upload: QueuedUpload<Received, Result>): Promise<Result> {
