@@ -1,12 +1,12 @@
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
 import { reviseRow } from '@savings-rate/domain/transactions/revision';
-import { placeRows } from './categorize/placeRows';
-import { wordRow } from './categorize/rules/wording';
+import { placeRows } from './placeRows';
+
 import { requireRoom } from '../ledger/limits';
 import { deleteDocumentsAbout } from '../platform/db/documents';
 import { newId } from '../platform/ids';
 import type { Services } from '../services';
-import { eachInTurns, mapInTurns } from '../platform/turns';
+import { eachInTurns } from '../platform/turns';
 import type { LedgerWrite } from '../ledger/ledgers';
 
 /** What a bank or a file has to say, already de-duplicated. Put its accounts in the draft first. */
@@ -44,9 +44,11 @@ export async function ingest(services: Services, write: LedgerWrite, data: BankD
   // Ids that sort in the given order keep a day's rows in the bank's order.
   const batch = newId();
   const newRows = added.map((row, index) => ({ id: batch + index.toString(36).padStart(4, '0'), ...row }));
-  // Reading texts is most of the work, and each row's needs no other.
-  const worded = await mapInTurns(newRows, (row) => wordRow(row, draft.require('account', row.accountId)));
-  placeRows(draft, worded, readsAll ? 'all' : [...newRows, ...outdated, ...revised.map(({ row }) => row)]);
+  await placeRows(
+    draft,
+    newRows,
+    readsAll ? 'all' : [...newRows, ...outdated, ...revised.map(({ row }) => row)],
+  );
 
   const current = ({ id }: { id: string }): Transaction => draft.require('transaction', id);
   const arrival = {

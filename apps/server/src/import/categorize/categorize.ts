@@ -4,6 +4,7 @@ import { isOddSum, says } from './facts/row';
 import { BY_HOUSEHOLD } from './rules/household';
 import { firstFitting, type Decision } from './rules/rule';
 import { PURCHASE_REASONS } from './rules/spending';
+import type { WordedRow } from './rules/wording';
 import { lexicon } from './text/lexicon';
 
 /** A reading, with the name of the rule that decided it. */
@@ -52,11 +53,11 @@ function readingOfReturn(row: Facts, original: RuledReading): RuledReading {
   return { ...original, rule: 'returned', payee: row.payee, guess, twinId: row.twin?.bank.id };
 }
 
-/** A reading for each row, in the rows' order. */
-export function categorize(statements: Statements): RuledReading[] {
+/** Finds the household's facts, and returns what gives each of its rows a reading. */
+export function categorizer(statements: Statements): (row: WordedRow) => RuledReading {
   const factsOf = factFinder(statements);
-  return statements.rows.map((worded) => {
+  return (worded) => {
     const row = factsOf(worded);
     return row.undoes ? readingOfReturn(row, readingOf(factsOf(row.undoes))) : readingOf(row);
-  });
+  };
 }

@@ -11,37 +11,38 @@ const shuffled = <Item>(items: readonly Item[]) =>
   fc.shuffledSubarray([...items], { minLength: items.length });
 
 /** Answers each month's questions truthfully, and reports each month. */
-function live(household: LabelledHousehold, mostAnswers?: number) {
-  const ledger = ledgerOf(household);
+async function live(household: LabelledHousehold, mostAnswers?: number) {
+  const ledger = await ledgerOf(household);
   return monthsIn(household).map((month) => {
     const asked = answer(ledger, household, month, mostAnswers);
     return { month, asked, shown: monthTotals(ledger, month), truth: truthOf(household, month) };
   });
 }
 
-it.each(RULE_CASES)('%s is exact to the cent', (_, household) => {
+it.each(RULE_CASES)('%s is exact to the cent', async (_, household) => {
   const needsAnswers = household.rows.some(({ isUnknowable }) => isUnknowable);
-  for (const { shown, truth } of live(household, needsAnswers ? 3 : 0)) expect(shown).toMatchObject(truth);
+  for (const { shown, truth } of await live(household, needsAnswers ? 3 : 0))
+    expect(shown).toMatchObject(truth);
 });
 
-it('asks nothing about a month of ordinary rows, round though their sums are', () => {
+it('asks nothing about a month of ordinary rows, round though their sums are', async () => {
   const [, household] = RULE_CASES.find(([name]) => name === 'ordinary-month.txt')!;
-  expect(live(household).map(({ asked }) => asked)).toEqual([0]);
+  expect((await live(household)).map(({ asked }) => asked)).toEqual([0]);
 });
 
-it('needs two answers a month at most, though each history is short and every payee new', () => {
-  const months = HOUSEHOLDS.flatMap(([, household]) => live(household));
+it('needs two answers a month at most, though each history is short and every payee new', async () => {
+  const months = (await Promise.all(HOUSEHOLDS.map(([, household]) => live(household)))).flat();
   expect(sumOf(months, ({ asked }) => asked) / months.length).toBeLessThanOrEqual(2);
 });
 
 it.each([...RULE_CASES, ...HOUSEHOLDS])(
   '%s reads the same when its rows come a few at a time',
-  (_, household) => {
-    const whole = ledgerOf(household);
-    fc.assert(
-      fc.property(shuffled(household.rows), (rows) => {
-        const ledger = ledgerOf({ ...household, rows: [] });
-        for (let at = 0; at < rows.length; at += 7) addRows(ledger, rows.slice(at, at + 7));
+  async (_, household) => {
+    const whole = await ledgerOf(household);
+    await fc.assert(
+      fc.asyncProperty(shuffled(household.rows), async (rows) => {
+        const ledger = await ledgerOf({ ...household, rows: [] });
+        for (let at = 0; at < rows.length; at += 7) await addRows(ledger, rows.slice(at, at + 7));
         for (const { id } of rows)
           expect(ledger.get('transaction', id)).toEqual(whole.get('transaction', id));
       }),
@@ -51,8 +52,8 @@ it.each([...RULE_CASES, ...HOUSEHOLDS])(
 );
 
 describe.each(HOUSEHOLDS)('%s', (_, household) => {
-  it('is within half a point each month, once its questions are answered', () => {
-    for (const { month, shown, truth } of live(household)) {
+  it('is within half a point each month, once its questions are answered', async () => {
+    for (const { month, shown, truth } of await live(household)) {
       const rate = rateOf(truth.incomeCents, truth.spendingCents)!;
       expect(Math.abs(shown.rate! - rate), month).toBeLessThanOrEqual(0.5);
     }

@@ -27,8 +27,8 @@ function sharesPayee(ledger: Ledger, row: LabelledRow, { rows }: LabelledHouseho
 }
 
 /** The large rows that are still in the wrong place when every question has been answered truthfully. */
-function misplacedIn(household: LabelledHousehold, isCut = false): string[] {
-  const ledger = ledgerOf(household);
+async function misplacedIn(household: LabelledHousehold, isCut = false): Promise<string[]> {
+  const ledger = await ledgerOf(household);
   // An answer about income can make a smaller sum worth a question in another month.
   while (monthsIn(household).some((month) => answer(ledger, household, month) > 0));
   const placeOf = ({ id }: LabelledRow) =>
@@ -42,19 +42,19 @@ function misplacedIn(household: LabelledHousehold, isCut = false): string[] {
 }
 
 describe.each(householdsIn('households'))('%s is right, or asks what makes it right', (_, household) => {
-  it('when any large row is worded in nonsense', () => {
+  it('when any large row is worded in nonsense', async () => {
     const large = largeRowsOf(household);
     const texts = fc.sample(nonsense, { seed: 13, numRuns: large.length });
     for (const [index, garbled] of large.entries()) {
       const rows = household.rows.map((row) =>
         row === garbled ? { ...row, description: texts[index]! } : row,
       );
-      expect.soft(misplacedIn({ ...household, rows }), garbled.description).toEqual([]);
+      expect.soft(await misplacedIn({ ...household, rows }), garbled.description).toEqual([]);
     }
   });
 
-  it('when all texts are cut to 32 characters', () => {
+  it('when all texts are cut to 32 characters', async () => {
     const rows = household.rows.map((row) => ({ ...row, description: row.description.slice(0, 32).trim() }));
-    expect(misplacedIn({ ...household, rows }, true)).toEqual([]);
+    expect(await misplacedIn({ ...household, rows }, true)).toEqual([]);
   });
 });

@@ -1,6 +1,7 @@
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { WordedRow } from '../rules/wording';
 import { readDescription } from '../text/read';
+import type { Purchase } from './payeeHistory';
 import { says } from './row';
 
 /** Finer than an account's type, which does not tell a card from a line of credit or a loan from investments. */
@@ -21,7 +22,7 @@ const isInvestedRow = (row: WordedRow): boolean =>
 export function kindOfAccount(
   account: Account,
   rows: readonly WordedRow[],
-  hasMerchants: boolean,
+  purchases: readonly Purchase[],
 ): AccountKind {
   const { cues } = readDescription(account.name);
   if (account.type === 'checking' || account.type === 'savings') {
@@ -31,7 +32,9 @@ export function kindOfAccount(
   }
   if (cues.includes('lineOfCredit')) return 'lineOfCredit';
   if (account.type === 'credit') {
-    const isCard = hasMerchants || rows.some((row) => says(row, 'thanks'));
+    const isShop = ({ accountId, guess }: Purchase): boolean =>
+      accountId === account.id && guess.reason === 'merchant';
+    const isCard = rows.some((row) => says(row, 'thanks')) || purchases.some(isShop);
     return !isCard && rows.some(isDrawn) ? 'lineOfCredit' : 'card';
   }
   if (cues.includes('mortgage') || rows.some((row) => says(row, 'mortgage'))) return 'mortgage';

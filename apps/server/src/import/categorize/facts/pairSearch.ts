@@ -10,17 +10,7 @@ const MOST_CANDIDATES = 12;
 
 /** Each side of a pair, by the other. */
 export type Twins = Map<WordedRow, WordedRow>;
-type Fits = (sent: WordedRow, received: WordedRow) => boolean;
-
-export interface Round {
-  /** Both in the fixed order. */
-  sent: readonly WordedRow[];
-  received: readonly WordedRow[];
-  /** Between equally near rows, those that pass an earlier test go first. */
-  tests: readonly Fits[];
-  /** How much less or more than was sent may arrive in the same currency, as a share. */
-  tolerance?: number;
-}
+export type Fits = (sent: WordedRow, received: WordedRow) => boolean;
 
 /** Money in, by account and day, each list from the smallest amount to the largest. */
 type Arrivals = Map<Account, Map<number, WordedRow[]>>;
@@ -44,7 +34,7 @@ function firstOfAtLeast(list: readonly WordedRow[], size: number): number {
   return low;
 }
 
-function leadsOf(sent: WordedRow, arrivals: Arrivals, rates: RateTable, tolerance = 0): Lead[] {
+function leadsOf(sent: WordedRow, arrivals: Arrivals, rates: RateTable, tolerance: number): Lead[] {
   const leads: Lead[] = [];
   const { currency, date } = sent.bank;
   for (const [account, byDay] of arrivals) {
@@ -61,33 +51,31 @@ function leadsOf(sent: WordedRow, arrivals: Arrivals, rates: RateTable, toleranc
   return leads;
 }
 
-/** Pairs rows in different accounts, nearest date first, and adds them to the twins found so far. */
-export function searchPairs(round: Round, twins: Twins, rates: RateTable): void {
-  const arrivals: Arrivals = new Map();
-  // Amounts in are negative, so the fixed order runs from the largest size down.
-  for (const row of round.received.toReversed()) {
-    if (row.isOut || twins.has(row)) continue;
-    const byDay = arrivals.get(row.account) ?? new Map<number, WordedRow[]>();
-    arrivals.set(row.account, byDay);
-    addToGroup(byDay, row.day, row);
-  }
-  const waiting = round.sent.filter((row) => row.isOut && !twins.has(row));
-  // An equal amount beats an exchanged one, and the later day the earlier: money mostly arrives after it leaves.
-  const leads = waiting
-    .flatMap((sent) => leadsOf(sent, arrivals, rates, round.tolerance))
-    .sort((a, b) => Number(a.least < a.most) - Number(b.least < b.most) || b.daysAfter - a.daysAfter);
-  for (let gap = 0; gap <= MOST_DAYS_APART; gap += 1) {
-    const near = leads.filter(({ daysAfter }) => Math.abs(daysAfter) === gap);
-    for (const fits of round.tests) {
-      for (const { sent, list, least, most } of near) {
-        if (twins.has(sent)) continue;
-        const first = firstOfAtLeast(list, least);
-        const at = list
-          .slice(first, first + MOST_CANDIDATES)
-          .findIndex((row) => row.size <= most && fits(sent, row));
-        const [received] = at < 0 ? [] : list.splice(first + at, 1);
-        if (received) twins.set(sent, received).set(received, sent);
-      }
+/**
+ * Makes a search that pairs rows in different accounts, nearest date first, and adds them to the twins found so
+ * far. Its rows come in the fixed order. `tolerance` is the share by which sums in one currency may differ.
+ */
+export const pairSearch =
+  (twins: Twins, rates: RateTable) =>
+  (from: readonly WordedRow[], to: readonly WordedRow[], fits: Fits, tolerance = 0): void => {
+    const arrivals: Arrivals = new Map();
+    // Amounts in are negative, so the fixed order runs from the largest size down.
+    for (const row of to.filter((row) => !row.isOut && !twins.has(row)).reverse()) {
+      const byDay = arrivals.get(row.account) ?? new Map<number, WordedRow[]>();
+      arrivals.set(row.account, byDay);
+      addToGroup(byDay, row.day, row);
     }
-  }
-}
+    // Then an equal amount beats an exchanged one, and the later day the earlier: money mostly arrives after it leaves.
+    const rankOf = ({ daysAfter, least, most }: Lead): number =>
+      4 * Math.abs(daysAfter) + 2 * Number(least < most) + Number(daysAfter < 0);
+    const leads = from.flatMap((sent) => (sent.isOut ? leadsOf(sent, arrivals, rates, tolerance) : []));
+    for (const { sent, list, least, most } of leads.sort((a, b) => rankOf(a) - rankOf(b))) {
+      if (twins.has(sent)) continue;
+      const first = firstOfAtLeast(list, least);
+      const at = list
+        .slice(first, first + MOST_CANDIDATES)
+        .findIndex((row) => row.size <= most && fits(sent, row));
+      const [received] = at < 0 ? [] : list.splice(first + at, 1);
+      if (received) twins.set(sent, received).set(received, sent);
+    }
+  };

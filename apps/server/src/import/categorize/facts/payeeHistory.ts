@@ -1,5 +1,6 @@
 import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
+import { PURCHASE_REASONS } from '../rules/spending';
 import type { WordedRow } from '../rules/wording';
 import { lazily } from '../text/words';
 import { isAtShop } from './row';
@@ -20,7 +21,16 @@ export type Purchase = Pick<
   'accountId' | 'date' | 'amountCents' | 'description' | 'payeeKey' | 'guess'
 >;
 
-/** What all of one payee's rows show together, leaving out those that have a twin. */
+export function purchasesAmong(rows: readonly WordedRow[]): Purchase[] {
+  return rows.flatMap(({ bank: { accountId, date, amountCents, description }, isOut, payeeKey, wording }) => {
+    const guess = { doubt: wording.strength === 'guessed' ? ('always' as const) : undefined, ...wording };
+    return isOut && PURCHASE_REASONS.has(wording.reason)
+      ? { accountId, date, amountCents, description, payeeKey, guess }
+      : [];
+  });
+}
+
+/** What all of one payee's rows show together. */
 export interface PayeeHistory {
   readonly paysWages: boolean;
   readonly sendsRegularly: boolean;
@@ -44,22 +54,22 @@ function isRegular(deposits: readonly WordedRow[]): boolean {
   return days.length >= FEWEST_REGULAR_DEPOSITS && PAY_GAPS.some(isRhythm);
 }
 
-const larger = (a: Purchase, b: Purchase): Purchase =>
-  (a.amountCents - b.amountCents || a.description.localeCompare(b.description)) > 0 ? a : b;
+const larger = (a: Purchase | undefined, b: Purchase): Purchase =>
+  a && (a.amountCents - b.amountCents || a.description.localeCompare(b.description)) > 0 ? a : b;
 
-function historyOf(rows: readonly WordedRow[], purchases: readonly Purchase[] | undefined): PayeeHistory {
+function historyOf(rows: readonly WordedRow[], purchases: readonly Purchase[]): PayeeHistory {
   const arrivals = rows.filter(({ isOut }) => !isOut);
   const timesSent = new Map<number, number>();
   for (const { size, isOut } of rows) if (isOut) timesSent.set(size, (timesSent.get(size) ?? 0) + 1);
   const bought = lazily(
-    () => new Set(purchases?.flatMap(({ amountCents, description }) => [amountCents, description])),
+    () => new Set(purchases.flatMap(({ amountCents, description }) => [amountCents, description])),
   );
   return {
     paysWages: arrivals.some(({ wording }) => wording.categoryId === 'pay'),
     sendsRegularly: isRegular(arrivals.filter(({ wording }) => wording.strength === 'guessed')),
     sendsMoney: !arrivals.every(isAtShop),
     timesSent,
-    largestPurchase: purchases?.reduce(larger),
+    largestPurchase: purchases.reduce<Purchase | undefined>(larger, undefined),
     hasBought: (amountOrText) => bought().has(amountOrText),
   };
 }
@@ -74,11 +84,8 @@ export function payeeHistories(
   purchases: readonly Purchase[],
 ): Map<string, PayeeHistory> {
   const byPayee = new Map<string, WordedRow[]>();
-  for (const row of rows) addToGroup(byPayee, historyKeyOf(row), row);
-  const senders = new Set(rows.flatMap(({ isOut, payeeKey }) => (isOut ? [] : (payeeKey ?? []))));
-  const bought = new Map<string, Purchase[]>();
-  for (const purchase of purchases) {
-    if (purchase.payeeKey && senders.has(purchase.payeeKey)) addToGroup(bought, purchase.payeeKey, purchase);
-  }
-  return new Map([...byPayee].map(([key, own]) => [key, historyOf(own, bought.get(key))]));
+  for (const row of rows) if (row.wording.strength !== 'proven') addToGroup(byPayee, historyKeyOf(row), row);
+  const bought = new Map([...byPayee.keys()].map((key) => [key, [] as Purchase[]]));
+  for (const purchase of purchases) bought.get(purchase.payeeKey ?? '')?.push(purchase);
+  return new Map([...byPayee].map(([key, own]) => [key, historyOf(own, bought.get(key) ?? [])]));
 }

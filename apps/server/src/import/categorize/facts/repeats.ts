@@ -37,16 +37,13 @@ const saysUndone = ({ wording }: WordedRow): boolean => wording.reason === 'retu
 function findOriginal(row: WordedRow, earlier: WordedRow[]): WordedRow | undefined {
   const mostDays = saysUndone(row) ? MOST_DAYS_TO_RETURN : MOST_DAYS_TO_RETURN_UNSAID;
   const recent = earlier.filter(
-    (other) =>
-      other.account === row.account &&
-      other.isOut !== row.isOut &&
-      row.day - other.day <= mostDays &&
-      !saysUndone(other),
+    (other) => other.account === row.account && other.isOut !== row.isOut && row.day - other.day <= mostDays,
   );
   if (!saysUndone(row)) return recent.findLast(({ payeeKey }) => payeeKey === row.payeeKey);
   const named = recent.findLast(({ text }) => text.nameKeys.some((key) => row.text.nameKeys.includes(key)));
-  if (named || row.text.isKnownName) return named;
-  return recent.findLast((other) => !isAtShop(other) && says(other, 'peer') === says(row, 'peer'));
+  const isAlike = (other: WordedRow): boolean =>
+    !row.text.isKnownName && !isAtShop(other) && says(other, 'peer') === says(row, 'peer');
+  return named ?? recent.findLast(isAlike);
 }
 
 /** The payment that each returned one undoes. A firm's debit may come back whole with no word to say so. */
@@ -61,13 +58,9 @@ export function findReturns(rows: readonly WordedRow[], twins: Twins): Map<Worde
 }
 
 /** The wallet's own row for each bank or card row that only funded it, or passed its refund on. */
-export function findFunded(
-  rows: readonly WordedRow[],
-  twins: Twins,
-  kinds: AccountKinds,
-): Map<WordedRow, WordedRow> {
+export function findFunded(rows: readonly WordedRow[], kinds: AccountKinds): Map<WordedRow, WordedRow> {
   const isInWallet = ({ account }: WordedRow): boolean => kinds.get(account) === 'wallet';
-  const involved = rows.filter((row) => !twins.has(row) && (isInWallet(row) || says(row, 'wallet')));
+  const involved = rows.filter((row) => isInWallet(row) || says(row, 'wallet'));
   const isSame = (row: WordedRow, other: WordedRow): boolean =>
     isInWallet(other) && other.isOut === row.isOut && row.day - other.day <= MOST_DAYS_APART;
   return matchEarlier(

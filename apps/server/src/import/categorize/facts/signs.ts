@@ -43,9 +43,9 @@ export function isOwnSavings(row: RowFacts): boolean {
 
 /** A word of money may be only part of a name, as in "Oak Investments", or name another's account: "Doe J Savings". */
 export function couldBeAnothers(row: RowFacts): boolean {
-  const { hasLoneMoneyWord, isNamesake, isPerson, hasOwnWords, nameKeys } = row.text;
+  const { hasLoneMoneyWord, isPerson, hasOwnWords, nameKeys } = row.text;
   const hasInitial = hasOwnWords && nameKeys.slice(1).some(({ length }) => length === 1);
-  return isBankTransfer(row) ? isPerson || hasInitial : hasLoneMoneyWord || isNamesake;
+  return isBankTransfer(row) ? isPerson || hasInitial : hasLoneMoneyWord;
 }
 
 /** A loan or a mortgage, where "Pret A Manger" is lunch and "Zelle to Jo for car loan" a friend. */

@@ -13,12 +13,8 @@ const SMALLEST_RENT_CENTS = 600_00;
 const RENT_DAYS = { from: 28, until: 3 };
 
 const readsAs = ({ wording }: Facts, ...reasons: Reason[]): boolean => reasons.includes(wording.reason);
-const isGuess = ({ wording }: Facts): boolean => wording.strength === 'guessed';
 const asWorded = ({ wording }: Facts): Placing => [wording.categoryId, wording.reason];
-const refund = ({ history, wording }: Facts): Placing => [
-  (history?.largestPurchase?.guess ?? wording).categoryId,
-  'refund',
-];
+const refund = (row: Facts): Placing => [row.history?.largestPurchase?.guess.categoryId ?? 'other', 'refund'];
 
 const toCard =
   (fits: (row: Facts, end: OtherEnd) => boolean) =>
@@ -41,7 +37,7 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
   ),
   'paired with a retirement plan': guessed(
     asWorded,
-    (row) => row.twin !== undefined && readsAs(row, 'retirement_withdrawal'),
+    (row) => !!row.twin && readsAs(row, 'retirement_withdrawal'),
   ),
   'paired with a loan': proven(['transfer', 'borrowing'], (row) => isLoanKind(row.twinKind)),
   'paired with a card': proven(['transfer', 'card_payment'], (row) => row.isOut && row.twinKind === 'card'),
@@ -130,7 +126,6 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
     (row) =>
       !row.isOut &&
       row.kind === 'card' &&
-      row.text.hasOwnWords &&
       !readsAs(row, 'refund') &&
       row.history?.hasBought(row.bank.description) === true,
   ),
@@ -146,12 +141,13 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
   'regular deposit': guessed(['pay', 'regular_deposit'], (row) => {
     const isOwnWords =
       readsAs(row, 'own_savings', 'borrowing', 'bank_transfer') &&
+      row.wording.strength === 'guessed' &&
       row.text.hasOwnWords &&
       isOddSum(row) &&
       !namesAccount(row);
     const isUnknown =
       readsAs(row, 'unknown_sender') || (readsAs(row, 'refund') && !isAtShop(row) && !says(row, 'refund'));
-    return row.history?.sendsRegularly === true && !row.isOut && isGuess(row) && (isUnknown || isOwnWords);
+    return row.history?.sendsRegularly === true && !row.isOut && (isUnknown || isOwnWords);
   }),
   'refund of a purchase': read(
     refund,

@@ -23,9 +23,7 @@ const namesBiller = (row: RowFacts): boolean =>
 export const INCOME_TAX: Rule<RowFacts> = read(['other_income', 'income_tax'], (row) => {
   // A tax office also collects support payments, student loans and, at a till, licence fees.
   if (says(row, 'benefit', 'loan', 'savings')) return false;
-  return says(row, 'incomeTax')
-    ? says(row, 'taxOffice') || !namesTrade(row)
-    : says(row, 'taxOffice') && !isAtShop(row);
+  return says(row, 'incomeTax') ? !namesTrade(row) : says(row, 'taxOffice') && !isAtShop(row);
 });
 
 /** Money out of a checking or savings account, or a wallet. */
@@ -46,9 +44,9 @@ export const MONEY_OUT: Rules<RowFacts> = {
   'broker’s namesake': guessed(
     spendingOn,
     (row) =>
-      isOwnSavings(row) &&
-      couldBeAnothers(row) &&
+      row.text.isNamesake &&
       says(row, 'broker') &&
+      !isBankTransfer(row) &&
       (namesTrade(row) || !isRoundSum(row)),
   ),
   // Brokers issue cards and loans too, whose payments have cents.
@@ -65,7 +63,7 @@ export const MONEY_OUT: Rules<RowFacts> = {
   'pay later': read(spendingOn, (row) => says(row, 'payLater')),
   // "Transfer to Vacation" only names a pot of savings.
   'bill paid by transfer': guessed(spendingOn, (row) => {
-    const isRent = namesTrade(row) && row.text.trade?.categoryId === 'housing';
+    const isRent = row.text.trade?.categoryId === 'housing';
     const isBill = row.text.isKnownName ? namesBiller(row) : isRent || says(row, 'company');
     return isBankTransfer(row) && !namesAccount(row) && isBill;
   }),

@@ -1,10 +1,24 @@
 import { isAtShop, namesTrade, says, type RowFacts } from '../facts/row';
-import { isBankCharge, isBankTransfer, isBetweenPeople, isCardPayment } from '../facts/signs';
+import { isBankCharge, isBetweenPeople } from '../facts/signs';
+import type { Cue } from '../text/lexicon';
 import { INCOME_TAX } from './moneyOut';
 import { always, guessed, proven, read, type Placing, type Rules } from './rule';
 import { loanPayment, refundOf, spendingOn } from './spending';
 
 const PAYMENT_RECEIVED: Placing = ['transfer', 'card_payment_received'];
+
+const PAYMENT_CUES: Cue[] = [
+  'payment',
+  'transfer',
+  'lineOfCredit',
+  'deposit',
+  'bank',
+  'account',
+  'cash',
+  'cheque',
+  'peer',
+  'noise',
+];
 
 const isMerchant = (row: RowFacts): boolean =>
   namesTrade(row) || says(row, 'insurance', 'payLater', 'wallet', 'healthPlan');
@@ -15,7 +29,7 @@ export const CHARGES: Rules<RowFacts> = {
   'income tax by card': INCOME_TAX,
   'invested by card': guessed(
     ['transfer', 'own_savings'],
-    (row) => says(row, 'broker') && !row.text.hasOwnWords && !says(row, 'insurance'),
+    (row) => says(row, 'broker') && !row.text.hasOwnWords,
   ),
   'sent by card': guessed(
     ['other', 'to_person'],
@@ -23,17 +37,14 @@ export const CHARGES: Rules<RowFacts> = {
   ),
   'shop on a card': proven(
     spendingOn,
-    (row) =>
-      isAtShop(row) ||
-      namesTrade(row) ||
-      (row.text.looksLikeShop && !row.text.hasDirection && !says(row, 'lineOfCredit')),
+    (row) => isAtShop(row) || namesTrade(row) || (row.text.looksLikeShop && !row.text.hasDirection),
   ),
   'balance sent back': read(['transfer', 'bank_transfer'], (row) => says(row, 'overpaid')),
   'another card paid': read(
     ['debt', 'unlinked_card'],
     (row) =>
-      isCardPayment(row) &&
       says(row, 'card', 'creditCard', 'issuer') &&
+      !says(row, 'cash') &&
       !says(row, 'lineOfCredit') &&
       (!row.text.hasOwnWords || says(row, 'payment')),
   ),
@@ -60,22 +71,11 @@ export const CREDITS: Rules<RowFacts> = {
   ),
   'refund to a card': read(refundOf, (row) => says(row, 'refund', 'undone', 'purchase')),
   'payment to a card': read(PAYMENT_RECEIVED, (row) => {
-    const isPaid = says(
-      row,
-      'payment',
-      'deposit',
-      'bank',
-      'lineOfCredit',
-      'cash',
-      'cheque',
-      'peer',
-      'account',
-      'noise',
-    );
+    const isPaid = says(row, ...PAYMENT_CUES);
     const isShop =
       (isMerchant(row) && !says(row, 'issuer', 'storeCard')) ||
       (row.text.looksLikeShop && row.text.hasOwnWords);
-    return isBankTransfer(row) || (isPaid && !isShop);
+    return isPaid && !isShop;
   }),
   'shop’s credit': read(refundOf, (row) => isMerchant(row) || row.text.looksLikeShop),
   'unknown credit': guessed((row) => [spendingOn(row)[0], 'default'], always),

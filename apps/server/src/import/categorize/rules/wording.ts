@@ -28,7 +28,7 @@ const reversed = (row: RowFacts): Decision =>
   byDirection({
     ...row,
     isOut: !row.isOut,
-    cues: row.cues.filter((cue) => cue !== 'undone' && cue !== 'refund'),
+    cues: row.cues.filter((cue) => cue !== 'undone'),
   });
 const returnOf = (row: RowFacts): Placing => [reversed(row).categoryId, 'returned_payment'];
 

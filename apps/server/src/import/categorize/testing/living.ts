@@ -7,8 +7,7 @@ import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import { questionsOf } from '@savings-rate/domain/questions/questions';
 import { aLedger, applyEdit } from '@savings-rate/domain/testing/builders';
 import type { AccountRow } from '../facts/row';
-import { wordRow } from '../rules/wording';
-import { placeRows } from '../placeRows';
+import { placeRows } from '../../placeRows';
 import { readHousehold, type LabelledHousehold, type Place } from './householdFile';
 
 export const CATEGORY_OF = { income: 'other_income', spending: 'other', neither: 'transfer' } as const;
@@ -33,22 +32,16 @@ export function truthOf(
   return { incomeCents: 0 - total('income'), spendingCents: total('spending') };
 }
 
-export function addRows(ledger: Ledger, rows: readonly AccountRow[]): void {
+export async function addRows(ledger: Ledger, rows: readonly AccountRow[]): Promise<void> {
   const draft = new Draft(ledger);
-  placeRows(
-    draft,
-    rows.map((row) => wordRow(row, ledger.require('account', row.accountId))),
-    rows,
-  );
+  await placeRows(draft, rows, rows);
   ledger.apply(draft.changes());
 }
 
-export function ledgerOf({ accounts, homeCurrency, rows }: LabelledHousehold): Ledger {
-  const ledger = aLedger({
-    accounts: [...accounts],
-    profile: { homeCurrency: homeCurrency as 'USD' | 'CAD' },
-  });
-  addRows(ledger, rows);
+export async function ledgerOf({ accounts, homeCurrency, rows }: LabelledHousehold): Promise<Ledger> {
+  const profile = { homeCurrency: homeCurrency as 'USD' | 'CAD' };
+  const ledger = aLedger({ accounts: [...accounts], profile });
+  await addRows(ledger, rows);
   return ledger;
 }
 

@@ -1,6 +1,6 @@
 import type { Account, AccountType } from '@savings-rate/domain/records/banking';
 import type { BankRow, Reading } from '@savings-rate/domain/records/transaction';
-import { categorize, type RuledReading } from '../categorize';
+import { categorizer, type RuledReading } from '../categorize';
 import { wordRow } from '../rules/wording';
 import { readHousehold, type LabelledHousehold } from './householdFile';
 
@@ -11,7 +11,7 @@ export function briefly({ guess: { categoryId, reason, doubt } }: Reading): stri
 
 export function categorizeAll({ accounts, rows, rates }: LabelledHousehold): RuledReading[] {
   const worded = rows.map((row) => wordRow(row, accounts.find(({ id }) => id === row.accountId) as Account));
-  return categorize({ accounts, rows: worded, settled: [], rates });
+  return worded.map(categorizer({ accounts, rows: worded, settled: [], rates }));
 }
 
 export function readingsOf(household: string): RuledReading[] {

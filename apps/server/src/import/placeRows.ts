@@ -1,12 +1,13 @@
 import { isSameValue } from '@savings-rate/domain/ledger/change';
 import type { Draft } from '@savings-rate/domain/ledger/draft';
 import { carryLessons, withLesson, type Rereading } from '@savings-rate/domain/transactions/rereading';
-import { categorize } from './categorize';
-import type { AccountRow } from './facts/row';
-import { wordRow, type WordedRow } from './rules/wording';
+import { categorizer } from './categorize/categorize';
+import type { AccountRow } from './categorize/facts/row';
+import { wordRow } from './categorize/rules/wording';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow, Reading, Transaction } from '@savings-rate/domain/records/transaction';
-import { PURCHASE_REASONS } from './rules/spending';
+import { PURCHASE_REASONS } from './categorize/rules/spending';
+import { eachInTurns, mapInTurns } from '../platform/turns';
 
 const sizeOf = ({ amountCents }: BankRow): number => Math.abs(amountCents);
 
@@ -47,50 +48,55 @@ function rereadingOf(row: AccountRow | Transaction, reading: Reading): Rereading
   return { before: row, after: isSameValue(readingIn(row), reading) ? row : { ...row, ...reading } };
 }
 
-function reread(
+async function reread(
   draft: Draft,
-  newRows: readonly WordedRow[],
-  stored: readonly Transaction[],
-  isSettled: (row: Transaction) => boolean,
-): Rereading[] {
-  const [rows, settled]: [WordedRow[], Transaction[]] = [[...newRows], []];
-  for (const row of stored) {
-    if (isSettled(row)) settled.push(row);
-    else rows.push(wordRow(row, draft.require('account', row.accountId)));
-  }
-  const readings = categorize({ accounts: draft.all('account'), rows, settled, rates: draft.ledger.rates });
-  const rereadings = readings.map((reading, index) =>
-    rereadingOf((rows[index] as WordedRow).bank, readingIn(reading)),
-  );
+  rows: readonly AccountRow[],
+  settled: readonly Transaction[],
+): Promise<Rereading[]> {
+  const worded = await mapInTurns(rows, (row) => wordRow(row, draft.require('account', row.accountId)));
+  const readingOf = categorizer({
+    accounts: draft.all('account'),
+    rows: worded,
+    settled,
+    rates: draft.ledger.rates,
+  });
+  const moving = new Set<string | undefined>();
+  const rereadings = await mapInTurns(worded, (row) => {
+    const reading = readingIn(readingOf(row));
+    if (reading.payeeKey && (!row.isOut || reading.twinId)) moving.add(reading.payeeKey);
+    return rereadingOf(row.bank, reading);
+  });
 
   // A guess also changes once its payee sends money, or turns out to be one of the user's accounts.
-  const moving = new Set(
-    rereadings.flatMap(({ after }) => (after.amountCents < 0 || after.twinId ? (after.payeeKey ?? []) : [])),
+  const stale = new Set(settled.filter(({ guess, payeeKey }) => guess.doubt && moving.has(payeeKey)));
+  if (stale.size === 0) return rereadings;
+  return reread(
+    draft,
+    [...rows, ...stale],
+    settled.filter((row) => !stale.has(row)),
   );
-  const isStale = (row: Transaction): boolean =>
-    row.guess.doubt !== undefined && moving.has(row.payeeKey ?? '');
-  return settled.some(isStale)
-    ? reread(draft, newRows, stored, (row) => isSettled(row) && !isStale(row))
-    : rereadings;
 }
 
 /**
  * Puts new rows in the draft, and places again the stored ones that the change may bear on. `changed` are the
  * rows that came, went or were revised.
  */
-export function placeRows(
+export async function placeRows(
   draft: Draft,
-  newRows: readonly WordedRow[],
+  newRows: readonly AccountRow[],
   changed: readonly BankRow[] | 'all',
-): void {
+): Promise<void> {
   const stored = draft.all('transaction');
   const isSettled = changed === 'all' ? () => false : settledAmong(draft, stored, changed);
-  const rereadings = reread(draft, newRows, stored, isSettled);
+  const [rows, settled]: [AccountRow[], Transaction[]] = [[...newRows], []];
+  for (const row of stored) (isSettled(row) ? settled : rows).push(row);
+
+  const rereadings = await reread(draft, rows, settled);
   carryLessons(draft, rereadings);
-  for (const rereading of rereadings) {
+  await eachInTurns(rereadings, (rereading) => {
     const transaction = withLesson(draft, rereading);
     if (transaction !== rereading.before) draft.put('transaction', transaction);
-  }
+  });
   // A second pass, because a row's category can depend on its twin's.
-  for (const { after } of rereadings) draft.putSettled(draft.require('transaction', after.id));
+  await eachInTurns(rereadings, ({ after }) => draft.putSettled(draft.require('transaction', after.id)));
 }
