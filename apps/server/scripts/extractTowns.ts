@@ -35,7 +35,11 @@ for (const { name, country, admin1 } of JSON.parse(readFileSync(source, 'utf8'))
     .map(({ key }) => key)
     .join(' ');
   const [first = ''] = spelled.split(' ');
-  for (const spelling of [spelled, spelled.replace(first, OTHER_SPELLING[first] ?? first)])
+  const spellings = [spelled, spelled.replace(first, OTHER_SPELLING[first] ?? first)];
+  // Some tills cut two letters sooner, and a name of three words often loses its last.
+  if (spelled.includes(' '))
+    spellings.push(spelled.slice(0, TOWN_LENGTH - 2), spelled.split(' ', 2).join(' '));
+  for (const spelling of spellings)
     towns.set(region, (towns.get(region) ?? new Set()).add(spelling.slice(0, TOWN_LENGTH).trim()));
 }
 const lines = [...towns.keys()].sort().map((region) => {

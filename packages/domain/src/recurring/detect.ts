@@ -26,6 +26,8 @@ const CADENCES: readonly Cadence[] = ['weekly', 'monthly', 'yearly'];
 const SURROUNDING_DAYS: Readonly<Record<Cadence, number>> = { weekly: 56, monthly: 92, yearly: 366 };
 /** More charges than this in one week make a crowd, in which only an exact price can mark a subscription. */
 const CROWD = 10;
+/** Five years of a daily habit. Looking further back would hold up everyone else's requests. */
+const MOST_CHARGES = 2000;
 const MOST_AT_ONE_PRICE = 4;
 /** Habits here fall into a rhythm by chance, so a run must be nearly all that the payee charges. */
 const EVERYDAY: ReadonlySet<CategoryId> = new Set(['groceries', 'dining', 'coffee']);
@@ -129,7 +131,7 @@ function believable(candidates: readonly Run[], pool: Pool, cadence: Cadence): R
 export function detectSeries(transactions: readonly Transaction[]): Series[] {
   const found: Series[] = [];
   if (transactions.length < FEWEST_CHARGES) return found;
-  let pool = poolOf(chargesOf(transactions));
+  let pool = poolOf(chargesOf(transactions).slice(-MOST_CHARGES));
   for (const cadence of CADENCES) {
     const runs = believable(candidatesIn(pool, cadence), pool, cadence);
     found.push(...runs.map((run) => ({ cadence, run })));

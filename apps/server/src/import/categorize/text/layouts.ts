@@ -8,7 +8,7 @@ const LAYOUTS: readonly [RegExp, string][] = [
   // Chase and the sender's bank: "Zelle payment from JO DOE BACqwertyuio"
   [/^(zelle .+) (?:BAC|COF|CTI|JPM|PNC|TDP|USB|WFC)\w{9}$/i, '$1'],
   // Bank of America: "Zelle Transfer Conf# 0; DOE, JO"
-  [/^(zelle .+; )([^,]+), ([^,]+)$/i, '$1$3 $2'],
+  [/(conf# 0; )([^,]+), ([^,]+)$/i, '$1$3 $2'],
   // RBC ends with six characters, never I or O. They may be a surname while the name is short and they read as one.
   [
     /^(E-TRANSFER (?:SENT|REQUEST FULFILLED))(?! TO ) (\S+ .+ |\S{10,} |.*(?=\S*(?:\d|[^AEUYH ]{3}|[JQVXZ][^AEUY ])\S*$))\b[^\WIO]{6}$/,
@@ -20,10 +20,14 @@ const LAYOUTS: readonly [RegExp, string][] = [
     /^((?:venmo|paypal|cash app|apple cash) [a-z ]+ (?:(?:\d{4,6} +\S*|XXXX|#)\d{3}\w*|\d{4,6} +.+?(?= +\S+ (?:\w )?\S+$))) +(?=\D+$)/i,
     '$1 INDN:',
   ],
+  // "H&M0257"
+  [/(?<=&[A-Z])(?=\d)/, ' '],
   // "ONLINE TRANSFER TO DOE J EVERYDAY CHECKING"
   [/^(\w+ transfer (?:to|from) [a-z-]{2,} [a-z]) (?=\w{3})/i, '$1; '],
   // Credit unions: "ZORBEX TYPE: PAYROLL CO: ZORBEX NAME: JO DOE"
   [/( CO: .*) NAME:/, '$1 INDN:'],
+  // The company's name once more as the kind of row: "OAK CITY OAK CITY 260314"
+  [/^(\S.{3,15}) \1(?= (\d|#|XXXX))/, '$1'],
   // "WT FED#0 A BANK /ORG=JO DOE", "WIRE TRANSFER VIA: A BANK A/C: JO DOE"
   [/ \/(?:org|bnf)=| a\/c: /i, ' BNF:'],
 ];

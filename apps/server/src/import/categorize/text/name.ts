@@ -22,12 +22,12 @@ function comesBeforeName(pieces: readonly Piece[], index: number): boolean {
   const next = pieces[index + 1];
   if (!piece) return false;
   const { role, processor, name, source, category, isAmbiguous } = piece.meaning ?? {};
+  const isMark = processor || ((!name || isAmbiguous) && piece.key.length <= LONGEST_PROCESSOR_MARK);
+  if (isMark && role !== 'wording' && next?.gap.includes('*')) return true;
   // "5th Avenue Deli" and "WPCHRG.COM" only look like codes.
   if (piece.isCode) return !next || !(NAME_WITH_DIGITS.test(piece.key) || isDomain(next));
   // After a processor's mark, even a bank's word is the merchant's name.
   if (role === 'wording') return !(piece.gap.includes('*') && pieces[index - 1]?.meaning?.processor);
-  const isMark = processor || ((!name || isAmbiguous) && piece.key.length <= LONGEST_PROCESSOR_MARK);
-  if (isMark && next?.gap.includes('*')) return true;
   if (role === 'link') return index > 0 || !next || piece.key === 'TO' || piece.key === 'FROM';
   if (!next) return role === 'leadIn' && !piece.meaning?.cues.length;
   if (processor && processor !== 'leisure' && !source && (!name || !isWording(next))) return true;

@@ -49,7 +49,8 @@ export interface Text {
 
 /** No bank says anything useful later than this. */
 const LONGEST_READ = 240;
-const DATE_OR_REFERENCE = /\d\d\/\d\d|\b[a-z]*\d+[a-z]+\d\w*|\d{4,}|(?<=# ?)\d+/gi;
+const DATE_OR_REFERENCE =
+  /\d\d\/\d\d|\b[a-z]*\d+[a-z]+\d\w*|\d{4,}|(?<=# ?)\d+|(?<=\w\*)(?=\w{5})[a-z]{0,4}\d[a-z]\w*/gi;
 const GIVEN_NAMES = keysOf(people.givenNames);
 const POT_NAMES = keysOf(people.potNames);
 
@@ -207,8 +208,12 @@ function parse(description: string): Text {
 const texts = new LRUCache<string, Text>({ max: 20_000 });
 
 function readOnce(description: string): Text {
-  let text = texts.get(description);
-  if (!text) texts.set(description, (text = parse(inCommonLayout(description))));
+  const known = texts.get(description);
+  if (known) return known;
+  // Texts that differ only in a reference of letters come to one layout, which the line break keeps apart.
+  const laidOut = inCommonLayout(description);
+  const text = texts.get(`\n${laidOut}`) ?? parse(laidOut);
+  texts.set(description, text).set(`\n${laidOut}`, text);
   return text;
 }
 
