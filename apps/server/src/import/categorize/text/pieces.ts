@@ -11,7 +11,12 @@ export interface Piece extends Word {
   fit: Fit;
 }
 
-type Match = { meaning: Meaning; fit: Fit; last: number; rank: number };
+interface Match {
+  meaning: Meaning;
+  fit: Fit;
+  last: number;
+  rank: number;
+}
 
 /** The fewest letters that it takes to recognise a phrase that is not whole, and the least share of it. */
 const TOLERANCE: Record<'brand' | 'cue' | 'name' | 'trade' | 'leaning', Partial<Record<Fit, number[]>>> = {

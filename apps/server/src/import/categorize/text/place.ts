@@ -3,7 +3,7 @@ import places from '../knowledge/places.json';
 import towns from '../knowledge/towns.generated.json';
 
 import type { Piece } from './pieces';
-import { keysOf, lazily, type Word } from './words';
+import { keysOf, lazily, wordsOf, type Word } from './words';
 
 const REGIONS = keysOf(places.regions);
 const WORDLIKE_REGIONS = keysOf(places.wordlikeRegions);
@@ -11,36 +11,50 @@ const LINKS = keysOf(grammar.links);
 const TRAILERS = keysOf(places.trailers);
 /** Card networks cut a town's name here. */
 export const TOWN_LENGTH = 13;
-const MOST_TOWN_WORDS = 4;
 
 const TOWNS = new Map(Object.entries(towns).map(([region, list]) => [region, lazily(() => new Set(list))]));
 
-/** Where "QUARTZ HILL CA" and what follows it begins: at the region, when the town is unknown. */
+/** The index of the state or province that ends a description, or -1. */
+function findRegion(words: readonly Word[]): number {
+  const at = words.findLastIndex(({ key, isCode }) => !isCode && !TRAILERS.has(key));
+  return at > 0 && REGIONS.has(words[at]?.key ?? '') && !LINKS.has(words[at - 1]?.key ?? '') ? at : -1;
+}
+
+/** Puts one code and region for a known town and its store's number, so that a shop reads alike everywhere. */
+export function withAnyTown(description: string): string {
+  const words = wordsOf(description);
+  const at = findRegion(words);
+  const known = TOWNS.get(words[at]?.key ?? '')?.();
+  let start: number | undefined;
+  let town = '';
+  for (
+    let from = at - 1;
+    from > 0 && town.length - (words[at - 1]?.key.length ?? 0) < TOWN_LENGTH;
+    from -= 1
+  ) {
+    town = `${words[from]?.key} ${town}`;
+    if (known?.has(town.slice(0, TOWN_LENGTH).trimEnd())) start = words[from]?.start;
+  }
+  return start === undefined
+    ? description
+    : `${description.slice(0, start).replace(/ ?([#*] ?0000)? *$/, '')} 0 CA`;
+}
+
+/** Where the region begins, and whether a code stands for the town, as an online shop's telephone does. */
 export function findPlace(
   description: string,
   words: readonly Word[],
 ): { at: number; hasTown: boolean } | undefined {
-  const at = words.findLastIndex(({ key, isCode }) => !isCode && !TRAILERS.has(key));
-  const region = words[at];
-  const before = words[at - 1];
-  if (!region || !before || !REGIONS.has(region.key) || LINKS.has(before.key)) return undefined;
-  for (let from = Math.max(at - MOST_TOWN_WORDS, 1); from < at; from += 1) {
-    if (before.start - (words[from]?.start ?? 0) >= TOWN_LENGTH) continue;
-    const town = words
-      .slice(from, at)
-      .map(({ key }) => key)
-      .join(' ');
-    if (TOWNS.get(region.key)?.().has(town.slice(0, TOWN_LENGTH))) return { at: from, hasTown: true };
-  }
-  // An online shop gives a telephone number or a web address for its town.
+  const at = findRegion(words);
+  if (at < 0) return undefined;
+  const region = words[at] as Word;
+  const before = words[at - 1] as Word;
   const isAddress =
     before.isCode || before.gap === '.' || region.gap.startsWith('.') || words.at(-2)?.key === 'CARD';
-  if (
+  const isWord =
     WORDLIKE_REGIONS.has(region.key) &&
-    (!isAddress || /^(ID[:#]|ON \d)/i.test(description.slice(region.start)))
-  )
-    return undefined;
-  return { at, hasTown: before.isCode };
+    (!isAddress || /^(ID[:#]|ON \d)/i.test(description.slice(region.start)));
+  return isWord ? undefined : { at, hasTown: before.isCode };
 }
 
 /** Takes off the end a town that no list holds, when a region followed it, or a large city. */

@@ -5,7 +5,7 @@ import { inCommonLayout } from './layouts';
 import type { Cue } from './lexicon';
 import { findNameStart, nameIn, readable } from './name';
 import { hasCue, piecesOf, type Piece } from './pieces';
-import { findPlace, withoutTown } from './place';
+import { findPlace, withAnyTown, withoutTown } from './place';
 import { findTrade, STRENGTH, tradeOfShape, type Trade } from './trade';
 import { keyOf, keysOf, wordsOf } from './words';
 
@@ -49,8 +49,9 @@ export interface Text {
 
 /** No bank says anything useful later than this. */
 const LONGEST_READ = 240;
+const CACHED_TEXTS = 20_000;
 const DATE_OR_REFERENCE =
-  /\d\d\/\d\d|\b[a-z]*\d+[a-z]+\d\w*|\d{4,}|(?<=# ?)\d+|(?<=\w\*)(?=\w{5})[a-z]{0,4}\d[a-z]\w*/gi;
+  /\d\d\/\d\d|\b[a-z]*\d+[a-z]+\d\w*|\d{4,}|(?<=# ?)\d+|(?<=\w\*)(?=\w{5})[a-z]{0,4}\d\w*/gi;
 const GIVEN_NAMES = keysOf(people.givenNames);
 const POT_NAMES = keysOf(people.potNames);
 
@@ -102,7 +103,12 @@ function hasOneMoneyWord(pieces: readonly Piece[]): boolean {
   return found.length === 1 && (only?.fit !== 'whole' || !/[ -]/.test(only.meaning?.spelling ?? ''));
 }
 
-type Parts = { pieces: Piece[]; start: number; holder: Piece[]; hasPlace: boolean };
+interface Parts {
+  pieces: Piece[];
+  start: number;
+  holder: Piece[];
+  hasPlace: boolean;
+}
 
 /** A description's pieces, with the account's holder set apart and without its town. */
 function partsOf(description: string): Parts {
@@ -205,15 +211,16 @@ function parse(description: string): Text {
   };
 }
 
-const texts = new LRUCache<string, Text>({ max: 20_000 });
+const byDescription = new LRUCache<string, Text>({ max: CACHED_TEXTS });
+const byLayout = new LRUCache<string, Text>({ max: CACHED_TEXTS });
 
 function readOnce(description: string): Text {
-  const known = texts.get(description);
-  if (known) return known;
-  // Texts that differ only in a reference of letters come to one layout, which the line break keeps apart.
-  const laidOut = inCommonLayout(description);
-  const text = texts.get(`\n${laidOut}`) ?? parse(laidOut);
-  texts.set(description, text).set(`\n${laidOut}`, text);
+  let text = byDescription.get(description);
+  if (text) return text;
+  const laidOut = withAnyTown(inCommonLayout(description));
+  text = byLayout.get(laidOut);
+  if (!text) byLayout.set(laidOut, (text = parse(laidOut)));
+  byDescription.set(description, text);
   return text;
 }
 

@@ -17,6 +17,7 @@ const CODE = /\d|XXX|^[^AEIOUY]{6,}$/;
 /** The form in which text is compared: capitals and digits, with no accents. */
 export function keyOf(text: string): string {
   const upper = text.toUpperCase();
+  if (/^[A-Z\d]*$/.test(upper)) return upper;
   if (/^[ -~]*$/.test(upper)) return upper.replace(/[^A-Z\d]/g, '');
   return upper
     .normalize('NFD')
