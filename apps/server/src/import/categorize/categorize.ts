@@ -22,7 +22,7 @@ function isLikelySpent(row: Facts, { reason }: Decision): boolean {
   const isPlain = PURCHASE_REASONS.has(reason) || reason === 'to_person' || reason === 'cheque';
   const isHabit = !isOddSum(row) && !says(row, 'tax', 'wallet') && isRepeated(row);
   const isHinted = says(row, 'transfer', 'broker', 'savings', 'maybeSavings', 'likelySavings');
-  return row.isOut && isPlain && !isHabit && !isHinted && !row.history?.sendsMoney && !row.possibleTwin;
+  return isPlain && row.isOut && !isHabit && !isHinted && !row.history?.sendsMoney && !row.possibleTwin;
 }
 
 /** A payment that came back cancels out, so there is nothing to ask. */

@@ -82,6 +82,9 @@ describe('a payee’s key', () => {
 
   it.each([
     ['-Zelle to Jo Doe', '-Zelle to Sam Doe'],
+    ['-ZORBEX TRANSFER', '-QUUXLY TRANSFER'],
+    ['-Transfer to Chase', '-Transfer to Tangerine'],
+    ['-TRANSFER CHK XXXX2222', '-TRANSFER CHK XXXX3333'],
     ['-PAYPAL *ZORBEX', '-PAYPAL *QUUXLY'],
     ['-CAPITAL ONE CRCARDPMT', '-CAPITAL ONE TRANSFER'],
     ['-Transfer to CHK ...2222', '-Transfer to CHK ...3333'],
@@ -92,6 +95,7 @@ describe('a payee’s key', () => {
 
   it.each([
     '-CHEQUE 104',
+    '-USAA FUNDS TRANSFER DB',
     '-SEND E-TFR ***x7k',
     '-Interac e-Transfer® Out',
     '+MOBILE DEPOSIT',

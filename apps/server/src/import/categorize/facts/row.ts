@@ -33,7 +33,7 @@ export function rowFactsOf(bank: AccountRow, account: Account): RowFacts {
   const text = readDescription(bank.description.slice(prefix?.[0].length));
   const typeCue = cueOfBankType(prefix?.[1] ?? bank.bankType ?? '');
   const isOutranked = LOOSE_TYPES.has(typeCue) && (namesTrade({ text }) || text.cues.includes('purchase'));
-  const cues = typeCue && !isOutranked ? [...text.cues, typeCue] : text.cues;
+  const cues = !typeCue || isOutranked ? text.cues : [...text.cues, typeCue];
   const { date, amountCents } = bank;
   return {
     bank,

@@ -4,7 +4,7 @@ import { isAtShop, namesTrade, says, type RowFacts } from './row';
 
 /** Zelle, an e-Transfer, a wire or a wallet, unless the wallet only carried a purchase. */
 export function isBetweenPeople(row: RowFacts): boolean {
-  return says(row, 'peer', 'remitter') || (says(row, 'wallet') && !row.text.isKnownName && !namesTrade(row));
+  return says(row, 'peer', 'remitter') || (says(row, 'wallet') && !row.text.isKnownName);
 }
 
 /** A bank's fee or interest, where "Condo Fees" is a merchant's. */
@@ -43,8 +43,8 @@ export function isOwnSavings(row: RowFacts): boolean {
 
 /** A word of money may be only part of a name, as in "Oak Investments", or name another's account: "Doe J Savings". */
 export function couldBeAnothers(row: RowFacts): boolean {
-  const { hasLoneMoneyWord, isPerson, hasOwnWords, nameKeys } = row.text;
-  const hasInitial = hasOwnWords && nameKeys.slice(1).some(({ length }) => length === 1);
+  const { hasLoneMoneyWord, isPerson, nameKeys } = row.text;
+  const hasInitial = nameKeys.slice(1).some(({ length }) => length === 1);
   return isBankTransfer(row) ? isPerson || hasInitial : hasLoneMoneyWord;
 }
 
