@@ -1,4 +1,4 @@
-import { truncateSync, writeFileSync } from 'node:fs';
+import { truncateSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { MAX_FILE_BYTES } from '../apps/server/src/import/formats/statement';
@@ -7,7 +7,7 @@ import { scratchFolder } from '../apps/server/src/testing/scratch';
 import { startTestServer } from '../apps/server/src/testing/testServer';
 import { axeViolations } from './support/axe';
 import { openApp, see } from './support/browser';
-import { CARD_FILE, chooseFiles } from './support/linkPage';
+import { CARD_FILE, CHECKING_FILE, chooseFiles } from './support/linkPage';
 import { press } from './support/press';
 
 const unclearSigns = (month: string) => ({
@@ -77,4 +77,55 @@ test('refuses files that are too large without sending them, and takes the next'
   expect(sent).toEqual([]);
   await chooseFiles(page, [CARD_FILE]);
   await see(page, 'Does this look right?');
+});
+
+test('reads a picked file once, so that it is added though it has changed since', async () => {
+  const { amounts, page } = await opened();
+  const path = join(scratchFolder(), 'card.csv');
+  writeFileSync(path, CARD_FILE.text);
+  await page.locator('input[type=file]').setInputFiles(path);
+  await see(page, 'Does this look right?');
+  utimesSync(path, 1, 1);
+  await press(page, 'Add 3 transactions');
+  await see(page, 'All done');
+  expect(await amounts()).toHaveLength(3);
+});
+
+test('names a refused file, goes on with the others, and puts Add after every choice', async () => {
+  const { amounts, page } = await opened();
+  await chooseFiles(page, [CHECKING_FILE, { name: 'scan.pdf', text: '%PDF-1.7' }, CARD_FILE]);
+  await see(page, /^scan\.pdf: /);
+  const add = page.getByRole('button', { name: 'Add 6 transactions' });
+  expect((await add.boundingBox())!.y).toBeGreaterThan(
+    (await page.getByLabel('Type').last().boundingBox())!.y,
+  );
+  await add.click();
+  await see(page, 'All done');
+  expect(await amounts()).toHaveLength(6);
+});
+
+test('lists the rows that it will skip, and swaps money in and out', async () => {
+  const { user, page } = await opened();
+  await user.upload('a.csv', CARD_FILE.text, { accountName: 'Visa' });
+  await chooseFiles(page, [CARD_FILE]);
+  await page.getByText('Already here, so skipped: 3').click();
+  expect(await page.locator('details li').count()).toBe(3);
+  expect(await axeViolations(page)).toEqual([]);
+  await press(page, 'Cancel');
+  await chooseFiles(page, [CHECKING_FILE]);
+  await press(page, 'Swap money in and out');
+  await see(page, '+$3,000.00');
+});
+
+test('asks which of two cards a file continues', async () => {
+  const { user, page } = await opened();
+  await user.upload('a.csv', CARD_FILE.text, { accountName: 'Visa' });
+  await user.upload('b.csv', CARD_FILE.text, { accountName: 'Travel' });
+  await chooseFiles(page, [{ name: 'next.csv', text: CARD_FILE.text.replace(/\b10\//g, '11/') }]);
+  await see(page, 'Which account is this file from?');
+  expect(await axeViolations(page)).toEqual([]);
+  await press(page, 'Travel');
+  await press(page, 'Add 3 transactions');
+  await see(page, 'All done');
+  expect((await user.sync()).all('account').find(({ files }) => files?.length === 2)?.name).toBe('Travel');
 });

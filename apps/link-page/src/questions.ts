@@ -11,16 +11,18 @@ export type PreviewQuestion = Exclude<Question, { field: 'accountName' }>;
 
 function partsOf(question: PreviewQuestion, answer: (choice: Choice) => void): Child[] {
   const why = muted(t('askedOnce', question.fileName));
+  const label = 'label' in question && el('h2', {}, question.label);
   const named = (choice: Choice, name: string): Child =>
     rowButton('', () => answer(choice), el('span', { className: 'lines' }, name));
   if (question.field === 'accountType') {
     const types = ACCOUNT_TYPES.map((accountType) => named({ accountType }, t(accountType)));
-    return [title(t('typeQuestion')), why, rowList(question.rows), ...types];
+    return [title(t('typeQuestion')), why, label, rowList(question.rows), ...types];
   }
   if (question.field === 'accountId') {
     return [
       title(t('accountQuestion')),
       muted(t('doesNotSay', question.fileName)),
+      label,
       rowList(question.rows),
       ...question.candidates.map((account) => named({ accountId: account.id }, accountLabel(account))),
       named({ accountId: NEW_ACCOUNT }, t('newAccount')),

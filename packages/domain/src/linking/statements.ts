@@ -128,8 +128,9 @@ export type Question = Asked &
         /** Amounts carry the sign that the file wrote. */
         examples: SignExample[];
       }
-    | { field: 'accountType'; rows: SampleRow[] }
-    | { field: 'accountId'; rows: SampleRow[]; candidates: AccountSummary[] }
+    // `label` is the account's name in the file.
+    | { field: 'accountType'; label?: string; rows: SampleRow[] }
+    | { field: 'accountId'; label?: string; rows: SampleRow[]; candidates: AccountSummary[] }
     // Never asked by a preview, which suggests an account instead.
     | { field: 'accountName' }
   );

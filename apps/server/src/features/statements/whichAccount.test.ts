@@ -162,3 +162,19 @@ describe('a preview', () => {
     expect(await accounts()).toMatchObject([{ name: 'Sapphire Card', type: 'credit' }]);
   });
 });
+
+test('a card that was stored as checking is continued, not doubled', async () => {
+  const { add, accept } = await start();
+  const month = (at) => csv(`2026-${at}-13,ALDI,-5.00`, `2026-${at}-20,PAYMENT - THANK YOU,5.00`);
+  const [{ account }] = await add(month(10), NAMED);
+  expect(await accept(month(11))).toMatchObject([{ account: { id: account.id } }]);
+});
+
+test('other digits in the file’s name make the only account of a layout a question', async () => {
+  const { send, accept } = await start();
+  const file = (name, at) => new File([csv(`2026-${at}-13,ATM,-5.00`)], name);
+  await accept(file('Chase7733_Activity.csv', 10));
+  expect((await send(file('Chase1204_Activity.csv', 11), { preview: true })).body.question.field).toBe(
+    'accountId',
+  );
+});

@@ -116,7 +116,7 @@ export class AccountImport {
     return this.history.files.findLast(({ answers }) => layout in answers)?.answers[layout];
   }
 
-  currencyOf({ currency }: FileRow): string {
+  currencyOf({ currency }: Pick<FileRow, 'currency'>): string {
     return currency === undefined || currency === this.history.statedCurrency
       ? this.account.currency
       : currency;

@@ -5,7 +5,8 @@ import { POSTING_DAYS } from '../duplicates/matching';
 import { spanOf, type FileRow, type Statement } from '../formats/statement';
 import type { FileFacts, RowSpan, Stretch } from './importHistory';
 
-export const postingDayOf = ({ date, postedDate }: FileRow): Day => postedDate ?? date;
+export const sourceOf = ({ hints }: Statement): string | undefined => hints.app ?? hints.bank;
+const postingDayOf = ({ date, postedDate }: FileRow): Day => postedDate ?? date;
 
 export function rowSpanOf(rows: readonly FileRow[]): RowSpan | undefined {
   const span = spanOf(rows);
@@ -82,7 +83,7 @@ export function factsOf(statement: Statement, given: Given): FileFacts {
     ...given,
     dates: span ? { from: span.from, to: span.to } : period,
     rowCount: rows.length,
-    source: hints.app ?? hints.bank,
+    source: sourceOf(statement),
     isFromApp: hints.app === undefined ? undefined : true,
     spans: span ? [span] : [],
     stretches: stretchesOf(statement),

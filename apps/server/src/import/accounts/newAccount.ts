@@ -3,7 +3,7 @@ import { fold, localized, type Localized } from '@savings-rate/domain/common/loc
 import { NEW_ACCOUNT, type AccountSummary } from '@savings-rate/domain/linking/statements';
 import type { AccountType } from '@savings-rate/domain/records/banking';
 import type { Profile } from '@savings-rate/domain/records/user';
-import type { Clues } from './target';
+import type { Clues } from './accountEvidence';
 
 const TYPE_NAMES: Readonly<Record<AccountType, Localized>> = {
   checking: localized('checking', 'compte chèques'),

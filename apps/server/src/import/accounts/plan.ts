@@ -12,6 +12,7 @@ import { newId } from '../../platform/ids';
 import { withAnswers, type Answered } from '../formats/answers';
 import type { ReadFile } from '../formats/readFiles';
 import { spanOf, type Statement } from '../formats/statement';
+import type { Clues } from './accountEvidence';
 import { AccountImport } from './accountImport';
 import { debitsLike, typeShownBy } from './accountType';
 import { factsOf } from './fileFacts';
@@ -20,7 +21,7 @@ import { NO_HISTORY } from './importHistory';
 import { newAccountFor } from './newAccount';
 import { Unanswered } from './questions';
 import { accountSummaryOf, figuresOf, newestOf } from './summary';
-import { candidatesFor, targetOf, type Clues, type Target } from './target';
+import { candidatesFor, targetOf, type Target } from './target';
 
 export interface Upload {
   files: readonly ReadFile[];
@@ -118,11 +119,12 @@ function newImport({ name, type, currency }: AccountSummary, { key, statement }:
 function askAboutAccount({ ledger, today }: Setting, clues: Clues, { into, askBetween }: Target): void {
   const { key, fileName, statement, choice, type, isPreview } = clues;
   if (into || !isPreview || (type && !askBetween)) return;
+  const { label } = statement;
   const shown = withAnswers(statement, choice, { today }).rows;
   const rows = newestOf(shown, statement.currency ?? statement.hints.currency ?? ledger.profile.homeCurrency);
-  if (!askBetween) throw new Unanswered({ key, fileName, field: 'accountType', rows });
+  if (!askBetween) throw new Unanswered({ key, fileName, field: 'accountType', label, rows });
   const candidates = askBetween.map((own) => accountSummaryOf(own));
-  throw new Unanswered({ key, fileName, field: 'accountId', rows, candidates });
+  throw new Unanswered({ key, fileName, field: 'accountId', label, rows, candidates });
 }
 
 /** The statement with no doubt left, by the user's answers now or earlier. */
