@@ -64,3 +64,16 @@ test('linking says that it needs a connection', async () => {
   await press(page, 'Link an account');
   await see(page, 'Linking needs a connection');
 });
+
+test('an account is renamed, and its type changed', async () => {
+  const { page, user } = await openWithTwoAccounts({ path: '/app/accounts' });
+  await press(page, /^Travel card/);
+  await press(page, 'Edit this account');
+  await page.getByLabel('Account name').fill('Holidays');
+  await page.getByRole('radio', { name: 'Savings' }).click();
+  await press(page, 'Save');
+  await see(page, 'Savings ••4242');
+  await expect
+    .poll(async () => (await user.sync()).require('account', 'card'))
+    .toMatchObject({ name: 'Holidays', type: 'savings' });
+});

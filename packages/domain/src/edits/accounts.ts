@@ -6,7 +6,8 @@ import { currencyField, idField } from '../records/fields';
 import { isFromFiles } from '../records/providers';
 import { defineEdit, given } from './define';
 
-export const accountNameField = z.string().trim().min(1).max(100);
+export const MAX_ACCOUNT_NAME_LENGTH = 100;
+export const accountNameField = z.string().trim().min(1).max(MAX_ACCOUNT_NAME_LENGTH);
 
 /** The amounts stay as they are: it was their currency that was wrong. */
 function changeCurrency(draft: Draft, account: Account, currency: string): void {

@@ -91,3 +91,8 @@ test('the next download starts before what had yet to post', async () => {
     'Transaction Date,Post Date,Description,Amount\n2026-03-13,2026-03-16,ALDI,-5.00\n2026-03-19,2026-03-20,LIDL,-6.00';
   expect((await accountAfter(card)).dataUpTo).toBe('2026-03-17');
 });
+
+test('a client who pays now and then is never due', async () => {
+  const paid = ['2026-01-13', '2026-03-09', '2026-04-06'].map((day) => `${day},LUMEN STUDIO,450.00`);
+  expect((await accountAfter(csv(...paid))).days).toEqual(['01-01 04-30']);
+});

@@ -25,11 +25,10 @@ function stepOf(days: readonly number[], { description }: BankRow): number | und
   if (intervals.length === 0) return isPay(description) || RENT.test(description) ? MONTH_DAYS : undefined;
   const errorOf = (step: number): number =>
     Math.max(...intervals.map((days) => Math.abs(days - Math.max(Math.round(days / step), 1) * step)));
-  const [best] = STEPS_IN_DAYS.filter(
-    (step) =>
-      errorOf(step) <= Math.min(step / 5, SLACK_DAYS + 1) && Math.min(...intervals) <= 2 * step + SLACK_DAYS,
-  );
-  return best;
+  // Two months' rent on either side of a gap shows its step. A shorter step must have been seen.
+  const isSeen = (step: number): boolean =>
+    Math.min(...intervals) <= (step === MONTH_DAYS ? 2 * step : step) + SLACK_DAYS;
+  return STEPS_IN_DAYS.find((step) => isSeen(step) && errorOf(step) <= Math.min(step / 5, SLACK_DAYS + 1));
 }
 
 /** Whether regular pay or rent among an account's rows should have come on days that no file lists. */

@@ -11,6 +11,7 @@ const TYPE_NAMES: Readonly<Record<AccountType, Localized>> = {
   credit: localized('credit card', 'carte de crédit'),
   other: localized('account', 'compte'),
 };
+const WALLETS = ['PayPal', 'Venmo', 'Cash App'];
 const FRENCH_BANK_NAMES: Readonly<Record<string, string>> = {
   'National Bank': 'Banque Nationale',
   'EQ Bank': 'Banque EQ',
@@ -26,7 +27,7 @@ function suggestedName({ statement }: Clues, type: AccountType, { locale }: Prof
     hints: { bank = '' },
     number,
   } = statement;
-  const typeName = TYPE_NAMES[type][locale];
+  const typeName = WALLETS.includes(bank) ? '' : TYPE_NAMES[type][locale];
   const words = locale === 'en' ? [bank, typeName] : [typeName, FRENCH_BANK_NAMES[bank] ?? bank];
   return label ?? capitalize([...words, number?.code].filter(Boolean).join(' '));
 }

@@ -1,4 +1,4 @@
-import { accountNameField } from '@savings-rate/domain/edits/accounts';
+import { accountNameField, MAX_ACCOUNT_NAME_LENGTH } from '@savings-rate/domain/edits/accounts';
 import { ACCOUNT_TYPES, type Account } from '@savings-rate/domain/records/banking';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
@@ -42,7 +42,7 @@ export function AccountForm({ account, fromFiles, onClose }: AccountFormProps): 
       <TextField
         label={t('name')}
         value={name}
-        maxLength={accountNameField.maxLength ?? undefined}
+        maxLength={MAX_ACCOUNT_NAME_LENGTH}
         error={isNamed ? undefined : t('nameMissing')}
         onChangeText={setName}
         onSubmitEditing={save}

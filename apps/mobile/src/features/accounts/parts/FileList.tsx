@@ -56,7 +56,7 @@ export function MissingDays({ account }: { account: Account }): ReactNode {
     const cents = balanceJumps?.find((jump) => jump.from === gap.from)?.cents;
     const amount = cents && format.money(Math.abs(cents), { currency });
     return (
-      <Text key={gap.from} variant="caption" tone="bad">
+      <Text key={gap.from} variant="caption" tone="bad" className="pb-2">
         {t('missing', { days: days(gap) })}{' '}
         {amount ? t(cents > 0 ? 'balanceFell' : 'balanceRose', { amount }) : null}
       </Text>
