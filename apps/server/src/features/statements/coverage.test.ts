@@ -93,6 +93,8 @@ test('the next download starts before what had yet to post', async () => {
 });
 
 test('a client who pays now and then is never due', async () => {
-  const paid = ['2026-01-13', '2026-03-09', '2026-04-06'].map((day) => `${day},LUMEN STUDIO,450.00`);
+  const paid = ['2026-01-13', '2026-03-09', '2026-04-06'].map(
+    (day) => `${day},LUMEN STUDIO DIRECT DEPOSIT,450.00`,
+  );
   expect((await accountAfter(csv(...paid))).days).toEqual(['01-01 04-30']);
 });
