@@ -52,6 +52,8 @@ describe('a payee', () => {
     ['-OAK CITY OAK CITY 260314 3133 JO DOE', 'Oak City'],
     ['-H&M0257', 'H&M'],
     ['-A1 to B2', 'A1 to B2'],
+    ['-1212 SANTA MONICA CA', '1212'],
+    ['-12 SOUTH HOUSTON HUMBLE TX', 'South Houston'],
     ['-5TH AVENUE DELI', '5th Avenue Deli'],
     ['-ZRBXQ.COM/CHARGE 8775550100 CA', 'Zrbxq'],
     ['+PAYMENT - THANK YOU', 'Payment - Thank You'],

@@ -43,10 +43,11 @@ export function labelOf(description: string, pieces: readonly Piece[], accounts:
       piece.meaning?.cues[0] !== 'noise' && !hasCue(piece, 'holder') && piece.key !== pieces[at - 1]?.key
     );
   });
-  const kept = (telling.some(({ meaning }) => meaning?.role !== 'link') ? telling : pieces).slice(
-    0,
-    MOST_LABEL_PIECES,
-  );
+  const kept = (
+    telling.some(({ meaning }) => meaning?.role !== 'link')
+      ? telling
+      : pieces.filter(({ key }) => key !== '0')
+  ).slice(0, MOST_LABEL_PIECES);
   while (kept.length > 1 && kept.at(-1)?.meaning?.role === 'link') kept.pop();
   const words = kept.map((piece) => {
     const gap = /^['’]$/.test(piece.gap) ? '’' : ' ';

@@ -27,12 +27,9 @@ export function withAnyTown(description: string): string {
   const known = TOWNS.get(words[at]?.key ?? '')?.();
   let start: number | undefined;
   let town = '';
-  for (
-    let from = at - 1;
-    from > 0 && town.length - (words[at - 1]?.key.length ?? 0) < TOWN_LENGTH;
-    from -= 1
-  ) {
+  for (let from = at - 1; from > 0; from -= 1) {
     town = `${words[from]?.key} ${town}`;
+    if (town.trimEnd().lastIndexOf(' ') >= TOWN_LENGTH) break;
     if (known?.has(town.slice(0, TOWN_LENGTH).trimEnd())) start = words[from]?.start;
   }
   return start === undefined
