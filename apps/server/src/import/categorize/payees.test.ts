@@ -84,6 +84,7 @@ describe('a payee’s key', () => {
 
   it.each([
     ['-Zelle to Jo Doe', '-Zelle to Sam Doe'],
+    ['-AMEX TRANSFER', '-DISCOVER TRANSFER'],
     ['-ZORBEX TRANSFER', '-QUUXLY TRANSFER'],
     ['-Transfer to Chase', '-Transfer to Tangerine'],
     ['-TRANSFER CHK XXXX2222', '-TRANSFER CHK XXXX3333'],

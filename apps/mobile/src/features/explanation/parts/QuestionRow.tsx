@@ -1,4 +1,5 @@
 import type { Answer, Question } from '@savings-rate/domain/questions/schema';
+import { isAbsurd } from '@savings-rate/domain/rate/totals';
 import { CATEGORIES, EXPENSE_CATEGORY_IDS } from '@savings-rate/domain/transactions/categories';
 import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,9 +11,6 @@ import { useLocale, useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { CATEGORY_ICONS } from '../../../theme/icons';
 import { questionTexts } from './questionTexts';
-
-/** Past this many percent, either way, a rate says less than the dollars do. */
-const LARGEST_TELLING_RATE = 100;
 
 export const directionOf = ({ amountCents }: Question): 'in' | 'out' => (amountCents < 0 ? 'in' : 'out');
 
@@ -31,9 +29,9 @@ export function QuestionRow({ question, onOpen, onAnswer }: QuestionRowProps): R
   function sentenceOf({ place, rate, keptCents }: Answer, index: number): ReactNode {
     if (index === 0) return t(place === 'not_counted' ? 'assumed_transfer' : `assumed_${direction}_${place}`);
     const condition = t(`if_${direction}_${place}`);
-    if (rate !== null && Math.abs(rate) <= LARGEST_TELLING_RATE)
+    if (rate !== null && !isAbsurd(rate))
       return t.rich('wouldBe', { condition, rate: format.percent(rate) });
-    const amount = format.money(Math.abs(keptCents), { whole: true });
+    const amount = format.dollars(Math.abs(keptCents));
     return t.rich(keptCents < 0 ? 'wouldOverspend' : 'wouldKeep', { condition, amount });
   }
 
@@ -61,7 +59,7 @@ export function QuestionRow({ question, onOpen, onAnswer }: QuestionRowProps): R
         <Text variant="caption" className="pt-1">
           {t('covers', {
             rows: t(`rows_${direction}`, { count: covers.count }),
-            amount: format.money(covers.totalCents, { whole: true }),
+            amount: format.dollars(covers.totalCents),
           })}
         </Text>
       )}

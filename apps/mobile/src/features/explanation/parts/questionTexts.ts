@@ -41,7 +41,7 @@ export const questionTexts = defineTexts('questions', {
   rows_out: ['{{count}} payments', '{{count}} paiements'],
   covers: [
     'Your answer covers {{rows}}, {{amount}} in all.',
-    'Votre réponse vaut pour {{rows}}, soit {{amount}} en tout.',
+    'Votre réponse couvre {{rows}}, soit {{amount}}.',
   ],
   forWhat: ['For what?', 'Pour quoi?'],
 

@@ -51,8 +51,7 @@ export function findReturns(rows: readonly WordedRow[], twins: Twins): Map<Worde
   const isUnsaid = (row: WordedRow): boolean =>
     !row.isOut &&
     row.wording.strength === 'guessed' &&
-    !row.text.isGenericName &&
-    !says(row, 'peer', 'wallet') &&
+    row.payeeKey !== undefined && !says(row, 'peer', 'wallet') &&
     !twins.has(row);
   return matchEarlier(rows, (row) => saysUndone(row) || isUnsaid(row), findOriginal);
 }

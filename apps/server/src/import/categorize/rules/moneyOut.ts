@@ -17,6 +17,9 @@ import { loanPayment, providerCategoryOf, spendingOn } from './spending';
 /** Other trades seldom bill a round sum, so their word may be just part of a firm's name. */
 const BILLED = new Set<CategoryId | undefined>(['housing', 'bills', 'health', 'other']);
 
+const LARGEST_USUAL_CASH_CENTS = 1000_00;
+
+const isCash = (row: RowFacts): boolean => says(row, 'cash') && !says(row, 'purchase');
 const namesBiller = (row: RowFacts): boolean =>
   namesTrade(row) || says(row, 'insurance', 'healthPlan', 'government');
 
@@ -68,7 +71,9 @@ export const MONEY_OUT: Rules<RowFacts> = {
     return isBankTransfer(row) && !namesAccount(row) && isBill;
   }),
   'transfer out': guessed(['transfer', 'bank_transfer'], isBankTransfer),
-  'cash withdrawal': read(['other', 'cash'], (row) => says(row, 'cash') && !says(row, 'purchase')),
+  // More than a machine gives may be a bank draft, to anyone.
+'large cash withdrawal': guessed(['other', 'cash'], (row) => isCash(row) && row.size > LARGEST_USUAL_CASH_CENTS),
+'cash withdrawal': read(['other', 'cash'], isCash),
   'purchase at a till': proven(spendingOn, isAtShop),
   'investor’s word': guessed(
     ['transfer', 'own_savings'],
