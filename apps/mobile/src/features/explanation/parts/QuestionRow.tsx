@@ -29,8 +29,7 @@ export function QuestionRow({ question, onOpen, onAnswer }: QuestionRowProps): R
   function sentenceOf({ place, rate, keptCents }: Answer, index: number): ReactNode {
     if (index === 0) return t(place === 'not_counted' ? 'assumed_transfer' : `assumed_${direction}_${place}`);
     const condition = t(`if_${direction}_${place}`);
-    if (rate !== null && !isAbsurd(rate))
-      return t.rich('wouldBe', { condition, rate: format.percent(rate) });
+    if (rate !== null && !isAbsurd(rate)) return t.rich('wouldBe', { condition, rate: format.percent(rate) });
     const amount = format.dollars(Math.abs(keptCents));
     return t.rich(keptCents < 0 ? 'wouldOverspend' : 'wouldKeep', { condition, amount });
   }

@@ -51,7 +51,8 @@ export function findReturns(rows: readonly WordedRow[], twins: Twins): Map<Worde
   const isUnsaid = (row: WordedRow): boolean =>
     !row.isOut &&
     row.wording.strength === 'guessed' &&
-    row.payeeKey !== undefined && !says(row, 'peer', 'wallet') &&
+    row.payeeKey !== undefined &&
+    !says(row, 'peer', 'wallet') &&
     !twins.has(row);
   return matchEarlier(rows, (row) => saysUndone(row) || isUnsaid(row), findOriginal);
 }

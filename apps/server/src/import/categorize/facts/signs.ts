@@ -69,7 +69,8 @@ export function isCardPayment(row: RowFacts): boolean {
   const isPayment = says(row, 'payment', 'thanks');
   if (says(row, 'purchase', 'peer', 'cash') || (isAtShop(row) && !isPayment)) return false;
   if (says(row, 'wallet') && !says(row, 'creditCard', 'issuer')) return false;
- if (says(row, 'creditCard', 'card')) return isPayment || isBankTransfer(row) || says(row, 'storeCard') || !namesTrade(row);
+  if (says(row, 'creditCard', 'card'))
+    return isPayment || isBankTransfer(row) || says(row, 'storeCard') || !namesTrade(row);
   if (says(row, 'loan', 'mortgage', 'lineOfCredit', 'savings', 'investments', 'retirement', 'broker'))
     return false;
   if (says(row, 'issuer')) return isPayment || !says(row, 'transfer');

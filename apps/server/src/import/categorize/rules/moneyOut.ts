@@ -72,8 +72,11 @@ export const MONEY_OUT: Rules<RowFacts> = {
   }),
   'transfer out': guessed(['transfer', 'bank_transfer'], isBankTransfer),
   // More than a machine gives may be a bank draft, to anyone.
-'large cash withdrawal': guessed(['other', 'cash'], (row) => isCash(row) && row.size > LARGEST_USUAL_CASH_CENTS),
-'cash withdrawal': read(['other', 'cash'], isCash),
+  'large cash withdrawal': guessed(
+    ['other', 'cash'],
+    (row) => isCash(row) && row.size > LARGEST_USUAL_CASH_CENTS,
+  ),
+  'cash withdrawal': read(['other', 'cash'], isCash),
   'purchase at a till': proven(spendingOn, isAtShop),
   'investor’s word': guessed(
     ['transfer', 'own_savings'],

@@ -51,6 +51,10 @@ export function wordRow(bank: AccountRow, account: Account): WordedRow {
   const { payee, payeeKey } = findPayee(text, { description: bank.description, isOut, cues });
   // In "USAA Funds Transfer" the name is only the bank that carried it, to anyone.
   const isBare =
-    wording.reason === 'bank_transfer' && !says(row, 'issuer') && !text.hasOwnWords && !text.hasDirection && !text.accountDigits[0];
+    wording.reason === 'bank_transfer' &&
+    !says(row, 'issuer') &&
+    !text.hasOwnWords &&
+    !text.hasDirection &&
+    !text.accountDigits[0];
   return { wording, payee, payeeKey: isBare ? undefined : payeeKey, ...row };
 }
