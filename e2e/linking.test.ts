@@ -44,6 +44,8 @@ test('a sample bank is linked in one tap, and a real statement replaces it', asy
   const user = await server.signUp();
   const page = await openSignedIn(server, user);
   await press(page, 'Link');
+  // It guards against a double tap, and Playwright does not see it from inside the frame.
+  await page.getByTestId('tap-shield').waitFor({ state: 'detached' });
   await press(linkPageIn(page), /^Sample US Bank/);
   await see(page, /^You kept \d+\.\d% of your income$/);
   await press(page, 'Back');
