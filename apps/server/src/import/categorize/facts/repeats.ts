@@ -50,7 +50,7 @@ function findOriginal(row: WordedRow, earlier: WordedRow[]): WordedRow | undefin
 export function findReturns(rows: readonly WordedRow[], twins: Twins): Map<WordedRow, WordedRow> {
   const isUnsaid = (row: WordedRow): boolean =>
     !row.isOut &&
-    row.wording.strength === 'guessed' &&
+    (row.wording.strength === 'guessed' || says(row, 'loan', 'mortgage')) &&
     row.payeeKey !== undefined &&
     !says(row, 'peer', 'wallet') &&
     !twins.has(row);

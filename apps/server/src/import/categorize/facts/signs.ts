@@ -32,12 +32,12 @@ export function isOwnSavings(row: RowFacts): boolean {
     const isPot = says(row, 'maybeSavings', 'likelySavings') || (says(row, 'share') && !text.hasOwnWords);
     return isPot && !isAtShop(row) && (text.leadsWithTransfer || text.isGenericName || text.hasDirection);
   }
-  if (isBankTransfer(row)) return true;
+  if (isBankTransfer(row) || (says(row, 'product') && !namesTrade(row))) return true;
   // With cash or a cheque, "savings" is the account that the row is in.
-  if (says(row, 'cash', 'cheque')) return says(row, 'product');
+  if (says(row, 'cash', 'cheque')) return false;
   // One "purchases" a term deposit or a fund too, but not in a town.
   if (says(row, 'purchase'))
-    return !text.looksLikeShop && (text.isGenericName || says(row, 'investments', 'product'));
+    return !text.looksLikeShop && !namesTrade(row) && (text.isGenericName || says(row, 'investments'));
   return (!text.looksLikeShop || says(row, 'investments')) && (!namesTrade(row) || says(row, 'school'));
 }
 

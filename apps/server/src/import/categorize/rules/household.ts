@@ -155,7 +155,7 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
       readsAs(row, 'refund', 'default') &&
       !row.history?.largestPurchase?.guess.doubt &&
       fitsPurchase(row) &&
-      !says(row, 'wager'),
+      (row.wording.strength === 'read' || row.kind === 'card' || isAtShop(row)),
   ),
   'perhaps a purchase refunded': guessed(
     refund,

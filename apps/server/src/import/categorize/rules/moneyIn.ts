@@ -33,10 +33,12 @@ const isInterest = (row: RowFacts): boolean =>
 const isReward = (row: RowFacts): boolean =>
   !isAtShop(row) && (says(row, 'reward') || (says(row, 'redeemed') && !isOwnSavings(row)));
 const isDeposit = (row: RowFacts): boolean =>
-  says(row, 'cashOut', 'deposit', 'directDeposit') && !says(row, 'purchase');
+  says(row, 'cashOut') || (says(row, 'deposit', 'directDeposit') && !says(row, 'purchase'));
 
 /** Money into a checking or savings account, or a wallet. */
 export const MONEY_IN: Rules<RowFacts> = {
+  // Its staff and its retirees get the same wording.
+  'broker’s direct deposit': guessed(PAY, (row) => says(row, 'payroll') && says(row, 'broker', 'retirement')),
   payroll: read(PAY, (row) => {
     const isOtherMoney =
       says(row, 'reimbursement', 'purchase', 'benefit') || (says(row, 'advance') && row.text.isKnownName);
@@ -122,11 +124,7 @@ export const MONEY_IN: Rules<RowFacts> = {
   refund: read(refundOf, (row) => says(row, 'refund', 'payLater') && !isOwnSavings(row)),
   'cheque or cash deposited': guessed(
     ['other_income', 'deposit'],
-    (row) =>
-      says(row, 'cash', 'cheque') &&
-      !says(row, 'cashAdvance', 'purchase') &&
-      (!row.text.isKnownName || says(row, 'bank')) &&
-      !isBankTransfer(row),
+    (row) => says(row, 'cash', 'cheque') && !says(row, 'cashAdvance', 'broker') && !isBankTransfer(row),
   ),
   'drawn on credit': read(
     BORROWING,
@@ -148,7 +146,7 @@ export const MONEY_IN: Rules<RowFacts> = {
   // A retiree may live on it.
   'from a broker or another’s savings': guessed(
     ['transfer', 'own_savings'],
-    (row) => isOwnSavings(row) && (says(row, 'broker') || couldBeAnothers(row)),
+    (row) => isOwnSavings(row) && (says(row, 'broker', 'investments') || couldBeAnothers(row)),
   ),
   'from savings': read(['transfer', 'own_savings'], isOwnSavings),
   'platform’s payout': read(
