@@ -1,3 +1,4 @@
+import type * as Argon2 from '@node-rs/argon2';
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import { expect, test, vi } from 'vitest';
 import { MINUTE_MS } from '../../platform/http/limits';
@@ -9,7 +10,7 @@ import { issueCode } from './codes';
 /** What happens while the next password is being checked. */
 const meanwhile = vi.hoisted((): (() => Promise<unknown>)[] => []);
 vi.mock('@node-rs/argon2', async (original) => {
-  const argon2 = await original<typeof import('@node-rs/argon2')>();
+  const argon2 = await original<typeof Argon2>();
   const verify = async (hash: string, password: string) => (
     await meanwhile.shift()?.(),
     argon2.verify(hash, password)
