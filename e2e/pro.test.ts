@@ -48,7 +48,7 @@ test('an amount rule with a verified phone raises a notice that opens its transa
   await see(page, 'Verified, ending in 0123');
   await expect
     .poll(async () => (await user.sync()).all('alertRule'))
-    .toEqual([{ id: 'amount_over', thresholdCents: 20_000, channels: ['push', 'sms'] }]);
+    .toEqual([{ id: 'amount_over', thresholdCents: 20_000, currency: 'USD', channels: ['push', 'sms'] }]);
 
   const [row] = await server.addRows(user, [['2026-11-27', -250, 'HARBOUR BIKES']], {}, true);
   await press(page, 'Back');

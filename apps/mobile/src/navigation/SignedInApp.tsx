@@ -16,6 +16,7 @@ import { InsightsScreen } from '../features/insights/InsightsScreen';
 import { LinkScreen } from '../features/link/LinkScreen';
 import { LockGate } from '../features/lock/LockGate';
 import { NoticeHost } from '../features/notices/NoticeHost';
+import { NoticeScreen } from '../features/notices/NoticeScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { useFirstQuestions } from '../features/onboarding/useFirstQuestions';
 import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
@@ -59,6 +60,7 @@ function Screens(): ReactNode {
           <Stack.Screen name="Split" component={SplitScreen} />
           <Stack.Screen name="Allocate" component={AllocateScreen} />
           <Stack.Screen name="Subscriptions" component={SubscriptionsScreen} />
+          <Stack.Screen name="Notice" component={NoticeScreen} />
           <Stack.Screen name="Goal" component={GoalScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

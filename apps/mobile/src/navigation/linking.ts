@@ -36,6 +36,7 @@ export const LINKING: LinkingOptions<StackParams> = {
       Split: 'transactions/:id/split',
       Allocate: 'transactions/:id/allocate',
       Subscriptions: 'subscriptions',
+      Notice: 'notices/:id',
       Goal: 'goals/:id',
       GoalForm: 'goal-form/:id?',
       Link: 'link',

@@ -28,6 +28,7 @@ export type StackParams = {
   Split: { id: string };
   Allocate: { id: string };
   Subscriptions: undefined;
+  Notice: { id: string };
   Goal: { id: string };
   GoalForm: { id?: string } | undefined;
   /** `linkId` reconnects a bank; `accountId` adds a file to a statement account. */

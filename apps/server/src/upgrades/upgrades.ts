@@ -2,6 +2,7 @@ import type { LedgerWrite } from '../ledger/ledgers';
 import { STORED_FORMAT } from '../platform/db/schema';
 import type { Services } from '../services';
 import { cutAccountNumbers } from './accountNumbers';
+import { fixAlertCurrency } from './alertCurrency';
 import { readAgain } from './readAgain';
 import { listStatementFiles } from './listStatementFiles';
 import { upgradeGoals } from './goals';
@@ -10,7 +11,13 @@ import { upgradeGoals } from './goals';
 export type UpgradeStep = (services: Services, write: LedgerWrite) => void | Promise<void>;
 
 /** From format 1. They run in this order, on one draft. */
-const STEPS: readonly UpgradeStep[] = [cutAccountNumbers, listStatementFiles, upgradeGoals, readAgain];
+const STEPS: readonly UpgradeStep[] = [
+  cutAccountNumbers,
+  listStatementFiles,
+  upgradeGoals,
+  fixAlertCurrency,
+  readAgain,
+];
 
 function upgradeUser(services: Services, userId: string): Promise<void> {
   return services.ledgers.write(userId, async (write) => {

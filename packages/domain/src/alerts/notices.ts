@@ -3,11 +3,17 @@ import type { Draft } from '../ledger/draft';
 import type { Ledger } from '../ledger/ledger';
 import type { Notice } from '../records/user';
 
-/** Whether what a notice says still holds: its record exists, and a link still needs signing in. */
-function isCurrent(draft: Draft, { about }: Notice): boolean {
+/** Of every record that a notice tells of. */
+export function idsIn({ about }: Notice): string[] {
+  return about ? [about.id, ...(about.otherIds ?? [])] : [];
+}
+
+/** Whether what a notice says still holds: a record of it exists, and a link still needs signing in. */
+function isCurrent(draft: Draft, notice: Notice): boolean {
+  const { about } = notice;
   if (!about) return true;
   if (about.kind === 'link') return draft.get('link', about.id)?.status === 'needs_reauth';
-  return draft.get(about.kind, about.id) !== undefined;
+  return idsIn(notice).some((id) => draft.get(about.kind, id) !== undefined);
 }
 
 export function lapsedNotices(ledger: Ledger, today: Day): Notice[] {

@@ -2,17 +2,18 @@ import { expect, test } from 'vitest';
 import type { Transaction } from '../records/transaction';
 import { aLedger, aProfile, aTransaction } from '../testing/builders';
 import { newlyOver, type BankNews } from './rules';
-import { amountAlerts } from './wording';
+import { amountAlert } from './wording';
 
+const OVER_100 = { cents: 10_000, currency: 'USD' };
 const row = (id: string, amountCents: number, more: Partial<Transaction> = {}) =>
   aTransaction({ id, amountCents, date: '2026-11-26', ...more });
 
-function alerted(news: Partial<BankNews>, before: Transaction[] = []) {
+function alerted(news: Partial<BankNews>, before: Transaction[] = [], toldIds = before.map(({ id }) => id)) {
   const whole = { added: [], revised: [], removedIds: [], ...news };
-  return newlyOver(aLedger({ transactions: before }), whole, 10_000, '2026-11-27').map(({ id }) => id);
+  return newlyOver(aLedger({ transactions: before }), whole, OVER_100, new Set(toldIds)).map(({ id }) => id);
 }
 
-test('takes money in or out that is over the amount in the home currency, largest first', () => {
+test('takes money in or out that is over the amount in its currency, largest first', () => {
   const cad = { currency: 'CAD' };
   const added = [
     row('equal', 10_000),
@@ -22,10 +23,6 @@ test('takes money in or out that is over the amount in the home currency, larges
     row('cad', 15_000, cad),
   ];
   expect(alerted({ added })).toEqual(['in', 'cad', 'out']);
-});
-
-test('old rows are history', () => {
-  expect(alerted({ added: [row('old', 20_000, { date: '2026-11-01' })] })).toEqual([]);
 });
 
 test('pending and then posted is one alert, with or without a shared id', () => {
@@ -45,12 +42,12 @@ test('a transfer’s two rows are one alert', () => {
   const [sent, received] = [row('out', 50_000, { twinId: 'in' }), row('in', -50_000, { twinId: 'out' })];
   expect(alerted({ added: [received, sent] })).toEqual(['out']);
   expect(alerted({ added: [sent] }, [received])).toEqual([]);
+  expect(alerted({ added: [sent] }, [received], [])).toEqual(['out']);
 });
 
 test('many at once become one message, in both languages', () => {
   const rows = [1, 2, 3, 4, 5].map((index) => row(`r${index}`, 123_456));
-  const [only, ...others] = amountAlerts(aProfile(), rows, 10_000);
-  expect(others).toEqual([]);
+  const only = amountAlert(aProfile(), rows, OVER_100);
   expect(only.title.en).toBe('5 transactions over $100.00');
   expect(only.body['fr-CA']).toMatch(
     /^Corner Shop\s: sortie de 1\s234,56\s\$ le 26 novembre\.\n.*\n.*\nEt 2 de plus\.$/,

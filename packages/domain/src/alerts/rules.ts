@@ -1,17 +1,15 @@
-import { addDays, daysBetween, type Day } from '../common/calendar';
+import { addDays, type Day } from '../common/calendar';
 import type { Draft } from '../ledger/draft';
-import { convertRow } from '../common/exchange';
+import { convert, convertRow } from '../common/exchange';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../common/money';
 import type { AlertKind, AlertRule, RecurringCharge } from '../records/alerts';
-import { OWN_ID } from '../records/fields';
 import type { Transaction } from '../records/transaction';
+import { isDisowned } from '../recurring/groups';
 import { isOngoing } from '../recurring/schedule';
 import { tierAt } from '../account/tiers';
 
 const REMINDER_DAYS = 3;
-/** Older rows are history, as when a bank is reconnected after a month. */
-const NEWS_DAYS = 10;
 
 /** What a bank just sent. The draft holds it; the draft's ledger is as it was before. */
 export interface BankNews {
@@ -25,9 +23,22 @@ export function ruleInForce(ledger: Ledger, kind: AlertKind, now: number): Alert
   return tierAt(ledger, now) === 'pro' ? ledger.get('alertRule', kind) : undefined;
 }
 
-/** Where there is no exchange rate, the row's own amount is the best measure that we have. */
-function sizeAtHome({ profile, rates }: Ledger, row: Transaction): Cents {
-  return Math.abs(convertRow(row.amountCents, row, profile.homeCurrency, rates) ?? row.amountCents);
+export interface Threshold {
+  cents: Cents;
+  currency: string;
+}
+
+export function thresholdOf({ profile }: Ledger, rule: AlertRule | undefined): Threshold | undefined {
+  if (rule?.thresholdCents === undefined) return undefined;
+  return { cents: rule.thresholdCents, currency: rule.currency ?? profile.homeCurrency };
+}
+
+export function thresholdAtHome(
+  { profile, rates }: Ledger,
+  { cents, currency }: Threshold,
+  today: Day,
+): Cents | null {
+  return convert(cents, currency, profile.homeCurrency, today, rates);
 }
 
 /** Some banks withdraw a pending row and send the posted one under an id of its own. */
@@ -39,9 +50,17 @@ function replaces(posted: Transaction, pending: Transaction): boolean {
 }
 
 /** The movements of money that have just gone over a threshold, each once, largest first. */
-export function newlyOver(ledger: Ledger, news: BankNews, thresholdCents: Cents, today: Day): Transaction[] {
+export function newlyOver(
+  ledger: Ledger,
+  news: BankNews,
+  threshold: Threshold,
+  toldIds: ReadonlySet<string>,
+): Transaction[] {
+  // Where there is no exchange rate, the row's own amount is the best measure that we have.
+  const sizeOf = (row: Transaction): Cents =>
+    Math.abs(convertRow(row.amountCents, row, threshold.currency, ledger.rates) ?? row.amountCents);
   const isOver = (row: Transaction | undefined): row is Transaction =>
-    row !== undefined && sizeAtHome(ledger, row) > thresholdCents;
+    row !== undefined && sizeOf(row) > threshold.cents;
   const withdrawn = news.removedIds
     .map((id) => ledger.get('transaction', id))
     .filter((row): row is Transaction => row?.pending === true && isOver(row));
@@ -52,20 +71,25 @@ export function newlyOver(ledger: Ledger, news: BankNews, thresholdCents: Cents,
     if (before) return isOver(before);
     const index = withdrawn.findIndex((pending) => replaces(row, pending));
     if (index >= 0) return withdrawn.splice(index, 1).length > 0;
-    // A transfer has two rows: the first to arrive speaks for both, or else the one going out.
-    return row.twinId !== undefined && (!arrivedIds.has(row.twinId) || row.amountCents < 0);
+    // A transfer has two rows: the one already told speaks for both, or else the one going out.
+    const { twinId = '' } = row;
+    return toldIds.has(twinId) || (arrivedIds.has(twinId) && row.amountCents < 0);
   }
 
   return [...news.added, ...news.revised]
-    .filter((row) => daysBetween(row.date, today) <= NEWS_DAYS && isOver(row) && !wasTold(row))
-    .sort((a, b) => sizeAtHome(ledger, b) - sizeAtHome(ledger, a));
+    .filter((row) => isOver(row) && !wasTold(row))
+    .sort((a, b) => sizeOf(b) - sizeOf(a));
 }
 
-/** The subscriptions that this draft found, and that are still running. */
-export function newlyDetected(draft: Draft, today: Day): RecurringCharge[] {
+/** The subscriptions that this draft found in the accounts with news, and that are still running. */
+export function newlyDetected(draft: Draft, news: BankNews, today: Day): RecurringCharge[] {
+  const accountIds = new Set<string | undefined>(
+    [...news.added, ...news.revised].map(({ accountId }) => accountId),
+  );
   return draft
     .all('recurringCharge')
     .filter((charge) => !draft.ledger.get('recurringCharge', charge.id))
+    .filter((charge) => accountIds.has(draft.get('transaction', charge.lastTransactionId)?.accountId))
     .filter((charge) => charge.status === 'detected' && isOngoing(charge, today));
 }
 
@@ -78,11 +102,11 @@ export function deservesReminder({ status, nextExpected }: RecurringCharge, toda
   return status !== 'ignored' && today < nextExpected;
 }
 
-/** Forgets the phone number. A rule that only sent text messages falls back to push, and stays on. */
-export function dropPhone(draft: Draft): void {
-  draft.put('profile', { ...draft.require('profile', OWN_ID), phoneEnding: undefined });
-  for (const rule of draft.all('alertRule')) {
-    const others = rule.channels.filter((channel) => channel !== 'sms');
-    draft.put('alertRule', { ...rule, channels: others.length > 0 ? others : ['push'] });
-  }
+/** Soonest first. */
+export function dueReminders(ledger: Ledger, today: Day): RecurringCharge[] {
+  return ledger
+    .all('recurringCharge')
+    .filter((charge) => reminderDay(charge) <= today && deservesReminder(charge, today))
+    .filter((charge) => !isDisowned(ledger, charge))
+    .sort((a, b) => a.nextExpected.localeCompare(b.nextExpected));
 }

@@ -1,9 +1,9 @@
 import { formatterFor, type Formatter } from '../common/format';
 import { localized, type Localized } from '../common/locale';
-import type { Cents } from '../common/money';
 import type { Cadence, RecurringCharge } from '../records/alerts';
 import type { Transaction } from '../records/transaction';
 import type { Notice, Profile } from '../records/user';
+import type { Threshold } from './rules';
 
 export interface AlertText {
   title: Localized;
@@ -12,8 +12,9 @@ export interface AlertText {
   lastDay?: Notice['lastDay'];
 }
 
-/** More than this at once become one message. */
-const MOST_SEPARATE = 3;
+const MOST_NAMED = 3;
+/** The ids of more would make a notice slow to sync. */
+const MOST_LISTED = 1000;
 
 const EVERY: Readonly<Record<Cadence, Localized>> = {
   weekly: localized('a week', 'par semaine'),
@@ -27,77 +28,75 @@ function sentence({ homeCurrency }: Profile, english: Sentence, french: Sentence
   return localized(english(formatterFor('en', homeCurrency)), french(formatterFor('fr-CA', homeCurrency)));
 }
 
-/** One message for each item, or a single one when that would be a flood. */
-function withoutFlood(profile: Profile, texts: AlertText[], title: Localized): AlertText[] {
-  if (texts.length <= MOST_SEPARATE) return texts;
-  const shown = texts.slice(0, MOST_SEPARATE);
-  const more = texts.length - shown.length;
-  const body = sentence(
-    profile,
-    () => [...shown.map((text) => text.body.en), `And ${more} more.`].join('\n'),
-    () => [...shown.map((text) => text.body['fr-CA']), `Et ${more} de plus.`].join('\n'),
-  );
-  return [{ title, body }];
+/** However many records are told of at once, they make one message, which names the first few. */
+function messageOn<Item extends { id: string }>(
+  kind: NonNullable<Notice['about']>['kind'],
+  items: readonly Item[],
+  lineOf: (item: Item) => Localized,
+): Pick<AlertText, 'body' | 'about'> {
+  const lines = items.slice(0, MOST_NAMED).map(lineOf);
+  const more = items.length - lines.length;
+  if (more > 0) lines.push(localized(`And ${more} more.`, `Et ${more} de plus.`));
+  const [id = '', ...otherIds] = items.slice(0, MOST_LISTED).map((item) => item.id);
+  return {
+    body: localized(lines.map(({ en }) => en).join('\n'), lines.map((line) => line['fr-CA']).join('\n')),
+    about: { kind, id, ...(otherIds.length > 0 && { otherIds }) },
+  };
 }
 
-export function amountAlerts(
-  profile: Profile,
-  rows: readonly Transaction[],
-  thresholdCents: Cents,
-): AlertText[] {
-  const titled = (english: string, french: string): Localized =>
-    sentence(
-      profile,
-      (format) => `${english} over ${format.money(thresholdCents)}`,
-      (format) => `${french} de plus de ${format.money(thresholdCents)}`,
-    );
-  const texts = rows.map(({ id, payee, amountCents, currency, date }): AlertText => {
+export function amountAlert(profile: Profile, rows: readonly Transaction[], threshold: Threshold): AlertText {
+  const { length } = rows;
+  const limit: Sentence = (format) => format.money(threshold.cents, { currency: threshold.currency });
+  const title = sentence(
+    profile,
+    (format) =>
+      `${length > 1 ? `${format.number(length)} transactions` : 'A transaction'} over ${limit(format)}`,
+    (format) =>
+      `${length > 1 ? `${format.number(length)} transactions` : 'Une transaction'} de plus de ${limit(format)}`,
+  );
+  function lineOf({ payee, amountCents, currency, date }: Transaction): Localized {
     const amount: Sentence = (format) => format.money(Math.abs(amountCents), { currency });
     const isOut = amountCents > 0;
-    return {
-      title: titled('A transaction', 'Une transaction'),
-      body: sentence(
-        profile,
-        (format) => `${payee}: ${amount(format)} ${isOut ? 'went out' : 'came in'} on ${format.day(date)}.`,
-        (format) =>
-          `${payee}\u00a0: ${isOut ? 'sortie' : 'entrée'} de ${amount(format)} le ${format.day(date)}.`,
-      ),
-      about: { kind: 'transaction', id },
-    };
-  });
-  return withoutFlood(profile, texts, titled(`${rows.length} transactions`, `${rows.length} transactions`));
+    return sentence(
+      profile,
+      (format) => `${payee}: ${amount(format)} ${isOut ? 'went out' : 'came in'} on ${format.day(date)}.`,
+      (format) =>
+        `${payee}\u00a0: ${isOut ? 'sortie' : 'entrée'} de ${amount(format)} le ${format.day(date)}.`,
+    );
+  }
+  return { title, ...messageOn('transaction', rows, lineOf) };
 }
 
-export function subscriptionAlerts(profile: Profile, charges: readonly RecurringCharge[]): AlertText[] {
-  const texts = charges.map(({ id, payee, averageCents, currency, cadence }): AlertText => ({
-    title: localized('A new subscription', 'Un nouvel abonnement'),
-    body: sentence(
+export function subscriptionAlert(profile: Profile, charges: readonly RecurringCharge[]): AlertText {
+  const { length } = charges;
+  const title =
+    length > 1
+      ? localized(`${length} new subscriptions`, `${length} nouveaux abonnements`)
+      : localized('A new subscription', 'Un nouvel abonnement');
+  const lineOf = ({ payee, averageCents, currency, cadence }: RecurringCharge): Localized =>
+    sentence(
       profile,
       (format) => `${payee}: about ${format.money(averageCents, { currency })} ${EVERY[cadence].en}.`,
       (format) =>
         `${payee}\u00a0: environ ${format.money(averageCents, { currency })} ${EVERY[cadence]['fr-CA']}.`,
-    ),
-    about: { kind: 'recurringCharge', id },
-  }));
-  const { length } = charges;
-  return withoutFlood(
-    profile,
-    texts,
-    localized(`${length} new subscriptions`, `${length} nouveaux abonnements`),
-  );
+    );
+  return { title, ...messageOn('recurringCharge', charges, lineOf) };
 }
 
-export function reminderAlert(profile: Profile, charge: RecurringCharge): AlertText {
-  const { id, payee, averageCents, currency, nextExpected } = charge;
-  const amount: Sentence = (format) => format.money(averageCents, { currency });
-  return {
-    title: localized('A charge is coming', 'Un prélèvement approche'),
-    body: sentence(
+/** Takes the soonest charge first. */
+export function reminderAlert(profile: Profile, charges: readonly RecurringCharge[]): AlertText {
+  const { length } = charges;
+  const title =
+    length > 1
+      ? localized(`${length} charges are coming`, `${length} prélèvements approchent`)
+      : localized('A charge is coming', 'Un prélèvement approche');
+  function lineOf({ payee, averageCents, currency, nextExpected }: RecurringCharge): Localized {
+    const amount: Sentence = (format) => format.money(averageCents, { currency });
+    return sentence(
       profile,
       (format) => `${payee}: about ${amount(format)} is expected on ${format.day(nextExpected)}.`,
       (format) => `${payee}\u00a0: environ ${amount(format)} prévus le ${format.day(nextExpected)}.`,
-    ),
-    lastDay: nextExpected,
-    about: { kind: 'recurringCharge', id },
-  };
+    );
+  }
+  return { title, lastDay: charges.at(-1)?.nextExpected, ...messageOn('recurringCharge', charges, lineOf) };
 }

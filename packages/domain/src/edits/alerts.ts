@@ -1,19 +1,21 @@
 import { z } from 'zod';
+import { lastSettingsOf, turnOff, turnOn } from '../alerts/settings';
 import { positiveCentsField } from '../goals/rules';
 import { alertRuleSchema, CHANNELS } from '../records/alerts';
-import { OWN_ID } from '../records/fields';
+import { homeCurrencyField, OWN_ID } from '../records/fields';
 import { orRefuse, refusal } from '../common/refusal';
-import { defineEdit, given } from './define';
+import { defineEdit } from './define';
 
 const { id: kindField, channels: channelsField } = alertRuleSchema.shape;
 
 const setAlertRule = defineEdit({
-  summary: 'Turn an alert rule on, or change it',
+  summary: 'Turn an alert rule on as it last was, or change it',
   method: 'PATCH',
   path: '/alert-rules/:id',
   input: z.strictObject({
     id: kindField,
-    thresholdCents: positiveCentsField.optional().describe('For `amount_over`, in the home currency'),
+    thresholdCents: positiveCentsField.optional().describe('For `amount_over`'),
+    currency: homeCurrencyField.optional().describe('Of the threshold. The home currency unless given'),
     channels: channelsField
       .refine(
         ({ length }) => length > 0,
@@ -25,17 +27,21 @@ const setAlertRule = defineEdit({
   needsPro: () => true,
   effect(draft, input) {
     const { id } = input;
-    const { thresholdCents, channels = ['push'] } = { ...draft.get('alertRule', id), ...given(input) };
+    const { homeCurrency, phoneEnding } = draft.require('profile', OWN_ID);
+    const last = lastSettingsOf(draft, id);
+    const channels = input.channels ?? last?.channels ?? ['push'];
+    const { thresholdCents, currency = homeCurrency } =
+      input.thresholdCents === undefined && last ? last : input;
     if (id === 'amount_over' && thresholdCents === undefined) {
       throw refusal('no_threshold', 'Enter an amount.', 'Entrez un montant.');
     }
-    if (channels.includes('sms') && draft.require('profile', OWN_ID).phoneEnding === undefined) {
+    if (channels.includes('sms') && phoneEnding === undefined) {
       const french = 'Confirmez d’abord votre numéro de téléphone.';
       throw refusal('phone_unverified', 'Verify your phone number first.', french);
     }
-    draft.put('alertRule', {
+    turnOn(draft, {
       id,
-      thresholdCents: id === 'amount_over' ? thresholdCents : undefined,
+      ...(id === 'amount_over' && { thresholdCents, currency }),
       channels: CHANNELS.filter((channel) => channels.includes(channel)),
     });
   },
@@ -47,7 +53,7 @@ const removeAlertRule = defineEdit({
   path: '/alert-rules/:id',
   input: z.strictObject({ id: kindField }),
   needsPro: () => true,
-  effect: (draft, { id }) => draft.remove('alertRule', id),
+  effect: (draft, { id }) => turnOff(draft, id),
 });
 
 export const alertEdits = { setAlertRule, removeAlertRule };

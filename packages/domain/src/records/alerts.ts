@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { centsField, currencyField, dayField, idField } from './fields';
+import { centsField, currencyField, dayField, homeCurrencyField, idField } from './fields';
 
 export const recurringChargeSchema = z.object({
   id: idField,
@@ -25,7 +25,8 @@ export type AlertKind = (typeof ALERT_KINDS)[number];
 /** A rule that is on. `new_subscription` also covers the reminder before a charge. */
 export const alertRuleSchema = z.object({
   id: z.enum(ALERT_KINDS).describe('Its kind: a user has at most one of each'),
-  thresholdCents: centsField.optional().describe('In the home currency'),
+  thresholdCents: centsField.optional(),
+  currency: homeCurrencyField.optional().describe('Of the threshold. The home currency when left out'),
   channels: z.array(z.enum(CHANNELS)),
 });
 export type AlertRule = z.infer<typeof alertRuleSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { alertRuleSchema } from './alerts';
 import {
   centsField,
   dayField,
@@ -30,6 +31,7 @@ export const profileSchema = z.object({
   onboarded: z.boolean(),
   phoneEnding: z.string().optional().describe('The last digits of the verified phone number'),
   savedAtWork: z.array(savedAtWorkSchema).optional().describe('Each holds until its employer’s next'),
+  alertRulesOff: z.array(alertRuleSchema).optional().describe('Kept for when they are turned on again'),
   trialEndsAt: instantField,
   createdAt: instantField,
 });
@@ -54,7 +56,11 @@ export const noticeSchema = z.object({
   title: z.string(),
   body: z.string(),
   about: z
-    .object({ kind: z.enum(['link', 'transaction', 'recurringCharge']), id: idField })
+    .object({
+      kind: z.enum(['link', 'transaction', 'recurringCharge']),
+      id: idField,
+      otherIds: z.array(idField).optional().describe('Where it tells of several of the kind'),
+    })
     .optional()
     .describe('The record that it opens'),
   lastDay: dayField.optional().describe('After this day it is no longer true, and goes'),

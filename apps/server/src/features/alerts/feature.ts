@@ -1,6 +1,6 @@
-import { newlyDetected, newlyOver, ruleInForce } from '@savings-rate/domain/alerts/rules';
-import { amountAlerts, subscriptionAlerts, type AlertText } from '@savings-rate/domain/alerts/wording';
-import type { AlertRule, RecurringCharge } from '@savings-rate/domain/records/alerts';
+import { newlyDetected, newlyOver, ruleInForce, thresholdOf } from '@savings-rate/domain/alerts/rules';
+import { amountAlert, subscriptionAlert } from '@savings-rate/domain/alerts/wording';
+import type { RecurringCharge } from '@savings-rate/domain/records/alerts';
 import type { Feature } from '../../feature';
 import type { Arrival } from '../../import/ingest';
 import type { LedgerWrite } from '../../ledger/ledgers';
@@ -8,22 +8,35 @@ import type { Services } from '../../services';
 import { notify } from '../notifier/notify';
 import { phoneRoutes } from './parts/phone';
 import { reminder, scheduleReminders } from './parts/reminders';
+import { Told } from './parts/told';
 
-function raiseAlerts(services: Services, write: LedgerWrite, arrival: Arrival): void {
-  const { draft, now } = write;
-  const { ledger } = draft;
-  const today = ledger.today(now);
-  const raise = ({ id, channels }: AlertRule, texts: AlertText[]): void =>
-    texts.forEach((text) => notify(services, write, { topic: id, channels, ...text }));
+async function tellOfLargeRows(services: Services, write: LedgerWrite, news: Arrival): Promise<void> {
+  const { ledger } = write.draft;
+  const rule = ruleInForce(ledger, 'amount_over', write.now);
+  const threshold = thresholdOf(ledger, rule);
+  if (!rule || !threshold) return;
+  const told = await Told.open(services, write, rule.id);
+  const over = newlyOver(ledger, news, threshold, told.ids());
+  const rows = told.takeNew(
+    'transaction',
+    over,
+    (row) => `${row.date} ${row.amountCents} ${row.description}`,
+  );
+  if (rows.length === 0) return;
+  const text = amountAlert(ledger.profile, rows, threshold);
+  notify(services, write, { topic: rule.id, channels: rule.channels, ...text });
+}
 
-  const amountRule = ruleInForce(ledger, 'amount_over', now);
-  if (amountRule?.thresholdCents !== undefined) {
-    const rows = newlyOver(ledger, arrival, amountRule.thresholdCents, today);
-    raise(amountRule, amountAlerts(ledger.profile, rows, amountRule.thresholdCents));
-  }
-  const subscriptionRule = ruleInForce(ledger, 'new_subscription', now);
-  if (subscriptionRule)
-    raise(subscriptionRule, subscriptionAlerts(ledger.profile, newlyDetected(draft, today)));
+async function tellOfSubscriptions(services: Services, write: LedgerWrite, news: Arrival): Promise<void> {
+  const { ledger } = write.draft;
+  const rule = ruleInForce(ledger, 'new_subscription', write.now);
+  if (!rule) return;
+  const told = await Told.open(services, write, rule.id);
+  const found = newlyDetected(write.draft, news, ledger.today(write.now));
+  const charges = told.takeNew('recurringCharge', found, (charge) => `${charge.payeeKey} ${charge.lastDate}`);
+  if (charges.length === 0) return;
+  const text = subscriptionAlert(ledger.profile, charges);
+  notify(services, write, { topic: rule.id, channels: rule.channels, ...text });
 }
 
 /** The lists of charges whose reminders are known to be scheduled, so that an idle sync writes nothing. */
@@ -33,9 +46,12 @@ export const alertsFeature: Feature = {
   routes: phoneRoutes,
   tasks: [reminder],
 
-  onBankData(services, write, arrival) {
+  async onBankData(services, write, arrival) {
     const { draft, userId } = write;
-    if (arrival.isNews) raiseAlerts(services, write, arrival);
+    if (arrival.isNews) {
+      await tellOfLargeRows(services, write, arrival);
+      await tellOfSubscriptions(services, write, arrival);
+    }
     if (!draft.get('alertRule', 'new_subscription')) return;
     const changed = draft.changesOf('recurringCharge').flatMap(({ record }) => record ?? []);
     write.alongside((db) => scheduleReminders(services, db, { userId, ledger: draft.ledger }, changed));

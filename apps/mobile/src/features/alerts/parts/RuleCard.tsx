@@ -1,3 +1,5 @@
+import { thresholdAtHome, thresholdOf } from '@savings-rate/domain/alerts/rules';
+import { lastSettingsOf } from '@savings-rate/domain/alerts/settings';
 import type { AlertKind } from '@savings-rate/domain/records/alerts';
 import { useState, type ReactNode } from 'react';
 import { Card, Divider } from '../../../components/Card';
@@ -6,7 +8,7 @@ import { FigureRow, SwitchRow } from '../../../components/Row';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { submit } from '../../../sync/actions';
-import { useLedger } from '../../../sync/hooks';
+import { useLedger, useToday } from '../../../sync/hooks';
 import { alertTexts } from '../texts';
 import { ChannelPills } from './ChannelPills';
 import { ThresholdSheet } from './ThresholdSheet';
@@ -15,11 +17,13 @@ export function RuleCard({ kind }: { kind: AlertKind }): ReactNode {
   const t = useTexts(alertTexts);
   const format = useFormatter();
   const { locked, gate } = useProGate();
-  const rule = useLedger().get('alertRule', kind);
+  const [ledger, today] = [useLedger(), useToday()];
+  const rule = ledger.get('alertRule', kind);
+  const threshold = thresholdOf(ledger, rule);
   const [isAskingAmount, setIsAskingAmount] = useState(false);
 
   function turn(isOn: boolean): void {
-    if (isOn && kind === 'amount_over') setIsAskingAmount(true);
+    if (isOn && kind === 'amount_over' && !lastSettingsOf(ledger, kind)) setIsAskingAmount(true);
     else submit(isOn ? 'setAlertRule' : 'removeAlertRule', { id: kind });
   }
 
@@ -33,16 +37,19 @@ export function RuleCard({ kind }: { kind: AlertKind }): ReactNode {
         onChange={gate(turn)}
       />
       {rule && <Divider className="my-1" />}
-      {rule?.thresholdCents !== undefined && (
+      {threshold && (
         <FigureRow
           label={t('over')}
-          value={format.money(rule.thresholdCents)}
+          value={format.money(threshold.cents, { currency: threshold.currency })}
           onPress={gate(() => setIsAskingAmount(true))}
         />
       )}
       {rule && <ChannelPills rule={rule} />}
       {isAskingAmount && (
-        <ThresholdSheet cents={rule?.thresholdCents} onClose={() => setIsAskingAmount(false)} />
+        <ThresholdSheet
+          cents={threshold && thresholdAtHome(ledger, threshold, today)}
+          onClose={() => setIsAskingAmount(false)}
+        />
       )}
     </Card>
   );

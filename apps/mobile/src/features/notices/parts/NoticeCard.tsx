@@ -19,9 +19,10 @@ export function NoticeCard({ notice, all }: { notice: Notice; all: readonly Noti
   const { title, body, about } = notice;
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
-  function open({ kind, id }: NonNullable<Notice['about']>): void {
+  function open({ kind, id, otherIds }: NonNullable<Notice['about']>): void {
     // A notice about a bank goes by itself, once the bank is reconnected.
     if (kind === 'link') return navigation.navigate('Link', { linkId: id });
+    if (kind === 'transaction' && otherIds) return navigation.navigate('Notice', { id: notice.id });
     dismiss(notice);
     if (kind === 'transaction') navigation.navigate('Transaction', { id });
     else navigation.navigate('Subscriptions');

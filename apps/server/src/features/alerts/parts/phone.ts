@@ -1,4 +1,4 @@
-import { dropPhone } from '@savings-rate/domain/alerts/rules';
+import { dropPhone } from '@savings-rate/domain/alerts/settings';
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import {
   codeSentSchema,

@@ -1,15 +1,14 @@
-import { deservesReminder, reminderDay, ruleInForce } from '@savings-rate/domain/alerts/rules';
+import { deservesReminder, dueReminders, reminderDay, ruleInForce } from '@savings-rate/domain/alerts/rules';
 import { reminderAlert } from '@savings-rate/domain/alerts/wording';
 import { dayAt, dayNumber, DAY_MS, type Day } from '@savings-rate/domain/common/calendar';
 import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import type { RecurringCharge } from '@savings-rate/domain/records/alerts';
-import { isDisowned } from '@savings-rate/domain/recurring/groups';
-import { Documents } from '../../../platform/db/documents';
 import type { Db } from '../../../platform/db/schema';
 import type { TaskKind } from '../../../feature';
 import { addTask } from '../../../platform/jobs/tasks';
 import type { Services } from '../../../services';
 import { notify } from '../../notifier/notify';
+import { Told } from './told';
 
 // Each expected charge has a task of its own, so no job has to go through every user.
 
@@ -24,26 +23,26 @@ function morningOf(day: Day, timeZone: string): number {
   return midnight + REMINDER_HOUR * HOUR_MS;
 }
 
-export const reminder: TaskKind<Pick<RecurringCharge, 'id' | 'nextExpected'>> = {
+/** Tells of every charge that is due by now, so the tasks of the others find nothing left to say. */
+export const reminder: TaskKind<null> = {
   name: 'reminder',
   attempts: 20,
-  async run(services, { userId, payload: { id, nextExpected } }) {
+  async run(services, { userId }) {
     if (!userId) return;
-    // A task runs again if the server dies just after its write, so the write leaves a mark.
-    const marks = new Documents<null>(services, 'reminder sent');
-    const mark = `${userId} ${id} ${nextExpected}`;
     await services.ledgers.write(userId, async (write) => {
       const { ledger } = write.draft;
       const rule = ruleInForce(ledger, 'new_subscription', write.now);
-      const charge = ledger.get('recurringCharge', id);
-      if (!rule || charge?.nextExpected !== nextExpected || isDisowned(ledger, charge)) return;
-      if (!deservesReminder(charge, ledger.today(write.now)) || (await marks.find(mark))) return;
-      notify(services, write, {
-        topic: 'reminder',
-        channels: rule.channels,
-        ...reminderAlert(ledger.profile, charge),
-      });
-      write.alongside((db) => marks.save(db, userId, mark, null, { expiresAt: write.now + 7 * DAY_MS }));
+      if (!rule) return;
+      const told = await Told.open(services, write, 'reminder');
+      const due = dueReminders(ledger, ledger.today(write.now));
+      const charges = told.takeNew(
+        'recurringCharge',
+        due,
+        (charge) => `${charge.payeeKey} ${charge.nextExpected}`,
+      );
+      if (charges.length === 0) return;
+      const text = reminderAlert(ledger.profile, charges);
+      notify(services, write, { topic: 'reminder', channels: rule.channels, ...text });
     });
   },
 };
@@ -59,11 +58,6 @@ export async function scheduleReminders(
   for (const charge of charges.filter((candidate) => deservesReminder(candidate, today))) {
     const { id, nextExpected } = charge;
     const runAt = morningOf(reminderDay(charge), ledger.profile.timeZone);
-    await addTask(services, db, reminder, {
-      userId,
-      key: `${id} ${nextExpected}`,
-      payload: { id, nextExpected },
-      runAt,
-    });
+    await addTask(services, db, reminder, { userId, key: `${id} ${nextExpected}`, payload: null, runAt });
   }
 }
