@@ -39,7 +39,7 @@ describe('axe finds nothing in either theme', () => {
   test('while older months are still arriving', async () => {
     const server = await startTestServer();
     const user = await server.signUp();
-    const october = Array.from({ length: 1600 }, () => ['2026-10-14', -1, 'KROGER'] as const);
+    const october = Array.from({ length: 3100 }, () => ['2026-10-14', -1, 'KROGER'] as const);
     await server.addRows(user, [['2026-08-03', -5, 'ALDI'], ...october]);
     succeeded(await user.edit('editProfile', { onboarded: true }));
     const page = await openApp(server, { path: '/app/rate/2026-08' });
@@ -93,7 +93,8 @@ describe('axe finds nothing in either theme', () => {
     const page = await openApp(server);
     await signIn(page, await halfYearUser(server));
     await press(page, 'Continue');
-    await checkState(page, 'You kept 20.2% of your income');
+    // June to October: $4,110 of $25,000.
+    await checkState(page, 'You kept 16.4% of your income');
   });
 
   test.each([

@@ -3,7 +3,7 @@ import { dayField, instantField, monthField } from '@savings-rate/domain/records
 import { RECORD_SCHEMAS } from '@savings-rate/domain/records/kinds';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
-import { syncPage } from './page';
+import { needsSeveralPages, syncPage } from './page';
 
 const LONGEST_WAIT_FOR_FEATURES_MS = 40;
 
@@ -31,8 +31,11 @@ export const syncFeature: Feature = {
       response: { 200: pageSchema },
     };
     app.get('/sync', { schema }, async ({ userId, query }, reply) => {
-      const work = Promise.all(services.features.map((feature) => feature.onSync?.(services, userId)));
-      await Promise.race([services.runner.inBackground(work), sleep(LONGEST_WAIT_FOR_FEATURES_MS)]);
+      // The rate does not wait for what features write, such as the day's advice, if a later page can bring it.
+      if (query.cursor || !(await needsSeveralPages(services.db, userId))) {
+        const work = Promise.all(services.features.map((feature) => feature.onSync?.(services, userId)));
+        await Promise.race([services.runner.inBackground(work), sleep(LONGEST_WAIT_FOR_FEATURES_MS)]);
+      }
       return reply.type('application/json').send(await syncPage(services, userId, query.cursor));
     });
   },

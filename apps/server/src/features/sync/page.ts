@@ -1,5 +1,6 @@
-import { addMonths, dayAt, monthOf } from '@savings-rate/domain/common/calendar';
+import { addMonths, DAY_MS, dayAt, monthOf } from '@savings-rate/domain/common/calendar';
 import type { SyncPage } from '@savings-rate/domain/ledger/sync';
+import { MONTHS_IN_YEAR } from '@savings-rate/domain/rate/periods';
 import { readTogether } from '../../platform/db/database';
 import type { Db } from '../../platform/db/schema';
 import {
@@ -18,8 +19,8 @@ import type { Services } from '../../services';
 import { mapInTurns } from '../../platform/turns';
 import { readCursor, writeCursor } from './cursor';
 
-// A page ends on the month that holds this row. The first is small, so that the number shows at once.
-const FIRST_PAGE_ROWS = 1500;
+// A page ends on the month that holds this row. The first is small, so that Home shows at once.
+const FIRST_PAGE_ROWS = 3000;
 const LATER_PAGE_ROWS = 8000;
 
 interface Backlog {
@@ -27,7 +28,7 @@ interface Backlog {
   before?: number;
 }
 
-/** Whole months, newest first. The first page also has all that is not a transaction, and last month. */
+/** Whole months, newest first. The first page also has all that is not a transaction. */
 async function nextMonths(
   db: Db,
   userId: string,
@@ -45,14 +46,22 @@ async function nextMonths(
     .limit(1)
     .offset(isFirst ? FIRST_PAGE_ROWS : LATER_PAGE_ROWS)
     .executeTakeFirst();
-  const lastMonth = monthColumn(addMonths(monthOf(dayAt(now, 'UTC')), -1));
-  const from = last && Math.min(last.month, lastMonth);
+  const monthsAgo = (count: number): number =>
+    monthColumn(addMonths(monthOf(dayAt(now - DAY_MS, 'UTC')), -count));
+  // Home needs last month, and nothing before the last twelve, in any time zone.
+  const from = last && Math.min(Math.max(last.month, isFirst ? monthsAgo(MONTHS_IN_YEAR) : 0), monthsAgo(1));
   const rows = await own
     .select(['change', 'sealed'])
     .where('month', '>=', from ?? TOMBSTONE + 1)
     .where('month', '<', before)
     .execute();
   return { rows, before: from };
+}
+
+export async function needsSeveralPages(db: Db, userId: string): Promise<boolean> {
+  const own = db.selectFrom('records').select('month').where('user_id', '=', userId);
+  const transactions = own.where('month', '>', TOMBSTONE).where('month', '<', EVERY_MONTH);
+  return (await transactions.limit(1).offset(FIRST_PAGE_ROWS).executeTakeFirst()) !== undefined;
 }
 
 /** A SyncPage as JSON. The stored changes are JSON already, and go out without being parsed. */
