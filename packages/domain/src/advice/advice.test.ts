@@ -12,7 +12,7 @@ import type { Transaction } from '../records/transaction';
 import { aGoal, aLedger, anAccount, applyEdit, aTransaction } from '../testing/builders';
 import { EXPENSE_CATEGORY_IDS, type CategoryId } from '../transactions/categories';
 import { adviceFor, adviceOnOffer, cardOf } from './card';
-import { selectLines } from './figures';
+import { selectLines } from './selection';
 import { LONGEST_BODY } from './rewording';
 
 const TODAY = '2027-01-06';
@@ -132,6 +132,35 @@ describe('what is true', () => {
     expect(said(ledgerWith([], { rows }), 'category_up')).toEqual([]);
   });
 
+  it('offers to save a fall only where the month kept that much', () => {
+    const rows = year().filter(
+      ({ date, categoryId }) => categoryId !== 'dining' || !date.startsWith('2026-12-1'),
+    );
+    expect(said(ledgerWith([], { rows }), 'category_down')).toEqual([
+      expect.stringContaining('$200 in December'),
+    ]);
+    expect(
+      said(ledgerWith([row('2026-12-20', 7690, 'County', 'housing')], { rows }), 'category_down'),
+    ).toEqual([]);
+  });
+
+  it('takes a purchase from a subscription’s seller for neither its cost nor its new price', () => {
+    const rows = [
+      ...YEAR.map((month) => row(`${month}-09`, 120, 'Pear', 'leisure')),
+      row('2026-12-20', 1500, 'Pear', 'leisure'),
+    ];
+    const charge = {
+      id: 'pear',
+      payeeKey: 'pear',
+      cadence: 'monthly',
+      nextExpected: '2027-01-09',
+      status: 'detected',
+    };
+    const ledger = ledgerWith(rows, { more: [put('recurringCharge', charge)] });
+    expect(said(ledger, 'subscriptions')).toEqual([expect.stringContaining('It cost $1,440 in 2026')]);
+    expect(said(ledger, 'price_up')).toEqual([]);
+  });
+
   it('calls a one-off no habit, and a refund no thrift', () => {
     const banquet = ledgerWith([row('2026-12-12', 900, 'Banquet Hall', 'dining')]);
     expect(said(banquet, 'category_up')).toEqual([]);
@@ -152,6 +181,17 @@ describe('going for the money', () => {
     const paid = ledgerWith([...bills, tax('2027-01-05', 7800)], { from: '2025-01-01' });
     expect(said(paid, 'bill_ahead')).toEqual([
       'Set money aside for County Tax: You paid $7,800 on Jan 5, 2027. If it comes again in January, $650 a month from now covers it.',
+    ]);
+  });
+
+  it('does not set money aside twice for a yearly bill', () => {
+    const others = [row('2026-05-02', 900, 'Sofas', 'shopping'), row('2026-09-02', 300, 'Vet', 'health')];
+    const ledger = ledgerWith([tax('2025-06-03', 2400), tax('2026-06-02', 2500), ...others], {
+      from: '2025-01-01',
+    });
+    expect(said(ledger, 'bill_ahead')).toHaveLength(1);
+    expect(said(ledger, 'one_offs')).toEqual([
+      expect.stringContaining('2 large ones came to $1,200 in 2026'),
     ]);
   });
 

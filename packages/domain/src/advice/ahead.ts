@@ -1,13 +1,20 @@
 // What is coming, and can be planned for.
 import { addMonths, dayInMonth, dayOfMonth, daysBetween, monthOf, type Day } from '../common/calendar';
-import type { CountedLine } from '../rate/lines';
+import { centsOf, type CountedLine } from '../rate/lines';
 import { partyOf } from '../rate/movements';
 import { MONTHS_IN_YEAR, periodOf } from '../rate/periods';
 import { expectedDays, regularsAround, surplusIn } from '../rate/regular';
 import { STALE_AFTER_DAYS } from '../rate/standing';
 import { isAlike } from '../rate/usual';
-import { centsOf, idsOf, selectLines } from './figures';
-import { byParty, isStandIn, monthCountOf, type AdviceRule, type Finding, type Scene } from './scene';
+import { idsOf, selectLines } from './selection';
+import {
+  byParty,
+  monthCountOf,
+  partiesWithLarge,
+  type AdviceRule,
+  type Finding,
+  type Finances,
+} from './finances';
 import { NAME_SLOT } from './words';
 
 /** A payee that is paid more often than quarterly is part of a usual month. */
@@ -25,7 +32,7 @@ const isYearAfter = (early: CountedLine, late: CountedLine): boolean =>
   Math.abs(daysBetween(aYearOn(dayOf(early)), dayOf(late))) <= SAME_SEASON_DAYS;
 
 /** Whether a payment is likely to come again in a year, given the payee's others of a like size. */
-function mayReturn({ today, usual }: Scene, line: CountedLine, others: readonly CountedLine[]): boolean {
+function mayReturn({ today, usual }: Finances, line: CountedLine, others: readonly CountedLine[]): boolean {
   const day = dayOf(line);
   const isSettled = others.some((other) => centsOf(other) < 0 || isYearAfter(line, other));
   // It takes whole months around it, without its like, to tell it from a monthly bill.
@@ -41,21 +48,20 @@ function mayReturn({ today, usual }: Scene, line: CountedLine, others: readonly 
 }
 
 /** Among one payee's lines, the large payment whose anniversary comes next. */
-function nextToReturn(scene: Scene, lines: readonly CountedLine[]): CountedLine | undefined {
-  if (!lines.some((line) => centsOf(line) >= scene.largeCents)) return undefined;
-  const paid = lines.filter((line) => centsOf(line) > 0 && aYearOn(dayOf(line)) >= scene.today);
+function nextToReturn(finances: Finances, lines: readonly CountedLine[]): CountedLine | undefined {
+  const paid = lines.filter((line) => centsOf(line) > 0 && aYearOn(dayOf(line)) >= finances.today);
   const monthCount = monthCountOf(paid);
   if (monthCount > MOST_MONTHS_A_YEAR || paid.length > monthCount * 2) return undefined;
   const likeOf = (line: CountedLine): CountedLine[] =>
     lines.filter((other) => other !== line && isAlike(centsOf(line), Math.abs(centsOf(other))));
   return paid
     .sort((a, b) => dayOf(a).localeCompare(dayOf(b)))
-    .find((line) => centsOf(line) >= scene.largeCents && mayReturn(scene, line, likeOf(line)));
+    .find((line) => centsOf(line) >= finances.largeCents && mayReturn(finances, line, likeOf(line)));
 }
 
-function billFinding(scene: Scene, { transaction }: CountedLine): Finding {
-  const { today, format, say, dollars } = scene;
-  const [last, due] = [scene.figureOfRow(transaction), aYearOn(transaction.date)];
+function billFinding(finances: Finances, { transaction }: CountedLine): Finding {
+  const { today, format, say, dollars } = finances;
+  const [last, due] = [finances.figureOfRow(transaction), aYearOn(transaction.date)];
   const days = daysBetween(today, due);
   const months = Math.max(1, Math.round(days / DAYS_IN_MONTH));
   const paid = say(
@@ -76,7 +82,7 @@ function billFinding(scene: Scene, { transaction }: CountedLine): Finding {
       body: `${paid} ${say(`If it comes again, have it ready by ${format.day(due)}.`, `Si cela revient, ayez la somme d’ici le ${format.day(due)}.`)}`,
     };
   }
-  const part = scene.figure(
+  const part = finances.figure(
     last.rows,
     say(`Each month, for ${months} months`, `Chaque mois, pendant ${months} mois`),
     months,
@@ -90,23 +96,22 @@ function billFinding(scene: Scene, { transaction }: CountedLine): Finding {
   };
 }
 
-/** How many months back `billAhead` looks: two anniversaries and their slack. */
+/** Two anniversaries and their slack. */
 const MONTHS_OF_BILLS = 2 * MONTHS_IN_YEAR + 1;
 
-export const billAhead: AdviceRule = (scene) => {
-  const { ledger, today } = scene;
+function returningPayments(finances: Finances): CountedLine[] {
+  const { ledger, today, largeCents } = finances;
   const period = periodOf(addMonths(monthOf(today), -MONTHS_OF_BILLS), monthOf(today));
-  const named = selectLines(ledger, { period }).filter(
-    (line) => line.transaction.payeeKey && !isStandIn(line),
-  );
-  return byParty(named).flatMap((lines) => {
-    const next = nextToReturn(scene, lines);
-    return next ? billFinding(scene, next) : [];
-  });
-};
+  return partiesWithLarge(selectLines(ledger, { period }), largeCents)
+    .filter(([line]) => line?.transaction.payeeKey)
+    .flatMap((lines) => nextToReturn(finances, lines) ?? []);
+}
 
-export const extraPay: AdviceRule = (scene) => {
-  const { ledger, today, format, say, dollars, monthName } = scene;
+export const billAhead: AdviceRule = (finances) =>
+  returningPayments(finances).map((line) => billFinding(finances, line));
+
+export const extraPay: AdviceRule = (finances) => {
+  const { ledger, today, format, say, dollars, monthName } = finances;
   return regularsAround(ledger, monthOf(today), { today }).flatMap((regular) => {
     const dataUpTo = ledger.get('account', regular.accountId)?.coverage.at(-1)?.to;
     const latest = regular.rows.at(-1);
@@ -116,7 +121,7 @@ export const extraPay: AdviceRule = (scene) => {
       const expected = expectedDays(regular, month, dataUpTo);
       const day = expected.at(-1);
       if (!day || day < today || surplusIn(regular, month) + expected.length < 1) return [];
-      const pay = scene.figureOfRow(latest);
+      const pay = finances.figureOfRow(latest);
       return {
         effectCents: pay.cents,
         metricRef: partyOf(latest),
@@ -133,14 +138,14 @@ export const extraPay: AdviceRule = (scene) => {
 };
 
 /** Such as a tax refund. It is told early enough to decide before the money is there. */
-export const windfall: AdviceRule = (scene) => {
-  const { ledger, today, largeCents, format, say, dollars } = scene;
+export const windfall: AdviceRule = (finances) => {
+  const { ledger, today, largeCents, format, say, dollars } = finances;
   const period = periodOf(addMonths(monthOf(today), -MONTHS_IN_YEAR), monthOf(today));
   const received = selectLines(ledger, { period, place: 'income', reasons: ['benefit'] });
   return byParty(received.filter((line) => -centsOf(line) >= largeCents)).flatMap(([line, ...others]) => {
     const days = line ? daysBetween(today, aYearOn(dayOf(line))) : -1;
     if (!line || others.length > 0 || days < 0 || days > WINDFALL_DAYS) return [];
-    const figure = scene.figureOfRow(line.transaction);
+    const figure = finances.figureOfRow(line.transaction);
     const month = format.month(monthOf(dayOf(line)));
     return {
       effectCents: figure.cents / MONTHS_IN_YEAR,
@@ -156,24 +161,25 @@ export const windfall: AdviceRule = (scene) => {
   });
 };
 
-export const oneOffs: AdviceRule = (scene) => {
-  const { span, monthCount, usual, say, dollars, during } = scene;
-  // A car is not next year's need, and what was refunded cost nothing.
-  const lines = byParty(scene.oneOffs)
+export const oneOffs: AdviceRule = (finances) => {
+  const { span, monthCount, usual, say, dollars, during } = finances;
+  const planned = returningPayments(finances).map(({ transaction }) => partyOf(transaction));
+  // A yearly bill has its own card, a car is not next year's need, and what was refunded cost nothing.
+  const lines = byParty(finances.oneOffs.filter(({ transaction }) => !planned.includes(partyOf(transaction))))
     .filter((ofParty) => ofParty.every((line) => centsOf(line) > 0 && centsOf(line) < usual.incomeCents))
     .flat();
   if (monthCount < FEWEST_MONTHS_OF_ONE_OFFS || lines.length < 2) return [];
-  const all = scene.figure({ period: span, place: 'spending', ids: idsOf(lines) });
-  const part = scene.figure(all.rows, say('Each month', 'Chaque mois'), monthCount);
+  const all = finances.figure({ period: span, place: 'spending', ids: idsOf(lines) });
+  const part = finances.figure(all.rows, say('Each month', 'Chaque mois'), monthCount);
   const count = new Set(all.rows.ids).size;
   return [
     {
       effectCents: part.cents / 2,
       figures: [all, part],
-      title: say('Keep a fund for large payments', 'Prévoyez les grosses dépenses'),
+      title: say('Keep a fund for one-off costs', 'Prévoyez les dépenses ponctuelles'),
       body: say(
-        `${count} of them came to ${dollars(all)} ${during(span)}. Setting aside ${dollars(part)} a month would have covered those.`,
-        `${count} d’entre elles ont totalisé ${dollars(all)} ${during(span)}. Réserver ${dollars(part)} par mois les aurait couvertes.`,
+        `${count} large ones came to ${dollars(all)} ${during(span)}. Setting aside ${dollars(part)} a month would have covered those.`,
+        `${count} grosses dépenses ont totalisé ${dollars(all)} ${during(span)}. Réserver ${dollars(part)} par mois les aurait couvertes.`,
       ),
     },
   ];

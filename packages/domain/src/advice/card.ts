@@ -5,10 +5,10 @@ import { ADVICE_KINDS, type AdviceCard, type AdviceKind } from '../records/advic
 import { billAhead, extraPay, oneOffs, windfall } from './ahead';
 import { categoryDown, categoryUp, payUp, priceUp } from './changes';
 import { bills, fees, subscriptions } from './charges';
-import { easiestLever, goalSooner, payeeHabit } from './cuts';
+import { categoryHabit, goalSooner, payeeHabit } from './cuts';
 import { addData, addLastMonth, unseen } from './gaps';
-import { largest, sceneOf, type AdviceRule, type Finding, type Scene } from './scene';
-import { cushion, kept, onePoint } from './standing';
+import { largest, financesOf, type AdviceRule, type Finding, type Finances } from './finances';
+import { cushion, kept, onePoint } from './saving';
 import { NAME_SLOT } from './words';
 
 const RULES: Readonly<Record<AdviceKind, AdviceRule>> = {
@@ -20,7 +20,7 @@ const RULES: Readonly<Record<AdviceKind, AdviceRule>> = {
   category_down: categoryDown,
   price_up: priceUp,
   pay_up: payUp,
-  easiest_lever: easiestLever,
+  easiest_lever: categoryHabit,
   payee_habit: payeeHabit,
   subscriptions,
   bills,
@@ -37,19 +37,19 @@ const REST_DAYS = { pressing: 7, usual: 30, dismissed: 90 };
 
 export type Advice = Finding & { kind: AdviceKind };
 
-function findingsOf(kind: AdviceKind, ledger: Ledger, today: Day, scene: Scene | undefined): Advice[] {
+function findingsOf(kind: AdviceKind, ledger: Ledger, today: Day, finances: Finances | undefined): Advice[] {
   const findings = [
     ...(kind === 'add_data' ? addLastMonth(ledger, today) : []),
-    ...(scene ? RULES[kind](scene) : []),
+    ...(finances ? RULES[kind](finances) : []),
   ];
   return findings.map((finding) => ({ ...finding, kind }));
 }
 
 /** All that is true and worth saying today. A cut under a point is left out while a larger one exists. */
-export function adviceOnOffer(ledger: Ledger, today: Day, scene = sceneOf(ledger, today)): Advice[] {
-  const all = ADVICE_KINDS.flatMap((kind) => findingsOf(kind, ledger, today, scene));
+export function adviceOnOffer(ledger: Ledger, today: Day, finances = financesOf(ledger, today)): Advice[] {
+  const all = ADVICE_KINDS.flatMap((kind) => findingsOf(kind, ledger, today, finances));
   const cuts = all.filter(({ isCut }) => isCut).map(({ effectCents }) => effectCents);
-  const least = Math.min(scene?.pointCents ?? 0, Math.max(...cuts));
+  const least = Math.min(finances?.pointCents ?? 0, Math.max(...cuts));
   return all.filter(({ isCut, effectCents }) => !isCut || effectCents >= least);
 }
 
@@ -70,33 +70,19 @@ function restOf(advice: Advice, past: readonly AdviceCard[], today: Day): number
 
 /** Today's subject while it stays true. Otherwise the largest that has rested, or else the most rested. */
 export function adviceFor(ledger: Ledger, today: Day): Advice | undefined {
-  const scene = sceneOf(ledger, today);
+  const finances = financesOf(ledger, today);
   const shown = ledger.get('advice', today);
   // This runs after every edit, so the other rules wait until they are needed.
   const kind = ADVICE_KINDS.find((each) => each === shown?.kind);
   const same =
-    shown && kind && findingsOf(kind, ledger, today, scene).find((advice) => isAbout(shown, advice));
+    shown && kind && findingsOf(kind, ledger, today, finances).find((advice) => isAbout(shown, advice));
   if (same) return same;
-  const offered = adviceOnOffer(ledger, today, scene);
+  const offered = adviceOnOffer(ledger, today, finances);
   const past = ledger.all('advice').filter(({ date }) => date < today);
   const rest = (advice: Advice): number => restOf(advice, past, today);
   const yesterday = ledger.get('advice', addDays(today, -1));
   const rested = offered.filter((advice) => rest(advice) === 1 && advice.kind !== yesterday?.kind);
   return largest(rested, ({ effectCents }) => effectCents) ?? largest(offered, rest);
-}
-
-/** All that `adviceFor` reads. While each keeps its identity, the advice stays the same. */
-export function inputsOfAdvice(ledger: Ledger, today: Day): unknown[] {
-  const kinds = ['account', 'goal', 'contribution', 'recurringCharge', 'advice'] as const;
-  const months = ledger.months().map((month) => ledger.month(month));
-  return [
-    today,
-    ledger.profile,
-    ledger.rates,
-    months.length,
-    ...kinds.map((kind) => ledger.all(kind)),
-    ...months,
-  ];
 }
 
 const named = (text: string, { name = '' }: Advice): string => text.split(NAME_SLOT).join(name);

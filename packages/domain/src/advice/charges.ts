@@ -1,14 +1,14 @@
 // What is taken without a decision each time: subscriptions, bills and fees.
 import { daysBetween, lastDayOf, monthOf } from '../common/calendar';
 import { capitalize } from '../common/format';
-import type { Cents } from '../common/money';
-import type { CountedLine } from '../rate/lines';
+import { centsOf, totalOf, type CountedLine } from '../rate/lines';
 import { partyOf } from '../rate/movements';
 import { firstMonthOf, periodOf } from '../rate/periods';
+import type { AdviceFigure } from '../records/advice';
 import { isOngoing } from '../recurring/schedule';
 import type { CategoryId } from '../transactions/categories';
-import { centsOf, idsOf, selectLines, totalOf } from './figures';
-import { byParty, largest, type AdviceRule, type Scene } from './scene';
+import { idsOf, selectLines } from './selection';
+import { byParty, habitsIn, largest, type AdviceRule, type Finances } from './finances';
 import { NAME_SLOT } from './words';
 
 const OPTIONAL: readonly CategoryId[] = ['leisure', 'shopping', 'dining', 'coffee'];
@@ -19,42 +19,38 @@ const REFUND_WITHIN_DAYS = 62;
 /** Fees that stopped this long before the span's end need no advice. */
 const RECENT_FEE_DAYS = 92;
 
-/** Whether one payee's lines are a subscription that still runs, and little else. */
-export function isOngoingCharge(
-  { ledger, today, monthCount }: Scene,
-  lines: readonly CountedLine[],
-): boolean {
-  const payeeKey = lines[0]?.transaction.payeeKey;
-  return ledger
+/** Among some of the span's lines, those of each payee that is a subscription which still runs, and little else. */
+export function ongoingCharges(
+  { ledger, today, monthCount }: Finances,
+  among: readonly CountedLine[],
+): CountedLine[][] {
+  const charges = ledger
     .all('recurringCharge')
-    .some(
-      (charge) =>
-        charge.payeeKey === payeeKey &&
-        charge.status !== 'ignored' &&
-        isOngoing(charge, today) &&
-        lines.length <= Math.ceil(monthCount * MOST_CHARGES_A_MONTH[charge.cadence]),
-    );
+    .filter((one) => one.status !== 'ignored' && isOngoing(one, today));
+  const most = new Map(
+    charges.map((one) => [one.payeeKey, Math.ceil(monthCount * MOST_CHARGES_A_MONTH[one.cadence])]),
+  );
+  const mostOf = ({ transaction }: CountedLine): number => most.get(partyOf(transaction)) ?? 0;
+  return byParty(among.filter(mostOf)).filter((lines) => lines.every((line) => lines.length <= mostOf(line)));
 }
 
-/** ", or 1.2 points" */
-function orPoints({ span, say, points }: Scene, cents: Cents): string {
-  const value = points(cents, span);
-  return value ? say(`, or ${value}`, `, soit ${value}`) : '';
+/** "$1,488 in 2026, or 1.1 points" */
+function costOf({ span, say, dollars, during, points }: Finances, figure: AdviceFigure): string {
+  const value = points(figure.cents, span);
+  return `${dollars(figure)} ${during(span)}${value ? say(`, or ${value}`, `, soit ${value}`) : ''}`;
 }
 
-export const subscriptions: AdviceRule = (scene) => {
-  const { span, monthCount, say, dollars, during } = scene;
-  const firsts = scene.habits
-    .filter(
-      (lines) =>
-        lines.every(({ categoryId }) => OPTIONAL.includes(categoryId)) && isOngoingCharge(scene, lines),
-    )
-    .flatMap((lines) => lines.slice(0, 1));
-  const [first] = firsts;
+export const subscriptions: AdviceRule = (finances) => {
+  const { span, monthCount, say } = finances;
+  const charges = ongoingCharges(
+    finances,
+    OPTIONAL.flatMap((id) => habitsIn(finances, id)),
+  );
+  const first = charges[0]?.[0];
   if (!first) return [];
-  const figure = scene.figure({ period: span, place: 'spending', payeesOf: idsOf(firsts) });
-  const cost = `${dollars(figure)} ${during(span)}${orPoints(scene, figure.cents)}`;
-  const { length } = firsts;
+  const figure = finances.figure({ period: span, place: 'spending', ids: idsOf(charges.flat()) });
+  const cost = costOf(finances, figure);
+  const { length } = charges;
   const words =
     length === 1
       ? {
@@ -78,18 +74,18 @@ export const subscriptions: AdviceRule = (scene) => {
 /** What asking for a better price can be expected to bring. */
 const DISCOUNT = 0.2;
 
-export const bills: AdviceRule = (scene) => {
-  const { span, monthCount, spent, say, dollars, during } = scene;
+export const bills: AdviceRule = (finances) => {
+  const { span, monthCount, spent, say, dollars } = finances;
   const billed = spent.filter(
     ({ categoryId, transaction }) => categoryId === 'bills' && transaction.guess.reason !== 'fee',
   );
   const [top] = largest(byParty(billed), totalOf) ?? [];
   if (!top?.transaction.payeeKey) return [];
   const { id, payee } = top.transaction;
-  const all = scene.figure({ period: span, categoryId: 'bills' });
-  const dearest = scene.figure({ period: span, categoryId: 'bills', payeesOf: [id] }, payee);
+  const all = finances.figure({ period: span, categoryId: 'bills' });
+  const dearest = finances.figure({ period: span, categoryId: 'bills', payeesOf: [id] }, payee);
   if (dearest.cents <= 0 || dearest.cents > all.cents) return [];
-  const cost = `${dollars(all)} ${during(span)}${orPoints(scene, all.cents)}`;
+  const cost = costOf(finances, all);
   return [
     {
       isCut: true,
@@ -97,7 +93,7 @@ export const bills: AdviceRule = (scene) => {
       metricRef: 'bills',
       name: payee,
       figures: [all, dearest],
-      title: say('Compare prices on your bills', 'Magasinez vos forfaits'),
+      title: say('Look for a cheaper plan on your bills', 'Cherchez un meilleur tarif'),
       body: say(
         `Bills came to ${cost}. Start with the largest: ${NAME_SLOT}, at ${dollars(dearest)}.`,
         `Factures\u00a0: ${cost}. Commencez par la plus lourde\u00a0: ${NAME_SLOT}, ${dollars(dearest)}.`,
@@ -114,8 +110,8 @@ function givesBack({ transaction: refund }: CountedLine, { transaction: fee }: C
   return isAlike && refund.date >= fee.date && daysBetween(fee.date, refund.date) <= REFUND_WITHIN_DAYS;
 }
 
-export const fees: AdviceRule = (scene) => {
-  const { ledger, today, month, span, monthCount, spent, say, dollars, during } = scene;
+export const fees: AdviceRule = (finances) => {
+  const { ledger, today, month, span, monthCount, spent, say, dollars, during } = finances;
   const charged = spent.filter((line) => line.transaction.guess.reason === 'fee' && centsOf(line) > 0);
   if (!charged.some(({ transaction }) => daysBetween(transaction.date, lastDayOf(month)) <= RECENT_FEE_DAYS))
     return [];
@@ -123,7 +119,7 @@ export const fees: AdviceRule = (scene) => {
   const refunds = selectLines(ledger, { period, place: 'spending' }).filter(
     (line) => centsOf(line) < 0 && charged.some((fee) => givesBack(line, fee)),
   );
-  const figure = scene.figure(
+  const figure = finances.figure(
     { period, place: 'spending', ids: idsOf([...charged, ...refunds]) },
     capitalize(during(span)),
   );

@@ -2,22 +2,24 @@
 import { addMonths, monthOf, type Day, type Month } from '../common/calendar';
 import { capitalize } from '../common/format';
 import type { Ledger } from '../ledger/ledger';
-import { missingDaysIn, monthsSoFar, wholeMonths } from '../rate/months';
+import { lacksDays, monthsSoFar, wholeMonths } from '../rate/months';
 import { firstMonthOf, MONTHS_IN_YEAR } from '../rate/periods';
 import { periodTotals } from '../rate/totals';
 import { accountLabel } from '../records/accountLabel';
-import type { Selection } from '../records/advice';
+import type { AdviceFigure } from '../records/advice';
 import type { Account } from '../records/banking';
-import type { AdviceRule, Finding, Scene } from './scene';
+import type { Reason } from '../records/transaction';
+import type { CategoryId } from '../transactions/categories';
+import type { AdviceRule, Finding, Finances } from './finances';
 import { NAME_SLOT, wordsFor } from './words';
 
 /** Below this share of spending, what comes in is interest or rewards, and the pay is elsewhere. */
 const LEAST_INCOME_SHARE = 0.2;
 
 const accountsLacking = (ledger: Ledger, month: Month, today: Day): Account[] =>
-  ledger.all('account').filter((account) => missingDaysIn(account, month, today).length > 0);
+  ledger.all('account').filter((account) => lacksDays(account, month, today));
 
-/** What to add when last month is not whole. It needs no scene, since it is all there is to say without one. */
+/** What to add when last month is not whole. Until one month is, there is nothing else to say. */
 export function addLastMonth(ledger: Ledger, today: Day): Finding[] {
   const { say, monthName } = wordsFor(ledger, today);
   const month = addMonths(monthOf(today), -1);
@@ -54,7 +56,7 @@ export function addLastMonth(ledger: Ledger, today: Day): Finding[] {
   ];
 }
 
-export function lacksPay({ ledger, span }: Scene): boolean {
+export function lacksPay({ ledger, span }: Finances): boolean {
   const { incomeCents, spendingCents } = periodTotals(ledger, span);
   return (
     incomeCents < spendingCents * LEAST_INCOME_SHARE &&
@@ -62,10 +64,10 @@ export function lacksPay({ ledger, span }: Scene): boolean {
   );
 }
 
-const addPayAccount: AdviceRule = (scene) => {
-  const { span, say, dollars, during } = scene;
-  if (!lacksPay(scene)) return [];
-  const figure = scene.figure({ period: span, place: 'spending' });
+const addPayAccount: AdviceRule = (finances) => {
+  const { span, say, dollars, during } = finances;
+  if (!lacksPay(finances)) return [];
+  const figure = finances.figure({ period: span, place: 'spending' });
   return [
     {
       isPressing: true,
@@ -80,8 +82,8 @@ const addPayAccount: AdviceRule = (scene) => {
   ];
 };
 
-const addEarlierMonths: AdviceRule = (scene) => {
-  const { ledger, today, span, monthCount, pointCents, say, monthName } = scene;
+const addEarlierMonths: AdviceRule = (finances) => {
+  const { ledger, today, span, monthCount, pointCents, say, monthName } = finances;
   const month = addMonths(firstMonthOf(span), -1);
   const [account, ...others] = accountsLacking(ledger, month, today);
   if (!account || monthCount >= MONTHS_IN_YEAR) return [];
@@ -101,60 +103,50 @@ const addEarlierMonths: AdviceRule = (scene) => {
   ];
 };
 
-export const addData: AdviceRule = (scene) => [...addPayAccount(scene), ...addEarlierMonths(scene)];
+export const addData: AdviceRule = (finances) => [...addPayAccount(finances), ...addEarlierMonths(finances)];
 
 /** Seeing where money goes saves only a part of it. */
 const SHARE_SAVED = 0.25;
 
-export const unseen: AdviceRule = (scene) => {
-  const { span, monthCount, pointCents, say, dollars, during } = scene;
-  const blindSpots: {
-    metricRef: string;
-    rows: Partial<Selection>;
-    title: string;
-    body: (cost: string) => string;
-  }[] = [
+export const unseen: AdviceRule = (finances) => {
+  const { span, monthCount, pointCents, say, dollars, during } = finances;
+  const spentOn = (reason: Reason, categoryId?: CategoryId): AdviceFigure =>
+    finances.figure({ period: span, place: 'spending', reasons: [reason], categoryId });
+  const [card, cash, other] = [spentOn('unlinked_card'), spentOn('cash'), spentOn('default', 'other')];
+  const when = during(span);
+  return [
     {
       metricRef: 'card',
-      rows: { reasons: ['unlinked_card'] },
+      figure: card,
       title: say('Add the card that we cannot see', 'Ajoutez la carte qui nous manque'),
-      body: (cost) =>
-        say(
-          `You paid it ${cost}. Its statements would show where that went.`,
-          `Vous y avez versé ${cost}. Ses relevés montreraient où va cet argent.`,
-        ),
+      body: say(
+        `You paid it ${dollars(card)} ${when}. Its statements would show where that went.`,
+        `Vous y avez versé ${dollars(card)} ${when}. Ses relevés montreraient où va cet argent.`,
+      ),
     },
     {
       metricRef: 'cash',
-      rows: { reasons: ['cash'] },
+      figure: cash,
       title: say('Follow your cash for a week', 'Suivez votre argent comptant'),
-      body: (cost) =>
-        say(
-          `You withdrew ${cost}. No statement shows what it buys, so note it down.`,
-          `Vous avez retiré ${cost}. Aucun relevé ne dit où va cet argent\u00a0: notez-le une semaine.`,
-        ),
+      body: say(
+        `You withdrew ${dollars(cash)} ${when}. No statement shows what it buys, so note it down.`,
+        `Vous avez retiré ${dollars(cash)} ${when}. Aucun relevé ne dit où va cet argent\u00a0: notez-le une semaine.`,
+      ),
     },
     {
       metricRef: 'other',
-      rows: { reasons: ['default'], categoryId: 'other' },
+      figure: other,
       title: say('Sort what we could not place', 'Classez ce qui nous échappe'),
-      body: (cost) =>
-        say(
-          `It came to ${cost}. Give the largest payees a category, and advice can speak of them.`,
-          `Cela fait ${cost}. Donnez une catégorie aux plus gros montants pour obtenir des conseils à leur sujet.`,
-        ),
+      body: say(
+        `It came to ${dollars(other)} ${when}. Give the largest payees a category, to see where it went.`,
+        `Cela fait ${dollars(other)} ${when}. Donnez une catégorie aux plus gros montants pour y voir clair.`,
+      ),
     },
-  ];
-  return blindSpots.flatMap(({ metricRef, rows, title, body }) => {
-    const figure = scene.figure({ ...rows, period: span, place: 'spending' });
-    if (figure.cents <= pointCents * monthCount) return [];
-    const effectCents = (figure.cents / monthCount) * SHARE_SAVED;
-    return {
-      effectCents,
-      metricRef,
+  ]
+    .filter(({ figure }) => figure.cents > pointCents * monthCount)
+    .map(({ figure, ...words }) => ({
+      ...words,
       figures: [figure],
-      title,
-      body: body(`${dollars(figure)} ${during(span)}`),
-    };
-  });
+      effectCents: (figure.cents / monthCount) * SHARE_SAVED,
+    }));
 };

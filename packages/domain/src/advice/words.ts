@@ -15,7 +15,7 @@ import { usualIncome } from '../rate/usual';
 import type { AdviceFigure, Selection } from '../records/advice';
 import { countedMonth, type Transaction } from '../records/transaction';
 import { CATEGORIES, type CategoryId } from '../transactions/categories';
-import { sumOfSelection } from './figures';
+import { sumOfSelection } from './selection';
 
 /** Stands in a text for a payee, an account or a goal, so that the text itself holds nothing but aggregates. */
 export const NAME_SLOT = '{name}';

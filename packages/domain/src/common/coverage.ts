@@ -23,6 +23,7 @@ export function gapsIn(coverage: readonly DayRange[], period: DayRange): DayRang
   for (const range of coverage) {
     if (range.to < from || range.from > period.to) continue;
     if (range.from > from) gaps.push({ from, to: addDays(range.from, -1) });
+    if (range.to >= period.to) return gaps;
     from = addDays(range.to, 1);
   }
   return from <= period.to ? [...gaps, { from, to: period.to }] : gaps;

@@ -20,6 +20,8 @@ export function newestFirst(a: Transaction, b: Transaction): number {
  */
 export class Ledger {
   rates: RateTable = STARTING_RATES;
+  /** Grows with each change to a record. */
+  changeCount = 0;
   private readonly kinds = new Map<Kind, RecordIndex<unknown>>();
   private readonly byMonth = new TransactionIndex(countedMonth, newestFirst);
   private readonly byCounterparty = new TransactionIndex(counterpartyOf);
@@ -80,6 +82,7 @@ export class Ledger {
       if (change.kind === 'transaction') this.refile(this.get('transaction', id), change.record);
       this.index(kind).set(id, change.record);
     }
+    this.changeCount += undo.length;
     return undo.reverse();
   }
 

@@ -4,7 +4,7 @@ import type { Ledger } from '../ledger/ledger';
 import { EXPENSE_CATEGORY_IDS } from '../transactions/categories';
 import { basisOf } from './lines';
 import { coveredMonths } from './mainAccounts';
-import { isHeld, isRunning, missingDays, stateOf, type Viewpoint } from './months';
+import { isLoaded, isRunning, missingDays, stateOf, type Viewpoint } from './months';
 import { firstMonthOf, isOneMonth, lastMonthOf, monthsOf, periodBefore, type Period } from './periods';
 import type { Cause, Comparison, Difference } from './schema';
 import { progressOf, type Progress } from './standing';
@@ -84,7 +84,7 @@ export function sameDayLastMonth(
   const days = { from: firstDayOf(month), to: day };
   const isComparable =
     monthOf(reached) > month &&
-    isHeld(month, view) &&
+    isLoaded(month, view) &&
     ledger.month(month).length > 0 &&
     ledger.all('account').every((account) => missingDays(account, days, view.today).length === 0);
   if (!isComparable) return undefined;

@@ -5,7 +5,7 @@ import type { CategoryId } from '../transactions/categories';
 import { causesOf, comparisonOf } from './causes';
 import type { CountedLine, Place } from './lines';
 import { periodLines } from './monthly';
-import { hasData, isHeld, stateOf, type Viewpoint } from './months';
+import { hasData, isLoaded, stateOf, type Viewpoint } from './months';
 import { notCountedGroups } from './notCounted';
 import { notesOf } from './notes';
 import { firstMonthOf, isOneMonth, lastMonthOf, monthsOf, periodBefore, type Period } from './periods';
@@ -38,7 +38,7 @@ function categoryTotals(lines: readonly CountedLine[], totals: Totals, place: Pl
 }
 
 function totalsIn(ledger: Ledger, period: Period, view: Viewpoint): Totals {
-  return isHeld(period, view) ? periodTotals(ledger, period, view.context) : NOTHING;
+  return isLoaded(period, view) ? periodTotals(ledger, period, view.context) : NOTHING;
 }
 
 function awaitsPay({ incomeCents, spendingCents, rate }: Totals, { outlook }: Progress): boolean {
@@ -53,37 +53,27 @@ function sixMonthsTo(ledger: Ledger, month: Month, view: Viewpoint): Explanation
   return { rate: sumOfTotals(active).rate, months: active.length };
 }
 
-function followsExtraPayday(ledger: Ledger, period: Period, view: Viewpoint): boolean {
-  const regulars = isOneMonth(period) ? regularsAround(ledger, period, view) : [];
-  return regulars.some((some) => some.kind === 'pay' && surplusIn(some, periodBefore(period)) > 0);
-}
-
-/** A context has no share in it: pay stubs are not divided that way. */
-function withWork(
-  ledger: Ledger,
-  period: Period,
-  view: Viewpoint,
-  totals: Totals,
-): Explanation['savedAtWork'] {
-  const cents = view.context ? 0 : savedAtWorkIn(ledger, period);
-  return cents > 0 ? { cents, rate: rateOf(totals.incomeCents + cents, totals.spendingCents) } : undefined;
-}
-
 /** A period's savings rate with all that explains it. Whatever shows or uses the rate reads this. */
 export function explain(ledger: Ledger, period: Period, view: Viewpoint): Explanation {
   const { today, context } = view;
   const { homeCurrency } = ledger.profile;
   const isMonth = isOneMonth(period);
-  const isShown = isHeld(period, view);
+  const isShown = isLoaded(period, view);
   const isKnown = isShown && monthsOf(period).some((month) => hasData(ledger, month));
   const progress: Progress = isMonth
     ? progressOf(ledger, period, view)
-    : { standing: isKnown ? 'speaks' : 'no_data', expected: [] };
+    : { standing: isKnown ? 'speaks' : 'no_data' };
   const totals = totalsIn(ledger, period, view);
   const { rate, incomeCents, spendingCents } = totals;
   const lines = isShown ? periodLines(ledger, period, context) : [];
   const comparison = comparisonOf(ledger, period, view, progress);
   const before = isMonth || comparison ? totalsIn(ledger, periodBefore(period), view) : NOTHING;
+  const regulars = isMonth ? regularsAround(ledger, period, view) : [];
+  const hadExtraPayday = regulars.some(
+    (one) => one.kind === 'pay' && surplusIn(one, periodBefore(period)) > 0,
+  );
+  // Pay stubs are not divided by context.
+  const atWork = isShown && !context ? savedAtWorkIn(ledger, period) : 0;
 
   function trendPoint(month: Month): TrendPoint {
     const own = totalsIn(ledger, month, view);
@@ -105,16 +95,16 @@ export function explain(ledger: Ledger, period: Period, view: Viewpoint): Explan
     incomeCents,
     spendingCents,
     keptCents: keptOf(totals),
-    savedAtWork: isShown ? withWork(ledger, period, view, totals) : undefined,
+    savedAtWork: atWork ? { cents: atWork, rate: rateOf(incomeCents + atWork, spendingCents) } : undefined,
     comparison,
     lastMonthRate: before.rate,
     change: rate === null || before.rate === null ? null : pointsBetween(before.rate, rate),
     awaitsPay: awaitsPay(totals, progress),
     trend: (isMonth ? monthsEndingWith(period, TREND_MONTHS) : monthsOf(period)).map(trendPoint),
     sixMonths: sixMonthsTo(ledger, lastMonthOf(period), view),
-    notes: isShown ? notesOf(ledger, period, view, progress) : [],
+    notes: isShown ? notesOf(ledger, period, view, progress, regulars) : [],
     checks: isShown ? questionsOf(ledger, monthsOf(period), context) : [],
-    causes: causesOf(before, totals, followsExtraPayday(ledger, period, view)),
+    causes: causesOf(before, totals, hadExtraPayday),
     spending: categoryTotals(lines, totals, 'spending'),
     income: categoryTotals(lines, totals, 'income'),
     notCounted: notCountedGroups(lines, homeCurrency).map(({ lines: _, ...total }) => total),

@@ -6,15 +6,14 @@ import { sumOf, type Cents } from '../common/money';
 import type { ContextId } from '../records/fields';
 import { linesOfQuestion } from '../questions/questions';
 import { keptGroups } from './kept';
-import { linesOf, placeOfCategory, type CountedLine } from './lines';
-import { monthly, periodLines, type Monthly } from './monthly';
-import { standsForPurchases } from './movements';
+import { placeOfCategory, totalOf, type CountedLine } from './lines';
+import { periodLines } from './monthly';
 import { notCountedGroups } from './notCounted';
 import { monthsOf, periodBefore, type Period } from './periods';
 import type { KeptPart, NotCountedTotal } from './schema';
 
 export type Subject =
-  | { kind: 'income' | 'spending' | 'unlinked_card' | 'card_not_covered' | 'converted' | 'check' | 'row' }
+  | { kind: 'income' | 'spending' | 'unlinked_card' | 'card_not_covered' | 'converted' | 'question' | 'row' }
   | ({ kind: 'kept' } & Pick<KeptPart, 'place' | 'name'>)
   | { kind: 'category'; categoryId: CategoryId }
   | ({ kind: 'not_counted' } & Pick<NotCountedTotal, 'reason' | 'direction'>);
@@ -35,12 +34,7 @@ export interface Figure {
   before?: Figure;
 }
 
-/** The few lines that the notes speak of, so that a year's notes need not search all of its lines. */
-const notedLines: Monthly<readonly CountedLine[]> = monthly((rows, basis) =>
-  rows
-    .filter((row) => standsForPurchases(row) || row.currency !== basis.homeCurrency)
-    .flatMap((row) => linesOf(row, basis)),
-);
+const directionOf = (place: string): Figure['direction'] => (place === 'income' ? 'in' : 'out');
 
 /**
  * The keys are `income`, `spending`, a category, `change.<income or a category>[.<last day compared>]`,
@@ -63,36 +57,31 @@ export function figureOf(
     const totalCents = direction === 'out' ? moneyOut : 0 - moneyOut;
     return { subject, period, currency, lines, direction, totalCents };
   };
-  const counted = (fits: (line: CountedLine) => boolean, among?: typeof notedLines): CountedLine[] =>
-    periodLines(ledger, period, context, among).filter((line) => !line.notCounted && fits(line));
-  const directionOf = (lines: readonly CountedLine[]): Figure['direction'] =>
-    sumOf(lines, ({ homeCents }) => homeCents ?? 0) < 0 ? 'in' : 'out';
+  const counted = (fits: (line: CountedLine) => boolean): CountedLine[] =>
+    periodLines(ledger, period, context).filter((line) => !line.notCounted && fits(line));
+  const eitherWay = (subject: Subject, lines: readonly CountedLine[]): Figure =>
+    of(subject, totalOf(lines) < 0 ? 'in' : 'out', lines);
 
   switch (kind) {
     case 'income':
     case 'spending': {
       const lines = counted(({ place }) => place === kind);
-      return of({ kind }, kind === 'income' ? 'in' : 'out', lines);
+      return of({ kind }, directionOf(kind), lines);
     }
     case 'unlinked_card':
     case 'card_not_covered': {
-      const lines = counted(
-        ({ transaction }) => transaction.reason === kind && !transaction.splits,
-        notedLines,
-      );
+      const lines = counted(({ transaction }) => transaction.reason === kind && !transaction.splits);
       return of({ kind }, 'out', lines);
     }
     case 'converted': {
       const lines = counted(
-        ({ transaction, place }) =>
-          place === detail && convertedFrom(transaction, homeCurrency) !== undefined,
-        notedLines,
+        (line) => line.place === detail && !!convertedFrom(line.transaction, homeCurrency),
       );
-      return of({ kind }, detail === 'income' ? 'in' : 'out', lines);
+      return of({ kind }, directionOf(detail), lines);
     }
     case 'row': {
       const lines = counted(({ transaction }) => transaction.id === detail);
-      return of({ kind }, directionOf(lines), lines);
+      return eitherWay({ kind }, lines);
     }
     case 'kept': {
       // The row that names a payee may have left the group since.
@@ -103,10 +92,8 @@ export function figureOf(
       );
       return group && of({ kind, place: group.place, name: group.name }, group.direction, group.lines);
     }
-    case 'check': {
-      const lines = linesOfQuestion(ledger, monthsOf(period), detail, context);
-      return of({ kind }, directionOf(lines), lines);
-    }
+    case 'check':
+      return eitherWay({ kind: 'question' }, linesOfQuestion(ledger, monthsOf(period), detail, context));
     case 'not_counted': {
       const group = notCountedGroups(periodLines(ledger, period, context), homeCurrency).find(
         ({ figure }) => figure === key,
@@ -130,11 +117,7 @@ export function figureOf(
       const categoryId = CATEGORY_IDS.find((id) => id === key);
       if (!categoryId) return undefined;
       const lines = counted((line) => line.categoryId === categoryId);
-      return of(
-        { kind: 'category', categoryId },
-        placeOfCategory(categoryId) === 'income' ? 'in' : 'out',
-        lines,
-      );
+      return of({ kind: 'category', categoryId }, directionOf(placeOfCategory(categoryId)), lines);
     }
   }
 }

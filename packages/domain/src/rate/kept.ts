@@ -1,11 +1,10 @@
 import { addMonths, monthOf } from '../common/calendar';
-import { addToGroup } from '../common/grouping';
-import { sumOf } from '../common/money';
+import { addToGroup, groupBy } from '../common/grouping';
 import type { Ledger } from '../ledger/ledger';
 import { accountLabel } from '../records/accountLabel';
 import type { ContextId } from '../records/fields';
 import { countedMonth, type Reason, type Transaction } from '../records/transaction';
-import type { CountedLine } from './lines';
+import { totalOf, type CountedLine } from './lines';
 import { periodLines } from './monthly';
 import { firstMonthOf, includesMonth, lastMonthOf, periodOf, type Period } from './periods';
 import { KEPT_PLACES, type KeptPart } from './schema';
@@ -65,23 +64,17 @@ export function keptGroups(ledger: Ledger, period: Period, context?: ContextId):
     if (isPosted) addToGroup(byPlace, 'account', line);
     if (isPosted === isCounted) continue;
     if (!notCounted) addToGroup(byPlace, isPosted ? 'counted_elsewhere' : 'counted_here', line);
-    else
-      addToGroup(
-        byPlace,
-        notCounted === 'excluded' ? notCounted : placeOfTransfer(ledger, transaction),
-        line,
-      );
+    else if (notCounted === 'excluded') addToGroup(byPlace, 'excluded', line);
+    else addToGroup(byPlace, placeOfTransfer(ledger, transaction), line);
   }
   byPlace.set('between', withoutPairs(byPlace.get('between') ?? []));
 
   function groupsIn(place: KeptPlace): KeptGroup[] {
     const isByPayee = place === 'savings' || place === 'borrowing' || place === 'unseen';
     const direction = place === 'account' || place === 'counted_here' ? 'in' : 'out';
-    const grouped = new Map<string, CountedLine[]>();
-    for (const line of byPlace.get(place) ?? []) {
-      const { accountId, payee } = line.transaction;
-      addToGroup(grouped, place === 'account' ? accountId : isByPayee ? payee : '', line);
-    }
+    const grouped = groupBy(byPlace.get(place) ?? [], ({ transaction: { accountId, payee } }) =>
+      place === 'account' ? accountId : isByPayee ? payee : '',
+    );
     return [...grouped].map(([key, lines]) => {
       const account = place === 'account' ? ledger.get('account', key) : undefined;
       // An address names a payee by its oldest row, so that no name is in one.
@@ -90,7 +83,7 @@ export function keptGroups(ledger: Ledger, period: Period, context?: ContextId):
         place,
         name: account ? accountLabel(account) : key || undefined,
         accountType: account?.type,
-        cents: sumOf(lines, ({ homeCents }) => (direction === 'in' ? -1 : 1) * (homeCents ?? 0)),
+        cents: direction === 'in' ? -totalOf(lines) : totalOf(lines),
         figure: id ? `kept.${place}.${id}` : `kept.${place}`,
         direction,
         lines,

@@ -131,10 +131,9 @@ export function visitLines(transaction: Transaction, basis: Basis, visit: LineVi
   }
 }
 
-/** Money out, less money in, of the lines in one place. */
-export function netIn(place: Place, lines: readonly CountedLine[]): Cents {
-  return sumOf(lines, (line) => (line.place === place ? (line.homeCents ?? 0) : 0));
-}
+export const centsOf = ({ homeCents }: CountedLine): Cents => homeCents ?? 0;
+/** Money out, less money in. */
+export const totalOf = (lines: readonly CountedLine[]): Cents => sumOf(lines, centsOf);
 
 /** One line for a plain transaction, and one for each line of a split, in order. */
 export function linesOf(transaction: Transaction, basis: Basis): CountedLine[] {

@@ -4,7 +4,7 @@ import type { Ledger } from '../ledger/ledger';
 import type { Account } from '../records/banking';
 import { placeOfCategory, visitLines } from './lines';
 import { monthly } from './monthly';
-import { hasData, isHeld, isRunning, missingDaysIn, type Viewpoint } from './months';
+import { isFinished, lacksDays, type Viewpoint } from './months';
 
 /** A card's rewards or a few cents of interest do not make an account one that receives income. */
 const LEAST_MAIN_SHARE = 0.1;
@@ -41,13 +41,10 @@ export function hasOnlyCards(ledger: Ledger): boolean {
 
 /** Those of some months that are over, and whose income is all known: the accounts that receive it cover them. */
 export function coveredMonths(ledger: Ledger, months: readonly Month[], view: Viewpoint): Month[] {
-  const { today } = view;
-  const finished = months.filter(
-    (month) => !isRunning(month, today) && isHeld(month, view) && hasData(ledger, month),
-  );
+  const finished = months.filter((month) => isFinished(ledger, month, view));
   const accounts = hasOnlyCards(ledger) ? [] : mainAccounts(ledger, finished, 'income');
   const coverersOf = (month: Month): number =>
-    accounts.filter((account) => missingDaysIn(account, month, today).length === 0).length;
+    accounts.filter((account) => !lacksDays(account, month, view.today)).length;
   // After a change of bank no month has both accounts, and either will do.
   const most = Math.max(1, ...finished.map(coverersOf));
   return finished.filter((month) => coverersOf(month) === most);

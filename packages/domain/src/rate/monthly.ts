@@ -31,20 +31,17 @@ export function monthly<Result>(
   };
 }
 
-/** Every line of a month, newest first. */
-export const monthLines: Monthly<readonly CountedLine[]> = monthly((rows, basis) => {
+export function linesOfRows(rows: readonly Transaction[], basis: Basis): CountedLine[] {
   const lines: CountedLine[] = [];
   for (const row of rows) for (const line of linesOf(row, basis)) lines.push(line);
   return lines;
-});
+}
+
+/** Every line of a month, newest first. */
+export const monthLines: Monthly<readonly CountedLine[]> = monthly(linesOfRows);
 
 /** Every line of a period, its latest month first. */
-export function periodLines(
-  ledger: Ledger,
-  period: Period,
-  context?: ContextId,
-  linesIn = monthLines,
-): readonly CountedLine[] {
+export function periodLines(ledger: Ledger, period: Period, context?: ContextId): readonly CountedLine[] {
   const months = monthsOf(period).reverse();
-  return ([] as CountedLine[]).concat(...months.map((month) => linesIn(ledger, month, context)));
+  return ([] as CountedLine[]).concat(...months.map((month) => monthLines(ledger, month, context)));
 }

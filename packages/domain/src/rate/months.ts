@@ -5,7 +5,7 @@ import type { Account, DayRange } from '../records/banking';
 import type { ContextId } from '../records/fields';
 import { daysOf, firstMonthOf, lastMonthOf, MONTHS_IN_YEAR, type Period } from './periods';
 
-/** From where the ledger is looked at. */
+/** What a figure depends on beside the ledger. */
 export interface Viewpoint {
   today: Day;
   context?: ContextId;
@@ -19,7 +19,7 @@ type MonthState = (typeof MONTH_STATES)[number];
 /** A bank is often a weekend behind, which is not worth a warning. */
 export const USUAL_DELAY_DAYS = 3;
 
-export function isHeld(period: Period, { wholeFrom }: Viewpoint): boolean {
+export function isLoaded(period: Period, { wholeFrom }: Viewpoint): boolean {
   return !wholeFrom || firstMonthOf(period) >= wholeFrom;
 }
 
@@ -36,14 +36,17 @@ export function missingDaysIn(account: Account, period: Period, today: Day): Day
   return missingDays(account, { from, to: to < today ? to : today }, today);
 }
 
+export function lacksDays(account: Account, period: Period, today: Day): boolean {
+  return missingDaysIn(account, period, today).length > 0;
+}
+
 export function isRunning(period: Period, today: Day): boolean {
   return lastMonthOf(period) >= monthOf(today);
 }
 
 export function stateOf(ledger: Ledger, period: Period, today: Day): MonthState {
   if (isRunning(period, today)) return 'running';
-  const lacksDays = ledger.all('account').some((account) => missingDaysIn(account, period, today).length > 0);
-  return lacksDays ? 'partial' : 'whole';
+  return ledger.all('account').some((account) => lacksDays(account, period, today)) ? 'partial' : 'whole';
 }
 
 /** False when no file or bank has told us anything about the month. */
@@ -54,9 +57,14 @@ export function hasData(ledger: Ledger, month: Month): boolean {
   );
 }
 
+/** Whether a month is over, and what is known of it is all here. */
+export function isFinished(ledger: Ledger, month: Month, view: Viewpoint): boolean {
+  return !isRunning(month, view.today) && isLoaded(month, view) && hasData(ledger, month);
+}
+
 /** The months with transactions, up to the running one, newest first. */
 export function monthsSoFar(ledger: Ledger, view: Viewpoint): Month[] {
-  return ledger.months().filter((month) => month <= monthOf(view.today) && isHeld(month, view));
+  return ledger.months().filter((month) => month <= monthOf(view.today) && isLoaded(month, view));
 }
 
 /** The latest months, up to twelve, that are over and for which no account lacks a day. Oldest first. */

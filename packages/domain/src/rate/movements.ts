@@ -18,9 +18,9 @@ export function partyOf({ payeeKey, payee }: Transaction): string {
   return payeeKey ?? payee;
 }
 
-/** A card payment that counts in place of the purchases that we cannot see. */
+/** A payment that counts in place of the purchases that we cannot see. */
 export function standsForPurchases({ reason }: Transaction): boolean {
-  return reason === 'unlinked_card' || reason === 'card_not_covered';
+  return reason === 'unlinked_card' || reason === 'card_not_covered' || reason === 'left_out_account';
 }
 
 export function isPay({ transaction: { categoryId, reason }, cents }: Movement): boolean {

@@ -1,4 +1,3 @@
-import { sumOf } from '../common/money';
 import { NOT_COUNTED_REASONS, type CountedLine } from './lines';
 import type { NotCountedTotal } from './schema';
 
@@ -21,26 +20,14 @@ export function notCountedGroups(lines: readonly CountedLine[], homeCurrency: st
     const direction = amountCents > 0 ? 'out' : 'in';
     const currency = homeCents === null ? transaction.currency : homeCurrency;
     const figure = `not_counted.${reason}.${direction}.${currency}`;
-    const group = groups.get(figure);
-    if (group) group.lines.push(line);
-    else
-      groups.set(figure, {
-        reason,
-        direction,
-        currency,
-        figure,
-        lines: [line],
-        cents: 0,
-        hasCardPayment: false,
-      });
+    const empty = { reason, direction, currency, figure, cents: 0, hasCardPayment: false } as const;
+    const group: NotCountedGroup = groups.get(figure) ?? { ...empty, lines: [] };
+    group.lines.push(line);
+    group.cents += Math.abs(homeCents ?? amountCents);
+    group.hasCardPayment ||= transaction.reason.startsWith('card_payment');
+    groups.set(figure, group);
   }
   const rank = ({ reason, direction }: NotCountedGroup): number =>
     (reason === 'transfer' ? -1 : NOT_COUNTED_REASONS.indexOf(reason)) * 2 + Number(direction === 'in');
-  return [...groups.values()]
-    .map((group) => ({
-      ...group,
-      cents: Math.abs(sumOf(group.lines, (line) => line.homeCents ?? line.amountCents)),
-      hasCardPayment: group.lines.some(({ transaction }) => transaction.reason.startsWith('card_payment')),
-    }))
-    .sort((a, b) => rank(a) - rank(b) || a.currency.localeCompare(b.currency));
+  return [...groups.values()].sort((a, b) => rank(a) - rank(b) || a.currency.localeCompare(b.currency));
 }

@@ -164,6 +164,16 @@ describe('an unusual payment', () => {
     expect(unusual('2026-05--2026-10', tax('2026-08-20', 300_000))).toMatchObject([{ rateWithout: 55 }]);
   });
 
+  it('can be income tax, which comes off income', () => {
+    const owed = aTransaction({
+      date: '2026-08-20',
+      amountCents: 100_000,
+      payee: 'IRS',
+      categoryId: 'other_income',
+    });
+    expect(unusual('2026-08', owed)).toMatchObject([{ cents: 100_000, rateWithout: 55 }]);
+  });
+
   it('is part of a year when it comes every year', () => {
     expect(unusual('2026-05--2026-10', tax('2026-08-20', 300_000), tax('2025-08-18', 280_000))).toEqual([]);
   });

@@ -12,14 +12,15 @@ import type { Ledger } from '../ledger/ledger';
 import { countedMonth, type Transaction } from '../records/transaction';
 import { sameDayLastMonth } from './causes';
 import { figureOf } from './figures';
+import { basisOf } from './lines';
 import { hasOnlyCards } from './mainAccounts';
-import { isRunning, missingDaysIn, type Viewpoint } from './months';
+import { isRunning, lacksDays, missingDaysIn, type Viewpoint } from './months';
 import { partyOf } from './movements';
-import { daysOf, isOneMonth, type Period } from './periods';
-import { regularsAround, rowsIn, SLACK_DAYS, surplusIn, type Regular } from './regular';
+import { daysOf, isOneMonth, monthsOf, type Period } from './periods';
+import { rowsIn, SLACK_DAYS, surplusIn, type Regular } from './regular';
 import type { Move, Note } from './schema';
 import type { Progress } from './standing';
-import { keptOf, periodTotals, rateOf } from './totals';
+import { keptOf, periodTotals, rateOf, totalsOf } from './totals';
 import { unusualPayments, type UnusualPayment } from './usual';
 
 const FEWEST_ROWS_FOR_A_HABIT = 3;
@@ -41,7 +42,7 @@ function missingDataNotes(ledger: Ledger, period: Period, today: Day): Note[] {
   return [...notes.values()];
 }
 
-function runningNotes(ledger: Ledger, view: Viewpoint, { reached, expected }: Progress): Note[] {
+function runningNotes(ledger: Ledger, view: Viewpoint, { reached, expected = [] }: Progress): Note[] {
   const before = reached ? sameDayLastMonth(ledger, reached, view) : undefined;
   const lastMonth = before && { day: before.day, rate: before.totals.rate, keptCents: keptOf(before.totals) };
   const toCome = expected
@@ -86,8 +87,7 @@ function countNotes(ledger: Ledger, regular: Regular, month: Month, today: Day):
   const account = ledger.get('account', regular.accountId);
   const wasDue =
     lastBefore !== undefined && daysBetween(lastBefore.date, daysOf(month).from) <= cadence.longestGap;
-  const isKnown =
-    !isRunning(month, today) && account !== undefined && missingDaysIn(account, month, today).length === 0;
+  const isKnown = !isRunning(month, today) && account && !lacksDays(account, month, today);
   if (surplus < 0 && !move && !(wasDue && isKnown)) return [];
   const usualCount = cadence.perMonth;
   return [
@@ -97,7 +97,7 @@ function countNotes(ledger: Ledger, regular: Regular, month: Month, today: Day):
 
 function unusualNotes(ledger: Ledger, period: Period, view: Viewpoint): Note[] {
   const totals = periodTotals(ledger, period, view.context);
-  const payments = unusualPayments(ledger, period, view);
+  const payments = unusualPayments(ledger, monthsOf(period), view);
   // Over a year, a yearly or quarterly bill is part of the picture and no exception to it.
   const recurs = ({ transaction, yearBefore }: UnusualPayment): boolean =>
     yearBefore !== undefined ||
@@ -108,16 +108,19 @@ function unusualNotes(ledger: Ledger, period: Period, view: Viewpoint): Note[] {
         isOneMonth(period) || (some.cents >= totals.incomeCents * LEAST_UNUSUAL_SHARE && !recurs(some)),
     )
     .slice(0, MOST_UNUSUAL_NOTES)
-    .map(({ transaction: { id, payee, date }, cents, yearBefore }) => ({
-      kind: 'unusual',
-      payee,
-      date,
-      cents,
-      yearBefore: yearBefore && { date: yearBefore.transaction.date, cents: yearBefore.cents },
-      rateWithout: rateOf(totals.incomeCents, totals.spendingCents - cents),
-      keptWithoutCents: keptOf(totals) + cents,
-      figure: `row.${id}`,
-    }));
+    .map(({ transaction, cents, yearBefore }) => {
+      const own = totalsOf([transaction], basisOf(ledger, view.context));
+      return {
+        kind: 'unusual',
+        payee: transaction.payee,
+        date: transaction.date,
+        cents,
+        yearBefore: yearBefore && { date: yearBefore.transaction.date, cents: yearBefore.cents },
+        rateWithout: rateOf(totals.incomeCents - own.incomeCents, totals.spendingCents - own.spendingCents),
+        keptWithoutCents: keptOf(totals) + cents,
+        figure: `row.${transaction.id}`,
+      };
+    });
 }
 
 function cardNotes(ledger: Ledger, period: Period, { context }: Viewpoint): Note[] {
@@ -153,9 +156,14 @@ function conversionNotes(ledger: Ledger, period: Period, { context }: Viewpoint)
 }
 
 /** What to know about a period, each only when it is true. */
-export function notesOf(ledger: Ledger, period: Period, view: Viewpoint, progress: Progress): Note[] {
+export function notesOf(
+  ledger: Ledger,
+  period: Period,
+  view: Viewpoint,
+  progress: Progress,
+  regulars: readonly Regular[],
+): Note[] {
   const { today } = view;
-  const regulars = isOneMonth(period) ? regularsAround(ledger, period, view) : [];
   return [
     ...(hasOnlyCards(ledger) ? [{ kind: 'only_cards' as const }] : []),
     ...missingDataNotes(ledger, period, today),

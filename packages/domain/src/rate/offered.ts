@@ -1,8 +1,8 @@
 import { addMonths, monthOf, monthsEndingWith, type Month } from '../common/calendar';
-import { addToGroup } from '../common/grouping';
+import { groupBy } from '../common/grouping';
 import type { Ledger } from '../ledger/ledger';
 import { coveredMonths } from './mainAccounts';
-import { isHeld, isRunning, monthsSoFar, stateOf, type Viewpoint } from './months';
+import { isLoaded, isRunning, monthsSoFar, stateOf, type Viewpoint } from './months';
 import { MONTHS_IN_YEAR, periodOf, yearOf, type Period } from './periods';
 import type { Standing } from './schema';
 import { progressOf } from './standing';
@@ -33,7 +33,7 @@ export function leadingMonth(ledger: Ledger, view: Viewpoint, standing: Standing
 export function recentPeriod(ledger: Ledger, view: Viewpoint): Period | undefined {
   const months = monthsEndingWith(addMonths(monthOf(view.today), -1), MONTHS_IN_YEAR);
   // During a first sync the figure would change with each page.
-  if (!months.every((month) => isHeld(month, view))) return undefined;
+  if (!months.every((month) => isLoaded(month, view))) return undefined;
   const covered = coveredMonths(ledger, months, view).filter((month) => ledger.month(month).length > 0);
   const [from] = covered;
   const to = covered.at(-1);
@@ -42,10 +42,8 @@ export function recentPeriod(ledger: Ledger, view: Viewpoint): Period | undefine
 
 /** Each calendar year's months with data, where there are several. Newest first. */
 export function calendarYears(ledger: Ledger, view: Viewpoint): Period[] {
-  const byYear = new Map<string, Month[]>();
-  for (const month of monthsSoFar(ledger, view)) addToGroup(byYear, yearOf(month), month);
-  return [...byYear]
-    .filter(([year, months]) => months.length > 1 && isHeld(`${year}-01`, view))
+  return [...groupBy(monthsSoFar(ledger, view), yearOf)]
+    .filter(([year, months]) => months.length > 1 && isLoaded(`${year}-01`, view))
     .map(([, months]) => periodOf(months.at(-1) ?? '', months[0] ?? ''));
 }
 

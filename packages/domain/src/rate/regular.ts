@@ -9,14 +9,14 @@ import {
   type Day,
   type Month,
 } from '../common/calendar';
-import { addToGroup } from '../common/grouping';
+import { groupBy } from '../common/grouping';
 import { medianOf } from '../common/median';
 import { sumOf, type Cents } from '../common/money';
 import type { Ledger } from '../ledger/ledger';
 import { countedMonth, type Transaction } from '../records/transaction';
 import type { CategoryId } from '../transactions/categories';
 import { counterpartyOf } from '../transactions/counterparty';
-import { isHeld, type Viewpoint } from './months';
+import type { Viewpoint } from './months';
 import { isPay, movementsIn, partyOf, type Movement } from './movements';
 import { usualIncome } from './usual';
 
@@ -49,8 +49,7 @@ const MONTHLY: Cadence = { perMonth: 1, shortestGap: 25, longestGap: 36 };
 const LONGEST_MEAN_FORTNIGHT = 14.5;
 
 /** `pay` is also a pension or a benefit; `deposit` is other large money in, such as a roommate's share. */
-export const REGULAR_KINDS = ['pay', 'deposit', 'bill'] as const;
-type RegularKind = (typeof REGULAR_KINDS)[number];
+type RegularKind = 'pay' | 'deposit' | 'bill';
 
 /** One party's rows that come on a rhythm. */
 export interface Regular {
@@ -80,8 +79,7 @@ const usualOf = (movements: readonly Movement[]): Cents =>
 
 /** One party's days, oldest first. Pay divided between two accounts is one; a bonus or a top-up is none. */
 export function ordinaryDays(movements: readonly Movement[]): Movement[] {
-  const byDay = new Map<Day, Movement[]>();
-  for (const movement of movements) addToGroup(byDay, movement.transaction.date, movement);
+  const byDay = groupBy(movements, ({ transaction }) => transaction.date);
   const totalOf = (day: readonly Movement[]): Cents => Math.abs(sumOf(day, ({ cents }) => cents));
   const median = medianOf([...byDay.values()].map(totalOf));
   return [...byDay.values()]
@@ -121,15 +119,14 @@ export function regularsAround(ledger: Ledger, month: Month, view: Viewpoint): R
     Math.abs(cents) >= least &&
     !SHOPS.includes(transaction.categoryId) &&
     transaction.reason !== 'card_not_covered';
-  const byParty = new Map<string, Movement[]>();
-  for (const some of monthsEndingWith(addMonths(month, 1), MONTHS_SEARCHED)) {
-    for (const movement of isHeld(some, view) ? movementsIn(ledger, some, view.context) : []) {
-      if (!isPay(movement) && !isLarge(movement)) continue;
-      // Pay varies, so it goes by its wording. Rent by cheque is told from other cheques by its sum.
-      const party = (isPay(movement) ? partyOf : counterpartyOf)(movement.transaction);
-      addToGroup(byParty, `${kindOf(movement)} ${party}`, movement);
-    }
-  }
+  const candidates = monthsEndingWith(addMonths(month, 1), MONTHS_SEARCHED)
+    .flatMap((some) => movementsIn(ledger, some, view.context))
+    .filter((movement) => isPay(movement) || isLarge(movement));
+  // Pay varies, so it goes by its wording. Rent by cheque is told from other cheques by its sum.
+  const byParty = groupBy(
+    candidates,
+    (one) => kindOf(one) + (isPay(one) ? partyOf : counterpartyOf)(one.transaction),
+  );
   return [...byParty.values()].flatMap(regularOf).sort((a, b) => b.usualCents - a.usualCents);
 }
 

@@ -1,6 +1,6 @@
 import { monthsEndingWith, type Day, type Month } from '../common/calendar';
 import { convert } from '../common/exchange';
-import { addToGroup } from '../common/grouping';
+import { groupBy } from '../common/grouping';
 import { sumOf, type Cents } from '../common/money';
 import type { Ledger } from '../ledger/ledger';
 import { countedMonth } from '../records/transaction';
@@ -13,12 +13,10 @@ import { ordinaryDays } from './regular';
 const MONTHS_COMPARED = 3;
 
 function payByEmployer(ledger: Ledger, months: readonly Month[]): Map<string, Movement[]> {
-  const byEmployer = new Map<string, Movement[]>();
-  for (const movement of months.flatMap((month) => movementsIn(ledger, month))) {
-    const { transaction, cents } = movement;
-    if (cents < 0 && transaction.categoryId === 'pay') addToGroup(byEmployer, partyOf(transaction), movement);
-  }
-  return byEmployer;
+  const pay = months
+    .flatMap((month) => movementsIn(ledger, month))
+    .filter(({ transaction, cents }) => cents < 0 && transaction.categoryId === 'pay');
+  return groupBy(pay, ({ transaction }) => partyOf(transaction));
 }
 
 /** The amounts given for an employer, oldest first. Each holds until the next. */

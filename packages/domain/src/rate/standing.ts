@@ -11,7 +11,7 @@ import { sumOf, type Cents } from '../common/money';
 import type { Ledger } from '../ledger/ledger';
 import type { Account } from '../records/banking';
 import { hasOnlyCards, mainAccounts } from './mainAccounts';
-import { hasData, isHeld, missingDays, type Viewpoint } from './months';
+import { hasData, isLoaded, missingDays, type Viewpoint } from './months';
 import { daysOf } from './periods';
 import { expectedDays, regularsAround, rowsIn, type Regular } from './regular';
 import type { Explanation, Outlook, Standing } from './schema';
@@ -25,7 +25,7 @@ const MOST_PAY_TO_COME = 0.25;
 const IRREGULAR_EARLY_DAYS = 21;
 export const EARLY_DAYS = 14;
 
-export interface Expected {
+interface Expected {
   regular: Regular;
   days: Day[];
 }
@@ -37,7 +37,7 @@ export interface Progress {
   outlook?: Outlook;
   /** The last day that any account has data for. */
   reached?: Day;
-  expected: Expected[];
+  expected?: Expected[];
 }
 
 /** The accounts without which the month's rate means little. */
@@ -126,10 +126,10 @@ export function isRateWithheld({ standing, rate }: Pick<Explanation, 'standing' 
 }
 
 export function progressOf(ledger: Ledger, month: Month, view: Viewpoint): Progress {
-  if (month === monthOf(view.today) && isHeld(month, view)) return runningProgress(ledger, view);
-  if (!isHeld(month, view) || !hasData(ledger, month)) return { standing: 'no_data', expected: [] };
-  if (month > monthOf(view.today)) return { standing: 'too_early', expected: [] };
+  if (month === monthOf(view.today) && isLoaded(month, view)) return runningProgress(ledger, view);
+  if (!isLoaded(month, view) || !hasData(ledger, month)) return { standing: 'no_data' };
+  if (month > monthOf(view.today)) return { standing: 'too_early' };
   const { from, to } = daysOf(month);
   const isPartial = hasOnlyCards(ledger) || lacksManyDays(accountsInUse(ledger, month), from, to, view.today);
-  return { standing: isPartial ? 'too_partial' : 'speaks', expected: [] };
+  return { standing: isPartial ? 'too_partial' : 'speaks' };
 }

@@ -1,19 +1,20 @@
-import { addMonths, daysBetween, firstDayOf, type Month } from '../common/calendar';
+import { addMonths, type Month } from '../common/calendar';
 import { medianOf } from '../common/median';
 import { roundedRatio, sumOf, type Cents } from '../common/money';
 import type { Ledger } from '../ledger/ledger';
-import { countedMonth } from '../records/transaction';
+import { countedMonth, type Transaction } from '../records/transaction';
 import { CATEGORY_IDS, type CategoryId } from '../transactions/categories';
-import { basisOf, placeOfCategory } from './lines';
+import { basisOf } from './lines';
 import { coveredMonths } from './mainAccounts';
-import { isHeld, monthsSoFar, wholeMonths, type Viewpoint } from './months';
+import { isFinished, lacksDays, monthsSoFar, wholeMonths, type Viewpoint } from './months';
 import { movementsIn, partyOf, standsForPurchases, type Movement } from './movements';
-import { MONTHS_IN_YEAR, monthsOf, type Period } from './periods';
+import { MONTHS_IN_YEAR } from './periods';
 import { monthTotals, totalsOf, type Totals } from './totals';
 
 const UNUSUAL_SHARE_OF_INCOME = 0.25;
 /** A payment is monthly when half of the nearest months have one like it. Fewer than two cannot tell. */
 const NEIGHBOURS_SEARCHED = 4;
+const NEAREST_MONTHS = [-1, 1, -2, 2, -3, 3, -4, 4];
 const FEWEST_NEIGHBOURS = 2;
 const STEADY_SHARE_OF_MONTHS = 2 / 3;
 
@@ -47,27 +48,19 @@ export interface UnusualPayment extends Movement {
   yearBefore: Movement | undefined;
 }
 
-/** Spending of a quarter of a usual month's income or more that is not monthly, largest first. */
-export function unusualPayments(ledger: Ledger, period: Period, view: Viewpoint): UnusualPayment[] {
+/** Payments of a quarter of a usual month's income or more that are not monthly, largest first. */
+export function unusualPayments(ledger: Ledger, months: readonly Month[], view: Viewpoint): UnusualPayment[] {
   const least = (usualIncome(ledger, view)?.incomeCents ?? Infinity) * UNUSUAL_SHARE_OF_INCOME;
-  const movementsOf = (month: Month): readonly Movement[] =>
-    isHeld(month, view) ? movementsIn(ledger, month, view.context) : [];
-  const isLarge = ({ cents, transaction }: Movement): boolean =>
-    cents >= least &&
-    placeOfCategory(transaction.categoryId) === 'spending' &&
-    !standsForPurchases(transaction);
 
-  function unusual(payment: Movement): UnusualPayment[] {
-    const { transaction, cents } = payment;
+  function unusual({ transaction, cents }: Movement): UnusualPayment[] {
     const month = countedMonth(transaction);
+    const account = ledger.get('account', transaction.accountId);
     const likeItIn = (some: Month, sign = 1): Movement | undefined =>
-      movementsOf(some).find(
+      movementsIn(ledger, some, view.context).find(
         (other) => partyOf(other.transaction) === partyOf(transaction) && isAlike(cents, other.cents * sign),
       );
-    const distanceTo = (other: Month): number => Math.abs(daysBetween(firstDayOf(month), firstDayOf(other)));
-    const nearest = [-4, -3, -2, -1, 1, 2, 3, 4].map((step) => addMonths(month, step));
-    const neighbours = coveredMonths(ledger, nearest, view)
-      .sort((a, b) => distanceTo(a) - distanceTo(b))
+    const neighbours = NEAREST_MONTHS.map((step) => addMonths(month, step))
+      .filter((some) => isFinished(ledger, some, view) && account && !lacksDays(account, some, view.today))
       .slice(0, NEIGHBOURS_SEARCHED);
     const isMonthly = neighbours.filter((some) => likeItIn(some)).length * 2 >= neighbours.length;
     const cameBack = likeItIn(month, -1) !== undefined;
@@ -75,17 +68,21 @@ export function unusualPayments(ledger: Ledger, period: Period, view: Viewpoint)
     // Two cheques of a like size a year apart need not be for the same thing.
     const yearEarlier = transaction.payeeKey ? [-12, -11, -13] : [];
     const [yearBefore] = yearEarlier.flatMap((step) => likeItIn(addMonths(month, step)) ?? []);
-    return [{ ...payment, yearBefore }];
+    return [{ transaction, cents, yearBefore }];
   }
 
-  return monthsOf(period)
-    .flatMap((month) => movementsOf(month).filter(isLarge).flatMap(unusual))
+  return months
+    .flatMap((month) => movementsIn(ledger, month, view.context))
+    .filter(({ cents, transaction }) => cents >= least && !standsForPurchases(transaction))
+    .flatMap(unusual)
     .sort((a, b) => b.cents - a.cents);
 }
 
 export interface UsualMonth extends UsualIncome {
   /** The whole months that it is drawn from, oldest first. */
   months: Month[];
+  /** Their unusual payments, which are left aside. */
+  unusual: Transaction[];
   spendingCents: Cents;
   keptCents: Cents;
   /** Each category's own median, so they need not add up to the spending. */
@@ -97,8 +94,9 @@ export function usualMonth(ledger: Ledger, view: Viewpoint): UsualMonth | undefi
   const months = wholeMonths(ledger, view);
   if (months.length === 0) return undefined;
   const basis = basisOf(ledger, view.context);
+  const unusual = unusualPayments(ledger, months, view).map(({ transaction }) => transaction);
   const samples = months.map((month) => {
-    const oneOffs = unusualPayments(ledger, month, view).map(({ transaction }) => transaction);
+    const oneOffs = unusual.filter((row) => countedMonth(row) === month);
     return { all: monthTotals(ledger, month, view.context), aside: totalsOf(oneOffs, basis) };
   });
   const medianBy = (centsOf: (totals: Totals) => Cents): Cents =>
@@ -107,5 +105,12 @@ export function usualMonth(ledger: Ledger, view: Viewpoint): UsualMonth | undefi
   const spendingCents = medianBy((totals) => totals.spendingCents);
   const byCategory = {} as Record<CategoryId, Cents>;
   for (const id of CATEGORY_IDS) byCategory[id] = medianBy((totals) => totals.byCategory[id]);
-  return { ...income, months, spendingCents, keptCents: income.incomeCents - spendingCents, byCategory };
+  return {
+    ...income,
+    months,
+    unusual,
+    spendingCents,
+    keptCents: income.incomeCents - spendingCents,
+    byCategory,
+  };
 }

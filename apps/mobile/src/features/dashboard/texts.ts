@@ -31,7 +31,7 @@ export const dashboardTexts = defineTexts('dashboard', {
   spent: ['You spent <b>{{spent}}</b>.', 'Vous avez dépensé <b>{{spent}}</b>.'],
   spentAmount: ['{{spent}} spent', '{{spent}} dépensés'],
   how: ['How we got this number', 'D’où vient ce chiffre'],
-  toCheck: ['{{count}} to check', '{{count}} à vérifier'],
+  questions: ['{{count}} to check', '{{count}} à vérifier'],
 
   trend: ['Savings rate by month: {{months}}.', 'Taux d’épargne par mois\u00a0: {{months}}.'],
   whole: ['{{month}}, {{rate}}', '{{month}}, {{rate}}'],

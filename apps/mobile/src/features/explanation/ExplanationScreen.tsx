@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isHeld, type Viewpoint } from '@savings-rate/domain/rate/months';
+import { isLoaded, type Viewpoint } from '@savings-rate/domain/rate/months';
 import type { Period } from '@savings-rate/domain/rate/periods';
 import { useCallback, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -47,7 +47,7 @@ export function ExplanationScreen({ route, navigation }: RouteProps<'Explanation
         <PeriodPicker value={period} view={view} onChange={(month) => navigation.setParams({ month })} />
       }
     >
-      {isHeld(period, view) ? <Content key={period} period={period} view={view} /> : <Loading />}
+      {isLoaded(period, view) ? <Content key={period} period={period} view={view} /> : <Loading />}
     </StackScreen>
   );
 }

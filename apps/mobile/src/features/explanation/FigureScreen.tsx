@@ -1,7 +1,8 @@
+import { newestFirst } from '@savings-rate/domain/ledger/ledger';
 import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
 import { figureOf, type Figure, type Subject } from '@savings-rate/domain/rate/figures';
 import type { CountedLine } from '@savings-rate/domain/rate/lines';
-import { isHeld } from '@savings-rate/domain/rate/months';
+import { isLoaded } from '@savings-rate/domain/rate/months';
 import type { CategoryTotal } from '@savings-rate/domain/rate/schema';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -34,10 +35,8 @@ function useTitle(subject: Subject | undefined): string {
 }
 
 function rowsOf(figure: Figure | undefined): readonly CountedLine[] {
-  if (!figure?.before) return figure?.lines ?? [];
-  return [...figure.lines, ...figure.before.lines].sort((a, b) =>
-    b.transaction.date.localeCompare(a.transaction.date),
-  );
+  const lines = [...(figure?.lines ?? []), ...(figure?.before?.lines ?? [])];
+  return lines.sort((a, b) => newestFirst(a.transaction, b.transaction));
 }
 
 function TotalRow({ figure, ...look }: { figure: Figure; strong?: boolean; flush: boolean }): ReactNode {
@@ -100,19 +99,12 @@ export function FigureScreen({ route, navigation }: RouteProps<'Figure'>): React
   const rows = useMemo(() => rowsOf(figure), [figure]);
   const title = useTitle(figure?.subject);
 
-  if (!isHeld(figure?.before?.period ?? month, view)) {
-    return (
-      <StackScreen title={title}>
-        <Loading />
-      </StackScreen>
+  const isReady = isLoaded(figure?.before?.period ?? month, view);
+  if (!isReady || !figure || rows.length === 0) {
+    const empty = (
+      <EmptyState icon="receipt-outline" title={t('nothingHere')} message={t('nothingHereHint')} />
     );
-  }
-  if (!figure || rows.length === 0) {
-    return (
-      <StackScreen title={title}>
-        <EmptyState icon="receipt-outline" title={t('nothingHere')} message={t('nothingHereHint')} />
-      </StackScreen>
-    );
+    return <StackScreen title={title}>{isReady ? empty : <Loading />}</StackScreen>;
   }
   const header = (
     <View className="gap-3 pb-1">

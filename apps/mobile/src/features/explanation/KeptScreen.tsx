@@ -1,6 +1,6 @@
 import { sumOf } from '@savings-rate/domain/common/money';
 import { keptGroups } from '@savings-rate/domain/rate/kept';
-import { isHeld } from '@savings-rate/domain/rate/months';
+import { isLoaded } from '@savings-rate/domain/rate/months';
 import type { KeptPart } from '@savings-rate/domain/rate/schema';
 import { useMemo, type ReactNode } from 'react';
 import { Card } from '../../components/Card';
@@ -60,8 +60,21 @@ export function KeptScreen({ route, navigation }: RouteProps<'Kept'>): ReactNode
   const parts = useMemo(() => keptGroups(ledger, period, context), [ledger, period, context]);
   const keptCents = sumOf(parts, ({ cents }) => cents);
   const amount = format.money(Math.abs(keptCents));
+  const open = (figure: string): void => navigation.navigate('Figure', { month: period, figure, context });
 
-  if (!isHeld(period, view)) {
+  function card(key: keyof typeof CARDS): ReactNode {
+    const rows = parts
+      .filter((part) => CARDS[key].some((place) => place === part.place))
+      .map((part) => <PartRow key={part.figure} part={part} onPress={() => open(part.figure)} />);
+    if (rows.length === 0) return null;
+    return (
+      <Card key={key} tight title={t(key)}>
+        {rows}
+      </Card>
+    );
+  }
+
+  if (!isLoaded(period, view)) {
     return (
       <StackScreen title={t('title')}>
         <Loading />
@@ -78,26 +91,9 @@ export function KeptScreen({ route, navigation }: RouteProps<'Kept'>): ReactNode
         <Text variant="heading" level={2}>
           {t(keptCents < 0 ? 'overspent' : 'kept', { amount })}
         </Text>
-        <Text variant="caption">{t(parts.length > 0 ? 'check' : 'nothing')}</Text>
+        <Text variant="caption">{t(parts.length > 0 ? 'addsUp' : 'nothing')}</Text>
       </Card>
-      {(Object.keys(CARDS) as (keyof typeof CARDS)[]).map((card) => {
-        const own = parts.filter((part) => CARDS[card].some((place) => place === part.place));
-        return (
-          own.length > 0 && (
-            <Card key={card} tight title={t(card)}>
-              {own.map((part) => (
-                <PartRow
-                  key={part.figure}
-                  part={part}
-                  onPress={() =>
-                    navigation.navigate('Figure', { month: period, figure: part.figure, context })
-                  }
-                />
-              ))}
-            </Card>
-          )
-        );
-      })}
+      {(Object.keys(CARDS) as (keyof typeof CARDS)[]).map(card)}
     </StackScreen>
   );
 }

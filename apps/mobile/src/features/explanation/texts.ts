@@ -102,7 +102,7 @@ export const explanationTexts = defineTexts('explanation', {
   unlinked_card: ['Payments to unlinked cards', 'Paiements de cartes non liées'],
   card_not_covered: ['Payments to cards without data', 'Paiements de cartes sans données'],
   converted: ['Converted amounts', 'Montants convertis'],
-  check: ['To check', 'À vérifier'],
+  question: ['To check', 'À vérifier'],
   row: ['Transaction', 'Transaction'],
   difference: ['Difference', 'Écart'],
   transactions_one: ['{{count}} transaction', '{{count}} transaction'],

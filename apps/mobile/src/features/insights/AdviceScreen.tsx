@@ -1,4 +1,4 @@
-import { selectLines, sumOfSelection } from '@savings-rate/domain/advice/figures';
+import { selectLines, sumOfSelection } from '@savings-rate/domain/advice/selection';
 import { roundedRatio } from '@savings-rate/domain/common/money';
 import { newestFirst } from '@savings-rate/domain/ledger/ledger';
 import { firstMonthOf } from '@savings-rate/domain/rate/periods';

@@ -104,7 +104,7 @@ describe('a self-hosted model', () => {
     const { user } = await household({ ADVICE_MODEL_URL: model.url });
     await expect.poll(async () => (await user.sync()).all('advice')).toMatchObject([{ body: RULE_BODY }]);
     const finding = { title: 'Fees', body: '$5', effectCents: 1 };
-    await expect(reword({ url: model.url, name: undefined, patienceMs: 200 }, 'en', finding)).rejects.toThrow(
+    await expect(reword({ url: model.url, name: undefined, timeoutMs: 200 }, 'en', finding)).rejects.toThrow(
       /timeout/,
     );
     model.hangUp();

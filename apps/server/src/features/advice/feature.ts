@@ -1,4 +1,4 @@
-import { adviceFor, cardOf, inputsOfAdvice, tells, type Advice } from '@savings-rate/domain/advice/card';
+import { adviceFor, cardOf, tells, type Advice } from '@savings-rate/domain/advice/card';
 import type { Day } from '@savings-rate/domain/common/calendar';
 import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import type { Locale } from '@savings-rate/domain/common/locale';
@@ -7,7 +7,7 @@ import type { LedgerWrite } from '../../ledger/ledgers';
 import type { Services } from '../../services';
 import { reword, type Model } from './model';
 
-const MODEL_PATIENCE_MS = 10_000;
+const MODEL_TIMEOUT_MS = 10_000;
 
 interface NewCard {
   advice: Advice;
@@ -15,14 +15,11 @@ interface NewCard {
   locale: Locale;
 }
 
-/** What each open ledger's card was last worked out from, so that an idle sync costs next to nothing. */
-const lastInputs = new WeakMap<Ledger, readonly unknown[]>();
+/** How each open ledger stood when its card was last checked, so that an idle sync costs next to nothing. */
+const lastChecked = new WeakMap<Ledger, string>();
 
-function isUpToDate(ledger: Ledger, today: Day): boolean {
-  if (ledger.get('advice', today)?.feedback === 'dismissed') return true;
-  const last = lastInputs.get(ledger);
-  return last !== undefined && inputsOfAdvice(ledger, today).every((input, index) => input === last[index]);
-}
+const stampOf = (ledger: Ledger, now: number): string =>
+  `${ledger.today(now)} ${ledger.changeCount} ${ledger.rates.length}`;
 
 /** Keeps today's card true: it follows new data, edits, the language and the home currency. */
 function writeTodaysCard({ draft, now }: LedgerWrite): NewCard | undefined {
@@ -32,12 +29,10 @@ function writeTodaysCard({ draft, now }: LedgerWrite): NewCard | undefined {
   // Another card in its place would undo the dismissal.
   if (shown?.feedback === 'dismissed') return undefined;
   const advice = adviceFor(ledger, today);
-  const isCurrent = shown && advice ? tells(shown, advice) : !shown && !advice;
-  if (isCurrent) lastInputs.set(ledger, inputsOfAdvice(ledger, today));
-  else if (advice) draft.put('advice', cardOf(ledger, today, advice));
-  else draft.remove('advice', today);
-  const isNew = advice && draft.get('advice', today) !== shown;
-  return isNew ? { advice, today, locale: ledger.profile.locale } : undefined;
+  if (shown && !advice) draft.remove('advice', today);
+  if (!advice || (shown && tells(shown, advice))) return undefined;
+  draft.put('advice', cardOf(ledger, today, advice));
+  return { advice, today, locale: ledger.profile.locale };
 }
 
 async function rewordCard(services: Services, model: Model, userId: string, card: NewCard): Promise<void> {
@@ -56,13 +51,15 @@ export const adviceFeature: Feature = {
   async onSync(services, userId) {
     const { ledgers, clock, settings, runner } = services;
     const ledger = await ledgers.read(userId);
-    if (isUpToDate(ledger, ledger.today(clock()))) return;
+    const stamp = stampOf(ledger, clock());
+    if (lastChecked.get(ledger) === stamp) return;
     const card = await ledgers.write(userId, writeTodaysCard);
+    lastChecked.set(ledger, stamp);
     if (!card || !settings.ADVICE_MODEL_URL) return;
     const model = {
       url: settings.ADVICE_MODEL_URL,
       name: settings.ADVICE_MODEL,
-      patienceMs: MODEL_PATIENCE_MS,
+      timeoutMs: MODEL_TIMEOUT_MS,
     };
     void runner.inBackground(rewordCard(services, model, userId, card));
   },

@@ -1,5 +1,5 @@
 import { isFaithful, LONGEST_BODY } from '@savings-rate/domain/advice/rewording';
-import type { Finding } from '@savings-rate/domain/advice/scene';
+import type { Finding } from '@savings-rate/domain/advice/finances';
 import { NAME_SLOT } from '@savings-rate/domain/advice/words';
 import type { Locale } from '@savings-rate/domain/common/locale';
 import { z } from 'zod';
@@ -7,7 +7,7 @@ import { z } from 'zod';
 export interface Model {
   url: string;
   name: string | undefined;
-  patienceMs: number;
+  timeoutMs: number;
 }
 
 const LANGUAGES: Readonly<Record<Locale, string>> = { en: 'English', 'fr-CA': 'Canadian French' };
@@ -35,7 +35,7 @@ export async function reword(model: Model, locale: Locale, { title, body }: Find
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     redirect: 'error',
-    signal: AbortSignal.timeout(model.patienceMs),
+    signal: AbortSignal.timeout(model.timeoutMs),
     body: JSON.stringify({
       model: model.name,
       max_tokens: LONGEST_BODY,

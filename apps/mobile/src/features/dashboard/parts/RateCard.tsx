@@ -7,18 +7,23 @@ import type { ContextId } from '@savings-rate/domain/records/fields';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
+import { useTexts } from '../../../i18n/texts';
 import { useLedger, useTier } from '../../../sync/hooks';
+import { useLikelyCards } from '../../accounts/CardQuestion';
 import { StandingLine } from '../../explanation/StandingLine';
 import { useExplanation, useViewpoint } from '../../explanation/useExplanation';
 import { usePeriodTitle } from '../../explanation/usePeriodNames';
+import { dashboardTexts } from '../texts';
 import { ContextChip } from './ContextChip';
-import { ExplanationLink } from './ExplanationLink';
 import { ChangeLine, RateFigure, RateSentence } from './RateWords';
 import { RecentRow } from './RecentRow';
 import { Trend } from './Trend';
 
 export function RateCard(): ReactNode {
+  const t = useTexts(dashboardTexts);
   const navigation = useNavigation();
   const ledger = useLedger();
   const [context, setContext] = useState<ContextId>();
@@ -28,6 +33,7 @@ export function RateCard(): ReactNode {
     const month = leadingMonth(ledger, view, current.standing);
     return month === current.month ? current : explain(ledger, month, view);
   }, [ledger, view, current]);
+  const questionCount = shown.checks.length + useLikelyCards().length;
   const open = (month: Period): void => navigation.navigate('Explanation', { month, context: view.context });
 
   return (
@@ -53,7 +59,13 @@ export function RateCard(): ReactNode {
       </View>
       <Trend points={shown.trend} onOpen={open} />
       <RecentRow view={view} onOpen={open} />
-      <ExplanationLink checkCount={shown.checks.length} onPress={() => open(shown.month)} />
+      <Touch className="min-h-11 flex-row items-center gap-2" onPress={() => open(shown.month)}>
+        <Text variant="label" tone="link" className="flex-1">
+          {t('how')}
+        </Text>
+        {questionCount > 0 && <Text variant="caption">{t('questions', { count: questionCount })}</Text>}
+        <Icon name="chevron-forward" size={16} />
+      </Touch>
     </Card>
   );
 }

@@ -13,14 +13,13 @@ import { useLedger } from '../../../sync/hooks';
 import { usePeriodNames } from '../../explanation/usePeriodNames';
 import { dashboardTexts } from '../texts';
 
-/** The last 12 months: the figure to steer by. */
-export function RecentRow({
-  view,
-  onOpen,
-}: {
+interface RecentRowProps {
   view: Viewpoint;
   onOpen: (period: Period) => void;
-}): ReactNode {
+}
+
+/** The last 12 months: the figure to steer by. */
+export function RecentRow({ view, onOpen }: RecentRowProps): ReactNode {
   const t = useTexts(dashboardTexts);
   const format = useFormatter();
   const names = usePeriodNames();
@@ -42,7 +41,7 @@ export function RecentRow({
     >
       <Text variant="label" className="flex-1">
         {names.recent(period)}
-        {count > 0 && <Text variant="caption">{` · ${t('toCheck', { count })}`}</Text>}
+        {count > 0 && <Text variant="caption">{` · ${t('questions', { count })}`}</Text>}
       </Text>
       {rate === null ? (
         <Text variant="strong">{t('spentAmount', { spent: format.dollars(spendingCents) })}</Text>

@@ -7,9 +7,9 @@ test('keeps zero and ordinary months on the scale', () => {
 });
 
 test('pins an extreme month to the edge, so that the others keep most of the height', () => {
-  const scale = trendScale([15, -1400, 18, 10, 20, 95]);
-  expect([-1400, 95].map(scale.overflowOf)).toEqual(['below', 'above']);
-  expect([-1400, 95].map(scale.depthOf)).toEqual([1, 0]);
+  const scale = trendScale([15, -1400, 18, 10, 20, 195]);
+  expect([-1400, 195].map(scale.overflowOf)).toEqual(['below', 'above']);
+  expect([-1400, 195].map(scale.depthOf)).toEqual([1, 0]);
   expect(scale.depthOf(0) - scale.depthOf(20)).toBeGreaterThan(0.6);
 });
 

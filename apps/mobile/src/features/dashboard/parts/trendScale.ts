@@ -1,8 +1,5 @@
-import { medianOf } from '@savings-rate/domain/common/median';
+import { isAbsurd } from '@savings-rate/domain/rate/totals';
 
-/** A month is extreme when it is this many points, and this many times the usual spread, from the median. */
-const EXTREME_POINTS = 30;
-const EXTREME_SPREADS = 4;
 /** A calm half-year should look calm. */
 const LEAST_SPAN_POINTS = 10;
 /** The room left at an edge for an extreme month, as a share of the others' span. */
@@ -15,13 +12,9 @@ export interface TrendScale {
   overflowOf(rate: number): 'above' | 'below' | undefined;
 }
 
-/** A scale that holds zero, and that one extreme month does not flatten. */
+/** A scale that holds zero, and that a month past ±100% does not flatten. */
 export function trendScale(rates: readonly number[]): TrendScale {
-  const median = medianOf(rates);
-  const spread = medianOf(rates.map((rate) => Math.abs(rate - median)));
-  const usual = rates.filter(
-    (rate) => Math.abs(rate - median) <= Math.max(EXTREME_POINTS, spread * EXTREME_SPREADS),
-  );
+  const usual = rates.filter((rate) => !isAbsurd(rate));
   const low = Math.min(0, ...usual);
   const high = Math.max(0, low + LEAST_SPAN_POINTS, ...usual);
   const room = (high - low) * EDGE_ROOM;

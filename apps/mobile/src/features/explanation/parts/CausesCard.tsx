@@ -39,10 +39,9 @@ export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
   }
 
   const before = nameOf(comparison);
-  const isUneven = state === 'running' && !comparison.upTo;
   const caption = [
     t(inPoints ? 'pointsBeside' : 'dollarsBeside', { before }),
-    isUneven && t('uneven'),
+    state === 'running' && !comparison.upTo && t('uneven'),
     !comparison.isWhole && !comparison.upTo && t('someMissing'),
   ];
 
@@ -50,12 +49,10 @@ export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
     if (of === 'rest') return t('rest');
     // In dollars, the amount is the row's own figure.
     const [up, down] = inPoints ? (['more', 'less'] as const) : (['higher', 'lower'] as const);
-    const cause = t(differenceCents > 0 ? up : down, {
+    return t(differenceCents > 0 ? up : down, {
       name: of === 'income' ? t('income') : CATEGORIES[of].name[locale],
       amount: format.dollars(Math.abs(differenceCents)),
     });
-    // What is less today may catch up by the month's end.
-    return isUneven && differenceCents < 0 ? t('soFar', { name: cause }) : cause;
   }
 
   return (

@@ -1,5 +1,5 @@
 import { monthOf } from '@savings-rate/domain/common/calendar';
-import { isHeld, type Viewpoint } from '@savings-rate/domain/rate/months';
+import { isLoaded, type Viewpoint } from '@savings-rate/domain/rate/months';
 import { calendarYears, recentPeriod } from '@savings-rate/domain/rate/offered';
 import { isOneMonth, type Period } from '@savings-rate/domain/rate/periods';
 import type { ReactNode } from 'react';
@@ -20,7 +20,7 @@ export function PeriodPicker({ value, view, onChange }: PeriodPickerProps): Reac
   const names = usePeriodNames();
   const monthsWithRows = useSynced(({ ledger }) => ledger.months());
   const months = [...new Set([value, monthOf(view.today), ...monthsWithRows])]
-    .filter((some) => isOneMonth(some) && isHeld(some, view))
+    .filter((some) => isOneMonth(some) && isLoaded(some, view))
     .sort()
     .reverse();
 

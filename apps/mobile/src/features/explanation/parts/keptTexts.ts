@@ -8,7 +8,7 @@ export const keptTexts = defineTexts('kept', {
     'You spent {{amount}} more than came in',
     'Vous avez dépensé {{amount}} de plus que vos revenus',
   ],
-  check: [
+  addsUp: [
     'These parts add up to it. Check them against your bank.',
     'C’est le total des montants ci-dessous. Comparez-les à vos relevés.',
   ],

@@ -2,13 +2,13 @@
 import { regularsAround, surplusIn } from '../rate/regular';
 import { keptOf, monthTotals, periodTotals } from '../rate/totals';
 import { lacksPay } from './gaps';
-import { usualFigure, type AdviceRule } from './scene';
+import { usualFigure, type AdviceRule } from './finances';
 
 const LEAST_KEPT_CENTS = 2500;
 const FEWEST_MONTHS_FOR_A_HABIT = 3;
 
-const keptInMonth: AdviceRule = (scene) => {
-  const { ledger, today, month, usual, pointCents, format, say, dollars, during } = scene;
+const keptInMonth: AdviceRule = (finances) => {
+  const { ledger, today, month, usual, pointCents, format, say, dollars, during } = finances;
   const totals = monthTotals(ledger, month);
   // Income that comes in lumps has lean months to pay for. A rent that slipped, or a share of it that came
   // early, is next month's money.
@@ -18,7 +18,7 @@ const keptInMonth: AdviceRule = (scene) => {
       : regular.kind === 'deposit' && surplusIn(regular, month) > 0,
   );
   if (!usual.isSteady || isFlattered || keptOf(totals) < LEAST_KEPT_CENTS) return [];
-  const figure = scene.figure({ period: month, isMoneyIn: true });
+  const figure = finances.figure({ period: month, isMoneyIn: true });
   const [amount, rate] = [`${dollars(figure)} ${during(month)}`, format.percent(totals.rate)];
   return [
     {
@@ -34,11 +34,11 @@ const keptInMonth: AdviceRule = (scene) => {
   ];
 };
 
-const keptInSpan: AdviceRule = (scene) => {
-  const { ledger, span, monthCount, pointCents, format, say, dollars, during } = scene;
+const keptInSpan: AdviceRule = (finances) => {
+  const { ledger, span, monthCount, pointCents, format, say, dollars, during } = finances;
   const totals = periodTotals(ledger, span);
   const keptCents = keptOf(totals);
-  const figure = scene.figure({ period: span, isMoneyIn: keptCents > 0 || undefined });
+  const figure = finances.figure({ period: span, isMoneyIn: keptCents > 0 || undefined });
   const [amount, when, rate] = [dollars(figure), during(span), format.percent(totals.rate)];
   if (figure.cents < LEAST_KEPT_CENTS) return [];
   if (keptCents < 0) {
@@ -70,14 +70,14 @@ const keptInSpan: AdviceRule = (scene) => {
   ];
 };
 
-export const kept: AdviceRule = (scene) =>
-  lacksPay(scene) || periodTotals(scene.ledger, scene.span).rate === null
+export const kept: AdviceRule = (finances) =>
+  lacksPay(finances) || periodTotals(finances.ledger, finances.span).rate === null
     ? []
-    : [...keptInMonth(scene), ...keptInSpan(scene)];
+    : [...keptInMonth(finances), ...keptInSpan(finances)];
 
-export const cushion: AdviceRule = (scene) => {
-  const { usual, pointCents, say, dollars } = scene;
-  const figure = usual.months.length > 1 && !lacksPay(scene) && usualFigure(scene);
+export const cushion: AdviceRule = (finances) => {
+  const { usual, pointCents, say, dollars } = finances;
+  const figure = usual.months.length > 1 && !lacksPay(finances) && usualFigure(finances);
   if (!figure || figure.cents <= 0) return [];
   const step = usual.isSteady
     ? say(
@@ -96,11 +96,11 @@ export const cushion: AdviceRule = (scene) => {
   return [{ effectCents: pointCents / 2, figures: [figure], title, body: `${cost} ${step}` }];
 };
 
-export const onePoint: AdviceRule = (scene) => {
-  const { span, monthCount, pointCents, say, dollars, during } = scene;
-  if (pointCents < 100 || !scene.points(pointCents * monthCount, span) || lacksPay(scene)) return [];
-  const income = scene.figure({ period: span, place: 'income', isMoneyIn: true });
-  const point = scene.figure(
+export const onePoint: AdviceRule = (finances) => {
+  const { span, monthCount, pointCents, say, dollars, during } = finances;
+  if (pointCents < 100 || !finances.points(pointCents * monthCount, span) || lacksPay(finances)) return [];
+  const income = finances.figure({ period: span, place: 'income', isMoneyIn: true });
+  const point = finances.figure(
     income.rows,
     say('One point, each month', 'Un point, chaque mois'),
     monthCount * 100,

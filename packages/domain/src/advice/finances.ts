@@ -1,17 +1,17 @@
 import { addMonths, type Day, type Month } from '../common/calendar';
-import { addToGroup } from '../common/grouping';
+import { groupBy } from '../common/grouping';
 import { medianOf } from '../common/median';
 import type { Cents } from '../common/money';
 import type { Ledger } from '../ledger/ledger';
-import type { CountedLine } from '../rate/lines';
-import { partyOf } from '../rate/movements';
+import { centsOf, type CountedLine } from '../rate/lines';
+import { partyOf, standsForPurchases } from '../rate/movements';
 import { periodOf, type Period } from '../rate/periods';
 import { periodTotals } from '../rate/totals';
-import { unusualPayments, usualIncome, usualMonth, type UsualMonth } from '../rate/usual';
+import { usualIncome, usualMonth, type UsualMonth } from '../rate/usual';
 import type { AdviceFigure } from '../records/advice';
 import { countedMonth, type Reason } from '../records/transaction';
 import type { CategoryId } from '../transactions/categories';
-import { centsOf, selectLines } from './figures';
+import { idsOf, selectLines } from './selection';
 import { wordsFor, type Words } from './words';
 
 /** Something true that a card could say. */
@@ -31,8 +31,8 @@ export interface Finding {
   isPressing?: boolean;
 }
 
-/** What a rule looks at. There is none until a month is whole. */
-export interface Scene extends Words {
+/** What a rule looks at, and writes with. There is none until a month is whole. */
+export interface Finances extends Words {
   ledger: Ledger;
   today: Day;
   usual: UsualMonth;
@@ -49,25 +49,24 @@ export interface Scene extends Words {
   spent: CountedLine[];
   /** Its large purchases and refunds that are no habit. */
   oneOffs: CountedLine[];
-  /** The rest of it, by payee. */
-  habits: CountedLine[][];
 }
 
-export type AdviceRule = (scene: Scene) => Finding[];
+export type AdviceRule = (finances: Finances) => Finding[];
 
 const LEAST_LARGE_CENTS = 20_000;
 const LARGE_SHARE_OF_INCOME = 0.05;
 /** A purchase this many times a payee's usual one is a one-off even there. */
 const TIMES_USUAL_PURCHASE = 4;
-const STAND_INS: readonly Reason[] = ['unlinked_card', 'card_not_covered', 'left_out_account'];
-
-/** A payment that stands for purchases which we cannot see. */
-export const isStandIn = ({ transaction }: CountedLine): boolean => STAND_INS.includes(transaction.reason);
 
 export function byParty(lines: readonly CountedLine[]): CountedLine[][] {
-  const groups = new Map<string, CountedLine[]>();
-  for (const line of lines) addToGroup(groups, partyOf(line.transaction), line);
-  return [...groups.values()];
+  return [...groupBy(lines, ({ transaction }) => partyOf(transaction)).values()];
+}
+
+/** All the lines of each payee that has a large one. */
+export function partiesWithLarge(lines: readonly CountedLine[], largeCents: Cents): CountedLine[][] {
+  const large = lines.filter((line) => Math.abs(centsOf(line)) >= largeCents).map((line) => line.transaction);
+  const parties = new Set(large.filter((row) => !standsForPurchases(row)).map(partyOf));
+  return byParty(lines.filter(({ transaction }) => parties.has(partyOf(transaction))));
 }
 
 export function monthCountOf(lines: readonly CountedLine[]): number {
@@ -81,7 +80,7 @@ function oneOffsAmong(ofParty: readonly CountedLine[], largeCents: Cents, monthC
   return ofParty.filter((line) => Math.abs(centsOf(line)) >= least);
 }
 
-export function sceneOf(ledger: Ledger, today: Day): Scene | undefined {
+export function financesOf(ledger: Ledger, today: Day): Finances | undefined {
   const ofWhole = usualMonth(ledger, { today });
   const month = ofWhole?.months.at(-1);
   if (!ofWhole || !month) return undefined;
@@ -92,8 +91,6 @@ export function sceneOf(ledger: Ledger, today: Day): Scene | undefined {
   const span = periodOf(addMonths(month, 1 - monthCount), month);
   const largeCents = Math.max(LEAST_LARGE_CENTS, usual.incomeCents * LARGE_SHARE_OF_INCOME);
   const spent = selectLines(ledger, { period: span, place: 'spending' });
-  const seen = spent.filter((line) => !isStandIn(line));
-  const oneOffs = new Set(byParty(seen).flatMap((lines) => oneOffsAmong(lines, largeCents, monthCount)));
   return {
     ...wordsFor(ledger, today),
     ledger,
@@ -105,19 +102,23 @@ export function sceneOf(ledger: Ledger, today: Day): Scene | undefined {
     pointCents: Math.max(0, usual.incomeCents, periodTotals(ledger, span).incomeCents / monthCount) / 100,
     largeCents,
     spent,
-    oneOffs: [...oneOffs],
-    habits: byParty(seen.filter((line) => !oneOffs.has(line))),
+    oneOffs: partiesWithLarge(spent, largeCents).flatMap((own) => oneOffsAmong(own, largeCents, monthCount)),
   };
 }
 
+/** A category's spending in the span, less its one-offs. */
+export function habitsIn({ ledger, span, oneOffs }: Finances, categoryId: CategoryId): CountedLine[] {
+  return selectLines(ledger, { period: span, categoryId, exceptIds: idsOf(oneOffs) });
+}
+
 /** A usual amount is a median, so it is what one of the months came to. */
-export function usualFigure(scene: Scene, categoryId?: CategoryId): AdviceFigure | undefined {
-  const { ledger, today, usual, format, say } = scene;
+export function usualFigure(finances: Finances, categoryId?: CategoryId): AdviceFigure | undefined {
+  const { usual, format, say } = finances;
+  const exceptIds = usual.unusual.map(({ id }) => id);
   const figureIn = (month: Month): AdviceFigure => {
-    const exceptIds = unusualPayments(ledger, month, { today }).map(({ transaction }) => transaction.id);
     const name = format.month(month, 'monthYear');
     const label = say(`The middle month: ${name}`, `Le mois médian\u00a0: ${name}`);
-    return scene.figure({ period: month, place: 'spending', categoryId, exceptIds }, label);
+    return finances.figure({ period: month, place: 'spending', categoryId, exceptIds }, label);
   };
   const usualCents = categoryId ? usual.byCategory[categoryId] : usual.spendingCents;
   return usual.months.map(figureIn).find(({ cents }) => cents === usualCents);
