@@ -4,6 +4,7 @@ import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+const EXTENSIONS = ['.ts', '.tsx'];
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'bench/**', '**/scripts/**', '**/*.config.ts'];
 const pluginNamed = (name) => expo.find((config) => config.plugins?.[name]).plugins[name];
 const foldersIn = (path) => (existsSync(path) ? readdirSync(path) : []);
@@ -51,9 +52,10 @@ export default typescript.config(
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.configs.strict, typescript.configs.stylistic],
     plugins: { import: pluginNamed('import') },
-    settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx'] } } },
+    settings: { 'import/extensions': EXTENSIONS, 'import/resolver': { node: { extensions: EXTENSIONS } } },
     rules: {
       eqeqeq: 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones, basePath: import.meta.dirname }],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],

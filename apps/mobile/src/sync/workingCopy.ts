@@ -8,10 +8,8 @@ export type ServerNews = Pick<SyncPage, 'reset' | 'changes' | 'rates'>;
 
 /** The server's records with the queue applied on top, in one ledger. */
 export class WorkingCopy {
-  private base = new Ledger();
   private undos: Change[][] = [];
-  /** The ledger under a new identity after every change, so that React can tell that it changed. */
-  ledger = this.base;
+  ledger = new Ledger();
   queue: readonly QueuedEdit[] = [];
 
   /** Applies a new edit and returns its changes. Throws a Refusal, and then nothing has changed. */
@@ -24,11 +22,11 @@ export class WorkingCopy {
 
   /** Takes the queue off, applies what the server sent, and puts the given queue on. */
   rebase(queue: readonly QueuedEdit[], news?: ServerNews): void {
-    for (const undo of this.undos.reverse()) this.base.apply(undo);
+    for (const undo of this.undos.reverse()) this.ledger.apply(undo);
     this.undos = [];
-    if (news?.reset) this.base = new Ledger();
-    if (news?.rates) this.base.rates = news.rates;
-    this.base.apply(news?.changes ?? []);
+    if (news?.reset) this.ledger = new Ledger();
+    if (news?.rates) this.ledger.rates = news.rates;
+    this.ledger.apply(news?.changes ?? []);
     this.queue = [...queue].sort((a, b) => a.madeAt - b.madeAt);
     for (const entry of this.queue) {
       try {
@@ -41,12 +39,13 @@ export class WorkingCopy {
   }
 
   private applyOnTop({ edit, madeAt }: QueuedEdit): Change[] {
-    const changes = changesOfEdit(this.base, edit, madeAt);
-    this.undos.push(this.base.apply(changes));
+    const changes = changesOfEdit(this.ledger, edit, madeAt);
+    this.undos.push(this.ledger.apply(changes));
     return changes;
   }
 
+  /** React tells that the ledger changed by its identity. The copy is shallow: it shares the records. */
   private renew(): void {
-    this.ledger = Object.create(this.base) as Ledger;
+    this.ledger = Object.assign(new Ledger(), this.ledger);
   }
 }

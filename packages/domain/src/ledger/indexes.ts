@@ -47,7 +47,7 @@ export class TransactionIndex {
     return this.indexes.get(key)?.list() ?? NO_TRANSACTIONS;
   }
 
-  /** Highest first. The list keeps its identity until a index comes or goes. */
+  /** Highest first. The list keeps its identity until an index comes or goes. */
   keys(): readonly string[] {
     return (this.listedKeys ??= [...this.indexes.keys()].sort().reverse());
   }

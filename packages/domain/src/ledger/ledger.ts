@@ -16,7 +16,7 @@ export function newestFirst(a: Transaction, b: Transaction): number {
 
 /**
  * One user's records in memory, on the server and on a device alike. The ledger changes in place, so an
- * edit costs the same at any size. Its records and lists never do, so results can be cached by identity.
+ * edit does not copy it. Its records and lists never change, so results can be cached by their identity.
  */
 export class Ledger {
   rates: RateTable = STARTING_RATES;
