@@ -2,6 +2,9 @@
 import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
+import { put } from '@savings-rate/domain/ledger/change';
+import { Ledger } from '@savings-rate/domain/ledger/ledger';
+import { explain } from '@savings-rate/domain/rate/explain';
 import { RECORD_SCHEMAS } from '@savings-rate/domain/records/kinds';
 import { TEST_NOW } from '@savings-rate/domain/testing/builders';
 import { describe, expect, test } from 'vitest';
@@ -57,6 +60,13 @@ describe.each(readdirSync(FIXTURES))('%s', (name) => {
     const DATA_DIR = scratchFolder();
     copyFileSync(join(FIXTURES, name, DATABASE_FILE), join(DATA_DIR, DATABASE_FILE));
     await expectWhole({ DATA_DIR, KEY_FILE });
+  });
+
+  test('a phone’s copy of it gives the same rate before it syncs', () => {
+    for (const { records, rate } of expected.users) {
+      const copy = new Ledger(records.map(([kind, record]) => put(kind, record)));
+      expect(explain(copy, '2026-11', { today: copy.today(TEST_NOW) }).rate).toBe(rate);
+    }
   });
 
   test('its backup restores whole', async () => {

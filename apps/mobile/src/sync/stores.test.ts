@@ -52,20 +52,25 @@ test('a phone’s copy holds the last state of each record, for its own user onl
   expect(store.readCopy().changes).toEqual([]);
 });
 
+const browserQueue = (name) => browserStore(newStorage(JSON.parse(fixture(name))), 'user');
+
+function applied(store) {
+  const copy = new WorkingCopy();
+  const changes = changesFor({ transactions: [aTransaction({ id: 't1' })] });
+  copy.rebase(store.readQueue(), { reset: true, changes });
+  return copy;
+}
+
 describe('a queue written by release 0.1', () => {
   const onPhone = () => {
     const databases = newDatabases();
     databases.queue.execSync(fixture('queue-0.1.sql'));
     return sqliteStore(databases, 'user');
   };
-  const inBrowser = () => browserStore(newStorage(JSON.parse(fixture('queue-0.1.json'))), 'user');
+  const inBrowser = () => browserQueue('queue-0.1.json');
 
   test.each([onPhone, inBrowser])('opens and applies %p', (open) => {
-    const copy = new WorkingCopy();
-    copy.rebase(open().readQueue(), {
-      reset: true,
-      changes: changesFor({ transactions: [aTransaction({ id: 't1' })] }),
-    });
+    const copy = applied(open());
     expect(copy.queue.map(({ acknowledged }) => acknowledged)).toEqual([true, false, false]);
     expect(copy.ledger.profile.locale).toBe('fr-CA');
     expect(copy.ledger.get('account', 'checking').includeInRate).toBe(false);
@@ -74,4 +79,15 @@ describe('a queue written by release 0.1', () => {
       notes: 'Déjeuner d’équipe',
     });
   });
+});
+
+test('a queue written by release 0.2 opens and applies', () => {
+  const { ledger } = applied(browserQueue('queue-0.2.json'));
+  expect(ledger.get('account', 'checking')).toMatchObject({ name: 'Chèques', type: 'savings' });
+  expect(ledger.profile.savedAtWork).toMatchObject([{ perPayCents: 25_000 }]);
+  expect(ledger.get('transaction', 't1')).toMatchObject({
+    contextId: 'joint',
+    allocations: [{ contextId: 'business', amountCents: 400 }],
+  });
+  expect(ledger.get('notice', 'dropped').body).toBe('Texte');
 });
