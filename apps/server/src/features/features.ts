@@ -17,7 +17,7 @@ import { notifierFeature } from './notifier/feature';
 import { rateFeature } from './rate/feature';
 import { recoveryFeature } from './recovery/feature';
 import { statementsFeature } from './statements/feature';
-import { subscriptionsFeature } from './subscriptions/feature';
+import { recurringChargesFeature } from './recurringCharges/feature';
 import { syncFeature } from './sync/feature';
 
 /** Their hooks run in this order: alerts need the subscriptions that were just detected. */
@@ -37,7 +37,7 @@ export const FEATURES: readonly Feature[] = [
   exportFeature,
   billingFeature,
   notifierFeature,
-  subscriptionsFeature,
+  recurringChargesFeature,
   alertsFeature,
   adviceFeature,
   backupsFeature,

@@ -1,13 +1,12 @@
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
 import { reviseRow } from '@savings-rate/domain/transactions/revision';
-import { placeRows } from './placeRows';
-
+import type { LedgerWrite } from '../ledger/ledgers';
 import { requireRoom } from '../ledger/limits';
 import { deleteDocumentsAbout } from '../platform/db/documents';
 import { newId } from '../platform/ids';
-import type { Services } from '../services';
 import { eachInTurns } from '../platform/turns';
-import type { LedgerWrite } from '../ledger/ledgers';
+import type { Services } from '../services';
+import { placeRows } from './placeRows';
 
 /** What a bank or a file has to say, already de-duplicated. Put its accounts in the draft first. */
 export interface BankData {
@@ -17,8 +16,6 @@ export interface BankData {
   removedIds?: readonly string[];
   /** The rows are a bank's news, not history being loaded, so they may raise alerts. */
   isNews?: boolean;
-  /** The rules have changed, so no stored reading stands. */
-  readsAll?: boolean;
 }
 
 /** What features hear after bank data went into a draft. */
@@ -32,23 +29,20 @@ export interface Arrival {
 /** The one door for bank data: stores rows, then categorises and pairs them among all of the user's. */
 export async function ingest(services: Services, write: LedgerWrite, data: BankData): Promise<Arrival> {
   const { draft } = write;
-  const { added = [], revised = [], removedIds = [], isNews = false, readsAll } = data;
+  const { added = [], revised = [], removedIds = [], isNews = false } = data;
   requireRoom(draft.ledger, 'transaction', added.length - removedIds.length);
   const outdated = [...removedIds, ...revised.map(({ id }) => id)].flatMap(
     (id) => draft.get('transaction', id) ?? [],
   );
   await eachInTurns(removedIds, (id) => draft.remove('transaction', id));
-  for (const { id, row } of revised)
-    draft.put('transaction', reviseRow(draft.require('transaction', id), row));
+  await eachInTurns(revised, ({ id, row }) =>
+    draft.put('transaction', reviseRow(draft.require('transaction', id), row)),
+  );
 
   // Ids that sort in the given order keep a day's rows in the bank's order.
   const batch = newId();
   const newRows = added.map((row, index) => ({ id: batch + index.toString(36).padStart(4, '0'), ...row }));
-  await placeRows(
-    draft,
-    newRows,
-    readsAll ? 'all' : [...newRows, ...outdated, ...revised.map(({ row }) => row)],
-  );
+  await placeRows(draft, newRows, [...newRows, ...outdated, ...revised.map(({ row }) => row)]);
 
   const current = ({ id }: { id: string }): Transaction => draft.require('transaction', id);
   const arrival = {
@@ -59,6 +53,12 @@ export async function ingest(services: Services, write: LedgerWrite, data: BankD
   };
   for (const feature of services.features) await feature.onBankData?.(services, write, arrival);
   return arrival;
+}
+
+/** For when no stored reading stands: the rules have changed, or an account's name, type or currency. */
+export async function placeAllAgain(services: Services, write: LedgerWrite): Promise<void> {
+  const revised = write.draft.all('transaction').map((row) => ({ id: row.id, row }));
+  await ingest(services, write, { revised });
 }
 
 /** Removes accounts with their transactions and documents, and any link that is left without accounts. */

@@ -1,41 +1,43 @@
+import { daysBetween } from '@savings-rate/domain/common/calendar';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
 import { isSameValue } from '@savings-rate/domain/ledger/change';
 import type { Draft } from '@savings-rate/domain/ledger/draft';
-import { carryLessons, withLesson, type Rereading } from '@savings-rate/domain/transactions/rereading';
-import { categorizer } from './categorize/categorize';
-import type { AccountRow } from './categorize/facts/row';
-import { wordRow } from './categorize/rules/wording';
-import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow, Reading, Transaction } from '@savings-rate/domain/records/transaction';
-import { PURCHASE_REASONS } from './categorize/rules/spending';
+import { carryLessons, withLesson, type Rereading } from '@savings-rate/domain/transactions/rereading';
 import { eachInTurns, mapInTurns } from '../platform/turns';
+import { categorizer } from './categorize/categorize';
+import { MOST_DAYS_TO_RETURN } from './categorize/facts/repeats';
+import type { AccountRow } from './categorize/facts/row';
+import { PURCHASE_REASONS } from './categorize/rules/spending';
+import { wordRow } from './categorize/rules/wording';
 
-const sizeOf = ({ amountCents }: BankRow): number => Math.abs(amountCents);
+/** Past this many rows of one size, all of that size are read again without comparing their days. */
+const MOST_COMPARED = 50;
 
 /**
- * Most stored rows are plain purchases, which a row of the very same size could change and little else.
- * Leaving them unread keeps a small import quick in a large ledger.
+ * Most stored rows are plain purchases, which need not be read again. Only a row of the same size can change one:
+ * within days as its transfer, return or funding, or at any time by making an unknown payee's sum a habit.
  */
-function settledAmong(
-  draft: Draft,
-  stored: readonly Transaction[],
-  changed: readonly BankRow[],
-): (row: Transaction) => boolean {
-  const sizes = new Set(changed.map(sizeOf));
-  for (const row of stored) {
-    if (row.guess.reason === 'returned_payment' || row.guess.reason === 'wallet') sizes.add(sizeOf(row));
+function splitStored(draft: Draft, changed: readonly BankRow[]): Record<'open' | 'settled', Transaction[]> {
+  const open: Transaction[] = [];
+  const purchases: Transaction[] = [];
+  for (const row of draft.all('transaction')) {
+    const { reason, doubt } = row.guess;
+    (row.amountCents > 0 && doubt !== 'always' && PURCHASE_REASONS.has(reason) ? purchases : open).push(row);
   }
-  const isRedefined = ({ id, name, type, currency }: Account): boolean => {
-    const before = draft.ledger.get('account', id);
-    return (
-      before !== undefined && (before.name !== name || before.type !== type || before.currency !== currency)
-    );
-  };
-  if (draft.all('account').some(isRedefined)) return () => false;
-  return ({ guess, amountCents }) =>
-    amountCents > 0 &&
-    guess.doubt !== 'always' &&
-    PURCHASE_REASONS.has(guess.reason) &&
-    !sizes.has(amountCents);
+  const repeating = open.filter(({ guess }) => ['returned_payment', 'wallet'].includes(guess.reason));
+  const bySize = new Map<number, BankRow[]>();
+  for (const row of [...changed, ...repeating]) addToGroup(bySize, Math.abs(row.amountCents), row);
+  const mayChange = ({ date, guess }: Transaction, others: readonly BankRow[]): boolean =>
+    guess.doubt !== undefined ||
+    others.length > MOST_COMPARED ||
+    others.some((other) => Math.abs(daysBetween(date, other.date)) <= MOST_DAYS_TO_RETURN);
+  const settled: Transaction[] = [];
+  for (const row of purchases) {
+    const others = bySize.get(row.amountCents);
+    (others && mayChange(row, others) ? open : settled).push(row);
+  }
+  return { open, settled };
 }
 
 function readingIn({ payee, payeeKey, guess, twinId, counterAccountId }: Reading): Reading {
@@ -84,14 +86,10 @@ async function reread(
 export async function placeRows(
   draft: Draft,
   newRows: readonly AccountRow[],
-  changed: readonly BankRow[] | 'all',
+  changed: readonly BankRow[],
 ): Promise<void> {
-  const stored = draft.all('transaction');
-  const isSettled = changed === 'all' ? () => false : settledAmong(draft, stored, changed);
-  const [rows, settled]: [AccountRow[], Transaction[]] = [[...newRows], []];
-  for (const row of stored) (isSettled(row) ? settled : rows).push(row);
-
-  const rereadings = await reread(draft, rows, settled);
+  const { open, settled } = splitStored(draft, changed);
+  const rereadings = await reread(draft, [...newRows, ...open], settled);
   carryLessons(draft, rereadings);
   await eachInTurns(rereadings, (rereading) => {
     const transaction = withLesson(draft, rereading);

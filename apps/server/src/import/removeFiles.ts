@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { notFound, refusal } from '@savings-rate/domain/common/refusal';
 import type { Draft } from '@savings-rate/domain/ledger/draft';
 import type { RemovalReply } from '@savings-rate/domain/linking/statements';
@@ -7,17 +8,11 @@ import { isReplay } from '../ledger/replays';
 import type { Services } from '../services';
 import { AccountImport } from './accounts/accountImport';
 import type { HeldRow } from './accounts/heldRows';
-import {
-  documentName,
-  fileRows,
-  historyOf,
-  type FileFacts,
-  type ImportHistory,
-} from './accounts/importHistory';
+import { documentName, fileRows, historyOf, type ImportHistory } from './accounts/importHistory';
 import { unlink } from './ingest';
 import { storeImports } from './storeImports';
 
-export interface Removal {
+interface Removal {
   accountId: string;
   /** Without one, the files of the last import. */
   fileId?: string;
@@ -29,34 +24,8 @@ function restoreRow(draft: Draft, row: Transaction): void {
   draft.put('transaction', { ...row, allocations: allocations?.length ? allocations : undefined });
 }
 
-/** Adds files again from nothing. Each row goes back into its transaction, which leaves `unclaimed`. */
+/** Adds the history's files again to an empty account. Each row goes back into the transaction that it had. */
 async function replay(
-  services: Services,
-  userId: string,
-  target: AccountImport,
-  files: readonly FileFacts[],
-  unclaimed: Map<string, Transaction>,
-): Promise<void> {
-  const heldById = new Map<string | null | undefined, HeldRow>();
-  for (const facts of files) {
-    const document = await fileRows(services).find(documentName(userId, facts.id));
-    if (!document) throw new Error('A listed file has no rows');
-    const { rows, transactionIds } = document.value;
-    // Format 1 kept only the rows that a file changed, which is too little to match them again.
-    const twins = facts.name === undefined ? transactionIds.map((id) => heldById.get(id)) : undefined;
-    const file = await target.add(facts, rows, twins);
-    file.held.forEach((held, at) => {
-      const id = transactionIds[at];
-      if (!held || !id) return;
-      heldById.set(id, held);
-      if (held.stored) return;
-      held.stored = unclaimed.get(id);
-      unclaimed.delete(id);
-    });
-  }
-}
-
-async function keepOnly(
   services: Services,
   write: LedgerWrite,
   accountId: string,
@@ -68,19 +37,34 @@ async function keepOnly(
     await unlink(services, write, [accountId]);
     return { removedCount: stored.length, accountRemoved: true };
   }
-  const target = new AccountImport(draft.require('account', accountId), {
-    ...history,
-    files: [],
-    dropped: [],
-  });
-  const unclaimed = new Map([...history.dropped, ...stored].map((row) => [row.id, row]));
-  await replay(services, userId, target, history.files, unclaimed);
+  const account = draft.require('account', accountId);
+  const target = new AccountImport(account, { ...history, files: [], dropped: [] });
+  const dropped = new Map(history.dropped.map((row) => [row.id, row]));
+  const claimedBy = new Map<Transaction | undefined, HeldRow>();
+  for (const facts of history.files) {
+    const document = await fileRows(services).find(documentName(userId, facts.id));
+    if (!document) throw new Error('A listed file has no rows');
+    await nextTurn();
+    const { rows, transactionIds } = document.value;
+    const had = transactionIds.map((id) =>
+      id ? (draft.get('transaction', id) ?? dropped.get(id)) : undefined,
+    );
+    // Version 0.1.0 kept only the rows that a file changed, which is too little to match them again.
+    const known = facts.name === undefined ? had.map((row) => claimedBy.get(row)) : undefined;
+    const file = await target.add(facts, rows, known);
+    file.held.forEach((held, at) => {
+      if (!held || held.stored || !had[at] || claimedBy.has(had[at])) return;
+      held.stored = had[at];
+      claimedBy.set(held.stored, held);
+    });
+    if (file.held.every((held, at) => held?.stored && held.stored === had[at])) target.added.delete(file);
+  }
   // A row that only a removed file had outdated comes back with its edits.
-  const outdated = new Set(target.rows.dropped);
-  for (const row of history.dropped) if (!unclaimed.has(row.id) && !outdated.has(row)) restoreRow(draft, row);
-  const removedIds = stored.filter(({ id }) => unclaimed.has(id)).map(({ id }) => id);
-  await storeImports(services, write, [target], { removedIds });
-  return { removedCount: removedIds.length, accountRemoved: false };
+  for (const row of history.dropped)
+    if (claimedBy.has(row) && !target.rows.dropped.includes(row)) restoreRow(draft, row);
+  const lostIds = stored.filter((row) => !claimedBy.has(row)).map(({ id }) => id);
+  await storeImports(services, write, [target], false, lostIds);
+  return { removedCount: lostIds.length, accountRemoved: false };
 }
 
 function nothingToUndo(): Error {
@@ -106,6 +90,6 @@ export function removeFiles(services: Services, userId: string, removal: Removal
     });
     for (const id of ids) write.alongside((db) => fileRows(services).delete(db, documentName(userId, id)));
     const files = history.files.filter(({ id }) => !ids.includes(id));
-    return keepOnly(services, write, accountId, { ...history, files, undoable });
+    return replay(services, write, accountId, { ...history, files, undoable });
   });
 }

@@ -6,12 +6,12 @@ import { STATEMENTS_PROVIDER } from '@savings-rate/domain/records/providers';
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
 import { bankRowOf } from '@savings-rate/domain/transactions/revision';
 import { AccountImport } from '../import/accounts/accountImport';
-import { debitsLike, typeShownBy } from '../import/accounts/accountType';
+import { typeShownBy } from '../import/accounts/accountType';
+import { describeAccount } from '../import/accounts/describeAccount';
 import { factsOf } from '../import/accounts/fileFacts';
 import {
   documentName,
-  fileRows,
-  importHistories,
+  saveHistory,
   type AccountIdentifier,
   type FileFacts,
 } from '../import/accounts/importHistory';
@@ -111,7 +111,7 @@ function filesOf(
 function typeShownIn(account: Account, rows: Transaction[], ledger: Ledger): FileFacts['shownType'] {
   const { balanceCents = 0 } = account;
   const statement = { rows, hints: {}, balanceShows: balanceCents < 0 ? ('owed' as const) : undefined };
-  return typeShownBy({ statement, debitsLike: (row) => debitsLike(row, ledger) });
+  return typeShownBy(statement, ledger);
 }
 
 /** Format 1 could take back an account's last import only. Now each account lists its files. */
@@ -142,16 +142,16 @@ export async function listStatementFiles(services: Services, write: LedgerWrite)
       dropped: last?.removed.map(withMaskedText) ?? [],
       statedCurrency: account.currency,
     };
-    const { files: listed, dataUpTo, cardQuestion } = new AccountImport(account, history).described();
+    const { files: listed, dataUpTo, cardQuestion } = describeAccount(new AccountImport(account, history));
     draft.put('account', { ...account, files: listed, dataUpTo, cardQuestion });
 
-    const options = { aboutId: account.id };
+    const rowsOfFiles = parts.map(([{ id }, rows]) => ({
+      id,
+      rows: rows.map(bankRowOf),
+      transactionIds: rows.map((row) => row.id),
+    }));
+    saveHistory(services, write, account.id, history, rowsOfFiles);
     write.alongside(async (db) => {
-      await importHistories(services).save(db, userId, name, history, options);
-      for (const [{ id }, rows] of parts) {
-        const value = { rows: rows.map(bankRowOf), transactionIds: rows.map((row) => row.id) };
-        await fileRows(services).save(db, userId, documentName(userId, id), value, options);
-      }
       await memories.delete(db, name);
       await lastImports.delete(db, name);
     });

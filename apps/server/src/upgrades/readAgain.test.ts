@@ -3,7 +3,7 @@ import type { Change } from '@savings-rate/domain/ledger/change';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { expect, test, vi } from 'vitest';
 import { startTestServer, type BriefRow } from '../testing/testServer';
-import { readAgain } from './readAgain';
+import { placeAllAgain } from '../import/ingest';
 
 // A later release: its lexicon knows three more names, and it cleans payees into other keys.
 vi.mock('../import/categorize/knowledge/merchants.json', async (original) => {
@@ -35,7 +35,7 @@ async function upgraded() {
   await server.services.ledgers.write(user.id, ({ draft }) => {
     for (const { kind, record } of RELEASED) draft.put(kind, record);
   });
-  await server.services.ledgers.write(user.id, (write) => readAgain(server.services, write));
+  await server.services.ledgers.write(user.id, (write) => placeAllAgain(server.services, write));
   return { server, user, ledger: await user.sync() };
 }
 

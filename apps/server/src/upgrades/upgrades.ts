@@ -3,7 +3,7 @@ import { STORED_FORMAT } from '../platform/db/schema';
 import type { Services } from '../services';
 import { cutAccountNumbers } from './accountNumbers';
 import { fixAlertCurrency } from './alertCurrency';
-import { readAgain } from './readAgain';
+import { placeAllAgain } from '../import/ingest';
 import { listStatementFiles } from './listStatementFiles';
 import { upgradeGoals } from './goals';
 
@@ -16,7 +16,7 @@ const STEPS: readonly UpgradeStep[] = [
   listStatementFiles,
   upgradeGoals,
   fixAlertCurrency,
-  readAgain,
+  placeAllAgain,
 ];
 
 function upgradeUser(services: Services, userId: string): Promise<void> {

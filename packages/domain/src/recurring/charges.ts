@@ -1,11 +1,10 @@
-import { dayNumber, type Day } from '../common/calendar';
+import { dayNumber } from '../common/calendar';
 import { kindOf } from '../transactions/categories';
 import type { Cents } from '../common/money';
 import type { Reason, Transaction } from '../records/transaction';
 
 export interface Charge {
   transaction: Transaction;
-  date: Day;
   /** The date as a number, for arithmetic. */
   day: number;
   cents: Cents;
@@ -21,21 +20,16 @@ const OWN_MONEY: ReadonlySet<Reason> = new Set([
 
 const PRICE_TOLERANCE = 0.1;
 
-/** The same for all the charges of one payee, on any account. Undefined for a row that is no charge. */
-export function chargeGroupOf(transaction: Transaction): string | undefined {
-  const { payeeKey, currency, amountCents, pending, categoryId, guess } = transaction;
-  const isCharge = amountCents > 0 && !pending && kindOf(categoryId) === 'expense';
-  return isCharge && payeeKey && !OWN_MONEY.has(guess.reason) ? currency + payeeKey : undefined;
+export function isCharge({ payeeKey, amountCents, pending, categoryId, guess }: Transaction): boolean {
+  const isSpent = amountCents > 0 && !pending && kindOf(categoryId) === 'expense';
+  return isSpent && payeeKey !== undefined && !OWN_MONEY.has(guess.reason);
 }
 
 /** Oldest first. */
 export function chargesOf(transactions: readonly Transaction[]): Charge[] {
   return transactions
-    .map((transaction): Charge => {
-      const { date, amountCents } = transaction;
-      return { transaction, date, day: dayNumber(date), cents: amountCents };
-    })
-    .sort((a, b) => a.day - b.day || (a.transaction.id < b.transaction.id ? -1 : 1));
+    .map((transaction) => ({ transaction, day: dayNumber(transaction.date), cents: transaction.amountCents }))
+    .sort((a, b) => a.day - b.day || a.cents - b.cents || (a.transaction.id < b.transaction.id ? -1 : 1));
 }
 
 function firstOnOrAfter(charges: readonly Charge[], day: number): number {

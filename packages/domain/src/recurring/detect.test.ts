@@ -4,7 +4,7 @@ import { addDays, addMonths, dayInMonth } from '../common/calendar';
 import { Draft } from '../ledger/draft';
 import type { Transaction } from '../records/transaction';
 import { aLedger, aTransaction } from '../testing/builders';
-import { chargeGroupOf } from './charges';
+import { isCharge } from './charges';
 import { detectSeries } from './detect';
 import { reconcileRecurring } from './reconcile';
 import { recurringGroups } from './groups';
@@ -16,7 +16,7 @@ function detected(rows: Row[], fields: Partial<Transaction> = {}) {
   const transactions = rows.map(([date, amountCents]) => aTransaction({ date, amountCents, ...fields }));
   const draft = new Draft(aLedger({ transactions }));
   let count = 0;
-  reconcileRecurring(draft, detectSeries(transactions.filter(chargeGroupOf)), () => `r${count++}`);
+  reconcileRecurring(draft, detectSeries(transactions.filter(isCharge)), () => `r${count++}`);
   return [...draft.all('recurringCharge')].sort((a, b) => a.nextExpected.localeCompare(b.nextExpected));
 }
 
@@ -202,7 +202,7 @@ describe.each(['confirmed', 'ignored'] as const)('a subscription that was %s', (
     const [stored] = detected(rows.slice(0, 3), { payee: 'Zorbex Dayton' });
     const draft = new Draft(aLedger({ transactions }));
     draft.put('recurringCharge', { ...stored!, lastTransactionId: 't2', status });
-    reconcileRecurring(draft, detectSeries(transactions.filter(chargeGroupOf)), () => 'new');
+    reconcileRecurring(draft, detectSeries(transactions.filter(isCharge)), () => 'new');
     return draft;
   }
   const recordsOf = (draft: Draft) => draft.all('recurringCharge');

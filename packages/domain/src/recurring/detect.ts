@@ -24,7 +24,7 @@ export interface Series {
 const CADENCES: readonly Cadence[] = ['weekly', 'monthly', 'yearly'];
 /** How many days before and after a run the payee's other charges are weighed against it. */
 const SURROUNDING_DAYS: Readonly<Record<Cadence, number>> = { weekly: 56, monthly: 92, yearly: 366 };
-/** More charges than this in one week make a crowd, in which only an exact price can mark a subscription. */
+/** More charges than this in one week make a crowd, in which only an exact price can mark a run. */
 const CROWD = 10;
 /** Five years of a daily habit. Looking further back would hold up everyone else's requests. */
 const MOST_CHARGES = 2000;
@@ -35,10 +35,11 @@ const EVERYDAY: ReadonlySet<CategoryId> = new Set(['groceries', 'dining', 'coffe
 const FEWEST_AMID_A_HABIT = 5;
 /** Purchases here often come close in price, so the same goes for any run whose price varies. */
 const SHOPS: ReadonlySet<CategoryId> = new Set([...EVERYDAY, 'shopping', 'transport']);
+/** A run is nearly all of a payee's charges with this many to each other one. */
+const NEARLY_ALL_RATIO = 10;
 
-function isNearlyAll(run: Run, otherCount: number): boolean {
-  return otherCount * 10 <= run.length;
-}
+const isAtShop = ({ transaction }: Charge): boolean => SHOPS.has(transaction.categoryId);
+const isNearlyAll = (run: Run, otherCount: number): boolean => otherCount * NEARLY_ALL_RATIO <= run.length;
 
 function isCrowd(charges: readonly Charge[]): boolean {
   return charges.some(({ day }, index) => (charges[index + CROWD]?.day ?? Infinity) - day < 7);
@@ -50,7 +51,7 @@ function without(charges: readonly Charge[], runs: readonly Run[]): readonly Cha
   return charges.filter((charge) => !inRuns.has(charge));
 }
 
-/** The charges of one payee that belong to no subscription yet. */
+/** The charges of one payee that belong to no run yet. */
 interface Pool {
   charges: readonly Charge[];
   byPrice: ReadonlyMap<Cents, readonly Charge[]>;
@@ -66,16 +67,19 @@ function poolOf(charges: readonly Charge[]): Pool {
   return { charges, byPrice, repeated, crowded: isCrowd(charges) };
 }
 
-/** Exact prices go first, which keeps two subscriptions with close prices apart. */
+/** Exact prices go first, which keeps two runs with close prices apart. */
 function candidatesIn({ charges, byPrice, repeated, crowded }: Pool, cadence: Cadence): Run[] {
   const exact = repeated.flatMap((group) => findRuns(group, cadence));
   if (crowded) return exact;
-  const varying = findRuns(without(charges, exact), cadence).filter(
-    (run) => !SHOPS.has(lastOf(run).transaction.categoryId) || isNearlyAll(run, charges.length - run.length),
+  const others = without(charges, exact);
+  // A run that is nearly all of a shop's charges starts in their first tenth, which spares most of the search.
+  const starts = others.every(isAtShop) ? others.slice(0, 1 + charges.length / NEARLY_ALL_RATIO) : others;
+  const varying = findRuns(others, cadence, starts).filter(
+    (run) => !isAtShop(lastOf(run)) || isNearlyAll(run, charges.length - run.length),
   );
   const runs = [...exact, ...varying];
   if (runs.length === 0) return runs;
-  // Amid a payee's ordinary orders, a new price must come twice to be a subscription's.
+  // Amid a payee's ordinary orders, a new price must come twice to continue a run.
   const loose = without(charges, runs);
   const hasOrders = exact.some((run) => chargesBetween(loose, firstOf(run).day, lastOf(run).day).length > 1);
   const sequels = hasOrders ? loose.filter(({ cents }) => (byPrice.get(cents)?.length ?? 0) > 1) : loose;
@@ -100,7 +104,7 @@ function believable(candidates: readonly Run[], pool: Pool, cadence: Cadence): R
   };
   const inPunctualRuns = new Set(candidates.filter(isPunctual).flat());
 
-  // Few other charges cost the same, unless they are a second subscription at that price.
+  // Few other charges cost the same, unless they are a second run at that price.
   const distinct = candidates.filter((run) => {
     const prices = [...new Set(run.map(({ cents }) => cents))];
     const [low, high] = [Math.min(...prices), Math.max(...prices)];
@@ -127,7 +131,7 @@ function believable(candidates: readonly Run[], pool: Pool, cadence: Cadence): R
   });
 }
 
-/** The subscriptions among the rows that share a `chargeGroupOf`. */
+/** The series among one payee's charges in one currency. */
 export function detectSeries(transactions: readonly Transaction[]): Series[] {
   const found: Series[] = [];
   if (transactions.length < FEWEST_CHARGES) return found;

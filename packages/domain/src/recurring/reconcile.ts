@@ -1,11 +1,29 @@
-import type { Draft } from '../ledger/draft';
+import { addToGroup } from '../common/grouping';
 import { roundedRatio, sumOf } from '../common/money';
+import type { Draft } from '../ledger/draft';
 import type { RecurringCharge } from '../records/alerts';
-import { areSteady } from './charges';
+import type { Transaction } from '../records/transaction';
+import { areSteady, isCharge } from './charges';
 import type { Series } from './detect';
 import { FEWEST_CHARGES, lastOf, nextDateOf } from './runs';
 
 type Findings = Omit<RecurringCharge, 'id' | 'status'>;
+
+/** The charges of each payee that the draft has changed or that has a record, one currency at a time. */
+export function* chargesToSearch(draft: Draft): Generator<Transaction[]> {
+  const { ledger } = draft;
+  const changes = draft.changesOf('transaction');
+  const replaced = new Set(changes.flatMap(({ id }) => ledger.get('transaction', id) ?? []));
+  const drafted = new Map<string | undefined, Transaction[]>();
+  for (const { payeeKey } of [...replaced, ...draft.all('recurringCharge')]) drafted.set(payeeKey, []);
+  for (const { record } of changes) if (record) addToGroup(drafted, record.payeeKey, record);
+  for (const [payeeKey = '', rows] of drafted) {
+    const stored = ledger.ofCounterparty(payeeKey).filter((row) => !replaced.has(row));
+    const byCurrency = new Map<string, Transaction[]>();
+    for (const row of stored.concat(rows)) if (isCharge(row)) addToGroup(byCurrency, row.currency, row);
+    yield* byCurrency.values();
+  }
+}
 
 function findingsOf({ cadence, run }: Series): Findings {
   const { id, payee, payeeKey = '', currency, date } = lastOf(run).transaction;
@@ -53,7 +71,7 @@ export function reconcileRecurring(draft: Draft, found: readonly Series[], newId
     return held.find(isAnswered) ?? held[0];
   });
 
-  const keptIds = new Set<string>();
+  for (const { id } of draft.all('recurringCharge')) draft.remove('recurringCharge', id);
   found.forEach((series, index) => {
     const findings = findingsOf(series);
     const known = holders[index] ?? [...unmatched.values()].find((record) => resembles(record, findings));
@@ -62,15 +80,11 @@ export function reconcileRecurring(draft: Draft, found: readonly Series[], newId
     // A loan's payments recur, but are nothing to review.
     if (!isAnswered(record) && lastOf(series.run).transaction.guess.reason === 'loan_payment') return;
     draft.put('recurringCharge', record);
-    keptIds.add(record.id);
   });
 
   // An answer outlives a spell in which the series is not detected, for as long as its last charge is there.
   for (const record of unmatched.values()) {
-    if (!isAnswered(record) || !draft.get('transaction', record.lastTransactionId)) continue;
-    draft.put('recurringCharge', record);
-    keptIds.add(record.id);
+    if (isAnswered(record) && draft.get('transaction', record.lastTransactionId))
+      draft.put('recurringCharge', record);
   }
-  for (const { id } of draft.all('recurringCharge'))
-    if (!keptIds.has(id)) draft.remove('recurringCharge', id);
 }

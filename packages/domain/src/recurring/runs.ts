@@ -19,7 +19,7 @@ export const firstOf = (run: Run): Charge => run[0] as Charge;
 export const lastOf = (run: Run): Charge => run[run.length - 1] as Charge;
 
 export function nextDateOf(run: Run, cadence: Cadence, periods?: number): string {
-  const dates = run.slice(-DATES_THAT_SET_THE_DAY).map(({ date }) => date);
+  const dates = run.slice(-DATES_THAT_SET_THE_DAY).map(({ transaction }) => transaction.date);
   return dayAfter(dates, cadence, periods);
 }
 
@@ -27,9 +27,9 @@ export function nextDateOf(run: Run, cadence: Cadence, periods?: number): string
 const knownDueDays = { monthly: new Map<number, number>(), yearly: new Map<number, number>() };
 
 function dueDayOf(run: Run, cadence: Cadence, periods = 1): number {
-  const { day, date } = lastOf(run);
+  const { day, transaction } = lastOf(run);
   if (cadence === 'weekly') return day + 7 * periods;
-  const dependsOnMore = periods > 1 || (run.length > 1 && dayOfMonth(date) >= 28);
+  const dependsOnMore = periods > 1 || (run.length > 1 && dayOfMonth(transaction.date) >= 28);
   if (dependsOnMore) return dayNumber(nextDateOf(run, cadence, periods));
   const due = knownDueDays[cadence].get(day) ?? dayNumber(nextDateOf(run, cadence));
   knownDueDays[cadence].set(day, due);
@@ -65,11 +65,10 @@ function keepsPrice(run: Run, { cents }: Charge): boolean {
 }
 
 /** The rule itself: three or more charges on the cadence, each three in a row within 10% of their average. */
-export function findRuns(pool: readonly Charge[], cadence: Cadence): Run[] {
+export function findRuns(pool: readonly Charge[], cadence: Cadence, starts = pool): Run[] {
   const runs: Run[] = [];
-  if (pool.length < FEWEST_CHARGES) return runs;
   const taken = new Set<Charge>();
-  for (const start of pool) {
+  for (const start of starts) {
     if (taken.has(start)) continue;
     const run: Run = [];
     const fits: Fits = (charge) => !taken.has(charge) && keepsPrice(run, charge);
@@ -115,13 +114,8 @@ export function extendRuns(runs: readonly Run[], loose: readonly Charge[], caden
     const isRepriced: Fits = (charge) =>
       open.has(charge) && Math.abs(charge.cents - last.cents) <= largestChange;
     for (const periods of PERIODS_TO_NEXT) {
-      const next = nextCharge(
-        run,
-        cadence,
-        pool,
-        periods === 1 && mayChange ? isRepriced : isSteady,
-        periods,
-      );
+      const fits = periods === 1 && mayChange ? isRepriced : isSteady;
+      const next = nextCharge(run, cadence, pool, fits, periods);
       if (next) return next;
     }
     return chargesBetween(heads, last.day + DAY_TOLERANCE + 1, Infinity).find(isSteady);

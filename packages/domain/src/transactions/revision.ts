@@ -1,5 +1,6 @@
 import { monthOf, type Day } from '../common/calendar';
 import { sumOf, type Cents } from '../common/money';
+import { isSameValue } from '../ledger/change';
 import {
   bankRowSchema,
   countedMonth,
@@ -15,6 +16,10 @@ const BANK_FIELDS = Object.keys(bankRowSchema.shape) as (keyof BankRow)[];
 /** Only what the bank said of a row. */
 export function bankRowOf(row: BankRow): BankRow {
   return Object.fromEntries(BANK_FIELDS.map((field) => [field, row[field]])) as BankRow;
+}
+
+export function isSameBankRow(a: BankRow, b: BankRow): boolean {
+  return a === b || BANK_FIELDS.every((field) => isSameValue(a[field], b[field]));
 }
 
 /**
@@ -52,6 +57,7 @@ function refitMonthShift(transaction: Transaction, date: Day): Transaction['mont
 
 /** A transaction after its bank changed or posted it: the id and all of the user's edits stay. */
 export function reviseRow(transaction: Transaction, row: BankRow): Transaction {
+  if (isSameBankRow(transaction, row)) return transaction;
   const { splits, allocations } = transaction;
   return {
     ...transaction,

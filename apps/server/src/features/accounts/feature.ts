@@ -1,7 +1,7 @@
 import { idField } from '@savings-rate/domain/records/fields';
 import { z } from 'zod';
 import type { Feature } from '../../feature';
-import { ingest } from '../../import/ingest';
+import { placeAllAgain } from '../../import/ingest';
 import { removeFiles } from '../../import/removeFiles';
 
 const removalSchema = {
@@ -42,6 +42,6 @@ export const accountsFeature: Feature = {
       const before = ledger.get('account', id);
       return (['name', 'type', 'currency'] as const).some((field) => record?.[field] !== before?.[field]);
     });
-    if (isRedescribed) await ingest(services, write, {});
+    if (isRedescribed) await placeAllAgain(services, write);
   },
 };

@@ -1,27 +1,27 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
+import * as reader from '../../import/formats/readFiles';
 import { MOST_TRANSACTIONS } from '../../ledger/limits';
 import { startTestServer } from '../../testing/testServer';
 import type { TestUser } from '../../testing/testUser';
-import { Readings } from './parts/readings';
 import { MOST_UPLOADS_OF_A_USER } from './parts/uploadQueue';
 import { csv, NAMED } from './testing';
 
 const FILE = csv('2026-11-16,PEETS,-4.50', '2026-11-17,ALDI,-9.00');
 const LARGE = FILE + ' '.repeat(600_000);
 
-/** A server whose reading of each large upload waits until the test lets it go on. */
+/** A server whose reading of each large upload waits until the test lets it go on. Its name is its user's id. */
 async function setUp(userCount: number) {
   const server = await startTestServer();
   const users = await Promise.all(Array.from({ length: userCount }, () => server.signUp()));
   const started: { who: number; signal: AbortSignal; goOn(): void }[] = [];
   let isHeld = true;
-  const read = Readings.prototype.of;
-  const spy = vi.spyOn(Readings.prototype, 'of').mockImplementation(async function (userId, files, ...rest) {
-    if (files[0].bytes.length === LARGE.length) {
-      const who = users.findIndex(({ id }) => id === userId);
-      await new Promise<void>((goOn) => (started.push({ who, signal: rest[1], goOn }), isHeld || goOn()));
+  const read = reader.readFiles;
+  const spy = vi.spyOn(reader, 'readFiles').mockImplementation(async ([{ name, bytes }], signal) => {
+    if (bytes.length === LARGE.length) {
+      const who = users.findIndex(({ id }) => id === name);
+      await new Promise<void>((goOn) => (started.push({ who, signal, goOn }), isHeld || goOn()));
     }
-    return read.call(this, userId, [{ name: 'a.csv', bytes: Buffer.from(FILE) }], ...rest);
+    return read([{ name: 'a.csv', bytes: Buffer.from(FILE) }], signal);
   });
   function finishAll() {
     isHeld = false;
@@ -33,7 +33,7 @@ async function setUp(userCount: number) {
   /** Resolves once the upload is in line. */
   async function enqueue(user: TestUser, signal?: AbortSignal) {
     const before = arrivals.mock.calls.length;
-    const reply = user.upload('a.csv', LARGE, NAMED, signal);
+    const reply = user.upload(user.id, LARGE, NAMED, signal);
     await expect.poll(() => arrivals.mock.calls.length).toBeGreaterThan(before);
     return { reply };
   }
@@ -43,7 +43,7 @@ async function setUp(userCount: number) {
 test('large uploads run one at a time, users take turns, and a small one waits for none', async () => {
   const { users, started, finishAll, enqueue } = await setUp(3);
   const many = Array.from({ length: MOST_UPLOADS_OF_A_USER + 1 }, () =>
-    users[0].upload('a.csv', LARGE, NAMED),
+    users[0].upload(users[0].id, LARGE, NAMED),
   );
   const refused = await Promise.race(many);
   expect([refused.status, refused.body.code]).toEqual([429, 'too_many_uploads']);
@@ -59,7 +59,7 @@ test('large uploads run one at a time, users take turns, and a small one waits f
 
 test('a server that is full of uploads refuses the next at once, and takes it later', async () => {
   const { users, finishAll } = await setUp(18);
-  const uploads = users.map((user) => user.upload('a.csv', LARGE, NAMED));
+  const uploads = users.map((user) => user.upload(user.id, LARGE, NAMED));
   const [refused, user] = await Promise.race(
     uploads.map(async (upload, at) => [await upload, users[at]] as const),
   );
@@ -67,7 +67,7 @@ test('a server that is full of uploads refuses the next at once, and takes it la
   expect(refused.headers.get('retry-after')).toBe('30');
   finishAll();
   expect((await Promise.all(uploads)).filter(({ status }) => status === 200)).toHaveLength(17);
-  expect((await user.upload('a.csv', LARGE, NAMED)).status).toBe(200);
+  expect((await user.upload(user.id, LARGE, NAMED)).status).toBe(200);
 });
 
 test('hanging up cancels an upload that is being read and one that waits', async () => {

@@ -8,17 +8,17 @@ import { accountTypeFrom } from '../formats/identity';
 import type { FileRow, Statement } from '../formats/statement';
 import { isCardPayment, isPay } from '../formats/wording';
 
-export interface TypeClues {
-  /** With the signs that it has whatever its type. While they are in doubt, as written. */
-  statement: Pick<Statement, 'rows' | 'label' | 'hints' | 'signDoubt' | 'balanceShows'>;
-  fileName?: string;
-  /** The rows of the user's other accounts that paid out this row's amount within days of it. */
-  debitsLike(row: FileRow): FileRow[];
-}
+/** With the signs that it has whatever its type. While they are in doubt, as written. */
+type TypelessStatement = Pick<Statement, 'rows' | 'label' | 'hints' | 'signDoubt' | 'balanceShows'>;
 
-interface Sample extends TypeClues {
+interface Sample {
+  statement: TypelessStatement;
+  fileName: string;
+  rows: FileRow[];
   moneyIn: FileRow[];
   moneyOut: FileRow[];
+  /** Another of the user's accounts paid this row's amount to a card within days of it. */
+  mirrorsCardPayment(row: FileRow): boolean;
 }
 
 /** Enough rows to show what an account is. */
@@ -41,14 +41,14 @@ const BANK_ROW =
 const wordsOf = ({ description, bankType = '' }: FileRow): string =>
   fold(`${description} ${bankType}`).replaceAll('_', ' ');
 const says =
-  (words: RegExp) =>
+  (...patterns: RegExp[]) =>
   (row: FileRow): boolean =>
-    words.test(wordsOf(row));
+    patterns.some((words) => words.test(wordsOf(row)));
 const nearlyAll = (rows: readonly FileRow[], fits: (row: FileRow) => boolean): boolean =>
   rows.filter(fits).length >= NEARLY_ALL * rows.length;
 const isPayment = (row: FileRow): boolean => says(PAYMENT)(row) && !says(NOT_A_CARDS_PAYMENT)(row);
-const isPurchase = (row: FileRow): boolean =>
-  !says(INTEREST)(row) && !says(TRANSFER)(row) && !says(BANK_ROW)(row);
+const isPurchase = (row: FileRow): boolean => !says(INTEREST, TRANSFER, BANK_ROW)(row);
+const suitsCard = (row: FileRow): boolean => !says(BANK_ROW)(row);
 
 /** `CreditCard1.csv`, `Gold Card`, `Épargne`. A credit union or a debit card is no credit card. */
 function typeInName(name = ''): AccountType | undefined {
@@ -69,21 +69,18 @@ function unrefunded({ moneyIn, moneyOut }: Sample): FileRow[] {
 
 function isPaidOff(sample: Sample, isPaidBy: (row: FileRow) => boolean): boolean {
   const { moneyOut } = sample;
-  if (moneyOut.length === 0 || !nearlyAll(moneyOut, (row) => !says(BANK_ROW)(row))) return false;
+  if (moneyOut.length === 0 || !nearlyAll(moneyOut, suitsCard)) return false;
   const arrivals = unrefunded(sample).slice(0, MOST_MIRRORED);
   return arrivals.length > 0 && moneyOut.some(isPurchase) && nearlyAll(arrivals, isPaidBy);
 }
 
 /** While the signs are in doubt, any row may be money in. */
-function arrives({ statement, moneyIn, moneyOut }: Sample, fits: (description: string) => boolean): boolean {
-  return (statement.signDoubt ? [...moneyIn, ...moneyOut] : moneyIn).some(({ description }) =>
-    fits(description),
-  );
+function arrives({ statement, rows, moneyIn }: Sample, fits: (description: string) => boolean): boolean {
+  return (statement.signDoubt ? rows : moneyIn).some(({ description }) => fits(description));
 }
 
-function isSavedIn({ statement, moneyIn, moneyOut }: Sample): boolean {
-  const isMoved = (row: FileRow): boolean => says(TRANSFER)(row) || says(INTEREST)(row);
-  return !statement.signDoubt && moneyIn.some(says(INTEREST)) && [...moneyIn, ...moneyOut].every(isMoved);
+function earnsInterest({ statement, moneyIn }: Sample): boolean {
+  return !statement.signDoubt && moneyIn.some(says(INTEREST));
 }
 
 /** Strongest first. The first that speaks decides. */
@@ -94,42 +91,37 @@ const EVIDENCE: readonly ((sample: Sample) => AccountType | false | undefined)[]
   ({ statement }) => statement.hints.layoutType === 'credit' && 'credit',
   (sample) => arrives(sample, isCardPayment) && 'credit',
   ({ fileName }) => typeInName(fileName),
-  (sample) => isSavedIn(sample) && 'savings',
+  (sample) => earnsInterest(sample) && sample.rows.every(says(TRANSFER, INTEREST)) && 'savings',
   ({ statement }) => statement.hints.layoutType,
   ({ statement }) => statement.balanceShows === 'owed' && 'credit',
   (sample) => isPaidOff(sample, isPayment) && 'credit',
-  (sample) => isPaidOff(sample, (row) => sample.debitsLike(row).some(says(TO_A_CARD))) && 'credit',
-  ({ statement, moneyIn }) =>
-    !statement.signDoubt && moneyIn.some(says(INTEREST)) && !moneyIn.some(isPayment) && 'checking',
-  ({ moneyIn, moneyOut }) =>
-    !moneyIn.some(isPayment) &&
-    !nearlyAll([...moneyIn, ...moneyOut], (row) => !says(BANK_ROW)(row)) &&
-    'checking',
+  (sample) => isPaidOff(sample, sample.mirrorsCardPayment) && 'credit',
+  (sample) => earnsInterest(sample) && !sample.moneyIn.some(isPayment) && 'checking',
+  ({ rows, moneyIn }) => !moneyIn.some(isPayment) && !nearlyAll(rows, suitsCard) && 'checking',
   ({ statement, moneyIn }) => statement.balanceShows === 'held' && !moneyIn.every(isPayment) && 'checking',
 ];
 
-/** The debits, stored or in the upload, that money arriving may have come from. */
-export function debitsLike(
-  { date, amountCents }: FileRow,
+/**
+ * What a statement that does not state its account's type shows it to be. Undefined without evidence.
+ * `others` are the statements that came with it.
+ */
+export function typeShownBy(
+  statement: TypelessStatement,
   ledger: Ledger,
   others: readonly Statement[] = [],
-): FileRow[] {
-  const [from, to] = [addDays(date, -POSTING_DAYS), addDays(date, POSTING_DAYS)];
-  const stored = [...new Set([from, to].map(monthOf))].map((month) => ledger.month(month));
-  return [...stored, ...others.map(({ rows }) => rows)].flatMap((rows: readonly FileRow[]) =>
-    rows.filter((row) => row.amountCents === -amountCents && row.date >= from && row.date <= to),
-  );
-}
-
-/** What a statement that does not state its account's type shows it to be. Undefined without evidence. */
-export function typeShownBy(clues: TypeClues): AccountType | undefined {
-  const { rows } = clues.statement;
-  const some = rows.length > SAMPLE_SIZE ? rows.toSpliced(SAMPLE_SIZE / 2, rows.length - SAMPLE_SIZE) : rows;
-  const sample = {
-    ...clues,
-    moneyIn: some.filter(({ amountCents }) => amountCents < 0),
-    moneyOut: some.filter(({ amountCents }) => amountCents > 0),
-  };
+  fileName = '',
+): AccountType | undefined {
+  function mirrorsCardPayment({ date, amountCents }: FileRow): boolean {
+    const [from, to] = [addDays(date, -POSTING_DAYS), addDays(date, POSTING_DAYS)];
+    const isSent = (row: FileRow): boolean =>
+      row.amountCents === -amountCents && row.date >= from && row.date <= to && says(TO_A_CARD)(row);
+    const stored = [from, to].map((day) => ledger.month(monthOf(day)));
+    return [...stored, ...others.map(({ rows }) => rows)].some((rows) => rows.some(isSent));
+  }
+  const rows = statement.rows.toSpliced(SAMPLE_SIZE / 2, statement.rows.length - SAMPLE_SIZE);
+  const moneyIn = rows.filter(({ amountCents }) => amountCents < 0);
+  const moneyOut = rows.filter(({ amountCents }) => amountCents > 0);
+  const sample = { statement, fileName, rows, moneyIn, moneyOut, mirrorsCardPayment };
   for (const evidence of EVIDENCE) {
     const type = evidence(sample);
     if (type) return type;

@@ -35,6 +35,11 @@ function knownStretches(files: readonly FileFacts[]): Known[] {
     .sort((a, b) => firstPosting(a).localeCompare(firstPosting(b)));
 }
 
+/** The latest day that the files list. */
+export function lastDayIn(files: readonly FileFacts[]): Day | undefined {
+  return mergeCoverage(knownStretches(files)).at(-1)?.to;
+}
+
 /** Undefined when nothing is missing between two stretches. */
 function holeBetween(before: Stretch, after: Stretch, mayBeQuiet: MayBeQuiet): Hole | undefined {
   const [last, first] = [lastPosting(before), firstPosting(after)];

@@ -4,9 +4,10 @@ import type { DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 import { stemsOf } from '../duplicates/likeness';
 import { isPay } from '../formats/wording';
+import type { HeldRows } from './heldRows';
 
 /** How far around unlisted days to look for what comes regularly. */
-export const RHYTHM_DAYS = 100;
+const RHYTHM_DAYS = 100;
 const LEAST_CENTS = 30_000;
 const MONTH_DAYS = 30.4;
 const STEPS_IN_DAYS = [MONTH_DAYS, MONTH_DAYS / 2, 14, 7];
@@ -32,10 +33,10 @@ function stepOf(days: readonly number[], { description }: BankRow): number | und
 }
 
 /** Whether regular pay or rent among an account's rows should have come on days that no file lists. */
-export function wasAnythingDue(rows: readonly BankRow[], unlisted: DayRange): boolean {
+export function wasAnythingDue(rows: HeldRows, unlisted: DayRange): boolean {
   const [from, to] = [dayNumber(unlisted.from), dayNumber(unlisted.to)];
   const series = new Map<string, BankRow[]>();
-  for (const row of rows)
+  for (const { row } of rows.near(unlisted, RHYTHM_DAYS))
     if (Math.abs(row.amountCents) >= LEAST_CENTS) addToGroup(series, seriesKeyOf(row), row);
   return [...series.values()].some((own) => {
     const days = [...new Set(own.map(({ date }) => dayNumber(date)))].sort((a, b) => a - b);

@@ -2,9 +2,11 @@ import { addDays, addMonths, monthOf, type Month } from '@savings-rate/domain/co
 import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import type { DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
+import { isSameBankRow } from '@savings-rate/domain/transactions/revision';
 
 /** A row of an account as it now stands, and the stored transaction behind it. */
 export interface HeldRow {
+  accountId: string;
   row: BankRow;
   stored?: Transaction;
 }
@@ -12,7 +14,7 @@ export interface HeldRow {
 /** An account's rows during an import. It opens only the months asked for, so a small file costs little. */
 export class HeldRows {
   /** Those opened so far and those added, oldest first within a file. */
-  readonly opened = new Set<HeldRow>();
+  private readonly opened = new Set<HeldRow>();
   readonly dropped: Transaction[] = [];
   private readonly openedMonths = new Set<Month>();
 
@@ -34,8 +36,13 @@ export class HeldRows {
     return [...this.opened];
   }
 
+  /** The rows that are new, or no longer as stored. */
+  changed(): HeldRow[] {
+    return [...this.opened].filter(({ row, stored }) => !stored || !isSameBankRow(row, stored));
+  }
+
   add(row: BankRow): HeldRow {
-    const held = { row };
+    const held = { accountId: this.accountId, row };
     this.opened.add(held);
     return held;
   }
@@ -45,12 +52,12 @@ export class HeldRows {
   }
 
   private open(isWanted: (month: Month) => boolean): void {
-    const { ledger, openedMonths } = this;
+    const { accountId, ledger, openedMonths } = this;
     for (const month of ledger?.months().toReversed() ?? []) {
       if (openedMonths.has(month) || !isWanted(month)) continue;
       openedMonths.add(month);
-      const own = ledger?.month(month).filter(({ accountId }) => accountId === this.accountId) ?? [];
-      for (const stored of own.reverse()) this.opened.add({ row: stored, stored });
+      const own = ledger?.month(month).filter((row) => row.accountId === accountId) ?? [];
+      for (const stored of own.reverse()) this.opened.add({ accountId, row: stored, stored });
     }
   }
 }

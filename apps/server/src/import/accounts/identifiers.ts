@@ -14,15 +14,8 @@ export function identifiersOf(statement: Statement, hash: (text: string) => stri
     // Spreadsheets drop leading zeros.
     const bare = digits.replace(/^0+/, '');
     const mask = labelMask ?? lastFourOf(digits).padStart(4, '0');
-    return [
-      {
-        hash: hash(`${bare} ${code ?? ''}`),
-        mask,
-        digitCount: labelMask ? undefined : bare.length,
-        code,
-        type,
-      },
-    ];
+    const digitCount = labelMask ? undefined : bare.length;
+    return [{ hash: hash(`${bare} ${code ?? ''}`), mask, digitCount, code, type }];
   }
   if (label) return [{ hash: hash(`label ${fold(label)}`), mask: labelMask, type }];
   return cardMasks.map((mask) => ({ hash: hash(`card ${mask}`), mask }));
@@ -50,12 +43,16 @@ export function mayBeSameNumber(known: readonly AccountIdentifier[], other: Acco
   );
 }
 
+export function masksAmong(identifiers: readonly AccountIdentifier[]): string[] {
+  return identifiers.flatMap(({ mask }) => mask ?? []);
+}
+
 /** A later file with none of the account's numbers is that of a card that replaced the last one. */
 export function masksOf(files: readonly FileFacts[]): Pick<Account, 'mask' | 'formerMasks'> {
   let masks: string[] = [];
   let lastDay = '';
   for (const { identifiers, dates } of files) {
-    const own = identifiers.flatMap(({ mask }) => mask ?? []);
+    const own = masksAmong(identifiers);
     const isLatest = (dates?.to ?? '') >= lastDay;
     masks = isLatest && !own.some((mask) => masks.includes(mask)) ? [...own, ...masks] : [...masks, ...own];
     if (isLatest) lastDay = dates?.to ?? '';
@@ -65,6 +62,6 @@ export function masksOf(files: readonly FileFacts[]): Pick<Account, 'mask' | 'fo
 }
 
 /** What may be an account's last digits in a name, such as `Chase7733_Activity.csv`. A year is not. */
-export function masksIn(name: string | undefined): string[] {
+export function masksInName(name: string | undefined): string[] {
   return name?.match(/(?<!\d)(?!20[1-3]\d)\d{4}(?!\d)/g) ?? [];
 }

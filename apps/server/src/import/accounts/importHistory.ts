@@ -2,6 +2,7 @@ import type { Day } from '@savings-rate/domain/common/calendar';
 import type { Cents } from '@savings-rate/domain/common/money';
 import type { AccountFile, AccountType, DayRange } from '@savings-rate/domain/records/banking';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
+import type { LedgerWrite } from '../../ledger/ledgers';
 import { Documents } from '../../platform/db/documents';
 import type { Services } from '../../services';
 import type { Answers } from '../formats/answers';
@@ -39,7 +40,7 @@ export interface FileFacts extends AccountFile {
   isFromApp?: true;
   /** The type that the file stated or read like. */
   shownType?: AccountType;
-  /** By layout. */
+  /** By layout. Only what 0.1.0 stored, which stands for several files, has several layouts and spans. */
   answers: Record<string, Answers>;
   identifiers: AccountIdentifier[];
   /** The names that the user gave the account with this file. */
@@ -70,30 +71,33 @@ export interface ImportHistory {
 
 /** A file's rows, and the transaction that each went into. Only a removal reads them. */
 export interface FileRows {
+  id: string;
   rows: FileRow[];
   transactionIds: (string | null)[];
 }
 
-export const NO_HISTORY: ImportHistory = { files: [], undoable: [], dropped: [] };
+export const emptyHistory = (): ImportHistory => ({ files: [], undoable: [], dropped: [] });
 
-/** Named by account. */
-export function importHistories(services: Services): Documents<ImportHistory> {
-  return new Documents(services, 'import history');
+/** A history is named by its account's id, and a file's rows by the file's. */
+export const documentName = (userId: string, id: string): string => `${userId} ${id}`;
+const histories = (services: Services): Documents<ImportHistory> => new Documents(services, 'import history');
+export const fileRows = (services: Services): Documents<FileRows> => new Documents(services, 'file rows');
+
+export async function historyOf(services: Services, userId: string, id: string): Promise<ImportHistory> {
+  return (await histories(services).find(documentName(userId, id)))?.value ?? emptyHistory();
 }
 
-/** Named by file. */
-export function fileRows(services: Services): Documents<FileRows> {
-  return new Documents(services, 'file rows');
-}
-
-export async function historyOf(
+/** Saves an account's history with the write, and the rows of the given files. */
+export function saveHistory(
   services: Services,
-  userId: string,
-  accountId: string,
-): Promise<ImportHistory> {
-  return (await importHistories(services).find(documentName(userId, accountId)))?.value ?? NO_HISTORY;
-}
-
-export function documentName(userId: string, id: string): string {
-  return `${userId} ${id}`;
+  { userId, alongside }: LedgerWrite,
+  aboutId: string,
+  history: ImportHistory,
+  files: readonly FileRows[],
+): void {
+  alongside((db) =>
+    histories(services).save(db, userId, documentName(userId, aboutId), history, { aboutId }),
+  );
+  for (const file of files)
+    alongside((db) => fileRows(services).save(db, userId, documentName(userId, file.id), file, { aboutId }));
 }

@@ -1,9 +1,12 @@
 import { capitalize } from '@savings-rate/domain/common/format';
 import { fold, localized, type Localized } from '@savings-rate/domain/common/locale';
 import { NEW_ACCOUNT, type AccountSummary } from '@savings-rate/domain/linking/statements';
-import type { AccountType } from '@savings-rate/domain/records/banking';
+import { startsIncluded, type AccountType } from '@savings-rate/domain/records/banking';
 import type { Profile } from '@savings-rate/domain/records/user';
-import type { Clues } from './accountEvidence';
+import { newId } from '../../platform/ids';
+import { AccountImport } from './accountImport';
+import type { Clues } from './clues';
+import { emptyHistory } from './importHistory';
 
 const TYPE_NAMES: Readonly<Record<AccountType, Localized>> = {
   checking: localized('checking', 'compte chèques'),
@@ -22,11 +25,8 @@ const FRENCH_BANK_NAMES: Readonly<Record<string, string>> = {
 
 /** "Chase credit card", or "Carte de crédit Chase". */
 function suggestedName({ statement }: Clues, type: AccountType, { locale }: Profile): string {
-  const {
-    label,
-    hints: { bank = '' },
-    number,
-  } = statement;
+  const { label, hints, number } = statement;
+  const { bank = '' } = hints;
   const typeName = WALLETS.includes(bank) ? '' : TYPE_NAMES[type][locale];
   const words = locale === 'en' ? [bank, typeName] : [typeName, FRENCH_BANK_NAMES[bank] ?? bank];
   return label ?? capitalize([...words, number?.code].filter(Boolean).join(' '));
@@ -49,4 +49,12 @@ export function newAccountFor(
   let name = wanted;
   for (let count = 2; names.has(fold(name)); count++) name = `${wanted} ${count}`;
   return { id: NEW_ACCOUNT, name, mask, type, currency };
+}
+
+export function startAccount({ name, type, currency }: AccountSummary, clues: Clues): AccountImport {
+  const fields = { name, type, currency, includeInRate: startsIncluded(type), closed: false, coverage: [] };
+  const history = { ...emptyHistory(), statedCurrency: clues.statement.currency };
+  const target = new AccountImport({ id: newId(), linkId: newId(), ...fields }, history);
+  target.madeBy = clues.key;
+  return target;
 }

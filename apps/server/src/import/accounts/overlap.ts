@@ -32,17 +32,21 @@ function expectedIn(span: RowSpan, others: RowSpan): (row: BankRow) => boolean {
 
 /** Compares a statement, read as this account's files are, with the account's rows. */
 export async function overlapOf(target: AccountImport, statement: Statement): Promise<Overlap> {
-  const rows = await target.inOwnCurrency(statement.rows);
+  const rows = target.withCurrencies(statement.rows);
   const spans = target.history.files.flatMap((file) => file.spans);
   const [span, hull] = [rowSpanOf(rows), hullOf(spans)];
   if (!span || !hull) return 'none';
-  const matches = await target.match(rows, [statement.layout]);
-  const matched = new Set(matches.values());
+  const found = await target.match(rows, [statement.layout]);
+  // Rows with the other sign may be the far ends of transfers, which are no sign of one account.
+  const matches = rows.map((row, at) =>
+    (found[at]?.row.amountCents ?? 0) * row.amountCents < 0 ? undefined : found[at],
+  );
+  const matched = new Set(matches);
 
   const heldExpects = spans.map((own) => expectedIn(own, span));
   const fileExpects = expectedIn(span, { ...hull, posted: hullOf(spans.map(({ posted }) => posted)) });
   const unheldCount = rows.filter(
-    (row) => !row.pending && !matches.has(row) && heldExpects.some((expects) => expects(row)),
+    (row, at) => !row.pending && !matches[at] && heldExpects.some((expects) => expects(row)),
   ).length;
   const unlistedCount = target.rows
     .near(span, 0)
@@ -51,10 +55,10 @@ export async function overlapOf(target: AccountImport, statement: Statement): Pr
   const least = LEAST_SHARED[target.answersFor(statement.layout) ? 'sameLayout' : 'otherLayout'];
   const strayCount = unheldCount + unlistedCount;
   // Two cards can share a daily coffee, or a pending row's payee, so only equal amounts count, and each once.
-  const shared = [...matches].filter(([row, held]) => row.amountCents === held.row.amountCents);
-  const sharedCount = new Set(shared.map(([row]) => row.amountCents)).size;
+  const shared = rows.filter((row, at) => row.amountCents === matches[at]?.row.amountCents);
+  const sharedCount = new Set(shared.map((row) => row.amountCents)).size;
   // One of the two may be a filtered download, which lacks rows and adds none.
   if (sharedCount >= least && shared.length > 2 * Math.min(unheldCount, unlistedCount)) return 'same';
-  if (strayCount === 0) return matches.size === rows.length ? 'contained' : 'none';
+  if (strayCount === 0) return matches.every(Boolean) ? 'contained' : 'none';
   return strayCount > Math.max(sharedCount, 1) ? 'other' : 'unclear';
 }

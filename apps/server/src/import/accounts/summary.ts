@@ -13,9 +13,9 @@ import { masksOf } from './identifiers';
 const SAMPLE_ROW_COUNT = 5;
 const MOST_SKIPPED_ROWS = 100;
 
-export function accountSummaryOf(target: AccountImport, id = target.choiceId): AccountSummary {
+export function accountSummaryOf(target: AccountImport): AccountSummary {
   const { name, type, currency } = target.account;
-  return { id, name, mask: masksOf(target.history.files).mask, type, currency };
+  return { id: target.choiceId, name, mask: masksOf(target.history.files).mask, type, currency };
 }
 
 /** A file runs from its oldest row to its newest or the other way, so its newest are at an end. */
@@ -51,7 +51,7 @@ type Figures = Omit<
 >;
 
 /** What a preview shows of a file's rows. */
-export function figuresOf({ facts, rows, newCount, skipped }: AddedFile, target: AccountImport): Figures {
+export function figuresOf({ facts, rows, skipped }: AddedFile, target: AccountImport): Figures {
   const { currency } = target.account;
   const byCurrency = new Map<string, FileRow[]>();
   for (const row of rows) if (!row.pending) addToGroup(byCurrency, target.currencyOf(row), row);
@@ -60,7 +60,7 @@ export function figuresOf({ facts, rows, newCount, skipped }: AddedFile, target:
   return {
     dates: facts.dates ?? { from: facts.addedOn, to: facts.addedOn },
     rowCount: rows.length,
-    newCount,
+    newCount: rows.length - skipped.length,
     duplicateCount: skipped.length,
     moneyInCents,
     moneyOutCents,

@@ -5,7 +5,7 @@ import { completes } from '../formats/descriptions';
 /** The held row with what the other file knows better, so that the order of imports does not matter. */
 export function bestOf(held: BankRow, fresh: BankRow): BankRow {
   if (fresh.pending) return held;
-  if (held.pending) return fresh;
+  if (held.pending || held.amountCents !== fresh.amountCents) return fresh;
   const isCutShort =
     fresh.description.length > held.description.length &&
     completes(fresh.description, held.description) &&

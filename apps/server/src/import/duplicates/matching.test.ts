@@ -1,6 +1,6 @@
 import { addDays } from '@savings-rate/domain/common/calendar';
 import { expect, test } from 'vitest';
-import { matchRows } from './matching';
+import { findDuplicates, MOST_ROWS_MATCHED_IN_PLACE } from './findDuplicates';
 import { spanOf } from '../formats/statement';
 
 const NOVEMBER = [{ from: '2026-11-01', to: '2026-11-30' }];
@@ -16,9 +16,10 @@ const postedOn = (number, fields = {}) => row(number, { postedDate: day(number),
 const days = (first, last) => Array.from({ length: last - first + 1 }, (_, at) => first + at);
 
 async function newRows(rows, fresh, held = {}) {
-  const matches = await matchRows({ rows, coverage: NOVEMBER, spans: [spanOf(rows)], ...held }, fresh);
-  expect(new Set(matches.values()).size).toBe(matches.size);
-  return fresh.filter((own) => !matches.has(own));
+  const matches = await findDuplicates({ rows, coverage: NOVEMBER, spans: [spanOf(rows)], ...held }, fresh);
+  const found = matches.filter((at) => at !== undefined);
+  expect(new Set(found).size).toBe(found.length);
+  return fresh.filter((_, at) => matches[at] === undefined);
 }
 
 test.each([
@@ -112,4 +113,20 @@ test('a date with no label is known for the posting date when its rows come late
   const later = made.map((own) => ({ ...own, date: addDays(own.date, 2) }));
   expect(await newRows(made, later)).toEqual([]);
   expect(await newRows(later, made)).toEqual([]);
+});
+
+test('a very long file is matched on another thread, with the same result', async () => {
+  const held = days(1, MOST_ROWS_MATCHED_IN_PLACE).map((at) => row(1 + (at % 30), { amountCents: at }));
+  expect(await newRows(held, [...held, row(5, { amountCents: -1 })])).toEqual([row(5, { amountCents: -1 })]);
+});
+
+test('a pending row that posted on its own day is not taken for the next day’s', async () => {
+  expect(await newRows([row(5, { pending: true })], [row(6), row(5)])).toEqual([row(6)]);
+});
+
+test('refunds on the days of their purchases are new rows', async () => {
+  const [bought, refunded] = [450, -450].map((amountCents) => [5, 9].map((at) => row(at, { amountCents })));
+  const other = row(7, { amountCents: 900 });
+  expect(await newRows(bought, [...bought, ...refunded])).toEqual(refunded);
+  expect(await newRows([...bought, other], refunded)).toEqual(refunded);
 });

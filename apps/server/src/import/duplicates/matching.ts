@@ -1,281 +1,243 @@
-import { addDays, dayNumber, daysBetween } from '@savings-rate/domain/common/calendar';
+import { dayNumber, daysBetween } from '@savings-rate/domain/common/calendar';
 import { covers } from '@savings-rate/domain/common/coverage';
 import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 import { completes } from '../formats/descriptions';
 import { spanOf } from '../formats/statement';
-import { eachInTurns, mapInTurns } from '../../platform/turns';
 import { areAlike, haveSamePayee, namesNobody, stemsOf } from './likeness';
 
-/** What we already hold of an account. */
+/** What an account already holds. The rows of the file that is compared with it are called fresh. */
 export interface Held {
   rows: readonly BankRow[];
   coverage: readonly DayRange[];
   /** Each file's first to last row. */
   spans: readonly DayRange[];
-  /** The held rows around the new ones came in the same layout, which words and dates a row one way. */
+  /** The held rows around the fresh ones came in the same layout, which words and dates a row one way. */
   isSameLayout?: boolean;
 }
 
-class Side {
-  twin?: Side;
-  readonly day: number;
-  postedDay?: number;
-  private ownStems?: string[];
-
-  constructor(readonly row: BankRow) {
-    this.day = dayNumber(row.date);
-    this.postedDay = row.postedDate === undefined ? undefined : dayNumber(row.postedDate);
-  }
-
-  get stems(): string[] {
-    return (this.ownStems ??= stemsOf(this.row.description));
-  }
+/** A held or a fresh row, as one side of a possible match. */
+interface Side {
+  row: BankRow;
+  index: number;
+  day: number;
+  postedDay: number | undefined;
+  stems?: string[];
+  match?: Side;
 }
 
-/** One way for rows to be the same: a held row's key is among a new row's keys, and the two fit. */
+type Fits = (held: Side, fresh: Side) => boolean;
+type DateField = 'day' | 'postedDay';
+
+/** One way for a held row and a fresh one to be the same. Without any field: one amount on one day. */
 interface Rule {
-  heldKey(held: Side): string | undefined;
-  freshKeys(fresh: Side): string[];
-  fits?(held: Side, fresh: Side): boolean;
+  /** What the two have in common. A row without it is passed over. */
+  keyOf?: (side: Side) => string | undefined;
+  dates?: readonly [held: DateField, fresh: DateField];
+  /** How many days after the fresh row's date the held one's may be, likeliest first. */
+  lags?: readonly number[];
+  fits?: Fits;
 }
 
 export const POSTING_DAYS = 5;
-/** No row posts later than this after its date. */
-export const FURTHEST_DAYS = 31;
 /** Keeps a day with thousands of equal amounts from being compared all against all. */
 const MOST_COMPARED = 24;
 /** With this share of rows found only days apart, one file has posting dates and the other has not. */
 const LAGGING_SHARE = 0.2;
 const ROWS_TO_SHOW_A_LAG = 3;
-const SAME_DAY_OR_LATER = Array.from({ length: POSTING_DAYS + 1 }, (_, days) => days);
+const LATER = Array.from({ length: POSTING_DAYS + 1 }, (_, days) => days);
+const EARLIER = LATER.map((days) => -days);
 
-const keyAt = ({ row }: Side, day: number | undefined): string => `${row.amountCents} ${row.currency} ${day}`;
-const alike = (held: Side, fresh: Side): boolean => areAlike(held.stems, fresh.stems);
-/** `TJ Maxx` is `TJMAXX #0226`. */
-const isSpacedOtherwise = ({ row: a }: Side, { row: b }: Side): boolean =>
-  completes(a.description, b.description) || completes(b.description, a.description);
-const mayBeOnePayee = (held: Side, fresh: Side): boolean =>
-  alike(held, fresh) || isSpacedOtherwise(held, fresh) || namesNobody(held.stems) || namesNobody(fresh.stems);
+const amountOf = ({ row }: Side): string => `${row.amountCents} ${row.currency}`;
+const postingOf = (side: Side): string => `${amountOf(side)} ${side.postedDay}`;
+const stemsIn = (side: Side): string[] => (side.stems ??= stemsOf(side.row.description));
 const hasTwoDates = ({ day, postedDay }: Side): boolean => postedDay !== undefined && postedDay !== day;
-const byDay = (a: Side, b: Side): number => a.day - b.day;
+const unmatched = (sides: readonly Side[]): Side[] => sides.filter(({ match }) => !match);
 
-function sameKey(key: (side: Side) => string | undefined, fits?: Rule['fits']): Rule {
-  return { heldKey: key, freshKeys: (fresh) => [key(fresh) ?? ''], fits };
-}
+const always: Fits = () => true;
+const alike: Fits = (held, fresh) => areAlike(stemsIn(held), stemsIn(fresh));
+/** `TJ Maxx` is `TJMAXX #0226`. */
+const isSpacedOtherwise: Fits = ({ row: a }, { row: b }) =>
+  completes(a.description, b.description) || completes(b.description, a.description);
+const mayBeOnePayee: Fits = (held, fresh) =>
+  alike(held, fresh) || isSpacedOtherwise(held, fresh) || [held, fresh].map(stemsIn).some(namesNobody);
+const lacksPostingDate: Fits = (held, fresh) => held.postedDay === undefined || fresh.postedDay === undefined;
 
-const bothDates = (side: Side): string => `${keyAt(side, side.day)} ${side.postedDay}`;
-const SAME_ID = sameKey(
-  (side) => side.row.providerTxnId && `${bothDates(side)} ${side.row.providerTxnId}`,
-  mayBeOnePayee,
-);
-const IDENTICAL = sameKey((side) => `${bothDates(side)} ${side.row.description}`);
-
-function eitherDateRules(coverage: readonly DayRange[]): Rule[] {
-  const posted = (side: Side): string | undefined =>
-    side.postedDay === undefined ? undefined : keyAt(side, side.postedDay);
-  const dated = (side: Side): string => keyAt(side, side.day);
-  // Two fares of one day that posted on different days are two fares.
-  const notBothDated = (held: Side, fresh: Side): boolean => !(hasTwoDates(held) && hasTwoDates(fresh));
-  const crossed = (held: Side, fresh: Side): boolean =>
-    (held.postedDay === undefined || fresh.postedDay === undefined) &&
-    covers(coverage, fresh.row.postedDate ?? fresh.row.date);
-  return [
-    sameKey(bothDates),
-    sameKey(posted),
-    sameKey(dated, notBothDated),
-    { heldKey: posted, freshKeys: (fresh) => [dated(fresh)], fits: crossed },
-    { heldKey: dated, freshKeys: (fresh) => [posted(fresh) ?? ''], fits: crossed },
-  ];
-}
+const IDENTICAL: Rule = { keyOf: (side) => `${postingOf(side)} ${side.row.description}` };
+const SAME_ID: Rule = {
+  keyOf: (side) => side.row.providerTxnId && `${postingOf(side)} ${side.row.providerTxnId}`,
+  fits: mayBeOnePayee,
+};
+/** A tip may change a pending row's amount. */
+const SAME_PAYEE: Rule = {
+  keyOf: (side) => `${Math.sign(side.row.amountCents)} ${stemsIn(side)[0]}`,
+  fits: (held, fresh) => haveSamePayee(stemsIn(held), stemsIn(fresh)),
+};
 
 /** The description breaks ties: rows that read alike get the first pick, and then those that `mayBeOne`. */
-function alikeFirst(rules: readonly Rule[], mayBeOne: typeof alike): Rule[] {
+function alikeFirst(rules: readonly Rule[], mayBeOne: Fits): Rule[] {
   return [alike, mayBeOne].flatMap((reads) =>
-    rules.map((rule): Rule => ({
-      ...rule,
-      fits: (held, fresh) => (rule.fits?.(held, fresh) ?? true) && reads(held, fresh),
-    })),
+    rules.map(({ fits = always, ...rule }): Rule => ({ ...rule, fits: (a, b) => fits(a, b) && reads(a, b) })),
   );
 }
 
-/** Two layouts that both list these days, and each a row that the other lacks, have dated it differently. */
-function nearbyRule(spans: readonly DayRange[], freshSpan: DayRange): Rule {
-  return {
-    heldKey: (held) => (covers([freshSpan], held.row.date) ? keyAt(held, held.day) : undefined),
-    freshKeys: (fresh) =>
-      covers(spans, fresh.row.date)
-        ? SAME_DAY_OR_LATER.flatMap((days) => [
-            keyAt(fresh, fresh.day - days),
-            keyAt(fresh, fresh.day + days),
-          ])
-        : [],
-    fits: (held, fresh) => held.postedDay === undefined || fresh.postedDay === undefined,
-  };
+/** A pending row and the row that it became. One that kept its date is not taken for a later purchase. */
+function pendingRules(lags: readonly number[]): Rule[] {
+  return [{ fits: alike }, { lags, fits: alike }, { fits: mayBeOnePayee }];
 }
 
-/**
- * One file has only the day of a purchase, and the other only the day it posted. Such rows are the same
- * if the other file has rows around one of them, and so should have listed it.
- */
-function laggedRule(spans: readonly DayRange[], freshSpan: DayRange[]): Rule {
-  const kindOf = (side: Side): string =>
-    hasTwoDates(side) ? 'both' : side.postedDay === undefined ? 'made' : 'posted';
-  return {
-    heldKey: (held) => `${keyAt(held, held.day)} ${kindOf(held)}`,
-    freshKeys(fresh) {
-      const kind = kindOf(fresh);
-      if (kind === 'made') return SAME_DAY_OR_LATER.map((days) => `${keyAt(fresh, fresh.day + days)} posted`);
-      if (kind === 'both') return [];
-      return SAME_DAY_OR_LATER.map((days) => `${keyAt(fresh, fresh.day - POSTING_DAYS + days)} made`);
-    },
-    fits: (held, fresh) =>
-      alike(held, fresh) && (covers(freshSpan, held.row.date) || covers(spans, fresh.row.date)),
-  };
-}
-
-/** A pending row and the row that it became, whose amount a tip may have changed. */
-function postingRules(isHeldPending: boolean): Rule[] {
-  const keysOf = (key: (side: Side, day: number) => string): Omit<Rule, 'fits'> => ({
-    heldKey: (held) => key(held, held.day),
-    freshKeys: (fresh) =>
-      SAME_DAY_OR_LATER.map((days) => key(fresh, fresh.day + (isHeldPending ? -days : days))),
-  });
-  const byPayee = keysOf(({ row, stems }, day) => `${Math.sign(row.amountCents)} ${stems[0]} ${day}`);
-  return [
-    { ...keysOf(keyAt), fits: alike },
-    sameKey((side) => keyAt(side, side.day), mayBeOnePayee),
-    { ...byPayee, fits: (held, fresh) => haveSamePayee(held.stems, fresh.stems) },
-  ];
-}
-
-async function pair(held: readonly Side[], fresh: readonly Side[], rules: readonly Rule[]): Promise<number> {
+/** Tries each rule on the rows that are still unmatched. Returns how many it matched. */
+function pair(held: readonly Side[], fresh: readonly Side[], rules: readonly Rule[]): number {
   let count = 0;
-  for (const { heldKey, freshKeys, fits } of rules) {
-    const [freeHeld = [], freeFresh = []] = [held, fresh].map((sides) => sides.filter(({ twin }) => !twin));
+  for (const { keyOf = amountOf, dates = ['day', 'day'] as const, lags = [0], fits = always } of rules) {
+    const [freeHeld, freeFresh] = [unmatched(held), unmatched(fresh)];
     if (freeHeld.length === 0 || freeFresh.length === 0) break;
     const waiting = new Map<string, Side[]>();
-    await eachInTurns(freeHeld.reverse(), (side) => {
-      const key = heldKey(side);
-      if (key !== undefined) addToGroup(waiting, key, side);
-    });
-    await eachInTurns(freeFresh, (side) => {
-      for (const key of freshKeys(side)) {
-        const queue = waiting.get(key);
-        const twin = queue?.slice(-MOST_COMPARED).findLast((other) => fits?.(other, side) ?? true);
-        if (!queue || !twin) continue;
-        queue.splice(queue.lastIndexOf(twin), 1);
-        [side.twin, twin.twin] = [twin, side];
+    for (const side of freeHeld.reverse()) {
+      const key = keyOf(side);
+      if (key) addToGroup(waiting, `${side[dates[0]]} ${key}`, side);
+    }
+    for (const side of freeFresh) {
+      const [key, day] = [keyOf(side), side[dates[1]]];
+      if (!key || day === undefined) continue;
+      for (const lag of lags) {
+        const queue = waiting.get(`${day + lag} ${key}`);
+        const match = queue?.slice(-MOST_COMPARED).findLast((other) => fits(other, side));
+        if (!queue || !match) continue;
+        queue.splice(queue.lastIndexOf(match), 1);
+        [side.match, match.match] = [match, side];
         count += 1;
-        return;
+        break;
       }
-    });
+    }
   }
   return count;
 }
 
-/** The rows that no other row of their side shares an amount with, by that amount. */
-async function singularIn(sides: readonly Side[]): Promise<Map<number, Side | undefined>> {
-  const singular = new Map<number, Side | undefined>();
-  await eachInTurns(sides, (side) => {
-    const { amountCents } = side.row;
-    singular.set(amountCents, singular.has(amountCents) ? undefined : side);
-  });
-  return singular;
+function unpair(side: Side): void {
+  if (side.match) side.match = side.match.match = undefined;
+}
+
+/** Each amount's row, or undefined where several have that amount. */
+function byAmount(sides: readonly Side[]): Map<number, Side | undefined> {
+  const only = new Map<number, Side | undefined>();
+  for (const side of sides) only.set(side.row.amountCents, only.has(side.row.amountCents) ? undefined : side);
+  return only;
 }
 
 /** A file that says only "Date" may mean the posting date: then its rows come later than the other's. */
-async function markPostingDates(held: readonly Side[], fresh: readonly Side[]): Promise<boolean> {
-  const [singularHeld, singularFresh] = [await singularIn(held), await singularIn(fresh)];
-  const lags: number[] = [];
-  await eachInTurns(singularFresh, ([cents, side]) => {
-    const other = singularHeld.get(cents);
-    if (side && other && Math.abs(side.day - other.day) <= POSTING_DAYS && alike(other, side))
-      lags.push(side.day - other.day);
+function markPostingDates(held: readonly Side[], fresh: readonly Side[]): boolean {
+  const heldByAmount = byAmount(held);
+  const lags = [...byAmount(fresh)].flatMap(([cents, side]) => {
+    const other = heldByAmount.get(cents);
+    const isSame = side && other && Math.abs(side.day - other.day) <= POSTING_DAYS && alike(other, side);
+    return isSame ? side.day - other.day : [];
   });
-  for (const [sides, sign] of [
-    [fresh, 1],
-    [held, -1],
-  ] as const) {
-    const laterCount = lags.filter((lag) => lag * sign > 0).length;
-    if (laterCount < ROWS_TO_SHOW_A_LAG || laterCount * 2 <= lags.length) continue;
-    for (const side of sides) side.postedDay ??= side.day;
-    return true;
-  }
-  return false;
+  const areMost = ({ length }: number[]): boolean => length >= ROWS_TO_SHOW_A_LAG && length * 2 > lags.length;
+  const later = areMost(lags.filter((lag) => lag > 0))
+    ? fresh
+    : areMost(lags.filter((lag) => lag < 0)) && held;
+  for (const side of later || []) side.postedDay ??= side.day;
+  return later !== false;
 }
 
-function unpair(side: Side): void {
-  if (side.twin) side.twin = side.twin.twin = undefined;
+/** A file that is added again with its signs put right mirrors every row that was stored for its days. */
+function pairReversed(held: Side[], fresh: Side[], span: DayRange): void {
+  const left = unmatched(held).filter(({ row }) => covers([span], row.date));
+  const keyOf = ({ row }: Side): string => `${Math.abs(row.amountCents)} ${row.currency}`;
+  const fits: Fits = (a, b) => a.row.amountCents !== b.row.amountCents && alike(a, b);
+  if (left.length < 2 || left.length > fresh.length) return;
+  if (pair(left, fresh, [{ keyOf, fits }]) < left.length) left.forEach(unpair);
 }
 
-/**
- * Files that only meet on a day may each hold a part of it, and then ids tell two coffees apart. Some banks
- * make new ids for each download, which shows when rows of several amounts have changed theirs.
- */
-function separateByIds(fresh: readonly Side[]): void {
-  const strangers = fresh.filter(
-    ({ row, twin }) =>
-      row.providerTxnId && twin?.row.providerTxnId && row.providerTxnId !== twin.row.providerTxnId,
+function pairInOneLayout(held: Side[], fresh: Side[], { coverage }: Held, span: DayRange): void {
+  pair(held, fresh, [SAME_ID, IDENTICAL, ...alikeFirst([{ keyOf: postingOf }], mayBeOnePayee)]);
+  const isInside = coverage.some(({ from, to }) => from <= span.from && span.to < to);
+  if (isInside || shareSeveralDays(coverage, span)) return;
+  // Files that only meet on a day may each hold a part of it, and then ids tell two coffees apart. Some banks
+  // make new ids for each download, which shows when rows of several amounts have changed theirs.
+  const withOtherId = fresh.filter(
+    ({ row: { providerTxnId: id }, match }) => id && (match?.row.providerTxnId ?? id) !== id,
   );
-  if (new Set(strangers.map(({ row }) => row.amountCents)).size === 1) strangers.forEach(unpair);
+  if (byAmount(withOtherId).size === 1) withOtherId.forEach(unpair);
 }
 
 function shareSeveralDays(ranges: readonly DayRange[], { from, to }: DayRange): boolean {
   return ranges.some((own) => daysBetween(own.from > from ? own.from : from, own.to < to ? own.to : to) > 0);
 }
 
-async function pairInOneLayout(
-  held: Side[],
-  fresh: Side[],
-  { coverage }: Held,
-  span: DayRange,
-): Promise<void> {
-  await pair(held, fresh, [SAME_ID, IDENTICAL, ...alikeFirst([sameKey(bothDates)], mayBeOnePayee)]);
-  const isInside = coverage.some(({ from, to }) => from <= span.from && span.to < to);
-  if (!isInside && !shareSeveralDays(coverage, span)) separateByIds(fresh);
+function eitherDateRules({ coverage }: Held): Rule[] {
+  const areCrossed: Fits = (held, fresh) =>
+    lacksPostingDate(held, fresh) && covers(coverage, fresh.row.postedDate ?? fresh.row.date);
+  return [
+    { keyOf: postingOf },
+    { dates: ['postedDay', 'postedDay'] },
+    // Two fares of one day that posted on different days are two fares.
+    { fits: (held, fresh) => !hasTwoDates(held) || !hasTwoDates(fresh) },
+    { dates: ['postedDay', 'day'], fits: areCrossed },
+    { dates: ['day', 'postedDay'], fits: areCrossed },
+  ];
 }
 
-async function pairAcrossLayouts(
-  held: Side[],
-  fresh: Side[],
-  { coverage, spans }: Held,
-  span: DayRange,
-): Promise<void> {
+/**
+ * One file has only the day of a purchase, and the other only the day it posted. Such rows are the same
+ * if the other file has rows around one of them, and so should have listed it.
+ */
+function laggedRules({ spans }: Held, span: DayRange): Rule[] {
+  const isExpected: Fits = (held, fresh) =>
+    alike(held, fresh) && (covers([span], held.row.date) || covers(spans, fresh.row.date));
+  const postsAs: Fits = (made, posted) => made.postedDay === undefined && posted.postedDay === posted.day;
+  return [
+    { lags: LATER, fits: (held, fresh) => postsAs(fresh, held) && isExpected(held, fresh) },
+    { lags: EARLIER.toReversed(), fits: (held, fresh) => postsAs(held, fresh) && isExpected(held, fresh) },
+  ];
+}
+
+function pairAcrossLayouts(held: Side[], fresh: Side[], account: Held, span: DayRange): void {
   // Another app may call a payee anything, but on days that both list, both have the row.
-  const mayBeOne = shareSeveralDays(spans, span) ? (): boolean => true : mayBeOnePayee;
-  const sameDay = [IDENTICAL, ...alikeFirst(eitherDateRules(coverage), mayBeOne)];
-  const lagged = laggedRule(spans, [span]);
-  const sameDayCount = await pair(held, fresh, sameDay);
-  const laggedCount = await pair(held, fresh.sort(byDay), [lagged]);
+  const mayBeOne = shareSeveralDays(account.spans, span) ? always : mayBeOnePayee;
+  const sameDay = alikeFirst(eitherDateRules(account), mayBeOne);
+  const lagged = laggedRules(account, span);
+  const sameDayCount = pair(held, fresh, [IDENTICAL, ...sameDay]);
+  fresh.sort((a, b) => a.day - b.day);
+  const laggedCount = pair(held, fresh, lagged);
   if (laggedCount > 0 && laggedCount >= LAGGING_SHARE * (sameDayCount + laggedCount)) {
     // Then Tuesday's coffee in one file is Monday's in the other, and the same day is a false lead.
     fresh.forEach(unpair);
-    await pair(held, fresh, [IDENTICAL, lagged, ...sameDay]);
+    pair(held, fresh, [IDENTICAL, ...lagged, ...sameDay]);
   }
-  await pair(held, fresh, alikeFirst([nearbyRule(spans, span)], mayBeOne));
+  // Two layouts that both list these days, and each a row that the other lacks, have dated it differently.
+  const fits: Fits = (a, b) =>
+    lacksPostingDate(a, b) && covers([span], a.row.date) && covers(account.spans, b.row.date);
+  pair(held, fresh, alikeFirst([{ lags: LATER.flatMap((days) => [-days, days]), fits }], mayBeOne));
 }
 
-/** For each of a file's rows that we already hold, the held row. No row is matched twice. */
-export async function matchRows(held: Held, rows: readonly BankRow[]): Promise<Map<BankRow, BankRow>> {
-  const matches = new Map<BankRow, BankRow>();
-  const span = spanOf(rows);
-  if (!span || held.rows.length === 0) return matches;
-  const near = [{ from: addDays(span.from, -FURTHEST_DAYS), to: addDays(span.to, FURTHEST_DAYS) }];
-  const old: Side[] = [];
-  await eachInTurns(held.rows, (row) => covers(near, row.date) && old.push(new Side(row)));
-  if (old.length === 0) return matches;
-  const fresh = await mapInTurns(rows, (row) => new Side(row));
-  const posted = (sides: Side[]): Side[] => sides.filter(({ row }) => !row.pending);
-  const pending = (sides: Side[]): Side[] => sides.filter(({ row }) => row.pending);
+function sidesOf(rows: readonly BankRow[]): Record<'all' | 'posted' | 'pending', Side[]> {
+  const all = rows.map((row, index): Side => {
+    const postedDay = row.postedDate === undefined ? undefined : dayNumber(row.postedDate);
+    return { row, index, day: dayNumber(row.date), postedDay };
+  });
+  return {
+    all,
+    posted: all.filter(({ row }) => !row.pending),
+    pending: all.filter(({ row }) => row.pending),
+  };
+}
 
-  const areDatedApart = await markPostingDates(posted(old), posted(fresh));
-  const pairPosted = held.isSameLayout && !areDatedApart ? pairInOneLayout : pairAcrossLayouts;
-  await pairPosted(posted(old), posted(fresh), held, span);
-  await pair(pending(old), pending(fresh), [IDENTICAL, ...postingRules(true).slice(0, 2)]);
-  await pair(pending(old), posted(fresh), postingRules(true));
-  await pair(posted(old), pending(fresh), postingRules(false));
-  await eachInTurns(fresh, ({ row, twin }) => twin && matches.set(row, twin.row));
-  return matches;
+/** For each of a file's rows, the index of the held row that is the same one. No row is matched twice. */
+export function matchRows(account: Held, rows: readonly BankRow[]): (number | undefined)[] {
+  const span = spanOf(rows);
+  if (!span) return [];
+  const [held, fresh] = [sidesOf(account.rows), sidesOf(rows)];
+  const amounts = byAmount(fresh.posted);
+  const possible = held.posted.filter(({ row }) => amounts.has(row.amountCents));
+  const areDatedApart = markPostingDates(possible, fresh.posted);
+  const pairPosted = account.isSameLayout && !areDatedApart ? pairInOneLayout : pairAcrossLayouts;
+  pairPosted(possible, fresh.posted, account, span);
+  pair(held.pending, fresh.pending, pendingRules(EARLIER));
+  pair(held.pending, fresh.posted, [...pendingRules(EARLIER), { ...SAME_PAYEE, lags: EARLIER }]);
+  pair(held.posted, fresh.pending, [...pendingRules(LATER), { ...SAME_PAYEE, lags: LATER }]);
+  if (shareSeveralDays(account.spans, span)) pairReversed(held.posted, fresh.posted, span);
+  return fresh.all.map(({ match }) => match?.index);
 }

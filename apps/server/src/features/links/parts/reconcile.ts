@@ -2,7 +2,7 @@ import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow, Transaction } from '@savings-rate/domain/records/transaction';
 import { maskAccountNumbers } from '../../../import/formats/accountNumbers';
 import type { ProviderRow } from '../../../import/providers/provider';
-import { matchRows } from '../../../import/duplicates/matching';
+import { findDuplicates } from '../../../import/duplicates/findDuplicates';
 import type { News } from './ask';
 
 /** What one sync does to one account's rows. */
@@ -52,18 +52,16 @@ export async function reconcile({ account, held, rows, removedIds, era }: Accoun
     if (removed) changes.removedIds.push(removed.id);
   }
 
-  const earlier = new Set<BankRow>(held.filter(({ providerTxnId }) => !providerTxnId?.startsWith(prefix)));
+  const earlier = held.filter(({ providerTxnId }) => !providerTxnId?.startsWith(prefix));
   const { coverage } = account;
-  const matches = await matchRows({ rows: [...earlier], coverage, spans: coverage }, unknown);
-  for (const row of unknown) {
-    const before = matches.get(row);
-    if (before) changes.revised.push({ id: (before as Transaction).id, row });
+  const matches = await findDuplicates({ rows: earlier, coverage, spans: coverage }, unknown);
+  for (const [at, row] of unknown.entries()) {
+    const before = earlier[matches[at] ?? -1];
+    if (before) changes.revised.push({ id: before.id, row });
     else changes.added.push({ ...row, accountId: account.id });
-    if (before) earlier.delete(before);
   }
   // Nobody is left to post or remove a hold of an earlier connection.
-  if (rows.length > 0) {
-    changes.removedIds.push(...held.filter((row) => row.pending && earlier.has(row)).map(({ id }) => id));
-  }
+  const abandoned = earlier.filter((row, at) => row.pending && !matches.includes(at));
+  if (rows.length > 0) changes.removedIds.push(...abandoned.map(({ id }) => id));
   return changes;
 }

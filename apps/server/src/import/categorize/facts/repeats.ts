@@ -7,7 +7,7 @@ import { inFixedOrder, isAtShop, says } from './row';
 /* Rows that repeat the sum of an earlier one, though the two are no transfer pair. */
 
 /** An e-Transfer that nobody accepts comes back after thirty days. */
-const MOST_DAYS_TO_RETURN = 35;
+export const MOST_DAYS_TO_RETURN = 35;
 const MOST_DAYS_TO_RETURN_UNSAID = 7;
 const MOST_CANDIDATES = 24;
 
