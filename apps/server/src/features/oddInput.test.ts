@@ -38,10 +38,11 @@ test('odd input to any route is taken or refused with its cause, and the data st
     count += 1;
     const type = payload !== undefined && { 'content-type': 'application/json' };
     const headers = { authorization: `Bearer ${user.token}`, ...type };
-    const { statusCode, body } = await server.app.inject({ method, url, payload, headers });
+    const reply = await fetch(server.url + url, { method: method.toUpperCase(), body: payload, headers });
+    const body = await reply.text();
     const request = `${method} ${url} ${payload}`;
-    expect(statusCode, request).toBeLessThan(500);
-    if (statusCode >= 400) expect(body, request).toMatch(/^\{"code":"\w+","message":"|^<!doctype html>/);
+    expect(reply.status, request).toBeLessThan(500);
+    if (reply.status >= 400) expect(body, request).toMatch(/^\{"code":"\w+","message":"|^<!doctype html>/);
   }
 
   for (const [path, operations] of Object.entries((await user.call('GET', '/openapi.json')).body.paths)) {

@@ -5,7 +5,7 @@ import { requireRoom } from '../ledger/limits';
 import { deleteDocumentsAbout } from '../platform/db/documents';
 import { newId } from '../platform/ids';
 import { eachInTurns } from '../platform/turns';
-import type { Services } from '../services';
+import type { Arrival, Services } from '../services';
 import { placeRows } from './placeRows';
 
 /** What a bank or a file has to say, already de-duplicated. Put its accounts in the draft first. */
@@ -16,14 +16,6 @@ export interface BankData {
   removedIds?: readonly string[];
   /** The rows are a bank's news, not history being loaded, so they may raise alerts. */
   isNews?: boolean;
-}
-
-/** What features hear after bank data went into a draft. */
-export interface Arrival {
-  added: readonly Transaction[];
-  revised: readonly Transaction[];
-  removedIds: readonly string[];
-  isNews: boolean;
 }
 
 /** The one door for bank data: stores rows, then categorises and pairs them among all of the user's. */

@@ -1,10 +1,16 @@
 import { refusal } from '@savings-rate/domain/common/refusal';
 import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import type { Kind } from '@savings-rate/domain/records/kinds';
+import type { Database } from '../platform/db/database';
 
 // A ledger is worked on whole, in memory, so what one user stores must fit there.
 export const MOST_TRANSACTIONS = 150_000;
-export const MOST_OF_ANOTHER_KIND = 50_000;
+const MOST_OF_ANOTHER_KIND = 50_000;
+
+/** A write that adds more records than this must leave room on the disk for everyone's sign-ins and edits. */
+const MOST_RECORDS_OF_AN_EDIT = 100;
+const BYTES_A_RECORD = 1000;
+const RESERVED_BYTES = 16 * 1024 * 1024;
 
 /** Refuses to grow a ledger past its limit. One that is past it already can still be edited and shrunk. */
 export function requireRoom(ledger: Ledger, kind: Kind, growth: number): void {
@@ -23,4 +29,15 @@ export function requireRoom(ledger: Ledger, kind: Kind, growth: number): void {
         `You can keep up to ${english} items of this kind. Delete some to make room.`,
         `Vous pouvez conserver jusqu’à ${french} éléments de ce type. Supprimez-en pour faire de la place.`,
       );
+}
+
+export async function requireDiskSpace(database: Database, growth: number): Promise<void> {
+  if (growth <= MOST_RECORDS_OF_AN_EDIT) return;
+  if ((await database.freeBytes()) >= growth * BYTES_A_RECORD + RESERVED_BYTES) return;
+  throw refusal(
+    'disk_full',
+    'The server’s disk is too full for this, so nothing was stored. Tell the person who runs it.',
+    'Le disque du serveur est trop plein; rien n’a été enregistré. Avisez la personne qui le gère.',
+    507,
+  );
 }

@@ -2,9 +2,8 @@ import { newlyDetected, newlyOver, ruleInForce, thresholdOf } from '@savings-rat
 import { amountAlert, subscriptionAlert } from '@savings-rate/domain/alerts/wording';
 import type { RecurringCharge } from '@savings-rate/domain/records/alerts';
 import type { Feature } from '../../feature';
-import type { Arrival } from '../../import/ingest';
 import type { LedgerWrite } from '../../ledger/ledgers';
-import type { Services } from '../../services';
+import type { Arrival, Services } from '../../services';
 import { notify } from '../notifier/notify';
 import { phoneRoutes } from './parts/phone';
 import { reminder, scheduleReminders } from './parts/reminders';

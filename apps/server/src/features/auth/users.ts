@@ -6,7 +6,7 @@ import { refusal } from '@savings-rate/domain/common/refusal';
 import { TRIAL_MS } from '@savings-rate/domain/account/tiers';
 import { STORED_FORMAT } from '../../platform/db/schema';
 import { newId } from '../../platform/ids';
-import { sealChange } from '../../ledger/rows';
+import { EVERY_MONTH, sealBlock } from '../../ledger/blocks';
 import type { Services } from '../../services';
 import { endSessionsOfDeleted } from '../../platform/sessions/sessions';
 import { sealPassword } from './passwords';
@@ -22,10 +22,11 @@ export async function createUser(services: Services, input: SignUpInput): Promis
   const createdAt = services.clock();
   const trialEndsAt = createdAt + TRIAL_MS;
   const settings = { locale, homeCurrency, timeZone, biometricEnabled: false, onboarded: false };
-  const rows = [
+  const changes = [
     put('profile', { id: OWN_ID, email, ...settings, trialEndsAt, createdAt }),
     put('subscription', { id: OWN_ID, status: 'trialing', plan: 'pro', periodEnd: trialEndsAt }),
-  ].map((change, index) => sealChange(vault, userId, index + 1, change));
+  ];
+  const block = { number: changes.length, month: EVERY_MONTH, changes };
   const sealed = await sealPassword(services, userId, password);
 
   await services.db.transaction().execute(async (db) => {
@@ -36,7 +37,7 @@ export async function createUser(services: Services, input: SignUpInput): Promis
         email_hash: vault.hash('email', email),
         format: STORED_FORMAT,
         epoch: newId(),
-        head: rows.length,
+        head: block.number,
         sealed,
       })
       .onConflict((conflict) => conflict.doNothing())
@@ -49,7 +50,10 @@ export async function createUser(services: Services, input: SignUpInput): Promis
         409,
       );
     }
-    await db.insertInto('records').values(rows).execute();
+    await db
+      .insertInto('records')
+      .values(sealBlock(vault, userId, block))
+      .execute();
   });
   return userId;
 }

@@ -2,7 +2,6 @@ import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import type { Feature, TaskKind } from '../../feature';
 import { eraseOwed } from '../../platform/db/erasing';
 import { addTask } from '../../platform/jobs/tasks';
-import type { Services } from '../../services';
 
 const TABLES_THAT_EXPIRE = [
   'sessions',
@@ -16,13 +15,8 @@ const TABLES_THAT_EXPIRE = [
 /** 08:00 UTC, when it is night in both countries. */
 const QUIET_TIME_MS = DAY_MS / 3;
 
-/** What a crash, or the size of the database, left undone. */
-async function finishDeleting(services: Services): Promise<void> {
-  await services.ledgers.sweep();
-  await eraseOwed(services);
-}
-
-const nightCleanup: TaskKind = { name: 'night cleanup', attempts: 3, run: finishDeleting };
+/** Does the erasing that a crash, or the size of the database, has put off. */
+const nightCleanup: TaskKind = { name: 'night cleanup', attempts: 3, run: eraseOwed };
 
 const cleanup: TaskKind = {
   name: 'cleanup',
@@ -37,4 +31,4 @@ const cleanup: TaskKind = {
   },
 };
 
-export const cleanupFeature: Feature = { onStart: finishDeleting, tasks: [cleanup, nightCleanup] };
+export const cleanupFeature: Feature = { onStart: eraseOwed, tasks: [cleanup, nightCleanup] };

@@ -4,27 +4,25 @@ import { MONTHS_IN_YEAR } from '@savings-rate/domain/rate/periods';
 import { readTogether } from '../../platform/db/database';
 import type { Db } from '../../platform/db/schema';
 import {
-  canCatchUp,
-  changesBetween,
+  blocksBetween,
   EVERY_MONTH,
+  jsonOfBlock,
   monthColumn,
   monthOfColumn,
-  openChange,
-  positionOf,
   TOMBSTONE,
-  type SealedChange,
-} from '../../ledger/rows';
-import { supersededRows } from '../../ledger/sweep';
+  type SealedBlock,
+} from '../../ledger/blocks';
+import { canCatchUp, positionOf } from '../../ledger/position';
 import type { Services } from '../../services';
 import { mapInTurns } from '../../platform/turns';
 import { readCursor, writeCursor } from './cursor';
 
-// A page ends on the month that holds this row. The first is small, so that Home shows at once.
-const FIRST_PAGE_ROWS = 3000;
-const LATER_PAGE_ROWS = 8000;
+// A page ends on the month that holds this transaction. The first is small, so that Home shows at once.
+const FIRST_PAGE_SIZE = 3000;
+const LATER_PAGE_SIZE = 8000;
 
 interface Backlog {
-  rows: SealedChange[];
+  rows: SealedBlock[];
   before?: number;
 }
 
@@ -38,20 +36,21 @@ async function nextMonths(
 ): Promise<Backlog> {
   const isFirst = before > EVERY_MONTH;
   const own = db.selectFrom('records').where('user_id', '=', userId).where('change', '<=', head);
-  const last = await own
-    .select('month')
+  let room = isFirst ? FIRST_PAGE_SIZE : LATER_PAGE_SIZE;
+  const newest = await own
+    .select(['month', 'count'])
     .where('month', '>', TOMBSTONE)
     .where('month', '<', Math.min(before, EVERY_MONTH))
     .orderBy('month', 'desc')
-    .limit(1)
-    .offset(isFirst ? FIRST_PAGE_ROWS : LATER_PAGE_ROWS)
-    .executeTakeFirst();
+    .limit(room + 1)
+    .execute();
+  const last = newest.find(({ count }) => (room -= count) < 0);
   const monthsAgo = (count: number): number =>
     monthColumn(addMonths(monthOf(dayAt(now - DAY_MS, 'UTC')), -count));
   // Home needs last month, and nothing before the last twelve, in any time zone.
   const from = last && Math.min(Math.max(last.month, isFirst ? monthsAgo(MONTHS_IN_YEAR) : 0), monthsAgo(1));
   const rows = await own
-    .select(['change', 'sealed'])
+    .selectAll()
     .where('month', '>=', from ?? TOMBSTONE + 1)
     .where('month', '<', before)
     .execute();
@@ -59,9 +58,12 @@ async function nextMonths(
 }
 
 export async function needsSeveralPages(db: Db, userId: string): Promise<boolean> {
-  const own = db.selectFrom('records').select('month').where('user_id', '=', userId);
+  const own = db.selectFrom('records').where('user_id', '=', userId);
   const transactions = own.where('month', '>', TOMBSTONE).where('month', '<', EVERY_MONTH);
-  return (await transactions.limit(1).offset(FIRST_PAGE_ROWS).executeTakeFirst()) !== undefined;
+  const { count } = await transactions
+    .select(db.fn.sum<number>('count').as('count'))
+    .executeTakeFirstOrThrow();
+  return count > FIRST_PAGE_SIZE;
 }
 
 /** A SyncPage as JSON. The stored changes are JSON already, and go out without being parsed. */
@@ -78,10 +80,8 @@ export async function syncPage(services: Services, userId: string, cursorText?: 
       from.before === undefined
         ? { rows: [] }
         : await nextMonths(db, userId, from.head, from.before, clock());
-    const news = from.head < position.head ? await changesBetween(db, userId, from.head, position.head) : [];
-    const superseded = await supersededRows(db, userId);
-    const rows = backlog.rows.concat(news).filter(({ change }) => !superseded.has(change));
-    return { position, reset, rows, before: backlog.before };
+    const news = from.head < position.head ? await blocksBetween(db, userId, from.head, position.head) : [];
+    return { position, reset, rows: backlog.rows.concat(news), before: backlog.before };
   });
 
   const rest: Omit<SyncPage, 'changes'> = {
@@ -91,6 +91,6 @@ export async function syncPage(services: Services, userId: string, cursorText?: 
     rates: reset || known?.rates !== rates.version ? rates.table : undefined,
     now: clock(),
   };
-  const changes = await mapInTurns(rows, (row) => openChange(vault, userId, row).toString());
+  const changes = await mapInTurns(rows, (row) => jsonOfBlock(vault, row));
   return `{"changes":[${changes.join(',')}],${JSON.stringify(rest).slice(1)}`;
 }

@@ -1,4 +1,4 @@
-import { Migrator, type CreateTableBuilder, type Kysely } from 'kysely';
+import { Migrator, sql, type CreateTableBuilder, type Kysely } from 'kysely';
 import { SetupError } from '../settings';
 import { oweErasing } from './erasing';
 import type { BytesType, Db } from './schema';
@@ -82,15 +82,18 @@ async function createTables(db: Kysely<unknown>, bytes: BytesType): Promise<void
   await addIndex(db, 'tasks', 'user_id');
 }
 
-/** The default also reaches the users of a backup that was made before the column. */
-async function addUserFormat(db: Kysely<unknown>): Promise<void> {
+async function upgradeToFormat2(db: Kysely<unknown>): Promise<void> {
+  // Release 0.1 wrote a large import in stages, past the user's head, and a crash left those rows behind.
+  await sql`delete from records where change > (select head from users where id = user_id)`.execute(db);
+  await db.schema.alterTable('users').dropColumn('stager').execute();
+  await db.schema
+    .alterTable('records')
+    .addColumn('count', 'integer', (column) => column.notNull().defaultTo(1))
+    .execute();
   await db.schema
     .alterTable('users')
     .addColumn('format', 'integer', (column) => column.notNull().defaultTo(1))
     .execute();
-}
-
-async function addEditedFields(db: Kysely<unknown>): Promise<void> {
   await ownedTable(db, 'edited_fields')
     .addColumn('field_hash', 'text', (column) => column.notNull())
     .addColumn('made_at', 'bigint', (column) => column.notNull())
@@ -98,32 +101,18 @@ async function addEditedFields(db: Kysely<unknown>): Promise<void> {
     .addPrimaryKeyConstraint('edited_fields_key', ['user_id', 'field_hash'])
     .execute();
   await addIndex(db, 'edited_fields', 'user_id', 'made_at');
-}
-
-async function addDeletions(db: Kysely<unknown>): Promise<void> {
   await db.schema
     .createTable('deletions')
     .addColumn('key_hash', 'text', (column) => column.primaryKey())
     .execute();
-}
-
-async function addSuperseded(db: Kysely<unknown>): Promise<void> {
-  await ownedTable(db, 'superseded')
-    .addColumn('first_change', 'bigint', (column) => column.notNull())
-    .addColumn('changes', 'text', (column) => column.notNull())
-    .addPrimaryKeyConstraint('superseded_key', ['user_id', 'first_change'])
-    .execute();
+  // Release 0.1 left deleted rows in the file.
+  await oweErasing(db as Db);
 }
 
 /** In order. A released migration never changes: add another. */
 const MIGRATIONS: [name: string, up: (db: Kysely<unknown>, bytes: BytesType) => Promise<void>][] = [
   ['001-tables', createTables],
-  ['002-user-format', addUserFormat],
-  ['003-edited-fields', addEditedFields],
-  ['004-deletions', addDeletions],
-  // Release 0.1 left deleted rows in the file.
-  ['005-erase-deleted', (db) => oweErasing(db as Db)],
-  ['006-superseded', addSuperseded],
+  ['002-format-2', upgradeToFormat2],
 ];
 
 export const MIGRATION_NAMES = MIGRATIONS.map(([name]) => name);

@@ -15,18 +15,15 @@ export interface Tables {
     format: number;
     /** Renewed by a restore, which makes every cursor start over. */
     epoch: string;
-    /** The last change number that is visible. */
+    /** How many changes the user's ledger has had. */
     head: number;
-    /** Marks the large write that is staging rows past `head`. */
-    stager: string | null;
     sealed: Buffer;
   };
   sessions: { token_hash: string; user_id: string; expires_at: number };
   /** Keyed hashes of deleted users' ids and tokens. */
   deletions: { key_hash: string };
-  records: { user_id: string; change: number; month: number; sealed: Buffer };
-  /** Rows of `records` that a large write replaced and that are yet to be deleted, as JSON lists. */
-  superseded: { user_id: string; first_change: number; changes: string };
+  /** Each row is a `Block`: `change` is its number, and `count` says how many changes it holds. */
+  records: { user_id: string; change: number; month: number; count: number; sealed: Buffer };
   documents: {
     user_id: string;
     name_hash: string;

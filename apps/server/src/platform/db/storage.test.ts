@@ -60,8 +60,8 @@ test('a missing or wrong key stops the server, and the right one opens the data 
 test('a sealed value does not open in another user’s row', async () => {
   const server = await startTestServer();
   const [owner, other] = [await server.signUp(), await server.signUp()];
-  await sql`update records set sealed = (select sealed from records where user_id = ${owner.id} and change = 1)
-    where user_id = ${other.id} and change = 1`.execute(server.services.db);
+  await sql`update records set sealed = (select sealed from records where user_id = ${owner.id})
+    where user_id = ${other.id}`.execute(server.services.db);
   const reply = await other.call('GET', '/sync');
   expect([reply.status, reply.body.code]).toEqual([500, 'server_error']);
 });

@@ -11,8 +11,6 @@ import {
 export const KEY_BYTES = 32;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
-/** Drawing each by itself adds 50 ms to an import of 10,000 rows. */
-const NONCES_DRAWN_AT_ONCE = 512;
 
 function subkey(key: Uint8Array, purpose: string): KeyObject {
   return createSecretKey(Buffer.from(hkdfSync('sha256', key, '', `savings-rate ${purpose}`, KEY_BYTES)));
@@ -25,18 +23,20 @@ function subkey(key: Uint8Array, purpose: string): KeyObject {
 export class Vault {
   private readonly sealKey: KeyObject;
   private readonly hashKey: KeyObject;
-  private nonces = Buffer.alloc(0);
 
   constructor(key: Uint8Array) {
     this.sealKey = subkey(key, 'seal');
     this.hashKey = subkey(key, 'hash');
   }
 
-  seal(value: unknown, place: string): Buffer {
-    const nonce = this.nextNonce();
+  sealBytes(bytes: Buffer, place: string): Buffer {
+    const nonce = randomBytes(NONCE_BYTES);
     const cipher = createCipheriv('aes-256-gcm', this.sealKey, nonce).setAAD(Buffer.from(place));
-    const text = cipher.update(JSON.stringify(value), 'utf8');
-    return Buffer.concat([nonce, text, cipher.final(), cipher.getAuthTag()]);
+    return Buffer.concat([nonce, cipher.update(bytes), cipher.final(), cipher.getAuthTag()]);
+  }
+
+  seal(value: unknown, place: string): Buffer {
+    return this.sealBytes(Buffer.from(JSON.stringify(value)), place);
   }
 
   /** Throws when the value was changed, moved or sealed under another key. */
@@ -62,12 +62,5 @@ export class Vault {
   /** Tells keys apart without revealing them. */
   get fingerprint(): string {
     return this.hash('fingerprint', '');
-  }
-
-  private nextNonce(): Buffer {
-    if (this.nonces.length === 0) this.nonces = randomBytes(NONCE_BYTES * NONCES_DRAWN_AT_ONCE);
-    const nonce = this.nonces.subarray(0, NONCE_BYTES);
-    this.nonces = this.nonces.subarray(NONCE_BYTES);
-    return nonce;
   }
 }

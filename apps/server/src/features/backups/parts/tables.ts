@@ -8,7 +8,6 @@ const KEYS = {
   sessions: ['token_hash'],
   deletions: ['key_hash'],
   records: ['user_id', 'change'],
-  superseded: ['user_id', 'first_change'],
   documents: ['name_hash'],
   applied_edits: ['user_id', 'key_hash'],
   edited_fields: ['user_id', 'field_hash'],
