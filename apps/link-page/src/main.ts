@@ -18,7 +18,7 @@ function showStart(page: OpenPage): void {
     // So that choosing the same file again, once it is mended, is a change too.
     picker.value = '';
     if (files.length === 0) return;
-    const picked = await whileBusy(t('reading'), () => readPicked(files, page.limits));
+    const picked = await whileBusy(t('reading'), () => readPicked(files, page.maxBytes));
     if (picked) await new Upload(picked, () => showStart(page)).start();
   };
   const heading = title(account ? t('addTo', accountLabel(account)) : t('addStatement'));

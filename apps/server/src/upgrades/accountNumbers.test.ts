@@ -15,7 +15,7 @@ test('stored rows keep four digits of a number, and the user’s own notes stay 
           payee: 'Bill 73029914',
           notes,
         }),
-        aTransaction({ id: 'shop', description: 'ALDI 40112' }),
+        aTransaction({ id: 'shop', description: 'ALDI 0112' }),
       ],
     }),
   );

@@ -24,7 +24,7 @@ export interface OpenPage {
   samples: SampleOffer[];
   hasRealAccounts: boolean;
   /** So that the page can refuse a file without sending it. */
-  limits: { fileBytes: number; uploadBytes: number };
+  maxBytes: number;
 }
 
 export type PageState = OpenPage | { locale: Locale; expired: true };

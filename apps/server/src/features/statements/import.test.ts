@@ -96,7 +96,7 @@ describe('overlapping files', () => {
     ['2026-11-02', '2026-11-03', 'Netflix.com', '-15.49'],
     ['2026-11-14', '2026-11-15', 'VENTRA ACCOUNT', '-2.50'],
     ['2026-11-14', '2026-11-15', 'VENTRA ACCOUNT', '-2.50'],
-    ['2026-11-29', '2026-12-01', 'MARIANOS #00516', '-95.00'],
+    ['2026-11-29', '2026-12-01', 'MARIANOS #0516', '-95.00'],
   ];
   const twoDates = ['Transaction Date,Post Date,Description,Amount', ...made].join('\n');
   const oneDate = csv(...made.map((row) => row.toSpliced(1, 1)));

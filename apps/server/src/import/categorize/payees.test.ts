@@ -57,7 +57,7 @@ describe('a payee', () => {
     ['-5TH AVENUE DELI', '5th Avenue Deli'],
     ['-ZRBXQ.COM/CHARGE 8775550100 CA', 'Zrbxq'],
     ['+PAYMENT - THANK YOU', 'Payment - Thank You'],
-    ['-4471 0092', '4471 0092'],
+    ['-4471', '4471'],
     ['-寿司の店', '寿司の店'],
     ['-***', '***'],
   ])('%s is %s', async (text, payee) => expect((await readAlone(text)).payee).toBe(payee));

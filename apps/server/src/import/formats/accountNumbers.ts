@@ -6,9 +6,10 @@ const HAS_LONG_NUMBER = /\d(?:[-#./ ]{0,2}\d){4}/;
 /** Dates, times, sums and telephone numbers: digits that are no part of the number beside them. */
 const OTHER_DIGITS = [
   String.raw`(?:19|20)\d\d([-/.])[01]?\d\2[0-3]?\d`,
-  String.raw`(?:-?20[0-3]\d(?:0[1-9]|1[0-2])[0-3]\d){1,2}|20[0-3]\d-(?:0[1-9]|1[0-2])`,
+  String.raw`(?:-?20[0-3]\d(?:0[1-9]|1[0-2])[0-3]\d){1,2}|20[0-3]\d-(?:0[1-9]|1[0-2]|20[0-3]\d)`,
   String.raw`[0-3]?\d([-.])[0-3]?\d\3(?:20)?\d\d`,
   String.raw`[0-3]?\d[/:]\d\d?(?:[/:]\d{2,4})?`,
+  String.raw`(?<=CHECKCARD |PURCHASE |PMNT SENT )[01]\d[0-3]\d`,
   String.raw`\d{1,6}\.\d\d`,
   String.raw`(?:1[- ])?8(?:00|33|44|55|66|77|88)[-. ]\d{3}[-. ]?\d{4}`,
   String.raw`[2-9]\d\d[-. ]\d{3}[-.]?\d{4}(?= +[A-Z]{2}(?: |$))`,
@@ -16,7 +17,7 @@ const OTHER_DIGITS = [
 /** Four digits that were cut already, and the public id of a company that sends payments. */
 const NO_SECRET = String.raw`(?<=XXXX|xxxx|\*\*|\.\.|…)\d{4}|(?<=(?:PPD|WEB|CCD|CO|TEL|ARC) ID: ?)\d{9,10}`;
 /** Digits in groups. After a space, a short group is more often a name's: `99 RANCH`, `7-ELEVEN`. */
-const GROUPS = String.raw`\d\d(?: \d\d){3,}\b|\d+(?:[*x]{2,}\d{4}|[-#./]\d+| {1,2}\d{3,}\b(?![:/]\d\d?\b)|(?<=\d \d{3,4}) \d\d?(?= |$))*`;
+const GROUPS = String.raw`\d\d(?: \d\d){2,}\b|\d+(?:[*x]{2,}\d{4}|[-#./]\d+| {1,2}\d{3,}\b(?![:/]\d\d?\b)|(?<=\d \d{3,4}) \d\d?(?= |$)| \d\d?$)*`;
 const NUMBERS = new RegExp(
   String.raw`(?<!\d)(?:((?:${NO_SECRET}|${OTHER_DIGITS})(?![-./]?\d))|${GROUPS})`,
   'g',
@@ -26,17 +27,20 @@ const AFTER_ACCOUNT_WORD = new RegExp(
   'i',
 );
 const AFTER_REFERENCE_WORD = /(?:(?:id|ref|conf|confirmation|transaction)[ #:]{0,3}|[\w-])$/i;
+const AFTER_CHEQUE_OR_STORE = /\b(?:check|ch[eè]que|chq|store)[ #]{0,3}$/i;
 const TRANSFER_WORD = /\b(?:transfer|transfert|xfer|tfr|trsf|virement)\b/i;
+/** Direct deposits and debits carry their date as 260314. */
+const SHORT_DATE = /^[123]\d(?:0[1-9]|1[0-2])(?:[0-2]\d|3[01])$/;
+/** `FOREVER 21 0412`, `MOTEL 6 4410`. */
+const END_OF_NAME = /^\d\d? +(?=\d+$)/;
 const WORDS_BEFORE = 40;
 const MOST_KEPT = 4;
-/** With fewer digits and no word before it, a number is a shop's, a cheque's or a postal code. */
-const LEAST_DIGITS = 7;
-/** Two short numbers may only stand side by side, such as a day and a shop. */
-const LEAST_SPACED_DIGITS = 10;
+/** Without its branch's digits, a bank account's number has at least this many. */
+const ACCOUNT_DIGITS = 7;
 const CARD_DIGITS = 13;
 
 export function lastFourOf(number: string): string {
-  return number.replace(/\D/g, '').slice(-4);
+  return number.replace(/\D/g, '').slice(-MOST_KEPT);
 }
 
 /**
@@ -47,18 +51,24 @@ export function lastFourOf(number: string): string {
 export function maskAccountNumbers(text: string, ownDigits = ''): string {
   if (!HAS_LONG_NUMBER.test(text)) return text;
   // Banks leave out the branch's digits and the leading zeros, so look for the number's end.
-  const ending = ownDigits.replace(/^0+/, '').slice(-LEAST_DIGITS);
+  const ending = ownDigits.replace(/^0+/, '').slice(-ACCOUNT_DIGITS);
   return text.replace(NUMBERS, (number: string, kept: string | undefined, _a, _b, at: number) => {
     if (kept || number.length <= MOST_KEPT || /^\d{1,4}[*x]+\d{4}$/.test(number)) return number;
     const digits = number.replace(/\D/g, '');
+    if (digits.length <= MOST_KEPT) return number;
     const before = text.slice(Math.max(0, at - WORDS_BEFORE), at);
-    const isLong = digits.length >= LEAST_SPACED_DIGITS || /\d(?:[-#./]?\d){6}/.test(number);
+    const isLong = digits.length >= ACCOUNT_DIGITS;
     const isAccount =
       digits.length >= CARD_DIGITS ||
-      (digits.length > MOST_KEPT && AFTER_ACCOUNT_WORD.test(before)) ||
+      AFTER_ACCOUNT_WORD.test(before) ||
       (ending.length > MOST_KEPT && digits.includes(ending)) ||
       (isLong && TRANSFER_WORD.test(text) && !AFTER_REFERENCE_WORD.test(before));
     if (isAccount) return `XXXX${lastFourOf(digits)}`;
-    return isLong ? `${before.endsWith('#') ? '' : '#'}${lastFourOf(digits)}` : number;
+    if (!isLong && (SHORT_DATE.test(number) || AFTER_CHEQUE_OR_STORE.test(before))) return number;
+    const [name = ''] = END_OF_NAME.exec(number) ?? [];
+    if (number.length - name.length <= MOST_KEPT) return number;
+    // A mark inside a code such as `RX01057` would make a word of its letters.
+    const isMarked = !before.endsWith('#') && (isLong || !/[a-z]$/i.test(before));
+    return `${name}${isMarked ? '#' : ''}${lastFourOf(digits)}`;
   });
 }

@@ -3,7 +3,7 @@ import { MAX_CENTS, type Cents } from '@savings-rate/domain/common/money';
 export type DecimalMark = '.' | ',';
 
 const LONGEST_AMOUNT = 40;
-const PLAIN = /^-?\d+\.\d\d$|^-?\d(?:\.\d+)?E[-+]\d\d$/i;
+const PLAIN = /^-?\d+(?:\.\d\d?)?$|^-?\d(?:\.\d+)?E[-+]\d\d$/i;
 const CURRENCY_SIGNS = /(?:US|CAN?|C)? ?\$(?: ?(?:US|CAN?)\b)?|[€£]|USD|CAD|EUR|GBP|AUD/gi;
 const SIGNED = /^(?:([-+]?)([\d.,]+)|\(-?([\d.,]+)\)|([\d.,]+)(-|\+|DR|DB|CR))$/i;
 const GROUPED = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*$/;
@@ -36,7 +36,7 @@ function unsignedCents(digits: string, fileMark: DecimalMark | undefined): Cents
 
 /** An amount with the sign that the file wrote: `-$1,234.50`, `(12.00)`, `1 234,5 $`, `12.00 DR`. */
 export function readAmount(text: string, fileMark?: DecimalMark): Cents | undefined {
-  if (text.length > LONGEST_AMOUNT) return undefined;
+  if (!text || text.length > LONGEST_AMOUNT) return undefined;
   let cents: Cents | undefined;
   if (PLAIN.test(text)) cents = Math.round(Number(text) * 100);
   else {
@@ -55,18 +55,4 @@ export function readAmount(text: string, fileMark?: DecimalMark): Cents | undefi
 
 export function isAmount(text: string): boolean {
   return readAmount(text, '.') !== undefined;
-}
-
-/** The mark of a file's first amount that shows one. It tells `1,450` as a thousand from a dollar and a half. */
-export function decimalMarkIn<Row>(
-  rows: readonly Row[],
-  amountsOf: (row: Row) => string[],
-): DecimalMark | undefined {
-  for (const row of rows) {
-    for (const text of amountsOf(row)) {
-      const mark = decimalMarkOf(text);
-      if (mark && isAmount(text)) return mark;
-    }
-  }
-  return undefined;
 }

@@ -1,4 +1,5 @@
 import { fold } from '@savings-rate/domain/common/locale';
+import { decodeHTMLStrict } from 'entities';
 import { areAlike, stemsOf } from '../duplicates/likeness';
 import { maskAccountNumbers } from './accountNumbers';
 
@@ -7,15 +8,6 @@ const STEM_LENGTH = 5;
 const REPEATED_SHARE = 0.75;
 /** The same word in both languages, for a row of which the bank said nothing. */
 const NO_DESCRIPTION = 'Transaction';
-const ENTITIES: Readonly<Record<string, string>> = {
-  amp: '&',
-  lt: '<',
-  gt: '>',
-  apos: "'",
-  '#39': "'",
-  quot: '"',
-  nbsp: ' ',
-};
 const NEEDS_CLEANING = /[^ -%'-~]|^ | $/;
 const SOURCE_NOTE = /^download(?:ed)? from \S+ ?/i;
 const BOILERPLATE =
@@ -24,12 +16,8 @@ const BOILERPLATE =
 /** One line of plain text. Runs of spaces stay, since banks pad their fields with them. */
 export function cleanText(text: string): string {
   if (!NEEDS_CLEANING.test(text)) return text;
-  return text
+  return decodeHTMLStrict(text)
     .normalize()
-    .replace(
-      /&(amp|lt|gt|apos|#39|quot|nbsp);/gi,
-      (whole, name: string) => ENTITIES[name.toLowerCase()] ?? whole,
-    )
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[\p{Cc}\p{Z}]/gu, ' ')
     .trim();
@@ -60,7 +48,7 @@ export function describe(texts: readonly string[], fallback: string | undefined,
   for (const raw of texts) {
     const text = raw && cleanText(raw.slice(0, 2 * LONGEST_DESCRIPTION)).replace(SOURCE_NOTE, '');
     if (!text || BOILERPLATE.test(text)) continue;
-    if (!repeatEachOther(joined, text)) joined = `${joined} ${text}`;
+    if (joined && !repeatEachOther(joined, text)) joined = `${joined} ${text}`;
     else if (text.length > joined.length) joined = text;
   }
   return maskAccountNumbers(joined || fallback || NO_DESCRIPTION, ownDigits).slice(0, LONGEST_DESCRIPTION);

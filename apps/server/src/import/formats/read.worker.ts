@@ -1,9 +1,13 @@
 import { parentPort } from 'node:worker_threads';
-import { readPacked, type UploadedFile } from './packed';
+import { readTextFile, readUpload } from './read';
+import type { UploadedFile } from './statement';
 
-// The first file loads the encoding detector's tables, so nobody's file is the first.
-await readPacked([{ name: '', bytes: Buffer.from('Date,Name,Amount\n2026-01-02,A,-1.00') }]);
+// Loads the encoding detector's tables and has the readers compiled, which halves the first file's time.
+const OFX_ROW = '<STMTTRN><TRNTYPE>POS<DTPOSTED>20260102<TRNAMT>-1.00<FITID>1<NAME>SHOP 12345</STMTTRN>\n';
+readTextFile(Buffer.from(`<OFX>${OFX_ROW.repeat(1000)}</OFX>`));
+readTextFile(Buffer.from(`Date,Name,Amount\n${'01/02/2026,"SHOP 12345",-1.00\n'.repeat(1000)}`));
 
 parentPort?.on('message', (files: UploadedFile[]) => {
-  void readPacked(files).then((packed) => parentPort?.postMessage(packed));
+  // The server's thread opens JSON in half the time that it takes to receive the objects.
+  void readUpload(files).then((readings) => parentPort?.postMessage(JSON.stringify(readings)));
 });

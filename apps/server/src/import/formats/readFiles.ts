@@ -1,17 +1,15 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import type { Worker } from 'node:worker_threads';
 import { sumOf } from '@savings-rate/domain/common/money';
-import { Refusal } from '@savings-rate/domain/common/refusal';
-import { eachInTurns } from '../../platform/turns';
+import type { Refusal } from '@savings-rate/domain/common/refusal';
+import { startWorker } from '../../platform/workers';
 import { labelFrom } from './descriptions';
-import { readPacked, type Packed, type PackedStatement, type UploadedFile } from './packed';
-import { tooMuchAtOnce } from './refusals';
-import type { FileRow, Statement } from './statement';
+import { readUpload, type FileReading } from './read';
+import { aboutFile, tooMuchAtOnce } from './refusals';
+import type { UploadedFile } from './statement';
 import { isZip } from './xlsx';
 
-export interface ReadFile {
-  name: string;
-  statements: Statement[];
+export interface ReadFile extends FileReading {
   /** Why the file has no statements. It names the file. */
   refusal?: Refusal;
 }
@@ -23,60 +21,42 @@ const MOST_BYTES_TO_STAY = 4 * 1024 * 1024;
 const MOST_HEAP_MB = 320;
 let idle: Worker | undefined;
 
-function startWorker(): Worker {
-  const isSource = import.meta.url.endsWith('.ts');
-  const url = new URL(isSource ? './read.worker.ts' : './read.worker.js', import.meta.url);
-  const options = { resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB } };
-  if (!isSource) return new Worker(url, options);
-  const path = JSON.stringify(url.href);
-  const loader = `import('tsx/esm/api').then(({ tsImport }) => tsImport(${path}, ${path}))`;
-  return new Worker(loader, { ...options, eval: true, execArgv: [] });
+function startReader(): Worker {
+  return startWorker('read', import.meta.url, { resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB } });
 }
 
 /** Keeps one thread waiting, since starting one takes as long as reading 10,000 rows. */
-export function keepReaderReady(worker = startWorker()): void {
+export function keepReaderReady(worker = startReader()): void {
   if (idle) return void worker.terminate();
   idle = worker;
   worker.unref();
 }
 
-async function readAll(files: readonly UploadedFile[], signal?: AbortSignal): Promise<Packed> {
+async function readAll(files: readonly UploadedFile[], signal?: AbortSignal): Promise<FileReading[]> {
   // A spreadsheet is compressed, so its size says little.
   const size = sumOf(files, ({ bytes }) => (isZip(bytes) ? Infinity : bytes.length));
-  if (size <= MOST_BYTES_READ_IN_PLACE) return readPacked(files);
-  const worker = idle ?? startWorker();
+  if (size <= MOST_BYTES_READ_IN_PLACE) return readUpload(files);
+  const worker = idle ?? startReader();
   idle = undefined;
   worker.ref();
   worker.postMessage(files);
-  const [packed] = (await once(worker, 'message', { signal }).catch((error: { code?: string }) => {
+  const [json] = (await once(worker, 'message', { signal }).catch((error: { code?: string }) => {
     void worker.terminate();
     signal?.throwIfAborted();
-    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? tooMuchAtOnce() : error;
-  })) as [Packed];
+    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.code === 'file_too_large'
+      ? tooMuchAtOnce()
+      : error;
+  })) as [string];
   if (size <= MOST_BYTES_TO_STAY) keepReaderReady(worker);
   else void worker.terminate();
-  return packed;
-}
-
-async function unpacked(packed: readonly PackedStatement[]): Promise<Statement[]> {
-  const statements: Statement[] = [];
-  for (const { pieces, ...rest } of packed) {
-    const rows: FileRow[] = [];
-    await eachInTurns(pieces, (piece) => rows.push(...(JSON.parse(piece) as FileRow[])));
-    statements.push({ ...rest, rows });
-  }
-  return statements;
+  return JSON.parse(json) as FileReading[];
 }
 
 /** Reads files without stalling other requests. Throws only when they are too much together. */
 export async function readFiles(files: readonly UploadedFile[], signal?: AbortSignal): Promise<ReadFile[]> {
-  const packed = await readAll(files, signal);
-  if ('code' in packed) throw new Refusal(packed.code, packed.text);
-  const read: ReadFile[] = [];
-  for (const [at, own] of packed.files.entries()) {
-    const name = labelFrom(files[at]?.name) ?? '';
-    if ('code' in own) read.push({ name, statements: [], refusal: new Refusal(own.code, own.text) });
-    else read.push({ name, statements: await unpacked(own) });
-  }
-  return read;
+  return (await readAll(files, signal)).map(({ name, statements, refusal }) => ({
+    name: labelFrom(name) ?? '',
+    statements,
+    refusal: refusal && aboutFile(name, refusal),
+  }));
 }

@@ -1,12 +1,6 @@
 import type { Cents } from '@savings-rate/domain/common/money';
 import type { AccountType } from '@savings-rate/domain/records/banking';
-import {
-  SIGN_EXAMPLE_COUNT,
-  type Answers,
-  type PurchaseSign,
-  type SignClues,
-  type SignExample,
-} from './statement';
+import type { Answers, PurchaseSign, SignClues, SignExample } from './statement';
 import type { Direction } from './wording';
 
 /** What is known besides the file. */
@@ -19,12 +13,13 @@ interface Outside extends Answers {
 /** `ask` ends the search: what is left to go by disagrees. */
 type Evidence = (clues: SignClues, outside: Outside) => PurchaseSign | 'ask' | false | undefined;
 
+const SIGN_EXAMPLE_COUNT = 4;
 const LEAST_AGREEMENT = 0.8;
 const CLEAR_LEAD = 2;
 /** Fewer rows of one sign than this may be a card's month of refunds. */
 const LEAD_PAST_REFUNDS = 5;
 
-export function opposite(sign: PurchaseSign): PurchaseSign {
+function opposite(sign: PurchaseSign): PurchaseSign {
   return sign === 'positive' ? 'negative' : 'positive';
 }
 

@@ -9,15 +9,15 @@ import type {
 import type { AccountType, DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 
+/** An upload is held in memory and stored all or nothing, so these limit its files together too. */
 export const MAX_FILE_BYTES = 25 * 1024 * 1024;
-/** For a spreadsheet, which is a compressed archive. */
-export const MAX_UNPACKED_BYTES = 2 * MAX_FILE_BYTES;
 export const MAX_FILE_ROWS = 100_000;
 export const MAX_FILE_ACCOUNTS = 50;
-/** An upload is held in memory and stored all or nothing, so its files together have a limit too. */
-export const MAX_UPLOAD_BYTES = MAX_FILE_BYTES;
-export const MAX_UPLOAD_ROWS = MAX_FILE_ROWS;
-export const SIGN_EXAMPLE_COUNT = 4;
+
+export interface UploadedFile {
+  name: string;
+  bytes: Uint8Array;
+}
 
 export type { DateExample, DateOrder, PurchaseSign, SignExample };
 

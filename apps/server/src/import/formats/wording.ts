@@ -76,43 +76,5 @@ export function isTotalsLine(text: string): boolean {
   return TOTALS_LINE.test(text) || isBalanceLine(text);
 }
 
-export function isPending(text: string): boolean {
-  return /^(?:pending|en attente|en cours|processing|authori[sz]ed|autoris[ée]e?|hold|on hold|uncleared|temporary credit)(?![a-z])/i.test(
-    text,
-  );
-}
-
 /** Where a file has no status column, a hold's description starts with `Pending - 11/13 -`. */
 export const PENDING_PREFIX = /^(?:pending|en attente) ?[-:–] ?(?:\d\d?\/\d\d? - )?/i;
-
-/** PayPal lists a hold as pending and its release as completed, beside the payment itself. */
-export function isWalletHold(type: string): boolean {
-  return /^(?:account hold for open authorization|reversal of general account hold|void of authorization|general authorization)$/i.test(
-    type,
-  );
-}
-
-/** PayPal spends a bank's money at once, and calls it pending ever after. */
-export function isWalletTopUp(type: string): boolean {
-  return /^bank deposit to pp account/i.test(type);
-}
-
-/** The money has not moved: a failure, a bill yet to be paid, or PayPal's memo of an authorisation. */
-export function isVoid(status: string): boolean {
-  return /^(?:(?:payment|card|transfer|transaction) )?(?:declined|denied|failed|cancel+ed|void(?:ed)?|rejected|reverted|expired|memo|scheduled\b.*|refus[ée]e?|annul[ée]e?)$/i.test(
-    status,
-  );
-}
-
-export function isStatus(cell: string): boolean {
-  return /^(?:posted|pending|cleared|completed?)$/i.test(cell) || isVoid(cell);
-}
-
-/** A wallet also lists what it charged straight to a card or a bank, whose own statement has that row. */
-export function isPaidElsewhere(fundingSource: string): boolean {
-  return fundingSource !== '' && !/balance|^your cash$/i.test(fundingSource);
-}
-
-export function isBetweenPeople(type: string): boolean {
-  return /\bp2p\b/i.test(type);
-}

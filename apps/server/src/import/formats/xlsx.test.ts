@@ -2,7 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { readStatements } from './read';
 import { readFiles } from './readFiles';
-import { MAX_UNPACKED_BYTES } from './statement';
+import { MAX_UNPACKED_BYTES } from './xlsx';
 
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 

@@ -5,8 +5,9 @@ import { readTable } from './csv/readTable';
 import { cleanCells, MOST_LINES } from './csv/table';
 import { labelFrom } from './descriptions';
 import { aboutFile, notAStatement, tooLargeUnpacked, tooManyRows } from './refusals';
-import { MAX_UNPACKED_BYTES, type Statement } from './statement';
+import { MAX_FILE_BYTES, type Statement } from './statement';
 
+export const MAX_UNPACKED_BYTES = 2 * MAX_FILE_BYTES;
 /** Deflate expands a thousandfold at most, so no piece overshoots the limit by much. */
 const PIECE_BYTES = 8 * 1024;
 const LAST_SHEET_ROW = 2 ** 20;
@@ -21,7 +22,7 @@ export function isZip(bytes: Uint8Array): boolean {
 }
 
 /** Counts what comes out, since the sizes that an archive states can be false. */
-function unpack(bytes: Buffer): Map<string, Uint8Array[]> {
+function unpack(bytes: Uint8Array): Map<string, Uint8Array[]> {
   const parts = new Map<string, Uint8Array[]>();
   let size = 0;
   const unzip = new Unzip((file) => {
@@ -72,7 +73,7 @@ function withAddresses(xml: string): string {
   });
 }
 
-async function sheetsIn(bytes: Buffer): Promise<Sheet[]> {
+async function sheetsIn(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     const parts = [...unpack(bytes)].map(([name, chunks]): [string, Uint8Array] => {
       const part = Buffer.concat(chunks);
@@ -97,7 +98,7 @@ function readSheet({ data }: Sheet): Statement[] {
 }
 
 /** The accounts on every sheet that holds transactions. Where several do, a sheet's name is its account's. */
-export async function readXlsx(bytes: Buffer): Promise<Statement[]> {
+export async function readXlsx(bytes: Uint8Array): Promise<Statement[]> {
   const sheets = await sheetsIn(bytes);
   if (sheets.length === 1) return sheets.flatMap(readSheet);
   const found = sheets.flatMap((sheet) => {

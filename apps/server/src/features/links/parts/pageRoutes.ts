@@ -6,7 +6,7 @@ import { notFound, Refusal } from '@savings-rate/domain/common/refusal';
 import { z } from 'zod';
 import { providersOf } from '../../../import/providers/providers';
 import { SAMPLE_BANK_IDS, SAMPLE_BANKS } from '../../../import/providers/sample/banks';
-import { MAX_FILE_BYTES, MAX_UPLOAD_BYTES } from '../../../import/formats/statement';
+import { MAX_FILE_BYTES } from '../../../import/formats/statement';
 import { SampleProvider } from '../../../import/providers/sample/provider';
 import type { App } from '../../../platform/http/app';
 import type { Services } from '../../../services';
@@ -65,7 +65,7 @@ async function openPage(services: Services, userId: string, ticket: LinkTicket):
     linkId: ticket.linkId,
     samples,
     hasRealAccounts: hasRealAccounts(ledger),
-    limits: { fileBytes: MAX_FILE_BYTES, uploadBytes: MAX_UPLOAD_BYTES },
+    maxBytes: MAX_FILE_BYTES,
   };
 }
 

@@ -4,9 +4,8 @@ import { parseOrRefuse, Refusal, refusal } from '@savings-rate/domain/common/ref
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { cleanText } from '../../../import/formats/descriptions';
-import type { UploadedFile } from '../../../import/formats/packed';
 import { aboutFile, tooLarge, tooMuchAtOnce } from '../../../import/formats/refusals';
-import { MAX_FILE_BYTES, MAX_UPLOAD_BYTES } from '../../../import/formats/statement';
+import { MAX_FILE_BYTES, type UploadedFile } from '../../../import/formats/statement';
 
 const MOST_FILES = 60;
 /** Room in the body for the fields and the parts' headers. */
@@ -66,7 +65,7 @@ async function readParts(request: FastifyRequest): Promise<{ values: object; fil
     const name = part.filename ?? '';
     const chunks: Buffer[] = [];
     for await (const chunk of part.file as AsyncIterable<Buffer>) {
-      if ((size += chunk.length) > MAX_UPLOAD_BYTES) throw tooMuchAtOnce();
+      if ((size += chunk.length) > MAX_FILE_BYTES) throw tooMuchAtOnce();
       chunks.push(chunk);
     }
     if (part.file.truncated) throw aboutFile(name, tooLarge());
@@ -77,8 +76,8 @@ async function readParts(request: FastifyRequest): Promise<{ values: object; fil
 
 /** The most that an upload can hold. One that says it is too large is refused unread. */
 export function declaredBytes({ headers }: FastifyRequest): number {
-  const bytes = Number(headers['content-length'] ?? MAX_UPLOAD_BYTES);
-  if (bytes > MAX_UPLOAD_BYTES + FORM_BYTES) throw tooMuchAtOnce();
+  const bytes = Number(headers['content-length'] ?? MAX_FILE_BYTES);
+  if (bytes > MAX_FILE_BYTES + FORM_BYTES) throw tooMuchAtOnce();
   return bytes;
 }
 

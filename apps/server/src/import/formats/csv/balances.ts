@@ -39,11 +39,15 @@ export function chainOf(allSteps: readonly Step[]): Chain | undefined {
   return best && best.fit >= LEAST_FIT && best.fit !== second?.fit ? best : undefined;
 }
 
-/** The balance before a run of rows, or after it. Some files give one on a day's last row only. */
-function balanceAtEdge(fromEdge: readonly Step[], effect: number, isOpening: boolean): Cents {
-  const at = fromEdge.findIndex(({ balance }) => balance !== undefined);
-  const moved = sumOf(fromEdge.slice(0, isOpening ? at + 1 : at), ({ cents }) => cents);
-  return effect * (fromEdge[at]?.balance ?? 0) + (isOpening ? -moved : moved) || 0;
+/** The balance after each row. Some files give it on a day's last row only, and the others follow from it. */
+function balancesAfter(oldestFirst: readonly Step[], effect: number): Cents[] {
+  const first = oldestFirst.findIndex(({ balance }) => balance !== undefined);
+  let held =
+    effect * (oldestFirst[first]?.balance ?? 0) -
+    sumOf(oldestFirst.slice(0, first + 1), (step) => step.cents);
+  return oldestFirst.map(
+    ({ cents, balance }) => (held = (balance === undefined ? held + cents : effect * balance) || 0),
+  );
 }
 
 /** A balance, on the day of the row before or after which it stood. */
@@ -64,20 +68,6 @@ function unjoined(edges: readonly Edge[], others: readonly Edge[]): Edge[] {
 }
 
 /**
- * Where each unbroken run of balances opens and closes. A row starts from the balance that another left, so
- * the order of one day's rows does not matter.
- */
-function runsOf(oldestFirst: readonly DatedStep[], effect: number): { opening: Edge; closing: Edge }[] {
-  const steps = oldestFirst.toSorted((a, b) => (a.day < b.day ? -1 : Number(a.day > b.day)));
-  const after = steps.map(({ day, balance = 0 }) => ({ day, cents: effect * balance || 0 }));
-  const before = steps.map(({ day, balance = 0, cents }) => ({ day, cents: effect * balance - cents || 0 }));
-  const closings = unjoined(after, before);
-  return unjoined(before.toReversed(), after)
-    .reverse()
-    .map((opening, at) => ({ opening, closing: closings[at] ?? opening }));
-}
-
-/**
  * What the posted rows' running balance says, turned so that money owed is negative. Money in is positive.
  * `isWhole` is false where the file has other rows that may have moved the balance.
  */
@@ -87,27 +77,29 @@ export function balancesOf(steps: readonly DatedStep[], isCard: boolean, isWhole
   const effect = chain?.effect ?? (isCard ? -1 : 1);
   const oldestFirst = chain?.newestFirst ? steps.toReversed() : steps;
   const balanceShows = chain && (effect === 1 ? 'held' : 'owed');
-  const balance = { cents: balanceAtEdge(oldestFirst.toReversed(), effect, false) };
-  const runs = steps.every((step) => step.balance !== undefined) ? runsOf(oldestFirst, effect) : [];
-  const [first, last] = [runs[0], runs.at(-1)];
-  if (!first || !last) {
-    const openingCents = balanceAtEdge(oldestFirst, effect, true);
-    const addsUp = openingCents + sumOf(steps, ({ cents }) => cents) === balance.cents;
-    return { balance, balanceShows, openingCents: addsUp ? openingCents : undefined };
-  }
-  const jumps = runs.slice(1).map(({ opening }, at) => {
-    const { closing } = runs[at] ?? first;
-    return { from: closing.day, to: opening.day, cents: closing.cents - opening.cents };
+  const held = balancesAfter(oldestFirst, effect);
+  const after = oldestFirst
+    .map(({ day, cents }, at) => ({ day, cents: held[at] ?? 0, moved: cents }))
+    .sort((a, b) => (a.day < b.day ? -1 : Number(a.day > b.day)));
+  const before = after.map(({ day, cents, moved }) => ({ day, cents: cents - moved }));
+  // Each row starts from the balance that some other row left, so the order of one day's rows does not matter.
+  const closings = unjoined(after, before);
+  const [opening = before[0], ...reopenings] = unjoined(before.toReversed(), after).reverse();
+  const jumps = reopenings.map(({ day, cents }, at) => {
+    const closing = closings[at] as Edge;
+    return { from: closing.day, to: day, cents: closing.cents - cents };
   });
   const isSure =
     isWhole &&
+    steps.every(({ balance }) => balance !== undefined) &&
     jumps.length <= Math.max(1, MOST_JUMPS * steps.length) &&
     jumps.every(({ from, to }) => from <= to);
-  if (jumps.length > 0 && !isSure) return { balance, balanceShows };
+  const lastCents = held.at(-1) ?? 0;
+  if (jumps.length > 0 && !isSure) return { balance: { cents: lastCents }, balanceShows };
   return {
-    balance: { cents: last.closing.cents },
+    balance: { cents: closings.at(-1)?.cents ?? lastCents },
     balanceShows,
-    openingCents: first.opening.cents,
+    openingCents: opening?.cents,
     jumps: jumps.length > 0 ? jumps : undefined,
   };
 }

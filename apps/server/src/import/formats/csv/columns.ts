@@ -1,16 +1,17 @@
 import { decimalMarkOf, isAmount } from '../amounts';
 import { readDate, readDateCell } from '../dates';
 import { missingColumn, noTransactions } from '../refusals';
-import { headerWords, rolesOf, type Role } from './headers';
+import { byFrequency } from './frequency';
+import { headerWords, rolesOf, type Columns, type Role } from './headers';
 import { layoutFor, type Layout } from './layouts';
 import { guessMoneyColumns, guessOtherSide } from './moneyColumns';
-import { looksLikeTransaction, type Line } from './table';
-import { isStatus, isTotalsLine, plainDirection } from '../wording';
+import { isStatus } from './status';
+import { looksLikeTransaction, type Line, type Table } from './table';
+import { isTotalsLine, plainDirection } from '../wording';
 
-/** The columns that have each role, the one to prefer first. */
-export type Columns = Partial<Record<Role, number[]>>;
-
+/** How a table is laid out. */
 export interface Shape {
+  separator: string;
   header?: string[];
   layout: Layout;
   columns: Columns;
@@ -27,19 +28,13 @@ const SAMPLE_ROWS = 300;
 const MOST_TYPE_WORDS = 3;
 const MOST_SPENDERS = 4;
 const MONEY: readonly Role[] = ['amount', 'out', 'in'];
-const TEXT: readonly Role[] = ['description', 'memo', 'note', 'party', 'type', 'category'];
+export const TEXT: readonly Role[] = ['description', 'memo', 'note', 'party', 'type', 'category'];
 const CURRENCY = /^(?:USD|CAD|EUR|GBP|AUD|MXN)$/;
 const MASKED_CARD = /^\d{0,6}[*xX•][*xX• -]{2,}\d{4}$|^\d{15,16}$/;
 const ACCOUNT_CODE = /^(?:EOP|PCA|E[ST] ?\d+|CS|PR ?\d+|MC ?\d+)$/i;
 const LEADING_ACCOUNT = /^\D*\d{6,}[^.,]*$/;
 const TYPE_WORD = /^(?:debit|credit|check|dslip|pos|atm|other|xfer|dep|int|fee|payment|[A-Z]+_[A-Z_]+)$/i;
 const UNNAMED_TYPE = /^(?:debit|credit|dr|cr|d|c|purchase|payment)$/i;
-
-/** The first of these columns that the row fills. */
-export function cellAt(cells: readonly string[], columns: readonly number[] | undefined): string {
-  if (columns) for (const at of columns) if (cells[at]) return cells[at];
-  return '';
-}
 
 function headerIndex(lines: readonly Line[]): number {
   const top = lines.slice(0, HEADER_SEARCH_LINES);
@@ -62,12 +57,6 @@ function summaryIndex(lines: readonly Line[]): number {
   const filled = lines[at]?.cells.filter(Boolean) ?? [];
   const fits = [(cell: string) => /^\d{6,}$/.test(cell), readDate, readDate, isAmount, isAmount];
   return filled.length === fits.length && filled.every((cell, index) => fits[index]?.(cell)) ? at : -1;
-}
-
-function mostCommon(numbers: readonly number[]): number {
-  const counts = new Map<number, number>();
-  for (const number of numbers) counts.set(number, (counts.get(number) ?? 0) + 1);
-  return [...counts].sort((a, b) => b[1] - a[1] || a[0] - b[0])[0]?.[0] ?? 0;
 }
 
 function mostly(cells: readonly string[], fits: (cell: string) => unknown): boolean {
@@ -129,6 +118,7 @@ function namedColumns(header: readonly string[], cellsAt: readonly string[][]): 
   rolesOf(header).forEach((named, at) => {
     const role = checkedRole(named, names[at] ?? '', cellsAt[at] ?? []);
     if (role) add(columns, role, at);
+    if (/^(?:is ?)?pending$/.test(names[at] ?? '')) add(columns, 'pendingFlag', at);
   });
   const preferring = (words: RegExp) => (a: number, b: number) =>
     Number(words.test(names[b] ?? '')) - Number(words.test(names[a] ?? '')) ||
@@ -143,7 +133,7 @@ function namedColumns(header: readonly string[], cellsAt: readonly string[][]): 
   if (columns.fee && net !== undefined)
     Object.assign(columns, {
       amount: [net],
-      unused: [...(columns.unused ?? []), ...columns.fee],
+      unused: columns.fee.concat(columns.unused ?? []),
       fee: undefined,
     });
   columns.type?.sort(preferring(/type/));
@@ -159,7 +149,8 @@ function addGuesses(columns: Columns, cellsAt: readonly string[][], hasHeader: b
     return cellsAt.flatMap((cells, at) => (!taken.includes(at) && mostly(cells, fits) ? [at] : []));
   };
   if (!columns.date && !columns.postedDate) {
-    const [first, ...others] = free(readDate);
+    // Only at the start of a row is a bare number taken for a spreadsheet's day count.
+    const [first = free(readDateCell).find((at) => at === 0), ...others] = free(readDate);
     // A reference may start with the date and still not be one.
     const second = others.find((at) => cellsAt[at]?.every((cell) => cell.length <= 8 || /\D/.test(cell)));
     if (first === undefined) throw noTransactions();
@@ -204,7 +195,7 @@ function addGuesses(columns: Columns, cellsAt: readonly string[][], hasHeader: b
 }
 
 /** Where the transactions of a table start, and what each column holds. */
-export function shapeOf(lines: Line[]): Shape {
+export function shapeOf({ lines, separator }: Table): Shape {
   const headerAt = headerIndex(lines);
   const header = lines[headerAt]?.cells;
   const body = lines.slice((header ? headerAt : summaryIndex(lines)) + 1);
@@ -213,9 +204,10 @@ export function shapeOf(lines: Line[]): Shape {
   // Under a header, rows that cannot be read are refused one by one, with their line.
   const sample = found.length > 0 || !header ? found : top;
   if (sample.length === 0) throw noTransactions();
-  const width = mostCommon(sample.map((cells) => cells.length));
+  const [width = 0] = byFrequency(sample.map((cells) => cells.length).sort((a, b) => a - b));
   const layout = layoutFor(header, sample.find((cells) => cells.length === width) ?? []);
-  if (layout.columns) return { layout, columns: layout.columns, isOrderAssumed: false, body, width };
+  if (layout.columns)
+    return { separator, layout, columns: layout.columns, isOrderAssumed: false, body, width };
 
   const widest = Math.max(header?.length ?? 0, ...sample.map((cells) => cells.length));
   const cellsAt = Array.from({ length: widest }, (_, at) => sample.map((cells) => cells[at] ?? ''));
@@ -233,5 +225,5 @@ export function shapeOf(lines: Line[]): Shape {
     const otherEnd = columns.accountNumber ?? columns.accountName;
     Object.assign(columns, { otherEnd, accountNumber: undefined, accountName: undefined });
   }
-  return { header, layout, columns, isOrderAssumed, body, width };
+  return { separator, header, layout, columns, isOrderAssumed, body, width };
 }

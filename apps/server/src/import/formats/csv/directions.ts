@@ -1,4 +1,4 @@
-import { noDirection } from '../refusals';
+import { memoized } from '../memoized';
 import { vote } from '../signs';
 import {
   categoryDirection,
@@ -11,7 +11,7 @@ import {
 import type { Shape } from './columns';
 import type { CsvRow } from './entries';
 
-export type Directions = (Direction | undefined)[];
+type Directions = (Direction | undefined)[];
 
 const hasBoth = (directions: Directions): boolean => directions.includes(1) && directions.includes(-1);
 
@@ -26,14 +26,12 @@ function directionsBy(
   const kinds = [...new Set(keys)];
   const has = (words: RegExp): boolean => kinds.some((kind) => words.test(kind));
   const payment = has(/^d[eé]p[oô]/im) ? -1 : has(/^(?:sale|purchase|achat|charge)s?$/im) ? 1 : undefined;
-  const known = new Map(
-    kinds.map((kind) => {
-      const words = kind.split('\n');
-      const stated = [...words.map(plainDirection), ...words.map(directionOf)].find(Boolean);
-      return [kind, stated ?? (/^pa[iy]e?ments?$/im.test(kind) ? payment : undefined)];
-    }),
-  );
-  return keys.map((key) => known.get(key));
+  const directionOfKind = memoized((kind) => {
+    const words = kind.split('\n');
+    const stated = [...words.map(plainDirection), ...words.map(directionOf)].find(Boolean);
+    return stated ?? (/^pa[iy]e?ments?$/im.test(kind) ? payment : undefined);
+  });
+  return keys.map(directionOfKind);
 }
 
 /** What the type columns say of each row, or the CR and DR after its amount. `isPlain` takes only debit and credit. */
@@ -63,7 +61,7 @@ function balanceDirections(entries: readonly CsvRow[], said: Directions): Direct
 }
 
 /** Each row's own direction, where one column holds money in and money out without telling them by a sign. */
-function ownDirections(
+export function ownDirections(
   entries: readonly CsvRow[],
   descriptions: readonly string[],
   shape: Shape,
@@ -94,21 +92,4 @@ function ownDirections(
   // Pay and purchases with one sign: the file has lost its minus signs.
   const amounts = entries.map(({ cents }) => cents);
   return hasBoth(worded) && !vote(amounts, worded) ? [] : undefined;
-}
-
-/** The entries with money out negative, if each says its own direction. Undefined if their signs do. */
-export function directed(
-  entries: readonly CsvRow[],
-  descriptions: readonly string[],
-  shape: Shape,
-): CsvRow[] | undefined {
-  const directions = ownDirections(entries, descriptions, shape);
-  return (
-    directions &&
-    entries.map((entry, at) => {
-      const direction = directions[at];
-      if (!direction && entry.cents !== 0) throw noDirection(entry.line);
-      return { ...entry, cents: Math.abs(entry.cents) * (direction ?? 1) };
-    })
-  );
 }

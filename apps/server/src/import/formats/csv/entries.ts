@@ -1,22 +1,13 @@
 import { sumOf, type Cents } from '@savings-rate/domain/common/money';
 import { readDateCell, type DateReadings } from '../dates';
-import { badAmount, badDate, tooManyRows } from '../refusals';
-import { MAX_FILE_ROWS } from '../statement';
-import {
-  isBalanceLine,
-  isBetweenPeople,
-  isPaidElsewhere,
-  isPending,
-  isTotalsLine,
-  isVoid,
-  isWalletHold,
-  isWalletTopUp,
-  PENDING_PREFIX,
-} from '../wording';
-import { cellAt, type Columns, type Shape } from './columns';
-import { headerWords } from './headers';
+import { memoized } from '../memoized';
+import { badAmount, badDate } from '../refusals';
+import { isBalanceLine, isTotalsLine } from '../wording';
+import type { Shape } from './columns';
+import { cellAt, headerWords, type Columns } from './headers';
 import { moneyReader, type Amount } from './money';
 import { isAside, mended } from './oddLines';
+import { isPaidElsewhere, isPending, movedNoMoney } from './status';
 import type { Line } from './table';
 
 /** A transaction's line, before the date order and the sign of a purchase are known. */
@@ -42,80 +33,51 @@ function endsWithTotal(entries: readonly CsvRow[], columns: Columns): boolean {
   return sumOf(entries, ({ cents }) => cents) === 2 * last.cents;
 }
 
-function hasStatus(
-  cells: readonly string[],
-  { status }: Columns,
-  fits: (status: string) => boolean,
-): boolean {
-  return status?.some((at) => fits(cells[at] ?? '')) ?? false;
-}
-
-export function movedNoMoney(cells: readonly string[], columns: Columns): boolean {
-  return hasStatus(cells, columns, isVoid) || isWalletHold(cellAt(cells, columns.type));
-}
-
-/** What paid for a wallet's row. Only a payment sent to a person has its source for its other end. */
-function fundingOf(cells: readonly string[], columns: Columns, cents: Cents): string {
-  const isSent = columns.otherEnd && cents < 0 && isBetweenPeople(cellAt(cells, columns.type));
-  return cellAt(cells, isSent ? columns.otherEnd : columns.funding);
-}
-
 /** The transactions of a table. Titles, totals and balances are passed over; any other odd line is refused. */
-export function entriesOf(shape: Shape, separator: string): CsvRow[] {
+export function entriesOf(shape: Shape): CsvRow[] {
   const { body, columns, header } = shape;
-  const money = moneyReader(shape, separator);
+  const money = moneyReader(shape);
   const headerLine = header?.map(headerWords).join();
-  const pendingFlagAt = header?.findIndex((name) => /^(?:is\W?)?pending$/i.test(name)) ?? -1;
-  const dates = new Map<string, DateReadings | undefined>();
-  const dateOf = (written: string): DateReadings | undefined => {
-    if (!dates.has(written)) dates.set(written, readDateCell(written));
-    return dates.get(written);
-  };
+  const dateOf = memoized(readDateCell);
+  const writtenDateIn = (cells: string[]): string =>
+    cellAt(cells, columns.date) || cellAt(cells, columns.postedDate);
+  const isDated = ({ cells }: Line): boolean => dateOf(writtenDateIn(cells)) !== undefined;
+  const lastDated = body.findLast(isDated)?.number ?? 0;
 
   const entries: CsvRow[] = [];
-  const isDated = ({ cells }: Line): boolean =>
-    dateOf(cellAt(cells, columns.date) || cellAt(cells, columns.postedDate)) !== undefined;
-  const lastDated = body.findLast(isDated)?.number ?? 0;
   let section = 0;
   let isUnderPending = false;
   let lastBalance: Cents | undefined;
-
-  for (const line of body) {
-    const { number } = line;
-    if (!isDated(line)) {
-      const words = line.cells.map(headerWords).join();
+  for (const written of body) {
+    const line = written.number;
+    if (!isDated(written)) {
+      const words = written.cells.map(headerWords).join();
       if (words === headerLine && entries.at(-1)?.section === section) section += 1;
-      if (/^(?:pending|posted) transactions,*$/.test(words)) isUnderPending = isPending(words);
-      const place = { isAtTop: entries.length === 0, isAtEnd: number > lastDated };
-      if (words === headerLine || isAside(line.cells, money.amountColumns, place)) continue;
+      if (/^(?:pending|posted) transactions,*$/.test(words)) isUnderPending = words.startsWith('pending');
+      const place = { isAtTop: entries.length === 0, isAtEnd: line > lastDated };
+      if (words === headerLine || isAside(written.cells, money.amountColumns, place)) continue;
     }
-    const cells = mended(line, shape, separator);
-    const writtenPosted = cellAt(cells, columns.postedDate);
-    const writtenDate = cellAt(cells, columns.date) || writtenPosted;
-    const [date, postedDate] = [dateOf(writtenDate), dateOf(writtenPosted)];
-    const description = cellAt(cells, columns.description);
-    const pending =
-      isUnderPending ||
-      (hasStatus(cells, columns, isPending) && !isWalletTopUp(cellAt(cells, columns.type))) ||
-      /^(?:true|yes|y|1)$/i.test(cells[pendingFlagAt] ?? '') ||
-      (columns.status !== undefined &&
-        !cellAt(cells, columns.status) &&
-        cells.some((cell) => /^pending\b/i.test(cell))) ||
-      PENDING_PREFIX.test(description) ||
-      (!postedDate && isPending(writtenPosted)) ||
-      (!date && (isPending(writtenDate) || isPending(description)));
-    if (!date && !pending) throw badDate(number, writtenDate);
+    const cells = mended(written, shape);
+    const writtenDate = writtenDateIn(cells);
+    const date = dateOf(writtenDate);
+    const postedDate = dateOf(cellAt(cells, columns.postedDate));
+    const pending = isUnderPending || isPending(cells, columns, date !== undefined);
+    if (!date && !pending) throw badDate(line, writtenDate);
     if (movedNoMoney(cells, columns)) continue;
     const balance = money.balanceOf(cells);
-    const isBalance = isBalanceLine(description);
-    const amount = isBalance ? undefined : money.amountOf(number, cells, pending);
-    if (isPaidElsewhere(fundingOf(cells, columns, amount?.cents ?? 0))) continue;
-    const fee = isBalance ? 0 : money.feeOf(number, cells);
+    // A notice, such as a new interest rate, leaves the balance as it was.
+    const isNotice = balance !== undefined && balance === lastBalance;
+    lastBalance = balance;
+    if (isBalanceLine(cellAt(cells, columns.description))) continue;
+    const amount = money.amountOf(line, cells, pending);
+    const { cents = 0, amountAt = 0 } = amount ?? {};
+    if (isPaidElsewhere(cells, columns, cents)) continue;
+    const fee = money.feeOf(line, cells);
+    const isTitle = entries.length === 0 && cells.filter(Boolean).length === 1;
     // Beside two columns of money, a fee may have its row to itself.
-    if (amount ?? (fee !== 0 && !columns.amount)) {
-      const { cents = 0, amountAt = 0 } = amount ?? {};
-      const entry = {
-        line: number,
+    if (amount ?? (fee !== 0 && !columns.amount))
+      entries.push({
+        line,
         cells,
         section,
         date,
@@ -126,15 +88,8 @@ export function entriesOf(shape: Shape, separator: string): CsvRow[] {
         fee,
         balance,
         pending,
-      };
-      if (entries.push(entry) > MAX_FILE_ROWS) throw tooManyRows();
-    } else {
-      // A notice, such as a new interest rate, leaves the balance as it was.
-      const isNotice = balance !== undefined && balance === lastBalance;
-      const isTitle = entries.length === 0 && cells.filter(Boolean).length === 1;
-      if (!(pending || isNotice || isTitle || isBalance)) throw badAmount(number, '');
-    }
-    lastBalance = balance;
+      });
+    else if (!(pending || isNotice || isTitle)) throw badAmount(line);
   }
   return endsWithTotal(entries, columns) ? entries.slice(0, -1) : entries;
 }

@@ -19,6 +19,7 @@ export type Role =
   | 'otherEnd'
   | 'type'
   | 'status'
+  | 'pendingFlag'
   | 'category'
   | 'merchantCode'
   | 'currency'
@@ -28,6 +29,9 @@ export type Role =
   | 'accountType'
   | 'accountName'
   | 'unused';
+
+/** The columns that have each role, the one to prefer first. */
+export type Columns = Partial<Record<Role, number[]>>;
 
 const OUT = String.raw`\b(?:debit(?:s|ed)?|dr|withdrawals?|withdrawls?|retraits?|out|outflows?|charges?|purchases?|achats?|spent|sorties?|depenses?|expenses?)\b`;
 const IN = String.raw`\b(?:credit(?:s|ed)?|cr|deposits?|depots?|in$|inflows?|loads|received|entrees?|income|revenus?|additions)\b`;
@@ -82,6 +86,12 @@ const WORDS: readonly [Role, RegExp][] = [
   // Often a person's own remarks, so they count only where the bank says nothing.
   ['note', /\bnotes?\b|comment|remar[kq]/],
 ];
+
+/** The first of these columns that the row fills. */
+export function cellAt(cells: readonly string[], columns: readonly number[] | undefined): string {
+  if (columns) for (const at of columns) if (cells[at]) return cells[at];
+  return '';
+}
 
 export function headerWords(cell: string): string {
   return fold(cell.slice(0, 100))

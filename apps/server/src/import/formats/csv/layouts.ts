@@ -1,6 +1,6 @@
 import type { AccountType } from '@savings-rate/domain/records/banking';
 import type { PurchaseSign } from '../statement';
-import { headerWords, type Role } from './headers';
+import { headerWords, type Columns } from './headers';
 
 /** What is known of a bank's files beyond what their columns say. An unlisted bank is read without it. */
 export interface Layout {
@@ -11,7 +11,7 @@ export interface Layout {
   /** Fits the first transaction, with `|` between the cells. Alone, it is for a file with no header. */
   row?: RegExp;
   /** For a file with no header: the roles of its columns. Of several `in` or `out`, the first filled counts. */
-  columns?: Partial<Record<Role, number[]>>;
+  columns?: Columns;
   bank?: string;
   /** A budgeting app, whose export holds any bank's accounts. */
   app?: string;
@@ -65,7 +65,7 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'Navy Federal', ...US, purchases: 'byType', header: 'Posting Date,Amount,Credit Debit Indicator,Type Group' },
   { bank: 'SoFi', ...US, monthFirst: undefined, header: 'Date,Description,Type,Amount,Current balance,Status', only: '' },
   { bank: 'Truist', ...US, purchases: undefined, header: 'Posted Date,Transaction Date,Transaction Type,Check/Serial #' },
-  { bank: 'Venmo', ...US, ...CHECKING, header: 'Datetime,From,To,Amount (total),Funding Source' },
+  { bank: 'Venmo', ...US, ...CHECKING, header: 'Datetime,From,To,Funding Source' },
   { bank: 'Cash App', ...US, ...CHECKING, wallet: true, header: 'Transaction Type,Net Amount,Asset Type,Asset Price' },
   { bank: 'PayPal', ...CHECKING, purchases: 'negative', header: 'Date,Time,TimeZone,Name,Type,Status' },
   { bank: 'PayPal', ...CHECKING, purchases: 'negative', header: 'Date,Time,Time Zone,Name,Type,Status' },
@@ -92,6 +92,7 @@ const LAYOUTS: readonly Layout[] = [
   { bank: 'Desjardins', ...CANADA, ...CARD, row: /^(?:visa|master)[^|]*\|[^|]*\|[^|]*\|[^|]+\|\d+\|(?:[^|]*\|){7}/i, columns: { card: [0], date: [3], description: [5], ...DESJARDINS_MONEY } },
   { bank: 'National Bank', ...CANADA, ...CARD, header: 'Date,Numero de Carte,Description,Categorie,Debit,Credit' },
   { bank: 'National Bank', ...CANADA, ...CHECKING, header: 'Date,Description,Categorie,Debit,Credit,Solde' },
+  { bank: 'Simplii', ...CANADA, ...CARD, monthFirst: true, header: 'Date,Transaction Details,Funds Out,Funds In,Credit Card' },
   { bank: 'Simplii', ...CANADA, monthFirst: true, header: 'Date,Transaction Details,Funds Out,Funds In' },
   { bank: 'EQ Bank', ...CANADA, type: 'savings', header: 'Transfer date,Description,Balance' },
   { bank: 'Wealthsimple', ...CANADA, ...CHECKING, header: 'date,transaction,description,amount,balance', only: 'currency' },

@@ -1,8 +1,9 @@
 import type { Cents } from '@savings-rate/domain/common/money';
-import { decimalMarkIn, isAmount, readAmount } from '../amounts';
+import { decimalMarkOf, isAmount, readAmount, type DecimalMark } from '../amounts';
 import { badAmount } from '../refusals';
 import { PENDING_PREFIX } from '../wording';
-import { cellAt, type Columns, type Shape } from './columns';
+import type { Shape } from './columns';
+import { cellAt, type Columns } from './headers';
 
 export interface Amount {
   /** As the file wrote it; from two columns, money in less money out. */
@@ -32,18 +33,25 @@ function usualSignOf({ body, columns: all }: Shape, columns: readonly number[] |
   return Math.sign(lead);
 }
 
+/** The mark of the first amount that shows one. It tells `1,450` as a thousand from a dollar and a half. */
+function decimalMarkIn({ body, columns, separator }: Shape): DecimalMark | undefined {
+  const sums = [columns.amount, columns.out, columns.in, columns.balance].flatMap((own) => own ?? []);
+  for (const { cells } of body) {
+    const amount = sums.map((at) => cells[at] ?? '').find((cell) => decimalMarkOf(cell) && isAmount(cell));
+    if (amount) return decimalMarkOf(amount);
+  }
+  // Files are separated by semicolons because their commas are decimal.
+  return separator === ';' ? ',' : undefined;
+}
+
 function fillsBothSides(cells: readonly string[], columns: Columns): boolean {
   return isAmount(cellAt(cells, columns.out)) && isAmount(cellAt(cells, columns.in));
 }
 
 /** Reads a row's sums by the habits of the whole table. */
-export function moneyReader(shape: Shape, separator: string): MoneyReader {
+export function moneyReader(shape: Shape): MoneyReader {
   const { body, columns } = shape;
-  const sums = [columns.amount, columns.out, columns.in, columns.balance].flatMap((own) => own ?? []);
-  // Files are separated by semicolons because their commas are decimal.
-  const mark =
-    decimalMarkIn(body, ({ cells }) => sums.map((at) => cells[at] ?? '')) ??
-    (separator === ';' ? ',' : undefined);
+  const mark = decimalMarkIn(shape);
   const sides = columns.amount
     ? [{ columns: columns.amount, direction: 0, usual: 0 }]
     : [
@@ -55,14 +63,18 @@ export function moneyReader(shape: Shape, separator: string): MoneyReader {
   const writesZeros =
     sample.filter(({ cells }) => fillsBothSides(cells, columns)).length * 2 >= sample.length;
 
+  function sumIn(line: number, cell = ''): Cents | undefined {
+    const cents = readAmount(cell, mark);
+    if (cents === undefined && !NO_AMOUNT.test(cell)) throw badAmount(line, cell);
+    return cents;
+  }
+
   function amountOf(line: number, cells: readonly string[], pending: boolean): Amount | undefined {
     let found: Amount | undefined;
     for (const side of sides) {
       for (const at of side.columns) {
-        const text = cells[at] ?? '';
-        if (NO_AMOUNT.test(text)) continue;
-        const written = readAmount(text, mark);
-        if (written === undefined) throw badAmount(line, text);
+        const written = sumIn(line, cells[at]);
+        if (written === undefined) continue;
         const usual = (!pending && side.usual) || Math.sign(written);
         const cents = side.direction ? side.direction * written * usual : written;
         found = { cents: (found?.cents ?? 0) + cents, amountAt: found?.cents ? found.amountAt : at };
@@ -73,17 +85,10 @@ export function moneyReader(shape: Shape, separator: string): MoneyReader {
   }
 
   const feeSign = usualSignOf(shape, columns.fee) || 1;
-  function feeOf(line: number, cells: readonly string[]): Cents {
-    const text = cellAt(cells, columns.fee);
-    const written = NO_AMOUNT.test(text) ? 0 : readAmount(text, mark);
-    if (written === undefined) throw badAmount(line, text);
-    return feeSign * written;
-  }
-
   return {
     amountColumns: sides.flatMap((side) => side.columns),
     amountOf,
-    feeOf,
+    feeOf: (line, cells) => feeSign * (sumIn(line, cellAt(cells, columns.fee)) ?? 0),
     balanceOf: (cells) => readAmount(cellAt(cells, columns.balance), mark),
   };
 }

@@ -1,7 +1,7 @@
 import type { Cents } from '@savings-rate/domain/common/money';
 import { decimalMarkOf, readAmount } from '../amounts';
 import { chainOf } from './balances';
-import type { Columns } from './columns';
+import type { Columns } from './headers';
 
 interface Numbers {
   at: number;
@@ -20,7 +20,9 @@ interface Candidate {
 /** A few odd rows do not disqualify a column: they are refused later, with their line. */
 const LEAST_SHARE = 0.7;
 const FEW_ROWS = 3;
+/** What a candidate scores for looking like money, and for a balance that it adds up to. */
 const MONEY_LIKE = 3;
+const ADDS_UP = 5;
 const NEARLY_AN_AMOUNT = /^\D{0,4}\d[\d ,.]{0,20}[.,]\d\d\D{0,4}$/;
 
 function shareOf<Item>(items: readonly Item[], fits: (item: Item, row: number) => unknown): number {
@@ -32,7 +34,9 @@ function numbersIn(cells: readonly string[], at: number): Numbers[] {
   const values = cells.map((cell) => readAmount(cell, '.') ?? (NEARLY_AN_AMOUNT.test(cell) ? 1 : undefined));
   const isNumeric = shareOf(cells, (cell, row) => !cell || values[row] !== undefined) >= LEAST_SHARE;
   if (!isNumeric || cells.some((cell) => /^0\d+$/.test(cell))) return [];
-  return [{ at, values, isMoneyLike: cells.some((cell) => decimalMarkOf(cell) ?? /[-$(]/.test(cell)) }];
+  // Some programs write every whole number as `2226.0`.
+  const isMoneyLike = cells.some((cell) => decimalMarkOf(cell.replace(/\.0$/, '')) ?? /[-$(]/.test(cell));
+  return [{ at, values, isMoneyLike }];
 }
 
 const isUsed = ({ values }: Numbers): boolean => values.some(Boolean);
@@ -81,12 +85,8 @@ export function guessMoneyColumns(cellsAt: readonly string[][], taken: readonly 
         !own.includes(at) &&
         chainOf(candidate.amounts.map((cents, row) => ({ cents, balance: values[row] }))),
     );
-    if (!balance) return candidate;
-    return {
-      ...candidate,
-      columns: { ...candidate.columns, balance: [balance.at] },
-      score: candidate.score + 5,
-    };
+    const { columns, score } = candidate;
+    return balance ? { columns: { ...columns, balance: [balance.at] }, score: score + ADDS_UP } : candidate;
   });
   const [best, second] = candidates.sort((a, b) => b.score - a.score);
   // Of two columns of whole numbers, either could be a reference.

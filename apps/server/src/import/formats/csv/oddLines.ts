@@ -1,7 +1,7 @@
 import { isAmount } from '../amounts';
 import { readDate } from '../dates';
 import { badColumns } from '../refusals';
-import type { Shape } from './columns';
+import { TEXT, type Shape } from './columns';
 import type { Line } from './table';
 import { isTotalsLine } from '../wording';
 
@@ -16,9 +16,7 @@ export function isAside(
 ): boolean {
   const filled = cells.filter(Boolean);
   const text = filled.join(' ');
-  if (SOME_DATE.test(text) && SOME_CENTS.test(text)) {
-    return isTotalsLine(filled[0] ?? '');
-  }
+  if (SOME_DATE.test(text) && SOME_CENTS.test(text)) return isTotalsLine(filled[0] ?? '');
   if (filled.some(isTotalsLine) || (isAtEnd && filled.every(isAmount))) return true;
   // Export details above a table that has no header: "Rows, 12".
   if (isAtTop && filled.length <= 2 && !SOME_CENTS.test(text)) return true;
@@ -26,23 +24,13 @@ export function isAside(
 }
 
 /** Puts a description back together where a separator inside it was not quoted. */
-export function mended(
-  { number, cells }: Line,
-  { columns, width, header }: Shape,
-  separator: string,
-): string[] {
+export function mended({ number, cells }: Line, { columns, width, header, separator }: Shape): string[] {
   const extra = cells.length - width;
   if (extra <= 0 || cells.length <= (header?.length ?? 0)) return cells;
   const [at = width] = columns.description ?? [];
   const pieces = cells.slice(at, at + extra + 1);
   const isText = (cell: string): boolean => cell !== '' && !isAmount(cell) && !readDate(cell);
-  const isFollowedByText = [
-    columns.description,
-    columns.memo,
-    columns.note,
-    columns.category,
-    columns.type,
-  ].some((own) => own?.includes(at + 1));
+  const isFollowedByText = TEXT.some((role) => columns[role]?.includes(at + 1));
   const hasMore = cells.slice(width).some(Boolean);
   if (pieces.slice(1).every(isText) && (hasMore || !isFollowedByText)) {
     return cells.toSpliced(at, extra + 1, pieces.join(`${separator} `));

@@ -1,19 +1,22 @@
-import type { Day } from '@savings-rate/domain/common/calendar';
+import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Cents } from '@savings-rate/domain/common/money';
 import { lastFourOf } from '../accountNumbers';
 import { labelFrom } from '../descriptions';
 import { accountNumberFrom, accountTypeFrom, currencyFrom, isAccountName, maskIn } from '../identity';
-import { badDate, tooManyAccounts } from '../refusals';
+import { memoized } from '../memoized';
+import { badDate, noDirection, tooManyAccounts } from '../refusals';
 import { purchaseSignOf } from '../signs';
-import { MAX_FILE_ACCOUNTS, spanOf, type DateExample, type FileRow, type Statement } from '../statement';
+import { MAX_FILE_ACCOUNTS, type DateExample, type FileRow, type Statement } from '../statement';
 import { balancesOf } from './balances';
-import { cellAt, shapeOf, type Shape } from './columns';
+import { shapeOf, type Shape } from './columns';
 import { dateOrderOf, type FileDates } from './dateOrder';
-import { directed } from './directions';
-import { entriesOf, movedNoMoney, type CsvRow } from './entries';
+import { ownDirections } from './directions';
+import { entriesOf, type CsvRow } from './entries';
 import { lessFees } from './fees';
-import { currencyInHeader, headerWords } from './headers';
+import { byFrequency } from './frequency';
+import { cellAt, currencyInHeader, headerWords } from './headers';
 import { signCluesOf } from './signClues';
+import { movedNoMoney } from './status';
 import type { Table } from './table';
 import { withUnpostedRows } from './unposted';
 import { wordReader } from './words';
@@ -22,44 +25,30 @@ const EXAMPLE_COUNT = 3;
 const MOST_CARDS = 10;
 const LEAST_CARD_SHARE = 0.9;
 /** A layout's name is stored with its accounts, so a new role must not change it. */
-const OUTSIDE_LAYOUT = new Set(['unused', 'note', 'alias']);
+const OUTSIDE_LAYOUT = new Set(['unused', 'note', 'alias', 'pendingFlag']);
 
 function byAccount(entries: readonly CsvRow[], { columns, layout }: Shape): CsvRow[][] {
   const groups = new Map<string, CsvRow[]>();
-  const naming = [columns.accountNumber, columns.accountType, columns.accountName].flatMap(
-    (own) => own ?? [],
-  );
-  const keys = new Map<string, string>();
-  const keyOf = ({ cells }: CsvRow): string => {
-    const written = naming.map((at) => cells[at]).join();
-    const key = keys.get(written) ?? headerWords(written);
-    keys.set(written, key);
-    return key;
-  };
+  const { accountNumber = [], accountType = [], accountName = [] } = columns;
+  const naming = [...accountNumber, ...accountType, ...accountName];
+  const keyOf = memoized(headerWords);
   let key = '';
   for (const entry of entries) {
     // Some files name an account on its first row only.
     if (layout.headerPerAccount) key = String(entry.section);
-    else if (cellAt(entry.cells, naming)) key = keyOf(entry);
-    const group = groups.get(key);
-    if (group) group.push(entry);
-    else if (groups.set(key, [entry]).size > MAX_FILE_ACCOUNTS) throw tooManyAccounts(MAX_FILE_ACCOUNTS);
+    else if (cellAt(entry.cells, naming)) key = keyOf(naming.map((at) => entry.cells[at]).join());
+    addToGroup(groups, key, entry);
   }
+  if (groups.size > MAX_FILE_ACCOUNTS) throw tooManyAccounts();
   return [...groups.values()];
 }
 
 function cardMasksOf(entries: readonly CsvRow[], { columns }: Shape): string[] | undefined {
   // A debit card serves several accounts, and is named on some rows only.
-  const namedCount = entries.filter(({ cells }) => cellAt(cells, columns.card)).length;
-  if (namedCount < LEAST_CARD_SHARE * entries.length) return undefined;
-  const uses = new Map<string, number>();
-  for (const { cells } of entries) {
-    const card = cellAt(cells, columns.card);
-    uses.set(card, (uses.get(card) ?? 0) + 1);
-  }
-  const masks = [...uses]
-    .sort((a, b) => b[1] - a[1])
-    .flatMap(([card]) => accountNumberFrom(card)?.digits ?? [])
+  const cards = entries.map(({ cells }) => cellAt(cells, columns.card)).filter(Boolean);
+  if (cards.length < LEAST_CARD_SHARE * entries.length) return undefined;
+  const masks = byFrequency(cards)
+    .flatMap((card) => accountNumberFrom(card)?.digits ?? [])
     .map((digits) => lastFourOf(digits).padStart(4, '0'));
   return masks.length > 0 ? [...new Set(masks)].slice(0, MOST_CARDS) : undefined;
 }
@@ -67,20 +56,19 @@ function cardMasksOf(entries: readonly CsvRow[], { columns }: Shape): string[] |
 type Signs = Pick<Statement, 'purchaseSign' | 'signDoubt'> & { inflows: Cents[] };
 
 /** Each entry's amount, positive for money in. In doubt, as the file wrote it. */
-function signsOf(written: readonly CsvRow[], descriptions: readonly string[], shape: Shape): Signs {
-  const ownWay = directed(written, descriptions, shape);
-  const entries = ownWay ?? written;
-  const clues = signCluesOf(entries, descriptions, shape);
-  const sign = ownWay ? 'negative' : purchaseSignOf(clues);
-  const gross = entries.map(({ cents }) => (sign === 'positive' ? -cents : cents));
+function signsOf(entries: readonly CsvRow[], descriptions: readonly string[], shape: Shape): Signs {
+  const directions = ownDirections(entries, descriptions, shape);
+  const clues = directions ? undefined : signCluesOf(entries, descriptions, shape);
+  const sign = clues ? purchaseSignOf(clues) : 'negative';
+  const gross = entries.map(({ cents, line }, at) => {
+    if (!directions) return sign === 'positive' ? -cents : cents;
+    if (!directions[at] && cents !== 0) throw noDirection(line);
+    return Math.abs(cents) * (directions[at] ?? 1);
+  });
   const net = lessFees(gross, entries, shape.layout, sign !== undefined);
   // Fees that add up only when taken off the amounts show which sign is money out.
   const purchaseSign = sign ?? (net && 'negative');
-  return {
-    inflows: net ?? gross,
-    purchaseSign,
-    signDoubt: purchaseSign ? undefined : clues,
-  };
+  return { inflows: net ?? gross, purchaseSign, signDoubt: purchaseSign ? undefined : clues };
 }
 
 function dateExamples(entries: readonly CsvRow[], rows: readonly FileRow[]): DateExample[] {
@@ -105,14 +93,12 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
   const wordsOf = wordReader(entries, shape, number?.digits);
   const headerCurrencies = header?.map(currencyInHeader);
   // A pending row with no date is as new as the newest row.
-  const newest = spanOf(
-    entries.flatMap(({ date }) => (date ? [{ date: date[dates.order] as Day }] : [])),
-  )?.to;
+  const newest = entries.map(({ date }) => date?.[dates.order] ?? '').reduce((a, b) => (a > b ? a : b));
 
   const rows = entries.map((entry): FileRow => {
     const { line, cells, date, postedDate, amountAt, pending } = entry;
     const day = date?.[dates.order] ?? newest;
-    if (!day) throw badDate(line, '');
+    if (!day) throw badDate(line);
     return {
       date: day,
       postedDate: postedDate?.[dates.order],
@@ -127,9 +113,13 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
   rows.forEach((row, at) => (row.amountCents = -(inflows[at] ?? 0) || 0));
 
   const cardMasks = cardMasksOf(entries, shape);
-  const steps = rows.flatMap(({ date, postedDate = date, amountCents, pending }, at) =>
-    pending ? [] : [{ day: postedDate, cents: -amountCents, balance: entries[at]?.balance }],
-  );
+  const steps = rows
+    .map(({ date, postedDate, amountCents }, at) => ({
+      day: postedDate ?? date,
+      cents: -amountCents,
+      balance: entries[at]?.balance,
+    }))
+    .filter((_, at) => !entries[at]?.pending);
   const isWhole =
     rows.every(({ currency }) => currency === rows[0]?.currency) &&
     !entries.some(({ pending, balance }) => pending && balance !== undefined) &&
@@ -142,12 +132,7 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
     labelMask: maskIn(label),
     type: accountTypeFrom(typeWord),
     currency: rows[0]?.currency,
-    hints: {
-      bank: layout.bank,
-      app: layout.app,
-      layoutType: layout.type,
-      currency: layout.currency,
-    },
+    hints: { bank: layout.bank, app: layout.app, layoutType: layout.type, currency: layout.currency },
     layout: Object.entries(columns)
       .flatMap(([role, own]) => (own && !OUTSIDE_LAYOUT.has(role) ? [role] : []))
       .sort()
@@ -161,9 +146,9 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
 }
 
 /** The accounts in a CSV file or a spreadsheet's sheet. */
-export function readTable({ lines, separator }: Table): Statement[] {
-  const shape = shapeOf(lines);
-  const entries = entriesOf(shape, separator);
+export function readTable(table: Table): Statement[] {
+  const shape = shapeOf(table);
+  const entries = entriesOf(shape);
   const dates = dateOrderOf(entries, shape.layout.monthFirst === true);
   const statements = byAccount(entries, shape).map((own) =>
     statementOf(withUnpostedRows(own, shape.columns, dates.order), shape, dates),

@@ -10,6 +10,14 @@ describe('a file of a row or two', () => {
     expect(() => rowsOf('2026-11-16,2226,ALDI,30')).toThrow('No column holds');
   });
 
+  test('with no header does not take a whole number written with a point for the amount', () => {
+    expect(rowsOf('2026-11-16,2226.0,ALDI,-30.00')).toEqual(['-30 ALDI']);
+  });
+
+  test('with no header may start with a spreadsheet’s day count', () => {
+    expect(read('46328,ALDI,33.85,')[0].rows).toMatchObject([{ date: '2026-11-02', amountCents: 3385 }]);
+  });
+
   test('asks before it takes a card’s credits for purchases', () => {
     const [{ signDoubt }] = read(
       '2026-11-16,ALDI,,5.00,4500********4412\n2026-11-17,LIDL,,6.00,4500********4412',

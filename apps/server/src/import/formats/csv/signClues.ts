@@ -2,11 +2,12 @@ import { examplesOf, readsAsCard, vote } from '../signs';
 import type { PurchaseSign, SignClues } from '../statement';
 import { isBarePayment, isCardPayment, textDirection } from '../wording';
 import { chainOf } from './balances';
-import { cellAt, type Shape } from './columns';
+import type { Shape } from './columns';
+import { cellAt } from './headers';
 import { statedDirections } from './directions';
 import type { CsvRow } from './entries';
 
-const SAMPLE_ROWS = 2000;
+const SAMPLE_ROWS = 1000;
 /** A refund may keep its purchase's word, so a row or two do not overrule a known layout. */
 const ROWS_TO_DOUBT_A_LAYOUT = 3;
 

@@ -1,6 +1,6 @@
 import { addDays } from '@savings-rate/domain/common/calendar';
 import type { DateReadings } from '../dates';
-import { cellAt, type Columns } from './columns';
+import { cellAt, type Columns } from './headers';
 import type { CsvRow } from './entries';
 
 const HOLD_DAYS = 5;

@@ -2,7 +2,8 @@ import { areAlike, stemsOf } from '../../duplicates/likeness';
 import { describe, labelFrom, merchantCodeFrom } from '../descriptions';
 import type { FileRow } from '../statement';
 import { PENDING_PREFIX } from '../wording';
-import { cellAt, type Shape } from './columns';
+import type { Shape } from './columns';
+import { cellAt } from './headers';
 import type { CsvRow } from './entries';
 
 type Words = Pick<FileRow, 'description' | 'bankType' | 'providerCategory' | 'merchantCode'>;

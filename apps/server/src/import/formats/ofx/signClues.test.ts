@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { ofxOf, read } from './testing';
+import { ofxOf, read } from '../testing';
 
 /** From rows such as `DEBIT 5 ALDI`, the amounts with money in positive, or that the sign is asked. */
 function outcome(rows, type = 'CHECKING', answers = {}) {

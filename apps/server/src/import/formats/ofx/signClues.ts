@@ -1,8 +1,8 @@
 import type { AccountType } from '@savings-rate/domain/records/banking';
-import { noDirection } from './refusals';
-import { examplesOf } from './signs';
-import type { FileRow, SignClues } from './statement';
-import { isCardPayment, textDirection, type Direction } from './wording';
+import { noDirection } from '../refusals';
+import { examplesOf } from '../signs';
+import type { FileRow, SignClues } from '../statement';
+import { isCardPayment, textDirection, type Direction } from '../wording';
 
 const ROWS_TO_TRUST_TYPES = 3;
 const OUT_TYPE = /^(?:DEBIT|POS|CHECK|FEE|SRVCHG|DIRECTDEBIT|CASH|REPEATPMT)$/;
