@@ -7,7 +7,7 @@ import { newId } from '../../platform/ids';
 import type { LedgerWrite } from '../../ledger/ledgers';
 import type { Services } from '../../services';
 import { adoptAccounts, isSameAccount } from './parts/accounts';
-import { ask } from './parts/ask';
+import { ask, type BankCall } from './parts/ask';
 import { saveState, stateOf, type KnownAccount, type LinkState } from './parts/linkState';
 import { promiseSync } from './parts/sync';
 import { revokeAccess } from './revoke';
@@ -20,7 +20,8 @@ interface LinkRequest {
   linkId?: string;
 }
 
-interface Login {
+/** A request, with what the provider answered. */
+interface Login extends LinkRequest {
   connection: Connection;
   listed: readonly ProviderAccount[];
 }
@@ -36,17 +37,12 @@ export function hasRealAccounts(records: Ledger | Draft): boolean {
   return records.all('link').some(({ provider }) => provider !== SAMPLE_PROVIDER);
 }
 
-async function siblingsOf(
-  services: Services,
-  write: LedgerWrite,
-  name: string,
-  login: Login,
-): Promise<Sibling[]> {
+async function siblingsOf(services: Services, write: LedgerWrite, login: Login): Promise<Sibling[]> {
+  const { provider, connection } = login;
   const siblings: Sibling[] = [];
   for (const { id: linkId } of write.draft.all('link')) {
     const state = await stateOf(services, { userId: write.userId, linkId });
-    if (state?.provider !== name || state.connection.institutionId !== login.connection.institutionId)
-      continue;
+    if (state?.provider !== provider || state.connection.institutionId !== connection.institutionId) continue;
     const kept = state.accounts.filter(
       ({ accountId }) => write.draft.get('account', accountId)?.linkId === linkId,
     );
@@ -55,18 +51,12 @@ async function siblingsOf(
   return siblings;
 }
 
-async function storeLogin(
-  services: Services,
-  write: LedgerWrite,
-  request: LinkRequest,
-  login: Login,
-): Promise<string> {
+async function storeLogin(services: Services, write: LedgerWrite, login: Login): Promise<string> {
   const { draft } = write;
-  const { provider } = request;
-  const { connection, listed } = login;
+  const { provider, connection, listed } = login;
   const isListed = (account: KnownAccount): boolean => listed.some((other) => isSameAccount(account, other));
-  const siblings = await siblingsOf(services, write, provider, login);
-  const renewed = siblings.find(({ linkId, kept }) => linkId === request.linkId && kept.some(isListed));
+  const siblings = await siblingsOf(services, write, login);
+  const renewed = siblings.find(({ linkId, kept }) => linkId === login.linkId && kept.some(isListed));
   const same = renewed ?? siblings.find(({ kept }) => kept.every(isListed));
   if (!same && provider === SAMPLE_PROVIDER && hasRealAccounts(draft)) {
     throw refusal(
@@ -87,14 +77,8 @@ async function storeLogin(
     const french = 'Cet accès n’a aucun compte qui ne soit pas déjà lié.';
     throw refusal('nothing_to_link', 'This login has no account that is not linked already.', french, 409);
   }
-  const { institutionName } = connection;
-  draft.put('link', {
-    ...draft.get('link', linkId),
-    id: linkId,
-    provider,
-    institutionName,
-    status: 'active',
-  });
+  const link = { id: linkId, provider, institutionName: connection.institutionName };
+  draft.put('link', { ...draft.get('link', linkId), ...link, status: 'active' });
 
   const before = same?.state;
   const isSameItem = before?.connection.itemId === connection.itemId;
@@ -105,16 +89,6 @@ async function storeLogin(
   return linkId;
 }
 
-function unreachable(services: Services, error: unknown): Refusal {
-  services.log.warn({ err: error }, 'A bank could not be linked');
-  return refusal(
-    'bank_unreachable',
-    'The bank did not answer. Try again in a moment.',
-    'La banque n’a pas répondu. Réessayez dans un instant.',
-    424,
-  );
-}
-
 /** Makes or renews a link from what the link page reports, and starts its sync. */
 export async function connectBank(
   services: Services,
@@ -123,21 +97,19 @@ export async function connectBank(
   const { userId, provider, handoff } = request;
   const state = await stateOf(services, { userId, linkId: request.linkId ?? '' });
   const renewing = state?.provider === provider ? state.connection : undefined;
-  const refuse = (error: unknown): never => {
-    throw error instanceof Refusal ? error : unreachable(services, error);
-  };
-  const completion = { userId, handoff, renewing };
-  const connection = await ask(services, provider, (bank, signal) => bank.connect(completion, signal)).catch(
-    refuse,
-  );
+  const askBank = <Answer>(call: BankCall<Answer>): Promise<Answer> =>
+    ask(services, provider, call).catch((error: unknown) => {
+      if (error instanceof Refusal) throw error;
+      services.log.warn({ err: error }, 'A bank could not be linked');
+      const french = 'La banque n’a pas répondu. Réessayez dans un instant.';
+      throw refusal('bank_unreachable', 'The bank did not answer. Try again in a moment.', french, 424);
+    });
+  const connection = await askBank((bank, signal) => bank.connect({ userId, handoff, renewing }, signal));
   let linkId: string;
   try {
-    const listed = await ask(services, provider, (bank, signal) => bank.accounts(connection, signal)).catch(
-      refuse,
-    );
-    linkId = await services.ledgers.write(userId, (write) =>
-      storeLogin(services, write, request, { connection, listed }),
-    );
+    const listed = await askBank((bank, signal) => bank.accounts(connection, signal));
+    const login = { ...request, connection, listed };
+    linkId = await services.ledgers.write(userId, (write) => storeLogin(services, write, login));
   } catch (error) {
     if (connection.itemId !== renewing?.itemId)
       await revokeAccess(services, services.db, { provider, connection });

@@ -58,13 +58,9 @@ function linkRoutes(app: App, services: Services): void {
     { schema: { summary: 'Unlink a bank, deleting its accounts and their transactions', ...byId } },
     async ({ userId, params }) => {
       await ledgers.write(userId, (write) => {
-        const { id } = write.draft.require('link', params.id);
-        const accounts = write.draft.all('account').filter(({ linkId }) => linkId === id);
-        return unlink(
-          services,
-          write,
-          accounts.map((account) => account.id),
-        );
+        const link = write.draft.require('link', params.id);
+        const ids = write.draft.all('account').flatMap(({ id, linkId }) => (linkId === link.id ? [id] : []));
+        return unlink(services, write, ids);
       });
       return {};
     },

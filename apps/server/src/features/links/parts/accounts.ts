@@ -31,30 +31,30 @@ export function adoptAccounts(
 
     const { type, currency } = account;
     const name = maskAccountNumbers(account.name);
-    const held = before
-      ? draft.get('account', accountId)
-      : {
-          id: accountId,
-          linkId,
-          name,
-          type,
-          includeInRate: startsIncluded(type),
-          closed: false,
-          coverage: [],
-        };
-    if (held?.linkId !== linkId) continue;
-    const mask = lastFourOf(account.mask ?? '') || undefined;
-    // What the user has changed stays.
-    const isRenamed = before && held.name !== maskAccountNumbers(before.name);
-    const isRetyped = before && held.type !== before.type;
-    draft.put('account', {
-      ...held,
-      ...(!isRenamed && { name }),
-      ...(!isRetyped && { type }),
-      mask,
+    const listedNow = {
+      name,
+      type,
       currency,
       balanceCents,
-    });
+      mask: lastFourOf(account.mask ?? '') || undefined,
+    };
+    const held = draft.get('account', accountId);
+    if (!before) {
+      const includeInRate = startsIncluded(type);
+      draft.put('account', {
+        id: accountId,
+        linkId,
+        ...listedNow,
+        includeInRate,
+        closed: false,
+        coverage: [],
+      });
+    } else if (held?.linkId === linkId) {
+      // What the user has changed stays.
+      if (held.name !== maskAccountNumbers(before.name)) listedNow.name = held.name;
+      if (held.type !== before.type) listedNow.type = held.type;
+      draft.put('account', { ...held, ...listedNow });
+    }
   }
   return [...byAccountId.values()];
 }

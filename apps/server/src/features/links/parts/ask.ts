@@ -15,17 +15,15 @@ export interface News {
   cursor: string;
 }
 
+export type BankCall<Answer> = (provider: BankProvider, signal: AbortSignal) => Promise<Answer>;
+
 /** Calls a provider, and gives up on one that takes too long even if it ignores the signal. */
-export async function ask<Answer>(
-  services: Services,
-  providerName: string,
-  call: (provider: BankProvider, signal: AbortSignal) => Promise<Answer>,
-): Promise<Answer> {
-  const provider = providersOf(services).get(providerName);
-  if (!provider) throw new Error(`There is no bank provider named ${providerName}`);
+export async function ask<Answer>(services: Services, name: string, call: BankCall<Answer>): Promise<Answer> {
+  const provider = providersOf(services).get(name);
+  if (!provider) throw new Error(`There is no bank provider named ${name}`);
   const signal = AbortSignal.timeout(LONGEST_CALL_MS);
   return new Promise((resolve, reject) => {
-    signal.addEventListener('abort', () => reject(new Error(`${providerName} did not answer in time`)));
+    signal.addEventListener('abort', () => reject(new Error(`${name} did not answer in time`)));
     call(provider, signal).then(resolve, reject);
   });
 }
@@ -37,9 +35,7 @@ export async function fetchNews(services: Services, state: LinkState): Promise<N
   const removedIds = new Set<string>();
   let { cursor } = state;
   for (let count = 0; count < MOST_PAGES; count += 1) {
-    const page = await ask(services, name, (provider, signal) =>
-      provider.changes(connection, cursor, signal),
-    );
+    const page = await ask(services, name, (bank, signal) => bank.changes(connection, cursor, signal));
     for (const row of [...page.added, ...page.modified]) {
       rows.set(row.id, { ...row, pendingId: row.pendingId ?? rows.get(row.id)?.pendingId ?? null });
       removedIds.delete(row.id);
@@ -51,7 +47,7 @@ export async function fetchNews(services: Services, state: LinkState): Promise<N
     cursor = page.cursor;
     if (page.hasMore) continue;
     // Asked last, so that the list has the account of every row.
-    const accounts = await ask(services, name, (provider, signal) => provider.accounts(connection, signal));
+    const accounts = await ask(services, name, (bank, signal) => bank.accounts(connection, signal));
     return { accounts, rows: [...rows.values()], removedIds, cursor };
   }
   throw new Error(`${name} sent pages without end`);

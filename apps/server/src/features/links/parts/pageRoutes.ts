@@ -1,4 +1,5 @@
 import { localeFor } from '@savings-rate/domain/common/locale';
+import { SIMULATIONS, type LinkReply, type OpenPage } from '@savings-rate/domain/linking/page';
 import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
 import { linkSchema } from '@savings-rate/domain/records/banking';
 import { idField } from '@savings-rate/domain/records/fields';
@@ -12,12 +13,6 @@ import type { App } from '../../../platform/http/app';
 import type { Services } from '../../../services';
 import { redeemTicket, type LinkTicket } from '../../../platform/sessions/tickets';
 import { connectBank, hasRealAccounts } from '../connect';
-import {
-  SIMULATIONS,
-  type LinkReply,
-  type OpenPage,
-  type SampleOffer,
-} from '@savings-rate/domain/linking/page';
 import { stateOf, type LinkAddress } from './linkState';
 import { pageHtml } from './pageHtml';
 import { syncingSchema, waitBriefly } from './waitBriefly';
@@ -47,13 +42,13 @@ const simulateSchema = {
 async function openPage(services: Services, userId: string, ticket: LinkTicket): Promise<OpenPage> {
   const ledger = await services.ledgers.read(userId);
   const { locale, homeCurrency } = ledger.profile;
-  const linked = new Map<string | undefined, SampleOffer['link']>();
+  const linked = new Map<string | undefined, LinkReply['link']>();
   for (const { id, provider, status } of ledger.all('link')) {
     if (provider !== SAMPLE_PROVIDER) continue;
     const state = await stateOf(services, { userId, linkId: id });
     linked.set(state?.connection.institutionId, { id, status });
   }
-  const samples = SAMPLE_BANK_IDS.map((id): SampleOffer => {
+  const samples = SAMPLE_BANK_IDS.map((id) => {
     const { bankName, currency } = SAMPLE_BANKS[id];
     return { id, name: bankName[locale], currency, link: linked.get(id) };
   });

@@ -1,8 +1,6 @@
-import type { Day } from '@savings-rate/domain/common/calendar';
 import { isSameValue } from '@savings-rate/domain/ledger/change';
 import { mergeCoverage } from '@savings-rate/domain/common/coverage';
-import type { DayRange } from '@savings-rate/domain/records/banking';
-import type { ProviderRow } from '../../../import/providers/provider';
+import { spanOf } from '../../../import/formats/statement';
 import { ingest } from '../../../import/ingest';
 import type { LedgerWrite } from '../../../ledger/ledgers';
 import type { Services } from '../../../services';
@@ -19,19 +17,13 @@ interface Sync {
   askedAt: number;
 }
 
-/** From the first row, or from where an earlier sync of this connection started, to the day of this one. */
-function rangeOf(rows: readonly ProviderRow[], coveredFrom: Day | undefined, to: Day): DayRange[] {
-  const from = rows.reduce((first, { date }) => (first && first < date ? first : date), coveredFrom);
-  return from === undefined ? [] : [{ from: from < to ? from : to, to }];
-}
-
 /** Puts a whole sync in one write: accounts, rows, coverage, the link's status and the cursor. */
 export async function storeNews(services: Services, write: LedgerWrite, sync: Sync): Promise<void> {
   const { linkId, state, news, askedAt } = sync;
   const { draft } = write;
   const accounts = adoptAccounts(draft, linkId, state.accounts, news.accounts);
-  const history: RowChanges['added'][] = [];
   const changes: RowChanges[] = [];
+  const history = new Set<RowChanges['added'][number]>();
   let isCoverageNew = false;
 
   for (const { id, accountId } of accounts) {
@@ -39,31 +31,34 @@ export async function storeNews(services: Services, write: LedgerWrite, sync: Sy
     if (account?.linkId !== linkId || !news.accounts.some((listed) => listed.id === id)) continue;
     const rows = news.rows.filter((row) => row.accountId === id);
     const held = draft.all('transaction').filter((row) => row.accountId === accountId);
-    const changed = await reconcile({ account, held, rows, removedIds: news.removedIds, era: state.era });
+    const own = await reconcile({ account, held, rows, removedIds: news.removedIds, era: state.era });
 
     // A bank can deliver its older months late, and they are no more news than a first sync is.
     const coveredFrom = state.cursor === undefined ? undefined : account.coverage.at(-1)?.from;
-    const isHistory = ({ date }: { date: Day }): boolean => coveredFrom === undefined || date < coveredFrom;
-    history.push(changed.added.filter(isHistory));
-    changes.push({ ...changed, added: changed.added.filter((row) => !isHistory(row)) });
+    for (const row of own.added) if (!coveredFrom || row.date < coveredFrom) history.add(row);
+    changes.push(own);
 
-    const range = rangeOf(rows, coveredFrom, draft.ledger.today(askedAt));
-    const coverage = mergeCoverage([...account.coverage, ...range]);
+    // From the first row, or from where an earlier sync of this connection started, to the day of this one.
+    const to = draft.ledger.today(askedAt);
+    const [from] = [coveredFrom, spanOf(rows)?.from].sort();
+    const coverage = mergeCoverage([
+      ...account.coverage,
+      ...(from ? [{ from: from < to ? from : to, to }] : []),
+    ]);
     isCoverageNew ||= !isSameValue(coverage, account.coverage);
     draft.put('account', { ...account, coverage, lastSyncAt: askedAt });
   }
   draft.put('link', { ...draft.require('link', linkId), status: 'active', lastSyncAt: askedAt });
   saveState(services, write, linkId, { ...state, accounts, cursor: news.cursor });
 
-  const past = history.flat();
-  const added = changes.flatMap((change) => change.added);
+  const added = changes.flatMap((change) => change.added).filter((row) => !history.has(row));
   const revised = changes.flatMap((change) => change.revised);
   const removedIds = changes.flatMap((change) => change.removedIds);
   if (state.cursor === undefined) {
-    await ingest(services, write, { added: past, revised, removedIds });
+    await ingest(services, write, { added: [...history], revised, removedIds });
     return;
   }
-  if (past.length > 0) await ingest(services, write, { added: past });
+  if (history.size > 0) await ingest(services, write, { added: [...history] });
   // Coverage alone can decide whether a card payment is a transfer.
   if (isCoverageNew || added.length + revised.length + removedIds.length > 0) {
     await ingest(services, write, { added, revised, removedIds, isNews: true });

@@ -9,7 +9,7 @@ import { notify } from '../../notifier/notify';
 import { fetchNews, type News } from './ask';
 import { stateOf, type LinkAddress } from './linkState';
 import { storeNews } from './storeNews';
-import { syncLockOf } from './syncLock';
+import { withSyncLock } from './syncLock';
 
 const FIRST_RETRY_MS = 10_000;
 
@@ -34,7 +34,7 @@ function askToReconnect(services: Services, write: LedgerWrite, linkId: string):
 /** The provider is asked outside the user's lock, so a slow bank never holds up an edit. */
 function syncOnce(services: Services, address: LinkAddress): Promise<void> {
   const { userId, linkId } = address;
-  return syncLockOf(services).share(linkId, async () => {
+  return withSyncLock(services, linkId, async () => {
     const state = await stateOf(services, address);
     if (!state) return;
     // While the bank is asked, the user can unlink it or link it anew.

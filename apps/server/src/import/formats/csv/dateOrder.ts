@@ -2,7 +2,7 @@ import { dayOfMonth, daysBetween, type Day } from '@savings-rate/domain/common/c
 import type { DateReadings } from '../dates';
 import { badDate, mixedDates } from '../refusals';
 import { spanOf, type DateOrder } from '../statement';
-import type { CsvRow } from './entries';
+import type { CsvRow } from './csvRows';
 
 type Order = keyof DateReadings;
 
@@ -28,8 +28,8 @@ function lengthOf(days: readonly Day[]): number {
 }
 
 /** A day-first spreadsheet rewrites 11/02/2026 as 2026-02-11 and leaves 11/13/2026 alone. */
-function refuseHalfConverted(entries: readonly CsvRow[]): void {
-  const dated = entries.filter(({ date }) => date);
+function refuseHalfConverted(rows: readonly CsvRow[]): void {
+  const dated = rows.filter(({ date }) => date);
   const rewritten = dated.filter(({ date }) => date?.ymd && date.ymd === date.mdy && date.ymd === date.dmy);
   const [first] = rewritten.filter(({ writtenDate }) => !/^\d\d?\D\d\d?\D/.test(writtenDate));
   if (!first || rewritten.length === dated.length) return;
@@ -38,18 +38,18 @@ function refuseHalfConverted(entries: readonly CsvRow[]): void {
 }
 
 /** The order of a file's dates. */
-export function dateOrderOf(entries: readonly CsvRow[], isBankMonthFirst: boolean): FileDates {
+export function dateOrderOf(rows: readonly CsvRow[], isBankMonthFirst: boolean): FileDates {
   const dates = new Set<DateReadings>();
   let possible = ORDERS;
-  for (const entry of entries) {
-    for (const readings of [entry.date, entry.postedDate]) {
+  for (const row of rows) {
+    for (const readings of [row.date, row.postedDate]) {
       if (!readings || dates.has(readings)) continue;
       dates.add(readings);
       possible = possible.filter((order) => readings[order]);
-      if (possible.length === 0) throw mixedDates(entry.line, entry.writtenDate);
+      if (possible.length === 0) throw mixedDates(row.line, row.writtenDate);
     }
   }
-  refuseHalfConverted(entries);
+  refuseHalfConverted(rows);
   const [order = 'mdy'] = possible;
   const days = daysIn(dates, order);
   // Read the wrong way, 26-11-02 and 26-11-09 are seven years apart.
@@ -57,7 +57,7 @@ export function dateOrderOf(entries: readonly CsvRow[], isBankMonthFirst: boolea
     const length = lengthOf(daysIn(dates, 'ymd'));
     if (lengthOf(days) > length + YEAR_DAYS) return { order: 'ymd', isInDoubt: false };
     // Nor does one impossible date, such as 31/04/26, make the whole file year first.
-    const odd = order === 'ymd' && entries.find(({ date }) => date && !date.mdy && !date.dmy);
+    const odd = order === 'ymd' && rows.find(({ date }) => date && !date.mdy && !date.dmy);
     if (odd && length > YEAR_DAYS) throw badDate(odd.line, odd.writtenDate);
   }
   const differs = [...dates].some(({ mdy, dmy }) => mdy !== dmy);
@@ -68,6 +68,6 @@ export function dateOrderOf(entries: readonly CsvRow[], isBankMonthFirst: boolea
   // A spreadsheet may have turned the bank's dates around: then every row falls on one day of the month.
   const isOneDay =
     days.length >= DAYS_TO_DOUBT_A_LAYOUT && new Set(days.map((day) => day.slice(8))).size === 1;
-  const isAsTheBankWrote = entries.every(({ date, writtenDate }) => !date || writtenDate.includes('/'));
+  const isAsTheBankWrote = rows.every(({ date, writtenDate }) => !date || writtenDate.includes('/'));
   return { order, isInDoubt: !(isBankMonthFirst && isAsTheBankWrote && !isOneDay) };
 }

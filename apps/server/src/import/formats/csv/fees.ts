@@ -1,7 +1,7 @@
 import type { Cents } from '@savings-rate/domain/common/money';
 import { unclearFee } from '../refusals';
 import { chainOf } from './balances';
-import type { CsvRow } from './entries';
+import type { CsvRow } from './csvRows';
 import type { Layout } from './layouts';
 
 /**
@@ -10,15 +10,15 @@ import type { Layout } from './layouts';
  */
 export function lessFees(
   inflows: readonly Cents[],
-  entries: readonly CsvRow[],
+  rows: readonly CsvRow[],
   layout: Layout,
   isSignKnown: boolean,
 ): Cents[] | undefined {
-  const charged = entries.filter(({ fee }) => fee !== 0);
+  const charged = rows.filter(({ fee }) => fee !== 0);
   if (!charged[0]) return undefined;
-  const net = entries.map(({ fee }, at) => (inflows[at] ?? 0) - fee);
+  const net = rows.map(({ fee }, at) => (inflows[at] ?? 0) - fee);
   const fitOf = (amounts: readonly Cents[]): number =>
-    chainOf(entries.map(({ balance }, at) => ({ balance, cents: amounts[at] ?? 0 })))?.fit ?? 0;
+    chainOf(rows.map(({ balance }, at) => ({ balance, cents: amounts[at] ?? 0 })))?.fit ?? 0;
   const gain = fitOf(net) - fitOf(inflows);
   const isOnlyFees = isSignKnown && charged.every(({ cents }) => cents === 0);
   const fees = gain > 0 || isOnlyFees ? 'apart' : gain < 0 ? 'included' : layout.fees;

@@ -11,7 +11,7 @@ import { balancesOf } from './balances';
 import { shapeOf, type Shape } from './columns';
 import { dateOrderOf, type FileDates } from './dateOrder';
 import { ownDirections } from './directions';
-import { entriesOf, type CsvRow } from './entries';
+import { csvRowsOf, type CsvRow } from './csvRows';
 import { lessFees } from './fees';
 import { byFrequency } from './frequency';
 import { cellAt, currencyInHeader, headerWords } from './headers';
@@ -27,26 +27,26 @@ const LEAST_CARD_SHARE = 0.9;
 /** A layout's name is stored with its accounts, so a new role must not change it. */
 const OUTSIDE_LAYOUT = new Set(['unused', 'note', 'alias', 'pendingFlag']);
 
-function byAccount(entries: readonly CsvRow[], { columns, layout }: Shape): CsvRow[][] {
+function byAccount(csvRows: readonly CsvRow[], { columns, layout }: Shape): CsvRow[][] {
   const groups = new Map<string, CsvRow[]>();
   const { accountNumber = [], accountType = [], accountName = [] } = columns;
   const naming = [...accountNumber, ...accountType, ...accountName];
   const keyOf = memoized(headerWords);
   let key = '';
-  for (const entry of entries) {
+  for (const csvRow of csvRows) {
     // Some files name an account on its first row only.
-    if (layout.headerPerAccount) key = String(entry.section);
-    else if (cellAt(entry.cells, naming)) key = keyOf(naming.map((at) => entry.cells[at]).join());
-    addToGroup(groups, key, entry);
+    if (layout.headerPerAccount) key = String(csvRow.section);
+    else if (cellAt(csvRow.cells, naming)) key = keyOf(naming.map((at) => csvRow.cells[at]).join());
+    addToGroup(groups, key, csvRow);
   }
   if (groups.size > MAX_FILE_ACCOUNTS) throw tooManyAccounts();
   return [...groups.values()];
 }
 
-function cardMasksOf(entries: readonly CsvRow[], { columns }: Shape): string[] | undefined {
+function cardMasksOf(csvRows: readonly CsvRow[], { columns }: Shape): string[] | undefined {
   // A debit card serves several accounts, and is named on some rows only.
-  const cards = entries.map(({ cells }) => cellAt(cells, columns.card)).filter(Boolean);
-  if (cards.length < LEAST_CARD_SHARE * entries.length) return undefined;
+  const cards = csvRows.map(({ cells }) => cellAt(cells, columns.card)).filter(Boolean);
+  if (cards.length < LEAST_CARD_SHARE * csvRows.length) return undefined;
   const masks = byFrequency(cards)
     .flatMap((card) => accountNumberFrom(card)?.digits ?? [])
     .map((digits) => lastFourOf(digits).padStart(4, '0'));
@@ -55,25 +55,25 @@ function cardMasksOf(entries: readonly CsvRow[], { columns }: Shape): string[] |
 
 type Signs = Pick<Statement, 'purchaseSign' | 'signDoubt'> & { inflows: Cents[] };
 
-/** Each entry's amount, positive for money in. In doubt, as the file wrote it. */
-function signsOf(entries: readonly CsvRow[], descriptions: readonly string[], shape: Shape): Signs {
-  const directions = ownDirections(entries, descriptions, shape);
-  const clues = directions ? undefined : signCluesOf(entries, descriptions, shape);
+/** Each row's amount, positive for money in. In doubt, as the file wrote it. */
+function signsOf(csvRows: readonly CsvRow[], descriptions: readonly string[], shape: Shape): Signs {
+  const directions = ownDirections(csvRows, descriptions, shape);
+  const clues = directions ? undefined : signCluesOf(csvRows, descriptions, shape);
   const sign = clues ? purchaseSignOf(clues) : 'negative';
-  const gross = entries.map(({ cents, line }, at) => {
+  const gross = csvRows.map(({ cents, line }, at) => {
     if (!directions) return sign === 'positive' ? -cents : cents;
     if (!directions[at] && cents !== 0) throw noDirection(line);
     return Math.abs(cents) * (directions[at] ?? 1);
   });
-  const net = lessFees(gross, entries, shape.layout, sign !== undefined);
+  const net = lessFees(gross, csvRows, shape.layout, sign !== undefined);
   // Fees that add up only when taken off the amounts show which sign is money out.
   const purchaseSign = sign ?? (net && 'negative');
   return { inflows: net ?? gross, purchaseSign, signDoubt: purchaseSign ? undefined : clues };
 }
 
-function dateExamples(entries: readonly CsvRow[], rows: readonly FileRow[]): DateExample[] {
+function dateExamples(csvRows: readonly CsvRow[], rows: readonly FileRow[]): DateExample[] {
   const examples = new Map<string, DateExample>();
-  for (const [at, { date: { mdy, dmy } = {}, writtenDate: written }] of entries.entries()) {
+  for (const [at, { date: { mdy, dmy } = {}, writtenDate: written }] of csvRows.entries()) {
     if (mdy && dmy && mdy !== dmy)
       examples.set(mdy, { written, description: rows[at]?.description ?? '', mdy, dmy });
     if (examples.size === EXAMPLE_COUNT) break;
@@ -81,22 +81,22 @@ function dateExamples(entries: readonly CsvRow[], rows: readonly FileRow[]): Dat
   return [...examples.values()];
 }
 
-function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Statement {
+function statementOf(csvRows: CsvRow[], shape: Shape, dates: FileDates): Statement {
   const { columns, header, layout } = shape;
-  const firstCells = entries[0]?.cells ?? [];
+  const firstCells = csvRows[0]?.cells ?? [];
   const typeWord = labelFrom(cellAt(firstCells, columns.accountType));
   const isCode = !header && typeWord !== undefined;
   const account = cellAt(firstCells, columns.accountNumber);
   const number = accountNumberFrom(account, isCode ? typeWord : undefined);
   // A column called Account holds numbers, names, or names that end in a number.
   const label = labelFrom(cellAt(firstCells, columns.accountName) || (isAccountName(account) ? account : ''));
-  const wordsOf = wordReader(entries, shape, number?.digits);
+  const wordsOf = wordReader(csvRows, shape, number?.digits);
   const headerCurrencies = header?.map(currencyInHeader);
   // A pending row with no date is as new as the newest row.
-  const newest = entries.map(({ date }) => date?.[dates.order] ?? '').reduce((a, b) => (a > b ? a : b));
+  const newest = csvRows.map(({ date }) => date?.[dates.order] ?? '').reduce((a, b) => (a > b ? a : b));
 
-  const rows = entries.map((entry): FileRow => {
-    const { line, cells, date, postedDate, amountAt, pending } = entry;
+  const rows = csvRows.map((csvRow): FileRow => {
+    const { line, cells, date, postedDate, amountAt, pending } = csvRow;
     const day = date?.[dates.order] ?? newest;
     if (!day) throw badDate(line);
     return {
@@ -105,26 +105,26 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
       amountCents: 0,
       currency: currencyFrom(cellAt(cells, columns.currency)) ?? headerCurrencies?.[amountAt],
       pending: pending || undefined,
-      ...wordsOf(entry),
+      ...wordsOf(csvRow),
     };
   });
   const descriptions = rows.map(({ description }) => description);
-  const { inflows, ...signs } = signsOf(entries, descriptions, shape);
+  const { inflows, ...signs } = signsOf(csvRows, descriptions, shape);
   rows.forEach((row, at) => (row.amountCents = -(inflows[at] ?? 0) || 0));
 
-  const cardMasks = cardMasksOf(entries, shape);
+  const cardMasks = cardMasksOf(csvRows, shape);
   const steps = rows
     .map(({ date, postedDate, amountCents }, at) => ({
       day: postedDate ?? date,
       cents: -amountCents,
-      balance: entries[at]?.balance,
+      balance: csvRows[at]?.balance,
     }))
-    .filter((_, at) => !entries[at]?.pending);
+    .filter((_, at) => !csvRows[at]?.pending);
   const isWhole =
     rows.every(({ currency }) => currency === rows[0]?.currency) &&
-    !entries.some(({ pending, balance }) => pending && balance !== undefined) &&
+    !csvRows.some(({ pending, balance }) => pending && balance !== undefined) &&
     !shape.body.some(({ cells }) => movedNoMoney(cells, columns));
-  const examples = dates.isInDoubt ? dateExamples(entries, rows) : [];
+  const examples = dates.isInDoubt ? dateExamples(csvRows, rows) : [];
   return {
     number,
     cardMasks,
@@ -148,9 +148,9 @@ function statementOf(entries: CsvRow[], shape: Shape, dates: FileDates): Stateme
 /** The accounts in a CSV file or a spreadsheet's sheet. */
 export function readTable(table: Table): Statement[] {
   const shape = shapeOf(table);
-  const entries = entriesOf(shape);
-  const dates = dateOrderOf(entries, shape.layout.monthFirst === true);
-  const statements = byAccount(entries, shape).map((own) =>
+  const csvRows = csvRowsOf(shape);
+  const dates = dateOrderOf(csvRows, shape.layout.monthFirst === true);
+  const statements = byAccount(csvRows, shape).map((own) =>
     statementOf(withUnpostedRows(own, shape.columns, dates.order), shape, dates),
   );
   if (statements.length > 1) statements.forEach((statement, at) => (statement.part = at + 1));

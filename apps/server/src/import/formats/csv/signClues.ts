@@ -5,7 +5,7 @@ import { chainOf } from './balances';
 import type { Shape } from './columns';
 import { cellAt } from './headers';
 import { statedDirections } from './directions';
-import type { CsvRow } from './entries';
+import type { CsvRow } from './csvRows';
 
 const SAMPLE_ROWS = 1000;
 /** A refund may keep its purchase's word, so a row or two do not overrule a known layout. */
@@ -33,9 +33,9 @@ export function signCluesOf(
   shape: Shape,
 ): SignClues {
   const { columns, layout, isOrderAssumed } = shape;
-  const entries = all.slice(0, SAMPLE_ROWS);
+  const rows = all.slice(0, SAMPLE_ROWS);
   const texts = descriptions.slice(0, SAMPLE_ROWS);
-  const amounts = entries.map(({ cents }) => cents);
+  const amounts = rows.map(({ cents }) => cents);
   const signBy = (isMoneyIn: (text: string) => boolean): PurchaseSign | undefined =>
     vote(
       amounts,
@@ -43,8 +43,8 @@ export function signCluesOf(
     );
   const worded = texts.map(textDirection);
   const wording = vote(amounts, worded);
-  const chain = chainOf(entries);
-  const isHeld = entries.filter(({ balance = 0 }) => balance < 0).length * 2 <= entries.length;
+  const chain = chainOf(rows);
+  const isHeld = rows.filter(({ balance = 0 }) => balance < 0).length * 2 <= rows.length;
   const clues: SignClues = {
     byCardPayment: signBy(isCardPayment),
     byBarePayment: signBy(isBarePayment),
@@ -60,7 +60,7 @@ export function signCluesOf(
     // The columns gave the signs, so in doubt their count says nothing.
     return byLayout ? { ...clues, byLayout } : { ...clues, positiveCount: 0, negativeCount: 0 };
   }
-  const plain = statedDirections(entries, shape, true);
+  const plain = statedDirections(rows, shape, true);
   const isIndicated = plain.length >= ROWS_TO_DOUBT_A_LAYOUT && plain.every(Boolean);
   // Another bank's card may have a listed card's column names and the other sign.
   const isLookalike = (layout.type === 'credit' || !layout.bank) && readsAsCard(clues);
@@ -69,6 +69,6 @@ export function signCluesOf(
     ...clues,
     byIndicator: isIndicated ? vote(amounts, plain) : undefined,
     byLayout: isLookalike ? undefined : listed,
-    byType: vote(amounts, statedDirections(entries, shape)),
+    byType: vote(amounts, statedDirections(rows, shape)),
   };
 }

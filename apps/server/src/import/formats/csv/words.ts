@@ -4,7 +4,7 @@ import type { FileRow } from '../statement';
 import { PENDING_PREFIX } from '../wording';
 import type { Shape } from './columns';
 import { cellAt } from './headers';
-import type { CsvRow } from './entries';
+import type { CsvRow } from './csvRows';
 
 type Words = Pick<FileRow, 'description' | 'bankType' | 'providerCategory' | 'merchantCode'>;
 
@@ -18,24 +18,24 @@ function partiesOf({ cells }: CsvRow, { columns }: Shape): string[] {
 }
 
 /** A wallet names both sides of a payment. The one name that is in them all is the account holder's. */
-function holderIn(entries: readonly CsvRow[], shape: Shape): string | undefined {
+function holderIn(rows: readonly CsvRow[], shape: Shape): string | undefined {
   if (!shape.columns.party) return undefined;
-  const pairs = entries.map((entry) => partiesOf(entry, shape)).filter((names) => names.length > 1);
+  const pairs = rows.map((row) => partiesOf(row, shape)).filter((names) => names.length > 1);
   const [name, other] = pairs[0]?.filter((own) => pairs.every((names) => names.includes(own))) ?? [];
   return other === undefined ? name : undefined;
 }
 
 /** Reads what one account's rows say in words. `ownDigits` is that account's number. */
 export function wordReader(
-  entries: readonly CsvRow[],
+  rows: readonly CsvRow[],
   shape: Shape,
   ownDigits?: string,
-): (entry: CsvRow) => Words {
+): (row: CsvRow) => Words {
   const { columns } = shape;
   const texts = [...(columns.description ?? []), ...(columns.memo ?? [])];
-  const holder = holderIn(entries, shape);
-  return (entry) => {
-    const { cells, pending } = entry;
+  const holder = holderIn(rows, shape);
+  return (row) => {
+    const { cells, pending } = row;
     const [first = '', ...others] = texts.map((at) => cells[at] ?? '');
     const [prefix = '', kind] = KIND_PREFIX.exec(first) ?? [];
     const main = first.slice(prefix.length);
@@ -43,7 +43,7 @@ export function wordReader(
     const alias = cellAt(cells, columns.alias);
     if (alias && !(main && areAlike(stemsOf(main), stemsOf(alias)))) parts.push(alias);
     if (!parts.some(Boolean)) {
-      parts.push(...partiesOf(entry, shape).filter((name) => name !== holder), cellAt(cells, columns.note));
+      parts.push(...partiesOf(row, shape).filter((name) => name !== holder), cellAt(cells, columns.note));
     }
     const memo = others.at(-1)?.slice(0, 200) ?? '';
     const bankType = kind ?? labelFrom(cellAt(cells, columns.type));

@@ -45,12 +45,12 @@ export function rowsAt(item: SampleItem, moment: Moment): ProviderRow[] {
   const household = SAMPLE_BANKS[item.bankId];
   const simulated = item.simulated.slice(0, moment.simulations);
 
-  function rowOf({ key, account, holdCents, ...entry }: SampleRow, later: typeof simulated): ProviderRow {
+  function rowOf({ key, account, holdCents, ...sample }: SampleRow, later: typeof simulated): ProviderRow {
     const id = `${item.itemId}-${key}`;
-    const row = { ...entry, id, accountId: accountIdOf(item, account), currency: household.currency };
+    const row = { ...sample, id, accountId: accountIdOf(item, account), currency: household.currency };
     if (holdCents === undefined) return { ...row, pendingId: null };
-    const usualDay = addDays(entry.date, DAYS_PENDING);
-    const hurried = later.find(({ simulation, day }) => simulation === 'posting' && day >= entry.date);
+    const usualDay = addDays(sample.date, DAYS_PENDING);
+    const hurried = later.find(({ simulation, day }) => simulation === 'posting' && day >= sample.date);
     const postedDate = hurried && hurried.day < usualDay ? hurried.day : usualDay;
     const pendingId = `${id}-hold`;
     if (postedDate <= moment.day) return { ...row, postedDate, pendingId };
@@ -59,13 +59,13 @@ export function rowsAt(item: SampleItem, moment: Moment): ProviderRow[] {
 
   const rows: ProviderRow[] = [];
   for (let month = item.firstMonth; month <= monthOf(moment.day); month = addMonths(month, 1)) {
-    for (const entry of sampleRowsOf(household, month)) {
-      if (entry.date <= moment.day) rows.push(rowOf(entry, simulated));
+    for (const sample of sampleRowsOf(household, month)) {
+      if (sample.date <= moment.day) rows.push(rowOf(sample, simulated));
     }
   }
   simulated.forEach(({ simulation, day }, index) => {
     if (simulation !== 'activity') return;
-    rows.push(...newActivity(item, index, day).map((entry) => rowOf(entry, simulated.slice(index))));
+    rows.push(...newActivity(item, index, day).map((sample) => rowOf(sample, simulated.slice(index))));
   });
   return rows.sort((a, b) => a.date.localeCompare(b.date));
 }

@@ -20,15 +20,7 @@ import type { Simulation } from '@savings-rate/domain/linking/page';
 import { accountIdOf, balanceOf, rowsAt, type Moment, type SampleItem } from './history';
 
 const MONTHS_OF_HISTORY = 13;
-const PAGE_ROWS = 500;
 const SIGNATURE_HEADER = 'sample-signature';
-
-/** What the reader has seen and, between two pages, where it is going and how far it has come. */
-interface Cursor {
-  from?: Moment;
-  to?: Moment;
-  offset?: number;
-}
 
 /** Two invented banks that behave as an aggregator does. A handoff is a bank's id. */
 export class SampleProvider implements BankProvider {
@@ -69,23 +61,19 @@ export class SampleProvider implements BankProvider {
   async changes(connection: Connection, cursor: string | undefined): Promise<ChangePage> {
     const { userId, value: item } = await this.open(connection);
     const { today } = await this.situationOf(userId);
-    const { from, to: heading, offset = 0 } = JSON.parse(cursor ?? '{}') as Cursor;
+    const { from } = JSON.parse(cursor ?? '{}') as { from?: Moment };
     // Moving to a time zone in which it is still yesterday takes nothing back.
     const day = from && from.day > today ? from.day : today;
-    const to = heading ?? { day, simulations: item.simulated.length };
+    const to = { day, simulations: item.simulated.length };
 
     const goneIds = new Set(from && rowsAt(item, from).map(({ id }) => id));
     const added = rowsAt(item, to).filter(({ id }) => !goneIds.delete(id));
-    const end = offset + PAGE_ROWS;
-    const hasMore = end < added.length;
-    const next: Cursor = hasMore ? { from, to, offset: end } : { from: to };
-    const removedIds = offset === 0 ? [...goneIds] : [];
     return {
-      added: added.slice(offset, end),
+      added,
       modified: [],
-      removedIds,
-      cursor: JSON.stringify(next),
-      hasMore,
+      removedIds: [...goneIds],
+      cursor: JSON.stringify({ from: to }),
+      hasMore: false,
     };
   }
 

@@ -27,14 +27,14 @@ export interface CsvRow extends Amount {
 }
 
 /** A last row that has a date is a total only if it says so and adds up, since merchants are called Total too. */
-function endsWithTotal(entries: readonly CsvRow[], columns: Columns): boolean {
-  const last = entries.at(-1);
-  if (!last || entries.length <= 2 || !isTotalsLine(cellAt(last.cells, columns.description))) return false;
-  return sumOf(entries, ({ cents }) => cents) === 2 * last.cents;
+function endsWithTotal(rows: readonly CsvRow[], columns: Columns): boolean {
+  const last = rows.at(-1);
+  if (!last || rows.length <= 2 || !isTotalsLine(cellAt(last.cells, columns.description))) return false;
+  return sumOf(rows, ({ cents }) => cents) === 2 * last.cents;
 }
 
 /** The transactions of a table. Titles, totals and balances are passed over; any other odd line is refused. */
-export function entriesOf(shape: Shape): CsvRow[] {
+export function csvRowsOf(shape: Shape): CsvRow[] {
   const { body, columns, header } = shape;
   const money = moneyReader(shape);
   const headerLine = header?.map(headerWords).join();
@@ -44,7 +44,7 @@ export function entriesOf(shape: Shape): CsvRow[] {
   const isDated = ({ cells }: Line): boolean => dateOf(writtenDateIn(cells)) !== undefined;
   const lastDated = body.findLast(isDated)?.number ?? 0;
 
-  const entries: CsvRow[] = [];
+  const rows: CsvRow[] = [];
   let section = 0;
   let isUnderPending = false;
   let lastBalance: Cents | undefined;
@@ -52,9 +52,9 @@ export function entriesOf(shape: Shape): CsvRow[] {
     const line = written.number;
     if (!isDated(written)) {
       const words = written.cells.map(headerWords).join();
-      if (words === headerLine && entries.at(-1)?.section === section) section += 1;
+      if (words === headerLine && rows.at(-1)?.section === section) section += 1;
       if (/^(?:pending|posted) transactions,*$/.test(words)) isUnderPending = words.startsWith('pending');
-      const place = { isAtTop: entries.length === 0, isAtEnd: line > lastDated };
+      const place = { isAtTop: rows.length === 0, isAtEnd: line > lastDated };
       if (words === headerLine || isAside(written.cells, money.amountColumns, place)) continue;
     }
     const cells = mended(written, shape);
@@ -73,10 +73,10 @@ export function entriesOf(shape: Shape): CsvRow[] {
     const { cents = 0, amountAt = 0 } = amount ?? {};
     if (isPaidElsewhere(cells, columns, cents)) continue;
     const fee = money.feeOf(line, cells);
-    const isTitle = entries.length === 0 && cells.filter(Boolean).length === 1;
+    const isTitle = rows.length === 0 && cells.filter(Boolean).length === 1;
     // Beside two columns of money, a fee may have its row to itself.
     if (amount ?? (fee !== 0 && !columns.amount))
-      entries.push({
+      rows.push({
         line,
         cells,
         section,
@@ -91,5 +91,5 @@ export function entriesOf(shape: Shape): CsvRow[] {
       });
     else if (!(pending || isNotice || isTitle)) throw badAmount(line);
   }
-  return endsWithTotal(entries, columns) ? entries.slice(0, -1) : entries;
+  return endsWithTotal(rows, columns) ? rows.slice(0, -1) : rows;
 }
