@@ -1,5 +1,5 @@
 import type { Reading, Verdict } from '@savings-rate/domain/records/transaction';
-import { factFinder, isRepeated, type Facts, type Statements } from './facts/facts';
+import { factFinder, isPlainPurchase, isRepeated, type Facts, type Statements } from './facts/facts';
 import { isOddSum, says } from './facts/row';
 import { BY_HOUSEHOLD } from './rules/household';
 import { firstFitting, type Decision } from './rules/rule';
@@ -47,17 +47,18 @@ function readingOf(row: Facts): RuledReading {
   };
 }
 
-/** A returned payment takes the place of the one that it undoes, and follows that payee's lessons. */
-function readingOfReturn(row: Facts, original: RuledReading): RuledReading {
-  const guess: Verdict = { categoryId: original.guess.categoryId, reason: 'returned_payment' };
-  return { ...original, rule: 'returned', payee: row.payee, guess, twinId: row.twin?.bank.id };
-}
-
 /** Finds the household's facts, and returns what gives each of its rows a reading. */
 export function categorizer(statements: Statements): (row: WordedRow) => RuledReading {
   const factsOf = factFinder(statements);
   return (worded) => {
+    const { payee, payeeKey } = worded;
+    const { rule, categoryId, reason } = worded.wording;
+    if (isPlainPurchase(worded)) return { rule, payee, payeeKey, guess: { categoryId, reason } };
     const row = factsOf(worded);
-    return row.undoes ? readingOfReturn(row, readingOf(factsOf(row.undoes))) : readingOf(row);
+    if (!row.undoes) return readingOf(row);
+    // A returned payment takes the place of the one that it undoes, and follows that payee's lessons.
+    const original = readingOf(factsOf(row.undoes));
+    const guess: Verdict = { categoryId: original.guess.categoryId, reason: 'returned_payment' };
+    return { ...original, rule: 'returned', payee, guess, twinId: row.twin?.bank.id };
   };
 }

@@ -1,20 +1,17 @@
 import type { RateTable } from '@savings-rate/domain/common/exchange';
-import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Account } from '@savings-rate/domain/records/banking';
-
 import type { WordedRow } from '../rules/wording';
-import { kindOfAccount, type AccountKind } from './accountKinds';
+import { kindsOf, type AccountKind } from './accountKinds';
 import { otherEndFinder, type OtherEnd } from './otherEnd';
 import { findPairs, namesHolder } from './pairs';
 import {
   historyKeyOf,
   payeeHistories,
-  purchasesAmong,
   type PayeeHistory,
   type Purchase,
 } from './payeeHistory';
 import { findFunded, findReturns } from './repeats';
-import { accountOrderOf } from './row';
+import { says } from './row';
 
 /** All of one user's bank data. Nothing that the user chose takes part. */
 export interface Statements {
@@ -45,29 +42,26 @@ export interface Facts extends WordedRow {
 /** Whether this very sum went to its payee more than once. */
 export const isRepeated = ({ history, size }: Facts): boolean => (history?.timesSent.get(size) ?? 0) > 1;
 
-/** Finds the facts of the household once, and returns a way to look up each row's. */
-export function factFinder({ accounts, rows, settled, rates }: Statements): (row: WordedRow) => Facts {
-  const purchases = purchasesAmong(rows).concat(settled);
-  const byAccount = new Map<Account, WordedRow[]>();
-  for (const row of rows) addToGroup(byAccount, row.account, row);
-  const kindOf = (account: Account): AccountKind =>
-    kindOfAccount(account, byAccount.get(account) ?? [], purchases);
-  const ordered = accounts.toSorted((a, b) => accountOrderOf(a).localeCompare(accountOrderOf(b)));
-  const kinds = new Map(ordered.map((account) => [account, kindOf(account)]));
-  const holders = new Set(
-    rows.flatMap(({ wording, text }) => (wording.categoryId === 'pay' ? text.otherKeys : [])),
-  );
+/** No other row can change a sure purchase, unless it went through a wallet that shows it too. */
+export const isPlainPurchase = (row: WordedRow): boolean =>
+  row.wording.strength === 'proven' && !says(row, 'wallet', 'remitter');
 
-  const { sure, possible } = findPairs(rows, { kinds, holders }, rates);
+/** Finds the facts of the household once, and returns a way to look up each row's. */
+export function factFinder(statements: Statements): (row: WordedRow) => Facts {
+  const { rows, settled, rates } = statements;
+  const open = rows.filter((row) => !isPlainPurchase(row));
+  const kinds = kindsOf(statements);
+  const pay = open.filter(({ wording }) => wording.categoryId === 'pay');
+  const holders = new Set(pay.flatMap(({ text }) => text.otherKeys));
+  const { sure, possible } = findPairs(open, { kinds, holders }, rates);
   const funded = findFunded(rows, kinds);
   const returns = findReturns(rows, sure);
   const undone = new Set(returns.values());
-  const histories = payeeHistories(rows, purchases);
-  const otherEndOf = otherEndFinder(rows, settled, sure, kinds);
+  const histories = payeeHistories(rows, settled);
+  const otherEndOf = otherEndFinder(statements, sure, kinds);
 
   return (row) => {
     const twin = sure.get(row);
-
     return {
       kind: kinds.get(row.account),
       history: histories.get(historyKeyOf(row)),

@@ -1,19 +1,19 @@
-import { dayNumber, monthOf } from '@savings-rate/domain/common/calendar';
+import { addDays, dayNumber, monthOf, type Day } from '@savings-rate/domain/common/calendar';
 import { covers } from '@savings-rate/domain/common/coverage';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Reason } from '@savings-rate/domain/records/transaction';
 import type { WordedRow } from '../rules/wording';
 import { lazily } from '../text/words';
 import { hasDigits, type AccountKind, type AccountKinds } from './accountKinds';
-import { MOST_DAYS_APART, type Twins } from './pairSearch';
-import { isToAnotherCard } from './pairs';
-import type { Purchase } from './payeeHistory';
+import type { Statements } from './facts';
+import { isToAnotherCard, MOST_DAYS_APART, paysCard, type Twins } from './pairs';
+import { range } from './pool';
 import { isOddSum } from './row';
 
 /** A bill-pay service may mail a cheque, which reaches the card too late to pair. */
-const MOST_DAYS_BY_MAIL = 12;
-/** A payment is for a statement whose charges began no longer ago than this. */
-const MOST_DAYS_BILLED = 62;
+const DAYS_BY_MAIL = range(1, 12);
+/** A payment is for charges of the two months before it. */
+const DAYS_BILLED = range(-62, -1);
 
 /** Rows that may be bound for a linked account. A bank prints its digits in the first three only. */
 const WITH_DIGITS = new Set<Reason>(['unlinked_card', 'bank_transfer', 'loan_payment']);
@@ -32,45 +32,21 @@ export const isInTransit = ({ day }: WordedRow, { coverage }: Account): boolean 
 export const coversSomeOfMonth = ({ coverage }: Account, { bank }: WordedRow): boolean =>
   coverage.some(({ from, to }) => monthOf(from) <= monthOf(bank.date) && monthOf(bank.date) <= monthOf(to));
 
-/** Tells whether a card's own rows show a payment that has no twin. */
-function cardEvidence(
-  rows: readonly WordedRow[],
-  settled: readonly Purchase[],
-  twins: Twins,
-): Record<'arrivedLate' | 'wasBilled', (payment: WordedRow, card: Account) => boolean> {
-  const isPayment = ({ wording }: WordedRow): boolean => wording.reason === 'card_payment_received';
-  const strays = rows.filter((row) => isPayment(row) && !twins.has(row));
-  const arrived = new Set(strays.map(({ account, day, size }) => `${account.id} ${day} ${size}`));
-  const charged = lazily(() => {
-    const daily = new Map<string, number>();
-    for (const { accountId, date, amountCents } of [
-      ...settled,
-      ...rows.flatMap((row) => (isPayment(row) ? [] : row.bank)),
-    ]) {
-      const key = `${accountId} ${dayNumber(date)}`;
-      daily.set(key, (daily.get(key) ?? 0) + amountCents);
-    }
-    return daily;
-  });
-  const upTo = (length: number): number[] => Array.from({ length }, (_, index) => index + 1);
-  return {
-    arrivedLate: ({ day, size }, { id }) =>
-      upTo(MOST_DAYS_BY_MAIL).some((late) => arrived.has(`${id} ${day + late} ${size}`)),
-    // The charges of some run of recent days add up to it, to the cent.
-    wasBilled({ day, size }, { id }) {
-      let total = 0;
-      const totals = [
-        0,
-        ...upTo(MOST_DAYS_BILLED).map((age) => (total += charged().get(`${id} ${day - age}`) ?? 0)),
-      ];
-      return totals.some((start) => totals.includes(start + size));
-    },
+/** Tells whether the charges of some run of recent days add up to a payment, to the cent. */
+function billsOf(card: Account, { rows, settled }: Statements): (payment: WordedRow) => boolean {
+  const charges = [...settled, ...rows.filter((row) => !paysCard(row)).map(({ bank }) => bank)];
+  const daily = new Map<Day, number>();
+  for (const { accountId, date, amountCents } of charges)
+    if (accountId === card.id) daily.set(date, (daily.get(date) ?? 0) + amountCents);
+  return ({ bank, size }) => {
+    let total = 0;
+    const totals = DAYS_BILLED.map((days) => (total += daily.get(addDays(bank.date, days)) ?? 0));
+    return [0, ...totals].some((start) => totals.includes(start + size));
   };
 }
 
 export function otherEndFinder(
-  rows: readonly WordedRow[],
-  settled: readonly Purchase[],
+  statements: Statements,
   twins: Twins,
   kinds: AccountKinds,
 ): (row: WordedRow) => OtherEnd | undefined {
@@ -79,7 +55,11 @@ export function otherEndFinder(
     [...twins].flatMap(([row, twin]) => (row.payeeKey ? habitOf(row, twin.account) : [])),
   );
   const paired = new Set([...twins.keys()].map(({ account }) => account));
-  const { arrivedLate, wasBilled } = cardEvidence(rows, settled, twins);
+  const unpaired = statements.rows.filter((row) => paysCard(row) && !twins.has(row));
+  const arrivals = new Set(unpaired.map(({ account, day, size }) => `${account.id} ${day} ${size}`));
+  const arrivedLate = ({ day, size }: WordedRow, { id }: Account): boolean =>
+    DAYS_BY_MAIL.some((late) => arrivals.has(`${id} ${day + late} ${size}`));
+  const bills = new Map(statements.accounts.map((card) => [card, lazily(() => billsOf(card, statements))]));
 
   return (row) => {
     const { reason, strength } = row.wording;
@@ -96,7 +76,7 @@ export function otherEndFinder(
     const unseen = cards.filter((card) => isUncovered(card) && (usual.includes(card) || !paired.has(card)));
     const candidates: [OtherEnd['shownBy'], Account[]][] = [
       ['its rows', (isOddSum(row) ? cards : usual).filter((card) => arrivedLate(row, card))],
-      ['its rows', unseen.filter((card) => wasBilled(row, card))],
+      ['its rows', unseen.filter((card) => bills.get(card)?.()(row))],
       ['its digits', WITH_DIGITS.has(reason) ? others.filter((other) => hasDigits(other, digits)) : []],
       ['earlier pairs', usual],
       ['nothing better', unseen.filter((card) => coversSomeOfMonth(card, row))],

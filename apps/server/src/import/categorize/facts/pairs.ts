@@ -1,12 +1,11 @@
-import type { RateTable } from '@savings-rate/domain/common/exchange';
+import { convert, type RateTable } from '@savings-rate/domain/common/exchange';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { Reason } from '@savings-rate/domain/records/transaction';
-
 import { PURCHASE_REASONS } from '../rules/spending';
 import type { WordedRow } from '../rules/wording';
 import { hasDigits, isLoanKind, type AccountKinds } from './accountKinds';
-import { pairSearch, type Fits, type Twins } from './pairSearch';
-import { inFixedOrder, isAtShop, isOddSum, namesTrade, says } from './row';
+import { poolOf, range, type Fits } from './pool';
+import { isOddSum, namesTrade, postedInOrder, says } from './row';
 
 const MOVING = new Set<Reason>([
   'bank_transfer',
@@ -21,10 +20,15 @@ const MOVING = new Set<Reason>([
   'wallet',
 ]);
 
+export const MOST_DAYS_APART = 5;
+const EXCHANGE_TOLERANCE = 0.04;
 /** What a wallet keeps of an instant cash-out. */
 const LARGEST_WALLET_FEE = 0.02;
 
-export interface PairFacts {
+/** Each side of a pair, by the other. */
+export type Twins = Map<WordedRow, WordedRow>;
+
+interface PairFacts {
   kinds: AccountKinds;
   /** The words of the holders' names, which banks print on direct deposits. */
   holders: ReadonlySet<string>;
@@ -39,16 +43,16 @@ export const isPersonal = ({ wording }: WordedRow): boolean =>
   wording.reason === 'to_person' || wording.reason === 'from_person';
 const isMoving = ({ wording }: WordedRow): boolean => MOVING.has(wording.reason);
 const movesWallet = ({ wording }: WordedRow): boolean => wording.reason === 'wallet';
-const paysCard = ({ wording }: WordedRow): boolean => wording.reason === 'card_payment_received';
+export const paysCard = ({ wording }: WordedRow): boolean => wording.reason === 'card_payment_received';
 
 /** A shop that is paid like a bill may have a card of its own. */
 const isStoreBill = (row: WordedRow): boolean =>
-  row.wording.categoryId === 'shopping' && row.account.type !== 'credit' && says(row, 'payment', 'card');
+  row.wording.categoryId === 'shopping' && says(row, 'payment', 'card');
 
 /** Says so little that a transfer on the other side explains it: a bare "Deposit", a bill paid to an unknown name. */
 function isVague(row: WordedRow): boolean {
   const { reason, strength } = row.wording;
-  if (isAtShop(row)) return false;
+  if (strength === 'proven') return false;
   if (isStoreBill(row) || says(row, 'overpaid')) return true;
   if (reason === 'cash') return row.account.type === 'credit' || strength === 'guessed';
   return (
@@ -137,18 +141,40 @@ function couldBeOneMove(sent: WordedRow, received: WordedRow): boolean {
   return sent.wording.strength === 'guessed' && isPersonal(sent) === isPersonal(received);
 }
 
+/** Pairs rows in different accounts, nearest date first. `fee` is the share by which their sums may differ. */
+const pairSearch =
+  (twins: Twins, rates: RateTable) =>
+  (from: readonly WordedRow[], to: readonly WordedRow[], fits: Fits, fee = 0): void => {
+    const arrivals = to.filter((row) => !row.isOut && !twins.has(row));
+    const isPair: Fits = (sent, received) => {
+      const { currency, date } = sent.bank;
+      const size = convert(sent.size, currency, received.bank.currency, date, rates) ?? 0;
+      const slack = size * (currency === received.bank.currency ? fee : EXCHANGE_TOLERANCE);
+      const isFree = received.account !== sent.account && !twins.has(received);
+      return isFree && Math.abs(received.size - size) <= slack && fits(sent, received);
+    };
+    // An equal sum beats one that is only near, which is looked for among all of a day's arrivals.
+    const canDiffer = fee > 0 || new Set([...from, ...to].map(({ bank }) => bank.currency)).size > 1;
+    const pools = canDiffer ? [poolOf(arrivals), poolOf(arrivals, () => 0)] : [poolOf(arrivals)];
+    for (const days of range(0, MOST_DAYS_APART))
+      for (const take of pools)
+        for (const sent of from) {
+          const received = sent.isOut && !twins.has(sent) && take(sent, [days, -days], isPair);
+          if (received) twins.set(sent, received).set(received, sent);
+        }
+  };
+
 /** Finds the sure pairs, surer kinds first, and then among the rest those worth a question. */
 export function findPairs(
-  rows: readonly WordedRow[],
+  all: readonly WordedRow[],
   facts: PairFacts,
   rates: RateTable,
 ): Record<'sure' | 'possible', Twins> {
-  const sorted = (fits: (row: WordedRow) => boolean): WordedRow[] =>
-    rows
-      .filter((row) => fits(row) && !row.bank.pending && row.bank.currency === row.account.currency)
-      .sort(inFixedOrder);
-  const [moving, vague] = [sorted(isMoving), sorted(isVague)];
-  const [inWallets, withWallets] = [sorted(movesWallet), sorted((row) => says(row, 'wallet', 'remitter'))];
+  const rows = postedInOrder(all, ({ bank, account }) => bank.currency === account.currency);
+  const [moving, vague, inWallets] = [rows.filter(isMoving), rows.filter(isVague), rows.filter(movesWallet)];
+  const withWallets = rows.filter((row) => says(row, 'wallet', 'remitter'));
+  // Of two rows as near to a card's payment, the one that says it pays a card has it.
+  const cardsFirst = [...rows.filter(({ wording }) => wording.reason === 'unlinked_card'), ...moving];
   const isPossible: Fits = (sent, received) => canPair(sent, received, facts);
   // An amount that is only near proves little, so across currencies neither row may name a stranger.
   const isPlain: Fits = (sent, received) =>
@@ -158,19 +184,13 @@ export function findPairs(
   const search = pairSearch(sure, rates);
   search(withWallets, inWallets, () => true);
   search(inWallets, withWallets, () => true, LARGEST_WALLET_FEE);
-  // Of two rows as near to a card's payment, the one that says it pays a card has it.
-  const paysFirst = ({ wording }: WordedRow): number => Number(wording.reason === 'unlinked_card');
-  search(
-    moving.toSorted((a, b) => paysFirst(b) - paysFirst(a)),
-    moving,
-    isPossible,
-  );
+  search(cardsFirst, moving, isPossible);
   search(moving, vague, isPlain);
-  search(vague, moving, isPlain);
-  search(vague, vague, isPlain);
+  search(vague, [...moving, ...vague], isPlain);
 
-  const received = sorted((row) => !sure.has(row) && (isMoving(row) || row.wording.strength === 'guessed'));
-  const sent = sorted((row) => !isAtShop(row) && !sure.has(row) && row.wording.categoryId !== 'transfer');
+  const rest = rows.filter((row) => !sure.has(row));
+  const sent = rest.filter(({ wording }) => wording.categoryId !== 'transfer');
+  const received = rest.filter((row) => isMoving(row) || row.wording.strength === 'guessed');
   pairSearch(possible, rates)(sent, received, couldBeOneMove);
   return { sure, possible };
 }

@@ -21,15 +21,6 @@ export type Purchase = Pick<
   'accountId' | 'date' | 'amountCents' | 'description' | 'payeeKey' | 'guess'
 >;
 
-export function purchasesAmong(rows: readonly WordedRow[]): Purchase[] {
-  return rows.flatMap(({ bank: { accountId, date, amountCents, description }, isOut, payeeKey, wording }) => {
-    const guess = { doubt: wording.strength === 'guessed' ? ('always' as const) : undefined, ...wording };
-    return isOut && PURCHASE_REASONS.has(wording.reason)
-      ? { accountId, date, amountCents, description, payeeKey, guess }
-      : [];
-  });
-}
-
 /** What all of one payee's rows show together. */
 export interface PayeeHistory {
   readonly paysWages: boolean;
@@ -57,7 +48,7 @@ function isRegular(deposits: readonly WordedRow[]): boolean {
 const larger = (a: Purchase | undefined, b: Purchase): Purchase =>
   a && (a.amountCents - b.amountCents || a.description.localeCompare(b.description)) > 0 ? a : b;
 
-function historyOf(rows: readonly WordedRow[], purchases: readonly Purchase[]): PayeeHistory {
+function historyOf(rows: readonly WordedRow[], purchases: readonly Purchase[] = []): PayeeHistory {
   const arrivals = rows.filter(({ isOut }) => !isOut);
   const timesSent = new Map<number, number>();
   for (const { size, isOut } of rows) if (isOut) timesSent.set(size, (timesSent.get(size) ?? 0) + 1);
@@ -81,11 +72,18 @@ export const historyKeyOf = ({ payeeKey, bank, wording }: WordedRow): string =>
 /** By `historyKeyOf`. */
 export function payeeHistories(
   rows: readonly WordedRow[],
-  purchases: readonly Purchase[],
+  settled: readonly Purchase[],
 ): Map<string, PayeeHistory> {
   const byPayee = new Map<string, WordedRow[]>();
-  for (const row of rows) if (row.wording.strength !== 'proven') addToGroup(byPayee, historyKeyOf(row), row);
-  const bought = new Map([...byPayee.keys()].map((key) => [key, [] as Purchase[]]));
-  for (const purchase of purchases) bought.get(purchase.payeeKey ?? '')?.push(purchase);
-  return new Map([...byPayee].map(([key, own]) => [key, historyOf(own, bought.get(key) ?? [])]));
+  const bought = new Map<string | undefined, Purchase[]>();
+  for (const { isOut, payeeKey } of rows) if (!isOut && payeeKey) bought.set(payeeKey, []);
+  for (const purchase of settled) bought.get(purchase.payeeKey)?.push(purchase);
+  for (const row of rows) {
+    const { strength, categoryId, reason } = row.wording;
+    const doubt = strength === 'guessed' ? 'always' : undefined;
+    if (strength !== 'proven') addToGroup(byPayee, historyKeyOf(row), row);
+    if (row.isOut && PURCHASE_REASONS.has(reason))
+      bought.get(row.payeeKey)?.push({ ...row.bank, guess: { categoryId, reason, doubt } });
+  }
+  return new Map([...byPayee].map(([key, own]) => [key, historyOf(own, bought.get(key))]));
 }

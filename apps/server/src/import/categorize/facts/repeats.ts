@@ -1,71 +1,49 @@
-import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { WordedRow } from '../rules/wording';
 import type { AccountKinds } from './accountKinds';
-import { MOST_DAYS_APART, type Twins } from './pairSearch';
-import { inFixedOrder, isAtShop, says } from './row';
+import { MOST_DAYS_APART, type Twins } from './pairs';
+import { poolOf, range, type Fits } from './pool';
+import { isAtShop, postedInOrder, says } from './row';
 
 /* Rows that repeat the sum of an earlier one, though the two are no transfer pair. */
 
 /** An e-Transfer that nobody accepts comes back after thirty days. */
 export const MOST_DAYS_TO_RETURN = 35;
-const MOST_DAYS_TO_RETURN_UNSAID = 7;
-const MOST_CANDIDATES = 24;
+const RETURN_DAYS = range(-MOST_DAYS_TO_RETURN, 0).reverse();
+const UNSAID_RETURN_DAYS = range(-7, 0).reverse();
+const FUNDING_DAYS = range(-MOST_DAYS_APART, 0);
 
-/** Gives each follower the latest earlier row of its size that `choose` picks, and each such row once. */
-function matchEarlier(
-  rows: readonly WordedRow[],
-  isFollower: (row: WordedRow) => boolean,
-  choose: (follower: WordedRow, earlier: WordedRow[]) => WordedRow | undefined,
-): Map<WordedRow, WordedRow> {
-  const sizes = new Set(rows.filter(isFollower).map(({ size }) => size));
-  const involved = rows
-    .filter((row) => sizes.has(row.size) && !row.bank.pending)
-    .sort((a, b) => a.day - b.day || Number(isFollower(a)) - Number(isFollower(b)) || inFixedOrder(a, b));
-  const matches = new Map<WordedRow, WordedRow>();
-  const bySize = new Map<number, WordedRow[]>();
-  for (const row of involved) {
-    const earlier = bySize.get(row.size) ?? [];
-    const match = isFollower(row) ? choose(row, earlier.slice(-MOST_CANDIDATES)) : undefined;
-    if (match) matches.set(row, earlier.splice(earlier.lastIndexOf(match), 1)[0] as WordedRow);
-    else addToGroup(bySize, row.size, row);
-  }
-  return matches;
-}
+type Earlier = Map<WordedRow, WordedRow | undefined>;
 
 const saysUndone = ({ wording }: WordedRow): boolean => wording.reason === 'returned_payment';
-
-function findOriginal(row: WordedRow, earlier: WordedRow[]): WordedRow | undefined {
-  const mostDays = saysUndone(row) ? MOST_DAYS_TO_RETURN : MOST_DAYS_TO_RETURN_UNSAID;
-  const recent = earlier.filter(
-    (other) => other.account === row.account && other.isOut !== row.isOut && row.day - other.day <= mostDays,
-  );
-  if (!saysUndone(row)) return recent.findLast(({ payeeKey }) => payeeKey === row.payeeKey);
-  const named = recent.findLast(({ text }) => text.nameKeys.some((key) => row.text.nameKeys.includes(key)));
-  const isAlike = (other: WordedRow): boolean =>
-    !row.text.isKnownName && !isAtShop(other) && says(other, 'peer') === says(row, 'peer');
-  return named ?? recent.findLast(isAlike);
-}
+const hasSamePayee: Fits = (row, other) => row.payeeKey === other.payeeKey;
+const sharesWord: Fits = (row, other) => row.text.nameKeys.some((key) => other.text.nameKeys.includes(key));
+const isAlike: Fits = (row, other) =>
+  !row.text.isKnownName && !isAtShop(other) && says(other, 'peer') === says(row, 'peer');
 
 /** The payment that each returned one undoes. A firm's debit may come back whole with no word to say so. */
-export function findReturns(rows: readonly WordedRow[], twins: Twins): Map<WordedRow, WordedRow> {
+export function findReturns(rows: readonly WordedRow[], twins: Twins): Earlier {
   const isUnsaid = (row: WordedRow): boolean =>
     !row.isOut &&
     (row.wording.strength === 'guessed' || says(row, 'loan', 'mortgage')) &&
     row.payeeKey !== undefined &&
     !says(row, 'peer', 'wallet') &&
     !twins.has(row);
-  return matchEarlier(rows, (row) => saysUndone(row) || isUnsaid(row), findOriginal);
+  const returns = postedInOrder(rows, (row) => saysUndone(row) || isUnsaid(row));
+  const sizes = new Set(returns.map(({ size }) => size));
+  const take = poolOf(postedInOrder(rows, (row) => sizes.has(row.size) && !saysUndone(row)));
+  const find = (row: WordedRow, days: number[], fits: Fits): WordedRow | undefined =>
+    take(row, days, (_, other) => other.account === row.account && other.isOut !== row.isOut && fits(row, other));
+  const originalOf = (row: WordedRow): WordedRow | undefined =>
+    saysUndone(row)
+      ? (find(row, RETURN_DAYS, sharesWord) ?? find(row, RETURN_DAYS, isAlike))
+      : find(row, UNSAID_RETURN_DAYS, hasSamePayee);
+  return new Map(returns.map((row) => [row, originalOf(row)]));
 }
 
 /** The wallet's own row for each bank or card row that only funded it, or passed its refund on. */
-export function findFunded(rows: readonly WordedRow[], kinds: AccountKinds): Map<WordedRow, WordedRow> {
+export function findFunded(rows: readonly WordedRow[], kinds: AccountKinds): Earlier {
   const isInWallet = ({ account }: WordedRow): boolean => kinds.get(account) === 'wallet';
-  const involved = rows.filter((row) => isInWallet(row) || says(row, 'wallet'));
-  const isSame = (row: WordedRow, other: WordedRow): boolean =>
-    isInWallet(other) && other.isOut === row.isOut && row.day - other.day <= MOST_DAYS_APART;
-  return matchEarlier(
-    involved,
-    (row) => !isInWallet(row),
-    (row, earlier) => earlier.find((other) => isSame(row, other)),
-  );
+  const take = poolOf(postedInOrder(rows, isInWallet), ({ bank }) => bank.amountCents);
+  const funding = postedInOrder(rows, (row) => says(row, 'wallet') && !isInWallet(row));
+  return new Map(funding.map((row) => [row, take(row, FUNDING_DAYS, () => true)]));
 }

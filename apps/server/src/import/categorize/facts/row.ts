@@ -34,21 +34,13 @@ export function rowFactsOf(bank: AccountRow, account: Account): RowFacts {
   const typeCue = cueOfBankType(prefix?.[1] ?? bank.bankType ?? '');
   const isOutranked = LOOSE_TYPES.has(typeCue) && (namesTrade({ text }) || text.cues.includes('purchase'));
   const cues = !typeCue || isOutranked ? text.cues : [...text.cues, typeCue];
-  const { date, amountCents } = bank;
-  return {
-    bank,
-    account,
-    text,
-    cues,
-    day: dayNumber(date),
-    isOut: amountCents >= 0,
-    size: Math.abs(amountCents),
-  };
+  const size = Math.abs(bank.amountCents);
+  return { bank, account, text, cues, day: dayNumber(bank.date), isOut: bank.amountCents >= 0, size };
 }
 
 /** Whether the row gives any of these cues. */
 export function says(row: RowFacts, ...cues: Cue[]): boolean {
-  return row.cues.some((cue) => cues.includes(cue));
+  return row.cues.length > 0 && cues.some((cue) => row.cues.includes(cue));
 }
 
 /** Whether the text names a merchant or a trade beyond doubt. */
@@ -69,17 +61,18 @@ export const isRoundSum = ({ size }: RowFacts): boolean => size % ROUND_CENTS ==
 /** Bills and pay come to the cent, and two such sums are seldom equal by chance. */
 export const isOddSum = ({ size }: RowFacts): boolean => size % 100 !== 0;
 
-const compareText = (a = '', b = ''): number => Number(a > b) - Number(a < b);
+const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
-/** Oldest first, in an order that only the rows' contents decide; ids part identical rows. */
-export function inFixedOrder(a: RowFacts, b: RowFacts): number {
-  return (
+export const compareAccounts = (a: Account, b: Account): number =>
+  compareText(`${a.type} ${a.mask} ${a.name}`, `${b.type} ${b.mask} ${b.name}`);
+
+/** The posted rows that fit, oldest first, in an order that only their contents decide; ids part identical rows. */
+export function postedInOrder<Row extends RowFacts>(rows: readonly Row[], fits: (row: Row) => boolean): Row[] {
+  const compare = (a: Row, b: Row): number =>
     a.day - b.day ||
     a.bank.amountCents - b.bank.amountCents ||
     compareText(a.bank.description, b.bank.description) ||
-    compareText(accountOrderOf(a.account), accountOrderOf(b.account)) ||
-    compareText(a.bank.id, b.bank.id)
-  );
+    compareAccounts(a.account, b.account) ||
+    compareText(a.bank.id, b.bank.id);
+  return rows.filter((row) => !row.bank.pending && fits(row)).sort(compare);
 }
-
-export const accountOrderOf = ({ type, mask, name }: Account): string => `${type} ${mask} ${name}`;
