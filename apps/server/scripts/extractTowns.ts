@@ -2,7 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { TOWN_LENGTH } from '../src/import/categorize/text/place';
-import { wordsOf } from '../src/import/categorize/text/words';
+import { keyOf, wordsOf } from '../src/import/categorize/text/words';
 
 interface Town {
   name: string;
@@ -40,7 +40,7 @@ for (const { name, country, admin1 } of JSON.parse(readFileSync(source, 'utf8'))
   if (spelled.includes(' '))
     spellings.push(spelled.slice(0, TOWN_LENGTH - 2), spelled.split(' ', 2).join(' '));
   for (const spelling of spellings)
-    towns.set(region, (towns.get(region) ?? new Set()).add(spelling.slice(0, TOWN_LENGTH).trim()));
+    towns.set(region, (towns.get(region) ?? new Set()).add(keyOf(spelling.slice(0, TOWN_LENGTH))));
 }
 const lines = [...towns.keys()].sort().map((region) => {
   return `  "${region}": ${JSON.stringify([...(towns.get(region) ?? [])].sort())}`;

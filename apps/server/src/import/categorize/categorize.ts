@@ -6,15 +6,17 @@ import { firstFitting, type Decision } from './rules/rule';
 import { PURCHASE_REASONS } from './rules/spending';
 import type { WordedRow } from './rules/wording';
 import { lexicon } from './text/lexicon';
+import { townsByRegion } from './text/place';
 
 /** A reading, with the name of the rule that decided it. */
 export interface RuledReading extends Reading {
   rule: string;
 }
 
-/** Builds the phrase index now, for a caller that would otherwise wait idle before it has rows. */
+/** Indexes the knowledge files now, so that the first import need not. */
 export function prepareCategorizer(): void {
   lexicon();
+  townsByRegion();
 }
 
 /** A debit that only names someone is most likely spending, unless something hints that it is still the user's. */

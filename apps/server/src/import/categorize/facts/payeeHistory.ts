@@ -3,7 +3,7 @@ import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { PURCHASE_REASONS } from '../rules/spending';
 import type { WordedRow } from '../rules/wording';
 import { lazily } from '../text/words';
-import { isAtShop } from './row';
+import { compareText, isAtShop } from './row';
 
 /** Days between deposits that are weekly, every two weeks or twice a month, and monthly. */
 const PAY_GAPS = [
@@ -46,7 +46,7 @@ function isRegular(deposits: readonly WordedRow[]): boolean {
 }
 
 const larger = (a: Purchase | undefined, b: Purchase): Purchase =>
-  a && (a.amountCents - b.amountCents || a.description.localeCompare(b.description)) > 0 ? a : b;
+  a && (a.amountCents - b.amountCents || compareText(a.description, b.description)) > 0 ? a : b;
 
 function historyOf(rows: readonly WordedRow[], purchases: readonly Purchase[] = []): PayeeHistory {
   const arrivals = rows.filter(({ isOut }) => !isOut);

@@ -61,7 +61,7 @@ export const isRoundSum = ({ size }: RowFacts): boolean => size % ROUND_CENTS ==
 /** Bills and pay come to the cent, and two such sums are seldom equal by chance. */
 export const isOddSum = ({ size }: RowFacts): boolean => size % 100 !== 0;
 
-const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
+export const compareText = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
 export const compareAccounts = (a: Account, b: Account): number =>
   compareText(`${a.type} ${a.mask} ${a.name}`, `${b.type} ${b.mask} ${b.name}`);

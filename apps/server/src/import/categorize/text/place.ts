@@ -1,51 +1,46 @@
 import grammar from '../knowledge/grammar.json';
 import places from '../knowledge/places.json';
 import towns from '../knowledge/towns.generated.json';
-
 import type { Piece } from './pieces';
-import { keysOf, lazily, wordsOf, type Word } from './words';
+import { keyOf, keysOf, lazily, type Word } from './words';
 
-const REGIONS = keysOf(places.regions);
-const WORDLIKE_REGIONS = keysOf(places.wordlikeRegions);
-const LINKS = keysOf(grammar.links);
-const TRAILERS = keysOf(places.trailers);
 /** Card networks cut a town's name here. */
 export const TOWN_LENGTH = 13;
+/** A state or province after which come only codes and words such as "USA". */
+const LAST_REGION = new RegExp(
+  `[ -/](${places.regions.join('|')})(?:[ -/:]+(?:${places.trailers.join('|')}|(?=\\w*(?:\\d|XXX))\\w+))*[ -/]*$`,
+  'i',
+);
+const WORDLIKE_REGIONS = keysOf(places.wordlikeRegions);
+const LINKS = keysOf(grammar.links);
 
-const TOWNS = new Map(Object.entries(towns).map(([region, list]) => [region, lazily(() => new Set(list))]));
+export const townsByRegion = lazily(
+  () => new Map(Object.entries(towns).map(([region, list]) => [region, new Set(list)])),
+);
 
-/** The index of the state or province that ends a description, or -1. */
-function findRegion(words: readonly Word[]): number {
-  const at = words.findLastIndex(({ key, isCode }) => !isCode && !TRAILERS.has(key));
-  return at > 0 && REGIONS.has(words[at]?.key ?? '') && !LINKS.has(words[at - 1]?.key ?? '') ? at : -1;
-}
-
-/** Puts one code and region for a known town and its store's number, so that a shop reads alike everywhere. */
-export function withAnyTown(description: string): string {
-  const words = wordsOf(description);
-  const at = findRegion(words);
-  const known = TOWNS.get(words[at]?.key ?? '')?.();
-  let start: number | undefined;
-  let town = '';
-  for (let from = at - 1; from > 0; from -= 1) {
-    town = `${words[from]?.key} ${town}`;
-    if (town.trimEnd().lastIndexOf(' ') >= TOWN_LENGTH) break;
-    if (known?.has(town.slice(0, TOWN_LENGTH).trimEnd())) start = words[from]?.start;
-  }
-  return start === undefined
-    ? description
-    : `${description.slice(0, start).replace(/ ?([#*] ?0000)? *$/, '')} 0 CA`;
+/** What comes before a known town and the store's number, so that a shop reads alike everywhere. */
+export function beforeKnownTown(description: string): string | undefined {
+  const region = LAST_REGION.exec(description);
+  if (!region) return undefined;
+  const known = townsByRegion().get(keyOf(region[1] ?? ''));
+  const text = description.slice(0, region.index).trimEnd();
+  // The longest name wins, among those whose last word starts before the cut.
+  const earliest = text.lastIndexOf(' ') + 1 - TOWN_LENGTH;
+  for (let at = text.indexOf(' ', earliest); at > 0; at = text.indexOf(' ', at + 1))
+    if (known?.has(keyOf(text.slice(at, at + 1 + TOWN_LENGTH))))
+      return text.slice(0, at).trimEnd().replace(/ ?[ #*]0000$/, '');
+  return undefined;
 }
 
 /** Where the region begins, and whether a code stands for the town, as an online shop's telephone does. */
-export function findPlace(
+export function findRegion(
   description: string,
   words: readonly Word[],
 ): { at: number; hasTown: boolean } | undefined {
-  const at = findRegion(words);
-  if (at < 0) return undefined;
-  const region = words[at] as Word;
-  const before = words[at - 1] as Word;
+  const index = LAST_REGION.exec(description)?.index ?? Infinity;
+  const at = words.findIndex(({ start }) => start > index);
+  const [before, region] = [words[at - 1], words[at]];
+  if (!before || !region || LINKS.has(before.key)) return undefined;
   const isAddress =
     before.isCode || before.gap === '.' || region.gap.startsWith('.') || words.at(-2)?.key === 'CARD';
   const isWord =

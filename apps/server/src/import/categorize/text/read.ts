@@ -5,7 +5,7 @@ import { inCommonLayout } from './layouts';
 import type { Cue } from './lexicon';
 import { findNameStart, nameIn, readable } from './name';
 import { hasCue, piecesOf, type Piece } from './pieces';
-import { findPlace, withAnyTown, withoutTown } from './place';
+import { beforeKnownTown, findRegion, withoutTown } from './place';
 import { findTrade, STRENGTH, tradeOfShape, type Trade } from './trade';
 import { keyOf, keysOf, wordsOf } from './words';
 
@@ -111,21 +111,21 @@ interface Parts {
 }
 
 /** A description's pieces, with the account's holder set apart and without its town. */
-function partsOf(description: string): Parts {
+function partsOf(description: string, hadTown: boolean): Parts {
   const words = wordsOf(description);
-  let place = findPlace(description, words);
-  let all = piecesOf(description, words.slice(0, place?.at));
+  let region = hadTown ? { at: words.length, hasTown: true } : findRegion(description, words);
+  let all = piecesOf(description, words.slice(0, region?.at));
   // People have names like towns'.
-  if (place && anyHas(all, 'peer', 'holder')) [all, place] = [piecesOf(description, words), undefined];
+  if (region && anyHas(all, 'peer', 'holder')) [all, region] = [piecesOf(description, words), undefined];
   const holder = all.splice(all.findIndex((piece) => hasCue(piece, 'holder')) + 1 || all.length);
   const start = findNameStart(all);
-  const pieces = place?.hasTown || anyHas(all, 'peer') ? all : withoutTown(all, start, place !== undefined);
+  const pieces = region?.hasTown || anyHas(all, 'peer') ? all : withoutTown(all, start, !!region);
   // Two letters alone are as likely part of a name.
-  return { pieces, start, holder, hasPlace: place !== undefined && (place.hasTown || pieces !== all) };
+  return { pieces, start, holder, hasPlace: !!region && (region.hasTown || pieces !== all) };
 }
 
-function parse(description: string): Text {
-  const { pieces, start, holder, hasPlace } = partsOf(description);
+function parse(description: string, hadTown: boolean): Text {
+  const { pieces, start, holder, hasPlace } = partsOf(description, hadTown);
   const lead = pieces.slice(0, start);
   const isPeer = anyHas(lead, 'peer');
   const isAtShop = hasPlace || anyHas(lead, 'purchase');
@@ -211,16 +211,13 @@ function parse(description: string): Text {
   };
 }
 
-const byDescription = new LRUCache<string, Text>({ max: CACHED_TEXTS });
-const byLayout = new LRUCache<string, Text>({ max: CACHED_TEXTS });
+const texts = new LRUCache<string, Text>({ max: CACHED_TEXTS });
 
 function readOnce(description: string): Text {
-  let text = byDescription.get(description);
-  if (text) return text;
-  const laidOut = withAnyTown(inCommonLayout(description));
-  text = byLayout.get(laidOut);
-  if (!text) byLayout.set(laidOut, (text = parse(laidOut)));
-  byDescription.set(description, text);
+  const shop = beforeKnownTown(description);
+  const key = shop ? `shop ${shop}` : `text ${description}`;
+  let text = texts.get(key);
+  if (!text) texts.set(key, (text = parse(inCommonLayout(shop || description), !!shop)));
   return text;
 }
 
