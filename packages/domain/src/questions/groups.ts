@@ -9,8 +9,10 @@ import type { ContextId } from '../records/fields';
 import type { Transaction } from '../records/transaction';
 import { lessonKeyOf } from '../transactions/lessons';
 
-/** The share of a month's income from which a guess is worth a question. */
-const WORTH_ASKING = { always: 0.01, if_large: 0.05 };
+/** A guess is worth a question once it could move a month's rate by a point. */
+const POINT = 0.01;
+/** One that is most likely spending is, only from this share of a usual month's income. */
+const LARGE_SHARE = 0.05;
 const USUAL_MONTHS = 12;
 
 /** Guessed lines that one answer settles. */
@@ -41,8 +43,7 @@ interface MonthGroup {
   largest: CountedLine;
   lines: CountedLine[];
   totalCents: Cents;
-  /** The month's income up to which it is worth a question. */
-  incomeLimit: Cents;
+  isLikelySpent: boolean;
 }
 
 const monthGroups = monthly((rows, basis) => {
@@ -52,11 +53,11 @@ const monthGroups = monthly((rows, basis) => {
     if (!line) continue;
     const key = groupKeyOf(row);
     let group = groups.get(key);
-    if (!group) groups.set(key, (group = { largest: line, lines: [], totalCents: 0, incomeLimit: 0 }));
+    if (!group) groups.set(key, (group = { largest: line, lines: [], totalCents: 0, isLikelySpent: true }));
     if (sizeOf(line) > sizeOf(group.largest)) group.largest = line;
     group.lines.push(line);
     group.totalCents += sizeOf(line);
-    group.incomeLimit += sizeOf(line) / WORTH_ASKING[row.doubt ?? 'always'];
+    group.isLikelySpent &&= row.doubt === 'if_large';
   }
   return groups;
 });
@@ -70,6 +71,12 @@ function usualIncomeAt(ledger: Ledger, last: Month, context: ContextId | undefin
   return medianOf(incomes.filter((cents) => cents > 0));
 }
 
+/** An answer about what a person sent has also told that they are not the user, so what they get is spent. */
+function isToSomeoneElse(ledger: Ledger, { reason, payeeKey, twinId }: Transaction): boolean {
+  const lesson = reason === 'to_person' && !twinId ? ledger.get('lesson', `in ${payeeKey}`) : undefined;
+  return lesson !== undefined && lesson.categoryId !== 'transfer';
+}
+
 /** The guessed lines of some months, which come oldest first, by `groupKeyOf`. */
 export function groupsIn(ledger: Ledger, months: readonly Month[], context?: ContextId): Map<string, Group> {
   const usualIncome = usualIncomeAt(ledger, months[months.length - 1] ?? '', context);
@@ -78,13 +85,14 @@ export function groupsIn(ledger: Ledger, months: readonly Month[], context?: Con
     // A lean month's rate moves more easily, but one whose pay is still to come must not ask about cents.
     const { incomeCents } = monthTotals(ledger, month, context);
     const income = Math.min(Math.max(incomeCents, usualIncome / 2), usualIncome);
-    for (const [key, { largest, lines, totalCents, incomeLimit }] of monthGroups(ledger, month, context)) {
+    for (const [key, { largest, lines, totalCents, isLikelySpent }] of monthGroups(ledger, month, context)) {
       let group = groups.get(key);
       if (!group) groups.set(key, (group = { largest, lines: [], totalCents: 0, isWorthAsking: false }));
       if (sizeOf(largest) > sizeOf(group.largest)) group.largest = largest;
       group.lines.push(lines);
       group.totalCents += totalCents;
-      group.isWorthAsking ||= totalCents > 0 && incomeLimit >= income;
+      const leastCents = Math.max(isLikelySpent ? usualIncome * LARGE_SHARE : income * POINT, 1);
+      group.isWorthAsking ||= totalCents >= leastCents && !isToSomeoneElse(ledger, largest.transaction);
     }
   }
   return groups;

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import type { Transaction } from '../records/transaction';
-import { aLedger, applyEdit, aTransaction } from '../testing/builders';
+import { aLedger, anAccount, applyEdit, aTransaction } from '../testing/builders';
 import { linesOfQuestion, questionsOf } from './questions';
 
 const [OCTOBER, NOVEMBER] = ['2026-10', '2026-11'];
@@ -83,4 +83,24 @@ it('offers only the likely answers', () => {
   const placesFor = (one: Transaction) => asked(pay(5000), one)[0]!.answers.map(({ place }) => place);
   expect(placesFor(moved(-900, 'A'))).toEqual(['not_counted', 'spending']);
   expect(placesFor(received(900, 'A', { reason: 'regular_deposit' }))).toEqual(['income', 'not_counted']);
+});
+
+it('asks apart about like nameless sums in two accounts, and one answer leaves the other open', () => {
+  const bare = (accountId: string) => ({ ...moved(-3000, 'Funds Transfer'), payeeKey: undefined, accountId });
+  const ledger = aLedger({
+    accounts: [anAccount({ id: 'bills' }), anAccount({ id: 'daily' })],
+    transactions: [bare('bills'), bare('bills'), bare('daily')],
+  });
+  const [rent, other] = questionsOf(ledger, [NOVEMBER]);
+  expect([rent!.count, other!.count]).toEqual([2, 1]);
+  applyEdit(ledger, 'editTransaction', { id: rent!.transactionId, categoryId: 'housing' });
+  expect(questionsOf(ledger, [NOVEMBER])).toMatchObject([{ transactionId: other!.transactionId }]);
+});
+
+it('does not ask about money sent to a person once their money in was someone else’s', () => {
+  const [gift, sent] = [received(900, 'Zorbex'), debit(400, { reason: 'to_person', doubt: 'always' })];
+  const ledger = aLedger({ transactions: [pay(5000), gift, sent] });
+  expect(questionsOf(ledger, [NOVEMBER])).toHaveLength(2);
+  applyEdit(ledger, 'editTransaction', { id: gift.id, categoryId: 'other_income' });
+  expect(questionsOf(ledger, [NOVEMBER])).toEqual([]);
 });

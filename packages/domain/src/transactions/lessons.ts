@@ -25,9 +25,9 @@ export function lessonKeyOf(transaction: Transaction): string {
   return `${sideOf(transaction)} ${counterpartyOf(transaction)}`;
 }
 
-/** Wording that names no one has lessons only where its place is a guess. */
+/** Wording that names no one has lessons only where it stands for someone, or its place is a guess. */
 function canLearn({ payeeKey, guess, counterAccountId }: Transaction): boolean {
-  return payeeKey !== undefined || guess.doubt !== undefined || counterAccountId !== undefined;
+  return Boolean(payeeKey ?? counterAccountId ?? guess.doubt) || guess.reason === 'to_person';
 }
 
 /** Refunds follow their purchases, and a name that is "myself" is so in both directions. */

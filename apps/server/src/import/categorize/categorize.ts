@@ -19,18 +19,22 @@ export function prepareCategorizer(): void {
   townsByRegion();
 }
 
-/** A debit that only names someone is most likely spending, unless something hints that it is still the user's. */
-function isLikelySpent(row: Facts, { reason }: Decision): boolean {
-  const isPlain = PURCHASE_REASONS.has(reason) || reason === 'to_person' || reason === 'cheque';
-  const isHabit = !isOddSum(row) && !says(row, 'tax', 'wallet') && isRepeated(row);
-  const isHinted = says(row, 'transfer', 'broker', 'savings', 'maybeSavings', 'likelySavings');
-  return isPlain && row.isOut && !isHabit && !isHinted && !row.history?.sendsMoney && !row.possibleTwin;
+/** Something in a debit's words or its payee's habits suggests that it was not spent. */
+function hintsOtherwise(row: Facts, { categoryId }: Decision): boolean {
+  if (says(row, 'tax')) return categoryId !== 'housing';
+  const isHabit = !isOddSum(row) && !says(row, 'wallet') && isRepeated(row);
+  const isMoved = says(row, 'transfer', 'deposit') && !says(row, 'peer', 'wallet');
+  const isSaved = says(row, 'broker', 'investments', 'savings', 'maybeSavings', 'likelySavings');
+  return isHabit || isMoved || isSaved || !!row.history?.sendsMoney || !!row.possibleTwin;
 }
 
-/** A payment that came back cancels out, so there is nothing to ask. */
+/** A debit that only names someone is most likely spending. One that came back cancels out, whatever it was. */
 function doubtOf(row: Facts, decision: Decision): Verdict['doubt'] {
-  if (decision.strength !== 'guessed' || row.isUndone) return undefined;
-  return isLikelySpent(row, decision) ? 'if_large' : 'always';
+  const { strength, reason } = decision;
+  if (strength !== 'guessed' || row.isUndone) return undefined;
+  const isDebit =
+    row.isOut && (PURCHASE_REASONS.has(reason) || reason === 'to_person' || reason === 'cheque');
+  return isDebit && !hintsOtherwise(row, decision) ? 'if_large' : 'always';
 }
 
 function readingOf(row: Facts): RuledReading {

@@ -1,15 +1,6 @@
+import { isAtShop, namesTrade, says, type RowFacts } from './facts/row';
 import type { Cue } from './text/lexicon';
-import type { Text } from './text/read';
-import { STRENGTH } from './text/trade';
 import { keyOf } from './text/words';
-
-/** A row as its bank gives it. The payee depends on nothing that is guessed about it. */
-interface Said {
-  description: string;
-  isOut: boolean;
-  /** The text's cues and those of the bank's type of row. */
-  cues: readonly Cue[];
-}
 
 export interface Payee {
   /** The counterparty for people to read, or else what the bank calls the row. */
@@ -26,39 +17,45 @@ const PRODUCTS: readonly [string, Cue[]][] = [
   ['card', ['creditCard', 'card', 'payment']],
 ];
 
-export function findPayee(text: Text, { description, isOut, cues }: Said): Payee {
-  const says = (...wanted: Cue[]): boolean => wanted.some((cue) => cues.includes(cue));
+const BARE_CUES: readonly Cue[] = ['bank', 'account', 'transfer', 'deposit', 'withdrawal', 'noise'];
+
+/** The payee depends on the row's words alone, and on nothing that is guessed about it. */
+export function findPayee(row: RowFacts): Payee {
+  const { text, isOut, bank } = row;
   const { label, isKnownName, isGenericName } = text;
 
   const namesFirm =
-    isKnownName ||
-    (text.trade?.strength ?? 0) >= STRENGTH.laterTrade ||
-    (text.hasOwnWords && says('payroll', 'bonus', 'peer'));
+    isKnownName || namesTrade(row) || (text.hasOwnWords && says(row, 'payroll', 'bonus', 'peer'));
   const isWithTheBank =
-    !namesFirm && (says('fee') || (says('interest', 'reward') && !says('purchase') && !text.looksLikeShop));
+    !namesFirm && (says(row, 'fee') || (says(row, 'interest', 'reward') && !isAtShop(row)));
   // Emptying a wallet is one thing each time, but each payment from it goes to someone else.
-  const isFromWallet = !isOut && !text.name && says('wallet');
+  const isFromWallet = !isOut && !text.name && says(row, 'wallet');
   if (isWithTheBank || isFromWallet) return { payee: label, payeeKey: keyOf(label).toLowerCase() };
 
   // The other words of a row of cash are a branch or a street.
-  if (says('cash') && !says('purchase', 'transfer', 'payroll')) {
-    const machine = /\bA[TB]M\b/i.exec(description)?.[0].toUpperCase();
+  if (says(row, 'cash') && !says(row, 'purchase', 'transfer', 'payroll')) {
+    const machine = /\bA[TB]M\b/i.exec(bank.description)?.[0].toUpperCase();
     return { payee: machine ? `${machine} ${isOut ? 'Withdrawal' : 'Deposit'}` : label, payeeKey: undefined };
   }
-  if (isGenericName && says('cheque', 'thanks')) {
-    const number = isOut ? /(?<!\/)\b\d{1,6}\b(?!\/)/.exec(description) : null;
+  if (isGenericName && says(row, 'cheque', 'thanks')) {
+    const number = isOut ? /(?<!\/)\b\d{1,6}\b(?!\/)/.exec(bank.description) : null;
     return { payee: [label, number].join(' ').trim(), payeeKey: undefined };
   }
 
-  const isInstitution = isKnownName && says('bank', 'issuer', 'storeCard') && !says('purchase');
-  const product = isInstitution ? PRODUCTS.find(([, words]) => says(...words))?.[0] : undefined;
+  const isInstitution = isKnownName && says(row, 'bank', 'issuer', 'storeCard') && !says(row, 'purchase');
+  const product = isInstitution ? PRODUCTS.find(([, words]) => says(row, ...words))?.[0] : undefined;
   // Beside a name, a masked number is as likely a reference that changes each time.
-  const namesAccount = isGenericName ? !says('wallet', 'peer', 'deposit') || says('transfer') : says('bank');
-  const digits = namesAccount ? text.accountDigits : [];
+  const namesAccount = isGenericName
+    ? !says(row, 'wallet', 'peer', 'deposit') || says(row, 'transfer')
+    : says(row, 'bank');
+  const key = [text.nameKey, product, ...(namesAccount ? text.accountDigits : [])].filter(Boolean).join(' ');
+  // In "USAA Funds Transfer" the name is only the bank that carried it, to anyone.
+  const isBare =
+    !text.hasOwnWords &&
+    !text.hasDirection &&
+    !text.accountDigits[0] &&
+    row.cues.every((cue) => BARE_CUES.includes(cue));
   // "Canada" alone does not say which benefit it is.
-  const saysTooLittle = isGenericName || (text.name === 'Canada' && says('government'));
-  return {
-    payee: saysTooLittle ? label : text.name,
-    payeeKey: [text.nameKey, product, ...digits].filter(Boolean).join(' ') || undefined,
-  };
+  const saysTooLittle = isGenericName || text.name === 'Canada';
+  return { payee: saysTooLittle ? label : text.name, payeeKey: key && !isBare ? key : undefined };
 }

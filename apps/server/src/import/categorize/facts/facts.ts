@@ -4,12 +4,7 @@ import type { WordedRow } from '../rules/wording';
 import { kindsOf, type AccountKind } from './accountKinds';
 import { otherEndFinder, type OtherEnd } from './otherEnd';
 import { findPairs, namesHolder } from './pairs';
-import {
-  historyKeyOf,
-  payeeHistories,
-  type PayeeHistory,
-  type Purchase,
-} from './payeeHistory';
+import { historyKeyOf, payeeHistories, type PayeeHistory, type Purchase } from './payeeHistory';
 import { findFunded, findReturns } from './repeats';
 import { says } from './row';
 
@@ -51,8 +46,8 @@ export function factFinder(statements: Statements): (row: WordedRow) => Facts {
   const { rows, settled, rates } = statements;
   const open = rows.filter((row) => !isPlainPurchase(row));
   const kinds = kindsOf(statements);
-  const pay = open.filter(({ wording }) => wording.categoryId === 'pay');
-  const holders = new Set(pay.flatMap(({ text }) => text.otherKeys));
+  const toHolder = open.filter((row) => row.wording.categoryId === 'pay' || says(row, 'holder'));
+  const holders = new Set(toHolder.flatMap(({ text }) => text.otherKeys));
   const { sure, possible } = findPairs(open, { kinds, holders }, rates);
   const funded = findFunded(rows, kinds);
   const returns = findReturns(rows, sure);

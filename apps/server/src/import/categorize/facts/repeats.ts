@@ -32,7 +32,11 @@ export function findReturns(rows: readonly WordedRow[], twins: Twins): Earlier {
   const sizes = new Set(returns.map(({ size }) => size));
   const take = poolOf(postedInOrder(rows, (row) => sizes.has(row.size) && !saysUndone(row)));
   const find = (row: WordedRow, days: number[], fits: Fits): WordedRow | undefined =>
-    take(row, days, (_, other) => other.account === row.account && other.isOut !== row.isOut && fits(row, other));
+    take(
+      row,
+      days,
+      (_, other) => other.account === row.account && other.isOut !== row.isOut && fits(row, other),
+    );
   const originalOf = (row: WordedRow): WordedRow | undefined =>
     saysUndone(row)
       ? (find(row, RETURN_DAYS, sharesWord) ?? find(row, RETURN_DAYS, isAlike))

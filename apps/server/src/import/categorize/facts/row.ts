@@ -67,7 +67,10 @@ export const compareAccounts = (a: Account, b: Account): number =>
   compareText(`${a.type} ${a.mask} ${a.name}`, `${b.type} ${b.mask} ${b.name}`);
 
 /** The posted rows that fit, oldest first, in an order that only their contents decide; ids part identical rows. */
-export function postedInOrder<Row extends RowFacts>(rows: readonly Row[], fits: (row: Row) => boolean): Row[] {
+export function postedInOrder<Row extends RowFacts>(
+  rows: readonly Row[],
+  fits: (row: Row) => boolean,
+): Row[] {
   const compare = (a: Row, b: Row): number =>
     a.day - b.day ||
     a.bank.amountCents - b.bank.amountCents ||

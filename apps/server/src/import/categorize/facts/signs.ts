@@ -2,11 +2,11 @@ import { isAtShop, namesTrade, says, type RowFacts } from './row';
 
 /* What a row's cues add up to, for money in and money out alike. */
 
-/** Zelle, an e-Transfer, a wire or a wallet, unless the wallet only carried a purchase. */
-export function isBetweenPeople(row: RowFacts): boolean {
-  return says(row, 'peer', 'remitter') || (says(row, 'wallet') && !row.text.isKnownName);
+/** Zelle, an e-Transfer, a wire or a person's name; or a wallet, unless it only carried a purchase. */
+export function isWithPerson(row: RowFacts): boolean {
+  if (says(row, 'peer', 'remitter') || (says(row, 'wallet') && !row.text.isKnownName)) return true;
+  return row.text.isPerson && !namesTrade(row) && !namesAccount(row);
 }
-
 /** A bank's fee or interest, where "Condo Fees" is a merchant's. */
 export function isBankCharge(row: RowFacts): boolean {
   if (namesTrade(row) || row.text.isPerson) return false;
@@ -30,11 +30,12 @@ export function isOwnSavings(row: RowFacts): boolean {
   if (says(row, 'peer', 'wallet')) return (isInvested || says(row, 'savings')) && !text.hasOwnWords;
   if (!isInvested && !says(row, 'savings')) {
     const isPot = says(row, 'maybeSavings', 'likelySavings') || (says(row, 'share') && !text.hasOwnWords);
-    return isPot && !isAtShop(row) && (text.leadsWithTransfer || text.isGenericName || text.hasDirection);
+    const isMoved = text.leadsWithTransfer || text.hasDirection || says(row, 'redeemed');
+    return isPot && !isAtShop(row) && (isMoved || text.isGenericName);
   }
   if (isBankTransfer(row) || (says(row, 'product') && !namesTrade(row))) return true;
   // With cash or a cheque, "savings" is the account that the row is in.
-  if (says(row, 'cash', 'cheque')) return false;
+  if (says(row, 'cash', 'cheque') && !isInvested) return false;
   // One "purchases" a term deposit or a fund too, but not in a town.
   if (says(row, 'purchase'))
     return !text.looksLikeShop && !namesTrade(row) && (text.isGenericName || says(row, 'investments'));

@@ -4,13 +4,21 @@ import type { Reason } from '@savings-rate/domain/records/transaction';
 import { isLoanKind } from '../facts/accountKinds';
 import { isRepeated, type Facts } from '../facts/facts';
 import { coversSomeOfMonth, isInTransit, type OtherEnd } from '../facts/otherEnd';
-import { isPersonal } from '../facts/pairs';
 import { isAtShop, isOddSum, says } from '../facts/row';
 import { namesAccount } from '../facts/signs';
+import { BORROWING, FROM_PERSON, TO_PERSON, TRANSFER, UNLINKED_CARD, WALLET } from './placings';
 import { guessed, proven, read, type Placing, type Rules } from './rule';
 
 const SMALLEST_RENT_CENTS = 600_00;
 const RENT_DAYS = { from: 28, until: 3 };
+/** Above these, "interest" may be a deposit come to term, a "reward" a fund redeemed, and "cash" a bank draft. */
+const LARGEST_USUAL_CENTS: Partial<Record<Reason, number>> = {
+  interest: 1000_00,
+  reward: 500_00,
+  cash: 1000_00,
+  fee: 1000_00,
+  to_person: 2500_00,
+};
 
 const readsAs = ({ wording }: Facts, ...reasons: Reason[]): boolean => reasons.includes(wording.reason);
 const asWorded = ({ wording }: Facts): Placing => [wording.categoryId, wording.reason];
@@ -39,14 +47,14 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
     asWorded,
     (row) => !!row.twin && readsAs(row, 'retirement_withdrawal'),
   ),
-  'paired with a loan': proven(['transfer', 'borrowing'], (row) => isLoanKind(row.twinKind)),
+  'paired with a loan': proven(BORROWING, (row) => isLoanKind(row.twinKind)),
   'paired with a card': proven(['transfer', 'card_payment'], (row) => row.isOut && row.twinKind === 'card'),
   'paired on a card': proven(
     ['transfer', 'card_payment_received'],
     (row) => !row.isOut && row.twin !== undefined && row.kind === 'card',
   ),
   'funds a wallet': proven(
-    ['transfer', 'wallet'],
+    WALLET,
     (row) => row.funded !== undefined || row.twin?.wording.reason === 'wallet',
   ),
   paired: proven(['transfer', 'pair'], (row) => row.twin !== undefined),
@@ -72,108 +80,69 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
     toCard((_, { shownBy }) => shownBy === 'its digits'),
   ),
   'issuer’s other card': guessed(
-    ['debt', 'unlinked_card'],
+    UNLINKED_CARD,
     toCard(() => true),
   ),
   'credit at the other end': read(
-    ['transfer', 'borrowing'],
+    BORROWING,
     ({ otherEnd }) =>
       otherEnd?.account.type === 'credit' || isLoanKind(otherEnd?.kind) || otherEnd?.kind === 'lineOfCredit',
   ),
   'account named by its digits': read(
-    ['transfer', 'bank_transfer'],
+    TRANSFER,
     (row) => row.otherEnd?.shownBy === 'its digits' && readsAs(row, 'bank_transfer'),
   ),
-  'own name': guessed(
-    ['transfer', 'bank_transfer'],
-    (row) => isPersonal(row) && (row.namesHolder || row.otherEnd?.shownBy === 'earlier pairs'),
-  ),
+  'own name': guessed(TRANSFER, (row) => {
+    const isOwn = row.namesHolder || row.otherEnd?.shownBy === 'earlier pairs';
+    return isOwn && readsAs(row, 'to_person', 'from_person', 'bank_transfer');
+  }),
   'equal sum elsewhere': guessed(asWorded, (row) => row.isOut && row.possibleTwin !== undefined),
 
   // These wait until no twin is found, since issuers hold savings too and no list holds every given name.
-  'transfer to an issuer': guessed(['debt', 'unlinked_card'], (row) => {
-    const isBanksDebit = says(row, 'bank') && !says(row, 'transfer') && isOddSum(row);
-    return row.isOut && readsAs(row, 'bank_transfer') && (says(row, 'issuer') || isBanksDebit);
-  }),
+  'transfer to an issuer': guessed(
+    UNLINKED_CARD,
+    (row) => row.isOut && readsAs(row, 'bank_transfer') && says(row, 'issuer'),
+  ),
   'transfer with a stranger': guessed(
-    ({ isOut }) => (isOut ? ['other', 'to_person'] : ['other_income', 'from_person']),
-    (row) =>
-      readsAs(row, 'bank_transfer') &&
-      row.text.couldBePerson &&
-      !namesAccount(row) &&
-      !row.namesHolder &&
-      !row.otherEnd,
+    (row) => (row.isOut ? TO_PERSON : FROM_PERSON),
+    (row) => readsAs(row, 'bank_transfer') && row.text.couldBePerson && !namesAccount(row),
   ),
-  'move in a wallet': read(
-    ['transfer', 'wallet'],
-    (row) =>
-      row.kind === 'wallet' &&
-      row.text.isGenericName &&
-      says(row, 'cashOut', 'transfer', 'withdrawal') &&
-      !says(row, 'peer', 'cash', 'fee'),
-  ),
-
-  'pay taken back': read(
-    ['pay', 'returned_payment'],
-    (row) =>
-      row.isOut &&
-      row.history?.paysWages === true &&
-      says(row, 'payroll', 'directDeposit', 'undone', 'claim') &&
-      !isAtShop(row),
-  ),
-  'charge credited back': proven(
-    refund,
-    (row) =>
-      !row.isOut &&
-      row.kind === 'card' &&
-      !readsAs(row, 'refund') &&
-      row.history?.hasBought(row.bank.description) === true,
-  ),
-  // A platform both sells and pays out.
-  'platform’s refund': read(
-    refund,
-    (row) =>
-      fitsPurchase(row) &&
-      says(row, 'platform') &&
-      !says(row, 'cashOut', 'payroll', 'transfer') &&
-      (isAtShop(row) || row.history?.hasBought(row.size) === true),
-  ),
-  'regular deposit': guessed(['pay', 'regular_deposit'], (row) => {
-    const isOwnWords =
-      readsAs(row, 'own_savings', 'borrowing', 'bank_transfer') &&
-      row.wording.strength === 'guessed' &&
-      row.text.hasOwnWords &&
-      isOddSum(row) &&
-      !namesAccount(row);
-    const isUnknown =
-      readsAs(row, 'unknown_sender') || (readsAs(row, 'refund') && !isAtShop(row) && !says(row, 'refund'));
-    return row.history?.sendsRegularly === true && !row.isOut && (isUnknown || isOwnWords);
+  'move in a wallet': read(WALLET, (row) => {
+    const isMove = says(row, 'cashOut', 'transfer', 'withdrawal') && !says(row, 'peer', 'cash', 'fee');
+    return row.kind === 'wallet' && row.text.isGenericName && isMove;
   }),
-  'refund of a purchase': read(
-    refund,
-    (row) =>
-      readsAs(row, 'refund', 'default') &&
-      !row.history?.largestPurchase?.guess.doubt &&
-      fitsPurchase(row) &&
-      (row.wording.strength === 'read' || row.kind === 'card' || isAtShop(row)),
-  ),
-  'perhaps a purchase refunded': guessed(
-    refund,
-    (row) =>
-      readsAs(row, 'refund', 'default', 'unknown_sender') &&
-      fitsPurchase(row) &&
-      !row.history?.paysWages &&
-      !says(row, 'cashOut'),
-  ),
+
+  'pay taken back': read(['pay', 'returned_payment'], (row) => {
+    const isToEmployer = row.isOut && row.history?.paysWages === true;
+    return isToEmployer && says(row, 'payroll', 'directDeposit', 'undone', 'claim');
+  }),
+  'charge credited back': proven(refund, (row) => {
+    const isCredit = row.kind === 'card' && !row.isOut && !readsAs(row, 'refund');
+    return isCredit && row.history?.hasBought(row.bank.description) === true;
+  }),
+  // A platform both sells and pays out.
+  'platform’s refund': read(refund, (row) => {
+    const couldBeRefund = says(row, 'platform') && !says(row, 'cashOut', 'payroll', 'transfer');
+    return couldBeRefund && fitsPurchase(row) && (isAtShop(row) || !!row.history?.hasBought(row.size));
+  }),
+  'regular deposit': guessed(['pay', 'regular_deposit'], (row) => {
+    const isUnsaidRefund = readsAs(row, 'refund') && !isAtShop(row) && !says(row, 'refund');
+    return row.history?.sendsRegularly === true && (readsAs(row, 'unknown_sender') || isUnsaidRefund);
+  }),
+  'refund of a purchase': read(refund, (row) => {
+    const isSure = fitsPurchase(row) && !row.history?.largestPurchase?.guess.doubt;
+    const isAtTill = row.kind === 'card' || isAtShop(row);
+    return isSure && readsAs(row, 'refund', 'default') && (isAtTill || row.wording.strength === 'read');
+  }),
+  'perhaps a purchase refunded': guessed(refund, (row) => {
+    const couldBePay = row.history?.paysWages || says(row, 'cashOut');
+    return readsAs(row, 'refund', 'default', 'unknown_sender') && fitsPurchase(row) && !couldBePay;
+  }),
   // An instalment is the same each time. A bare "loan payment" of any other sum may repay a line of credit.
-  'loan payment of no set sum': guessed(
-    asWorded,
-    (row) =>
-      readsAs(row, 'loan_payment') &&
-      row.text.isGenericName &&
-      !says(row, 'mortgage') &&
-      !(isOddSum(row) && isRepeated(row)),
-  ),
+  'loan payment of no set sum': guessed(asWorded, (row) => {
+    const isInstalment = says(row, 'mortgage') || (isOddSum(row) && isRepeated(row));
+    return readsAs(row, 'loan_payment') && row.text.isGenericName && !isInstalment;
+  }),
   rent: guessed(
     ({ wording }) => ['housing', wording.reason],
     (row) => {
@@ -181,5 +150,10 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
       const isDue = row.size >= SMALLEST_RENT_CENTS && (day >= RENT_DAYS.from || day <= RENT_DAYS.until);
       return readsAs(row, 'to_person', 'cheque') && isDue && isRepeated(row);
     },
+  ),
+  'unusually large': guessed(
+    asWorded,
+    ({ wording, size }) =>
+      wording.strength === 'read' && size > (LARGEST_USUAL_CENTS[wording.reason] ?? size),
   ),
 };

@@ -3,7 +3,7 @@ import { isAtShop, isOddSum, isRoundSum, namesTrade, says, type RowFacts } from 
 import {
   isBankCharge,
   isBankTransfer,
-  isBetweenPeople,
+  isWithPerson,
   isCardPayment,
   isLoan,
   isOwnSavings,
@@ -11,15 +11,13 @@ import {
   namesAccount,
   couldBeAnothers,
 } from '../facts/signs';
+import { BORROWING, FEE, SAVINGS, TO_PERSON, TRANSFER, UNLINKED_CARD } from './placings';
 import { always, guessed, proven, read, type Rule, type Rules } from './rule';
 import { loanPayment, providerCategoryOf, spendingOn } from './spending';
 
 /** Other trades seldom bill a round sum, so their word may be just part of a firm's name. */
 const BILLED = new Set<CategoryId | undefined>(['housing', 'bills', 'health', 'other']);
 
-const LARGEST_USUAL_CASH_CENTS = 1000_00;
-
-const isCash = (row: RowFacts): boolean => says(row, 'cash') && !says(row, 'purchase');
 const namesBiller = (row: RowFacts): boolean =>
   namesTrade(row) || says(row, 'insurance', 'healthPlan', 'government');
 
@@ -31,74 +29,57 @@ export const INCOME_TAX: Rule<RowFacts> = read(['other_income', 'income_tax'], (
 
 /** Money out of a checking or savings account, or a wallet. */
 export const MONEY_OUT: Rules<RowFacts> = {
-  'bank charge': read(['bills', 'fee'], (row) => isBankCharge(row) && !says(row, 'mortgage')),
+  'bank charge': read(FEE, (row) => isBankCharge(row) && !says(row, 'mortgage')),
   'income tax': INCOME_TAX,
   // Such a "card" may be prepaid, or a line of credit.
   'round transfer to a card': guessed(
-    ['debt', 'unlinked_card'],
+    UNLINKED_CARD,
     (row) => isCardPayment(row) && isBankTransfer(row) && isRoundSum(row) && !says(row, 'creditCard'),
   ),
-  'card payment': read(['debt', 'unlinked_card'], isCardPayment),
-  'line of credit repaid': read(
-    ['transfer', 'borrowing'],
-    (row) => isRevolving(row) && !says(row, 'mortgage'),
-  ),
+  'card payment': read(UNLINKED_CARD, isCardPayment),
+  'line of credit repaid': read(BORROWING, (row) => isRevolving(row) && !says(row, 'mortgage')),
   'loan payment': read(loanPayment, isLoan),
   'broker’s namesake': guessed(
     spendingOn,
-    (row) =>
-      row.text.isNamesake &&
-      says(row, 'broker') &&
-      !isBankTransfer(row) &&
-      (namesTrade(row) || !isRoundSum(row)),
+    (row) => row.text.isNamesake && !isBankTransfer(row) && (namesTrade(row) || !isRoundSum(row)),
   ),
   // Brokers issue cards and loans too, whose payments have cents.
   'perhaps saved': guessed(
-    ['transfer', 'own_savings'],
+    SAVINGS,
     (row) => isOwnSavings(row) && (couldBeAnothers(row) || (says(row, 'payment') && isOddSum(row))),
   ),
-  saved: read(['transfer', 'own_savings'], isOwnSavings),
+  saved: read(SAVINGS, isOwnSavings),
   'sent to a business': read(spendingOn, (row) => says(row, 'peer', 'wallet') && namesBiller(row)),
-  'sent to a person': guessed(
-    ['other', 'to_person'],
-    (row) => isBetweenPeople(row) || (row.text.isPerson && !namesTrade(row) && !namesAccount(row)),
+  // Like a payment to a card that is not linked, it stands in for what we cannot see.
+  'paid through a wallet': read(
+    TO_PERSON,
+    (row) => says(row, 'wallet') && says(row, 'payment', 'purchase') && !row.text.name,
   ),
-  'pay later': read(spendingOn, (row) => says(row, 'payLater')),
+  'sent to a person': guessed(TO_PERSON, isWithPerson),
   // "Transfer to Vacation" only names a pot of savings.
   'bill paid by transfer': guessed(spendingOn, (row) => {
     const isRent = row.text.trade?.categoryId === 'housing';
     const isBill = row.text.isKnownName ? namesBiller(row) : isRent || says(row, 'company');
     return isBankTransfer(row) && !namesAccount(row) && isBill;
   }),
-  'transfer out': guessed(['transfer', 'bank_transfer'], isBankTransfer),
-  // More than a machine gives may be a bank draft, to anyone.
-  'large cash withdrawal': guessed(
-    ['other', 'cash'],
-    (row) => isCash(row) && row.size > LARGEST_USUAL_CASH_CENTS,
-  ),
-  'cash withdrawal': read(['other', 'cash'], isCash),
+  'transfer out': guessed(TRANSFER, isBankTransfer),
+  'cash withdrawal': read(['other', 'cash'], (row) => says(row, 'cash') && !says(row, 'purchase')),
   'purchase at a till': proven(spendingOn, isAtShop),
-  'investor’s word': guessed(
-    ['transfer', 'own_savings'],
-    (row) => says(row, 'likelySavings') && !namesTrade(row),
-  ),
+  'investor’s word': guessed(SAVINGS, (row) => says(row, 'likelySavings') && !namesTrade(row)),
   'round sum to a trade’s word': guessed(
     spendingOn,
     (row) =>
       namesTrade(row) && !row.text.isKnownName && isRoundSum(row) && !BILLED.has(row.text.trade?.categoryId),
   ),
   // Insurers sell funds too, for round sums.
-  'merchant or biller': read(
-    spendingOn,
-    (row) =>
-      (namesTrade(row) ||
-        says(row, 'premium', 'healthPlan') ||
-        (says(row, 'insurance') && !isRoundSum(row))) &&
-      !says(row, 'likelySavings'),
-  ),
+  'merchant or biller': read(spendingOn, (row) => {
+    const isBill =
+      says(row, 'premium', 'healthPlan', 'payLater') || (says(row, 'insurance') && !isRoundSum(row));
+    return (isBill || namesTrade(row)) && !says(row, 'savings', 'likelySavings');
+  }),
   cheque: guessed(['other', 'cheque'], (row) => says(row, 'cheque') && row.text.isGenericName),
   'sent to an account': guessed(
-    ['transfer', 'bank_transfer'],
+    TRANSFER,
     (row) => !namesBiller(row) && (namesAccount(row) || providerCategoryOf(row) === 'transfer'),
   ),
   'bare withdrawal': guessed(['other', 'cash'], (row) => says(row, 'withdrawal') && row.text.name === ''),

@@ -17,7 +17,7 @@ const LAYOUTS: readonly [RegExp, string][] = [
   [/^(E-TRANSFER (?:RECEIVED|- AUTODEPOSIT)(?! FROM ) (?:\S+ .+|\S{10,})) CA\w{6}$/, '$1'],
   // Wells Fargo: "VENMO CASHOUT 260314 1024361880 JO DOE", "PAYPAL INST XFER 260314 ZORBEX JO A DOE"
   [
-    /^((?:venmo|paypal|cash app|apple cash) [a-z ]+ (?:(?:\d{4,6} +\S*|XXXX|#)\d{3}\w*|\d{4,6} +.+?(?= +\S+ (?:\w )?\S+$))) +(?=\D+$)/i,
+    /^((?:venmo|paypal|cash app|apple cash) [a-z ]+ (?:(?:\d{4,6} +\S*|X{4,}|#)\d{3}\w*|\d{4,6} +.+?(?= +\S+ (?:\w )?\S+$))) +(?=\D+$)/i,
     '$1 INDN:',
   ],
   // "H&M0257"

@@ -28,7 +28,10 @@ export function beforeKnownTown(description: string): string | undefined {
   const earliest = text.lastIndexOf(' ') + 1 - TOWN_LENGTH;
   for (let at = text.indexOf(' ', earliest); at > 0; at = text.indexOf(' ', at + 1))
     if (known?.has(keyOf(text.slice(at, at + 1 + TOWN_LENGTH))))
-      return text.slice(0, at).trimEnd().replace(/ ?[ #*]0000$/, '');
+      return text
+        .slice(0, at)
+        .trimEnd()
+        .replace(/ ?[ #*]0000$/, '');
   return undefined;
 }
 

@@ -183,8 +183,7 @@ function parse(description: string, hadTown: boolean): Text {
     isGenericName,
     hasOwnWords,
     hasLoneMoneyWord: hasOwnWords && !cues.has('product') && cues.size > 0 && hasOneMoneyWord(telling),
-
-    isNamesake: anyHas(name, 'broker') && hasOwnWords && hasOneMoneyWord(telling),
+    isNamesake: cues.has('broker') && anyHas(name, 'broker') && hasOwnWords && hasOneMoneyWord(telling),
     isPerson,
     couldBePerson:
       isSent &&
