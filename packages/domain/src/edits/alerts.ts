@@ -39,11 +39,14 @@ const setAlertRule = defineEdit({
       const french = 'Confirmez d’abord votre numéro de téléphone.';
       throw refusal('phone_unverified', 'Verify your phone number first.', french);
     }
+    // Another device may have turned it off since this edit was made.
+    const staysOff = !draft.claim(`/alert-rules/${id}`) && !draft.get('alertRule', id);
     turnOn(draft, {
       id,
       ...(id === 'amount_over' && { thresholdCents, currency }),
       channels: CHANNELS.filter((channel) => channels.includes(channel)),
     });
+    if (staysOff) turnOff(draft, id);
   },
 });
 

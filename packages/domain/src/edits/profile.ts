@@ -27,7 +27,9 @@ const setSavedAtWork = defineEdit({
   method: 'PUT',
   path: '/saved-at-work',
   input: savedAtWorkSchema,
+  claimsOwnFields: true,
   effect(draft, input) {
+    if (!draft.claim(`/saved-at-work ${input.employer}`)) return;
     const profile = draft.require('profile', OWN_ID);
     const isOwn = ({ employer }: typeof input): boolean => employer === input.employer;
     const kept = (profile.savedAtWork ?? []).filter((some) => !isOwn(some) || some.from < input.from);

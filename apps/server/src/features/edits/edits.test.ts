@@ -96,6 +96,29 @@ test('an older split, plan or copy of a plan leaves a newer one alone', async ()
   });
 });
 
+test('an older edit turns an alert rule neither on nor off against a newer one', async () => {
+  const { server, sendOld, user } = await withPurchase();
+  server.clock.now += DAY_MS;
+  await user.edit('setAlertRule', { id: 'amount_over', thresholdCents: 5000 });
+  await user.edit('removeAlertRule', { id: 'new_subscription' });
+  await sendOld('DELETE', '/alert-rules/amount_over');
+  await sendOld('PATCH', '/alert-rules/new_subscription', { channels: ['email'] });
+  expect((await user.sync()).all('alertRule').map(({ id }) => id)).toEqual(['amount_over']);
+});
+
+test('an older amount saved at work gives way only to its own employer’s', async () => {
+  const { server, sendOld, user } = await withPurchase();
+  server.clock.now += DAY_MS;
+  const from = '2026-01-01';
+  await user.edit('setSavedAtWork', { from, employer: 'acme', perPayCents: 900 });
+  for (const employer of ['acme', 'fernhill'])
+    await sendOld('PUT', '/saved-at-work', { from, employer, perPayCents: 100 });
+  expect((await user.sync()).profile.savedAtWork).toMatchObject([
+    { employer: 'acme', perPayCents: 900 },
+    { employer: 'fernhill', perPayCents: 100 },
+  ]);
+});
+
 test('an edit made while the clock ran ahead does not hold off later ones', async () => {
   const { server, user, id, row } = await withPurchase();
   server.clock.now += DAY_MS;
