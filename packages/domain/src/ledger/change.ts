@@ -18,6 +18,14 @@ export function remove(kind: Kind, id: string): Change {
   return { kind, id, record: null };
 }
 
+/**
+ * Like `{ ...record, ...fields }`, for work on many records. V8 gives each result of that spread a hidden
+ * class of its own when it adds a field, which doubles the time that teaching a large payee takes.
+ */
+export function copyWith<Item extends object>(record: Item, fields: Partial<Item>): Item {
+  return Object.assign({}, record, fields);
+}
+
 /** Equality of JSON values, where a field set to undefined is the same as an absent one. */
 export function isSameValue(a: unknown, b: unknown): boolean {
   if (a === b) return true;

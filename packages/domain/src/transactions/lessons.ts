@@ -1,5 +1,6 @@
 import { kindOf, type CategoryId } from './categories';
 import { counterpartyOf } from './counterparty';
+import { copyWith } from '../ledger/change';
 import type { Draft } from '../ledger/draft';
 import type { Ledger } from '../ledger/ledger';
 import type { Lesson, Transaction } from '../records/transaction';
@@ -103,7 +104,7 @@ function chooseForRow(draft: Draft, transaction: Transaction, categoryId: Catego
 
 function teachOthers(draft: Draft, teacher: Transaction, categoryId: CategoryId, wholePayee: boolean): void {
   eachReached(draft, teacher, categoryId, (row) => {
-    if (wholePayee || row.doubt) putWithTwin(draft, { ...row, taughtCategoryId: categoryId });
+    if (wholePayee || row.doubt) putWithTwin(draft, copyWith(row, { taughtCategoryId: categoryId }));
   });
 }
 

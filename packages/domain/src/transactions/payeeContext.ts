@@ -1,4 +1,5 @@
 // A payee's context is noted on each of its rows, and not under its key, so it holds however payees are cleaned.
+import { copyWith } from '../ledger/change';
 import type { Draft } from '../ledger/draft';
 import { newestFirst, type Ledger } from '../ledger/ledger';
 import type { ContextId } from '../records/fields';
@@ -26,7 +27,10 @@ export function keepContext(
       payeeContextId &&
       (wholePayee || row.id === teacher.id) &&
       draft.claim(`/transactions/${row.id} contextId`);
-    draft.put('transaction', { ...row, payeeContextId, contextId: isMoved ? payeeContextId : row.contextId });
+    draft.put(
+      'transaction',
+      copyWith(row, { payeeContextId, contextId: isMoved ? payeeContextId : row.contextId }),
+    );
   }
 }
 

@@ -1,4 +1,5 @@
 import { kindOf, type CategoryId } from './categories';
+import { copyWith } from '../ledger/change';
 import type { Account } from '../records/banking';
 import type { Transaction, Verdict } from '../records/transaction';
 
@@ -65,5 +66,5 @@ export function settle(transaction: Transaction, surroundings: Surroundings): Tr
     transaction.reason === reason &&
     transaction.doubt === doubt &&
     transaction.categorySource === categorySource;
-  return isSettled ? transaction : { ...transaction, categoryId, reason, doubt, categorySource };
+  return isSettled ? transaction : copyWith(transaction, { categoryId, reason, doubt, categorySource });
 }
