@@ -31,6 +31,18 @@ function statement(rowCount: number, megabytes = 0): Blob {
   return new Blob([['Date,Description,Withdrawals,Deposits,Memo', ...rows].join('\n')]);
 }
 
+/** One month of payments to people, each of which the app could ask about. */
+function doubtfulMonth(rowCount: number): Blob {
+  const rows = Array.from(
+    { length: rowCount },
+    (_, at) =>
+      `${addDays('2026-03-01', at % 28)},ZELLE TO ANN ${letters(1000 + at).toUpperCase()},${600 + at}.00,`,
+  );
+  return new Blob([
+    ['Date,Description,Withdrawals,Deposits', '2026-03-01,ACME PAYROLL,,5000.00', ...rows].join('\n'),
+  ]);
+}
+
 let accountCount = 0;
 function upload(user: TestUser, file: Blob, fields = {}, signal?: AbortSignal): Promise<Reply> {
   const account = { accountName: `Account ${++accountCount}`, accountType: 'checking', currency: 'USD' };
@@ -99,7 +111,10 @@ function casesFor(users: TestUser[]): Record<string, () => Promise<string>> {
     'Filling one user to 149,950 rows': () => outcomesOf(['ok'], [upload(hoarder, statement(49_950))]),
     'Then 100 rows more, and 50': async () =>
       `${await outcomesOf(['storage_limit'], [upload(hoarder, small)])}; ${await outcomesOf(['ok'], [upload(hoarder, statement(50))])}`,
-    'Thirteen users’ rates, 600,000 rows in all': () =>
+    'Importing a month of 32,000 doubtful rows': () =>
+      outcomesOf(['ok'], [upload(others[0], doubtfulMonth(32_000))]),
+    'That month’s rate': () => outcomesOf(['ok'], [others[0].call('GET', '/rate?month=2026-03')]),
+    'Thirteen users’ rates, 640,000 rows in all': () =>
       outcomesOf(
         ['ok'],
         users.map((user) => user.call('GET', '/rate')),
