@@ -1,7 +1,7 @@
 import { join } from 'node:path';
-import { systemClock, type Clock } from './platform/clock';
 import { FEATURES } from './features/features';
 import { localeOf } from './ledger/locale';
+import { openStorage } from './platform/db/open';
 import { guardRoutes } from './platform/http/access';
 import { createApp, type App, type LogStream } from './platform/http/app';
 import { answerErrors } from './platform/http/errors';
@@ -10,7 +10,8 @@ import { serveHealth } from './platform/http/health';
 import { dropSlowRequests } from './platform/http/limits';
 import { documentRoutes } from './platform/http/openApi';
 import { serveWebApp } from './platform/http/webApp';
-import { openServices, type Services } from './services';
+import type { Clock } from './platform/platform';
+import { createServices, type Services } from './services';
 import type { Settings } from './platform/settings';
 import { upgradeUsers } from './upgrades/upgrades';
 
@@ -20,7 +21,6 @@ export interface ServerOptions {
   webRoot?: string;
   clock?: Clock;
   logStream?: LogStream;
-  onNewKey?: () => void;
 }
 
 export interface Server {
@@ -30,10 +30,11 @@ export interface Server {
 
 /** The server, ready to listen. Its tasks run once `services.runner` is started. */
 export async function createServer(options: ServerOptions): Promise<Server> {
-  const { settings, clock = systemClock, onNewKey = () => undefined } = options;
+  const { settings, clock = Date.now } = options;
   for (const feature of FEATURES) feature.checkSettings?.(settings);
   const app = createApp(settings, options.logStream);
-  const services = await openServices({ settings, clock, log: app.log, features: FEATURES }, onNewKey);
+  const storage = await openStorage(settings);
+  const services = createServices({ ...storage, settings, clock, log: app.log }, FEATURES);
   app.addHook('onClose', async () => {
     await services.runner.stop();
     await services.database.close();

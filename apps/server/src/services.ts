@@ -1,9 +1,5 @@
-import { randomBytes } from 'node:crypto';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { ExchangeRates } from './platform/db/exchangeRates';
-import { unlock } from './platform/db/key';
-import { openDatabase } from './platform/db/open';
-import { KEY_BYTES, Vault } from './platform/db/vault';
 import { Runner } from './platform/jobs/runner';
 import type { TaskDefinition } from './platform/jobs/tasks';
 import { Ledgers, type LedgerWrite } from './ledger/ledgers';
@@ -36,26 +32,13 @@ export interface Services extends Platform {
   features: readonly FeatureHooks[];
 }
 
-type Given = Pick<Services, 'settings' | 'clock' | 'log' | 'features'>;
-
-export async function openServices(given: Given, onNewKey: () => void): Promise<Services> {
-  const { settings } = given;
-  const database = await openDatabase(settings);
-  const { db } = database;
-  try {
-    const vault = settings.demo
-      ? new Vault(randomBytes(KEY_BYTES))
-      : await unlock(db, settings.KEY_FILE, onNewKey);
-    const exchangeRates = new ExchangeRates(db);
-    const ledgers = new Ledgers({ ...given, database, db, vault, exchangeRates });
-    const runner = new Runner(
-      () => services,
-      () => services.features.flatMap((feature) => feature.tasks ?? []),
-    );
-    const services: Services = { ...given, database, db, vault, exchangeRates, ledgers, runner };
-    return services;
-  } catch (error) {
-    await database.close();
-    throw error;
-  }
+export function createServices(platform: Platform, features: readonly FeatureHooks[]): Services {
+  const exchangeRates = new ExchangeRates(platform.db);
+  const ledgers = new Ledgers({ ...platform, exchangeRates });
+  const runner = new Runner(
+    () => services,
+    () => services.features.flatMap((feature) => feature.tasks ?? []),
+  );
+  const services: Services = { ...platform, exchangeRates, ledgers, runner, features };
+  return services;
 }

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { keepReaderReady } from '../import/formats/readFiles';
 import { createServer } from '../server';
 import { lockDatabaseFile } from '../platform/db/open';
@@ -7,13 +8,15 @@ const LONGEST_SHUTDOWN_MS = 30_000;
 
 export async function serve(settings: Settings): Promise<void> {
   const { HOST, PORT, KEY_FILE, DATA_DIR, demo } = settings;
-  const onNewKey = (): void =>
-    console.log(
-      `Made the encryption key ${KEY_FILE}\n` +
-        'Keep a copy of it somewhere safe: without it, neither the data nor its backups can be read.',
-    );
+  const hadKey = existsSync(KEY_FILE);
   lockDatabaseFile(settings);
-  const { app, services } = await createServer({ settings, onNewKey });
+  const { app, services } = await createServer({ settings });
+  if (!hadKey && !demo) {
+    console.log(`Made the encryption key ${KEY_FILE}`);
+    console.log(
+      'Keep a copy of it somewhere safe: without it, neither the data nor its backups can be read.',
+    );
+  }
 
   // Fastify would log the address once for each interface.
   app.log.level = 'warn';

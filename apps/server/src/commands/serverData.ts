@@ -1,7 +1,5 @@
 import { existsSync } from 'node:fs';
-import { systemClock } from '../platform/clock';
-import { unlock } from '../platform/db/key';
-import { openDatabase } from '../platform/db/open';
+import { openStorage } from '../platform/db/open';
 import type { Platform } from '../platform/platform';
 import { SetupError, type Settings } from '../platform/settings';
 
@@ -13,12 +11,6 @@ export async function withServerData(
   if (!existsSync(settings.KEY_FILE)) {
     throw new SetupError(`There is no key at ${settings.KEY_FILE}. Use the server’s DATA_DIR and KEY_FILE.`);
   }
-  const database = await openDatabase(settings);
-  try {
-    const { db } = database;
-    const vault = await unlock(db, settings.KEY_FILE, () => undefined);
-    await work({ settings, database, db, vault, clock: systemClock });
-  } finally {
-    await database.close();
-  }
+  const storage = await openStorage(settings);
+  await work({ ...storage, settings, clock: Date.now }).finally(() => storage.database.close());
 }

@@ -4,30 +4,21 @@ type Order<Item> = (a: Item, b: Item) => number;
 
 /** Records by id, with a list that keeps its identity until one of them changes. */
 export class RecordIndex<Item> {
-  byId = new Map<string, Item>();
+  readonly byId = new Map<string, Item>();
   private listed: readonly Item[] | undefined;
-  /** An edit that leaves a record in its place costs no sort. */
-  private isInOrder = true;
 
   constructor(private readonly order?: Order<Item>) {}
 
   set(id: string, item: Item | null): void {
     this.listed = undefined;
-    if (item === null) return void this.byId.delete(id);
-    if (this.order && this.isInOrder) {
-      const before = this.byId.get(id);
-      this.isInOrder = before !== undefined && this.order(before, item) === 0;
-    }
-    this.byId.set(id, item);
+    if (item === null) this.byId.delete(id);
+    else this.byId.set(id, item);
   }
 
   list(): readonly Item[] {
-    const { order } = this;
-    if (order && !this.isInOrder) {
-      this.byId = new Map([...this.byId].sort((a, b) => order(a[1], b[1])));
-      this.isInOrder = true;
-    }
-    return (this.listed ??= [...this.byId.values()]);
+    if (this.listed) return this.listed;
+    const items = [...this.byId.values()];
+    return (this.listed = this.order ? items.sort(this.order) : items);
   }
 }
 

@@ -1,6 +1,5 @@
-import type { Clock } from '../clock';
+import type { Platform } from '../platform';
 import type { Db } from './schema';
-import type { Vault } from './vault';
 
 export interface DocumentOptions {
   /** The link or account that it belongs to, and is deleted with. */
@@ -19,7 +18,7 @@ export interface OwnedDocument<Value> {
  */
 export class Documents<Value> {
   constructor(
-    private readonly parts: { db: Db; vault: Vault; clock: Clock },
+    private readonly parts: Pick<Platform, 'db' | 'vault' | 'clock'>,
     private readonly kind: string,
   ) {}
 

@@ -31,11 +31,8 @@ function makeKeyFile(path: string): void {
 }
 
 /** Opens the database's key. One is made only for a database that has never had one. */
-export async function unlock(db: Db, path: string, onNewKey: () => void): Promise<Vault> {
-  if (!existsSync(path) && (await readState(db, FINGERPRINT)) === undefined) {
-    makeKeyFile(path);
-    onNewKey();
-  }
+export async function unlock(db: Db, path: string): Promise<Vault> {
+  if (!existsSync(path) && (await readState(db, FINGERPRINT)) === undefined) makeKeyFile(path);
   const vault = readKeyFile(path);
   await writeStateOnce(db, FINGERPRINT, vault.fingerprint);
   if ((await readState(db, FINGERPRINT)) !== vault.fingerprint) {

@@ -1,9 +1,13 @@
+import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { tryFileLock } from '../fileLock';
+import type { Platform } from '../platform';
 import { SetupError, type Settings } from '../settings';
 import type { Database } from './database';
+import { unlock } from './key';
 import { openPostgres } from './postgres';
 import { IN_MEMORY, openSqlite } from './sqlite';
+import { KEY_BYTES, Vault } from './vault';
 
 export const DATABASE_FILE = 'savings-rate.sqlite';
 
@@ -11,6 +15,19 @@ export const DATABASE_FILE = 'savings-rate.sqlite';
 export function openDatabase({ demo, DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
   if (demo) return openSqlite(IN_MEMORY);
   return DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(join(DATA_DIR, DATABASE_FILE));
+}
+
+/** The database with its key. */
+export async function openStorage(settings: Settings): Promise<Pick<Platform, 'database' | 'db' | 'vault'>> {
+  const database = await openDatabase(settings);
+  const { db } = database;
+  try {
+    const vault = settings.demo ? new Vault(randomBytes(KEY_BYTES)) : await unlock(db, settings.KEY_FILE);
+    return { database, db, vault };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 }
 
 /** Keeps any other server or restore away from the SQLite file, until this process ends. */

@@ -11,10 +11,8 @@ import {
   type DatabaseConnection,
   type DialectAdapter,
   type Driver,
-  type SqliteDatabase,
   type TransactionSettings,
 } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { makePrivateFile } from '../fileLock';
 import { readTogether, type Database } from './database';
 import { migrate } from './migrations';
@@ -25,22 +23,11 @@ export const IN_MEMORY = ':memory:';
 const LOCK_WAIT_MS = 5000;
 /** Rewriting a file of this size holds other requests up for about half a second. */
 const MOST_BYTES_REWRITTEN_AT_ONCE = 50 * 1024 * 1024;
-const KEPT_STATEMENT_CHARACTERS = 100_000;
 const LOG_EMPTYING = { tries: 50, pauseMs: 200 };
-
-/** Kysely prepares a statement for every query, which costs more than running most of them. */
-function reusingStatements(file: Sqlite.Database): SqliteDatabase {
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    maxSize: KEPT_STATEMENT_CHARACTERS,
-    sizeCalculation: (_statement, text) => text.length,
-    memoMethod: (text) => file.prepare(text),
-  });
-  return { prepare: (text) => statements.memo(text), close: () => file.close() };
-}
 
 class ImmediateDriver extends SqliteDriver {
   constructor(private readonly file: Sqlite.Database) {
-    super({ database: reusingStatements(file) });
+    super({ database: file });
   }
 
   // A plain `begin` fails without waiting when it later needs the write lock that another process holds.
