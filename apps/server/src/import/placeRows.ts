@@ -9,35 +9,53 @@ import { categorizer } from './categorize/categorize';
 import { MOST_DAYS_TO_RETURN } from './categorize/facts/repeats';
 import type { AccountRow } from './categorize/facts/row';
 import { PURCHASE_REASONS } from './categorize/rules/spending';
-import { wordRow } from './categorize/rules/wording';
+import { wordRow, type WordedRow } from './categorize/rules/wording';
+import { spanOf } from './formats/statement';
 
 /** Past this many rows of one size, all of that size are read again without comparing their days. */
 const MOST_COMPARED = 50;
 
-/**
- * Most stored rows are plain purchases, which need not be read again. Only a row of the same size can change one:
- * within days as its transfer, return or funding, or at any time by making an unknown payee's sum a habit.
- */
-function splitStored(draft: Draft, changed: readonly BankRow[]): Record<'open' | 'settled', Transaction[]> {
-  const open: Transaction[] = [];
-  const purchases: Transaction[] = [];
-  for (const row of draft.all('transaction')) {
-    const { reason, doubt } = row.guess;
-    (row.amountCents > 0 && doubt !== 'always' && PURCHASE_REASONS.has(reason) ? purchases : open).push(row);
-  }
-  const repeating = open.filter(({ guess }) => ['returned_payment', 'wallet'].includes(guess.reason));
+/** The stored rows, by what it takes for their reading to change. */
+interface StoredRows {
+  /** Anything may, such as a new account or its coverage: transfers, deposits, open questions. */
+  open: Transaction[];
+  /** Their payee's other rows may: purchases from unknown payees, and refunds from before the change. */
+  byPayee: Transaction[];
+  /** Plain purchases, which are most rows. */
+  settled: Transaction[];
+}
+
+/** Whether a row may be the other side of one of these, as its transfer, its return or its funding. */
+function mayMirror(rows: readonly BankRow[]): (row: BankRow) => boolean {
   const bySize = new Map<number, BankRow[]>();
-  for (const row of [...changed, ...repeating]) addToGroup(bySize, Math.abs(row.amountCents), row);
-  const mayChange = ({ date, guess }: Transaction, others: readonly BankRow[]): boolean =>
-    guess.doubt !== undefined ||
-    others.length > MOST_COMPARED ||
-    others.some((other) => Math.abs(daysBetween(date, other.date)) <= MOST_DAYS_TO_RETURN);
-  const settled: Transaction[] = [];
-  for (const row of purchases) {
-    const others = bySize.get(row.amountCents);
-    (others && mayChange(row, others) ? open : settled).push(row);
+  for (const row of rows) addToGroup(bySize, Math.abs(row.amountCents), row);
+  return (row) =>
+    bySize
+      .get(Math.abs(row.amountCents))
+      ?.some(
+        ({ date }, at) => at > MOST_COMPARED || Math.abs(daysBetween(date, row.date)) <= MOST_DAYS_TO_RETURN,
+      ) === true;
+}
+
+function sortStored(stored: readonly Transaction[], changed: readonly BankRow[]): StoredRows {
+  const mirrors = stored.filter(
+    ({ guess }) => guess.reason === 'returned_payment' || guess.reason === 'wallet',
+  );
+  const isMirrored = mayMirror([...changed, ...mirrors]);
+  const firstChanged = spanOf(changed)?.from;
+  const sorted: StoredRows = { open: [], byPayee: [], settled: [] };
+  for (const row of stored) {
+    const { reason, doubt } = row.guess;
+    const isPurchase = row.amountCents > 0 && PURCHASE_REASONS.has(reason);
+    const isOldRefund = reason === 'refund' && (!firstChanged || row.date < firstChanged);
+    if (!(isPurchase || isOldRefund) || doubt === 'always' || isMirrored(row)) sorted.open.push(row);
+    else (isOldRefund || doubt ? sorted.byPayee : sorted.settled).push(row);
   }
-  return { open, settled };
+  return sorted;
+}
+
+function isPlainPurchase({ isOut, wording }: WordedRow): boolean {
+  return isOut && wording.strength !== 'guessed' && PURCHASE_REASONS.has(wording.reason);
 }
 
 function readingIn({ payee, payeeKey, guess, twinId, counterAccountId }: Reading): Reading {
@@ -50,35 +68,6 @@ function rereadingOf(row: AccountRow | Transaction, reading: Reading): Rereading
   return { before: row, after: isSameValue(readingIn(row), reading) ? row : { ...row, ...reading } };
 }
 
-async function reread(
-  draft: Draft,
-  rows: readonly AccountRow[],
-  settled: readonly Transaction[],
-): Promise<Rereading[]> {
-  const worded = await mapInTurns(rows, (row) => wordRow(row, draft.require('account', row.accountId)));
-  const readingOf = categorizer({
-    accounts: draft.all('account'),
-    rows: worded,
-    settled,
-    rates: draft.ledger.rates,
-  });
-  const moving = new Set<string | undefined>();
-  const rereadings = await mapInTurns(worded, (row) => {
-    const reading = readingIn(readingOf(row));
-    if (reading.payeeKey && (!row.isOut || reading.twinId)) moving.add(reading.payeeKey);
-    return rereadingOf(row.bank, reading);
-  });
-
-  // A guess also changes once its payee sends money, or turns out to be one of the user's accounts.
-  const stale = new Set(settled.filter(({ guess, payeeKey }) => guess.doubt && moving.has(payeeKey)));
-  if (stale.size === 0) return rereadings;
-  return reread(
-    draft,
-    [...rows, ...stale],
-    settled.filter((row) => !stale.has(row)),
-  );
-}
-
 /**
  * Puts new rows in the draft, and places again the stored ones that the change may bear on. `changed` are the
  * rows that came, went or were revised.
@@ -88,8 +77,17 @@ export async function placeRows(
   newRows: readonly AccountRow[],
   changed: readonly BankRow[],
 ): Promise<void> {
-  const { open, settled } = splitStored(draft, changed);
-  const rereadings = await reread(draft, [...newRows, ...open], settled);
+  const word = (rows: readonly AccountRow[]): Promise<WordedRow[]> =>
+    mapInTurns(rows, (row) => wordRow(row, draft.require('account', row.accountId)));
+  const { open, byPayee, settled } = sortStored(draft.all('transaction'), changed);
+  const worded = await word([...newRows, ...open]);
+  const payees = new Set(worded.filter((row) => !isPlainPurchase(row)).map(({ payeeKey }) => payeeKey));
+  const reopened: Transaction[] = [];
+  for (const row of byPayee) (payees.has(row.payeeKey) ? reopened : settled).push(row);
+
+  const rows = worded.concat(await word(reopened));
+  const readingOf = categorizer({ accounts: draft.all('account'), rows, settled, rates: draft.ledger.rates });
+  const rereadings = await mapInTurns(rows, (row) => rereadingOf(row.bank, readingIn(readingOf(row))));
   carryLessons(draft, rereadings);
   await eachInTurns(rereadings, (rereading) => {
     const transaction = withLesson(draft, rereading);

@@ -1,5 +1,5 @@
 import { addToGroup } from '../common/grouping';
-import { roundedRatio, sumOf } from '../common/money';
+import { roundedRatio, sumOf, type Cents } from '../common/money';
 import type { Draft } from '../ledger/draft';
 import type { RecurringCharge } from '../records/alerts';
 import type { Transaction } from '../records/transaction';
@@ -9,18 +9,32 @@ import { FEWEST_CHARGES, lastOf, nextDateOf } from './runs';
 
 type Findings = Omit<RecurringCharge, 'id' | 'status'>;
 
-/** The charges of each payee that the draft has changed or that has a record, one currency at a time. */
+/** Only a run at one exact price can be told among this many charges. */
+const MOST_CHARGES_FOR_ANY_RUN = 600;
+
+/** A quick test that spares the search of a shop's every charge for each new visit. */
+function mayStartRun(stored: readonly Transaction[], added: readonly Transaction[]): boolean {
+  if (stored.length <= MOST_CHARGES_FOR_ANY_RUN) return true;
+  const byPrice = new Map<Cents, Transaction[]>();
+  for (const row of added) addToGroup(byPrice, row.amountCents, row);
+  for (const row of stored) byPrice.get(row.amountCents)?.push(row);
+  return [...byPrice.values()].some(({ length }) => length >= FEWEST_CHARGES);
+}
+
+/** The charges of each payee that has a record, or that the draft may give one, a currency at a time. */
 export function* chargesToSearch(draft: Draft): Generator<Transaction[]> {
   const { ledger } = draft;
   const changes = draft.changesOf('transaction');
   const replaced = new Set(changes.flatMap(({ id }) => ledger.get('transaction', id) ?? []));
-  const drafted = new Map<string | undefined, Transaction[]>();
-  for (const { payeeKey } of [...replaced, ...draft.all('recurringCharge')]) drafted.set(payeeKey, []);
+  const unsettled = new Set([...replaced, ...draft.all('recurringCharge')].map(({ payeeKey }) => payeeKey));
+  const drafted = new Map([...unsettled].map((payeeKey) => [payeeKey, [] as Transaction[]]));
   for (const { record } of changes) if (record) addToGroup(drafted, record.payeeKey, record);
-  for (const [payeeKey = '', rows] of drafted) {
-    const stored = ledger.ofCounterparty(payeeKey).filter((row) => !replaced.has(row));
+  for (const [payeeKey, rows] of drafted) {
+    const stored = ledger.ofCounterparty(payeeKey ?? '');
+    if (!unsettled.has(payeeKey) && !mayStartRun(stored, rows)) continue;
+    const charges = [...stored.filter((row) => !replaced.has(row)), ...rows].filter(isCharge);
     const byCurrency = new Map<string, Transaction[]>();
-    for (const row of stored.concat(rows)) if (isCharge(row)) addToGroup(byCurrency, row.currency, row);
+    for (const row of charges) addToGroup(byCurrency, row.currency, row);
     yield* byCurrency.values();
   }
 }

@@ -98,3 +98,38 @@ test('a client who pays now and then is never due', async () => {
   );
   expect((await accountAfter(csv(...paid))).days).toEqual(['01-01 04-30']);
 });
+
+test('days that a balance proves missing do not show that the account is ever quiet', async () => {
+  const rows = [
+    '2026-03-13,ALDI,-5.00,995.00',
+    '2026-03-14,ALDI,-5.00,990.00',
+    '2026-03-15,ALDI,-5.00,985.00',
+  ];
+  const later = ['2026-05-15,ALDI,-5.00,500.00', '2026-05-16,ALDI,-5.00,495.00'];
+  expect((await accountAfter(withBalance(...rows, ...later))).days).toEqual(['03-13 03-15', '05-15 05-16']);
+});
+
+test('one long holiday does not excuse as long a gap in an account that is used daily', async () => {
+  const first = csv(...every(1, '2026-01-01', '2026-03-01'), ...every(1, '2026-03-20', '2026-09-13'));
+  expect((await accountAfter(first, csv(...every(1, '2026-09-25', '2026-09-30')))).days).toEqual([
+    '01-01 09-13',
+    '09-25 09-30',
+  ]);
+});
+
+test.each([
+  ['stays covered if it posts', [], ['03-01 03-31']],
+  [
+    'is missing if it may be another visit',
+    ['2026-03-20,PEETS,-4.50,Posted'],
+    ['03-01 03-12', '03-14 03-31'],
+  ],
+])('a pending purchase from before the next file %s', async (_, more, days) => {
+  const file = (posted, ...rows) =>
+    ['Date,Description,Amount,Status', ...[...posted.map((row) => `${row},Posted`), ...rows].sort()].join(
+      '\n',
+    );
+  const first = file(every(1, '2026-03-01', '2026-03-13'), '2026-03-13,PEETS,-4.50,Pending');
+  const next = file(every(1, '2026-03-14', '2026-03-31'), '2026-03-14,PEETS,-4.50,Posted', ...more);
+  expect((await accountAfter(first, next)).days).toEqual(days);
+});

@@ -59,6 +59,25 @@ function historyOf(dice, layout) {
     .map((row) => ({ ...row, balance: (balance -= row.cents) }));
 }
 
+/** A download in a layout with one date is filtered by it. Others are by the day of posting. */
+const listedDayOf = (row, layout) => (layout === 'withStatus' ? row.made : row.posted);
+
+/** With no balance, nothing tells a gap between two files from a pause as long as one within a file. */
+function gapsLikeQuietDays(files, layout) {
+  const isListed = (row) => layout === 'withStatus' || !row.isPending;
+  const days = files.map(({ rows }) =>
+    rows
+      .filter(isListed)
+      .map((row) => listedDayOf(row, layout))
+      .sort(),
+  );
+  const longest = Math.max(
+    ...days.flatMap((own) => own.slice(1).map((day, at) => daysBetween(own[at], day))),
+  );
+  const gaps = days.slice(1).map((own, at) => ({ from: days[at].at(-1), to: own[0] }));
+  return gaps.filter(({ from, to }) => daysBetween(from, to) <= longest);
+}
+
 /** Every month the person downloads each account: from where they left off, from before that, or from too late. */
 function personOf(seed) {
   const dice = new Dice(seed);
@@ -73,12 +92,10 @@ function personOf(seed) {
   for (let month = 1; month <= MONTHS; month++) {
     const today = addDays(FIRST_DAY, 30 * month + dice.between([0, 5]));
     const files = accounts.map((account) => {
-      const shift = dice.between([0, 4]) === 0 ? dice.between([10, 14]) : dice.between([-12, 1]);
+      const shift = dice.between([0, 3]) === 0 ? dice.between([2, 14]) : dice.between([-12, 1]);
       const from = lastVisit ? addDays(lastVisit, shift) : FIRST_DAY;
-      // A layout with one date is filtered by it. Others are by the day of posting.
-      const dayOf = (row) => (account.layout === 'withStatus' ? row.made : row.posted);
       const rows = account.rows
-        .filter((row) => dayOf(row) >= from && row.made <= today)
+        .filter((row) => listedDayOf(row, account.layout) >= from && row.made <= today)
         .map((row) => ({ ...row, isPending: row.posted > today, truth: row }));
       const text = LAYOUTS[account.layout](rows.toReversed()).join('\n');
       return { account, rows, text, name: `download-${month}-${account.label}.csv` };
@@ -173,9 +190,10 @@ test.each(SEEDS)(
       const unsaid = rows.filter(
         (row) => !listed.has(row) && dayOf(row) < account.dataUpTo && covers(account.coverage, dayOf(row)),
       );
-      // Nothing tells a pending coffee from the next file's first, a day later at the same price.
+      const files = visits.flatMap(({ files }) => files.filter((file) => file.account.label === label));
+      const unseen = layout === 'checking' ? [] : gapsLikeQuietDays(files, layout);
       expect(
-        unsaid.filter((row) => layout !== 'withStatus' || row.cents !== 450),
+        unsaid.filter((row) => !covers(unseen, listedDayOf(row, layout))),
         `${layout}: rows missing on covered days`,
       ).toEqual([]);
       expect(daysBetween(account.dataUpTo, today)).toBeLessThanOrEqual(7);

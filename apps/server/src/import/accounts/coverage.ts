@@ -18,6 +18,7 @@ type Known = Stretch & { addedOn: Day };
 type Hole = DayRange & Partial<BalanceJump>;
 
 const SHORTEST_MONTH_DAYS = 28;
+const RARE_SHARE = 0.01;
 
 /** Whether an account may simply have had no rows on days that no file lists. */
 type MayBeQuiet = (days: DayRange) => boolean;
@@ -38,6 +39,13 @@ function knownStretches(files: readonly FileFacts[]): Known[] {
 /** The latest day that the files list. */
 export function lastDayIn(files: readonly FileFacts[]): Day | undefined {
   return mergeCoverage(knownStretches(files)).at(-1)?.to;
+}
+
+/** The account's longest pause, unless that is a rare holiday far beyond all the others. */
+function quietDaysOf(files: readonly FileFacts[]): number {
+  const pauses = files.flatMap((file) => file.pauses).sort((a, b) => b - a);
+  const longestUsual = pauses[Math.floor(pauses.length * RARE_SHARE)] ?? 0;
+  return Math.min(pauses[0] ?? 0, 2 * (longestUsual + 1));
 }
 
 /** Undefined when nothing is missing between two stretches. */
@@ -102,7 +110,7 @@ export function coverageOf(
   const stretches = knownStretches(files);
   let [furthest] = stretches;
   if (!furthest) return { coverage: [], balanceJumps: undefined };
-  const quietDays = Math.max(...files.map((file) => file.quietDays));
+  const quietDays = quietDaysOf(files);
   const mayBeQuiet: MayBeQuiet = (days) =>
     days.from > days.to || (daysBetween(days.from, days.to) < quietDays && !wasAnythingDue(days));
 

@@ -1,4 +1,4 @@
-import { addDays, dayNumber, daysBetween, type Day } from '@savings-rate/domain/common/calendar';
+import { addDays, daysBetween, type Day } from '@savings-rate/domain/common/calendar';
 import { sumOf } from '@savings-rate/domain/common/money';
 import type { DayRange } from '@savings-rate/domain/records/banking';
 import { POSTING_DAYS } from '../duplicates/matching';
@@ -25,9 +25,11 @@ export function hullOf(ranges: readonly (DayRange | undefined)[]): DayRange | un
   return spanOf(ranges.flatMap((range) => (range ? [{ date: range.from }, { date: range.to }] : [])));
 }
 
-function quietDaysIn(rows: readonly FileRow[]): number {
-  const days = [...new Set(rows.map(postingDayOf))].sort().map(dayNumber);
-  return days.reduce((most, day, at) => Math.max(most, day - (days[at - 1] ?? day) - 1), 0);
+function pausesIn({ rows, jumps = [] }: Statement): number[] {
+  const days = [...new Set(rows.map(postingDayOf))].sort();
+  // Where the balance jumps, rows are missing, so the account was not quiet.
+  const beforeJump = new Set(jumps.map(({ from }) => from));
+  return days.slice(0, -1).flatMap((day, at) => (beforeJump.has(day) ? [] : daysBetween(day, days[at + 1] ?? day) - 1));
 }
 
 const outflowOf = (rows: readonly FileRow[]): number =>
@@ -87,7 +89,7 @@ export function factsOf(statement: Statement, given: Given): FileFacts {
     isFromApp: hints.app === undefined ? undefined : true,
     spans: span ? [span] : [],
     stretches: stretchesOf(statement),
-    quietDays: quietDaysIn(rows),
+    pauses: pausesIn(statement),
     nextFrom: nextFrom && nextFrom > given.addedOn ? given.addedOn : nextFrom,
     balance: balanceDate === undefined ? undefined : { cents: balance?.cents, date: balanceDate },
     correctedIds,

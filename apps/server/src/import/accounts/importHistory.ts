@@ -47,8 +47,8 @@ export interface FileFacts extends AccountFile {
   accountNames: string[];
   spans: RowSpan[];
   stretches: Stretch[];
-  /** The most days in a row on which nothing posted. */
-  quietDays: number;
+  /** How many days nothing posted, after each day on which something did. */
+  pauses: number[];
   /** The day from which a download would hold all that this file lacks. */
   nextFrom?: Day;
   /** Without cents, it only outdates earlier balances. */
