@@ -29,7 +29,9 @@ function pausesIn({ rows, jumps = [] }: Statement): number[] {
   const days = [...new Set(rows.map(postingDayOf))].sort();
   // Where the balance jumps, rows are missing, so the account was not quiet.
   const beforeJump = new Set(jumps.map(({ from }) => from));
-  return days.slice(0, -1).flatMap((day, at) => (beforeJump.has(day) ? [] : daysBetween(day, days[at + 1] ?? day) - 1));
+  return days
+    .slice(0, -1)
+    .flatMap((day, at) => (beforeJump.has(day) ? [] : daysBetween(day, days[at + 1] ?? day) - 1));
 }
 
 const outflowOf = (rows: readonly FileRow[]): number =>
