@@ -69,7 +69,7 @@ test('a wallet’s rows name the other person, and leave out what a card paid', 
       '2026-11-04T18:00:00,Payment,rent,Pat Doe,Lee Poe,- $900.00,Visa *1234',
       '2026-11-05T18:00:00,Standard Transfer,,,,- $15.00,',
     ),
-  ).toEqual(['40 Sam Roe tickets', '-25 Lee Poe dinner', '-15 Standard Transfer']);
+  ).toEqual(['40 Sam Roe: tickets', '-25 Lee Poe: dinner', '-15 Standard Transfer']);
 });
 
 describe('Cash App’s Account column', () => {

@@ -43,7 +43,9 @@ export function wordReader(
     const alias = cellAt(cells, columns.alias);
     if (alias && !(main && areAlike(stemsOf(main), stemsOf(alias)))) parts.push(alias);
     if (!parts.some(Boolean)) {
-      parts.push(...partiesOf(row, shape).filter((name) => name !== holder), cellAt(cells, columns.note));
+      // The colon ends the name, so that each note does not make a payee of its own.
+      const names = partiesOf(row, shape).filter((name) => name !== holder);
+      parts.push([names.join(' '), cellAt(cells, columns.note)].filter(Boolean).join(': '));
     }
     const memo = others.at(-1)?.slice(0, 200) ?? '';
     const bankType = kind ?? labelFrom(cellAt(cells, columns.type));
