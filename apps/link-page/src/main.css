@@ -153,6 +153,8 @@ li {
 }
 li > b {
   flex: none;
+  max-width: 75%;
+  text-align: right;
 }
 .examples {
   padding-top: 12px;

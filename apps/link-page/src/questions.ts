@@ -16,14 +16,14 @@ function partsOf(question: PreviewQuestion, answer: (choice: Choice) => void): C
     rowButton('', () => answer(choice), el('span', { className: 'lines' }, name));
   if (question.field === 'accountType') {
     const types = ACCOUNT_TYPES.map((accountType) => named({ accountType }, t(accountType)));
-    return [title(t('typeQuestion')), why, label, rowList(question.rows), ...types];
+    return [title(t('typeQuestion')), why, label, rowList(question.rows, { signed: false }), ...types];
   }
   if (question.field === 'accountId') {
     return [
       title(t('accountQuestion')),
       muted(t('doesNotSay', question.fileName)),
       label,
-      rowList(question.rows),
+      rowList(question.rows, { signed: false }),
       ...question.candidates.map((account) => named({ accountId: account.id }, accountLabel(account))),
       named({ accountId: NEW_ACCOUNT }, t('newAccount')),
     ];

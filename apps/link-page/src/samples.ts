@@ -40,14 +40,10 @@ export function showLinkedSample(sample: SampleOffer): void {
 
 function sampleRow(sample: SampleOffer): HTMLElement {
   const { id, name, currency, link } = sample;
-  const linkedDetail = link && t(link.status === 'active' ? 'isLinked' : 'needsReconnecting');
+  const status = link?.status === 'active' ? 'isLinked' : 'needsReconnecting';
+  const detail = link ? t(status) : t('sampleContents', currency);
   const open = (): void => (link ? showLinkedSample(sample) : void connect(sample));
-  return rowButton(
-    `sample-${id}`,
-    open,
-    tile('flask'),
-    lines(name, linkedDetail ?? t('sampleContents', currency)),
-  );
+  return rowButton(`sample-${id}`, open, tile('flask'), lines(name, detail));
 }
 
 export function samplesCard({ samples, hasRealAccounts }: OpenPage): Child {

@@ -3,7 +3,6 @@ import {
   NEW_ACCOUNT,
   type AccountSummary,
   type Choice,
-  type CurrencyTotals,
   type SampleRow,
   type StatementSummary,
 } from '@savings-rate/domain/linking/statements';
@@ -19,33 +18,31 @@ export interface SummaryEvents {
   rename(name: string): void;
 }
 
-function rowItem({ description, date, amountCents, currency, pending }: SampleRow): HTMLElement {
-  const when = [format.day(date, 'dayYear'), pending && t('pending')].filter(Boolean).join(' · ');
-  const amount = format.money(-amountCents, { currency, signed: true });
-  return figure(lines(description, when), amount, amountCents < 0 ? 'good' : '');
-}
-
-export function rowList(rows: readonly SampleRow[]): HTMLElement {
-  return el('ul', { className: 'examples' }, ...rows.map(rowItem));
+/** Without `signed` for a question, which comes before it is known which way the amounts go. */
+export function rowList(rows: readonly SampleRow[], { signed } = { signed: true }): HTMLElement {
+  const items = rows.map(({ description, date, amountCents, currency, pending }) => {
+    const when = [format.day(date, 'dayYear'), pending && t('pending')].filter(Boolean).join(' · ');
+    const amount = format.money(signed ? -amountCents : Math.abs(amountCents), { currency, signed });
+    return figure(lines(description, when), amount, signed && amountCents < 0 ? 'good' : '');
+  });
+  return el('ul', { className: 'examples' }, ...items);
 }
 
 function folded(label: string, ...children: Child[]): HTMLElement {
   return el('details', {}, el('summary', {}, label), ...children);
 }
 
-function totalsItems({ currency, moneyInCents, moneyOutCents }: CurrencyTotals): HTMLElement[] {
-  return [
-    figure(t('moneyIn'), format.money(moneyInCents, { currency })),
-    figure(t('moneyOut'), format.money(moneyOutCents, { currency })),
-  ];
+/** A sum for each currency: `$10.50 + €100.00`. */
+function totalOf(summary: StatementSummary, side: 'moneyInCents' | 'moneyOutCents'): string {
+  const others = summary.otherCurrencies.filter((totals) => totals[side] !== 0);
+  return [{ ...summary, currency: summary.account.currency }, ...others]
+    .map((totals) => format.money(totals[side], { currency: totals.currency }))
+    .join(' + ');
 }
 
 function skippedRows({ duplicateCount, skippedRows: rows }: StatementSummary): Child {
-  const more = duplicateCount - rows.length;
-  const label = t('alreadyHere', format.number(duplicateCount));
-  return (
-    duplicateCount > 0 && folded(label, rowList(rows), more > 0 && caption(t('andMore', format.number(more))))
-  );
+  const more = duplicateCount > rows.length && caption(t('andMore', format.number(duplicateCount - rows.length)));
+  return duplicateCount > 0 && folded(t('alreadyHere', format.number(duplicateCount)), rowList(rows), more);
 }
 
 function newAccountFields({ account, stated }: StatementSummary, id: string, events: SummaryEvents): Child[] {
@@ -115,18 +112,18 @@ export function summaryCard(
   const flip = button('quiet', t('flip'), () =>
     events.choose({ signOverride: purchaseSign === 'positive' ? 'negative' : 'positive' }),
   );
-  const totals = [{ ...summary, currency: account.currency }, ...summary.otherCurrencies];
+  flip.id = `${id}-flip`;
+  const totals = [
+    figure(t('transactions'), format.number(summary.rowCount)),
+    figure(t('moneyIn'), totalOf(summary, 'moneyInCents')),
+    figure(t('moneyOut'), totalOf(summary, 'moneyOutCents')),
+  ];
   const rows = rowList(summary.rows.slice(0, ROWS_SHOWN));
+  const extras = [isOnly ? rows : folded(t('newestRows'), rows), skippedRows(summary), flip];
   return card(
     el('div', {}, heading, caption(fileName), caption(period)),
-    el('ul', {}, figure(t('transactions'), format.number(summary.rowCount)), ...totals.flatMap(totalsItems)),
-    el(
-      'div',
-      { className: 'extras' },
-      isOnly ? rows : folded(t('newestRows'), rows),
-      skippedRows(summary),
-      Object.assign(flip, { id: `${id}-flip` }),
-    ),
+    el('ul', {}, ...totals),
+    el('div', { className: 'extras' }, ...extras),
     ...destinationFields(summary, id, { ...events, rename }),
   );
 }
