@@ -100,7 +100,8 @@ button:active {
 .field select {
   appearance: none;
   padding-right: 28px;
-  background: conic-gradient(from -45deg at 50% 100%, var(--muted) 90deg, transparent 0) right 12px center / 12px 6px no-repeat var(--card);
+  background: conic-gradient(from -45deg at 50% 100%, var(--muted) 90deg, transparent 0) right 12px center /
+    12px 6px no-repeat var(--card);
 }
 .field [aria-invalid='true'] {
   border-color: var(--bad);

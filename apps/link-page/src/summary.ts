@@ -41,7 +41,8 @@ function totalOf(summary: StatementSummary, side: 'moneyInCents' | 'moneyOutCent
 }
 
 function skippedRows({ duplicateCount, skippedRows: rows }: StatementSummary): Child {
-  const more = duplicateCount > rows.length && caption(t('andMore', format.number(duplicateCount - rows.length)));
+  const more =
+    duplicateCount > rows.length && caption(t('andMore', format.number(duplicateCount - rows.length)));
   return duplicateCount > 0 && folded(t('alreadyHere', format.number(duplicateCount)), rowList(rows), more);
 }
 
