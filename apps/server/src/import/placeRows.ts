@@ -1,6 +1,6 @@
 import { daysBetween } from '@savings-rate/domain/common/calendar';
 import { addToGroup } from '@savings-rate/domain/common/grouping';
-import { isSameValue } from '@savings-rate/domain/ledger/change';
+import { copyWith, isSameValue } from '@savings-rate/domain/ledger/change';
 import type { Draft } from '@savings-rate/domain/ledger/draft';
 import type { BankRow, Reading, Transaction } from '@savings-rate/domain/records/transaction';
 import { carryLessons, withLesson, type Rereading } from '@savings-rate/domain/transactions/rereading';
@@ -63,9 +63,10 @@ function readingIn({ payee, payeeKey, guess, twinId, counterAccountId }: Reading
 }
 
 function rereadingOf(row: AccountRow | Transaction, reading: Reading): Rereading {
+  // A field goes before the spreads for the reason that `copyWith` gives.
   if (!('guess' in row))
     return { before: undefined, after: { categorySource: 'ai', ...row, ...reading, ...reading.guess } };
-  return { before: row, after: isSameValue(readingIn(row), reading) ? row : { ...row, ...reading } };
+  return { before: row, after: isSameValue(readingIn(row), reading) ? row : copyWith(row, reading) };
 }
 
 /**

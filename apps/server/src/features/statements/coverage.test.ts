@@ -102,8 +102,8 @@ test('a client who pays now and then is never due', async () => {
 test('days that a balance proves missing do not show that the account is ever quiet', async () => {
   const rows = [
     '2026-03-13,ALDI,-5.00,995.00',
-    '2026-03-14,ALDI,-5.00,990.00',
-    '2026-03-15,ALDI,-5.00,985.00',
+    '2026-03-14,ALDI,-6.00,989.00',
+    '2026-03-15,ALDI,-4.00,985.00',
   ];
   const later = ['2026-05-15,ALDI,-5.00,500.00', '2026-05-16,ALDI,-5.00,495.00'];
   expect((await accountAfter(withBalance(...rows, ...later))).days).toEqual(['03-13 03-15', '05-15 05-16']);

@@ -105,10 +105,12 @@ test('rows new to an account that had data are news, and those of a first file a
 });
 
 test('a file that is added again with its signs swapped corrects its rows', async () => {
-  const { add, rows, undo } = await start();
+  const { add, send, rows, undo } = await start();
   const file = csv('2026-11-13,ALDI,5.00', '2026-11-14,LIDL,6.00', '2026-11-15,ZORBEX,-9.00');
   const amounts = async () => (await rows()).map(({ amountCents }) => amountCents);
   await add(file, { ...NAMED, signOverride: 'negative' });
+  const preview = await send(file, { preview: true, signOverride: 'positive' });
+  expect(preview.body.question.field).toBe('accountId');
   const [{ account }] = await add(file, { ...NAMED, signOverride: 'positive' });
   expect(await amounts()).toEqual([500, 600, -900]);
   await undo(account.id);

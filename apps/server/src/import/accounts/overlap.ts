@@ -36,11 +36,7 @@ export async function overlapOf(target: AccountImport, statement: Statement): Pr
   const spans = target.history.files.flatMap((file) => file.spans);
   const [span, hull] = [rowSpanOf(rows), hullOf(spans)];
   if (!span || !hull) return 'none';
-  const found = await target.match(rows, [statement.layout]);
-  // Rows with the other sign may be the far ends of transfers, which are no sign of one account.
-  const matches = rows.map((row, at) =>
-    (found[at]?.row.amountCents ?? 0) * row.amountCents < 0 ? undefined : found[at],
-  );
+  const matches = await target.match(rows, [statement.layout]);
   const matched = new Set(matches);
 
   const heldExpects = spans.map((own) => expectedIn(own, span));
@@ -54,6 +50,9 @@ export async function overlapOf(target: AccountImport, statement: Statement): Pr
 
   const least = LEAST_SHARED[target.answersFor(statement.layout) ? 'sameLayout' : 'otherLayout'];
   const strayCount = unheldCount + unlistedCount;
+  // With the other sign, they are the far ends of transfers, or a file that was stored reversed.
+  const isMirror = rows.some((row, at) => row.amountCents * (matches[at]?.row.amountCents ?? 0) < 0);
+  if (isMirror) return strayCount > 1 ? 'other' : 'unclear';
   // Two cards can share a daily coffee, or a pending row's payee, so only equal amounts count, and each once.
   const shared = rows.filter((row, at) => row.amountCents === matches[at]?.row.amountCents);
   const sharedCount = new Set(shared.map((row) => row.amountCents)).size;

@@ -1,9 +1,9 @@
 import { localized, type Localized } from '@savings-rate/domain/common/locale';
 import { Refusal } from '@savings-rate/domain/common/refusal';
-import { aboutFile } from '../formats/refusals';
 import type { Question } from '@savings-rate/domain/linking/statements';
+import { aboutFile } from '../formats/refusals';
 
-const CODES = {
+const CODES: Readonly<Record<Question['field'], string>> = {
   dateOrder: 'date_order',
   purchaseSign: 'purchase_sign',
   accountType: 'account_type',
