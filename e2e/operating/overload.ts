@@ -7,7 +7,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { addDays } from '@savings-rate/domain/common/calendar';
-import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { TestUser, type Reply } from '../../apps/server/src/testing/testUser';
 import { build } from '../../scripts/lib/build.mjs';
 import { startPostgres } from '../../scripts/lib/services.mjs';
@@ -120,8 +119,8 @@ function casesFor(users: TestUser[]): Record<string, () => Promise<string>> {
         users.map((user) => user.call('GET', '/rate')),
       ),
     'Teaching a payee with 37,000 rows': async () => {
-      const records = (await hoarder.syncPage()).changes.map(({ record }) => record as Transaction);
-      const row = records.find(({ description }) => description?.startsWith('CORNER KIOSK'))!;
+      const rows = (await hoarder.sync()).month('2021-01');
+      const row = rows.find(({ description }) => description.startsWith('CORNER KIOSK'))!;
       accountId = row.accountId;
       const input = { id: row.id, categoryId: 'leisure', wholePayee: true } as const;
       return outcomesOf(['ok'], [hoarder.edit('editTransaction', input)]);
