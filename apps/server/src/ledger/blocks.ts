@@ -1,4 +1,3 @@
-import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import type { Month } from '@savings-rate/domain/common/calendar';
 import { addToGroup } from '@savings-rate/domain/common/grouping';
 import type { Change } from '@savings-rate/domain/ledger/change';
@@ -57,19 +56,14 @@ export function blocksOf(changes: readonly Change[], head: number): Block[] {
 
 const placeOf = (userId: string, number: number): string => `records ${userId} ${number}`;
 
-/** Compression keeps the largest write to one short transaction. A lone change is too short to gain from it. */
 export function sealBlock(vault: Vault, userId: string, { number, month, changes }: Block): SealedBlock {
-  const json = Buffer.from(JSON.stringify(changes)).subarray(1, -1);
-  const count = changes.length;
-  const bytes = count === 1 ? json : deflateRawSync(json, { level: 1 });
-  const sealed = vault.sealBytes(bytes, placeOf(userId, number));
-  return { user_id: userId, change: number, month, count, sealed };
+  const sealed = vault.sealJson(JSON.stringify(changes).slice(1, -1), placeOf(userId, number));
+  return { user_id: userId, change: number, month, count: changes.length, sealed };
 }
 
 /** A block's changes as JSON, with commas between them and no brackets around them. */
 export function jsonOfBlock(vault: Vault, row: SealedBlock): string {
-  const bytes = vault.openBytes(row.sealed, placeOf(row.user_id, row.change));
-  return (row.count === 1 ? bytes : inflateRawSync(bytes)).toString();
+  return vault.openJson(row.sealed, placeOf(row.user_id, row.change));
 }
 
 export function openBlock(vault: Vault, row: SealedBlock): Block {

@@ -33,7 +33,9 @@ function withSealed(row: Row, convert: (sealed: never) => unknown): Row {
 async function rowsAfter(db: Db, table: TableName, last: Row | undefined): Promise<Row[]> {
   const key = sql.join(KEYS[table].map((column) => sql.ref(column)));
   const after = last ? sql`where (${key}) > (${sql.join(KEYS[table].map((column) => last[column]))})` : sql``;
-  const query = sql<Row>`select * from ${sql.table(table)} ${after} order by ${key} limit ${ROWS_A_BATCH}`;
+  // One document can hold all of a file's rows, and a batch of those would not fit in memory.
+  const limit = table === 'documents' ? 1 : ROWS_A_BATCH;
+  const query = sql<Row>`select * from ${sql.table(table)} ${after} order by ${key} limit ${limit}`;
   return (await query.execute(db)).rows;
 }
 
