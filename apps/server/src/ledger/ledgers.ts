@@ -6,7 +6,7 @@ import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import type { Kind } from '@savings-rate/domain/records/kinds';
 import { Mutex } from 'async-mutex';
 import { LRUCache } from 'lru-cache';
-import { eraseDeleted, oweErasing } from '../platform/db/erasing';
+import { eraseDeleted, markErasingDue } from '../platform/db/erasing';
 import type { ExchangeRates } from '../platform/db/exchangeRates';
 import { KeyedLock } from '../platform/keyedLock';
 import type { Platform } from '../platform/platform';
@@ -85,7 +85,7 @@ export class Ledgers {
       await this.parts.db.transaction().execute(async (db) => {
         await step(db);
         await db.deleteFrom('users').where('id', '=', userId).execute();
-        await oweErasing(db);
+        await markErasingDue(db);
       });
       this.cache.delete(userId);
     });
@@ -111,7 +111,7 @@ export class Ledgers {
     const totalGrowth = sumOf([...growth], ([, count]) => count);
     await requireDiskSpace(this.parts.database, totalGrowth);
     const mustErase = changes.some((change) => removesBankData(open.ledger, change));
-    if (mustErase) steps.push(oweErasing);
+    if (mustErase) steps.push(markErasingDue);
 
     await commit(this.parts, userId, open, { changes, steps });
     this.remember(userId, open);

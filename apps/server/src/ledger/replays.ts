@@ -4,7 +4,7 @@ import type { Services } from '../services';
 import type { LedgerWrite } from './ledgers';
 
 /** Longer than a device is likely to stay offline with an edit in its queue. */
-export const EDIT_MEMORY_MS = 365 * DAY_MS;
+export const EDIT_HISTORY_MS = 365 * DAY_MS;
 
 /**
  * Whether a request was applied before under this Idempotency-Key. If not, it is noted with the write. The
@@ -23,7 +23,7 @@ export async function isReplay(
   const hashes = [key_hash, vault.hash('edit', JSON.stringify(sent))];
   const applied = db.selectFrom('applied_edits').select('user_id').where('user_id', '=', write.userId);
   if (await applied.where('key_hash', 'in', hashes).executeTakeFirst()) return true;
-  const row = { user_id: write.userId, key_hash, expires_at: write.now + EDIT_MEMORY_MS };
+  const row = { user_id: write.userId, key_hash, expires_at: write.now + EDIT_HISTORY_MS };
   write.alongside((db) => db.insertInto('applied_edits').values(row).execute());
   return false;
 }

@@ -55,7 +55,7 @@ export async function writeBackup(parts: Parts, kind: 'daily' | 'manual'): Promi
 }
 
 /** Keeps the newest daily backups. Manual ones stay. */
-async function thinOut(store: BackupStore): Promise<void> {
+async function deleteOldest(store: BackupStore): Promise<void> {
   const daily = (await store.names()).filter((name) => DAILY_NAME.test(name)).sort();
   for (const name of daily.slice(0, -DAILY_BACKUPS_KEPT)) await store.delete(name);
 }
@@ -64,7 +64,7 @@ export async function copyOffsite(parts: Parts, path: string): Promise<void> {
   const store = offsiteStore(parts.settings);
   if (!store) return;
   await writeAlone(parts, store, () => store.copyFrom(path));
-  await thinOut(store);
+  await deleteOldest(store);
 }
 
 /** A retry after a failed offsite copy finds today's file, and only copies. */
@@ -75,6 +75,6 @@ export async function backUpToday(parts: Parts): Promise<void> {
   const today = `daily-${dayAt(parts.clock(), 'UTC')}`;
   const made = (await store.names()).find((name) => DAILY_NAME.test(name) && name.startsWith(today));
   const path = made ? join(store.folder, made) : await writeBackup(parts, 'daily');
-  await thinOut(store);
+  await deleteOldest(store);
   await copyOffsite(parts, path);
 }

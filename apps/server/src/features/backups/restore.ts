@@ -1,4 +1,4 @@
-import { oweErasing } from '../../platform/db/erasing';
+import { markErasingDue } from '../../platform/db/erasing';
 import { readKeyFile } from '../../platform/db/key';
 import { rebuildTables } from '../../platform/db/migrations';
 import { openDatabase } from '../../platform/db/open';
@@ -35,7 +35,7 @@ export async function restoreBackup(settings: Settings, path: string, overwrite:
         fillTables(db, openArchive(vault, path) as AsyncIterable<TableBatch>),
       );
       await recordDeletions(db, deletions);
-      await oweErasing(db);
+      await markErasingDue(db);
       // Some may have ended since the backup, and nothing says which.
       await db.deleteFrom('sessions').execute();
       // Devices may hold changes that the backup lacks; a new epoch makes them sync from the start.

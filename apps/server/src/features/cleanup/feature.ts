@@ -1,7 +1,8 @@
 import { DAY_MS } from '@savings-rate/domain/common/calendar';
 import type { Feature, TaskKind } from '../../feature';
-import { eraseOwed } from '../../platform/db/erasing';
+import { eraseDeleted } from '../../platform/db/erasing';
 import { addTask } from '../../platform/jobs/tasks';
+import type { Services } from '../../services';
 
 const TABLES_THAT_EXPIRE = [
   'sessions',
@@ -16,7 +17,9 @@ const TABLES_THAT_EXPIRE = [
 const QUIET_TIME_MS = DAY_MS / 3;
 
 /** Does the erasing that a crash, or the size of the database, has put off. */
-const nightCleanup: TaskKind = { name: 'night cleanup', attempts: 3, run: eraseOwed };
+const finishErasing = (services: Services): Promise<void> => eraseDeleted(services, { mayPause: true });
+
+const nightCleanup: TaskKind = { name: 'night cleanup', attempts: 3, run: finishErasing };
 
 const cleanup: TaskKind = {
   name: 'cleanup',
@@ -31,4 +34,4 @@ const cleanup: TaskKind = {
   },
 };
 
-export const cleanupFeature: Feature = { onStart: eraseOwed, tasks: [cleanup, nightCleanup] };
+export const cleanupFeature: Feature = { onStart: finishErasing, tasks: [cleanup, nightCleanup] };

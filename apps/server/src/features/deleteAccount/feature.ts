@@ -1,9 +1,9 @@
 import { deleteAccountSchema } from '@savings-rate/domain/account/recovery';
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../platform/http/openApi';
+import { provePassword, wrongPassword } from '../auth/attempts';
 import { deleteUser } from '../auth/users';
 import { revokeLinks } from '../links/revoke';
-import { provePassword, wrongPassword } from '../recovery/password';
 
 export const deleteAccountFeature: Feature = {
   routes(app, services) {

@@ -1,6 +1,6 @@
 import type { Draft } from '@savings-rate/domain/ledger/draft';
 import type { LedgerWrite } from '../../ledger/ledgers';
-import { EDIT_MEMORY_MS } from '../../ledger/replays';
+import { EDIT_HISTORY_MS } from '../../ledger/replays';
 import { batchesOf } from '../../platform/db/database';
 import type { Services } from '../../services';
 
@@ -23,7 +23,7 @@ export async function claimsAt(
   const granted = new Set<string>();
 
   write.alongside(async (db) => {
-    const times = { made_at: madeAt, expires_at: now + EDIT_MEMORY_MS };
+    const times = { made_at: madeAt, expires_at: now + EDIT_HISTORY_MS };
     for (const batch of batchesOf([...granted])) {
       await db
         .insertInto('edited_fields')

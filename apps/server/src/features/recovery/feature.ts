@@ -8,12 +8,11 @@ import {
 } from '@savings-rate/domain/account/recovery';
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../platform/http/openApi';
-import { countAuthAttempt } from '../auth/attempts';
+import { countAuthAttempt, provePassword, wrongPassword } from '../auth/attempts';
 import { changePassword, resetPassword } from '../auth/passwords';
 import { notifierOf } from '../notifier/notifier';
 import { redeemCode, revokeCodes } from './codes';
 import { codeSending, requestCode } from './parts/codeSending';
-import { provePassword, wrongPassword } from './password';
 
 export const recoveryFeature: Feature = {
   tasks: [codeSending],

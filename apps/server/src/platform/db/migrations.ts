@@ -1,6 +1,6 @@
 import { Migrator, sql, type CreateTableBuilder, type Kysely } from 'kysely';
 import { SetupError } from '../settings';
-import { oweErasing } from './erasing';
+import { markErasingDue } from './erasing';
 import type { BytesType, Db } from './schema';
 
 /** A table whose rows go when their user does. */
@@ -106,7 +106,7 @@ async function upgradeToFormat2(db: Kysely<unknown>): Promise<void> {
     .addColumn('key_hash', 'text', (column) => column.primaryKey())
     .execute();
   // Release 0.1 left deleted rows in the file.
-  await oweErasing(db as Db);
+  await markErasingDue(db as Db);
 }
 
 /** In order. A released migration never changes: add another. */

@@ -1,7 +1,7 @@
 import { dayAt, type Day } from '@savings-rate/domain/common/calendar';
 import type { Tables } from '../db/schema';
 import type { Platform } from '../platform';
-import { addTask, KEY_MEMORY_MS, PermanentFailure, taskPlace, type TaskDefinition } from './tasks';
+import { addTask, FINISHED_TASK_KEPT_MS, PermanentFailure, taskPlace, type TaskDefinition } from './tasks';
 
 type TaskRow = Tables['tasks'];
 
@@ -32,7 +32,7 @@ export class Runner<Context extends Platform> {
   }
 
   wake(): void {
-    this.lookAfter(WAKE_MS);
+    this.pollIn(WAKE_MS);
   }
 
   /** Lets work go on after its request is answered. A failure is logged, and shutdown waits for it. */
@@ -56,11 +56,11 @@ export class Runner<Context extends Platform> {
     while (this.background.size > 0) await Promise.all(this.background);
   }
 
-  private lookAfter(delay: number): void {
+  private pollIn(delay: number): void {
     if (!this.isStarted) return;
     clearTimeout(this.timer);
     this.timer = setTimeout(() => {
-      this.lookAfter(POLL_MS);
+      this.pollIn(POLL_MS);
       void this.inBackground(this.startDue());
     }, delay);
   }
@@ -123,7 +123,7 @@ export class Runner<Context extends Platform> {
       log.warn({ err: error, task: kind.name }, isGivenUp ? 'Task given up' : 'Task failed; will retry');
     }
     clearInterval(renewal);
-    const finished = { run_at: null, expires_at: clock() + KEY_MEMORY_MS, sealed: Buffer.alloc(0) };
+    const finished = { run_at: null, expires_at: clock() + FINISHED_TASK_KEPT_MS, sealed: Buffer.alloc(0) };
     await update(attempts, retryAt === undefined ? finished : { run_at: retryAt });
     this.wake();
   }

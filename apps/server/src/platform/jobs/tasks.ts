@@ -31,7 +31,7 @@ export interface NewTask<Payload> {
 }
 
 /** How long a finished task's key keeps it from being added again. */
-export const KEY_MEMORY_MS = 60 * DAY_MS;
+export const FINISHED_TASK_KEPT_MS = 60 * DAY_MS;
 
 export function taskPlace(keyHash: string, userId: string | null): string {
   return `tasks ${keyHash} ${userId ?? ''}`;

@@ -44,32 +44,18 @@ export async function* sealArchive(vault: Vault, values: AsyncIterable<unknown>)
   yield framed(vault.seal(null, placeOf(header, index)));
 }
 
-class FrameReader {
-  private position = 0;
-
-  constructor(
-    private readonly file: FileHandle,
-    private readonly size: number,
-  ) {}
-
-  get isAtEnd(): boolean {
-    return this.position === this.size;
+async function* openFrames(vault: Vault, file: FileHandle, path: string): AsyncGenerator<unknown, Header> {
+  let bytesLeft = (await file.stat()).size;
+  async function readBytes(count: number): Promise<Buffer> {
+    if (count > bytesLeft) throw new RangeError('The file ends early');
+    bytesLeft -= count;
+    return (await file.read({ buffer: Buffer.alloc(count) })).buffer;
   }
+  const readFrame = async (): Promise<Buffer> => readBytes((await readBytes(LENGTH_BYTES)).readUInt32BE());
 
-  async bytes(count: number): Promise<Buffer> {
-    if (this.position + count > this.size) throw new RangeError('The file ends early');
-    const { buffer } = await this.file.read(Buffer.alloc(count), 0, count, this.position);
-    this.position += count;
-    return buffer;
-  }
-
-  async frame(): Promise<Buffer> {
-    return this.bytes((await this.bytes(LENGTH_BYTES)).readUInt32BE());
-  }
-}
-
-async function* openFrames(vault: Vault, reader: FrameReader, path: string): AsyncGenerator<unknown, Header> {
-  const headerText = (await reader.frame()).toString();
+  const start = await readBytes(MAGIC.length).catch(() => undefined);
+  if (!start?.equals(MAGIC)) throw new SetupError(`${path} is not a Savings Rate Tracker backup.`);
+  const headerText = (await readFrame()).toString();
   const header = { ...FORMAT_1, ...JSON.parse(headerText) } as Header;
   if (header.format > FORMAT || !MIGRATION_NAMES.includes(header.migration))
     throw new SetupError(`${path} was made by a newer release. Upgrade to restore it.`);
@@ -77,11 +63,11 @@ async function* openFrames(vault: Vault, reader: FrameReader, path: string): Asy
     throw new SetupError(`${path} was made with another encryption key. Set KEY_FILE to the right one.`);
   }
   for (let index = 0; ; index += 1) {
-    const value = vault.open(await reader.frame(), placeOf(headerText, index));
+    const value = vault.open(await readFrame(), placeOf(headerText, index));
     if (value === null) break;
     yield value;
   }
-  if (!reader.isAtEnd) throw new RangeError('The file goes on past its end');
+  if (bytesLeft > 0) throw new RangeError('The file goes on past its end');
   return header;
 }
 
@@ -91,10 +77,7 @@ export async function* openArchive(vault: Vault, path: string): AsyncGenerator<u
     throw new SetupError(`${path} cannot be opened (${code}).`);
   });
   try {
-    const reader = new FrameReader(file, (await file.stat()).size);
-    const start = await reader.bytes(MAGIC.length).catch(() => undefined);
-    if (!start?.equals(MAGIC)) throw new SetupError(`${path} is not a Savings Rate Tracker backup.`);
-    return yield* openFrames(vault, reader, path);
+    return yield* openFrames(vault, file, path);
   } catch (error) {
     throw error instanceof SetupError ? error : new SetupError(`${path} is damaged or incomplete.`);
   } finally {
