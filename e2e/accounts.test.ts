@@ -17,7 +17,7 @@ async function openWithTwoAccounts(options = {}) {
   return { user, page: await openSignedIn(server, user, options) };
 }
 
-test('unlinking a bank removes its accounts and transactions, and the rate with them', async () => {
+test('unlinking a bank removes its accounts and transactions, and the rate with them (acceptance check 11)', async () => {
   const server = await startTestServer();
   const user = await server.signUp();
   await linkSample(server, user, 'us');

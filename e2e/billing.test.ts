@@ -1,8 +1,11 @@
 import type { Route } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { TRIAL_MS } from '@savings-rate/domain/account/tiers';
+import { WIDGET_KEYS } from '@savings-rate/domain/records/layout';
 import { startTestServer } from '../apps/server/src/testing/testServer';
+import { succeeded } from '../apps/server/src/testing/testUser';
 import { openSignedIn, see } from './support/browser';
+import { halfYearUser } from './support/halfYear';
 import { press } from './support/press';
 
 /** A Standard user at the checkout, whose first confirmation meets the given stand-in. */
@@ -45,4 +48,21 @@ test('a payment whose reply is lost reads as paid, and keeping Pro after cancell
   await press(page, 'Compare Standard and Pro');
   await press(page, 'Keep Pro');
   await expect.poll(state).toEqual(paid);
+});
+
+test('when the trial ends, one notice says so, and advice that was hidden leads to Insights again', async () => {
+  const server = await startTestServer();
+  const user = await halfYearUser(server);
+  const widgets = WIDGET_KEYS.map((key) => ({ key, visible: key === 'rate' }));
+  succeeded(await user.edit('setLayout', { widgets }));
+  server.clock.now += TRIAL_MS;
+  await user.sync();
+  await server.services.runner.runDue();
+  const page = await openSignedIn(server, user);
+  await see(page, 'Your Pro trial has ended');
+  await press(page, 'Dismiss notice');
+  await page.getByRole('region', { name: 'Notice' }).waitFor({ state: 'detached' });
+  await see(page, 'Emergency fund');
+  await page.getByTestId('advice').click();
+  await page.waitForURL(/\/app\/insights/);
 });

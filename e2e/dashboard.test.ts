@@ -25,7 +25,7 @@ async function cardOrder(page: Page) {
   return found.sort(([, a], [, b]) => a - b).map(([key]) => key);
 }
 
-test('a new user sees the empty state with a Link button, and no numbers', async () => {
+test('a new user sees the empty state with a Link button, and no numbers (acceptance check 1)', async () => {
   const server = await startTestServer();
   const page = await openSignedIn(server, await server.signUp());
   await see(page, 'Link an account to see your rate');
@@ -35,7 +35,7 @@ test('a new user sees the empty state with a Link button, and no numbers', async
   await page.waitForURL('**/app/link');
 });
 
-test('5,000 in and 4,000 out is 20.0%, and 30.0% once a 500 expense is excluded', async () => {
+test('5,000 in and 4,000 out is 20.0%, and 30.0% once a 500 expense is excluded (acceptance checks 2 and 3)', async () => {
   const server = await startTestServer();
   const user = await server.signUp();
   await server.addRows(user, [

@@ -30,7 +30,7 @@ async function contribute(page: Page, amount: string): Promise<void> {
   await press(page, 'Add');
 }
 
-test('acceptance 5: a contribution reaches the goal, with one congratulation across two browsers', async () => {
+test('a contribution reaches the goal, with one congratulation across two browsers (acceptance check 5)', async () => {
   const { server, user } = await withTrip();
   const page = await openSignedIn(server, user, { path: '/app/goals/trip' });
   const other = await openSignedIn(server, user, { path: '/app/goals' });
@@ -95,7 +95,7 @@ test('reached goals leave Home to the active ones', async () => {
   expect(await page.getByText('$1 of $1').count()).toBe(2);
 });
 
-test('acceptance 9: a goal renamed offline shows at once, and syncs when back online', async () => {
+test('a goal renamed offline shows at once, and syncs when back online (acceptance check 9)', async () => {
   const { server, user } = await withTrip();
   const page = await openSignedIn(server, user, { path: '/app/goals/trip' });
   await see(page, 'Trip');

@@ -7,7 +7,7 @@ import { call } from '../apps/server/src/testing/testUser';
 import { openApp, openSignedIn, openTab, see, signIn, switchTheme, THEMES } from './support/browser';
 import { press } from './support/press';
 
-test('switching to French changes labels, categories, the advice card and numbers', async () => {
+test('switching to French changes labels, categories, the advice card and numbers (acceptance check 10)', async () => {
   const server = await startTestServer();
   const user = await server.signUp();
   await server.addRows(user, [

@@ -4,7 +4,7 @@ import { checkState } from './support/axe';
 import { openSignedIn, see } from './support/browser';
 import { press } from './support/press';
 
-test('acceptance 8: three monthly charges become a subscription', async () => {
+test('three monthly charges become a subscription (acceptance check 8)', async () => {
   const server = await startTestServer();
   const user = await server.signUp();
   const page = await openSignedIn(server, user, { path: '/app/subscriptions' });

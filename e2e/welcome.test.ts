@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { startTestServer } from '../apps/server/src/testing/testServer';
 import { TestUser } from '../apps/server/src/testing/testUser';
-import { openApp, openSignedIn, see } from './support/browser';
+import { openApp, openSignedIn, see, signIn } from './support/browser';
 import { press } from './support/press';
 
 test('signing in leads to the screen whose address was opened', async () => {
@@ -28,6 +28,16 @@ test('signing up in French stores the language, the currency and the browser’s
   expect(await page.getAttribute('html', 'lang')).toBe('fr-CA');
   await page.getByLabel('Courriel').waitFor({ state: 'detached' });
   expect(await page.evaluate('JSON.stringify([localStorage, sessionStorage])')).not.toContain(token);
+});
+
+test('Français chosen at sign-in holds for an English account', async () => {
+  const server = await startTestServer();
+  const user = await server.signUp();
+  const page = await openApp(server);
+  await page.getByRole('radio', { name: 'Français' }).click();
+  await signIn(page, user);
+  await expect.poll(async () => (await user.sync()).profile.locale).toBe('fr-CA');
+  await see(page, 'Étape 1 sur 3');
 });
 
 test('the demo’s sample household is one click away', async () => {

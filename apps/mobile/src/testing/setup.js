@@ -20,7 +20,10 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'America/Toronto' }],
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-sqlite', () => ({ openDatabaseSync: () => require('./sqlite').openTestDatabase() }));
+jest.mock('expo-sqlite', () => {
+  const files = {};
+  return { openDatabaseSync: (name) => (files[name] ??= require('./sqlite').openTestDatabase()) };
+});
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1, BIOMETRIC_WEAK: 2, BIOMETRIC_STRONG: 3 },
   getEnrolledLevelAsync: jest.fn(async () => 0),

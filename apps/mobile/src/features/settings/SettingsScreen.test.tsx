@@ -1,9 +1,11 @@
 import { refusal } from '@savings-rate/domain/common/refusal';
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
+import { submit } from '../../sync/actions';
+import { openStore } from '../../sync/openStore';
 import { press, type } from '../../testing/acts';
 import { renderApp, settle, TEST_USER } from '../../testing/render';
 
@@ -99,15 +101,22 @@ test('changing the password shows each problem and keeps the user signed in', as
   expect(await screen.findByText('Your password is changed.')).toBeOnTheScreen();
 });
 
-test('deleting the account needs a connection, and ends at sign-in', async () => {
+test('deleting the account needs a connection, and leaves nothing on the phone', async () => {
   const server = await renderApp({ path: 'settings/delete-account' });
   server.on('DELETE /account', () => ({}));
   server.reachable = false;
   await type('Your password', 'right');
   await press('Delete my account');
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  const store = openStore(TEST_USER.userId);
+  await act(async () => submit('editAccount', { id: 'checking', closed: true }));
+  expect([store.readCopy(), store.readQueue()]).toEqual([expect.anything(), [expect.anything()]]);
+
+  server.on('PATCH /accounts/checking', () => new Promise(() => undefined));
   server.reachable = true;
   await press('Delete my account');
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(server.calls).toContainEqual({ route: 'DELETE /account', body: { password: 'right' } });
+  expect([store.readCopy(), store.readQueue()]).toEqual([undefined, []]);
+  expect(storedSession()).not.toContain(TEST_USER.token);
 });

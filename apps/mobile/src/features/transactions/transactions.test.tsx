@@ -2,8 +2,8 @@ import { put } from '@savings-rate/domain/ledger/change';
 import type { Locale } from '@savings-rate/domain/common/locale';
 import { REASONS, type Transaction } from '@savings-rate/domain/records/transaction';
 import { aGoal, aLedger, anAccount, aTransaction, TEST_NOW } from '@savings-rate/domain/testing/builders';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler, Text } from 'react-native';
 import { press } from '../../testing/acts';
 import { renderApp, settle } from '../../testing/render';
 import { countingOf } from './parts/countingSentence';
@@ -28,6 +28,18 @@ describe('the list', () => {
     fireEvent.changeText(screen.getByLabelText('Search'), 'depot');
     expect(screen.getByText('Thursday, November 12')).toBeTruthy();
     expect(screen.queryByText('Corner Shop')).toBeNull();
+  });
+
+  test('selects on a long press, until Android’s Back', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp({ path: 'transactions', transactions: [shop, cafe] });
+    fireEvent(await screen.findByText('Corner Shop'), 'longPress');
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Corner Shop/);
+    await press('Select all');
+    expect(screen.getByText('2 selected')).toBeTruthy();
+    const [, onBack] = listen.mock.lastCall;
+    act(() => expect(onBack()).toBe(true));
+    expect(screen.queryByRole('checkbox')).toBeNull();
   });
 
   test('asks before a batch’s category erases a split', async () => {
