@@ -64,5 +64,6 @@ test('when the trial ends, one notice says so, and advice that was hidden leads 
   await page.getByRole('region', { name: 'Notice' }).waitFor({ state: 'detached' });
   await see(page, 'Emergency fund');
   await page.getByTestId('advice').click();
-  await page.waitForURL(/\/app\/insights/);
+  await press(page, 'See all');
+  await page.waitForURL('**/app/insights');
 });

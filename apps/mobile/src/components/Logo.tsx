@@ -5,6 +5,6 @@ import { Image } from 'react-native';
 const MARK = require('../../assets/splash.png') as number;
 
 /** A percent sign whose stroke points up. */
-export function Logo({ size = 64 }: { size?: number }): ReactNode {
-  return <Image aria-hidden source={MARK} style={{ width: size, height: size }} />;
+export function Logo(): ReactNode {
+  return <Image aria-hidden source={MARK} style={{ width: 64, height: 64 }} />;
 }

@@ -1,11 +1,11 @@
 import type { Month } from '@savings-rate/domain/common/calendar';
 import { capitalize } from '@savings-rate/domain/common/format';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { commonTexts } from '../i18n/common';
 import { useTexts } from '../i18n/texts';
 import { useFormatter } from '../i18n/useFormatter';
+import { Chooser } from './Chooser';
 import { Pill, type Choice } from './Pill';
-import { ChoiceSheet } from './Sheet';
 
 interface MonthPickerProps {
   value: Month;
@@ -22,31 +22,15 @@ interface MonthPickerProps {
 export function MonthPicker({ value, months, periods, label, onChange }: MonthPickerProps): ReactNode {
   const t = useTexts(commonTexts);
   const format = useFormatter();
-  const [open, setOpen] = useState(false);
   const shown = label ?? capitalize(format.month(value, 'monthYearShort'));
+  const spoken = t(label ? 'periodIs' : 'monthIs', { month: shown });
+  const choices = (): Choice<string>[] => [
+    ...(periods?.() ?? []),
+    ...months.map((month) => ({ value: month, label: capitalize(format.month(month, 'monthYear')) })),
+  ];
   return (
-    <>
-      <Pill
-        caret
-        label={shown}
-        aria-label={t(label ? 'periodIs' : 'monthIs', { month: shown })}
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <ChoiceSheet
-          title={t(periods ? 'period' : 'month')}
-          choices={[
-            ...(periods?.() ?? []),
-            ...months.map((month) => ({
-              value: month,
-              label: capitalize(format.month(month, 'monthYear')),
-            })),
-          ]}
-          value={value}
-          onChoose={onChange}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+    <Chooser title={t(periods ? 'period' : 'month')} choices={choices} value={value} onChoose={onChange}>
+      {(control) => <Pill caret label={shown} aria-label={spoken} {...control} />}
+    </Chooser>
   );
 }

@@ -27,8 +27,6 @@ const DISMISSING_DRAG = 60;
 
 export interface SheetProps {
   title: string;
-  /** True unless told otherwise, so a sheet can also be mounted only while it is open. */
-  visible?: boolean;
   onClose: () => void;
   /** Something typed is unsaved: dismissing asks first. */
   dirty?: boolean;
@@ -54,20 +52,17 @@ function useDrag(onDismiss: () => void): { translateY: Animated.Value; handle: V
   return { translateY, handle };
 }
 
-function OpenSheet({ title, onClose, dirty, children }: SheetProps): ReactNode {
+function SheetInView({ title, onClose, dirty, children }: SheetProps): ReactNode {
   const t = useTexts(commonTexts);
   const { bottom } = useSafeAreaInsets();
   const { translateY, handle } = useDrag(dismiss);
   const isAsking = useIsAsking();
-  const isOnScreenInView = useIsFocused();
 
   function dismiss(): void {
     if (dirty) void confirmDiscard().then((discard) => discard && onClose());
     else onClose();
   }
 
-  // A browser's Back can change the tab under a sheet, which then waits there with what was typed.
-  if (!isOnScreenInView) return null;
   return (
     <Overlay
       label={title}
@@ -113,13 +108,14 @@ function LeaveGuard(): null {
   return null;
 }
 
-/** A bottom sheet for a short form or a picker. Its children are 12 apart, and scroll. */
-export function Sheet({ visible = true, ...rest }: SheetProps): ReactNode {
-  if (!visible) return null;
+/** A bottom sheet for a short form or a picker, open while it is mounted. Its children are 12 apart, and scroll. */
+export function Sheet(props: SheetProps): ReactNode {
+  // A browser's Back can change the tab under a sheet, which then waits there with what was typed.
+  const isInView = useIsFocused();
   return (
     <>
-      <OpenSheet {...rest} />
-      {rest.dirty && <LeaveGuard />}
+      {isInView && <SheetInView {...props} />}
+      {props.dirty && <LeaveGuard />}
     </>
   );
 }

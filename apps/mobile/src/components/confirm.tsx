@@ -9,25 +9,23 @@ import { Overlay } from './Overlay';
 import { Rise } from './Rise';
 import { Text } from './Text';
 
-export interface Question {
+export interface Confirmation {
   title: string;
   /** Says what will be lost. */
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** True unless told otherwise. */
-  destructive?: boolean;
 }
 
 interface Dialogs {
-  asked: (Question & { answer: (confirmed: boolean) => void }) | null;
+  asked: (Confirmation & { answer: (confirmed: boolean) => void }) | null;
   hostIds: string[];
 }
 
 const useDialogs = create<Dialogs>(() => ({ asked: null, hostIds: [] }));
 
-/** Asks in a small dialog, and resolves to true if the user agrees. */
-export function confirm(question: Question): Promise<boolean> {
+/** Asks in a small dialog before something is lost, and resolves to true if the user agrees. */
+export function confirm(question: Confirmation): Promise<boolean> {
   useDialogs.getState().asked?.answer(false);
   return new Promise((resolve) => {
     function answer(confirmed: boolean): void {
@@ -73,7 +71,7 @@ export function DialogHost(): ReactNode {
   const root = use(NavigationContainerRefContext);
   useEffect(() => (asked ? root?.addListener('state', () => asked.answer(false)) : undefined), [root, asked]);
   if (!asked) return null;
-  const { title, message, confirmLabel, cancelLabel = t('cancel'), destructive = true, answer } = asked;
+  const { title, message, confirmLabel, cancelLabel = t('cancel'), answer } = asked;
   return (
     <Overlay label={title} onDismiss={() => answer(false)} className="justify-center p-6">
       <Rise style={{ width: '100%', maxWidth: 360, flexShrink: 1 }}>
@@ -92,13 +90,7 @@ export function DialogHost(): ReactNode {
               label={cancelLabel}
               onPress={() => answer(false)}
             />
-            <Button
-              small
-              kind={destructive ? 'danger' : 'primary'}
-              className="grow"
-              label={confirmLabel}
-              onPress={() => answer(true)}
-            />
+            <Button small kind="danger" className="grow" label={confirmLabel} onPress={() => answer(true)} />
           </View>
         </ScrollView>
       </Rise>

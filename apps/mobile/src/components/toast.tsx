@@ -5,12 +5,11 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import type { IconName } from '../theme/icons';
 import { ENTRY_MS, useReducedMotion } from '../theme/motion';
 import { SHADOWS } from '../theme/theme';
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touch } from './Touch';
 
 export interface ToastOptions {
-  title?: string;
   icon?: IconName;
   /** Such as Undo. */
   action?: { label: string; onPress: () => void };
@@ -26,7 +25,7 @@ const STILL = { type: 'timing', duration: 0 } as const;
 const SLIDING = { type: 'timing', duration: ENTRY_MS } as const;
 
 function show(props: ToastContent): void {
-  const visibilityTime = props.action || props.isError || props.title ? LONG_MS : BRIEF_MS;
+  const visibilityTime = props.action || props.isError ? LONG_MS : BRIEF_MS;
   AccessibilityInfo.announceForAccessibility(props.message);
   // A sheet that closes in the same press would take its toast with it.
   setTimeout(() => Toast.show({ props, visibilityTime }));
@@ -42,7 +41,7 @@ export function showError(message: string): void {
 
 function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastContent>): ReactNode {
   if (!isVisible) return null;
-  const { title, message, icon = 'checkmark-circle', action, isError } = props;
+  const { message, icon = 'checkmark-circle', action, isError } = props;
   return (
     <View className="w-full max-w-column px-4">
       <View
@@ -51,22 +50,16 @@ function ToastCard({ props, isVisible, hide }: ToastConfigParams<ToastContent>):
         style={SHADOWS.floating}
       >
         <Icon name={icon} size={22} tone={isError ? 'bad' : 'accent'} />
-        <View className="flex-1 py-1.5">
-          {title ? <Text variant="strong">{title}</Text> : null}
-          <Text>{message}</Text>
-        </View>
+        <Text className="flex-1 py-1.5">{message}</Text>
         {action && (
-          <Touch
-            className="min-h-11 min-w-11 items-center justify-center"
+          <Button
+            kind="quiet"
+            label={action.label}
             onPress={() => {
               hide();
               action.onPress();
             }}
-          >
-            <Text variant="strong" tone="link">
-              {action.label}
-            </Text>
-          </Touch>
+          />
         )}
       </View>
     </View>

@@ -10,6 +10,7 @@ export interface Device {
   settings(): StateStorage;
   /** Holds the session token: the keychain on phones, nothing in a browser. */
   secrets(): StateStorage;
+  /** For a record that this device creates. */
   newId(): string;
   /** Calls back when the connection comes or goes or the window gains focus, until told to stop. */
   watchSyncCues(listener: () => void): () => void;

@@ -5,23 +5,23 @@ import { Strong } from '../components/Text';
 import { usePreferences } from '../core/preferences';
 
 /** Each key has its English and its French, so a missing translation is a type error. */
-type Entries = Record<string, readonly [english: string, french: string]>;
+type Translations = Record<string, readonly [english: string, french: string]>;
 
-export interface Texts<Own extends Entries> {
+export interface Texts<Own extends Translations> {
   namespace: string;
-  entries: Own;
+  translations: Own;
 }
 
 type Singular<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
 type Blanks<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}` ? Name | Blanks<Rest> : never;
-type BlanksOf<Own extends Entries, Key extends string> = `${Key}_other` extends keyof Own
+type BlanksOf<Own extends Translations, Key extends string> = `${Key}_other` extends keyof Own
   ? 'count' | Blanks<Own[`${Key}_other`][number]>
   : Blanks<Own[Key][number]>;
 type Values<Names extends string> = [Names] extends [never] ? [] : [values: Record<Names, string | number>];
 
-export type TextKey<Own extends Entries> = Singular<keyof Own & string>;
+export type TextKey<Own extends Translations> = Singular<keyof Own & string>;
 
-export interface Translate<Own extends Entries> {
+export interface Translate<Own extends Translations> {
   <Key extends TextKey<Own>>(key: Key, ...values: Values<BlanksOf<Own, Key>>): string;
   /** The same text with its `<b>` parts in bold, to put inside a `Text`. */
   rich<Key extends TextKey<Own>>(key: Key, ...values: Values<BlanksOf<Own, Key>>): ReactNode;
@@ -41,16 +41,19 @@ const i18next = createInstance({
 void i18next.init();
 
 /** A feature's texts. `{{name}}` is a blank; `key_one` and `key_other` are chosen by `count`. */
-export function defineTexts<const Own extends Entries>(namespace: string, entries: Own): Texts<Own> {
+export function defineTexts<const Own extends Translations>(
+  namespace: string,
+  translations: Own,
+): Texts<Own> {
   LOCALES.forEach((locale, column) => {
     const bundle: Record<string, string | undefined> = {};
-    for (const [key, pair] of Object.entries(entries)) {
+    for (const [key, pair] of Object.entries(translations)) {
       // The bare key serves every count but "one", French's "many" included.
       bundle[key.replace(/_other$/, '')] = pair[column]?.replace(/<\/?b>/g, BOLD_EDGE);
     }
     i18next.addResourceBundle(locale, namespace, bundle);
   });
-  return { namespace, entries };
+  return { namespace, translations };
 }
 
 export function currentLocale(): Locale {
@@ -62,7 +65,10 @@ export function useLocale(): Locale {
 }
 
 /** For code outside components. */
-export function translator<Own extends Entries>(texts: Texts<Own>, locale = currentLocale()): Translate<Own> {
+export function translator<Own extends Translations>(
+  texts: Texts<Own>,
+  locale = currentLocale(),
+): Translate<Own> {
   function pieces(key: string, values?: Record<string, string | number>): string[] {
     const count = values?.count;
     const options = { lng: locale, ns: texts.namespace, replace: values };
@@ -74,7 +80,7 @@ export function translator<Own extends Entries>(texts: Texts<Own>, locale = curr
   return Object.assign(plain, { rich }) as Translate<Own>;
 }
 
-export function useTexts<Own extends Entries>(texts: Texts<Own>): Translate<Own> {
+export function useTexts<Own extends Translations>(texts: Texts<Own>): Translate<Own> {
   const locale = useLocale();
   return useMemo(() => translator(texts, locale), [texts, locale]);
 }

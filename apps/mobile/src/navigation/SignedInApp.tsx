@@ -4,7 +4,7 @@ import { DialogHost } from '../components/confirm';
 import { ToastHost } from '../components/toast';
 import { AlertsScreen } from '../features/alerts/AlertsScreen';
 import { PaywallScreen } from '../features/billing/PaywallScreen';
-import { SubscriptionScreen } from '../features/billing/SubscriptionScreen';
+import { BillingScreen } from '../features/billing/BillingScreen';
 import { ExplanationScreen } from '../features/explanation/ExplanationScreen';
 import { FigureScreen } from '../features/explanation/FigureScreen';
 import { KeptScreen } from '../features/explanation/KeptScreen';
@@ -15,14 +15,13 @@ import { AdviceScreen } from '../features/insights/AdviceScreen';
 import { InsightsScreen } from '../features/insights/InsightsScreen';
 import { LinkScreen } from '../features/link/LinkScreen';
 import { LockGate } from '../features/lock/LockGate';
-import { NoticeHost } from '../features/notices/NoticeHost';
 import { NoticeScreen } from '../features/notices/NoticeScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { useFirstQuestions } from '../features/onboarding/useFirstQuestions';
 import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
-import { CloseAccountScreen } from '../features/settings/CloseAccountScreen';
+import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
-import { SubscriptionsScreen } from '../features/subscriptions/SubscriptionsScreen';
+import { RecurringChargesScreen } from '../features/recurring/RecurringChargesScreen';
 import { AllocateScreen } from '../features/transactions/AllocateScreen';
 import { SplitScreen } from '../features/transactions/SplitScreen';
 import { TransactionScreen } from '../features/transactions/TransactionScreen';
@@ -59,15 +58,15 @@ function Screens(): ReactNode {
           <Stack.Screen name="Transaction" component={TransactionScreen} />
           <Stack.Screen name="Split" component={SplitScreen} />
           <Stack.Screen name="Allocate" component={AllocateScreen} />
-          <Stack.Screen name="Subscriptions" component={SubscriptionsScreen} />
+          <Stack.Screen name="RecurringCharges" component={RecurringChargesScreen} />
           <Stack.Screen name="Notice" component={NoticeScreen} />
           <Stack.Screen name="Goal" component={GoalScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-          <Stack.Screen name="CloseAccount" component={CloseAccountScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Alerts" component={AlertsScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
-          <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+          <Stack.Screen name="Billing" component={BillingScreen} />
         </>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
@@ -89,7 +88,6 @@ export function SignedInApp(): ReactNode {
           <SyncStrip>
             <Screens />
           </SyncStrip>
-          <NoticeHost />
           <CelebrationHost />
           <DialogHost />
           <ToastHost />

@@ -27,7 +27,7 @@ export type StackParams = {
   Transaction: { id: string };
   Split: { id: string };
   Allocate: { id: string };
-  Subscriptions: undefined;
+  RecurringCharges: undefined;
   Notice: { id: string };
   Goal: { id: string };
   GoalForm: { id?: string } | undefined;
@@ -35,10 +35,10 @@ export type StackParams = {
   Link: { linkId?: string; accountId?: string } | undefined;
   Settings: undefined;
   ChangePassword: undefined;
-  CloseAccount: undefined;
+  DeleteAccount: undefined;
   Alerts: undefined;
   Paywall: undefined;
-  Subscription: undefined;
+  Billing: undefined;
 };
 /* eslint-enable @typescript-eslint/consistent-type-definitions */
 

@@ -1,7 +1,6 @@
 import { AppState } from 'react-native';
 import { showError } from '../components/toast';
 import { device } from '../core/device';
-import { newId } from '../core/ids';
 import { usePreferences } from '../core/preferences';
 import { useSession, type Ending } from '../core/session';
 import { translator } from '../i18n/texts';
@@ -18,7 +17,7 @@ function connect(userId: string): (ending: Ending | null) => void {
     transport: httpTransport,
     store: openStore(userId),
     deviceTime: Date.now,
-    newKey: newId,
+    newKey: device.newId,
     onDropped({ edit, key }, reason) {
       const notice = noticeOfDropped(engine.ledger, edit, key, reason);
       if (notice) engine.submit(notice);

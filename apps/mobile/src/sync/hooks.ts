@@ -51,12 +51,6 @@ export function useTier(): Tier {
   return useSynced((engine) => tierAt(engine.ledger, engine.now()));
 }
 
-/** Reads the server's time. */
-export function useClock(): () => number {
-  const engine = useEngine();
-  return useCallback(() => engine.now(), [engine]);
-}
-
 /** While a first sync has pages left, months before this one are not whole and must not be shown. */
 export function useWholeFrom(): Month | null {
   return useSynced((engine) => engine.wholeFrom);

@@ -1,6 +1,6 @@
 import { addDays, type Day } from '../common/calendar';
 import type { Draft } from '../ledger/draft';
-import { convert, convertRow } from '../common/exchange';
+import { convertRow } from '../common/exchange';
 import type { Ledger } from '../ledger/ledger';
 import type { Cents } from '../common/money';
 import type { AlertKind, AlertRule, RecurringCharge } from '../records/alerts';
@@ -31,14 +31,6 @@ export interface Threshold {
 export function thresholdOf({ profile }: Ledger, rule: AlertRule | undefined): Threshold | undefined {
   if (rule?.thresholdCents === undefined) return undefined;
   return { cents: rule.thresholdCents, currency: rule.currency ?? profile.homeCurrency };
-}
-
-export function thresholdAtHome(
-  { profile, rates }: Ledger,
-  { cents, currency }: Threshold,
-  today: Day,
-): Cents | null {
-  return convert(cents, currency, profile.homeCurrency, today, rates);
 }
 
 /** Some banks withdraw a pending row and send the posted one under an id of its own. */
@@ -81,7 +73,7 @@ export function newlyOver(
     .sort((a, b) => sizeOf(b) - sizeOf(a));
 }
 
-/** The subscriptions that this draft found in the accounts with news, and that are still running. */
+/** The recurring charges that this draft found in the accounts with news, and that are still running. */
 export function newlyDetected(draft: Draft, news: BankNews, today: Day): RecurringCharge[] {
   const accountIds = new Set<string | undefined>(
     [...news.added, ...news.revised].map(({ accountId }) => accountId),

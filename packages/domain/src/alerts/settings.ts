@@ -21,17 +21,15 @@ export function lastSettingsOf(records: Records, kind: AlertKind): AlertRule | u
 }
 
 export function turnOn(draft: Draft, rule: AlertRule): void {
-  keepOff(
-    draft,
-    rulesOff(draft).filter(({ id }) => id !== rule.id),
-  );
+  const stillOff = rulesOff(draft).filter(({ id }) => id !== rule.id);
+  keepOff(draft, stillOff);
   draft.put('alertRule', rule);
 }
 
 export function turnOff(draft: Draft, kind: AlertKind): void {
   const rule = draft.get('alertRule', kind);
   if (!rule) return;
-  keepOff(draft, [...rulesOff(draft).filter(({ id }) => id !== kind), rule]);
+  keepOff(draft, [...rulesOff(draft), rule]);
   draft.remove('alertRule', kind);
 }
 

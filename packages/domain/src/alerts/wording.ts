@@ -45,14 +45,12 @@ function messageOn<Item extends { id: string }>(
 }
 
 export function amountAlert(profile: Profile, rows: readonly Transaction[], threshold: Threshold): AlertText {
-  const { length } = rows;
   const limit: Sentence = (format) => format.money(threshold.cents, { currency: threshold.currency });
+  const many: Sentence = (format) => `${format.number(rows.length)} transactions`;
   const title = sentence(
     profile,
-    (format) =>
-      `${length > 1 ? `${format.number(length)} transactions` : 'A transaction'} over ${limit(format)}`,
-    (format) =>
-      `${length > 1 ? `${format.number(length)} transactions` : 'Une transaction'} de plus de ${limit(format)}`,
+    (format) => `${rows.length > 1 ? many(format) : 'A transaction'} over ${limit(format)}`,
+    (format) => `${rows.length > 1 ? many(format) : 'Une transaction'} de plus de ${limit(format)}`,
   );
   function lineOf({ payee, amountCents, currency, date }: Transaction): Localized {
     const amount: Sentence = (format) => format.money(Math.abs(amountCents), { currency });
@@ -67,7 +65,7 @@ export function amountAlert(profile: Profile, rows: readonly Transaction[], thre
   return { title, ...messageOn('transaction', rows, lineOf) };
 }
 
-export function subscriptionAlert(profile: Profile, charges: readonly RecurringCharge[]): AlertText {
+export function newChargesAlert(profile: Profile, charges: readonly RecurringCharge[]): AlertText {
   const { length } = charges;
   const title =
     length > 1

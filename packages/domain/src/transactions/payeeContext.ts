@@ -13,19 +13,19 @@ export function countOutsideContext(ledger: Ledger, row: Transaction, contextId:
     .filter((other) => (other.contextId ?? 'personal') !== contextId).length;
 }
 
-/** Keeps a context, or none, for a payee's new rows. The teacher takes it; with `wholePayee`, every row does. */
+/** Keeps a context, or none, for a payee's new rows. The chosen row takes it; with `wholePayee`, every row does. */
 export function keepContext(
   draft: Draft,
-  teacher: Transaction,
+  chosen: Transaction,
   payeeContextId: ContextId | undefined,
   wholePayee: boolean,
 ): void {
-  const counterparty = counterpartyOf(teacher);
+  const counterparty = counterpartyOf(chosen);
   if (!draft.claim(`context ${counterparty}`)) return;
   for (const row of draft.ledger.ofCounterparty(counterparty)) {
     const isMoved =
       payeeContextId &&
-      (wholePayee || row.id === teacher.id) &&
+      (wholePayee || row.id === chosen.id) &&
       draft.claim(`/transactions/${row.id} contextId`);
     draft.put(
       'transaction',
@@ -36,17 +36,23 @@ export function keepContext(
 
 /** Gives new rows the context kept for their payee. Where two payees have become one, the newest row's holds. */
 export function applyKeptContexts(draft: Draft): void {
-  const added = draft.changesOf('transaction').filter(({ id }) => !draft.ledger.get('transaction', id));
+  const changes = draft.changesOf('transaction');
+  const added = changes.flatMap(({ id, record }) =>
+    draft.ledger.get('transaction', id) ? [] : (record ?? []),
+  );
   if (added.length === 0) return;
-  // Rows that this very change removes still tell, and those that it reads again tell under their new payee.
-  const noted = draft.ledger.all('transaction').filter(({ payeeContextId }) => payeeContextId);
+  // A row that this very change removes still counts, and one that it reads again counts under its new payee.
+  const noted = [
+    ...[...new Set(added.map(counterpartyOf))].map((payee) => draft.ledger.ofCounterparty(payee)),
+    changes.flatMap(({ id }) => draft.ledger.get('transaction', id) ?? []),
+  ].flatMap((rows) => rows.filter(({ payeeContextId }) => payeeContextId));
   if (noted.length === 0) return;
   const oldestFirst = noted
     .map((row) => draft.get('transaction', row.id) ?? row)
     .sort((a, b) => newestFirst(b, a));
   const kept = new Map(oldestFirst.map((row) => [counterpartyOf(row), row.payeeContextId]));
-  for (const { record } of added) {
-    const payeeContextId = record && kept.get(counterpartyOf(record));
+  for (const record of added) {
+    const payeeContextId = kept.get(counterpartyOf(record));
     if (payeeContextId)
       draft.put('transaction', { ...record, payeeContextId, contextId: record.contextId ?? payeeContextId });
   }

@@ -12,21 +12,14 @@ import { alertTexts } from './texts';
 
 function PhoneRow({ digits }: { digits: string }): ReactNode {
   const t = useTexts(alertTexts);
-  const { busy, remove } = useRemoval();
   const question = { title: t('removeTitle'), message: t('removeNote'), confirmLabel: t('remove') };
+  const removing = useRemoval({ ...question, path: '/phone' });
   return (
     <ListRow
       icon="call"
       title={t('phone')}
       detail={t('phoneEnding', { digits })}
-      trailing={
-        <IconButton
-          icon="trash"
-          label={t('removePhone')}
-          busy={busy}
-          onPress={() => remove({ question, path: '/phone' })}
-        />
-      }
+      trailing={<IconButton icon="trash" label={t('removePhone')} {...removing} />}
     />
   );
 }

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { useTexts } from '../../i18n/texts';
 import type { RouteProps } from '../../navigation/routes';
 import { CheckoutButton } from './parts/CheckoutButton';
-import { StatusRow } from './parts/StatusRow';
+import { StatusRow } from './parts/status';
 import { billingTexts } from './texts';
 
 const IN_STANDARD = ['rate', 'advice', 'planning'] as const;

@@ -1,16 +1,19 @@
 import type { Goal } from '@savings-rate/domain/records/planning';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/Icon';
 import { Rise } from '../../components/Rise';
+import { shieldTap } from '../../components/TapShield';
 import { Text } from '../../components/Text';
+import { device } from '../../core/device';
 import { useTexts } from '../../i18n/texts';
+import { submit } from '../../sync/actions';
+import { useSynced } from '../../sync/hooks';
 import { useReducedMotion } from '../../theme/motion';
 import { SHADOWS } from '../../theme/theme';
 import { Confetti } from './parts/Confetti';
-import { useReachedGoals } from './parts/useReachedGoals';
 import { goalTexts } from './texts';
 
 const SHOWN_MS = 4000;
@@ -30,7 +33,10 @@ function Celebration({ goal, onEnd }: { goal: Goal; onEnd: () => void }): ReactN
     <View
       className="absolute inset-0 items-center justify-center overflow-hidden bg-black/40 p-8"
       onStartShouldSetResponder={() => true}
-      onResponderRelease={onEnd}
+      onResponderRelease={(event) => {
+        shieldTap(event);
+        onEnd();
+      }}
     >
       {!useReducedMotion() && <Confetti />}
       <Rise style={{ width: '100%', maxWidth: 320 }}>
@@ -44,6 +50,27 @@ function Celebration({ goal, onEnd }: { goal: Goal; onEnd: () => void }): ReactN
       </Rise>
     </View>
   );
+}
+
+/** The reached goals whose one congratulation the server gave to this device, one at a time. */
+function useReachedGoals(): [current: Goal | undefined, showNext: () => void] {
+  const goals = useSynced(({ ledger }) => ledger.all('goal'));
+  // Until then the claim has only won on this device's own copy.
+  const isSettled = useSynced((engine) => engine.isSettled);
+  const [claims] = useState(() => new Set<Goal['celebratedBy']>());
+  const [waiting, setWaiting] = useState<readonly Goal[]>([]);
+  useEffect(() => {
+    for (const goal of goals) {
+      if (goal.celebratedBy === null) {
+        const claim = device.newId();
+        claims.add(claim);
+        submit('claimCongratulation', { id: goal.id, claim });
+      } else if (isSettled && claims.delete(goal.celebratedBy)) {
+        setWaiting((earlier) => [...earlier, goal]);
+      }
+    }
+  }, [goals, isSettled, claims]);
+  return [waiting[0], useCallback(() => setWaiting(([, ...later]) => later), [])];
 }
 
 /** Congratulates on one device. The others only see that the goal is reached. */

@@ -9,7 +9,8 @@ import { ChoicePills } from '../../components/Pill';
 import { StackScreen } from '../../components/Screen';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { useTypedDay } from '../../components/useTypedDay';
-import { newId } from '../../core/ids';
+import { changedFields } from '../../core/changedFields';
+import { device } from '../../core/device';
 import { commonTexts } from '../../i18n/common';
 import { useLocale, useTexts } from '../../i18n/texts';
 import type { RouteProps } from '../../navigation/routes';
@@ -20,13 +21,6 @@ import { goalTexts } from './texts';
 const PRIORITIES = [1, 2, 3] as const;
 const BLANK: GoalFields = { name: '', targetCents: 0, startingCents: 0, targetDate: null, priority: 2 };
 
-/** An edit carries only these, so it cannot undo what another device changed meanwhile. */
-function changedFields(initial: GoalFields, fields: GoalFields): Partial<GoalFields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([field, value]) => value !== initial[field as keyof GoalFields]),
-  );
-}
-
 export function GoalFormScreen({ route }: RouteProps<'GoalForm'>): ReactNode {
   const t = useTexts(goalTexts);
   const common = useTexts(commonTexts);
@@ -34,7 +28,7 @@ export function GoalFormScreen({ route }: RouteProps<'GoalForm'>): ReactNode {
   const ledger = useLedger();
   const today = useToday();
   const [goal] = useState(() => (route.params?.id ? ledger.require('goal', route.params.id) : undefined));
-  const [id] = useState(() => goal?.id ?? newId());
+  const [id] = useState(() => goal?.id ?? device.newId());
   const initial = goal ? { ...goal, targetDate: goal.targetDate ?? null } : BLANK;
   const currency = goal?.currency ?? ledger.profile.homeCurrency;
 

@@ -25,6 +25,7 @@ export function GoalScreen({ route, navigation }: RouteProps<'Goal'>): ReactNode
   async function askToDelete(): Promise<void> {
     const message = t('deleteMessage', { name });
     if (!(await confirm({ title: t('deleteTitle'), message, confirmLabel: common('delete') }))) return;
+    // Leaving first keeps this screen from drawing a goal that is gone.
     navigation.goBack();
     submit('deleteGoal', { id });
   }

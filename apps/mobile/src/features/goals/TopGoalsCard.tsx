@@ -8,8 +8,7 @@ import { Text } from '../../components/Text';
 import { useTexts } from '../../i18n/texts';
 import { useFormatter } from '../../i18n/useFormatter';
 import { useLedger } from '../../sync/hooks';
-import { goalAmounts } from './parts/amounts';
-import { GoalBar } from './parts/GoalCard';
+import { goalAmounts, GoalBar } from './parts/GoalCard';
 import { goalTexts } from './texts';
 
 const SHOWN = 3;

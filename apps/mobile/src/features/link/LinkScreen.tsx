@@ -13,6 +13,7 @@ import { LinkFrame } from './parts/LinkFrame';
 import { useLinkPage } from './parts/useLinkPage';
 import { linkTexts } from './texts';
 
+/** The link page posts `linked` or `closed` as JSON. A browser extension may post anything. */
 function typeOfMessage(data: unknown): unknown {
   try {
     return (JSON.parse(String(data)) as { type?: unknown }).type;

@@ -1,5 +1,5 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
-import { use, useCallback, useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { use, useEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OverlaysHidden } from '../../components/Overlay';
@@ -9,21 +9,6 @@ import { api } from '../../core/api';
 import { useSynced } from '../../sync/hooks';
 import { COLUMN_WIDTH, GUTTER } from '../../theme/theme';
 import { NoticeCard } from './parts/NoticeCard';
-
-function useIsOnTabs(): boolean {
-  const root = use(NavigationContainerRefContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [root?.addListener('state', onChange), root?.addListener('ready', onChange)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [root],
-  );
-  return useSyncExternalStore(
-    subscribe,
-    () => root?.isReady() === true && root.getRootState()?.routes.at(-1)?.name === 'Tabs',
-  );
-}
 
 /** Only a user who wants push has their device registered for it. A failure is made up at the next start. */
 function usePushRegistration(): void {
@@ -38,7 +23,7 @@ function usePushRegistration(): void {
 /** The newest notice floats above the tab bar until it is dismissed. It never covers a form. */
 export function NoticeHost(): ReactNode {
   const notices = useSynced(({ ledger }) => ledger.all('notice'));
-  const isOnTabs = useIsOnTabs();
+  const isOnTabs = useIsFocused();
   const { bottom } = useSafeAreaInsets();
   const hasNone = notices.length === 0;
   usePushRegistration();

@@ -2,7 +2,8 @@ import { resetRequestSchema, type ResetRequested } from '@savings-rate/domain/ac
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmailField, ErrorText } from '../../components/Field';
+import { EmailField } from '../../components/Field';
+import { SubmitButton } from '../../components/RequestButton';
 import { StackScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useCheckedForm } from '../../components/useCheckedForm';
@@ -16,10 +17,14 @@ import { recoveryTexts } from './texts';
 export function RecoveryScreen({ route }: RouteProps<'Recovery'>): ReactNode {
   const t = useTexts(recoveryTexts);
   const auth = useTexts(authTexts);
-  const [email, setEmail] = useState(route.params?.email ?? '');
   const [requested, setRequested] = useState<ResetRequested & { email: string }>();
-  const form = useCheckedForm(resetRequestSchema, { email: email.trim() }, async (input) => {
-    setRequested({ ...input, ...(await api.post<ResetRequested>('/auth/reset-code', input)).data });
+  const form = useCheckedForm({
+    schema: resetRequestSchema,
+    initial: { email: route.params?.email ?? '' },
+    async send({ email }) {
+      const { data } = await api.post<ResetRequested>('/auth/reset-code', { email });
+      setRequested({ ...data, email: email.trim() });
+    },
   });
 
   return (
@@ -34,14 +39,11 @@ export function RecoveryScreen({ route }: RouteProps<'Recovery'>): ReactNode {
           <Text>{t('intro')}</Text>
           <EmailField
             label={auth('email')}
-            value={email}
-            error={form.errorOf('email')}
-            onChangeText={setEmail}
+            {...form.field('email')}
             enterKeyHint="send"
-            onSubmitEditing={form.send}
+            onSubmitEditing={form.submit}
           />
-          <ErrorText>{form.error}</ErrorText>
-          <Button label={t('getCode')} busy={form.busy} onPress={form.send} />
+          <SubmitButton label={t('getCode')} {...form.button} />
         </Card>
       )}
     </StackScreen>

@@ -11,7 +11,7 @@ function isUnanswered(error: unknown): boolean {
   return status >= 500;
 }
 
-function explain(error: unknown): never {
+function throwUnconfirmed(error: unknown): never {
   if (!isUnanswered(error)) throw error;
   throw refusal(
     'unconfirmed',
@@ -25,7 +25,7 @@ export async function changePassword(input: object): Promise<void> {
   const send = (): Promise<unknown> => api.post('/auth/password', input);
   await send()
     .catch((error: unknown) => (isUnanswered(error) ? send() : Promise.reject(error)))
-    .catch(explain);
+    .catch(throwUnconfirmed);
 }
 
 /** A code works once, so signing in is what shows whether an earlier, unanswered try used it. */
@@ -39,6 +39,7 @@ export async function resetPassword(
     tries.anyUnanswered ||= isUnanswered(error);
     if (!tries.anyUnanswered) throw error;
     const signIn = api.post<SignedIn>('/auth/sign-in', { email: input.email, password: input.password });
-    return (await signIn.catch((second: unknown) => explain(isUnanswered(second) ? second : error))).data;
+    return (await signIn.catch((second: unknown) => throwUnconfirmed(isUnanswered(second) ? second : error)))
+      .data;
   }
 }

@@ -1,9 +1,9 @@
 import { passwordChangeSchema } from '@savings-rate/domain/account/recovery';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ErrorText, PasswordField } from '../../components/Field';
+import { PasswordField } from '../../components/Field';
+import { SubmitButton } from '../../components/RequestButton';
 import { StackScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
@@ -11,7 +11,7 @@ import { useCheckedForm } from '../../components/useCheckedForm';
 import { commonTexts } from '../../i18n/common';
 import { useTexts } from '../../i18n/texts';
 import type { RouteProps } from '../../navigation/routes';
-import { NewPasswordField } from '../recovery/NewPasswordField';
+import { NewPasswordField } from '../recovery/fields';
 import { changePassword } from '../recovery/passwordCalls';
 import { settingsTexts } from './texts';
 
@@ -19,16 +19,15 @@ export function ChangePasswordScreen({ navigation }: RouteProps<'ChangePassword'
   const t = useTexts(settingsTexts);
   const common = useTexts(commonTexts);
   const newPasswordInput = useRef<TextInput>(null);
-  const [password, setPassword] = useState('');
-  const [newPassword, setNewPassword] = useState('');
-
-  async function change(input: object): Promise<void> {
-    await changePassword(input);
-    showToast(t('passwordChanged'));
-    if (navigation.isFocused()) navigation.goBack();
-  }
-  const form = useCheckedForm(passwordChangeSchema, { password, newPassword }, change, {
-    wrong_password: 'password',
+  const form = useCheckedForm({
+    schema: passwordChangeSchema,
+    initial: { password: '', newPassword: '' },
+    fieldOfCode: { wrong_password: 'password' },
+    async send(values) {
+      await changePassword(values);
+      showToast(t('passwordChanged'));
+      if (navigation.isFocused()) navigation.goBack();
+    },
   });
 
   return (
@@ -36,21 +35,16 @@ export function ChangePasswordScreen({ navigation }: RouteProps<'ChangePassword'
       <Card role="form" className="gap-4">
         <PasswordField
           label={t('currentPassword')}
-          value={password}
-          error={form.errorOf('password')}
-          onChangeText={setPassword}
+          {...form.field('password')}
           enterKeyHint="next"
           onSubmitEditing={() => newPasswordInput.current?.focus()}
         />
         <NewPasswordField
           ref={newPasswordInput}
-          value={newPassword}
-          error={form.errorOf('newPassword')}
-          onChangeText={setNewPassword}
-          onSubmitEditing={form.send}
+          {...form.field('newPassword')}
+          onSubmitEditing={form.submit}
         />
-        <ErrorText>{form.error}</ErrorText>
-        <Button label={common('save')} busy={form.busy} onPress={form.send} />
+        <SubmitButton label={common('save')} {...form.button} />
         <Text variant="caption" className="text-center">
           {t('changeNote')}
         </Text>

@@ -1,7 +1,7 @@
 import { HOME_CURRENCIES } from '@savings-rate/domain/common/money';
 import { useState, type ReactNode } from 'react';
 import { Card } from '../../components/Card';
-import { ChoiceRow } from '../../components/ChoiceRow';
+import { ChoiceRow } from '../../components/Chooser';
 import { confirm } from '../../components/confirm';
 import { IconTile } from '../../components/Icon';
 import { ListRow, SwitchRow } from '../../components/Row';
@@ -14,7 +14,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { submit } from '../../sync/actions';
 import { useProfile, useWaitingCount } from '../../sync/hooks';
 import { AlertsRow } from '../alerts/AlertsRow';
-import { SubscriptionRow } from '../billing/SubscriptionRow';
+import { BillingRow } from '../billing/BillingRow';
 import { useBiometricLock } from '../lock/useBiometricLock';
 import { ExportSheet } from './parts/ExportSheet';
 import { settingsTexts } from './texts';
@@ -82,7 +82,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
       <DisplayCard />
       <Card tight>
         <AlertsRow />
-        <SubscriptionRow />
+        <BillingRow />
       </Card>
       <Card tight>
         {lock.available && (
@@ -111,10 +111,10 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
           leading={<IconTile name="trash" tone="bad" />}
           title={t('deleteAccount')}
           titleTone="bad"
-          onPress={() => navigation.navigate('CloseAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Card>
-      <ExportSheet visible={isExporting} onClose={() => setIsExporting(false)} />
+      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
     </StackScreen>
   );
 }

@@ -9,11 +9,9 @@ import { Platform, View } from 'react-native';
 import { List } from '../../components/List';
 import type { ListProps } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useLocale } from '../../i18n/texts';
-import { useFormatter } from '../../i18n/useFormatter';
 import { useToday } from '../../sync/hooks';
 import { ROW_KEYS } from './parts/rowKeys';
-import { useBasis } from './parts/useBasis';
+import { useRowSettings } from './parts/rowSummary';
 import { TransactionRow, type TransactionRowProps } from './TransactionRow';
 
 export type ListItem =
@@ -53,9 +51,9 @@ const typeOf = (item: ListItem): string => ('day' in item ? 'day' : 'row');
 export function TransactionList(props: TransactionListProps): ReactNode {
   const { rows, selectedIds, onPress, onLongPress, ...list } = props;
   const navigation = useNavigation();
-  const [basis, format, locale] = [useBasis(), useFormatter(), useLocale()];
+  const settings = useRowSettings();
+  const { format } = settings;
   const thisYear = useToday().slice(0, 4);
-  const reader = useMemo(() => ({ basis, format, locale }), [basis, format, locale]);
   const items = useMemo(() => underDates(rows), [rows]);
   const open = useCallback((id: string) => navigation.navigate('Transaction', { id }), [navigation]);
 
@@ -68,7 +66,7 @@ export function TransactionList(props: TransactionListProps): ReactNode {
       <TransactionRow
         transaction={item.transaction}
         line={item.line}
-        reader={reader}
+        settings={settings}
         selected={selectedIds?.has(item.transaction.id)}
         onPress={onPress ?? open}
         onLongPress={onLongPress}

@@ -5,13 +5,13 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/Row';
 import { ROW_TEST_ID } from './parts/rowKeys';
-import { summaryOf, type Reader } from './parts/rowSummary';
+import { summaryOf, type RowSettings } from './parts/rowSummary';
 
 export interface TransactionRowProps {
   transaction: Transaction;
   /** Shows this line's category and amount in place of the whole transaction's. */
   line?: CountedLine;
-  reader: Reader;
+  settings: RowSettings;
   /** Given only while rows are being selected, which makes the row a checkbox. */
   selected?: boolean;
   onPress: (id: string, event: GestureResponderEvent) => void;
@@ -19,9 +19,9 @@ export interface TransactionRowProps {
 }
 
 export const TransactionRow = memo(function TransactionRow(props: TransactionRowProps): ReactNode {
-  const { transaction, line, reader, selected, onPress, onLongPress } = props;
+  const { transaction, line, settings, selected, onPress, onLongPress } = props;
   const { id, payee } = transaction;
-  const { icon, detail, amount, tone } = summaryOf(transaction, line, reader);
+  const { icon, detail, amount, tone } = summaryOf(transaction, line, settings);
   const checkbox = selected !== undefined && {
     role: 'checkbox' as const,
     'aria-checked': selected,

@@ -3,8 +3,7 @@ import { z } from 'zod';
 import type { Feature } from '../../feature';
 import { doneSchema } from '../../platform/http/openApi';
 import { SetupError } from '../../platform/settings';
-import { notifierOf } from './notifier';
-import { delivery } from './notify';
+import { delivery, notifierOf } from './notify';
 
 const deviceSchema = z.strictObject({
   platform: z.enum(['ios', 'android', 'web']),

@@ -10,7 +10,7 @@ import type { Feature } from '../../feature';
 import { doneSchema } from '../../platform/http/openApi';
 import { countAuthAttempt, provePassword, wrongPassword } from '../auth/attempts';
 import { changePassword, resetPassword } from '../auth/passwords';
-import { notifierOf } from '../notifier/notifier';
+import { notifierOf } from '../notifier/notify';
 import { redeemCode, revokeCodes } from './codes';
 import { codeSending, requestCode } from './parts/codeSending';
 

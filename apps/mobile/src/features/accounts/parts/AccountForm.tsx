@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/Field';
 import { ChoicePills } from '../../../components/Pill';
 import { Sheet } from '../../../components/Sheet';
+import { changedFields } from '../../../core/changedFields';
 import { commonTexts } from '../../../i18n/common';
 import { useTexts } from '../../../i18n/texts';
 import { submit } from '../../../sync/actions';
@@ -20,15 +21,12 @@ interface AccountFormProps {
 export function AccountForm({ account, fromFiles, onClose }: AccountFormProps): ReactNode {
   const t = useTexts(accountTexts);
   const common = useTexts(commonTexts);
+  const [initial] = useState(account);
   const [name, setName] = useState(account.name);
   const [type, setType] = useState(account.type);
   const [currency, setCurrency] = useState(account.currency);
   const isNamed = accountNameField.safeParse(name).success;
-  const changes = {
-    ...(name !== account.name && { name }),
-    ...(type !== account.type && { type }),
-    ...(currency !== account.currency && { currency }),
-  };
+  const changes = changedFields(initial, { name, type, currency });
   const isChanged = Object.keys(changes).length > 0;
 
   function save(): void {

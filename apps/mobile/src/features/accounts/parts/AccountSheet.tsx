@@ -20,20 +20,14 @@ interface AccountSheetProps {
 
 export function AccountSheet({ account, onEdit, onClose }: AccountSheetProps): ReactNode {
   const t = useTexts(accountTexts);
-  const unlinking = useRemoval();
   const { id, name } = account;
-  const path = `/accounts/${encodeURIComponent(id)}`;
-
-  const unlink = (): void =>
-    unlinking.remove({
-      question: {
-        title: t('unlinkTitle', { name }),
-        message: t('unlinkAccountMessage'),
-        confirmLabel: t('unlink'),
-      },
-      path,
-      outcome: () => t('unlinked', { name }),
-    });
+  const unlinking = useRemoval({
+    title: t('unlinkTitle', { name }),
+    message: t('unlinkAccountMessage'),
+    confirmLabel: t('unlink'),
+    path: `/accounts/${encodeURIComponent(id)}`,
+    outcome: () => t('unlinked', { name }),
+  });
 
   return (
     <Sheet title={name} onClose={onClose}>
@@ -56,14 +50,7 @@ export function AccountSheet({ account, onEdit, onClose }: AccountSheetProps): R
       </View>
       <Button small kind="secondary" icon="pencil" label={t('edit')} onPress={onEdit} />
       <FileList account={account} />
-      <Button
-        small
-        kind="danger"
-        icon="unlink"
-        label={t('unlinkAccount')}
-        busy={unlinking.busy}
-        onPress={unlink}
-      />
+      <Button small kind="danger" icon="unlink" label={t('unlinkAccount')} {...unlinking} />
     </Sheet>
   );
 }

@@ -19,18 +19,14 @@ function useDays(): (range: DayRange) => string {
 function FileRow({ account, file }: { account: Account; file: AccountFile }): ReactNode {
   const t = useTexts(accountTexts);
   const days = useDays();
-  const { busy, remove } = useRemoval();
   const name = file.name || t('earlierFiles');
-  const askAndRemove = (): void =>
-    remove<{ removedCount: number }>({
-      question: {
-        title: t('removeTitle', { name }),
-        message: t(account.files?.length === 1 ? 'removeOnlyMessage' : 'removeMessage'),
-        confirmLabel: t('remove'),
-      },
-      path: `/accounts/${encodeURIComponent(account.id)}/files/${encodeURIComponent(file.id)}`,
-      outcome: ({ removedCount }) => t('removed', { count: removedCount }),
-    });
+  const removing = useRemoval<{ removedCount: number }>({
+    title: t('removeTitle', { name }),
+    message: t(account.files?.length === 1 ? 'removeOnlyMessage' : 'removeMessage'),
+    confirmLabel: t('remove'),
+    path: `/accounts/${encodeURIComponent(account.id)}/files/${encodeURIComponent(file.id)}`,
+    outcome: ({ removedCount }) => t('removed', { count: removedCount }),
+  });
   return (
     <ListRow
       bare
@@ -38,9 +34,7 @@ function FileRow({ account, file }: { account: Account; file: AccountFile }): Re
       detail={[file.dates && days(file.dates), t('rows', { count: file.rowCount })]
         .filter(Boolean)
         .join(' · ')}
-      trailing={
-        <IconButton icon="trash" label={t('removeNamed', { name })} busy={busy} onPress={askAndRemove} />
-      }
+      trailing={<IconButton icon="trash" label={t('removeNamed', { name })} {...removing} />}
     />
   );
 }

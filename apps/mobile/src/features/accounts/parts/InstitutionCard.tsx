@@ -16,21 +16,16 @@ import { useLastSync } from './describe';
 export function BankCard({ link, accounts }: { link: BankLink; accounts: Account[] }): ReactNode {
   const t = useTexts(accountTexts);
   const navigation = useNavigation();
-  const { busy, remove } = useRemoval();
   const name = link.institutionName;
   const isWorking = link.status === 'active';
   const openLinkPage = (): void => navigation.navigate('Link', { linkId: link.id });
-
-  const unlink = (): void =>
-    remove({
-      question: {
-        title: t('unlinkTitle', { name }),
-        message: t('unlinkBankMessage'),
-        confirmLabel: t('unlink'),
-      },
-      path: `/links/${encodeURIComponent(link.id)}`,
-      outcome: () => t('unlinked', { name }),
-    });
+  const unlinking = useRemoval({
+    title: t('unlinkTitle', { name }),
+    message: t('unlinkBankMessage'),
+    confirmLabel: t('unlink'),
+    path: `/links/${encodeURIComponent(link.id)}`,
+    outcome: () => t('unlinked', { name }),
+  });
 
   return (
     <Card tight title={name} highlighted={!isWorking}>
@@ -54,13 +49,7 @@ export function BankCard({ link, accounts }: { link: BankLink; accounts: Account
         {isWorking && link.provider === SAMPLE_PROVIDER && (
           <Button kind="quiet" label={t('simulate')} onPress={openLinkPage} />
         )}
-        <Button
-          kind="quiet"
-          label={t('unlink')}
-          aria-label={t('unlinkNamed', { name })}
-          busy={busy}
-          onPress={unlink}
-        />
+        <Button kind="quiet" label={t('unlink')} aria-label={t('unlinkNamed', { name })} {...unlinking} />
       </View>
     </Card>
   );

@@ -22,6 +22,11 @@ export function ChannelPills({ rule: { id, channels } }: { rule: AlertRule }): R
     submit('setAlertRule', { id, channels: channels.includes(channel) ? others : [...others, channel] });
   }
 
+  function endVerifying(isVerified: boolean): void {
+    setIsVerifying(false);
+    if (isVerified) toggle('sms');
+  }
+
   return (
     <View className="gap-0.5 py-2">
       <Text aria-hidden variant="label" tone="muted">
@@ -43,7 +48,7 @@ export function ChannelPills({ rule: { id, channels } }: { rule: AlertRule }): R
           );
         })}
       </View>
-      {isVerifying && <PhoneSheet onVerified={() => toggle('sms')} onClose={() => setIsVerifying(false)} />}
+      {isVerifying && <PhoneSheet onEnd={endVerifying} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { thresholdAtHome, thresholdOf } from '@savings-rate/domain/alerts/rules';
+import { thresholdOf } from '@savings-rate/domain/alerts/rules';
 import { lastSettingsOf } from '@savings-rate/domain/alerts/settings';
 import type { AlertKind } from '@savings-rate/domain/records/alerts';
 import { useState, type ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { FigureRow, SwitchRow } from '../../../components/Row';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { submit } from '../../../sync/actions';
-import { useLedger, useToday } from '../../../sync/hooks';
+import { useLedger } from '../../../sync/hooks';
 import { alertTexts } from '../texts';
 import { ChannelPills } from './ChannelPills';
 import { ThresholdSheet } from './ThresholdSheet';
@@ -17,7 +17,7 @@ export function RuleCard({ kind }: { kind: AlertKind }): ReactNode {
   const t = useTexts(alertTexts);
   const format = useFormatter();
   const { locked, gate } = useProGate();
-  const [ledger, today] = [useLedger(), useToday()];
+  const ledger = useLedger();
   const rule = ledger.get('alertRule', kind);
   const threshold = thresholdOf(ledger, rule);
   const [isAskingAmount, setIsAskingAmount] = useState(false);
@@ -45,12 +45,7 @@ export function RuleCard({ kind }: { kind: AlertKind }): ReactNode {
         />
       )}
       {rule && <ChannelPills rule={rule} />}
-      {isAskingAmount && (
-        <ThresholdSheet
-          cents={threshold && thresholdAtHome(ledger, threshold, today)}
-          onClose={() => setIsAskingAmount(false)}
-        />
-      )}
+      {isAskingAmount && <ThresholdSheet onClose={() => setIsAskingAmount(false)} />}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
-import type { Cents } from '@savings-rate/domain/common/money';
+import { thresholdOf } from '@savings-rate/domain/alerts/rules';
+import { convert } from '@savings-rate/domain/common/exchange';
 import type { ReactNode } from 'react';
 import { AmountField, useTypedAmount } from '../../../components/AmountField';
 import { Button } from '../../../components/Button';
@@ -7,21 +8,17 @@ import { problemOf } from '../../../core/api';
 import { commonTexts } from '../../../i18n/common';
 import { useTexts } from '../../../i18n/texts';
 import { trySubmit } from '../../../sync/actions';
-import { useProfile } from '../../../sync/hooks';
+import { useLedger, useToday } from '../../../sync/hooks';
 import { alertTexts } from '../texts';
 
-export function ThresholdSheet({
-  cents,
-  onClose,
-}: {
-  /** In the home currency, as the new amount will be. */
-  cents: Cents | null | undefined;
-  onClose: () => void;
-}): ReactNode {
+/** Asks in the home currency, whichever one the rule was set in. */
+export function ThresholdSheet({ onClose }: { onClose: () => void }): ReactNode {
   const t = useTexts(alertTexts);
   const common = useTexts(commonTexts);
-  const currency = useProfile().homeCurrency;
-  const amount = useTypedAmount(cents);
+  const [ledger, today] = [useLedger(), useToday()];
+  const currency = ledger.profile.homeCurrency;
+  const last = thresholdOf(ledger, ledger.get('alertRule', 'amount_over'));
+  const amount = useTypedAmount(last && convert(last.cents, last.currency, currency, today, ledger.rates));
 
   function save(): void {
     if (amount.cents === undefined) return amount.refuse(amount.problem);

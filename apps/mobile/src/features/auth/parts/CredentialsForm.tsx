@@ -6,8 +6,9 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { EmailField, ErrorText, PasswordField } from '../../../components/Field';
+import { EmailField, PasswordField } from '../../../components/Field';
 import { ChoicePills } from '../../../components/Pill';
+import { SubmitButton } from '../../../components/RequestButton';
 import { Text } from '../../../components/Text';
 import { useCheckedForm } from '../../../components/useCheckedForm';
 import { api } from '../../../core/api';
@@ -17,6 +18,7 @@ import { authTexts } from '../texts';
 import { deviceTimeZone } from './deviceTimeZone';
 
 const CURRENCY_CHOICES = HOME_CURRENCIES.map((value) => ({ value, label: value }));
+const newCredentialsSchema = signUpSchema.pick({ email: true, password: true });
 
 function likelyCurrency(locale: Locale): HomeCurrency {
   return locale === 'fr-CA' || getLocales()[0]?.regionCode === 'CA' ? 'CAD' : 'USD';
@@ -28,26 +30,23 @@ export function CredentialsForm({ onForgot }: { onForgot: (email: string) => voi
   const locale = useLocale();
   const passwordInput = useRef<TextInput>(null);
   const [isNew, setIsNew] = useState(false);
-  const [email, setEmail] = useState('');
-  const [password, setPassword] = useState('');
   const [chosenCurrency, setChosenCurrency] = useState<HomeCurrency>();
 
   const homeCurrency = chosenCurrency ?? likelyCurrency(locale);
-  const input = isNew ? { email, password, locale, homeCurrency } : { email, password };
-  const { busy, error, errorOf, send, reset } = useCheckedForm(
-    isNew ? signUpSchema : signInSchema,
-    input,
-    async () => {
+  const form = useCheckedForm({
+    schema: isNew ? newCredentialsSchema : signInSchema,
+    initial: { email: '', password: '' },
+    async send(typed) {
       const reply = isNew
-        ? api.post<SignedIn>('/auth/sign-up', { ...input, timeZone: deviceTimeZone() })
-        : api.post<SignedIn>('/auth/sign-in', input);
+        ? api.post<SignedIn>('/auth/sign-up', { ...typed, locale, homeCurrency, timeZone: deviceTimeZone() })
+        : api.post<SignedIn>('/auth/sign-in', typed);
       startSession((await reply).data);
     },
-  );
+  });
 
   function switchForm(): void {
     setIsNew(!isNew);
-    reset();
+    form.clearErrors();
   }
 
   return (
@@ -55,9 +54,7 @@ export function CredentialsForm({ onForgot }: { onForgot: (email: string) => voi
       <Card role="form" className="gap-4">
         <EmailField
           label={t('email')}
-          value={email}
-          error={errorOf('email')}
-          onChangeText={setEmail}
+          {...form.field('email')}
           enterKeyHint="next"
           onSubmitEditing={() => passwordInput.current?.focus()}
         />
@@ -65,12 +62,10 @@ export function CredentialsForm({ onForgot }: { onForgot: (email: string) => voi
           ref={passwordInput}
           isNew={isNew}
           label={t('password')}
-          value={password}
           hint={isNew ? t('passwordHint') : undefined}
-          error={errorOf('password')}
-          onChangeText={setPassword}
+          {...form.field('password')}
           enterKeyHint="go"
-          onSubmitEditing={send}
+          onSubmitEditing={form.submit}
         />
         {isNew && (
           <ChoicePills
@@ -80,15 +75,14 @@ export function CredentialsForm({ onForgot }: { onForgot: (email: string) => voi
             onChange={setChosenCurrency}
           />
         )}
-        <ErrorText>{error}</ErrorText>
-        <Button label={t(isNew ? 'signUp' : 'signIn')} busy={busy} onPress={send} />
+        <SubmitButton label={t(isNew ? 'signUp' : 'signIn')} {...form.button} />
         {isNew ? (
           <Text variant="caption" className="text-center">
             {t('trial')}
           </Text>
         ) : (
           <View className="-my-2">
-            <Button kind="quiet" label={t('forgot')} onPress={() => onForgot(email.trim())} />
+            <Button kind="quiet" label={t('forgot')} onPress={() => onForgot(form.values.email.trim())} />
           </View>
         )}
       </Card>

@@ -1,7 +1,6 @@
 import type { BillingState, Checkout, CheckoutOutcome } from '@savings-rate/domain/account/billing';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { ErrorText } from '../../../components/Field';
+import { RequestButton, SubmitButton } from '../../../components/RequestButton';
 import { ListRow } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -11,7 +10,7 @@ import { useRequest } from '../../../core/useRequest';
 import { useTexts } from '../../../i18n/texts';
 import { syncNow } from '../../../sync/actions';
 import { billingTexts } from '../texts';
-import { useSubscription } from './useSubscription';
+import { useBillingStatus } from './status';
 
 interface CheckoutSheetProps {
   checkout: Checkout;
@@ -48,8 +47,7 @@ function CheckoutSheet({ checkout, onEnd }: CheckoutSheetProps): ReactNode {
       {!checkout.takesPayment && (
         <ListRow icon="information-circle" title={t('noPayment')} detail={t('noPaymentNote')} />
       )}
-      <ErrorText>{problem?.message}</ErrorText>
-      <Button label={t('confirm')} busy={busy} onPress={() => run(approve)} />
+      <SubmitButton label={t('confirm')} busy={busy} error={problem?.message} onPress={() => run(approve)} />
     </Sheet>
   );
 }
@@ -57,8 +55,7 @@ function CheckoutSheet({ checkout, onEnd }: CheckoutSheetProps): ReactNode {
 /** Gets or keeps Pro: by a checkout, or by resuming a cancelled subscription. */
 export function CheckoutButton({ onSubscribed }: { onSubscribed?: () => void }): ReactNode {
   const t = useTexts(billingTexts);
-  const { status } = useSubscription();
-  const { busy, problem, run } = useRequest();
+  const { status } = useBillingStatus();
   const [checkout, setCheckout] = useState<Checkout>();
 
   async function start(): Promise<void> {
@@ -76,9 +73,8 @@ export function CheckoutButton({ onSubscribed }: { onSubscribed?: () => void }):
 
   return (
     <>
-      <ErrorText>{problem?.message}</ErrorText>
       {status !== 'active' && (
-        <Button label={t(status === 'none' ? 'getPro' : 'keepPro')} busy={busy} onPress={() => run(start)} />
+        <RequestButton label={t(status === 'none' ? 'getPro' : 'keepPro')} work={start} />
       )}
       {checkout && <CheckoutSheet checkout={checkout} onEnd={end} />}
     </>

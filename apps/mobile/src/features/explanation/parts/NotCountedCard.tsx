@@ -8,7 +8,7 @@ import { explanationTexts } from '../texts';
 import type { PartProps } from './part';
 
 type Reason = NotCountedTotal['reason'];
-type NoteKey = Extract<TextKey<typeof explanationTexts.entries>, `${string}Note` | 'moneyIn'>;
+type NoteKey = Extract<TextKey<typeof explanationTexts.translations>, `${string}Note` | 'moneyIn'>;
 
 export function notCountedKey({
   reason,

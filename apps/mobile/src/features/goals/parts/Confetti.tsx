@@ -15,12 +15,11 @@ export function Confetti(): ReactNode {
   const { height } = useWindowDimensions();
   const [time] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    const useNativeDriver = Platform.OS !== 'web';
     const burst = Animated.timing(time, {
       toValue: 1,
       duration: DURATION_MS,
       easing: Easing.linear,
-      useNativeDriver,
+      useNativeDriver: Platform.OS !== 'web',
     });
     burst.start();
     return () => burst.stop();

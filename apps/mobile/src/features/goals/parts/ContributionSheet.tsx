@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/DateField';
 import { Sheet } from '../../../components/Sheet';
 import { useTypedDay } from '../../../components/useTypedDay';
-import { newId } from '../../../core/ids';
+import { device } from '../../../core/device';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { submit } from '../../../sync/actions';
 import { useToday } from '../../../sync/hooks';
@@ -17,7 +17,7 @@ export function ContributionSheet({ goal, onClose }: { goal: Goal; onClose: () =
   const t = useTexts(goalTexts);
   const locale = useLocale();
   const today = useToday();
-  const [id] = useState(newId);
+  const [id] = useState(device.newId);
   const amount = useTypedAmount();
   const date = useTypedDay(today);
   const [tried, setTried] = useState(false);

@@ -1,3 +1,5 @@
+import type { Formatter } from '@savings-rate/domain/common/format';
+import type { Cents } from '@savings-rate/domain/common/money';
 import type { GoalProgress } from '@savings-rate/domain/goals/progress';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,10 +12,19 @@ import { unbroken } from '../../../i18n/unbroken';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { useToday } from '../../../sync/hooks';
 import { goalTexts } from '../texts';
-import { goalAmounts } from './amounts';
 import { PaceLine } from './PaceLine';
 
 const STATUS_ICONS = { active: 'flag', reached: 'trophy', archived: 'archive' } as const;
+
+/** Without cents when there are none. Rounding could show $999.60 as the $1,000 target. */
+export function goalAmounts(
+  format: Formatter,
+  { goal, savedCents, leftCents }: GoalProgress,
+): Record<'saved' | 'target' | 'left', string> {
+  const money = (cents: Cents): string =>
+    format.money(cents, { currency: goal.currency, whole: cents % 100 === 0 });
+  return { saved: money(savedCents), target: money(goal.targetCents), left: money(leftCents) };
+}
 
 export function GoalBar({ progress, thick }: { progress: GoalProgress; thick?: boolean }): ReactNode {
   return (

@@ -24,10 +24,10 @@ export function PaceLine({ progress }: { progress: GoalProgress }): ReactNode {
   const money = (cents: Cents): string =>
     format.money(cents, { currency: progress.goal.currency, whole: true });
 
-  function verdict(cents: Cents): string {
+  function coverage(cents: Cents): string {
     if (cents <= 0) return t('keepsNothing');
     return t(cents >= monthlyCents ? 'keptCovers' : 'keptFallsShort', { kept: money(cents) });
   }
   const takes = t('takesAMonth', { amount: money(monthlyCents) });
-  return <Text variant="caption">{keptCents === undefined ? takes : `${takes} ${verdict(keptCents)}`}</Text>;
+  return <Text variant="caption">{keptCents === undefined ? takes : `${takes} ${coverage(keptCents)}`}</Text>;
 }

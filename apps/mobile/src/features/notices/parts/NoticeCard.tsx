@@ -17,15 +17,16 @@ export function NoticeCard({ notice, all }: { notice: Notice; all: readonly Noti
   const t = useTexts(noticeTexts);
   const navigation = useNavigation();
   const { title, body, about } = notice;
+  const opensList = about?.kind === 'transaction' && about.otherIds !== undefined;
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
-  function open({ kind, id, otherIds }: NonNullable<Notice['about']>): void {
+  function open({ kind, id }: NonNullable<Notice['about']>): void {
     // A notice about a bank goes by itself, once the bank is reconnected.
     if (kind === 'link') return navigation.navigate('Link', { linkId: id });
-    if (kind === 'transaction' && otherIds) return navigation.navigate('Notice', { id: notice.id });
+    if (opensList) return navigation.navigate('Notice', { id: notice.id });
     dismiss(notice);
     if (kind === 'transaction') navigation.navigate('Transaction', { id });
-    else navigation.navigate('Subscriptions');
+    else navigation.navigate('RecurringCharges');
   }
 
   return (
@@ -39,7 +40,9 @@ export function NoticeCard({ notice, all }: { notice: Notice; all: readonly Noti
       <IconTile name={about?.kind === 'link' ? 'warning' : 'notifications'} />
       <View className="flex-1">
         <Text variant="strong">{title}</Text>
-        <Text variant="caption">{body}</Text>
+        <Text variant="caption" numberOfLines={opensList ? 2 : undefined}>
+          {body}
+        </Text>
         <View className="-mb-2 flex-row flex-wrap gap-x-5">
           {about && (
             <Button

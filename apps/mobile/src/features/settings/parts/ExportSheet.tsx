@@ -5,12 +5,10 @@ import {
   type ExportName,
 } from '@savings-rate/domain/transactions/exports';
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { ErrorText } from '../../../components/Field';
+import { RequestButton } from '../../../components/RequestButton';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { api } from '../../../core/api';
-import { useRequest } from '../../../core/useRequest';
 import { useTexts } from '../../../i18n/texts';
 import { syncNow } from '../../../sync/actions';
 import { useWaitingCount } from '../../../sync/hooks';
@@ -27,33 +25,22 @@ async function exportCsv(name: ExportName): Promise<void> {
   await saveCsv(exportFileName(name), data);
 }
 
-function ExportButton({ name }: { name: ExportName }): ReactNode {
-  const t = useTexts(settingsTexts);
-  const { busy, problem, run } = useRequest();
-  return (
-    <>
-      <Button
-        small
-        kind="secondary"
-        icon="download"
-        label={t(name)}
-        busy={busy}
-        onPress={() => run(() => exportCsv(name))}
-      />
-      <ErrorText>{problem?.message}</ErrorText>
-    </>
-  );
-}
-
-export function ExportSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactNode {
+export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
   const t = useTexts(settingsTexts);
   const count = useWaitingCount();
   return (
-    <Sheet title={t('export')} visible={visible} onClose={onClose}>
+    <Sheet title={t('export')} onClose={onClose}>
       <Text tone="muted">{t('exportNote')}</Text>
       {count > 0 && <Text role="status">{t('exportLacks', { count })}</Text>}
       {EXPORT_NAMES.map((name) => (
-        <ExportButton key={name} name={name} />
+        <RequestButton
+          key={name}
+          small
+          kind="secondary"
+          icon="download"
+          label={t(name)}
+          work={() => exportCsv(name)}
+        />
       ))}
     </Sheet>
   );

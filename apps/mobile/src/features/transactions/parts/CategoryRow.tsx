@@ -9,7 +9,7 @@ import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ChoiceRow } from '../../../components/ChoiceRow';
+import { ChoiceRow } from '../../../components/Chooser';
 import { Text } from '../../../components/Text';
 import { commonTexts } from '../../../i18n/common';
 import { useLocale, useTexts } from '../../../i18n/texts';

@@ -1,7 +1,7 @@
 import { capitalize } from '@savings-rate/domain/common/format';
 import { countedMonth, type Transaction } from '@savings-rate/domain/records/transaction';
 import { memo, type ReactNode } from 'react';
-import { ChoiceRow } from '../../../components/ChoiceRow';
+import { ChoiceRow } from '../../../components/Chooser';
 import { SwitchRow } from '../../../components/Row';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';

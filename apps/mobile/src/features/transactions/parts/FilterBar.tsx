@@ -2,13 +2,12 @@ import { accountLabel } from '@savings-rate/domain/records/accountLabel';
 import type { Month } from '@savings-rate/domain/common/calendar';
 import { capitalize } from '@savings-rate/domain/common/format';
 import type { Filters } from '@savings-rate/domain/transactions/search';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { IconButton } from '../../../components/Button';
+import { Chooser, type ChooserProps } from '../../../components/Chooser';
 import { TextField } from '../../../components/Field';
-import { Pill, type Choice } from '../../../components/Pill';
-import { useProGate } from '../../../components/Pro';
-import { ChoiceSheet } from '../../../components/Sheet';
+import { Pill } from '../../../components/Pill';
 import { commonTexts } from '../../../i18n/common';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
@@ -16,47 +15,22 @@ import { useLedger, useWholeFrom } from '../../../sync/hooks';
 import { listTexts } from '../texts';
 import { categoryChoices, contextChoices } from './choices';
 
-interface FilterPillProps<Value> {
-  title: string;
+interface FilterPillProps<Value> extends Omit<ChooserProps<Value | undefined>, 'children'> {
   allLabel: string;
-  /** Called only once the sheet opens: there may be years of months to name. */
-  choices: () => readonly Choice<Value>[];
-  value: Value | undefined;
   /** Names a value that may no longer be among the choices. */
-  nameOf?: (value: Value) => string;
-  onChoose: (value: Value | undefined) => void;
-  pro?: boolean;
+  name?: string;
 }
 
-function FilterPill<Value>(props: FilterPillProps<Value>): ReactNode {
-  const { title, allLabel, choices, value, nameOf, onChoose, pro } = props;
+function FilterPill<Value>({ allLabel, name, choices, ...chooser }: FilterPillProps<Value>): ReactNode {
   const t = useTexts(listTexts);
-  const { locked, gate } = useProGate();
-  const [open, setOpen] = useState(false);
-  const show = (): void => setOpen(true);
-  const chosen =
-    value === undefined
-      ? undefined
-      : (nameOf?.(value) ?? choices().find((choice) => choice.value === value)?.label);
+  const { title, value } = chooser;
+  const isSet = value !== undefined;
+  const chosen = isSet ? (name ?? choices().find((choice) => choice.value === value)?.label) : undefined;
+  const spoken = chosen && t('filterIs', { filter: title, value: chosen });
   return (
-    <>
-      <Pill
-        label={chosen ?? title}
-        aria-label={chosen && t('filterIs', { filter: title, value: chosen })}
-        selected={value !== undefined}
-        locked={pro && locked}
-        onPress={pro ? gate(show) : show}
-      />
-      {open && (
-        <ChoiceSheet<Value | undefined>
-          title={title}
-          choices={[{ value: undefined, label: allLabel }, ...choices()]}
-          value={value}
-          onChoose={onChoose}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+    <Chooser {...chooser} choices={() => [{ value: undefined, label: allLabel }, ...choices()]}>
+      {(control) => <Pill label={chosen ?? title} aria-label={spoken} selected={isSet} {...control} />}
+    </Chooser>
   );
 }
 
@@ -108,7 +82,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
               .map((value) => ({ value, label: nameOfMonth(value) }))
           }
           value={filters.month}
-          nameOf={nameOfMonth}
+          name={filters.month && nameOfMonth(filters.month)}
           onChoose={(month) => onChange({ month })}
         />
         <FilterPill

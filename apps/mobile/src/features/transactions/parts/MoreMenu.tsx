@@ -21,27 +21,29 @@ export function MoreMenu({ onSelect }: { onSelect: () => void }): ReactNode {
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label={t('more')} onPress={() => setOpen(true)} />
-      <Sheet title={t('title')} visible={open} onClose={() => setOpen(false)}>
-        <View>
-          <ListRow
-            bare
-            chevron
-            icon="repeat"
-            title={t('subscriptions')}
-            detail={t('subscriptionsDetail')}
-            locked={locked}
-            onPress={closingFor(gate(() => navigation.navigate('Subscriptions')))}
-          />
-          <ListRow
-            bare
-            icon="checkmark-done"
-            title={t('select')}
-            detail={t('selectDetail')}
-            locked={locked}
-            onPress={closingFor(onSelect)}
-          />
-        </View>
-      </Sheet>
+      {open && (
+        <Sheet title={t('title')} onClose={() => setOpen(false)}>
+          <View>
+            <ListRow
+              bare
+              chevron
+              icon="repeat"
+              title={t('subscriptions')}
+              detail={t('subscriptionsDetail')}
+              locked={locked}
+              onPress={closingFor(gate(() => navigation.navigate('RecurringCharges')))}
+            />
+            <ListRow
+              bare
+              icon="checkmark-done"
+              title={t('select')}
+              detail={t('selectDetail')}
+              locked={locked}
+              onPress={closingFor(onSelect)}
+            />
+          </View>
+        </Sheet>
+      )}
     </>
   );
 }

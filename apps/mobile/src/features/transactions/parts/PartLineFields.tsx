@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AmountField } from '../../../components/AmountField';
 import { IconButton } from '../../../components/Button';
+import { Chooser } from '../../../components/Chooser';
 import { ErrorText } from '../../../components/Field';
 import { Icon } from '../../../components/Icon';
 import type { Choice } from '../../../components/Pill';
-import { ChoiceSheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { useTexts } from '../../../i18n/texts';
@@ -27,23 +27,31 @@ interface PartLineFieldsProps<Target> {
 export function PartLineFields<Target>(props: PartLineFieldsProps<Target>): ReactNode {
   const { line, number, targetLabel, choices, currency, signed, readOnly, onChange, onRemove } = props;
   const t = useTexts(partTexts);
-  const [choosing, setChoosing] = useState(false);
   const { label: name = targetLabel, icon } = choices.find(({ value }) => value === line.target) ?? {};
   return (
     <View className="gap-1.5">
       <View className="flex-row items-center gap-2">
-        <Touch
-          aria-label={t('targetOf', { label: targetLabel, line: number, name })}
-          disabled={readOnly}
-          onPress={() => setChoosing(true)}
-          className="min-h-12 flex-1 flex-row items-center gap-2 rounded-tile border border-line bg-card px-3 py-1"
+        <Chooser
+          title={targetLabel}
+          choices={() => choices}
+          value={line.target}
+          onChoose={(target) => onChange({ target })}
         >
-          {icon && <Icon name={icon} size={18} tone="accent" />}
-          <Text variant="label" numberOfLines={2} className="flex-1">
-            {name}
-          </Text>
-          <Icon name="caret-down" size={11} />
-        </Touch>
+          {(control) => (
+            <Touch
+              aria-label={t('targetOf', { label: targetLabel, line: number, name })}
+              disabled={readOnly}
+              {...control}
+              className="min-h-12 flex-1 flex-row items-center gap-2 rounded-tile border border-line bg-card px-3 py-1"
+            >
+              {icon && <Icon name={icon} size={18} tone="accent" />}
+              <Text variant="label" numberOfLines={2} className="flex-1">
+                {name}
+              </Text>
+              <Icon name="caret-down" size={11} />
+            </Touch>
+          )}
+        </Chooser>
         <AmountField
           hideLabel
           label={t('amountOf', { line: number })}
@@ -63,14 +71,6 @@ export function PartLineFields<Target>(props: PartLineFieldsProps<Target>): Reac
         )}
       </View>
       <ErrorText>{line.error}</ErrorText>
-      <ChoiceSheet
-        visible={choosing}
-        title={targetLabel}
-        choices={choices}
-        value={line.target}
-        onChoose={(target) => onChange({ target })}
-        onClose={() => setChoosing(false)}
-      />
     </View>
   );
 }

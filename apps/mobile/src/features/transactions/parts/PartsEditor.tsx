@@ -1,5 +1,4 @@
-import { Draft } from '@savings-rate/domain/ledger/draft';
-import { draftEdit, type Edit } from '@savings-rate/domain/edits/edits';
+import { changesOfEdit, type Edit } from '@savings-rate/domain/edits/edits';
 import type { Ledger } from '@savings-rate/domain/ledger/ledger';
 import type { Cents } from '@savings-rate/domain/common/money';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
@@ -8,9 +7,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { ErrorText } from '../../../components/Field';
 import type { Choice } from '../../../components/Pill';
 import { useProGate } from '../../../components/Pro';
+import { SubmitButton } from '../../../components/RequestButton';
 import { ListRow } from '../../../components/Row';
 import { StackScreen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -19,7 +18,7 @@ import { commonTexts } from '../../../i18n/common';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { submit } from '../../../sync/actions';
-import { useClock, useLedger } from '../../../sync/hooks';
+import { useEngine, useLedger } from '../../../sync/hooks';
 import { partTexts } from '../texts';
 import { PartLineFields } from './PartLineFields';
 import { usePartLines, type Part } from './usePartLines';
@@ -47,9 +46,9 @@ interface PartsEditorProps<Target> {
 }
 
 /** Tries the edit itself, so that the form and the server cannot disagree. */
-function refusalOf(ledger: Ledger, { name, input }: Edit, now: number): Refusal | undefined {
+function refusalOf(ledger: Ledger, edit: Edit, now: number): Refusal | undefined {
   try {
-    draftEdit(new Draft(ledger), name, input, now);
+    changesOfEdit(ledger, edit, now);
     return undefined;
   } catch (error) {
     if (error instanceof Refusal) return error;
@@ -62,7 +61,7 @@ export function PartsEditor<Target>(props: PartsEditorProps<Target>): ReactNode 
   const { title, hint, transaction, suggestions, start, fewest, most, ...rest } = props;
   const { poolOf, editFor, savingFor = editFor, extra, ...fields } = rest;
   const [t, common] = [useTexts(partTexts), useTexts(commonTexts)];
-  const [ledger, locale, format, now] = [useLedger(), useLocale(), useFormatter(), useClock()];
+  const [ledger, locale, format, engine] = [useLedger(), useLocale(), useFormatter(), useEngine()];
   const { locked, gate } = useProGate();
   const { payee, date, currency } = transaction;
   const sizeCents = Math.abs(transaction.amountCents);
@@ -72,16 +71,16 @@ export function PartsEditor<Target>(props: PartsEditorProps<Target>): ReactNode 
 
   const edit = savingFor(lines);
   const isUnreadable = lines.some(({ error }) => error);
-  const problem = locked || isUnreadable ? undefined : refusalOf(ledger, editFor(lines), now())?.text[locale];
+  const refusal = locked || isUnreadable ? undefined : refusalOf(ledger, editFor(lines), engine.now());
   const next = suggestions.find((target) => lines.every((line) => line.target !== target));
 
   const footer = (
     <>
-      <ErrorText>{isChanged ? problem : undefined}</ErrorText>
-      <Button
+      <SubmitButton
+        error={isChanged ? refusal?.text[locale] : undefined}
         label={common('save')}
         locked={locked}
-        disabled={isUnreadable || problem !== undefined}
+        disabled={isUnreadable || refusal !== undefined}
         onPress={gate(() => submit(edit.name, edit.input) && leave())}
       />
       {extra?.(leave)}

@@ -3,7 +3,7 @@ import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { memo, type ReactNode } from 'react';
 import { Card } from '../../../components/Card';
-import { ChoiceRow } from '../../../components/ChoiceRow';
+import { ChoiceRow } from '../../../components/Chooser';
 import { useProGate } from '../../../components/Pro';
 import { ListRow } from '../../../components/Row';
 import { commonTexts } from '../../../i18n/common';

@@ -7,14 +7,12 @@ import { View } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
 import { IconTile } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { useLocale, useTexts } from '../../../i18n/texts';
-import { useFormatter } from '../../../i18n/useFormatter';
+import { useTexts } from '../../../i18n/texts';
 import { useLedger } from '../../../sync/hooks';
 import { detailTexts, listTexts } from '../texts';
 import { countingOf } from './countingSentence';
 import { countingTexts } from './countingTexts';
-import { summaryOf } from './rowSummary';
-import { useBasis } from './useBasis';
+import { summaryOf, useRowSettings } from './rowSummary';
 
 const Fact = memo(function Fact({ label, value }: { label: string; value: string }): ReactNode {
   return (
@@ -30,7 +28,8 @@ const Fact = memo(function Fact({ label, value }: { label: string; value: string
 /** What the bank said of a transaction, and how it counts. */
 export function SummaryCard({ transaction }: { transaction: Transaction }): ReactNode {
   const [t, list, counting] = [useTexts(detailTexts), useTexts(listTexts), useTexts(countingTexts)];
-  const [ledger, basis, locale, format] = [useLedger(), useBasis(), useLocale(), useFormatter()];
+  const ledger = useLedger();
+  const { basis, format, locale } = useRowSettings();
   const { payee, amountCents, currency, date, accountId, description } = transaction;
   const { icon, amount, tone } = summaryOf(transaction, undefined, { basis, format, locale });
   const { sentence, isUnsure } = countingOf(ledger, transaction, locale);

@@ -45,7 +45,7 @@ export const countingTexts = defineTexts('counting', {
   ],
 });
 
-const REASON_ENTRIES = {
+const REASON_TRANSLATIONS = {
   user: ['you put it in {{category}}', 'vous l’avez classée dans {{category}}'],
   lesson: ['you chose {{category}} for {{payee}}', 'vous avez choisi {{category}} pour {{payee}}'],
   pair: [
@@ -171,4 +171,4 @@ const REASON_ENTRIES = {
 } as const satisfies Record<Reason, readonly [string, string]>;
 
 /** Why a transaction has its category. */
-export const reasonTexts = defineTexts('reason', REASON_ENTRIES);
+export const reasonTexts = defineTexts('reason', REASON_TRANSLATIONS);

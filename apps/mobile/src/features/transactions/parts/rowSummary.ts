@@ -2,10 +2,13 @@ import { CATEGORIES } from '@savings-rate/domain/transactions/categories';
 import type { Formatter } from '@savings-rate/domain/common/format';
 import type { Locale } from '@savings-rate/domain/common/locale';
 import type { Cents } from '@savings-rate/domain/common/money';
-import { linesOf, type Basis, type CountedLine } from '@savings-rate/domain/rate/lines';
+import { basisOf, linesOf, type Basis, type CountedLine } from '@savings-rate/domain/rate/lines';
 import { countedMonth, type Transaction } from '@savings-rate/domain/records/transaction';
+import { useMemo } from 'react';
 import type { TextTone } from '../../../components/Text';
-import { translator } from '../../../i18n/texts';
+import { translator, useLocale } from '../../../i18n/texts';
+import { useFormatter } from '../../../i18n/useFormatter';
+import { useLedger } from '../../../sync/hooks';
 import { CATEGORY_ICONS, type IconName } from '../../../theme/icons';
 import { rowTexts } from '../texts';
 
@@ -16,10 +19,21 @@ export interface RowSummary {
   tone: TextTone;
 }
 
-export interface Reader {
+/** What a row's words depend on, apart from its transaction. */
+export interface RowSettings {
   basis: Basis;
   format: Formatter;
   locale: Locale;
+}
+
+/** Keeps its identity across edits of transactions, so that rows need not redraw. */
+export function useRowSettings(): RowSettings {
+  const ledger = useLedger();
+  const format = useFormatter();
+  const locale = useLocale();
+  const inputs = [ledger.all('account'), ledger.rates, ledger.profile.homeCurrency, locale];
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the ledger itself is new after every edit
+  return useMemo(() => ({ basis: basisOf(ledger), format, locale }), inputs);
 }
 
 /** As on a statement: money out is plain, and money in has a plus. */
@@ -42,9 +56,9 @@ function stateOf(
 export function summaryOf(
   transaction: Transaction,
   line: CountedLine | undefined,
-  reader: Reader,
+  settings: RowSettings,
 ): RowSummary {
-  const { basis, format, locale } = reader;
+  const { basis, format, locale } = settings;
   const t = translator(rowTexts, locale);
   const { categoryId, amountCents } = line ?? transaction;
   const { currency } = transaction;

@@ -13,7 +13,7 @@ import type { App } from '../../../platform/http/app';
 import { countAttempt, MINUTE_MS } from '../../../platform/http/limits';
 import { doneSchema } from '../../../platform/http/openApi';
 import type { Services } from '../../../services';
-import { notifierOf } from '../../notifier/notifier';
+import { notifierOf } from '../../notifier/notify';
 
 const CODE_MS = 10 * MINUTE_MS;
 const MOST_CODES_A_DAY = 5;

@@ -7,8 +7,7 @@ import type { Db } from '../../../platform/db/schema';
 import type { TaskKind } from '../../../feature';
 import { addTask } from '../../../platform/jobs/tasks';
 import type { Services } from '../../../services';
-import { notify } from '../../notifier/notify';
-import { Told } from './told';
+import { alertOnce } from './alertOnce';
 
 // Each expected charge has a task of its own, so no job has to go through every user.
 
@@ -33,16 +32,14 @@ export const reminder: TaskKind<null> = {
       const { ledger } = write.draft;
       const rule = ruleInForce(ledger, 'new_subscription', write.now);
       if (!rule) return;
-      const told = await Told.open(services, write, 'reminder');
-      const due = dueReminders(ledger, ledger.today(write.now));
-      const charges = told.takeNew(
-        'recurringCharge',
-        due,
-        (charge) => `${charge.payeeKey} ${charge.nextExpected}`,
-      );
-      if (charges.length === 0) return;
-      const text = reminderAlert(ledger.profile, charges);
-      notify(services, write, { topic: 'reminder', channels: rule.channels, ...text });
+      await alertOnce(services, write, {
+        topic: 'reminder',
+        channels: rule.channels,
+        kind: 'recurringCharge',
+        find: () => dueReminders(ledger, ledger.today(write.now)),
+        factsOf: (charge) => `${charge.payeeKey} ${charge.nextExpected}`,
+        textOf: (charges) => reminderAlert(ledger.profile, charges),
+      });
     });
   },
 };

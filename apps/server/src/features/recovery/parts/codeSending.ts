@@ -6,7 +6,7 @@ import { newId } from '../../../platform/ids';
 import { addTask } from '../../../platform/jobs/tasks';
 import type { Services } from '../../../services';
 import { userWithEmail } from '../../auth/users';
-import { notifierOf } from '../../notifier/notifier';
+import { notifierOf } from '../../notifier/notify';
 import { CODE_MS, endCode, issueCode } from '../codes';
 
 const MOST_REQUESTS = 3;

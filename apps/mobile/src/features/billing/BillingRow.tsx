@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../components/Row';
 import { useTexts } from '../../i18n/texts';
-import { useSubscription } from './parts/useSubscription';
+import { useBillingStatus } from './parts/status';
 import { billingTexts } from './texts';
 
 /** The way in from Settings. */
-export function SubscriptionRow(): ReactNode {
+export function BillingRow(): ReactNode {
   const t = useTexts(billingTexts);
   const navigation = useNavigation();
-  const { status } = useSubscription();
+  const { status } = useBillingStatus();
   return (
     <ListRow
       bare
@@ -17,7 +17,7 @@ export function SubscriptionRow(): ReactNode {
       icon="star"
       title={t('manage')}
       detail={t(status)}
-      onPress={() => navigation.navigate('Subscription')}
+      onPress={() => navigation.navigate('Billing')}
     />
   );
 }

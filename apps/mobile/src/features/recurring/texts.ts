@@ -1,6 +1,6 @@
 import { defineTexts } from '../../i18n/texts';
 
-export const subscriptionTexts = defineTexts('subscriptions', {
+export const recurringTexts = defineTexts('recurring', {
   title: ['Subscriptions', 'Abonnements'],
   detected: ['To review', 'À vérifier'],
   confirmed: ['Confirmed', 'Confirmés'],

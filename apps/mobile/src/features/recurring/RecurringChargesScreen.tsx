@@ -8,10 +8,10 @@ import { useTexts } from '../../i18n/texts';
 import type { RouteProps } from '../../navigation/routes';
 import { useLedger, useTier, useToday } from '../../sync/hooks';
 import { ChargeCard } from './parts/ChargeCard';
-import { subscriptionTexts } from './texts';
+import { recurringTexts } from './texts';
 
 function Charges(): ReactNode {
-  const t = useTexts(subscriptionTexts);
+  const t = useTexts(recurringTexts);
   const groups = recurringGroups(useLedger(), useToday());
   if (groups.length === 0) {
     return <EmptyState icon="repeat" title={t('emptyTitle')} message={t('emptyMessage')} />;
@@ -28,8 +28,8 @@ function Charges(): ReactNode {
   ));
 }
 
-export function SubscriptionsScreen({ navigation }: RouteProps<'Subscriptions'>): ReactNode {
-  const t = useTexts(subscriptionTexts);
+export function RecurringChargesScreen({ navigation }: RouteProps<'RecurringCharges'>): ReactNode {
+  const t = useTexts(recurringTexts);
   return (
     <StackScreen title={t('title')} refreshable>
       {useTier() === 'pro' ? (

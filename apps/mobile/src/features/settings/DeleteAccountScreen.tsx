@@ -2,7 +2,8 @@ import { deleteAccountSchema } from '@savings-rate/domain/account/recovery';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ErrorText, PasswordField } from '../../components/Field';
+import { PasswordField } from '../../components/Field';
+import { SubmitButton } from '../../components/RequestButton';
 import { StackScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
@@ -13,17 +14,19 @@ import { useTexts } from '../../i18n/texts';
 import { ExportSheet } from './parts/ExportSheet';
 import { settingsTexts } from './texts';
 
-export function CloseAccountScreen(): ReactNode {
+export function DeleteAccountScreen(): ReactNode {
   const t = useTexts(settingsTexts);
-  const [password, setPassword] = useState('');
   const [isExporting, setIsExporting] = useState(false);
-
-  async function close(data: object): Promise<void> {
-    await api.delete('/account', { data });
-    endSession('left');
-    showToast(t('deleted'));
-  }
-  const form = useCheckedForm(deleteAccountSchema, { password }, close, { wrong_password: 'password' });
+  const form = useCheckedForm({
+    schema: deleteAccountSchema,
+    initial: { password: '' },
+    fieldOfCode: { wrong_password: 'password' },
+    async send(data) {
+      await api.delete('/account', { data });
+      endSession('left');
+      showToast(t('deleted'));
+    },
+  });
 
   return (
     <StackScreen title={t('deleteAccount')}>
@@ -38,16 +41,10 @@ export function CloseAccountScreen(): ReactNode {
         />
       </Card>
       <Card role="form" className="gap-4">
-        <PasswordField
-          label={t('yourPassword')}
-          value={password}
-          error={form.errorOf('password')}
-          onChangeText={setPassword}
-        />
-        <ErrorText>{form.error}</ErrorText>
-        <Button kind="danger" label={t('deleteForGood')} busy={form.busy} onPress={form.send} />
+        <PasswordField label={t('yourPassword')} {...form.field('password')} />
+        <SubmitButton kind="danger" label={t('deleteForGood')} {...form.button} />
       </Card>
-      <ExportSheet visible={isExporting} onClose={() => setIsExporting(false)} />
+      {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
     </StackScreen>
   );
 }

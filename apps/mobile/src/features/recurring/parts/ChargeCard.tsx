@@ -10,13 +10,13 @@ import { unbroken } from '../../../i18n/unbroken';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { submit } from '../../../sync/actions';
 import { useToday } from '../../../sync/hooks';
-import { subscriptionTexts } from '../texts';
+import { recurringTexts } from '../texts';
 
 const STATUS_AFTER = { confirm: 'confirmed', ignore: 'ignored', restore: 'detected' } as const;
 const ACTIONS = { detected: ['ignore', 'confirm'], confirmed: ['ignore'], ignored: ['restore'] } as const;
 
 export function ChargeCard({ charge }: { charge: RecurringCharge }): ReactNode {
-  const t = useTexts(subscriptionTexts);
+  const t = useTexts(recurringTexts);
   const format = useFormatter();
   const today = useToday();
   const { id, payee, cadence, averageCents, currency, nextExpected, status } = charge;
