@@ -39,6 +39,22 @@ test('next month’s file goes to the account that it was added from', async () 
   expect([ledger.count('account'), ledger.count('transaction')]).toEqual([1, 5]);
 });
 
+test('a French user is offered account names in French', async () => {
+  const server = await startTestServer();
+  const user = await server.signUp({ locale: 'fr-CA' });
+  const page = await openSignedIn(server, user, { path: '/app/link' });
+  await chooseFiles(page, [CHECKING_FILE, CARD_FILE], linkPageIn(page));
+  await press(linkPageIn(page), /^Ajouter 6/);
+  await expect
+    .poll(async () =>
+      (await user.sync())
+        .all('account')
+        .map(({ name }) => name)
+        .sort(),
+    )
+    .toEqual([expect.stringMatching(/^Carte/), expect.stringMatching(/^Compte chèques/)]);
+});
+
 test('a sample bank is linked in one tap, and a real statement replaces it', async () => {
   const server = await startTestServer();
   const user = await server.signUp();

@@ -131,6 +131,18 @@ test('renames an account and changes its type and currency, but not to a blank n
   });
 });
 
+test('saving the form keeps a name that another device gave meanwhile', async () => {
+  const server = await open(files, [fromFiles()]);
+  fireEvent.press(await screen.findByText('Everyday'));
+  await press('Edit this account');
+  server.change([put('account', { ...fromFiles(), name: 'Joint' })]);
+  await settle();
+  await press('Savings', 'radio');
+  await press('Save');
+  await settle();
+  expect(server.ledger.get('account', 'checking')).toMatchObject({ name: 'Joint', type: 'savings' });
+});
+
 test('asks the banks for news on opening, and again on pull-to-refresh', async () => {
   const server = await open(bank);
   await screen.findByText('Everyday');
