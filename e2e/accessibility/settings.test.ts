@@ -76,7 +76,7 @@ describe('axe finds nothing in either theme', () => {
     await checkState(page, 'Get Pro');
     await press(page, 'Back');
     await press(page, 'Back');
-    await checkState(page, 'No income recorded this month');
+    await checkState(page, 'Emergency fund');
     await openTab(page, 'Transactions');
     await checkState(page, 'Context');
     await rowsOn(page).first().click();

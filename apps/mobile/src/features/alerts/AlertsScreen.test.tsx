@@ -23,7 +23,7 @@ test('a rule is set offline, while verifying a phone needs a connection', async 
   server.reachable = true;
   await settle();
   expect(server.ledger.all('alertRule')).toEqual([
-    { id: 'amount_over', thresholdCents: 123_456, channels: ['push', 'email'] },
+    { id: 'amount_over', thresholdCents: 123_456, currency: 'USD', channels: ['push', 'email'] },
   ]);
 });
 

@@ -24,7 +24,7 @@ export function SplitScreen({ route }: RouteProps<'Split'>): ReactNode {
   const transaction = useLedger().require('transaction', id);
   const { splits, categoryId } = transaction;
   const direction = transaction.amountCents < 0 ? -1 : 1;
-  const choices = categoryChoices(locale);
+  const choices = categoryChoices(locale, [transaction]);
   const likely: CategoryId[] = [categoryId, kindOf(categoryId) === 'income' ? 'other_income' : 'other'];
   const suggestions = [
     ...new Set([...likely, ...EXPENSE_CATEGORY_IDS, ...choices.map(({ value }) => value)]),

@@ -117,6 +117,11 @@ export const detailTexts = defineTexts('transactionDetail', {
   ownMonth: ['The month of its date', 'Le mois de sa date'],
   transferDetail: ['Your own money moving: not counted', 'Votre propre argent qui circule\u00a0: non compté'],
   incomeDetail: ['Counts as income', 'Compte comme revenu'],
+  lowersPayDetail: ['Lowers income', 'Réduit les revenus'],
+  lowersIncomeDetail: [
+    'Lowers income: a tax or a work cost',
+    'Réduit les revenus\u00a0: impôt ou frais de travail',
+  ],
   notes: ['Notes', 'Notes'],
   changed: ['Filed under <b>{{category}}</b>.', 'Classée dans <b>{{category}}</b>.'],
   taught: [

@@ -73,6 +73,15 @@ describe('a transaction', () => {
     expect(screen.getByText('$167.52 at the rate of Oct 30, 2026')).toBeTruthy();
   });
 
+  test.each([
+    [12_000, /Lowers income: a tax or a work cost/],
+    [-12_000, /Counts as income/],
+  ])('of %i cents says what Other income would do to it', async (amountCents, effect) => {
+    await renderApp({ path: 'transactions/shop', transactions: [{ ...shop, amountCents }] });
+    await press(/^Category/);
+    expect(screen.getByRole('radio', { name: /Other income/ })).toHaveTextContent(effect);
+  });
+
   test('keeps a note that is too long in its field, and saves it once it fits', async () => {
     const server = await renderApp({ path: 'transactions/shop', transactions: [shop] });
     const notes = await screen.findByLabelText('Notes');

@@ -40,9 +40,7 @@ export function NoticeCard({ notice, all }: { notice: Notice; all: readonly Noti
       <IconTile name={about?.kind === 'link' ? 'warning' : 'notifications'} />
       <View className="flex-1">
         <Text variant="strong">{title}</Text>
-        <Text variant="caption" numberOfLines={opensList ? 2 : undefined}>
-          {body}
-        </Text>
+        {!opensList && <Text variant="caption">{body}</Text>}
         <View className="-mb-2 flex-row flex-wrap gap-x-5">
           {about && (
             <Button

@@ -87,7 +87,7 @@ export function CategoryRow({ transaction }: { transaction: Transaction }): Reac
     <>
       <ChoiceRow
         title={t('category')}
-        choices={categoryChoices(locale)}
+        choices={categoryChoices(locale, [transaction])}
         value={transaction.categoryId}
         onChoose={choose}
       />

@@ -100,7 +100,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
         <FilterPill
           title={t('category')}
           allLabel={t('allCategories')}
-          choices={() => categoryChoices(locale).map((choice) => ({ ...choice, detail: undefined }))}
+          choices={() => categoryChoices(locale)}
           value={filters.categoryId}
           onChoose={(categoryId) => onChange({ categoryId })}
         />

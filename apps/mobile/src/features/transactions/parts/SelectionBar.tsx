@@ -133,7 +133,7 @@ export function SelectionBar({ ids, onSelectAll, onDone }: SelectionBarProps): R
       {asking === 'category' && (
         <ChoiceSheet
           title={list('category')}
-          choices={categoryChoices(locale)}
+          choices={categoryChoices(locale, rows)}
           onChoose={(categoryId) => void setCategory(categoryId)}
           onClose={close}
         />

@@ -1,9 +1,5 @@
-import {
-  CATEGORIES,
-  CATEGORY_IDS,
-  kindOf,
-  type CategoryId,
-} from '@savings-rate/domain/transactions/categories';
+import type { Transaction } from '@savings-rate/domain/records/transaction';
+import { CATEGORIES, CATEGORY_IDS, type CategoryId } from '@savings-rate/domain/transactions/categories';
 import type { Locale } from '@savings-rate/domain/common/locale';
 import { CONTEXT_IDS, type ContextId } from '@savings-rate/domain/records/fields';
 import type { Choice } from '../../../components/Pill';
@@ -21,14 +17,20 @@ const CONTEXT_ICONS: Readonly<Record<ContextId, IconName>> = {
 /** Transfer comes first: it is the correction that moves the rate most, and the hardest to find. */
 const CATEGORY_ORDER = ['transfer' as const, ...CATEGORY_IDS.filter((id) => id !== 'transfer')];
 
-export function categoryChoices(locale: Locale): Choice<CategoryId>[] {
+/** The categories that are not spending say what they would do to the given rows. */
+export function categoryChoices(locale: Locale, rows?: readonly Transaction[]): Choice<CategoryId>[] {
   const t = translator(detailTexts, locale);
-  const details = { income: t('incomeDetail'), transfer: t('transferDetail'), expense: undefined };
+  const isMoneyOut = rows?.every(({ amountCents }) => amountCents > 0);
+  const details: Partial<Record<CategoryId, string>> = {
+    transfer: t('transferDetail'),
+    pay: t(isMoneyOut ? 'lowersPayDetail' : 'incomeDetail'),
+    other_income: t(isMoneyOut ? 'lowersIncomeDetail' : 'incomeDetail'),
+  };
   return CATEGORY_ORDER.map((value) => ({
     value,
     label: CATEGORIES[value].name[locale],
     icon: CATEGORY_ICONS[value],
-    detail: details[kindOf(value)],
+    detail: rows && details[value],
   }));
 }
 
