@@ -48,6 +48,8 @@ describe('a payee', () => {
     ['-Retrait au GA', 'Retrait au GA'],
     ['+RETURNED ITEM ZORBEX', 'Zorbex'],
     ['-DOE DINER PONTE VEDRA FL', 'Doe Diner'],
+    ['-DOE AND ROE FAMILY DENTISDAYTON       OH', 'Doe and Roe Family Dentis'],
+    ['-DOE DINER                SAN FRANCISCOCA', 'Doe Diner'],
     ['-4TE*ZORBEX', 'Zorbex'],
     ['-OAK CITY OAK CITY 260314 3133 JO DOE', 'Oak City'],
     ['-H&M0257', 'H&M'],

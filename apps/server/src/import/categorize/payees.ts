@@ -48,7 +48,8 @@ export function findPayee(row: RowFacts): Payee {
   const namesAccount = isGenericName
     ? !says(row, 'wallet', 'peer', 'deposit') || says(row, 'transfer')
     : says(row, 'bank');
-  const key = [text.nameKey, product, ...(namesAccount ? text.accountDigits : [])].filter(Boolean).join(' ');
+  const name = text.nameKeys.join('').toLowerCase();
+  const key = [name, product, ...(namesAccount ? text.accountDigits : [])].filter(Boolean).join(' ');
   // In "USAA Funds Transfer" the name is only the bank that carried it, to anyone.
   const isBare =
     !text.hasOwnWords &&

@@ -83,7 +83,7 @@ export function payeeHistories(
     const doubt = strength === 'guessed' ? 'always' : undefined;
     if (strength !== 'proven') addToGroup(byPayee, historyKeyOf(row), row);
     if (row.isOut && PURCHASE_REASONS.has(reason))
-      bought.get(row.payeeKey)?.push({ ...row.bank, guess: { categoryId, reason, doubt } });
+      bought.get(row.payeeKey)?.push({ guess: { categoryId, reason, doubt }, ...row.bank });
   }
   return new Map([...byPayee].map(([key, own]) => [key, historyOf(own, bought.get(key))]));
 }

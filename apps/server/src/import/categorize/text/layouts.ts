@@ -20,8 +20,6 @@ const LAYOUTS: readonly [RegExp, string][] = [
     /^((?:venmo|paypal|cash app|apple cash) [a-z ]+ (?:(?:\d{4,6} +\S*|X{4,}|#)\d{3}\w*|\d{4,6} +.+?(?= +\S+ (?:\w )?\S+$))) +(?=\D+$)/i,
     '$1 INDN:',
   ],
-  // "H&M0257"
-  [/(?<=&[A-Z])(?=\d)/, ' '],
   // "ONLINE TRANSFER TO DOE J EVERYDAY CHECKING"
   [/^(\w+ transfer (?:to|from) [a-z-]{2,} [a-z]) (?=\w{3})/i, '$1; '],
   // Credit unions: "ZORBEX TYPE: PAYROLL CO: ZORBEX NAME: JO DOE"

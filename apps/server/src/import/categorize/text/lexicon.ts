@@ -12,7 +12,6 @@ import places from '../knowledge/places.json';
 import processors from '../knowledge/processors.json';
 import trades from '../knowledge/trades.json';
 import wording from '../knowledge/wording.json';
-
 import { keyOf, lazily } from './words';
 
 /** Something that a description tells about where its money went. */

@@ -33,6 +33,9 @@ const FIELD: Meaning = { key: '', spelling: '', cues: ['noise'], role: 'wording'
 export const hasCue = (piece: Piece | undefined, cue: Cue): boolean =>
   piece?.meaning?.cues.includes(cue) ?? false;
 
+export const anyHas = (pieces: readonly Piece[], ...cues: Cue[]): boolean =>
+  pieces.some(({ meaning }) => meaning?.cues.some((cue) => cues.includes(cue)));
+
 function isTolerated({ key, cues, source, role, isAmbiguous }: Meaning, fit: Fit, letters: number): boolean {
   const kind = cues.length > 0 && (source !== 'brand' || fit === 'firstWords') ? 'cue' : source;
   const [fewest = Infinity, share = 0] = (kind && TOLERANCE[kind][fit]) ?? [];

@@ -11,6 +11,10 @@ const LAST_REGION = new RegExp(
   `[ -/](${places.regions.join('|')})(?:[ -/:]+(?:${places.trailers.join('|')}|(?=\\w*(?:\\d|XXX))\\w+))*[ -/]*$`,
   'i',
 );
+/** A card network's name, town and region, which some banks pass on with nothing between them. */
+const NETWORK_COLUMNS = /^(.{25})(.{13})(..)$/;
+/** As `readDescription` has blanked it. */
+const STORE_NUMBER = / ?[ #*]0000 *$/;
 const WORDLIKE_REGIONS = keysOf(places.wordlikeRegions);
 const LINKS = keysOf(grammar.links);
 
@@ -20,18 +24,17 @@ export const townsByRegion = lazily(
 
 /** What comes before a known town and the store's number, so that a shop reads alike everywhere. */
 export function beforeKnownTown(description: string): string | undefined {
+  const isTown = (town = '', region = ''): boolean =>
+    !!townsByRegion().get(region.toUpperCase())?.has(keyOf(town));
+  const columns = NETWORK_COLUMNS.exec(description);
+  if (columns && isTown(columns[2], columns[3])) return columns[1]?.trimEnd();
   const region = LAST_REGION.exec(description);
-  if (!region) return undefined;
-  const known = townsByRegion().get(keyOf(region[1] ?? ''));
-  const text = description.slice(0, region.index).trimEnd();
+  const text = description.slice(0, region?.index ?? 0).trimEnd();
   // The longest name wins, among those whose last word starts before the cut.
   const earliest = text.lastIndexOf(' ') + 1 - TOWN_LENGTH;
   for (let at = text.indexOf(' ', earliest); at > 0; at = text.indexOf(' ', at + 1))
-    if (known?.has(keyOf(text.slice(at, at + 1 + TOWN_LENGTH))))
-      return text
-        .slice(0, at)
-        .trimEnd()
-        .replace(/ ?[ #*]0000$/, '');
+    if (isTown(text.slice(at + 1, at + 1 + TOWN_LENGTH), region?.[1]))
+      return text.slice(0, at).replace(STORE_NUMBER, '');
   return undefined;
 }
 

@@ -9,9 +9,9 @@ export interface Word {
   isCode: boolean;
 }
 
-/** An email address; a name or a town glued to a number ("SHELL40117", "0BROOKLYN"); French "l'"; a word. */
+/** An email address; a name or a town glued to a number ("SHELL4011", "H&M025"); French "l'"; a word. */
 const WORD =
-  /[\w.-]{1,40}@[\w-]+\.\w+|(?!\w*XXX)[A-Z]{3,}(?=\d{3})|(?!\w*XXX)[A-Z]{5,}(?=\d+\b)|\d+(?=[A-Z]{6,}\b)|[A-Z]#\d+|[ld](?=['’]\p{L})|[\p{L}\p{M}\d]+(?:['’`][\p{L}\p{M}]+)*/giu;
+  /[\w.-]{1,40}@[\w-]+\.\w+|(?!\w*XXX)[A-Z]{3,}(?=\d{3})|(?!\w*XXX)[A-Z]{5,}(?=\d+\b)|\d+(?=[A-Z]{6,}\b)|(?<=&)[A-Z](?=#?\d)|[A-Z]#\d+|[ld](?=['’]\p{L})|[\p{L}\p{M}\d]+(?:['’`][\p{L}\p{M}]+)*/giu;
 const CODE = /\d|XXX|^[^AEIOUY]{6,}$/;
 
 /** The form in which text is compared: capitals and digits, with no accents. */
