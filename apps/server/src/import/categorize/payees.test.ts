@@ -102,6 +102,7 @@ describe('a payee’s key', () => {
     '-CHEQUE 104',
     '-USAA FUNDS TRANSFER DB',
     '-SEND E-TFR ***x7k',
+    '-SEND E-TFR ***kfc',
     '-Interac e-Transfer® Out',
     '+MOBILE DEPOSIT',
     '-E-TRANSFER SENT DWDFEH',

@@ -6,6 +6,7 @@ import type { WordedRow } from '../rules/wording';
 import { hasDigits, isLoanKind, type AccountKinds } from './accountKinds';
 import { poolOf, range, type Fits } from './pool';
 import { isOddSum, namesTrade, postedInOrder, says } from './row';
+import { isBankTransfer } from './signs';
 
 const MOVING = new Set<Reason>([
   'bank_transfer',
@@ -138,7 +139,10 @@ function couldBeOneMove(sent: WordedRow, received: WordedRow): boolean {
   if (paysCard(received)) return isOddSum(sent) || sent.wording.strength === 'guessed';
   if (sent.wording.reason === 'cash')
     return sent.account.type === 'credit' || received.wording.reason === 'deposit';
-  return sent.wording.strength === 'guessed' && isPersonal(sent) === isPersonal(received);
+  // A transfer that reads as a loan's or a card's payment may only have that for its memo.
+  return (
+    (sent.wording.strength === 'guessed' || isBankTransfer(sent)) && isPersonal(sent) === isPersonal(received)
+  );
 }
 
 /** Pairs rows in different accounts, nearest date first. `fee` is the share by which their sums may differ. */

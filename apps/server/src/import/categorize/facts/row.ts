@@ -40,7 +40,7 @@ export function rowFactsOf(bank: AccountRow, account: Account): RowFacts {
 
 /** Whether the row gives any of these cues. */
 export function says(row: RowFacts, ...cues: Cue[]): boolean {
-  return row.cues.length > 0 && cues.some((cue) => row.cues.includes(cue));
+  return row.cues.some((cue) => cues.includes(cue));
 }
 
 /** Whether the text names a merchant or a trade beyond doubt. */

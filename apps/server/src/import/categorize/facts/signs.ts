@@ -1,3 +1,4 @@
+import { STRENGTH } from '../text/trade';
 import { isAtShop, namesTrade, says, type RowFacts } from './row';
 
 /* What a row's cues add up to, for money in and money out alike. */
@@ -7,6 +8,7 @@ export function isWithPerson(row: RowFacts): boolean {
   if (says(row, 'peer', 'remitter') || (says(row, 'wallet') && !row.text.isKnownName)) return true;
   return row.text.isPerson && !namesTrade(row) && !namesAccount(row);
 }
+
 /** A bank's fee or interest, where "Condo Fees" is a merchant's. */
 export function isBankCharge(row: RowFacts): boolean {
   if (namesTrade(row) || row.text.isPerson) return false;
@@ -15,9 +17,13 @@ export function isBankCharge(row: RowFacts): boolean {
 
 /** A transfer by the bank, where "Acme Transfer & Storage" is a mover. */
 export function isBankTransfer(row: RowFacts): boolean {
-  if (!says(row, 'transfer') || says(row, 'purchase')) return false;
-  const { leadsWithTransfer, looksLikeShop } = row.text;
-  return leadsWithTransfer ? !(looksLikeShop && namesTrade(row)) : !looksLikeShop && !namesTrade(row);
+  const { leadsWithTransfer, looksLikeShop, hasDirection, accountDigits, isKnownName } = row.text;
+  if (says(row, 'purchase')) return false;
+  // People name an account for what it is to buy: "Withdrawal to Vacation XXXX1234".
+  if (!says(row, 'transfer'))
+    return says(row, 'withdrawal') && hasDirection && !!accountDigits[0] && !isKnownName;
+  if (leadsWithTransfer) return hasDirection || !(looksLikeShop && namesTrade(row));
+  return !looksLikeShop && !namesTrade(row);
 }
 
 /** The user's own savings or investments, where "Savings Mart" is a shop and "Fidelity Life" an insurer. */
@@ -39,7 +45,8 @@ export function isOwnSavings(row: RowFacts): boolean {
   // One "purchases" a term deposit or a fund too, but not in a town.
   if (says(row, 'purchase'))
     return !text.looksLikeShop && !namesTrade(row) && (text.isGenericName || says(row, 'investments'));
-  return (!text.looksLikeShop || says(row, 'investments')) && (!namesTrade(row) || says(row, 'school'));
+  const isTrade = namesTrade(row) || (text.trade?.strength === STRENGTH.leaning && !isInvested);
+  return (!text.looksLikeShop || says(row, 'investments')) && (!isTrade || says(row, 'school'));
 }
 
 /** A word of money may be only part of a name, as in "Oak Investments", or name another's account: "Doe J Savings". */
@@ -68,7 +75,10 @@ export function isRevolving(row: RowFacts): boolean {
 /** A payment to a credit card, where "Visa Debit Purchase" and "Visa Photo Studio" are not. */
 export function isCardPayment(row: RowFacts): boolean {
   const isPayment = says(row, 'payment', 'thanks');
-  if (says(row, 'purchase', 'peer', 'cash') || (isAtShop(row) && !isPayment)) return false;
+  if (says(row, 'peer', 'cash')) return false;
+  // Some issuers take payment by debit card.
+  if (says(row, 'purchase') || (isAtShop(row) && !isPayment))
+    return row.text.isKnownName && says(row, 'issuer', 'creditCard') && !row.text.trade;
   if (says(row, 'wallet') && !says(row, 'creditCard', 'issuer')) return false;
   if (says(row, 'creditCard', 'card'))
     return isPayment || isBankTransfer(row) || says(row, 'storeCard') || !namesTrade(row);

@@ -17,6 +17,7 @@ const LARGEST_USUAL_CENTS: Partial<Record<Reason, number>> = {
   reward: 500_00,
   cash: 1000_00,
   fee: 1000_00,
+  refund: 500_00,
   to_person: 2500_00,
 };
 
@@ -151,6 +152,11 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
       return readsAs(row, 'to_person', 'cheque') && isDue && isRepeated(row);
     },
   ),
+  // The user's own memo may say anything: "Transfer from Savings - bonus".
+  'memo on a transfer': guessed(asWorded, (row) => {
+    const isMove = row.text.leadsWithTransfer && row.text.hasDirection && says(row, 'savings', 'account');
+    return isMove && row.wording.categoryId !== 'transfer' && !readsAs(row, 'unlinked_card');
+  }),
   'unusually large': guessed(
     asWorded,
     ({ wording, size }) =>

@@ -79,7 +79,7 @@ export const MONEY_IN: Rules<RowFacts> = {
   'perhaps interest': guessed(INTEREST, (row) => says(row, 'maybeInterest') && isOwnSavings(row)),
   reward: read(['other_income', 'reward'], (row) => {
     const isPoints = says(row, 'redeemed') && !isOwnSavings(row);
-    return (says(row, 'reward') || isPoints) && !isAtShop(row);
+    return (says(row, 'reward') || isPoints) && (row.text.isGenericName || !isAtShop(row));
   }),
   // A school's "refund" is often a loan or a grant passed on, and a betting site's may be winnings.
   'perhaps a refund': guessed(refundOf, (row) => {

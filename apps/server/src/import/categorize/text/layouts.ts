@@ -22,6 +22,8 @@ const LAYOUTS: readonly [RegExp, string][] = [
   ],
   // "ONLINE TRANSFER TO DOE J EVERYDAY CHECKING"
   [/^(\w+ transfer (?:to|from) [a-z-]{2,} [a-z]) (?=\w{3})/i, '$1; '],
+  // The change from a purchase, put aside: "Roundup *ZORBEX"
+  [/^(round ?up) \*.*/i, '$1'],
   // Credit unions: "ZORBEX TYPE: PAYROLL CO: ZORBEX NAME: JO DOE"
   [/( CO: .*) NAME:/, '$1 INDN:'],
   // The company's name once more as the kind of row: "OAK CITY OAK CITY 260314"

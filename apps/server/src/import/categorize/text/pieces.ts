@@ -94,9 +94,10 @@ export function piecesOf(description: string, words: readonly Word[]): Piece[] {
     // Before a number, INV is an invoice and no investment.
     const isField =
       description[end] === ':' ? FIELD_NAMES.has(key) : key === 'INV' && words[index + 1]?.isCode;
-    const isSkipped = isField || key === 'AND' || (isCode && /^\d/.test(key) && gap.includes('#'));
-    // French "à" would make a name of "Virement à MC 2".
-    const isLink = key === 'A' && pieces.some((piece) => hasCue(piece, 'transfer'));
+    const isReference = gap.endsWith('***') || (gap.includes('#') && /^\d/.test(key));
+    const isSkipped = isField || isReference || key === 'AND';
+    // No name starts at these, as AMC would in "Virement à MC 2".
+    const isLink = key === 'TO' || (key === 'A' && anyHas(pieces, 'transfer'));
     const match = isSkipped
       ? undefined
       : matchAt(isLink ? letters.slice(0, ends[index]) : letters, ends, index);

@@ -111,7 +111,7 @@ function parse(description: string, hadTown: boolean): Text {
     looksLikeShop:
       parts.hasPlace ||
       lead.some(({ meaning }) => meaning?.processor !== undefined && meaning.processor !== 'any') ||
-      (after[0]?.gap.includes('#') === true && trade !== undefined) ||
+      (after[0]?.gap.includes('#') === true && strength >= STRENGTH.commonName) ||
       /_[FVM]$/.test(description),
     leadsWithTransfer:
       transferAt >= 0 && (transferAt < lead.length || pieces[transferAt + 1]?.meaning?.role === 'link'),
