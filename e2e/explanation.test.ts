@@ -26,7 +26,7 @@ test('every figure equals the sum of the rows that it opens', async () => {
   const { page } = await openNovember({ viewport: { width: 390, height: 2400 } });
   await button(page, /^2 more/).click();
   const figures = button(page, /^(?!Kept).*\$[\d,]+\.\d\d/);
-  expect(await figures.count()).toBe(15);
+  expect(await figures.count()).toBe(16);
   for (const figure of await figures.all()) {
     const label = await figure.innerText();
     await figure.click();
@@ -72,6 +72,7 @@ test('another month leaves out the parts that have nothing to say', async () => 
   await button(page, 'Month: Nov 2026').click();
   await page.getByRole('radio', { name: 'June 2026' }).click();
   await see(page, 'You kept 15.0% of your income');
+  await see(page, 'Where it went');
   expect(await page.getByRole('heading', { level: 2 }).allInnerTexts()).toEqual([
     'You kept 15.0% of your income',
     'Where it went',

@@ -86,8 +86,7 @@ export function wordsFor(ledger: Ledger, today: Day): Words {
       const { rate, incomeCents } = periodTotals(ledger, period);
       const isLean = incomeCents < usualCents * monthsOf(period).length * LEAN_SHARE;
       const value = isLean || isAbsurd(rate) ? 0 : pointsOf(cents, incomeCents);
-      if (value <= 0) return undefined;
-      return `${format.number(value, 1)}\u00a0${say('points', value < 2 ? 'point' : 'points')}`;
+      return value > 0 ? format.points(value) : undefined;
     },
   };
 }

@@ -48,6 +48,8 @@ export interface Formatter {
   dollars: (cents: Cents) => string;
   /** A savings rate, with "—" for none and "below −999%" for one that would not fit. */
   percent(rate: number | null, decimals?: number): string;
+  /** The size of a change in a rate: "3.2 points". */
+  points(change: number): string;
   month(month: Month, style?: MonthStyle): string;
   day(day: Day, style?: DayStyle): string;
 }
@@ -121,6 +123,7 @@ function makeFormatter(locale: Locale, homeCurrency: string): Formatter {
     money,
     dollars: (cents) => money(cents, { whole: cents === 0 || Math.abs(cents) >= LEAST_ROUNDED_CENTS }),
     percent,
+    points: (change) => `${digits(change, 1)}\u00a0${isFrench && Math.abs(change) < 2 ? 'point' : 'points'}`,
     month: (month, style = 'monthName') => date(firstDayOf(month), style),
     day: (day, style = 'day') => date(day, style),
   };

@@ -94,6 +94,7 @@ export function sameDayLastMonth(
 
 function isComparable(ledger: Ledger, period: Period, view: Viewpoint, { standing }: Progress): boolean {
   const before = periodBefore(period);
+  if (monthsOf(before).every((month) => ledger.month(month).length === 0)) return false;
   if (isOneMonth(period))
     return standing === 'speaks' && progressOf(ledger, before, view).standing === 'speaks';
   const isCovered = (some: Period): boolean =>

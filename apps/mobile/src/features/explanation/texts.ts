@@ -6,8 +6,6 @@ export const explanationTexts = defineTexts('explanation', {
   lastMonths: ['Last {{count}} months', '{{count}} derniers mois'],
   monthsTo: ['{{count}} months to {{month}}', '{{count}} mois jusqu’en {{month}}'],
   months: ['{{count}} months', '{{count}} mois'],
-  points_one: ['{{points}}\u00a0point', '{{points}}\u00a0point'],
-  points_other: ['{{points}}\u00a0points', '{{points}}\u00a0points'],
   noIncome: ['No income recorded this month', 'Aucun revenu enregistré ce mois-ci'],
   noIncomeInPeriod: ['No income recorded in these months', 'Aucun revenu enregistré durant ces mois'],
   incomeBelowZero: ['Income is below zero', 'Les revenus sont sous zéro'],
@@ -24,7 +22,7 @@ export const explanationTexts = defineTexts('explanation', {
   addStatements: ['Add statements', 'Ajouter des relevés'],
   contextOnly: ['Context: {{context}} only', 'Contexte\u00a0: {{context}} seulement'],
 
-  noIncomeIn: ['No income recorded in {{month}}.', 'Aucun revenu en {{month}}.'],
+  noIncomeIn: ['No income recorded in {{month}}.', 'Aucune donnée en {{month}}.'],
   dataEnds: ['Your data ends on {{day}}.', 'Données jusqu’au {{day}}.'],
   daysMissing: ['More than a week is missing.', 'Il manque plus d’une semaine.'],
   seeAccounts: ['See accounts', 'Voir les comptes'],

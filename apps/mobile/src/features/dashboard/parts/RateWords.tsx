@@ -7,7 +7,6 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
-import { usePoints } from '../../explanation/usePoints';
 import { useVerdict } from '../../explanation/useVerdict';
 import { dashboardTexts } from '../texts';
 
@@ -64,7 +63,6 @@ export function RateSentence({ explanation }: WordsProps): ReactNode {
 export function ChangeLine({ explanation: { change, comparison, rate } }: WordsProps): ReactNode {
   const t = useTexts(dashboardTexts);
   const format = useFormatter();
-  const points = usePoints();
   if (!comparison?.isWhole || rate === null) return null;
   const month = format.month(comparison.to);
   const inPoints = comparison.unit === 'points' && change !== null;
@@ -85,7 +83,7 @@ export function ChangeLine({ explanation: { change, comparison, rate } }: WordsP
       </View>
       <Text variant="label" tone={tone} className="flex-1">
         {inPoints
-          ? t('change', { points: points(size), month })
+          ? t('change', { points: format.points(size), month })
           : t(`${direction}Dollars`, { amount: format.dollars(Math.abs(size)), month })}
       </Text>
     </View>

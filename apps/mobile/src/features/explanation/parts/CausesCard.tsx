@@ -9,14 +9,12 @@ import { Text } from '../../../components/Text';
 import { useLocale, useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
 import { explanationTexts } from '../texts';
-import { usePoints } from '../usePoints';
 import type { PartProps } from './part';
 
 export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
   const t = useTexts(explanationTexts);
   const locale = useLocale();
   const format = useFormatter();
-  const points = usePoints();
   const { comparison, change, state } = explanation;
   if (!comparison) return null;
   const inPoints = comparison.unit === 'points' && change !== null;
@@ -35,7 +33,7 @@ export function CausesCard({ explanation, onOpen }: PartProps): ReactNode {
         ? t('keptSame')
         : t(cents > 0 ? 'keptMore' : 'keptLess', { amount: format.dollars(Math.abs(cents)) });
     }
-    return change === 0 ? t('steady') : t(change > 0 ? 'rose' : 'fell', { points: points(change) });
+    return change === 0 ? t('steady') : t(change > 0 ? 'rose' : 'fell', { points: format.points(change) });
   }
 
   const before = nameOf(comparison);

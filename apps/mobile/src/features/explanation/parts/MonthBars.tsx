@@ -1,6 +1,7 @@
-import type { Month } from '@savings-rate/domain/common/calendar';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { TrendPoint } from '@savings-rate/domain/rate/schema';
-import type { ReactNode } from 'react';
+import type { ContextId } from '@savings-rate/domain/records/fields';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
@@ -13,13 +14,14 @@ const LEAST_BAR_HEIGHT = 3;
 
 interface MonthBarsProps {
   points: readonly TrendPoint[];
-  onOpen: (month: Month) => void;
+  context: ContextId | undefined;
 }
 
 /** What each month kept, in dollars, so that the bars add up to the period's. A month that is not whole is hollow. */
-export function MonthBars({ points, onOpen }: MonthBarsProps): ReactNode {
+export const MonthBars = memo(function MonthBars({ points, context }: MonthBarsProps): ReactNode {
   const t = useTexts(explanationTexts);
   const format = useFormatter();
+  const navigation = useNavigation();
   const kept = points.map(({ keptCents }) => keptCents);
   const most = Math.max(0, ...kept);
   const scale = HEIGHT / Math.max(1, most - Math.min(0, ...kept));
@@ -53,7 +55,9 @@ export function MonthBars({ points, onOpen }: MonthBarsProps): ReactNode {
           key={point.month}
           aria-label={spoken(point)}
           className="flex-1 rounded-lg"
-          onPress={() => onOpen(point.month)}
+          onPress={() =>
+            navigation.dispatch(StackActions.push('Explanation', { month: point.month, context }))
+          }
         >
           <View className="items-center" style={{ height: HEIGHT + 6 }}>
             {point.keptCents !== 0 && bar(point)}
@@ -65,4 +69,4 @@ export function MonthBars({ points, onOpen }: MonthBarsProps): ReactNode {
       ))}
     </View>
   );
-}
+});

@@ -29,16 +29,17 @@ const Breakdown = memo(function Breakdown(props: PartProps): ReactNode {
   );
 });
 
-/** One period's cards. After an edit the number and the questions are drawn first, and the rest just after. */
+/** One period's cards. The number and the questions are drawn first, and the rest just after. */
 export function PeriodCards({ explanation, onOpen }: PartProps): ReactNode {
   const justAfter = useDeferredValue(explanation);
+  const isOpened = useDeferredValue(true, false);
   return (
     <>
       <ContextLine context={explanation.context} />
       <SumCard explanation={explanation} onOpen={onOpen} />
       <Notes explanation={justAfter} onOpen={onOpen} />
       <QuestionsCard explanation={explanation} onOpen={onOpen} />
-      <Breakdown explanation={justAfter} onOpen={onOpen} />
+      {isOpened && <Breakdown explanation={justAfter} onOpen={onOpen} />}
     </>
   );
 }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { periodOf } from '@savings-rate/domain/rate/periods';
 import { isRateWithheld } from '@savings-rate/domain/rate/standing';
 import { isAbsurd } from '@savings-rate/domain/rate/totals';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -11,7 +10,6 @@ import { FigureRow } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';
-import type { StackParams } from '../../../navigation/routes';
 import { StandingLine } from '../StandingLine';
 import { explanationTexts } from '../texts';
 import { useVerdict } from '../useVerdict';
@@ -22,19 +20,16 @@ import { TakeHomeLine } from './TakeHomeLine';
 export function SumCard({ explanation, onOpen }: PartProps): ReactNode {
   const t = useTexts(explanationTexts);
   const format = useFormatter();
-  const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
+  const navigation = useNavigation();
   const { rate, incomeCents, spendingCents, keptCents, from, to, context, standing } = explanation;
+  // After an answer the bars follow the number, which then fits in one frame.
+  const months = useDeferredValue(explanation.trend);
   // Refunds can outweigh purchases, and then spending adds to what was kept.
   const operator = spendingCents < 0 ? '+' : '−';
   return (
     <Card title={useVerdict(explanation)} className="pb-2">
       <StandingLine explanation={explanation} />
-      {from !== to && (
-        <MonthBars
-          points={explanation.trend}
-          onOpen={(month) => navigation.push('Explanation', { month, context })}
-        />
-      )}
+      {from !== to && <MonthBars points={months} context={context} />}
       {from === to && standing === 'speaks' && rate !== null && rate >= 0 && (
         <View className="pb-1 pt-2">
           <ProgressBar thick share={rate / 100} />
