@@ -9,7 +9,7 @@ import { periodOf, type Period } from '../rate/periods';
 import { periodTotals } from '../rate/totals';
 import { usualIncome, usualMonth, type UsualMonth } from '../rate/usual';
 import type { AdviceFigure } from '../records/advice';
-import { countedMonth, type Reason } from '../records/transaction';
+import { countedMonth } from '../records/transaction';
 import type { CategoryId } from '../transactions/categories';
 import { idsOf, selectLines } from './selection';
 import { wordsFor, type Words } from './words';
