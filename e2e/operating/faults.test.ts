@@ -10,7 +10,7 @@ import { seededRandom } from '../support/random';
 import { spawnServer } from '../support/serverProcess';
 
 const KILLS = Number(process.env.KILLS ?? 6);
-/** More than two chunks, so that a kill can fall between them. */
+/** Enough that a kill can fall inside the write. */
 const ROWS_A_FILE = 4500;
 
 const statement = (count: number) =>

@@ -9,6 +9,7 @@ const MOST_OF_ANOTHER_KIND = 50_000;
 
 /** A write that adds more records than this must leave room on the disk for everyone's sign-ins and edits. */
 const MOST_RECORDS_OF_AN_EDIT = 100;
+/** Generous: a record is written twice, to SQLite's log and to its file. */
 const BYTES_A_RECORD = 1000;
 const RESERVED_BYTES = 16 * 1024 * 1024;
 
