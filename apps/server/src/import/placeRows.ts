@@ -12,7 +12,7 @@ import { PURCHASE_REASONS } from './categorize/rules/spending';
 import { wordRow, type WordedRow } from './categorize/rules/wording';
 import { spanOf } from './formats/statement';
 
-/** Past this many rows of one size, all of that size are read again without comparing their days. */
+/** Past this many changed rows of one size, days are no longer compared. */
 const MOST_COMPARED = 50;
 
 /** The stored rows, by what it takes for their reading to change. */
