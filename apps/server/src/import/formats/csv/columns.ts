@@ -136,6 +136,7 @@ function namedColumns(header: readonly string[], cellsAt: readonly string[][]): 
       unused: columns.fee.concat(columns.unused ?? []),
       fee: undefined,
     });
+  columns.party?.sort(preferring(/from|sender/));
   columns.type?.sort(preferring(/type/));
   columns.description?.sort(preferring(/^(?:transaction )?description|^payee/));
   rankDescriptions(columns, names, cellsAt);

@@ -72,6 +72,11 @@ test('a wallet’s rows name the other person, and leave out what a card paid', 
   ).toEqual(['40 Sam Roe: tickets', '-25 Lee Poe: dinner', '-15 Standard Transfer']);
 });
 
+test('a wallet’s only row names the other person too', () => {
+  const lines = ['Datetime,Type,Note,From,To,Amount (total),Funding Source', '2026-11-02T18:00:00,Charge,rent,Pat Doe,Lee Poe,+ $9.00,'];
+  expect(rowsOf(...lines)).toEqual(['9 Lee Poe: rent']);
+});
+
 describe('Cash App’s Account column', () => {
   const header =
     'Date,Transaction Type,Amount,Fee,Net Amount,Asset Type,Asset Price,Notes,Name of sender/receiver,Account';

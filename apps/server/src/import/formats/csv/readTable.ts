@@ -19,7 +19,7 @@ import { signCluesOf } from './signClues';
 import { movedNoMoney } from './status';
 import type { Table } from './table';
 import { withUnpostedRows } from './unposted';
-import { wordReader } from './words';
+import { wordsOf } from './words';
 
 const EXAMPLE_COUNT = 3;
 const MOST_CARDS = 10;
@@ -90,7 +90,6 @@ function statementOf(csvRows: CsvRow[], shape: Shape, dates: FileDates): Stateme
   const number = accountNumberFrom(account, isCode ? typeWord : undefined);
   // A column called Account holds numbers, names, or names that end in a number.
   const label = labelFrom(cellAt(firstCells, columns.accountName) || (isAccountName(account) ? account : ''));
-  const wordsOf = wordReader(csvRows, shape, number?.digits);
   const headerCurrencies = header?.map(currencyInHeader);
   // A pending row with no date is as new as the newest row.
   const newest = csvRows.map(({ date }) => date?.[dates.order] ?? '').reduce((a, b) => (a > b ? a : b));
@@ -105,7 +104,7 @@ function statementOf(csvRows: CsvRow[], shape: Shape, dates: FileDates): Stateme
       amountCents: 0,
       currency: currencyFrom(cellAt(cells, columns.currency)) ?? headerCurrencies?.[amountAt],
       pending: pending || undefined,
-      ...wordsOf(csvRow),
+      ...wordsOf(csvRow, columns, number?.digits),
     };
   });
   const descriptions = rows.map(({ description }) => description);

@@ -2,8 +2,7 @@ import { areAlike, stemsOf } from '../../duplicates/likeness';
 import { describe, labelFrom, merchantCodeFrom } from '../descriptions';
 import type { FileRow } from '../statement';
 import { PENDING_PREFIX } from '../wording';
-import type { Shape } from './columns';
-import { cellAt } from './headers';
+import { cellAt, type Columns } from './headers';
 import type { CsvRow } from './csvRows';
 
 type Words = Pick<FileRow, 'description' | 'bankType' | 'providerCategory' | 'merchantCode'>;
@@ -13,29 +12,17 @@ const KIND_PREFIX = /^\[([A-Z]{2})\]/;
 const CATEGORY_IN_MEMO = /~ Cat[eé]gor(?:y|ie) ?: (.+)$/;
 const MERCHANT_CODE_IN_MEMO = /^\w*; ?(\d{5});/;
 
-function partiesOf({ cells }: CsvRow, { columns }: Shape): string[] {
-  return columns.party?.flatMap((at) => cells[at] || []) ?? [];
+/** A wallet names both sides of a payment. A charge is from the one who asked for the money. */
+function otherPersonOf({ cells, cents }: CsvRow, columns: Columns): string {
+  const [from = '', to = from] = columns.party?.flatMap((at) => cells[at] || []) ?? [];
+  const isCharge = /^charge$/i.test(cellAt(cells, columns.type));
+  return (isCharge ? cents > 0 : cents < 0) ? to : from;
 }
 
-/** A wallet names both sides of a payment. The one name that is in them all is the account holder's. */
-function holderIn(rows: readonly CsvRow[], shape: Shape): string | undefined {
-  if (!shape.columns.party) return undefined;
-  const pairs = rows.map((row) => partiesOf(row, shape)).filter((names) => names.length > 1);
-  const [name, other] = pairs[0]?.filter((own) => pairs.every((names) => names.includes(own))) ?? [];
-  return other === undefined ? name : undefined;
-}
-
-/** Reads what one account's rows say in words. `ownDigits` is that account's number. */
-export function wordReader(
-  rows: readonly CsvRow[],
-  shape: Shape,
-  ownDigits?: string,
-): (row: CsvRow) => Words {
-  const { columns } = shape;
-  const texts = [...(columns.description ?? []), ...(columns.memo ?? [])];
-  const holder = holderIn(rows, shape);
-  return (row) => {
+/** What a row says in words. `ownDigits` is its account's number. */
+export function wordsOf(row: CsvRow, columns: Columns, ownDigits?: string): Words {
     const { cells, pending } = row;
+    const texts = (columns.description ?? []).concat(columns.memo ?? []);
     const [first = '', ...others] = texts.map((at) => cells[at] ?? '');
     const [prefix = '', kind] = KIND_PREFIX.exec(first) ?? [];
     const main = first.slice(prefix.length);
@@ -44,8 +31,7 @@ export function wordReader(
     if (alias && !(main && areAlike(stemsOf(main), stemsOf(alias)))) parts.push(alias);
     if (!parts.some(Boolean)) {
       // The colon ends the name, so that each note does not make a payee of its own.
-      const names = partiesOf(row, shape).filter((name) => name !== holder);
-      parts.push([names.join(' '), cellAt(cells, columns.note)].filter(Boolean).join(': '));
+      parts.push([otherPersonOf(row, columns), cellAt(cells, columns.note)].filter(Boolean).join(': '));
     }
     const memo = others.at(-1)?.slice(0, 200) ?? '';
     const bankType = kind ?? labelFrom(cellAt(cells, columns.type));
@@ -59,5 +45,4 @@ export function wordReader(
         cellAt(cells, columns.merchantCode) || MERCHANT_CODE_IN_MEMO.exec(memo)?.[1],
       ),
     };
-  };
 }
