@@ -23,7 +23,8 @@ const LEAST_FIT = 0.5;
 /** With more jumps for each row than this, the balances are not to be trusted. */
 const MOST_JUMPS = 0.1;
 
-export function chainOf(allSteps: readonly Step[]): Chain | undefined {
+/** Equal amounts add up both ways, and then only `isNewestFirst`, from the rows' days, can decide. */
+export function chainOf(allSteps: readonly Step[], isNewestFirst?: boolean): Chain | undefined {
   const steps = allSteps.filter((step): step is Required<Step> => step.balance !== undefined);
   const chains = [false, true].flatMap((newestFirst) =>
     ([1, -1] as const).map((effect): Chain => {
@@ -35,8 +36,10 @@ export function chainOf(allSteps: readonly Step[]): Chain | undefined {
       return { newestFirst, effect, fit: hits / Math.max(steps.length - 1, 1) };
     }),
   );
-  const [best, second] = chains.sort((a, b) => b.fit - a.fit);
-  return best && best.fit >= LEAST_FIT && best.fit !== second?.fit ? best : undefined;
+  const bestFit = Math.max(LEAST_FIT, ...chains.map(({ fit }) => fit));
+  const best = chains.filter(({ fit }) => fit === bestFit);
+  const [chain, other] = best.length > 1 ? best.filter(({ newestFirst }) => newestFirst === isNewestFirst) : best;
+  return other ? undefined : chain;
 }
 
 /** The balance after each row. Some files give it on a day's last row only, and the others follow from it. */
@@ -72,7 +75,8 @@ function unjoined(edges: readonly Edge[], others: readonly Edge[]): Edge[] {
  * `isWhole` is false where the file has other rows that may have moved the balance.
  */
 export function balancesOf(steps: readonly DatedStep[], isCard: boolean, isWhole: boolean): Balances {
-  const chain = chainOf(steps);
+  const [firstDay = '', lastDay = ''] = [steps[0]?.day, steps.at(-1)?.day];
+  const chain = chainOf(steps, firstDay === lastDay ? undefined : firstDay > lastDay);
   if (!chain && (steps.length > 1 || steps[0]?.balance === undefined)) return {};
   const effect = chain?.effect ?? (isCard ? -1 : 1);
   const oldestFirst = chain?.newestFirst ? steps.toReversed() : steps;

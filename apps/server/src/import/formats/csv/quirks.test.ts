@@ -155,6 +155,13 @@ describe('a running balance', () => {
     ]);
   });
 
+  test('of equal amounts shows a jump too', () => {
+    const rents = ['01,A,-5.00,95.00', '08,A,-5.00,90.00', '15,A,-5.00,85.00', '29,A,-5.00,75.00'];
+    expect(withBalances(...rents.map((line) => `2026-11-${line}`)).jumps).toEqual([
+      { from: '2026-11-15', to: '2026-11-29', cents: 500 },
+    ]);
+  });
+
   test('does not jump where one day’s rows are in another order', () => {
     const { jumps, openingCents } = withBalances(...week.toSpliced(2, 2, week[3], week[2]));
     expect([jumps, openingCents]).toEqual([undefined, 10_000]);
