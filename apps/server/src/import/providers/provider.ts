@@ -1,4 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import type { Day } from '@savings-rate/domain/common/calendar';
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 
@@ -16,6 +17,8 @@ export interface ProviderAccount extends Pick<
   'name' | 'mask' | 'type' | 'currency' | 'balanceCents'
 > {
   id: string;
+  /** The day from which the provider has all of its rows, if it knows. Otherwise its first row's day counts. */
+  historyFrom?: Day;
 }
 
 /** Amounts are whole cents, positive for money out, whatever the provider's own convention. */

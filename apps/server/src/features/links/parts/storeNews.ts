@@ -26,7 +26,7 @@ export async function storeNews(services: Services, write: LedgerWrite, sync: Sy
   const history = new Set<RowChanges['added'][number]>();
   let isCoverageNew = false;
 
-  for (const { id, accountId } of accounts) {
+  for (const { id, accountId, historyFrom } of accounts) {
     const account = draft.get('account', accountId);
     if (account?.linkId !== linkId || !news.accounts.some((listed) => listed.id === id)) continue;
     const rows = news.rows.filter((row) => row.accountId === id);
@@ -38,9 +38,9 @@ export async function storeNews(services: Services, write: LedgerWrite, sync: Sy
     for (const row of own.added) if (!coveredFrom || row.date < coveredFrom) history.add(row);
     changes.push(own);
 
-    // From the first row, or from where an earlier sync of this connection started, to the day of this one.
+    // From the earliest day that this connection is known to cover, to the day of this sync.
     const to = draft.ledger.today(askedAt);
-    const [from] = [coveredFrom, spanOf(rows)?.from].sort();
+    const [from] = [historyFrom, coveredFrom, spanOf(rows)?.from].sort();
     const coverage = mergeCoverage([
       ...account.coverage,
       ...(from ? [{ from: from < to ? from : to, to }] : []),

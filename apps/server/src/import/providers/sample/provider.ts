@@ -1,5 +1,5 @@
 import { timingSafeEqual } from 'node:crypto';
-import { addMonths, monthOf, type Day } from '@savings-rate/domain/common/calendar';
+import { addMonths, firstDayOf, monthOf, type Day } from '@savings-rate/domain/common/calendar';
 import type { Locale } from '@savings-rate/domain/common/locale';
 import { SAMPLE_PROVIDER } from '@savings-rate/domain/records/providers';
 import { notFound } from '@savings-rate/domain/common/refusal';
@@ -54,6 +54,7 @@ export class SampleProvider implements BankProvider {
       mask: accounts[type].mask,
       type,
       currency,
+      historyFrom: firstDayOf(item.firstMonth),
       balanceCents: balanceOf(item, type, rows),
     }));
   }
