@@ -12,7 +12,7 @@ import { format, t } from './texts';
 
 const ROWS_SHOWN = 3;
 
-export interface SummaryEvents {
+interface SummaryEvents {
   /** A choice that can change what the file is understood to hold. */
   choose(choice: Choice): void;
   rename(name: string): void;

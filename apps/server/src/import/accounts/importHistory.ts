@@ -5,8 +5,7 @@ import type { Transaction } from '@savings-rate/domain/records/transaction';
 import type { LedgerWrite } from '../../ledger/ledgers';
 import { Documents } from '../../platform/db/documents';
 import type { Services } from '../../services';
-import type { Answers } from '../formats/answers';
-import type { FileRow } from '../formats/statement';
+import type { Answers, FileRow } from '../formats/statement';
 
 /** How a file identified an account. Of its number only a keyed hash and the last four digits are kept. */
 export interface AccountIdentifier {

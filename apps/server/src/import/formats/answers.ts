@@ -4,9 +4,7 @@ import { swapDayAndMonth } from './dates';
 import { purchaseSignOf } from './signs';
 import { spanOf, type Answers, type DateOrder, type Statement } from './statement';
 
-export type { Answers };
-
-export interface Circumstances {
+interface Circumstances {
   type?: AccountType;
   today?: Day;
   /** The `answers` of the account's last file with this layout. */

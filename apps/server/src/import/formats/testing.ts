@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sumOf } from '@savings-rate/domain/common/money';
 import type { AccountType } from '@savings-rate/domain/records/banking';
-import { withAnswers, type Answers } from './answers';
+import { withAnswers } from './answers';
 import { readTextFile } from './read';
-import { spanOf, type Statement } from './statement';
+import { spanOf, type Answers, type Statement } from './statement';
 
 /** Pending rows are left out. */
 export interface Totals {

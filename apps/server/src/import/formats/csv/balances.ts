@@ -38,7 +38,8 @@ export function chainOf(allSteps: readonly Step[], isNewestFirst?: boolean): Cha
   );
   const bestFit = Math.max(LEAST_FIT, ...chains.map(({ fit }) => fit));
   const best = chains.filter(({ fit }) => fit === bestFit);
-  const [chain, other] = best.length > 1 ? best.filter(({ newestFirst }) => newestFirst === isNewestFirst) : best;
+  const [chain, other] =
+    best.length > 1 ? best.filter(({ newestFirst }) => newestFirst === isNewestFirst) : best;
   return other ? undefined : chain;
 }
 

@@ -73,7 +73,10 @@ test('a wallet’s rows name the other person, and leave out what a card paid', 
 });
 
 test('a wallet’s only row names the other person too', () => {
-  const lines = ['Datetime,Type,Note,From,To,Amount (total),Funding Source', '2026-11-02T18:00:00,Charge,rent,Pat Doe,Lee Poe,+ $9.00,'];
+  const lines = [
+    'Datetime,Type,Note,From,To,Amount (total),Funding Source',
+    '2026-11-02T18:00:00,Charge,rent,Pat Doe,Lee Poe,+ $9.00,',
+  ];
   expect(rowsOf(...lines)).toEqual(['9 Lee Poe: rent']);
 });
 

@@ -27,7 +27,9 @@ describe.each(SAMPLE_BANK_IDS)('the sample bank %s', (bankId) => {
         .map(({ type }) => type)
         .sort(),
     ).toEqual(['checking', 'credit', 'savings']);
-    expect(ledger.all('account').map(({ coverage }) => coverage[0].from)).toEqual(Array(3).fill(`${months[0]}-01`));
+    expect(ledger.all('account').map(({ coverage }) => coverage[0].from)).toEqual(
+      Array(3).fill(`${months[0]}-01`),
+    );
     const rates = months.slice(0, -1).map((month) => monthTotals(ledger, month).rate!);
     expect(Math.min(...rates)).toBeGreaterThanOrEqual(10);
     expect(Math.max(...rates)).toBeLessThanOrEqual(26);
