@@ -4,7 +4,7 @@ import type { LedgerWrite } from '../ledger/ledgers';
 import { requireRoom } from '../ledger/limits';
 import { deleteDocumentsAbout } from '../platform/db/documents';
 import { newId } from '../platform/ids';
-import { eachInTurns } from '../platform/turns';
+import { eachInTurns, mapInTurns } from '../platform/turns';
 import type { Arrival, Services } from '../services';
 import { placeRows } from './placeRows';
 
@@ -33,16 +33,12 @@ export async function ingest(services: Services, write: LedgerWrite, data: BankD
 
   // Ids that sort in the given order keep a day's rows in the bank's order.
   const batch = newId();
-  const newRows = added.map((row, index) => ({ id: batch + index.toString(36).padStart(4, '0'), ...row }));
+  const idAt = (at: number): string => batch + at.toString(36).padStart(4, '0');
+  const newRows = await mapInTurns(added.entries(), ([at, row]) => ({ id: idAt(at), ...row }));
   await placeRows(draft, newRows, [...newRows, ...outdated, ...revised.map(({ row }) => row)]);
 
   const current = ({ id }: { id: string }): Transaction => draft.require('transaction', id);
-  const arrival = {
-    added: newRows.map(current),
-    revised: revised.map(current),
-    removedIds,
-    isNews,
-  };
+  const arrival = { added: newRows.map(current), revised: revised.map(current), removedIds, isNews };
   for (const feature of services.features) await feature.onBankData?.(services, write, arrival);
   return arrival;
 }

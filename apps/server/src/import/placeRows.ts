@@ -90,10 +90,8 @@ export async function placeRows(
   const readingOf = categorizer({ accounts: draft.all('account'), rows, settled, rates: draft.ledger.rates });
   const rereadings = await mapInTurns(rows, (row) => rereadingOf(row.bank, readingIn(readingOf(row))));
   carryLessons(draft, rereadings);
-  await eachInTurns(rereadings, (rereading) => {
-    const transaction = withLesson(draft, rereading);
-    if (transaction !== rereading.before) draft.put('transaction', transaction);
-  });
-  // A second pass, because a row's category can depend on its twin's.
-  await eachInTurns(rereadings, ({ after }) => draft.putSettled(draft.require('transaction', after.id)));
+  await eachInTurns(rereadings, (rereading) => draft.putSettled(withLesson(draft, rereading)));
+  // A row's category can depend on its twin's, which may have been put after it.
+  const paired = rereadings.filter(({ after }) => after.twinId);
+  await eachInTurns(paired, ({ after }) => draft.putSettled(draft.require('transaction', after.id)));
 }

@@ -14,7 +14,7 @@ const MOST_CHARGES_FOR_ANY_RUN = 600;
 
 /** A quick test that spares the search of a shop's every charge for each new visit. */
 function mayStartRun(stored: readonly Transaction[], added: readonly Transaction[]): boolean {
-  if (stored.length <= MOST_CHARGES_FOR_ANY_RUN) return true;
+  if (stored.length <= MOST_CHARGES_FOR_ANY_RUN) return stored.length + added.length >= FEWEST_CHARGES;
   const byPrice = new Map<Cents, Transaction[]>();
   for (const row of added) addToGroup(byPrice, row.amountCents, row);
   for (const row of stored) byPrice.get(row.amountCents)?.push(row);

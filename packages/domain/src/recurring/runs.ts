@@ -1,4 +1,4 @@
-import { dayNumber, dayOfMonth } from '../common/calendar';
+import { dayNumber } from '../common/calendar';
 import type { Cadence } from '../records/alerts';
 import { areSteady, chargesBetween, type Charge } from './charges';
 import { dayAfter } from './schedule';
@@ -8,6 +8,7 @@ export type Run = Charge[];
 
 export const FEWEST_CHARGES = 3;
 const DAY_TOLERANCE = 3;
+const MEAN_DAYS: Readonly<Record<Cadence, number>> = { weekly: 7, monthly: 30, yearly: 365 };
 /** Once a fixed price is established, a charge on its day may still differ by this much: prices go up. */
 const LARGEST_PRICE_CHANGE = 0.5;
 /** A run also outlasts a pause or a missing statement. */
@@ -23,17 +24,8 @@ export function nextDateOf(run: Run, cadence: Cadence, periods?: number): string
   return dayAfter(dates, cadence, periods);
 }
 
-// Calendar arithmetic is slow, and a ledger has few distinct days.
-const knownDueDays = { monthly: new Map<number, number>(), yearly: new Map<number, number>() };
-
 function dueDayOf(run: Run, cadence: Cadence, periods = 1): number {
-  const { day, transaction } = lastOf(run);
-  if (cadence === 'weekly') return day + 7 * periods;
-  const dependsOnMore = periods > 1 || (run.length > 1 && dayOfMonth(transaction.date) >= 28);
-  if (dependsOnMore) return dayNumber(nextDateOf(run, cadence, periods));
-  const due = knownDueDays[cadence].get(day) ?? dayNumber(nextDateOf(run, cadence));
-  knownDueDays[cadence].set(day, due);
-  return due;
+  return cadence === 'weekly' ? lastOf(run).day + 7 * periods : dayNumber(nextDateOf(run, cadence, periods));
 }
 
 type Fits = (charge: Charge) => boolean;
@@ -64,12 +56,18 @@ function keepsPrice(run: Run, { cents }: Charge): boolean {
   return areSteady(before ? [before.cents, last.cents, cents] : [last.cents, cents]);
 }
 
+/** Whether a charge of a like price follows about a period later. It spares most charges the calendar's arithmetic. */
+function mayBeFollowed(pool: readonly Charge[], { day, cents }: Charge, cadence: Cadence): boolean {
+  const [due, slack] = [day + MEAN_DAYS[cadence], DAY_TOLERANCE + 2];
+  return chargesBetween(pool, due - slack, due + slack).some((next) => areSteady([cents, next.cents]));
+}
+
 /** The rule itself: three or more charges on the cadence, each three in a row within 10% of their average. */
 export function findRuns(pool: readonly Charge[], cadence: Cadence, starts = pool): Run[] {
   const runs: Run[] = [];
   const taken = new Set<Charge>();
   for (const start of starts) {
-    if (taken.has(start)) continue;
+    if (taken.has(start) || !mayBeFollowed(pool, start, cadence)) continue;
     const run: Run = [];
     const fits: Fits = (charge) => !taken.has(charge) && keepsPrice(run, charge);
     for (let next: Charge | undefined = start; next; next = nextCharge(run, cadence, pool, fits)) {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@savings-rate/domain/common/calendar';
+import { addDays, DAY_MS } from '@savings-rate/domain/common/calendar';
 import { recurringGroups } from '@savings-rate/domain/recurring/groups';
 import { expect, test } from 'vitest';
 import { ingest, unlink } from '../../import/ingest';
@@ -111,4 +111,15 @@ test('a Standard user’s subscriptions are detected, but answering needs Pro', 
   const reply = await user.edit('reviewRecurringCharge', { id: charge!.id, status: 'ignored' });
   expect(reply).toMatchObject({ status: 403, body: { code: 'pro_required' } });
   expect((await user.sync()).all('recurringCharge')).toEqual([charge]);
+});
+
+test('a membership at a shop that is visited daily is detected from its third charge', async () => {
+  const server = await startTestServer();
+  const user = await server.signUp();
+  const visit = (at): BriefRow => [addDays('2024-09-01', at), -20 - ((at * 37) % 9000) / 100, 'COSTCO WHSE'];
+  const fee = (month): BriefRow => [`2026-${month}-14`, -12.99, 'COSTCO WHSE'];
+  await server.addRows(user, [...Array.from({ length: 700 }, (_, at) => visit(at)), fee('06'), fee('07')]);
+  expect((await user.sync()).all('recurringCharge')).toEqual([]);
+  await server.addRows(user, [fee('08')]);
+  expect((await user.sync()).all('recurringCharge')).toMatchObject([{ averageCents: 1299 }]);
 });

@@ -10,14 +10,9 @@ const postingDayOf = ({ date, postedDate }: FileRow): Day => postedDate ?? date;
 
 export function rowSpanOf(rows: readonly FileRow[]): RowSpan | undefined {
   const span = spanOf(rows);
-  const posted = spanOf(
-    rows.flatMap(({ postedDate, pending }) => (postedDate && !pending ? { date: postedDate } : [])),
-  );
-  const lag = rows.reduce(
-    (most, { date, postedDate = date }) =>
-      date === postedDate ? most : Math.max(most, daysBetween(date, postedDate)),
-    0,
-  );
+  const dated = rows.filter(({ postedDate, pending }) => postedDate && !pending);
+  const posted = spanOf(dated.map((row) => ({ date: postingDayOf(row) })));
+  const lag = dated.reduce((most, row) => Math.max(most, daysBetween(row.date, postingDayOf(row))), 0);
   return span && { ...span, posted, lagDays: Math.min(lag, POSTING_DAYS) };
 }
 

@@ -15,8 +15,8 @@ function matchedFieldsOf(row: BankRow): BankRow {
 
 /** `matchRows`, without holding up other requests. */
 export async function findDuplicates(held: Held, rows: readonly BankRow[]): Promise<(number | undefined)[]> {
-  if (held.rows.length === 0) return rows.map(() => undefined);
   await nextTurn();
+  if (held.rows.length === 0) return rows.map(() => undefined);
   if (held.rows.length + rows.length <= MOST_ROWS_MATCHED_IN_PLACE) return matchRows(held, rows);
   const workerData = [{ ...held, rows: held.rows.map(matchedFieldsOf) }, rows.map(matchedFieldsOf)];
   const [matches] = await once(startWorker('match', import.meta.url, { workerData }), 'message');
