@@ -110,3 +110,14 @@ it('counts a purchase once when its wallet is added later, whatever is imported 
   await user.call('DELETE', '/accounts/wallet');
   expect(await reason()).toBe('merchant');
 });
+
+it('teaches rent paid through a wallet to like sums, and not to the wallet’s other payments', async () => {
+  const { server, user } = await start();
+  const [rent] = await server.addRows(user, [['2026-10-10', -1400, 'VENMO PAYMENT']]);
+  await user.edit('editTransaction', { id: rent!.id, categoryId: 'housing' });
+  const later = await server.addRows(user, [
+    ['2026-11-10', -1400, 'VENMO PAYMENT'],
+    ['2026-11-11', -30, 'VENMO PAYMENT'],
+  ]);
+  expect(later.map(({ categoryId }) => categoryId)).toEqual(['housing', 'other']);
+});

@@ -117,10 +117,10 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
     const isToEmployer = row.isOut && row.history?.paysWages === true;
     return isToEmployer && says(row, 'payroll', 'directDeposit', 'undone', 'claim');
   }),
-  'charge credited back': proven(refund, (row) => {
-    const isCredit = row.kind === 'card' && !row.isOut && !readsAs(row, 'refund');
-    return isCredit && row.history?.hasBought(row.bank.description) === true;
-  }),
+  'charge credited back': proven(
+    refund,
+    (row) => row.kind === 'card' && !row.isOut && row.history?.hasBought(row.bank.description) === true,
+  ),
   // A platform both sells and pays out.
   'platform’s refund': read(refund, (row) => {
     const couldBeRefund = says(row, 'platform') && !says(row, 'cashOut', 'payroll', 'transfer');

@@ -93,6 +93,7 @@ export function readable(text: string): string {
     if (/^(?!\d+(st|nd|rd|th))\w{0,3}\d\w{0,2}$/.test(lower)) return upper;
     if (at > 0 && SMALL_WORDS.has(upper === 'À' ? 'AU' : upper)) return lower;
     if (ACRONYMS.has(upper) || /^(?!(st|mr|mrs|dr|mt|ft)$)[^aeiouyà-ÿ\d'’]{2,4}$/.test(lower)) return upper;
-    return lower.replace(/^[ldo]['’].|^./u, (start) => start.toUpperCase());
+    const capitals = /^[ldo]['’]/.test(lower) ? 3 : 1;
+    return lower.slice(0, capitals).toUpperCase() + lower.slice(capitals);
   });
 }

@@ -22,10 +22,12 @@ export const townsByRegion = lazily(
   () => new Map(Object.entries(towns).map(([region, list]) => [region, new Set(list)])),
 );
 
+/** An online shop gives its telephone number for a town. */
+const isTown = (town = '', region = ''): boolean =>
+  /^\d{3}-[\d-]+$/.test(town) || !!townsByRegion().get(region.toUpperCase())?.has(keyOf(town));
+
 /** What comes before a known town and the store's number, so that a shop reads alike everywhere. */
 export function beforeKnownTown(description: string): string | undefined {
-  const isTown = (town = '', region = ''): boolean =>
-    !!townsByRegion().get(region.toUpperCase())?.has(keyOf(town));
   const columns = NETWORK_COLUMNS.exec(description);
   if (columns && isTown(columns[2], columns[3])) return columns[1]?.trimEnd();
   const region = LAST_REGION.exec(description);
@@ -60,7 +62,7 @@ export function withoutTown(pieces: Piece[], nameStart: number, hasRegion: boole
   const at = pieces.findLastIndex(({ gap, isCode }) => (hasRegion ? /\s/.test(gap) : !isCode));
   const { meaning, fit } = pieces[at] ?? {};
   const isTelling = fit === 'whole' && (meaning?.cues.length || meaning?.source === 'trade');
-  const isTown = hasRegion ? !isTelling : meaning?.role === 'city';
+  const isPlace = hasRegion ? !isTelling : meaning?.role === 'city';
   const isInName = /\b(OF|DE)$/i.test(pieces[at - 1]?.meaning?.spelling ?? pieces[at - 1]?.key ?? '');
-  return isTown && !isInName && at > nameStart ? pieces.slice(0, at) : pieces;
+  return isPlace && !isInName && at > nameStart ? pieces.slice(0, at) : pieces;
 }
