@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { FEATURES } from './features/features';
 import { localeOf } from './ledger/locale';
+import { systemClock, type Clock } from './platform/clock';
 import { openStorage } from './platform/db/open';
 import { guardRoutes } from './platform/http/access';
 import { createApp, type App, type LogStream } from './platform/http/app';
@@ -10,7 +11,6 @@ import { serveHealth } from './platform/http/health';
 import { dropSlowRequests } from './platform/http/limits';
 import { documentRoutes } from './platform/http/openApi';
 import { serveWebApp } from './platform/http/webApp';
-import type { Clock } from './platform/platform';
 import { createServices, type Services } from './services';
 import type { Settings } from './platform/settings';
 import { upgradeUsers } from './upgrades/upgrades';
@@ -30,7 +30,7 @@ export interface Server {
 
 /** The server, ready to listen. Its tasks run once `services.runner` is started. */
 export async function createServer(options: ServerOptions): Promise<Server> {
-  const { settings, clock = Date.now } = options;
+  const { settings, clock = systemClock } = options;
   for (const feature of FEATURES) feature.checkSettings?.(settings);
   const app = createApp(settings, options.logStream);
   const storage = await openStorage(settings);

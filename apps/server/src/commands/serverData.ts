@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { systemClock } from '../platform/clock';
 import { openStorage } from '../platform/db/open';
 import type { Platform } from '../platform/platform';
 import { SetupError, type Settings } from '../platform/settings';
@@ -12,5 +13,5 @@ export async function withServerData(
     throw new SetupError(`There is no key at ${settings.KEY_FILE}. Use the server’s DATA_DIR and KEY_FILE.`);
   }
   const storage = await openStorage(settings);
-  await work({ ...storage, settings, clock: Date.now }).finally(() => storage.database.close());
+  await work({ ...storage, settings, clock: systemClock }).finally(() => storage.database.close());
 }

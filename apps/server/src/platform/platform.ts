@@ -1,11 +1,9 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type { Clock } from './clock';
 import type { Database } from './db/database';
 import type { Db } from './db/schema';
 import type { Vault } from './db/vault';
 import type { Settings } from './settings';
-
-/** Milliseconds since 1970. The server has one clock, injected, which no route or setting moves. */
-export type Clock = () => number;
 
 /** What the server's plumbing works with. It knows no ledger and no feature. */
 export interface Platform {
