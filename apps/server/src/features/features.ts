@@ -20,7 +20,7 @@ import { statementsFeature } from './statements/feature';
 import { recurringChargesFeature } from './recurringCharges/feature';
 import { syncFeature } from './sync/feature';
 
-/** Their hooks run in this order: alerts need the subscriptions that were just detected. */
+/** Their hooks run in this order: alerts need the recurring charges that were just detected. */
 export const FEATURES: readonly Feature[] = [
   authFeature,
   recoveryFeature,

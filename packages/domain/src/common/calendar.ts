@@ -46,17 +46,9 @@ export function lastDayOf(month: Month): Day {
   return dayInMonth(month, 31);
 }
 
-// Many rows share few days, and working a day out each time is a tenth of adding a file to a large ledger.
-const dayNumbers = new Map<Day, number>();
-
 /** Days since 1970-01-01, for arithmetic on many rows. */
 export function dayNumber(day: Day): number {
-  let number = dayNumbers.get(day);
-  if (number === undefined) {
-    number = Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, dayOfMonth(day)) / DAY_MS;
-    dayNumbers.set(day, number);
-  }
-  return number;
+  return Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, dayOfMonth(day)) / DAY_MS;
 }
 
 export function addDays(day: Day, count: number): Day {

@@ -35,11 +35,8 @@ const EVERYDAY: ReadonlySet<CategoryId> = new Set(['groceries', 'dining', 'coffe
 const FEWEST_AMID_A_HABIT = 5;
 /** Purchases here often come close in price, so the same goes for any run whose price varies. */
 const SHOPS: ReadonlySet<CategoryId> = new Set([...EVERYDAY, 'shopping', 'transport']);
-/** A run is nearly all of a payee's charges with this many to each other one. */
-const NEARLY_ALL_RATIO = 10;
 
-const isAtShop = ({ transaction }: Charge): boolean => SHOPS.has(transaction.categoryId);
-const isNearlyAll = (run: Run, otherCount: number): boolean => otherCount * NEARLY_ALL_RATIO <= run.length;
+const isNearlyAll = (run: Run, otherCount: number): boolean => otherCount * 10 <= run.length;
 
 function isCrowd(charges: readonly Charge[]): boolean {
   return charges.some(({ day }, index) => (charges[index + CROWD]?.day ?? Infinity) - day < 7);
@@ -71,11 +68,8 @@ function poolOf(charges: readonly Charge[]): Pool {
 function candidatesIn({ charges, byPrice, repeated, crowded }: Pool, cadence: Cadence): Run[] {
   const exact = repeated.flatMap((group) => findRuns(group, cadence));
   if (crowded) return exact;
-  const others = without(charges, exact);
-  // A run that is nearly all of a shop's charges starts in their first tenth, which spares most of the search.
-  const starts = others.every(isAtShop) ? others.slice(0, 1 + charges.length / NEARLY_ALL_RATIO) : others;
-  const varying = findRuns(others, cadence, starts).filter(
-    (run) => !isAtShop(lastOf(run)) || isNearlyAll(run, charges.length - run.length),
+  const varying = findRuns(without(charges, exact), cadence).filter(
+    (run) => !SHOPS.has(lastOf(run).transaction.categoryId) || isNearlyAll(run, charges.length - run.length),
   );
   const runs = [...exact, ...varying];
   if (runs.length === 0) return runs;

@@ -63,10 +63,10 @@ function mayBeFollowed(pool: readonly Charge[], { day, cents }: Charge, cadence:
 }
 
 /** The rule itself: three or more charges on the cadence, each three in a row within 10% of their average. */
-export function findRuns(pool: readonly Charge[], cadence: Cadence, starts = pool): Run[] {
+export function findRuns(pool: readonly Charge[], cadence: Cadence): Run[] {
   const runs: Run[] = [];
   const taken = new Set<Charge>();
-  for (const start of starts) {
+  for (const start of pool) {
     if (taken.has(start) || !mayBeFollowed(pool, start, cadence)) continue;
     const run: Run = [];
     const fits: Fits = (charge) => !taken.has(charge) && keepsPrice(run, charge);
