@@ -45,7 +45,7 @@ describe.each(['mouse', 'finger'])('a double tap by %s', (pointer) => {
     await tapTwice(page.getByRole('button', { name: 'Save' }));
     await see(page, /Health · \$40\.00/);
     expect(await page.getByRole('dialog').count()).toBe(0);
-    expect(page.url()).toMatch(/transactions\/\w+$/);
+    expect(page.url()).toMatch(/transactions\/[\w-]+$/);
   });
 
   test('neither dismisses the sheet that it opened, nor opens anything behind its Add', async () => {
