@@ -30,7 +30,7 @@ const IS_WEB = Platform.OS === 'web';
 
 /** To spread on the list that a screen hosts. */
 export interface ListProps {
-  contentContainerStyle: Pick<ViewStyle, 'paddingHorizontal' | 'paddingTop' | 'paddingBottom'>;
+  contentContainerStyle: Pick<ViewStyle, 'width' | 'paddingHorizontal' | 'paddingTop' | 'paddingBottom'>;
   refreshControl: ReactElement<RefreshControlProps> | undefined;
   keyboardShouldPersistTaps: 'handled';
 }
@@ -63,12 +63,15 @@ function Frame({ title, header, refreshable, list, footer, bottomSpace, children
   const refresh = (): void => run(refreshBanks);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  const margin = Math.max(insets.left, insets.right, (useWindowDimensions().width - COLUMN_WIDTH) / 2);
+  const { width } = useWindowDimensions();
+  const margin = Math.max(insets.left, insets.right, (width - COLUMN_WIDTH) / 2);
   const column = { paddingHorizontal: margin + GUTTER };
   const paddingBottom = insets.bottom + bottomSpace;
   const scrolling: ListProps = {
     contentContainerStyle: {
       ...column,
+      // A desktop's scroll bar would otherwise make the cards narrower than the header.
+      width,
       paddingTop: list && children ? 0 : GAP,
       paddingBottom: footer ? GAP : paddingBottom,
     },

@@ -76,7 +76,7 @@ function SheetInView({ title, onClose, dirty, children }: SheetProps): ReactNode
             <View className="pl-4 pr-2 pt-2.5" {...handle}>
               <View className="h-[5px] w-11 self-center rounded-full bg-line" />
               <View className="flex-row items-center gap-2">
-                <Text variant="title" level={2} className="flex-1">
+                <Text variant="title" level={2} className="flex-1 py-2">
                   {title}
                 </Text>
                 <IconButton icon="close" label={t('close')} onPress={dismiss} />

@@ -164,3 +164,8 @@ test('an account that reads like a card is a thing to check, until the user says
     cardQuestion: 'answered',
   });
 });
+
+test('does not repeat a type that the account’s name says', async () => {
+  await open(files, [fromFiles({ name: 'Oak Bank checking' })]);
+  expect(await screen.findByText('••1111')).toBeOnTheScreen();
+});

@@ -30,7 +30,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, padding: GUTTER, paddingBottom: bottom + GUTTER }}
       >
-        <View className="items-end">
+        <View className="w-full max-w-[400px] items-end self-center">
           <ChoicePills
             hideLabel
             label={t('language')}

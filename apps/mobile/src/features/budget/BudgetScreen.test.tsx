@@ -67,3 +67,11 @@ test('a plan is compared with the spending that it covers', async () => {
   expect(screen.getByText('$50.00 of $200.00 in planned categories')).toBeTruthy();
   expect(screen.queryByText('of $200.00 planned')).toBeNull();
 });
+
+test('a category with no plan shows only what was spent', async () => {
+  await renderApp({
+    path: 'budget',
+    transactions: [aTransaction({ categoryId: 'dining', amountCents: 5000 })],
+  });
+  expect(await screen.findByRole('button', { name: /Dining/ })).toHaveTextContent(/Dining\$50\.00$/);
+});

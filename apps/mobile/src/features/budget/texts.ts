@@ -20,7 +20,6 @@ export const budgetTexts = defineTexts('budget', {
     'Choose a category to plan what you will spend on it.',
     'Choisissez une catégorie pour prévoir ce que vous y dépenserez.',
   ],
-  noPlan: ['No plan', 'Rien de prévu'],
   planned: ['{{amount}} planned', 'Prévu\u00a0: {{amount}}'],
   left: ['{{amount}} left', 'Reste {{amount}}'],
   over: ['{{amount}} over', '{{amount}} de trop'],

@@ -4,7 +4,7 @@ export const linkTexts = defineTexts('link', {
   link: ['Link an account', 'Lier un compte'],
   bank: ['Bank connection', 'Connexion bancaire'],
   addFile: ['Add a file', 'Ajouter un fichier'],
-  offlineTitle: ['Linking needs a connection', 'La liaison nécessite une connexion'],
+  offlineTitle: ['Linking needs a connection', 'Il faut une connexion pour lier un compte'],
   offline: ['Check yours, then try again.', 'Vérifiez la vôtre, puis réessayez.'],
   pageFailed: ['The page could not be opened', 'La page n’a pas pu s’ouvrir'],
   comingSoon: [

@@ -25,3 +25,14 @@ test('opens its transaction, where no notice covers the form', async () => {
   await press('Back');
   expect(await screen.findByText('Notice 1')).toBeOnTheScreen();
 });
+
+test('a notice about several charges leaves their list to Subscriptions', async () => {
+  const about = { kind: 'recurringCharge', id: 'a', otherIds: ['b'] };
+  await renderApp({
+    more: [put('notice', { id: 'n', title: '2 charges', body: 'Both', createdAt: 1, about })],
+  });
+  await screen.findByText('2 charges');
+  expect(screen.queryByText('Both')).toBeNull();
+  await press('View');
+  expect(await screen.findByText('Subscriptions')).toBeOnTheScreen();
+});

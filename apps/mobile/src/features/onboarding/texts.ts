@@ -33,7 +33,7 @@ export const onboardingTexts = defineTexts('onboarding', {
   linked_one: ['{{count}} account linked', '{{count}} compte lié'],
   linked_other: ['{{count}} accounts linked', '{{count}} comptes liés'],
   linkedMessage: [
-    'Your rate is most exact with all the accounts and cards that you use.',
+    'Your rate is most accurate with all the accounts and cards that you use.',
     'Votre taux est plus juste avec tous les comptes et toutes les cartes que vous utilisez.',
   ],
   linkAnother: ['Link another', 'En lier un autre'],

@@ -8,7 +8,8 @@ import { accountTexts } from '../texts';
 export function useAccountKind({ name, type, mask, currency, balanceCents }: Account): string {
   const { homeCurrency } = useProfile();
   const typeName = useTexts(accountTexts)(type);
-  const kind = [typeName !== name && typeName, mask && `••${mask}`].filter(Boolean).join(' ');
+  const saysType = name.toLowerCase().includes(typeName.toLowerCase());
+  const kind = [!saysType && typeName, mask && `••${mask}`].filter(Boolean).join(' ');
   const namesCurrency = currency !== homeCurrency && balanceCents === undefined;
   return [kind, namesCurrency && currency].filter(Boolean).join(' · ');
 }

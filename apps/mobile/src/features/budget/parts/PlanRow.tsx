@@ -30,7 +30,6 @@ function Comparison({ plannedCents, actualCents }: { plannedCents: Cents; actual
 }
 
 export function PlanRow({ row, onPress }: { row: BudgetRow; onPress: () => void }): ReactNode {
-  const t = useTexts(budgetTexts);
   const locale = useLocale();
   const format = useFormatter();
   const { categoryId, plannedCents, actualCents } = row;
@@ -46,11 +45,7 @@ export function PlanRow({ row, onPress }: { row: BudgetRow; onPress: () => void 
             {format.money(actualCents)}
           </Text>
         </View>
-        {plannedCents === null ? (
-          <Text variant="caption">{t('noPlan')}</Text>
-        ) : (
-          <Comparison plannedCents={plannedCents} actualCents={actualCents} />
-        )}
+        {plannedCents !== null && <Comparison plannedCents={plannedCents} actualCents={actualCents} />}
       </View>
     </Touch>
   );

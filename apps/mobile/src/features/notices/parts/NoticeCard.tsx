@@ -17,13 +17,13 @@ export function NoticeCard({ notice, all }: { notice: Notice; all: readonly Noti
   const t = useTexts(noticeTexts);
   const navigation = useNavigation();
   const { title, body, about } = notice;
-  const opensList = about?.kind === 'transaction' && about.otherIds !== undefined;
+  const isAboutSeveral = about?.otherIds !== undefined;
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   function open({ kind, id }: NonNullable<Notice['about']>): void {
     // A notice about a bank goes by itself, once the bank is reconnected.
     if (kind === 'link') return navigation.navigate('Link', { linkId: id });
-    if (opensList) return navigation.navigate('Notice', { id: notice.id });
+    if (kind === 'transaction' && isAboutSeveral) return navigation.navigate('Notice', { id: notice.id });
     dismiss(notice);
     if (kind === 'transaction') navigation.navigate('Transaction', { id });
     else navigation.navigate('RecurringCharges');
@@ -40,8 +40,8 @@ export function NoticeCard({ notice, all }: { notice: Notice; all: readonly Noti
       <IconTile name={about?.kind === 'link' ? 'warning' : 'notifications'} />
       <View className="flex-1">
         <Text variant="strong">{title}</Text>
-        {!opensList && <Text variant="caption">{body}</Text>}
-        <View className="-mb-2 flex-row flex-wrap gap-x-5">
+        {!isAboutSeveral && <Text variant="caption">{body}</Text>}
+        <View className={`flex-row flex-wrap gap-x-5 ${about ? '-mb-2' : ''}`}>
           {about && (
             <Button
               kind="quiet"
