@@ -67,15 +67,16 @@ export async function claimOf(target: AccountImport, clues: Clues): Promise<Clai
   const hasType = type !== undefined && [account.type, ...files.map((file) => file.shownType)].includes(type);
   const hasOtherNumber = [target, clues].every(({ identifiers }) => masksAmong(identifiers).length > 0);
   const hasOtherLabel = label && files.some((file) => file.identifiers.length > 0 && file.source === source);
-  const isPossible =
-    overlap !== 'other' && !hasOtherNumber && !hasOtherLabel && (hasType || isSameKind(target, type));
+  const isUncontradicted = overlap !== 'other' && !hasOtherNumber && !hasOtherLabel;
+  const isPossible = isUncontradicted && (hasType || isSameKind(target, type));
 
   const names = [fold(account.name), ...files.flatMap((file) => file.accountNames)];
   const isNamed =
     accountName !== undefined && names.includes(fold(accountName)) && !(number && hasOtherNumber);
   // In one layout a new name means a new account, and so does a new number unless a preview shows otherwise.
   const mayContinue = overlap !== 'other' && (!hasLayout || (!accountName && (isPreview || !number)));
-  const maySuggest = isPossible && isPreview && !accountName && !account.closed;
+  const mayAsk = isUncontradicted && isPreview && !accountName && !account.closed;
+  const maySuggest = mayAsk && isPossible;
   const isOdd = overlap === 'unclear' || haveOtherDigits(clues.fileName, files.at(-1)?.name);
   // An app's export and a bank's file, or an OFX and a CSV, can be one account and share no day.
   const isOtherForm = ({ isFromApp, answers }: FileFacts): boolean =>
@@ -96,6 +97,12 @@ export async function claimOf(target: AccountImport, clues: Clues): Promise<Clai
       needsAsking: isOdd || account.type !== 'credit',
     },
     { holds: maySuggest && files.every(isOtherForm) && !madeBy, isWeak: true, needsAsking: true },
+    // Version 0.1.0 took any account for checking. Its files have no name.
+    {
+      holds: mayAsk && hasLayout && files.every((file) => file.name === undefined && !file.shownType),
+      isWeak: true,
+      needsAsking: true,
+    },
   ];
   // The user asked for a new account. The same confirmation sent twice still makes only one.
   if (choice.accountId && !(isNamed && ['same', 'contained'].includes(overlap))) return undefined;

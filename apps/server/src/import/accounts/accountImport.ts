@@ -6,6 +6,7 @@ import type { Account, DayRange } from '@savings-rate/domain/records/banking';
 import type { BankRow } from '@savings-rate/domain/records/transaction';
 import { bestOf } from '../duplicates/bestOf';
 import { findDuplicates } from '../duplicates/findDuplicates';
+import { POSTING_DAYS } from '../duplicates/matching';
 import { spanOf, type Answers, type FileRow } from '../formats/statement';
 import { lastDayIn } from './coverage';
 import { HeldRows, type HeldRow } from './heldRows';
@@ -45,6 +46,14 @@ function mayBeAnother(pending: BankRow, posted: BankRow, { facts, rows }: AddedF
   if (pending.date >= (facts.dates?.from ?? '')) return false;
   const hasSum = ({ amountCents }: FileRow): boolean => amountCents === pending.amountCents;
   return !hasSum(posted) || rows.findIndex(hasSum) !== rows.findLastIndex(hasSum);
+}
+
+/** A row that a file lacks, on a day through which its running balance adds up, was only ever a hold. */
+function isDisprovedBy({ stretches }: FileFacts, { date, postedDate = date }: BankRow): boolean {
+  return stretches.some(
+    ({ from, to, isStated, openingCents }) =>
+      !isStated && openingCents !== undefined && from < date && postedDate < to,
+  );
 }
 
 /** One account while files are added to it. Nothing is stored until all have been. */
@@ -131,10 +140,16 @@ export class AccountImport {
       if (held[at] === same) file.skipped.push(row);
     }
     // Pending rows further back were dropped by earlier files.
-    for (const stale of this.rows.near({ from: lastDayBefore, to: lastDayBefore }, FURTHEST_DAYS)) {
-      if (!isStale(stale.row)) continue;
+    const lastDays = { from: lastDayBefore, to: lastDayBefore };
+    for (const stale of this.rows.near(lastDays, FURTHEST_DAYS).filter(({ row }) => isStale(row))) {
       this.rows.drop(stale);
       unpostedDays.push(stale.row.date);
+    }
+    // Version 0.1.0, whose files have no name, stored a hold that only a blank balance marks as posted.
+    if (!known && file.skipped.length > 0 && files.at(-2)?.name === undefined) {
+      const listed = new Set(held);
+      for (const last of this.rows.near(lastDays, POSTING_DAYS))
+        if (!listed.has(last) && isDisprovedBy(facts, last.row)) this.rows.drop(last);
     }
     this.added.add(file);
     return file;
