@@ -92,7 +92,7 @@ export function financesOf(ledger: Ledger, today: Day): Finances | undefined {
   const largeCents = Math.max(LEAST_LARGE_CENTS, usual.incomeCents * LARGE_SHARE_OF_INCOME);
   const spent = selectLines(ledger, { period: span, place: 'spending' });
   return {
-    ...wordsFor(ledger, today),
+    ...wordsFor(ledger, today, usual.incomeCents),
     ledger,
     today,
     usual,

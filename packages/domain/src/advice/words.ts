@@ -11,7 +11,6 @@ import {
   type Period,
 } from '../rate/periods';
 import { isAbsurd, periodTotals, pointsOf } from '../rate/totals';
-import { usualIncome } from '../rate/usual';
 import type { AdviceFigure, Selection } from '../records/advice';
 import { countedMonth, type Transaction } from '../records/transaction';
 import { CATEGORIES, type CategoryId } from '../transactions/categories';
@@ -44,10 +43,9 @@ export interface Words {
   points(cents: Cents, period: Period): string | undefined;
 }
 
-export function wordsFor(ledger: Ledger, today: Day): Words {
+export function wordsFor(ledger: Ledger, today: Day, usualIncomeCents: Cents = 0): Words {
   const { locale, homeCurrency } = ledger.profile;
   const format = formatterFor(locale, homeCurrency);
-  const usualCents = usualIncome(ledger, { today })?.incomeCents ?? 0;
   const say = (english: string, french: string): string => (locale === 'en' ? english : french);
   const monthName = (month: Month): string =>
     format.month(month, month > addMonths(monthOf(today), -MONTHS_IN_YEAR) ? 'monthName' : 'monthYear');
@@ -84,7 +82,7 @@ export function wordsFor(ledger: Ledger, today: Day): Words {
         : format.dollars(cents),
     points(cents, period) {
       const { rate, incomeCents } = periodTotals(ledger, period);
-      const isLean = incomeCents < usualCents * monthsOf(period).length * LEAN_SHARE;
+      const isLean = incomeCents < usualIncomeCents * monthsOf(period).length * LEAN_SHARE;
       const value = isLean || isAbsurd(rate) ? 0 : pointsOf(cents, incomeCents);
       return value > 0 ? format.points(value) : undefined;
     },

@@ -8,6 +8,7 @@ import { linesOfQuestion } from '../questions/questions';
 import { keptGroups } from './kept';
 import { placeOfCategory, totalOf, type CountedLine } from './lines';
 import { periodLines } from './monthly';
+import { partyOf } from './movements';
 import { notCountedGroups } from './notCounted';
 import { monthsOf, periodBefore, type Period } from './periods';
 import type { KeptPart, NotCountedTotal } from './schema';
@@ -85,10 +86,10 @@ export function figureOf(
     }
     case 'kept': {
       // The row that names a payee may have left the group since.
-      const payee = ledger.get('transaction', details.slice(1).join('.'))?.payee;
+      const named = ledger.get('transaction', details.slice(1).join('.'));
+      const isNamed = (line: CountedLine): boolean => !!named && partyOf(line.transaction) === partyOf(named);
       const group = keptGroups(ledger, period, context).find(
-        ({ figure, place, name }) =>
-          figure === key || (payee !== undefined && place === details[0] && name === payee),
+        ({ figure, place, lines }) => figure === key || (place === details[0] && lines.some(isNamed)),
       );
       return group && of({ kind, place: group.place, name: group.name }, group.direction, group.lines);
     }

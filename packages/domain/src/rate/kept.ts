@@ -6,6 +6,7 @@ import type { ContextId } from '../records/fields';
 import { countedMonth, type Reason, type Transaction } from '../records/transaction';
 import { totalOf, type CountedLine } from './lines';
 import { periodLines } from './monthly';
+import { partyOf } from './movements';
 import { firstMonthOf, includesMonth, lastMonthOf, periodOf, type Period } from './periods';
 import { KEPT_PLACES, type KeptPart } from './schema';
 
@@ -72,18 +73,23 @@ export function keptGroups(ledger: Ledger, period: Period, context?: ContextId):
   function groupsIn(place: KeptPlace): KeptGroup[] {
     const isByPayee = place === 'savings' || place === 'borrowing' || place === 'unseen';
     const direction = place === 'account' || place === 'counted_here' ? 'in' : 'out';
-    const grouped = groupBy(byPlace.get(place) ?? [], ({ transaction: { accountId, payee } }) =>
-      place === 'account' ? accountId : isByPayee ? payee : '',
+    const grouped = groupBy(byPlace.get(place) ?? [], ({ transaction }) =>
+      place === 'account' ? transaction.accountId : isByPayee ? partyOf(transaction) : '',
     );
     return [...grouped].map(([key, lines]) => {
       const account = place === 'account' ? ledger.get('account', key) : undefined;
       // An address names a payee by its oldest row, so that no name is in one.
       const id = isByPayee ? lines.at(-1)?.transaction.id : key;
+      // A bank may word each direction apart ("to TFSA", "from TFSA"), so the larger one names the group.
+      const total = totalOf(lines);
+      const payee = isByPayee
+        ? lines.find((line) => line.amountCents * total > 0)?.transaction.payee
+        : undefined;
       return {
         place,
-        name: account ? accountLabel(account) : key || undefined,
+        name: account ? accountLabel(account) : payee,
         accountType: account?.type,
-        cents: direction === 'in' ? -totalOf(lines) : totalOf(lines),
+        cents: direction === 'in' ? -total : total,
         figure: id ? `kept.${place}.${id}` : `kept.${place}`,
         direction,
         lines,

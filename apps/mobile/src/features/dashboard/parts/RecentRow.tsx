@@ -33,6 +33,7 @@ export function RecentRow({ view, onOpen }: RecentRowProps): ReactNode {
   );
   if (!period) return null;
   const { rate, spendingCents } = periodTotals(ledger, period, view.context);
+  if (rate === null && spendingCents === 0) return null;
   return (
     <Touch
       testID="recent"
