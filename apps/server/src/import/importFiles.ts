@@ -40,8 +40,9 @@ export function importFiles(
       if (upload.removeSamples && sampleIds.length > 0) await unlink(services, write, sampleIds);
       const targets = accounts.filter(({ added }) => added.size > 0);
       for (const target of targets) target.finishUpload();
+      // An account's first files are its history, and raise no alerts.
       for (const isNews of [false, true]) {
-        const some = targets.filter(({ hasNews }) => hasNews === isNews);
+        const some = targets.filter(({ madeBy }) => !madeBy === isNews);
         await storeImports(services, write, some, isNews);
       }
     }

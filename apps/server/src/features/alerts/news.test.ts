@@ -49,6 +49,13 @@ test('a row is news however old, also in a file that ends on the same day as the
   expect(await titles()).toEqual([]);
 });
 
+test('a row is news in a file that fills in earlier days', async () => {
+  const { upload, titles } = await setUp();
+  await upload(FIRST);
+  await upload([LAPTOP]);
+  expect(await titles()).toEqual(['A transaction over $500.00']);
+});
+
 test('two rows are one message, which names both', async () => {
   const { user, upload, read } = await setUp();
   await upload(FIRST);

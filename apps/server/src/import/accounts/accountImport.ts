@@ -155,12 +155,6 @@ export class AccountImport {
     return file;
   }
 
-  /** Whether the added files carry a stored account forward. Its first files, or older ones, are history. */
-  get hasNews(): boolean {
-    const added = [...this.added].map(({ facts }) => facts);
-    return !this.madeBy && lastDayIn(added) === lastDayIn(this.history.files);
-  }
-
   /** Notes what an undo of this upload takes back. A file that is already listed is not listed twice. */
   finishUpload(): void {
     const { history, added, rows } = this;
