@@ -23,6 +23,14 @@ test('a desktop’s scroll bar takes nothing from the column', async () => {
   await expect.poll(() => edgesOf(page.getByTestId('goal'))).toMatchObject(COLUMN);
 });
 
+test('a desktop’s scroll bar does not shift the link page', async () => {
+  const server = await startTestServer();
+  const { url } = (await (await server.signUp()).call('POST', '/links/start', {})).body;
+  const page = await openApp(server, { path: url, viewport: WIDE, bypassCSP: true });
+  await page.addStyleTag({ content: 'html { scrollbar-gutter: stable }' });
+  expect(await edgesOf(page.locator('.card').first())).toMatchObject(COLUMN);
+});
+
 test('on a wide screen, the choice of language is above the sign-in form', async () => {
   const page = await openApp(await startTestServer(), { viewport: WIDE });
   expect((await edgesOf(page.getByRole('radio', { name: 'Français' }))).right).toBeLessThan(COLUMN.right);

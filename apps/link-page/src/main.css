@@ -27,7 +27,8 @@ main {
   flex-direction: column;
   max-width: 640px;
   min-height: 100vh;
-  margin: auto;
+  /* Centred under the app's header, with or without a scroll bar. */
+  margin-left: max(0px, 50vw - 320px);
 }
 
 h1,

@@ -30,7 +30,7 @@ const IS_WEB = Platform.OS === 'web';
 
 /** To spread on the list that a screen hosts. */
 export interface ListProps {
-  contentContainerStyle: Pick<ViewStyle, 'width' | 'paddingHorizontal' | 'paddingTop' | 'paddingBottom'>;
+  contentContainerStyle: ViewStyle;
   refreshControl: ReactElement<RefreshControlProps> | undefined;
   keyboardShouldPersistTaps: 'handled';
 }
@@ -69,9 +69,10 @@ function Frame({ title, header, refreshable, list, footer, bottomSpace, children
   const paddingBottom = insets.bottom + bottomSpace;
   const scrolling: ListProps = {
     contentContainerStyle: {
-      ...column,
-      // A desktop's scroll bar would otherwise make the cards narrower than the header.
-      width,
+      // The right margin is left free, so that a desktop's scroll bar takes from it and not from the cards.
+      maxWidth: width - margin,
+      paddingLeft: margin + GUTTER,
+      paddingRight: GUTTER,
       paddingTop: list && children ? 0 : GAP,
       paddingBottom: footer ? GAP : paddingBottom,
     },

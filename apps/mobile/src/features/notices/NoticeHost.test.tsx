@@ -12,7 +12,7 @@ test('shows the newest notice, then the next, until all are dismissed', async ()
   await screen.findByText('Notice 3');
   await press('Dismiss notice');
   expect(screen.getByText('Notice 2')).toBeOnTheScreen();
-  await press('Dismiss all 2');
+  await press('Dismiss 2 notices');
   await settle();
   expect(server.ledger.count('notice')).toBe(0);
 });
