@@ -14,6 +14,12 @@ describe('an out and an in column under the owner’s own names', () => {
     expect(rowsOf(`Date,Description,${names}`, ...lines)).toEqual(['-5 ALDI', '-6 LIDL', '9 SAM']);
   });
 
+  test('are not seen in a row that a stray comma has widened', () => {
+    const lines = ['2026-11-02,ACME,900.00', '2026-11-03,ZORBEX,40.00', '2026-11-05,ALDI,-6.00'];
+    const [{ rows }] = read(['Date,Description,Amount', ...lines, '2026-11-06,DOE, JO,-7.00'].join('\n'));
+    expect(rows.map(({ amountCents }) => amountCents)).toEqual([-900_00, -40_00, 6_00, 7_00]);
+  });
+
   test('change places where the rows say so', () => {
     const lines = ['2026-11-02,ACME PAYROLL,900.00,', '2026-11-03,PURCHASE ALDI,,6.00'];
     expect(rowsOf('Date,Description,Amount,Other', ...lines)).toEqual([

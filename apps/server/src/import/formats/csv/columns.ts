@@ -213,7 +213,9 @@ export function shapeOf({ lines, separator }: Table): Shape {
   const widest = Math.max(header?.length ?? 0, ...sample.map((cells) => cells.length));
   const cellsAt = Array.from({ length: widest }, (_, at) => sample.map((cells) => cells[at] ?? ''));
   const columns = header ? namedColumns(header, cellsAt) : {};
-  const isOrderAssumed = addGuesses(columns, cellsAt, header !== undefined);
+  // Cells past the header's end were pushed there by a stray separator.
+  const columnCount = header ? Math.max(header.length, width) : widest;
+  const isOrderAssumed = addGuesses(columns, cellsAt.slice(0, columnCount), header !== undefined);
   if (!MONEY.some((role) => columns[role])) throw missingColumn('amount');
   if (!TEXT.some((role) => columns[role])) throw missingColumn('description');
   const isFilled = (at: number): boolean => cellsAt[at]?.some(Boolean) ?? false;
