@@ -6,6 +6,7 @@ import { isRepeated, type Facts } from '../facts/facts';
 import { coversSomeOfMonth, isInTransit, type OtherEnd } from '../facts/otherEnd';
 import { isAtShop, isOddSum, says } from '../facts/row';
 import { namesAccount } from '../facts/signs';
+import { STRENGTH } from '../text/trade';
 import { BORROWING, FROM_PERSON, TO_PERSON, TRANSFER, UNLINKED_CARD, WALLET } from './placings';
 import { guessed, proven, read, type Placing, type Rules } from './rule';
 
@@ -18,6 +19,7 @@ const LARGEST_USUAL_CENTS: Partial<Record<Reason, number>> = {
   cash: 1000_00,
   fee: 1000_00,
   refund: 500_00,
+  reimbursement: 1000_00,
   to_person: 2500_00,
 };
 
@@ -157,6 +159,12 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
     const isMove = row.text.leadsWithTransfer && row.text.hasDirection && says(row, 'savings', 'account');
     return isMove && row.wording.categoryId !== 'transfer' && !readsAs(row, 'unlinked_card');
   }),
+  'memo to or from a person': guessed(asWorded, (row) => {
+    const isInMemo = row.text.trade?.strength === STRENGTH.laterTrade;
+    return says(row, 'peer') && row.wording.strength === 'read' && (isInMemo || readsAs(row, 'pay'));
+  }),
+  // A town takes "tax instalments" too.
+  'tax to an unknown name': guessed(asWorded, (row) => readsAs(row, 'income_tax') && row.text.hasOwnWords && !says(row, 'taxOffice')),
   'unusually large': guessed(
     asWorded,
     ({ wording, size }) =>

@@ -35,8 +35,9 @@ export function labelOf(description: string, pieces: readonly Piece[], accounts:
   const kind = pieces.findIndex(
     (piece) => hasCue(piece, 'fee') || hasCue(piece, 'cash') || hasCue(piece, 'cheque'),
   );
-  const end =
-    kind < 0 ? -1 : pieces.findIndex(({ isCode, key }, at) => at > kind && (isCode || key === 'FOR'));
+  const startsDetail = ({ isCode, key, gap }: Piece): boolean =>
+    isCode || key === 'FOR' || (gap.endsWith(' /') && hasCue(pieces[kind], 'cash'));
+  const end = kind < 0 ? -1 : pieces.findIndex((piece, at) => at > kind && startsDetail(piece));
   const telling = pieces.slice(0, end < 0 ? undefined : end).filter((piece, at) => {
     if (piece.isCode) return accounts.includes(piece);
     return (

@@ -70,8 +70,10 @@ function matchAt(letters: string, ends: readonly number[], first: number): Match
       const extra = (ends[last] ?? 0) - from - shared;
       const isPlural = extra === 1 && letters[from + shared] === 'S';
       const isWhole = shared === key.length && (extra === 0 || (isPlural && hasPlural(meaning)));
-      const isGlued =
+      const endsInWord =
         shared === key.length && extra > 0 && !isPlural && from + shared - (ends[last - 1] ?? 0) >= HEAD - 1;
+      // A known word is not cut in two: "Capital One Autopay" is not Capital One Auto.
+      const isGlued = endsInWord && (last === first || matchAt(letters, ends, last)?.fit !== 'whole');
       if (extra > 0 && !isWhole && !isGlued) last -= 1;
       const kept = Math.min(shared, (ends[last] ?? 0) - from);
       // A whole phrase counts for three letters more, and of two cut ones the shorter is likelier.

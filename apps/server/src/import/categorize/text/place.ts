@@ -8,7 +8,7 @@ import { keyOf, keysOf, lazily, type Word } from './words';
 export const TOWN_LENGTH = 13;
 /** A state or province after which come only codes and words such as "USA". */
 const LAST_REGION = new RegExp(
-  `[ -/](${places.regions.join('|')})(?:[ -/:]+(?:${places.trailers.join('|')}|(?=\\w*(?:\\d|XXX))\\w+))*[ -/]*$`,
+  `[ -/](${places.regions.join('|')})(?:[ -/:]+(?:${places.trailers.join('|')}|(?=[\\w#]*(?:\\d|XXX))[\\w#]+))*[ -/]*$`,
   'i',
 );
 /** A card network's name, town and region, which some banks pass on with nothing between them. */
