@@ -8,7 +8,10 @@ const OCTOBER = { from: '2026-10-01', to: '2026-10-31' };
 const BOTH = { from: '2026-10-01', to: '2026-11-30' };
 
 /** A card stored as checking by two imports of format 1. The second added a twin of a coffee. */
-async function upgraded(lastRow = ['2026-11-20', 89, 'PAYMENT - THANK YOU']) {
+async function upgraded(
+  lastRow = ['2026-11-20', 89, 'PAYMENT - THANK YOU'],
+  file = csv('2026-10-05,ALDI,-1.00'),
+) {
   const importer = await start();
   const { server, user } = importer;
   const rows = await server.addRows(
@@ -24,7 +27,7 @@ async function upgraded(lastRow = ['2026-11-20', 89, 'PAYMENT - THANK YOU']) {
   const memory = (span) => ({
     marks: [],
     names: [],
-    answers: { [readTextFile(Buffer.from(csv('2026-10-05,ALDI,-1.00')))[0].layout]: {} },
+    answers: { [readTextFile(Buffer.from(file))[0].layout]: {} },
     spans: [span],
   });
   await server.services.ledgers.write(user.id, async (write) => {
@@ -67,6 +70,16 @@ test('removing a file that was added since leaves every earlier row', async () =
 test('a card’s file is asked about where an account that showed no type was stored as checking', async () => {
   const { send } = await upgraded(['2026-11-20', -9, 'ALDI']);
   const next = csv('2026-12-14,ALDI,-3.00', '2026-12-20,PAYMENT - THANK YOU,98.00');
+  expect((await send(next, { preview: true })).body.question).toMatchObject({ candidates: [{ id: 'card' }] });
+});
+
+test('a bank’s file is asked about where an account came from a budgeting app’s export', async () => {
+  const mint = [
+    'Date,Description,Original Description,Amount,Transaction Type,Category,Account Name',
+    '11/20/2026,Aldi,ALDI,9.00,debit,Groceries,Everyday',
+  ];
+  const { send } = await upgraded(['2026-11-20', 900, 'ACME PAYROLL'], mint.join('\n'));
+  const next = csv('2026-11-20,ACME PAYROLL,900.00', '2026-12-14,ALDI,-3.00');
   expect((await send(next, { preview: true })).body.question).toMatchObject({ candidates: [{ id: 'card' }] });
 });
 

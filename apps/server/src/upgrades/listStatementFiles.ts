@@ -45,6 +45,9 @@ interface LastImport {
 
 type IdentifiedRow = BankRow & { id: string };
 
+/** Format 1 kept only a file's columns. A budgeting app's give each row an account and a category. */
+const APP_LAYOUT = /^account(?:Name|Number),(?:amount,)?category,/;
+
 const withMaskedText = <Row extends BankRow>(row: Row): Row => ({
   ...row,
   description: maskAccountNumbers(row.description),
@@ -75,6 +78,7 @@ function factsBetween(
   };
   return {
     ...factsOf({ rows, hints: {}, layout: '' }, given),
+    isFromApp: Object.keys(memory.answers).some((layout) => APP_LAYOUT.test(layout)) || undefined,
     spans: addedTo(memory.spans, before?.memory.spans),
     stretches: addedTo(account.coverage, before?.account.coverage).map((range) => ({
       ...range,

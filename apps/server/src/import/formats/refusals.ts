@@ -85,6 +85,12 @@ export const noTransactions = ofFile(
   'Aucune opération avec une date et un montant n’a été trouvée. Téléchargez-les de votre banque en CSV, OFX, QFX ou QBO.',
 );
 
+export const allPaidElsewhere = ofFile(
+  'no_transactions',
+  'A card or a bank account paid for everything in this file. Add that account’s statement instead: it lists the same payments.',
+  'Tout ce fichier a été payé par une carte ou un compte bancaire. Ajoutez plutôt le relevé de ce compte\u00a0: les mêmes paiements y figurent.',
+);
+
 export const notAStatement = ofFile(
   'not_a_statement',
   'This is not a CSV, OFX, QFX, QBO or XLSX file that can be read. Download the transactions from your bank as CSV or OFX. Save an older or locked spreadsheet as CSV, and take files out of a zip first.',

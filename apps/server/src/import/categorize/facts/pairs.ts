@@ -188,7 +188,11 @@ export function findPairs(
   const search = pairSearch(sure, rates);
   search(withWallets, inWallets, () => true);
   search(inWallets, withWallets, () => true, LARGEST_WALLET_FEE);
-  search(rows.filter((row) => says(row, 'overpaid')), rows.filter((row) => says(row, 'refund') && says(row, 'issuer', 'creditCard')), () => true);
+  search(
+    rows.filter((row) => says(row, 'overpaid')),
+    rows.filter((row) => says(row, 'refund') && says(row, 'issuer', 'creditCard')),
+    () => true,
+  );
   search(cardsFirst, moving, isPossible);
   search(moving, vague, isPlain);
   search(vague, [...moving, ...vague], isPlain);

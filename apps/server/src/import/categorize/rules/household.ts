@@ -164,7 +164,10 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
     return says(row, 'peer') && row.wording.strength === 'read' && (isInMemo || readsAs(row, 'pay'));
   }),
   // A town takes "tax instalments" too.
-  'tax to an unknown name': guessed(asWorded, (row) => readsAs(row, 'income_tax') && row.text.hasOwnWords && !says(row, 'taxOffice')),
+  'tax to an unknown name': guessed(
+    asWorded,
+    (row) => readsAs(row, 'income_tax') && row.text.hasOwnWords && !says(row, 'taxOffice'),
+  ),
   'unusually large': guessed(
     asWorded,
     ({ wording, size }) =>

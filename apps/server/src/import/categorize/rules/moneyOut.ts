@@ -27,7 +27,11 @@ export const INCOME_TAX: Rule<RowFacts> = read(['other_income', 'income_tax'], (
   // Those who prepare returns have the tax in their name.
   if (says(row, 'incomeTax'))
     return !namesTrade(row) && (says(row, 'taxOffice') || !row.text.hasOwnWords || !isAtShop(row));
-  return says(row, 'taxOffice') && !isAtShop(row) && !(namesTrade(row) && row.text.trade?.categoryId === 'transport');
+  return (
+    says(row, 'taxOffice') &&
+    !isAtShop(row) &&
+    !(namesTrade(row) && row.text.trade?.categoryId === 'transport')
+  );
 });
 
 /** Money out of a checking or savings account, or a wallet. */
@@ -68,7 +72,10 @@ export const MONEY_OUT: Rules<RowFacts> = {
   'transfer out': guessed(TRANSFER, isBankTransfer),
   'cash withdrawal': read(['other', 'cash'], (row) => says(row, 'cash') && !says(row, 'purchase')),
   // One also "purchases" a bank draft, and fills an online account by debit card.
-  'money bought': guessed(spendingOn, (row) => isAtShop(row) && says(row, 'cheque', 'bank') && !row.text.hasOwnWords && !namesTrade(row)),
+  'money bought': guessed(
+    spendingOn,
+    (row) => isAtShop(row) && says(row, 'cheque', 'bank') && !row.text.hasOwnWords && !namesTrade(row),
+  ),
   'purchase at a till': proven(spendingOn, isAtShop),
   'investor’s word': guessed(SAVINGS, (row) => says(row, 'likelySavings') && !namesTrade(row)),
   'round sum to a trade’s word': guessed(

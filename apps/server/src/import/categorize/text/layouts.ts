@@ -14,7 +14,10 @@ const LAYOUTS: readonly [RegExp, string][] = [
     /^(E-TRANSFER (?:SENT|REQUEST FULFILLED))(?! TO ) (\S+ .+ |\S{10,} |.*(?=\S*(?:\d|[^AEUYH ]{3}|[JQVXZ][^AEUY ])\S*$))\b[^\WIO]{6}$/,
     '$1 $2',
   ],
-  [/^((?:E-TRANSFER|e-Transfer) (?:RECEIVED|received|- AUTODEPOSIT|- Autodeposit)(?! FROM | from ) (?:\S+ .+|\S{10,})) CA\w{6}$/, '$1'],
+  [
+    /^((?:E-TRANSFER|e-Transfer) (?:RECEIVED|received|- AUTODEPOSIT|- Autodeposit)(?! FROM | from ) (?:\S+ .+|\S{10,})) CA\w{6}$/,
+    '$1',
+  ],
   // Wells Fargo: "VENMO CASHOUT 260314 1024361880 JO DOE", "PAYPAL INST XFER 260314 ZORBEX JO A DOE"
   [
     /^((?:venmo|paypal|cash app|apple cash) [a-z ]+ (?:(?:\d{4,6} +\S*|X{4,}|#)\d{3}\w*|\d{4,6} +.+?(?= +\S+ (?:\w )?\S+$))) +(?=\D+$)/i,

@@ -29,6 +29,15 @@ describe('an out and an in column under the owner’s own names', () => {
   });
 });
 
+test.each([
+  ['a note', 'Type,Amount,Balance', 'Card,-5.00,95.00', 'Card,-6.00,84.00,my note'],
+  ['a subtotal', 'Category,Debit,Credit', 'Food,5.00,', 'Food,6.00,,16.00'],
+  ['a number in its text', 'Debit,Credit', '5.00,', ' 12,6.00,'],
+])('a row widened by %s is refused, not read from the wrong cells', (_, names, usual, odd) => {
+  const lines = [`2026-11-02,ALDI,${usual}`, `2026-11-03,ALDI,${usual}`, `2026-11-04,LIDL,${odd}`];
+  expect(() => rowsOf(`Date,Description,${names}`, ...lines)).toThrow('Line 4: this row does not have');
+});
+
 describe('two columns of text', () => {
   test.each([
     ['Nom,Description', 'IGA 8123,Remises gagnées : 0.16 ~ Catégorie : Autre', 'IGA 8123'],

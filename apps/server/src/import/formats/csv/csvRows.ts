@@ -1,7 +1,7 @@
 import { sumOf, type Cents } from '@savings-rate/domain/common/money';
 import { readDateCell, type DateReadings } from '../dates';
 import { memoized } from '../memoized';
-import { badAmount, badDate } from '../refusals';
+import { allPaidElsewhere, badAmount, badDate } from '../refusals';
 import { isBalanceLine, isTotalsLine } from '../wording';
 import type { Shape } from './columns';
 import { cellAt, headerWords, type Columns } from './headers';
@@ -47,6 +47,7 @@ export function csvRowsOf(shape: Shape): CsvRow[] {
   const rows: CsvRow[] = [];
   let section = 0;
   let isUnderPending = false;
+  let hasPaidElsewhere = false;
   let lastBalance: Cents | undefined;
   for (const written of body) {
     const line = written.number;
@@ -71,7 +72,10 @@ export function csvRowsOf(shape: Shape): CsvRow[] {
     if (isBalanceLine(cellAt(cells, columns.description))) continue;
     const amount = money.amountOf(line, cells, pending);
     const { cents = 0, amountAt = 0 } = amount ?? {};
-    if (isPaidElsewhere(cells, columns, cents)) continue;
+    if (isPaidElsewhere(cells, columns, cents)) {
+      hasPaidElsewhere = true;
+      continue;
+    }
     const fee = money.feeOf(line, cells);
     const isTitle = rows.length === 0 && cells.filter(Boolean).length === 1;
     // Beside two columns of money, a fee may have its row to itself.
@@ -91,5 +95,6 @@ export function csvRowsOf(shape: Shape): CsvRow[] {
       });
     else if (!(pending || isNotice || isTitle)) throw badAmount(line);
   }
+  if (hasPaidElsewhere && rows.length === 0) throw allPaidElsewhere();
   return endsWithTotal(rows, columns) ? rows.slice(0, -1) : rows;
 }

@@ -32,13 +32,18 @@ export function mended({ number, cells }: Line, { columns, width, header, separa
   const isText = (cell: string): boolean => cell !== '' && !isAmount(cell) && !readDate(cell);
   const isFollowedByText = TEXT.some((role) => columns[role]?.includes(at + 1));
   const hasMore = cells.slice(width).some(Boolean);
+  const sums = [columns.amount, columns.out, columns.in].flatMap((own = []) =>
+    own.filter((column) => column > at).map((column) => cells[column] ?? ''),
+  );
+  // With its amount in place, the row may only have a note or a subtotal typed after it.
+  if (hasMore && sums.some(isAmount) && !sums.some(isText)) throw badColumns(number);
   if (pieces.slice(1).every(isText) && (hasMore || !isFollowedByText)) {
     return cells.toSpliced(at, extra + 1, pieces.join(`${separator} `));
   }
-  // An unquoted 1,234.50 falls into two cells.
+  // An unquoted 1,234.50 falls into two cells, and "Shop, 12" puts a number where an amount belongs.
   const isAmountSplit = cells.some(
     (cell, index) => /^\d{3}\.\d\d$/.test(cell) && /^\W*\d{1,3}$/.test(cells[index - 1] ?? ''),
   );
-  if (hasMore || isAmountSplit) throw badColumns(number);
+  if (hasMore || isAmountSplit || /^\d+$/.test(pieces[1] ?? '')) throw badColumns(number);
   return cells;
 }

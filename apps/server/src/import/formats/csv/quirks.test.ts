@@ -72,6 +72,14 @@ test('a wallet’s rows name the other person, and leave out what a card paid', 
   ).toEqual(['40 Sam Roe: tickets', '-25 Lee Poe: dinner', '-15 Standard Transfer']);
 });
 
+test('a wallet’s file of payments that a card funded says what to add instead', () => {
+  const lines = [
+    'Datetime,Type,Note,From,To,Amount (total),Funding Source',
+    '2026-11-04T18:00:00,Payment,rent,Pat Doe,Lee Poe,- $900.00,Visa *1234',
+  ];
+  expect(() => rowsOf(...lines)).toThrow('Add that account’s statement instead');
+});
+
 test('a wallet’s only row names the other person too', () => {
   const lines = [
     'Datetime,Type,Note,From,To,Amount (total),Funding Source',
