@@ -176,11 +176,11 @@ describe('going for the money', () => {
     const bills = [tax('2025-02-03', 7420), tax('2026-02-02', 7690)];
     const ledger = ledgerWith(bills, { from: '2025-01-01' });
     expect(adviceFor(ledger, TODAY)?.body).toBe(
-      'You paid $7,690 on Feb 2, 2026. If it comes again, have it ready by February 2.',
+      'You paid $7,690 on Feb 2, 2026. If it comes again, have it ready by Feb 2, 2027.',
     );
     const paid = ledgerWith([...bills, tax('2027-01-05', 7800)], { from: '2025-01-01' });
     expect(said(paid, 'bill_ahead')).toEqual([
-      'Set money aside for County Tax: You paid $7,800 on Jan 5, 2027. If it comes again in January, $650 a month from now covers it.',
+      'Set money aside for County Tax: You paid $7,800 on Jan 5, 2027. If it comes again in January, saving $650 a month covers it.',
     ]);
   });
 
@@ -190,15 +190,13 @@ describe('going for the money', () => {
       from: '2025-01-01',
     });
     expect(said(ledger, 'bill_ahead')).toHaveLength(1);
-    expect(said(ledger, 'one_offs')).toEqual([
-      expect.stringContaining('2 large ones came to $1,200 in 2026'),
-    ]);
+    expect(said(ledger, 'one_offs')).toEqual([expect.stringContaining('2 of them came to $1,200 in 2026')]);
   });
 
   it('tells of a quarterly payment’s next date, and not of next year’s', () => {
     const days = ['2026-01-02', '2026-04-15', '2026-06-15', '2026-09-15', '2027-01-02'];
     const ledger = ledgerWith(days.map((date) => row(date, 900, 'Revenue', 'other')));
-    expect(said(ledger, 'bill_ahead')).toEqual([expect.stringContaining('in April, $300 a month')]);
+    expect(said(ledger, 'bill_ahead')).toEqual([expect.stringContaining('in April, saving $300 a month')]);
   });
 
   it('takes neither one month’s rent nor one purchase for a yearly bill', () => {
@@ -239,10 +237,12 @@ describe('going for the money', () => {
     );
     const ledger = ledgerWith(pays);
     expect(said(ledger, 'extra_pay')).toEqual([
-      expect.stringMatching(/^January has an extra .* \$2,100\..* January 29\.$/),
+      expect.stringMatching(/^January has an extra .* January 29\..* \$2,100\.$/),
     ]);
     expect(said(ledger, 'pay_up')).toEqual([expect.stringContaining('from $2,000 to $2,100 on December 18')]);
     expect(said(ledger, 'extra_pay', '2027-01-25')).toEqual([]);
+    const partner = pays.map(({ date }) => row(date, -900, 'Clinic', 'pay', { reason: 'pay' }));
+    expect(said(ledgerWith([...pays, ...partner]), 'extra_pay')).toEqual([expect.stringContaining('$3,000')]);
   });
 
   it('ties the largest cut to a goal', () => {

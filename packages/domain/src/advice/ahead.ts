@@ -1,5 +1,6 @@
 // What is coming, and can be planned for.
 import { addMonths, dayInMonth, dayOfMonth, daysBetween, monthOf, type Day } from '../common/calendar';
+import { groupBy } from '../common/grouping';
 import { centsOf, type CountedLine } from '../rate/lines';
 import { partyOf } from '../rate/movements';
 import { MONTHS_IN_YEAR, periodOf } from '../rate/periods';
@@ -79,7 +80,7 @@ function billFinding(finances: Finances, { transaction }: CountedLine): Finding 
       isPressing: true,
       figures: [last],
       title: say(`${NAME_SLOT} may be due soon`, `${NAME_SLOT}\u00a0: échéance en vue`),
-      body: `${paid} ${say(`If it comes again, have it ready by ${format.day(due)}.`, `Si cela revient, ayez la somme d’ici le ${format.day(due)}.`)}`,
+      body: `${paid} ${say(`If it comes again, have it ready by ${format.day(due, 'dayYear')}.`, `Si cela revient, ayez la somme d’ici le ${format.day(due, 'dayYear')}.`)}`,
     };
   }
   const part = finances.figure(
@@ -92,7 +93,7 @@ function billFinding(finances: Finances, { transaction }: CountedLine): Finding 
     ...about,
     figures: [last, part],
     title: say(`Set money aside for ${NAME_SLOT}`, `${NAME_SLOT}\u00a0: prévoyez le coup`),
-    body: `${paid} ${say(`If it comes again in ${month}, ${dollars(part)} a month from now covers it.`, `Si cela revient en ${month}, ${dollars(part)} par mois d’ici là suffisent.`)}`,
+    body: `${paid} ${say(`If it comes again in ${month}, saving ${dollars(part)} a month covers it.`, `Si cela revient en ${month}, ${dollars(part)} par mois d’ici là suffisent.`)}`,
   };
 }
 
@@ -112,7 +113,7 @@ export const billAhead: AdviceRule = (finances) =>
 
 export const extraPay: AdviceRule = (finances) => {
   const { ledger, today, format, say, dollars, monthName } = finances;
-  return regularsAround(ledger, monthOf(today), { today }).flatMap((regular) => {
+  const extras = regularsAround(ledger, monthOf(today), { today }).flatMap((regular) => {
     const dataUpTo = ledger.get('account', regular.accountId)?.coverage.at(-1)?.to;
     const latest = regular.rows.at(-1);
     const isFresh = dataUpTo !== undefined && daysBetween(dataUpTo, today) <= STALE_AFTER_DAYS;
@@ -121,19 +122,25 @@ export const extraPay: AdviceRule = (finances) => {
       const expected = expectedDays(regular, month, dataUpTo);
       const day = expected.at(-1);
       if (!day || day < today || surplusIn(regular, month) + expected.length < 1) return [];
-      const pay = finances.figureOfRow(latest);
-      return {
-        effectCents: pay.cents,
-        metricRef: partyOf(latest),
-        name: regular.payee,
-        figures: [pay],
-        title: say(`${monthName(month)} has an extra payday`, `Une paie de plus en ${monthName(month)}`),
-        body: say(
-          `${NAME_SLOT} last paid you ${dollars(pay)}. Monthly bills stay the same, so plan to save the pay of ${format.day(day)}.`,
-          `${NAME_SLOT} vous a versé ${dollars(pay)} la dernière fois. Vos factures ne changent pas\u00a0: épargnez la paie du ${format.day(day)}.`,
-        ),
-      };
+      return { day, latest };
     });
+  });
+  // Two earners who are paid on the same day get one card.
+  return [...groupBy(extras, ({ day }) => day)].map(([day, own]) => {
+    const period = periodOf(addMonths(monthOf(today), -2), addMonths(monthOf(today), 1));
+    const ids = own.map(({ latest }) => latest.id);
+    const pay = finances.figure({ period, ids, isMoneyIn: true }, say('Last pay', 'Dernière paie'));
+    const month = monthName(monthOf(day));
+    return {
+      effectCents: pay.cents,
+      metricRef: day,
+      figures: [pay],
+      title: say(`${month} has an extra payday`, `Une paie de plus en ${month}`),
+      body: say(
+        `Monthly bills stay the same, so plan to save the pay of ${format.day(day)}. Last time it came to ${dollars(pay)}.`,
+        `Vos factures ne changent pas\u00a0: épargnez la paie du ${format.day(day)}. La dernière était de ${dollars(pay)}.`,
+      ),
+    };
   });
 };
 
@@ -176,10 +183,10 @@ export const oneOffs: AdviceRule = (finances) => {
     {
       effectCents: part.cents / 2,
       figures: [all, part],
-      title: say('Keep a fund for one-off costs', 'Prévoyez les dépenses ponctuelles'),
+      title: say('Keep a fund for large purchases', 'Prévoyez les gros achats'),
       body: say(
-        `${count} large ones came to ${dollars(all)} ${during(span)}. Setting aside ${dollars(part)} a month would have covered those.`,
-        `${count} grosses dépenses ont totalisé ${dollars(all)} ${during(span)}. Réserver ${dollars(part)} par mois les aurait couvertes.`,
+        `${count} of them came to ${dollars(all)} ${during(span)}. Setting aside ${dollars(part)} a month would have covered those.`,
+        `${count} d’entre eux ont totalisé ${dollars(all)} ${during(span)}. Réserver ${dollars(part)} par mois les aurait couvertes.`,
       ),
     },
   ];

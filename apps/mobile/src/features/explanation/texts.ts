@@ -23,7 +23,7 @@ export const explanationTexts = defineTexts('explanation', {
   contextOnly: ['Context: {{context}} only', 'Contexte\u00a0: {{context}} seulement'],
 
   noIncomeIn: ['No income recorded in {{month}}.', 'Aucune donnée en {{month}}.'],
-  dataEnds: ['Your data ends on {{day}}.', 'Données jusqu’au {{day}}.'],
+  dataEnds: ['No new data since {{day}}.', 'Rien depuis le {{day}}.'],
   daysMissing: ['More than a week is missing.', 'Il manque plus d’une semaine.'],
   seeAccounts: ['See accounts', 'Voir les comptes'],
   onlyCards: ['We see only cards.', 'Nous ne voyons que des cartes.'],
@@ -53,8 +53,8 @@ export const explanationTexts = defineTexts('explanation', {
   rose: ['Why it rose {{points}}', 'Pourquoi cette hausse de {{points}}'],
   fell: ['Why it fell {{points}}', 'Pourquoi cette baisse de {{points}}'],
   steady: ['Why it held steady', 'Pourquoi le taux n’a pas bougé'],
-  keptMore: ['Why you are {{amount}} ahead', 'Pourquoi {{amount}} de mieux'],
-  keptLess: ['Why you are {{amount}} behind', 'Pourquoi {{amount}} de moins'],
+  keptMore: ['Why you are {{amount}} ahead', 'Pourquoi cette avance de {{amount}}'],
+  keptLess: ['Why you are {{amount}} behind', 'Pourquoi ce retard de {{amount}}'],
   keptSame: ['Why you kept as much', 'Pourquoi le même montant'],
   pointsBeside: ['In points, compared with {{before}}.', 'En points. Comparaison avec {{before}}.'],
   dollarsBeside: [

@@ -78,7 +78,9 @@ export function AdviceScreen({ route, navigation }: RouteProps<'Advice'>): React
       <DatedAdvice card={card} />
       <View className="gap-3">
         {asksForData && <Button label={t('addStatements')} onPress={() => navigation.navigate('Link')} />}
-        {shown && <FiguresCard figures={figures} shown={shown} onShow={setIndex} />}
+        {shown && (figures.length > 1 || rows.length !== 1) && (
+          <FiguresCard figures={figures} shown={shown} onShow={setIndex} />
+        )}
         {isArriving && <Loading />}
       </View>
     </View>

@@ -15,7 +15,7 @@ export const keptTexts = defineTexts('kept', {
   nothing: ['No money moved.', 'Aucun mouvement d’argent.'],
 
   savings: ['Moved to savings', 'Mis de côté'],
-  takenOut: ['More came out than went in', 'Plus de retraits que de dépôts'],
+  takenOut: ['Taken out', 'Retiré'],
   accounts: ['Change in your accounts', 'Variation de vos comptes'],
   account: ['Account', 'Compte'],
   owesLess: ['You owe less', 'Vous devez moins'],

@@ -5,7 +5,7 @@ export const questionTexts = defineTexts('questions', {
   title_one: ['One thing to check', 'Une chose à vérifier'],
   title_other: ['{{count}} things to check', '{{count}} choses à vérifier'],
   allAnswered: ['Nothing left to check', 'Plus rien à vérifier'],
-  rateNow: ['Your rate is now <b>{{rate}}</b>.', 'Votre taux est maintenant de <b>{{rate}}</b>.'],
+  rateNow: ['Your rate is <b>{{rate}}</b>.', 'Votre taux est de <b>{{rate}}</b>.'],
   question: ['{{payee}}: what was this?', '{{payee}}\u00a0: de quoi s’agit-il?'],
   undoAnswer: ['Undo your answer about {{payee}}', 'Annuler votre réponse pour {{payee}}'],
 
