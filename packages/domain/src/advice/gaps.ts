@@ -37,7 +37,7 @@ export function addLastMonth(ledger: Ledger, today: Day): Finding[] {
     whole.length > 0
       ? say(
           'Add that month’s statements to see how it went.',
-          'Ajoutez les relevés de ce mois pour en faire le bilan.',
+          'Ajoutez les relevés de ce mois-là pour en faire le bilan.',
         )
       : say(
           'Advice starts once your statements hold a whole month.',

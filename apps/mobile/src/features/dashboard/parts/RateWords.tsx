@@ -21,7 +21,7 @@ export function RateFigure({ explanation }: WordsProps): ReactNode {
   const { rate, standing } = explanation;
   if (rate === null || isRateWithheld(explanation)) {
     return (
-      <View accessible role="img" aria-label={t('noRate')} className="-my-0.5">
+      <View accessible role="img" aria-label={t('noRate')} className="-mt-1">
         <Text testID="rate" variant="noHero" tone="muted">
           {format.percent(null)}
         </Text>
@@ -30,7 +30,7 @@ export function RateFigure({ explanation }: WordsProps): ReactNode {
   }
   const tone = standing === 'speaks' ? 'ink' : 'muted';
   return (
-    <View className="-my-0.5 min-h-[72px] justify-center">
+    <View className="-mt-1 min-h-[72px] justify-center">
       <Text testID="rate" variant={isOffScale(rate) ? 'display' : 'hero'} tone={rate < 0 ? 'bad' : tone}>
         {format.percent(rate)}
       </Text>
