@@ -36,6 +36,10 @@ const toCard =
 const fitsPurchase = ({ isOut, size, history }: Facts): boolean =>
   !isOut && size <= (history?.largestPurchase?.amountCents ?? 0);
 
+/** A platform both sells and pays out. */
+const fitsPlatformRefund = (row: Facts): boolean =>
+  says(row, 'platform') && !says(row, 'cashOut', 'payroll', 'transfer') && fitsPurchase(row);
+
 /** The table's first part: the rules that see other rows, and so outrank a row's own words. */
 export const BY_HOUSEHOLD: Rules<Facts> = {
   'loan’s own side': proven(['transfer', 'loan_side'], (row) => isLoanKind(row.kind)),
@@ -123,11 +127,11 @@ export const BY_HOUSEHOLD: Rules<Facts> = {
     refund,
     (row) => row.kind === 'card' && !row.isOut && row.history?.hasBought(row.bank.description) === true,
   ),
-  // A platform both sells and pays out.
-  'platform’s refund': read(refund, (row) => {
-    const couldBeRefund = says(row, 'platform') && !says(row, 'cashOut', 'payroll', 'transfer');
-    return couldBeRefund && fitsPurchase(row) && (isAtShop(row) || !!row.history?.hasBought(row.size));
-  }),
+  'platform’s refund': read(
+    refund,
+    (row) => fitsPlatformRefund(row) && (isAtShop(row) || !!row.history?.hasBought(row.size)),
+  ),
+  'platform’s payout or refund': guessed(asWorded, (row) => fitsPlatformRefund(row) && readsAs(row, 'pay')),
   'regular deposit': guessed(['pay', 'regular_deposit'], (row) => {
     const isUnsaidRefund = readsAs(row, 'refund') && !isAtShop(row) && !says(row, 'refund');
     return row.history?.sendsRegularly === true && (readsAs(row, 'unknown_sender') || isUnsaidRefund);
