@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import type { IconName } from '../theme/icons';
 import { SHADOWS, usePalette, type Tone } from '../theme/theme';
 import { Icon } from './Icon';
-import { ProLock } from './Pro';
+import { ProLock } from './ProLock';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { IconName } from '../theme/icons';
 import type { Choice } from './Pill';
-import { useProGate } from './Pro';
+import { useProGate } from './useProGate';
 import { ListRow } from './Row';
 import { ChoiceSheet } from './Sheet';
 import { Text } from './Text';

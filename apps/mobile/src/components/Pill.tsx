@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../theme/icons';
 import { Icon } from './Icon';
-import { ProLock } from './Pro';
+import { ProLock } from './ProLock';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
 

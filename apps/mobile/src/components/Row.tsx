@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { IconName } from '../theme/icons';
 import { SHADOWS } from '../theme/theme';
 import { Icon, IconTile } from './Icon';
-import { ProLock } from './Pro';
+import { ProLock } from './ProLock';
 import { Text, type TextTone } from './Text';
 import { Touch, type TouchProps } from './Touch';
 

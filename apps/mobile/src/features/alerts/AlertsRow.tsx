@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useProGate } from '../../components/Pro';
+import { useProGate } from '../../components/useProGate';
 import { ListRow } from '../../components/Row';
 import { useTexts } from '../../i18n/texts';
 import { useLedger } from '../../sync/hooks';

@@ -4,7 +4,7 @@ import { DEFAULT_WIDGETS, type WidgetKey } from '@savings-rate/domain/records/la
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { useProGate } from '../../components/Pro';
+import { useProGate } from '../../components/useProGate';
 import { TabScreen } from '../../components/Screen';
 import { useTexts } from '../../i18n/texts';
 import { useSynced } from '../../sync/hooks';

@@ -8,7 +8,7 @@ import { MAX_SPLIT_LINES, MIN_SPLIT_LINES } from '@savings-rate/domain/transacti
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { confirm } from '../../components/confirm';
-import { useProGate } from '../../components/Pro';
+import { useProGate } from '../../components/useProGate';
 import { useLocale, useTexts } from '../../i18n/texts';
 import type { RouteProps } from '../../navigation/routes';
 import { submit } from '../../sync/actions';

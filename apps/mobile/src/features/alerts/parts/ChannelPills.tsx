@@ -2,7 +2,7 @@ import { CHANNELS, type AlertRule, type Channel } from '@savings-rate/domain/rec
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pill } from '../../../components/Pill';
-import { useProGate } from '../../../components/Pro';
+import { useProGate } from '../../../components/useProGate';
 import { Text } from '../../../components/Text';
 import { useTexts } from '../../../i18n/texts';
 import { submit } from '../../../sync/actions';

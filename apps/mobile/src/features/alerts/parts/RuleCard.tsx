@@ -3,7 +3,7 @@ import { lastSettingsOf } from '@savings-rate/domain/alerts/settings';
 import type { AlertKind } from '@savings-rate/domain/records/alerts';
 import { useState, type ReactNode } from 'react';
 import { Card, Divider } from '../../../components/Card';
-import { useProGate } from '../../../components/Pro';
+import { useProGate } from '../../../components/useProGate';
 import { FigureRow, SwitchRow } from '../../../components/Row';
 import { useTexts } from '../../../i18n/texts';
 import { useFormatter } from '../../../i18n/useFormatter';

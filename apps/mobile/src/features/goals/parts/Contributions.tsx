@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { confirm } from '../../../components/confirm';
-import { useProGate } from '../../../components/Pro';
+import { useProGate } from '../../../components/useProGate';
 import { ListRow } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useTexts } from '../../../i18n/texts';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
-import { useProGate } from '../../../components/Pro';
+import { useProGate } from '../../../components/useProGate';
 import { ListRow } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { useTexts } from '../../../i18n/texts';

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import type { Choice } from '../../../components/Pill';
-import { useProGate } from '../../../components/Pro';
+import { useProGate } from '../../../components/useProGate';
 import { SubmitButton } from '../../../components/RequestButton';
 import { ListRow } from '../../../components/Row';
 import { StackScreen } from '../../../components/Screen';

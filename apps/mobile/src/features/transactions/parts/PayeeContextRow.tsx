@@ -1,7 +1,7 @@
 import { countOutsideContext } from '@savings-rate/domain/transactions/payeeContext';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
-import { useProGate } from '../../../components/Pro';
+import { useProGate } from '../../../components/useProGate';
 import { SwitchRow } from '../../../components/Row';
 import { commonTexts } from '../../../i18n/common';
 import { useTexts } from '../../../i18n/texts';

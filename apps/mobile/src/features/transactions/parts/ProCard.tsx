@@ -4,7 +4,7 @@ import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { memo, type ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { ChoiceRow } from '../../../components/Chooser';
-import { useProGate } from '../../../components/Pro';
+import { useProGate } from '../../../components/useProGate';
 import { ListRow } from '../../../components/Row';
 import { commonTexts } from '../../../i18n/common';
 import { useLocale, useTexts } from '../../../i18n/texts';

@@ -3,7 +3,7 @@ import { MAX_BATCH_SIZE } from '@savings-rate/domain/edits/transactions';
 import type { Transaction } from '@savings-rate/domain/records/transaction';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import { useProGate } from '../../../components/Pro';
+import { useProGate } from '../../../components/useProGate';
 import { showError } from '../../../components/toast';
 import { translator } from '../../../i18n/texts';
 import { selectionTexts } from '../texts';
