@@ -80,7 +80,7 @@ const PARTS = {
     sources: ['apps/server/src', 'apps/link-page', 'apps/mobile/src/theme'],
     build: buildServer,
   },
-  web: { title: 'the web app, which takes about a minute', sources: ['apps/mobile'], build: buildWeb },
+  web: { title: 'the web app, which takes a minute or two', sources: ['apps/mobile'], build: buildWeb },
 };
 
 /** Builds the parts whose sources changed since they were last built. */
