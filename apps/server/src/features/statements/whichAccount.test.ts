@@ -14,6 +14,14 @@ describe('which account', () => {
     expect((await rows()).map(({ accountId }) => accountId)).toEqual([account.id, account.id]);
   });
 
+  test('is asked when a file in another layout starts with an account’s last row', async () => {
+    const { add, accept, rows } = await start();
+    const [{ account }] = await add(csv('2026-10-02,KROGER,-5.00', '2026-10-30,ACME PAYROLL,1000.00'), NAMED);
+    const next = 'Posted,Payee,Debit,Credit\n2026-10-30,ACME PAYROLL,,1000.00\n2026-11-20,SHELL,6.00,';
+    await accept(next, () => account.id);
+    expect((await rows()).map(({ accountId }) => accountId)).toEqual(Array(3).fill(account.id));
+  });
+
   test('is the file’s word over the user’s', async () => {
     const { add, accounts } = await start();
     await add(fixture('rbc-multi.csv'), { ...NAMED, currency: 'EUR' });

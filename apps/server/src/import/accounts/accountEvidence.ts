@@ -97,6 +97,7 @@ export async function claimOf(target: AccountImport, clues: Clues): Promise<Clai
       needsAsking: isOdd || account.type !== 'credit',
     },
     { holds: maySuggest && files.every(isOtherForm) && !madeBy, isWeak: true, needsAsking: true },
+    { holds: maySuggest && ['contained', 'touching'].includes(overlap), isWeak: true, needsAsking: true },
     // Version 0.1.0 took any account for checking. Its files have no name.
     {
       holds: mayAsk && hasLayout && files.every((file) => file.name === undefined && !file.shownType),

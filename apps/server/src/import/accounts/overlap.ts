@@ -7,10 +7,10 @@ import { hullOf, rowSpanOf } from './fileFacts';
 import type { RowSpan } from './importHistory';
 
 /**
- * What the days that a statement and an account both list say. A `contained` statement has too few rows to
- * tell, and all are the account's. `unclear` is a stray row, and `none` no evidence either way.
+ * What the days that a statement and an account both list say. `contained` and `touching` share too few rows
+ * to tell: all of the statement's, or some. `unclear` is a stray row, and `none` no evidence either way.
  */
-export type Overlap = 'same' | 'contained' | 'other' | 'unclear' | 'none';
+export type Overlap = 'same' | 'contained' | 'touching' | 'other' | 'unclear' | 'none';
 
 /** In one layout, shared rows also agree in their payees. */
 const LEAST_SHARED = { sameLayout: 2, otherLayout: 3 };
@@ -58,6 +58,7 @@ export async function overlapOf(target: AccountImport, statement: Statement): Pr
   const sharedCount = new Set(shared.map((row) => row.amountCents)).size;
   // One of the two may be a filtered download, which lacks rows and adds none.
   if (sharedCount >= least && shared.length > 2 * Math.min(unheldCount, unlistedCount)) return 'same';
-  if (strayCount === 0) return matches.every(Boolean) ? 'contained' : 'none';
+  if (strayCount === 0 && matches.every(Boolean)) return 'contained';
+  if (strayCount === 0) return sharedCount > 0 ? 'touching' : 'none';
   return strayCount > Math.max(sharedCount, 1) ? 'other' : 'unclear';
 }
