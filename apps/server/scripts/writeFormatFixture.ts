@@ -68,6 +68,9 @@ const lines = [
   { categoryId: 'health', amountCents: 1100 },
 ];
 await send('PUT', `/transactions/${groceries.id}/split`, { lines });
+await send('PATCH', '/alert-rules/amount_over', { thresholdCents: 50_000 });
+await send('PUT', '/saved-at-work', { employer: 'fernhill', perPayCents: 25_000, from: '2026-09-01' });
+succeeded(await saver.edit('setPayeeContext', { id: rent.id, contextId: 'joint' }));
 await send('PUT', '/budget/2026-11/groceries', { plannedCents: 40_000, currency: 'CAD' });
 await send('PUT', '/layout', { widgets: ['goals', 'rate', 'advice'].map((key) => ({ key, visible: true })) });
 await server.services.ledgers.write(saver.id, ({ draft }) =>
@@ -99,6 +102,6 @@ for (const user of [saver, linked]) {
 }
 writeFileSync(join(DATA_DIR, 'expected.json'), `${JSON.stringify({ edit, users })}\n`);
 renameSync(await writeBackup(server.services, 'manual'), join(DATA_DIR, 'data.backup'));
-rmSync(join(DATA_DIR, 'backups'), { recursive: true });
+for (const name of ['backups', 'backup.lock']) rmSync(join(DATA_DIR, name), { recursive: true });
 await sql`vacuum`.execute(server.services.db);
 await server.app.close();
