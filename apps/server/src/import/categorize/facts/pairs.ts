@@ -168,13 +168,26 @@ const pairSearch =
         }
   };
 
+/** Leaves out the money out that no arrival can match in size, which is most of a ledger. */
+function withoutUnmatched(rows: readonly WordedRow[]): WordedRow[] {
+  const arrivals = rows.filter(({ isOut }) => !isOut);
+  const sizes = new Set(arrivals.map(({ size }) => size));
+  const currencies = [...new Set(arrivals.map(({ bank }) => bank.currency))];
+  return rows.filter(
+    (row) => sizes.has(row.size) || movesWallet(row) || currencies.some((code) => code !== row.bank.currency),
+  );
+}
+
 /** Finds the sure pairs, surer kinds first, and then among the rest those worth a question. */
 export function findPairs(
   all: readonly WordedRow[],
   facts: PairFacts,
   rates: RateTable,
 ): Record<'sure' | 'possible', Twins> {
-  const rows = postedInOrder(all, ({ bank, account }) => bank.currency === account.currency);
+  const rows = postedInOrder(
+    withoutUnmatched(all),
+    ({ bank, account }) => bank.currency === account.currency,
+  );
   const [moving, vague, inWallets] = [rows.filter(isMoving), rows.filter(isVague), rows.filter(movesWallet)];
   const withWallets = rows.filter((row) => says(row, 'wallet', 'remitter'));
   // Of two rows as near to a card's payment, the one that says it pays a card has it.
