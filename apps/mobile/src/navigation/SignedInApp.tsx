@@ -19,7 +19,7 @@ import { NoticeScreen } from '../features/notices/NoticeScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { useFirstQuestions } from '../features/onboarding/useFirstQuestions';
 import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
-import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
+import { AccountDeletionScreen } from '../features/settings/AccountDeletionScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { RecurringChargesScreen } from '../features/recurring/RecurringChargesScreen';
 import { AllocateScreen } from '../features/transactions/AllocateScreen';
@@ -63,7 +63,7 @@ function Screens(): ReactNode {
           <Stack.Screen name="Goal" component={GoalScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="DeleteAccount" component={AccountDeletionScreen} />
           <Stack.Screen name="Alerts" component={AlertsScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Billing" component={BillingScreen} />

@@ -14,7 +14,7 @@ import { useTexts } from '../../i18n/texts';
 import { ExportSheet } from './parts/ExportSheet';
 import { settingsTexts } from './texts';
 
-export function DeleteAccountScreen(): ReactNode {
+export function AccountDeletionScreen(): ReactNode {
   const t = useTexts(settingsTexts);
   const [isExporting, setIsExporting] = useState(false);
   const form = useCheckedForm({
