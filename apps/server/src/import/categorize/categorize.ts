@@ -1,6 +1,7 @@
 import type { Reading, Verdict } from '@savings-rate/domain/records/transaction';
-import { factFinder, isPlainPurchase, isRepeated, type Facts, type Statements } from './facts/facts';
+import { factFinder, isPlainPurchase, isRepeated, type Facts } from './facts/facts';
 import { isOddSum, says } from './facts/row';
+import type { Statements } from './facts/statements';
 import { BY_HOUSEHOLD } from './rules/household';
 import { firstFitting, type Decision } from './rules/rule';
 import { PURCHASE_REASONS } from './rules/spending';

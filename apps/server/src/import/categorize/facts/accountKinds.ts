@@ -1,7 +1,7 @@
 import type { Account } from '@savings-rate/domain/records/banking';
 import type { WordedRow } from '../rules/wording';
 import { readDescription } from '../text/read';
-import type { Statements } from './facts';
+import type { Statements } from './statements';
 import type { Purchase } from './payeeHistory';
 import { compareAccounts, says } from './row';
 

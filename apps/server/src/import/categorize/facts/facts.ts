@@ -1,22 +1,11 @@
-import type { RateTable } from '@savings-rate/domain/common/exchange';
-import type { Account } from '@savings-rate/domain/records/banking';
 import type { WordedRow } from '../rules/wording';
 import { kindsOf, type AccountKind } from './accountKinds';
 import { otherEndFinder, type OtherEnd } from './otherEnd';
 import { findPairs, namesHolder } from './pairs';
-import { historyKeyOf, payeeHistories, type PayeeHistory, type Purchase } from './payeeHistory';
+import { historyKeyOf, payeeHistories, type PayeeHistory } from './payeeHistory';
 import { findFunded, findReturns } from './repeats';
 import { says } from './row';
-
-/** All of one user's bank data. Nothing that the user chose takes part. */
-export interface Statements {
-  accounts: readonly Account[];
-  /** The rows to place. */
-  rows: readonly WordedRow[];
-  /** The other rows, which keep their reading. */
-  settled: readonly Purchase[];
-  rates: RateTable;
-}
+import type { Statements } from './statements';
 
 /** All that the rules know of a row. Nothing changes a fact once it is found. */
 export interface Facts extends WordedRow {

@@ -5,7 +5,7 @@ import type { Reason } from '@savings-rate/domain/records/transaction';
 import type { WordedRow } from '../rules/wording';
 import { lazily } from '../text/words';
 import { hasDigits, type AccountKind, type AccountKinds } from './accountKinds';
-import type { Statements } from './facts';
+import type { Statements } from './statements';
 import { isToAnotherCard, MOST_DAYS_APART, paysCard, type Twins } from './pairs';
 import { range } from './pool';
 import { isOddSum } from './row';
